@@ -1,0 +1,5 @@
+import { createDeviceServices } from '@/lib/device/device-services';
+
+import { registerApp } from './register-app';
+
+registerApp({ ...createDeviceServices() });

@@ -1,0 +1,60 @@
+const androidPreset = require('jest-expo/android/jest-preset');
+const iosPreset = require('jest-expo/ios/jest-preset');
+
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+
+const nodeProject = {
+  testEnvironment: 'node',
+  moduleNameMapper,
+  // Global lookups are slow inside Jest's sandbox, and the ephemeris calls Math in hot loops.
+  sandboxInjectedGlobals: ['Math'],
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [
+          ['@babel/preset-env', { targets: { node: 'current' } }],
+          '@babel/preset-typescript',
+        ],
+        plugins: [['inline-import', { extensions: ['.sql'] }]],
+      },
+    ],
+  },
+};
+
+function createPhoneProject(platform, { watchPlugins: _watchPlugins, ...preset }) {
+  const scriptPattern = '\\.[jt]sx?$';
+  const [transformer, babelOptions] = preset.transform[scriptPattern];
+  return {
+    ...preset,
+    displayName: platform,
+    testMatch: ['<rootDir>/test/**/*.test.tsx'],
+    moduleNameMapper: { ...preset.moduleNameMapper, ...moduleNameMapper },
+    sandboxInjectedGlobals: nodeProject.sandboxInjectedGlobals,
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup-phone.ts'],
+    transform: {
+      ...preset.transform,
+      [scriptPattern]: [
+        transformer,
+        { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] },
+      ],
+    },
+  };
+}
+
+module.exports = {
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'unit',
+      testMatch: ['<rootDir>/test/**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/test/server/'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/setup-unit.ts'],
+    },
+    { ...nodeProject, displayName: 'server', testMatch: ['<rootDir>/test/server/**/*.test.ts'] },
+    createPhoneProject('ios', iosPreset),
+    createPhoneProject('android', androidPreset),
+  ],
+  testTimeout: 120_000,
+};

@@ -1,0 +1,35 @@
+const tokens = require('./lib/theme/tokens');
+
+function mapValues(object, mapValue) {
+  return Object.fromEntries(
+    Object.entries(object).map(([key, value]) => [key, mapValue(value, key)]),
+  );
+}
+
+const convertToPixels = (object) => mapValues(object, (value) => `${value}px`);
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  // Relative paths let the project in dev/ share this file.
+  content: { relative: true, files: ['./app/**/*.tsx', './components/**/*.{ts,tsx}'] },
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  theme: {
+    screens: convertToPixels(tokens.MIN_SCREEN_WIDTHS),
+    // ThemeScope sets these variables for the current colour scheme.
+    colors: {
+      transparent: 'transparent',
+      ...mapValues(tokens.PALETTES.light, (_value, token) => `var(--${token})`),
+    },
+    fontSize: mapValues(tokens.FONT_SIZES, (size) => [
+      `${size / 16}rem`,
+      `${Math.round(size * tokens.LINE_HEIGHT_RATIO) / 16}rem`,
+    ]),
+    extend: {
+      fontFamily: mapValues(tokens.FONT_FAMILIES, (family) => [family, 'sans-serif']),
+      borderRadius: convertToPixels(tokens.CORNER_RADII),
+      spacing: convertToPixels(tokens.SPACING),
+      maxWidth: convertToPixels(tokens.MAX_WIDTHS),
+    },
+  },
+};
