@@ -1,0 +1,2 @@
+export * from './calculation-options';
+export * from './zodiac';
