@@ -1,0 +1,54 @@
+import account from './account.json';
+import ads from './ads.json';
+import ashtakavarga from './ashtakavarga.json';
+import chart from './chart.json';
+import chat from './chat.json';
+import common from './common.json';
+import condition from './condition.json';
+import data from './data.json';
+import diagram from './diagram.json';
+import divisions from './divisions.json';
+import explorer from './explorer.json';
+import guidance from './guidance.json';
+import horoscope from './horoscope.json';
+import interpretations from './interpretations.json';
+import learn from './learn.json';
+import matching from './matching.json';
+import names from './names.json';
+import panchanga from './panchanga.json';
+import pickers from './pickers.json';
+import profiles from './profiles.json';
+import report from './report.json';
+import saved from './saved.json';
+import settings from './settings.json';
+import transits from './transits.json';
+import yogas from './yogas.json';
+
+/** One i18next namespace for each feature. */
+export const ENGLISH_STRINGS = {
+  account,
+  ads,
+  ashtakavarga,
+  chart,
+  chat,
+  common,
+  condition,
+  data,
+  diagram,
+  divisions,
+  explorer,
+  guidance,
+  horoscope,
+  interpretations,
+  learn,
+  matching,
+  names,
+  panchanga,
+  pickers,
+  profiles,
+  report,
+  saved,
+  settings,
+  transits,
+  yogas,
+};

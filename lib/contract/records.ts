@@ -1,0 +1,69 @@
+import { z } from 'zod';
+
+/** Content of the user's records, as synced and exported. Sync metadata is not part of it. */
+
+export const MAX_NAME_LENGTH = 40;
+export const MAX_LABEL_LENGTH = 200;
+export const MAX_TEXT_LENGTH = 20_000;
+export const MIN_TOLERANCE_MINUTES = 5;
+export const MAX_TOLERANCE_MINUTES = 180;
+
+const recordId = z.uuid();
+const timestamp = z.iso.datetime();
+const label = z.string().max(MAX_LABEL_LENGTH);
+const longText = z.string().max(MAX_TEXT_LENGTH);
+
+export const profileSchema = z.object({
+  id: recordId,
+  name: z.string().min(1).max(MAX_NAME_LENGTH),
+  birthDate: z.iso.date(),
+  birthTime: z.iso.time({ precision: -1 }).nullable(),
+  timeCertainty: z.enum(['exact', 'approximate', 'unknown']),
+  timeToleranceMin: z.int().min(MIN_TOLERANCE_MINUTES).max(MAX_TOLERANCE_MINUTES).nullable(),
+  placeLabel: label,
+  latitude: z.number().min(-90).max(90),
+  longitude: z.number().min(-180).max(180),
+  timeZoneId: z.string().min(1).max(64),
+  utcOffsetMin: z.int().min(-1440).max(1440),
+  /** The user's own choice of UTC offset, which takes precedence over the zone data. */
+  offsetOverrideSec: z.int().min(-86_400).max(86_400).nullable(),
+  placeSource: z.enum(['search', 'manual', 'device']),
+  createdAt: timestamp,
+  updatedAt: timestamp,
+});
+export type BirthProfile = z.infer<typeof profileSchema>;
+
+export const conversationSchema = z.object({
+  id: recordId,
+  profileId: recordId.nullable(),
+  title: label,
+  provider: label,
+  model: label,
+  createdAt: timestamp,
+  updatedAt: timestamp,
+});
+export type Conversation = z.infer<typeof conversationSchema>;
+
+export const messageSchema = z.object({
+  id: recordId,
+  conversationId: recordId,
+  role: z.enum(['user', 'assistant']),
+  text: longText,
+  status: z.enum(['sending', 'streaming', 'complete', 'stopped', 'failed']),
+  attachedContext: longText.nullable(),
+  /** True when the provider ended the reply at its output limit. */
+  truncated: z.boolean(),
+  createdAt: timestamp,
+});
+export type Message = z.infer<typeof messageSchema>;
+
+export const savedItemSchema = z.object({
+  id: recordId,
+  sourceType: z.enum(['editorial', 'guidance', 'ai']),
+  /** In-app path of the source, such as `/guidance/career?prompt=3`. It identifies the item. */
+  refId: label.regex(/^\/[a-z]/),
+  title: label,
+  text: longText,
+  savedAt: timestamp,
+});
+export type SavedItem = z.infer<typeof savedItemSchema>;

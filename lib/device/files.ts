@@ -1,0 +1,35 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { FileService } from '@/lib/services/device';
+
+import { createExportDirectory, EXPORT_DIRECTORY_NAME } from './export-directory';
+
+// The last two are the cache directories of expo-document-picker and expo-print.
+const CACHE_DIRECTORY_NAMES = [EXPORT_DIRECTORY_NAME, 'DocumentPicker', 'Print'];
+
+export const files: FileService = {
+  async shareJsonFile({ text, fileName }) {
+    const file = new File(createExportDirectory(), fileName);
+    file.write(text);
+    await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+  },
+
+  async pickFile() {
+    const { assets } = await getDocumentAsync();
+    if (!assets) return null;
+    const file = new File(assets[0].uri);
+    return {
+      sizeBytes: file.size,
+      readText: async () => new TextDecoder().decode(await file.bytes()),
+    };
+  },
+
+  async deleteCachedFiles() {
+    for (const name of CACHE_DIRECTORY_NAMES) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
+  },
+};

@@ -1,0 +1,74 @@
+import { and, count, eq } from 'drizzle-orm';
+
+import type { BirthProfile } from '@/lib/contract/records';
+import { deleteConversations } from '@/lib/storage/delete-conversations';
+import type { Database } from '@/lib/storage/local-store';
+import { deleteRecords, filterVisible } from '@/lib/storage/records';
+import { conversations, profiles } from '@/lib/storage/schema';
+
+export type ProfileRow = typeof profiles.$inferSelect;
+
+export async function selectProfiles(
+  database: Database,
+  userId: string | null,
+): Promise<ProfileRow[]> {
+  return database
+    .select()
+    .from(profiles)
+    .where(filterVisible(profiles, userId))
+    .orderBy(profiles.createdAt, profiles.id);
+}
+
+export async function findProfile(
+  database: Database,
+  profileId: string,
+  userId: string | null,
+): Promise<BirthProfile | null> {
+  const [profile] = await database
+    .select()
+    .from(profiles)
+    .where(and(eq(profiles.id, profileId), filterVisible(profiles, userId)));
+  return profile ?? null;
+}
+
+/** Falls back to the first visible profile when `activeProfileId` is unset, deleted or hidden. */
+export async function findActiveProfile(
+  database: Database,
+  activeProfileId: string | null,
+  userId: string | null,
+): Promise<BirthProfile | null> {
+  const selectedProfile = activeProfileId && (await findProfile(database, activeProfileId, userId));
+  if (selectedProfile) return selectedProfile;
+  const [firstProfile] = await database
+    .select()
+    .from(profiles)
+    .where(filterVisible(profiles, userId))
+    .orderBy(profiles.createdAt, profiles.id)
+    .limit(1);
+  return firstProfile ?? null;
+}
+
+export async function countProfileConversations(
+  database: Database,
+  profileId: string,
+  userId: string | null,
+): Promise<number> {
+  const [{ conversationCount }] = await database
+    .select({ conversationCount: count() })
+    .from(conversations)
+    .where(and(eq(conversations.profileId, profileId), filterVisible(conversations, userId)));
+  return conversationCount;
+}
+
+/** Also deletes the profile's conversations. Its chart and dashas cascade by foreign key. */
+export async function deleteBirthProfile(
+  database: Database,
+  profileId: string,
+  userId: string | null,
+): Promise<void> {
+  await deleteConversations(
+    database,
+    and(eq(conversations.profileId, profileId), filterVisible(conversations, userId)),
+  );
+  await deleteRecords(database, 'profile', eq(profiles.id, profileId));
+}

@@ -1,0 +1,76 @@
+import type { LocalStore } from '@/lib/storage/local-store';
+
+export type Unsubscribe = () => void;
+
+export type LocationResult =
+  { status: 'found'; latitude: number; longitude: number } | { status: 'denied' };
+
+export interface LocationService {
+  /** Requests foreground permission first. Rejects when no position is available. */
+  getCurrentLocation(): Promise<LocationResult>;
+}
+
+export interface PdfExporter {
+  /** Resolves after the share sheet closes, also when the user cancels it. */
+  sharePdf(document: { html: string; fileName: string }): Promise<void>;
+}
+
+export interface PickedFile {
+  sizeBytes: number;
+  readText(): Promise<string>;
+}
+
+export interface FileService {
+  shareJsonFile(file: { text: string; fileName: string }): Promise<void>;
+  /** Resolves with null when the user cancels the picker. */
+  pickFile(): Promise<PickedFile | null>;
+  /** Deletes every file that sharing or picking left in the app's own storage. */
+  deleteCachedFiles(): Promise<void>;
+}
+
+export interface DailyReminder {
+  hour: number;
+  minute: number;
+  title: string;
+  body: string;
+  channelName: string;
+}
+
+export interface ReminderScheduler {
+  isSupported: boolean;
+  hasPermission(): Promise<boolean>;
+  requestPermission(): Promise<boolean>;
+  /** Replaces any reminder that is already scheduled. */
+  scheduleReminder(reminder: DailyReminder): Promise<void>;
+  cancelReminder(): Promise<void>;
+  /** Also reports the tap that launched the app. */
+  subscribeToTaps(listener: () => void): Unsubscribe;
+}
+
+export interface TokenStore {
+  getToken(): Promise<string | null>;
+  setToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+}
+
+export interface ConnectivityMonitor {
+  /** Calls `listener` with the current state, then on each change. */
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+}
+
+export interface ClipboardService {
+  copyText(text: string): Promise<void>;
+}
+
+export interface DeviceServices {
+  store: LocalStore;
+  location: LocationService;
+  pdfExporter: PdfExporter;
+  files: FileService;
+  reminders: ReminderScheduler;
+  tokenStore: TokenStore;
+  connectivity: ConnectivityMonitor;
+  clipboard: ClipboardService;
+  /** Returns a random UUID. */
+  createId(): string;
+}

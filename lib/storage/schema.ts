@@ -1,0 +1,117 @@
+import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { BirthProfile, Message, SavedItem } from '@/lib/contract/records';
+
+export type RecordKind = 'profile' | 'conversation' | 'message' | 'saved';
+
+const syncColumns = {
+  /** The uid of the owning account, or null for a guest record. */
+  ownerId: text(),
+  syncState: text({ enum: ['local', 'synced', 'pending', 'deleted'] }).notNull(),
+  /** The last server revision that this device has seen; 0 before the first upload. */
+  baseRevision: integer().notNull().default(0),
+  /** Changes with every local write, so that a repeated push is recognised. */
+  mutationId: text().notNull(),
+};
+
+export const profiles = sqliteTable('profiles', {
+  id: text().primaryKey(),
+  name: text().notNull(),
+  birthDate: text().notNull(),
+  birthTime: text(),
+  timeCertainty: text().$type<BirthProfile['timeCertainty']>().notNull(),
+  timeToleranceMin: integer(),
+  placeLabel: text().notNull(),
+  latitude: real().notNull(),
+  longitude: real().notNull(),
+  timeZoneId: text().notNull(),
+  utcOffsetMin: integer().notNull(),
+  offsetOverrideSec: integer(),
+  placeSource: text().$type<BirthProfile['placeSource']>().notNull(),
+  createdAt: text().notNull(),
+  updatedAt: text().notNull(),
+  ...syncColumns,
+});
+
+/** Derived from a profile and recomputed when `fingerprint` differs. Never synced. */
+export const charts = sqliteTable('charts', {
+  profileId: text()
+    .primaryKey()
+    .references(() => profiles.id, { onDelete: 'cascade', onUpdate: 'cascade' }),
+  fingerprint: text().notNull(),
+  computedAt: text().notNull(),
+  result: text({ mode: 'json' }).notNull(),
+});
+
+/** Derived together with the profile's row in `charts`. Never synced. */
+export const dashas = sqliteTable('dashas', {
+  profileId: text()
+    .primaryKey()
+    .references(() => charts.profileId, { onDelete: 'cascade', onUpdate: 'cascade' }),
+  periods: text({ mode: 'json' }).notNull(),
+});
+
+// Synced tables have no foreign keys to each other: a child can arrive before its parent.
+export const conversations = sqliteTable(
+  'conversations',
+  {
+    id: text().primaryKey(),
+    profileId: text(),
+    title: text().notNull(),
+    provider: text().notNull(),
+    model: text().notNull(),
+    createdAt: text().notNull(),
+    updatedAt: text().notNull(),
+    ...syncColumns,
+  },
+  (table) => [index('conversations_by_profile').on(table.profileId)],
+);
+
+export const messages = sqliteTable(
+  'messages',
+  {
+    id: text().primaryKey(),
+    conversationId: text().notNull(),
+    role: text().$type<Message['role']>().notNull(),
+    text: text().notNull(),
+    status: text().$type<Message['status']>().notNull(),
+    attachedContext: text(),
+    truncated: integer({ mode: 'boolean' }).notNull(),
+    createdAt: text().notNull(),
+    ...syncColumns,
+  },
+  (table) => [
+    index('messages_by_conversation').on(table.conversationId, table.createdAt),
+    index('messages_by_status').on(table.status),
+    index('messages_by_sync_state').on(table.syncState, table.ownerId),
+  ],
+);
+
+export const savedItems = sqliteTable(
+  'saved_items',
+  {
+    id: text().primaryKey(),
+    sourceType: text().$type<SavedItem['sourceType']>().notNull(),
+    refId: text().notNull(),
+    title: text().notNull(),
+    text: text().notNull(),
+    savedAt: text().notNull(),
+    ...syncColumns,
+  },
+  (table) => [
+    index('saved_items_by_ref').on(table.refId),
+    index('saved_items_by_date').on(table.savedAt),
+  ],
+);
+
+/** Deletions of account records. `syncState` is `deleted` until the server has confirmed it. */
+export const tombstones = sqliteTable(
+  'tombstones',
+  {
+    kind: text().$type<RecordKind>().notNull(),
+    id: text().notNull(),
+    ...syncColumns,
+    ownerId: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.ownerId, table.kind, table.id] })],
+);

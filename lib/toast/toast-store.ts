@@ -1,0 +1,16 @@
+import { create } from 'zustand';
+
+export interface Toast {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+export function showToast(toast: Toast): void {
+  useToast.setState({ toast });
+}
+
+export function dismissToast(): void {
+  useToast.setState({ toast: null });
+}

@@ -1,0 +1,30 @@
+import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
+
+import { LocalStore } from '@/lib/storage/local-store';
+
+const sqlJs = initSqlJs();
+
+/** A SqlDriver on an in-memory SQLite database, optionally loaded from a database file's bytes. */
+export function createMemoryDriver(fileBytes = undefined) {
+  let database;
+  return {
+    async openConnection() {
+      const { Database } = await sqlJs;
+      database ??= new Database(fileBytes);
+      return {
+        executeScript: async (sql) => void database.exec(sql),
+        queryRows: async (sql, parameters) => database.exec(sql, parameters)[0]?.values ?? [],
+        close: async () => {},
+      };
+    },
+    async deleteDatabase() {
+      database.close();
+      database = undefined;
+      fileBytes = undefined;
+    },
+  };
+}
+
+export function createMemoryStore(fileBytes = undefined) {
+  return new LocalStore(createMemoryDriver(fileBytes));
+}

@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+
+const TIMESTAMP = '2027-01-01T00:00:00.000Z';
+
+/** Born 1990-06-15 06:30 in Delhi: Gemini ascendant, Sun in Taurus, Moon in Aquarius. */
+export function buildProfile(overrides = {}) {
+  return {
+    id: randomUUID(),
+    name: 'Asha',
+    birthDate: '1990-06-15',
+    birthTime: '06:30',
+    timeCertainty: 'exact',
+    timeToleranceMin: null,
+    placeLabel: 'Delhi',
+    latitude: 28.61,
+    longitude: 77.21,
+    timeZoneId: 'Asia/Kolkata',
+    utcOffsetMin: 330,
+    offsetOverrideSec: null,
+    placeSource: 'manual',
+    createdAt: TIMESTAMP,
+    updatedAt: TIMESTAMP,
+    ...overrides,
+  };
+}
+
+export function buildConversation(overrides = {}) {
+  return {
+    id: randomUUID(),
+    profileId: null,
+    title: 'About the Moon',
+    provider: 'Test provider',
+    model: 'test-model',
+    createdAt: TIMESTAMP,
+    updatedAt: TIMESTAMP,
+    ...overrides,
+  };
+}
+
+export function buildMessage(overrides = {}) {
+  return {
+    id: randomUUID(),
+    conversationId: randomUUID(),
+    role: 'user',
+    text: 'What is a nakshatra?',
+    status: 'complete',
+    attachedContext: null,
+    truncated: false,
+    createdAt: TIMESTAMP,
+    ...overrides,
+  };
+}
+
+export function buildSavedItem(overrides = {}) {
+  const id = randomUUID();
+  return {
+    id,
+    sourceType: 'guidance',
+    refId: `/guidance/career?prompt=${id}`,
+    title: 'Career',
+    text: 'Which task made the hours pass quickly?',
+    savedAt: TIMESTAMP,
+    ...overrides,
+  };
+}

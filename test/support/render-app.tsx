@@ -1,0 +1,35 @@
+import { renderRouter } from 'expo-router/testing-library';
+
+import { useSession } from '@/lib/account/session-store';
+import { ServicesContext } from '@/lib/services/services-context';
+import { INITIAL_SETTINGS } from '@/lib/settings/settings-schema';
+import { useSettings } from '@/lib/settings/settings-store';
+import { saveRecord } from '@/lib/storage/records';
+import { dismissToast } from '@/lib/toast/toast-store';
+
+import { createTestServices } from './test-services';
+
+/**
+ * Renders the real routes at `url` under fake timers, and returns the services.
+ * `records` maps a record kind to the guest records to store first: `{ profile: [buildProfile()] }`.
+ */
+export async function renderApp(
+  url,
+  { records = {}, settings = {}, services: overrides = {}, user = null } = {},
+) {
+  const services = createTestServices(overrides);
+  await services.store.write(async (database) => {
+    for (const [kind, contents] of Object.entries(records)) {
+      for (const content of contents) await saveRecord(database, kind, content, null);
+    }
+  });
+  await useSettings.setState({ ...INITIAL_SETTINGS, hasOnboarded: true, ...settings });
+  await useSession.setState({ user });
+  dismissToast();
+
+  renderRouter('./app', {
+    initialUrl: url,
+    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+  });
+  return services;
+}

@@ -1,0 +1,42 @@
+import { randomUUID } from 'node:crypto';
+
+import { createMemoryStore } from './memory-store';
+
+export function createMemoryTokenStore(token = null) {
+  return {
+    getToken: async () => token,
+    setToken: async (newToken) => void (token = newToken),
+    deleteToken: async () => void (token = null),
+  };
+}
+
+export function createTestServices(overrides = {}) {
+  return {
+    store: createMemoryStore(),
+    createId: randomUUID,
+    tokenStore: createMemoryTokenStore(),
+    location: { getCurrentLocation: jest.fn(async () => ({ status: 'denied' })) },
+    pdfExporter: { sharePdf: jest.fn(async () => {}) },
+    clipboard: { copyText: jest.fn(async () => {}) },
+    files: {
+      shareJsonFile: jest.fn(async () => {}),
+      pickFile: jest.fn(async () => null),
+      deleteCachedFiles: jest.fn(async () => {}),
+    },
+    reminders: {
+      isSupported: true,
+      hasPermission: jest.fn(async () => true),
+      requestPermission: jest.fn(async () => true),
+      scheduleReminder: jest.fn(async () => {}),
+      cancelReminder: jest.fn(async () => {}),
+      subscribeToTaps: jest.fn(() => () => {}),
+    },
+    connectivity: {
+      subscribe(listener) {
+        listener(true);
+        return () => {};
+      },
+    },
+    ...overrides,
+  };
+}
