@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+
+import { TaravaliMark } from './TaravaliMark';
+
+/** The mark with the two-tone name. As a logo, it keeps its size when text is enlarged. */
+export function Wordmark(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('app.name')}
+      className="flex-row items-center gap-[10px]"
+    >
+      <TaravaliMark size={38} />
+      <Text allowFontScaling={false} className="pt-[3px] font-strong text-[20px] text-foreground">
+        <Text className="text-accent">{t('app.nameStart')}</Text>
+        {t('app.nameEnd')}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { mergeClasses } from '@/lib/theme/merge-classes';
+
+export function Card({ className, ...props }: ViewProps): ReactElement {
+  return (
+    <View
+      className={mergeClasses('gap-3 rounded-card border border-border bg-card p-4', className)}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { mergeClasses } from '@/lib/theme/merge-classes';
+
+import { Text } from './Text';
+
+export interface ChipOption<Value> {
+  value: Value;
+  label: string;
+}
+
+interface Props<Value> {
+  /** The group's accessible name; it is not displayed. */
+  label: string;
+  options: readonly ChipOption<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+  /** Use `tab` for chips that switch the content below, and `radio` for chips that set a value. */
+  role?: 'radio' | 'tab';
+}
+
+export function ChipGroup<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  role = 'radio',
+}: Props<Value>): ReactElement {
+  const isTabList = role === 'tab';
+  return (
+    <View
+      role={isTabList ? 'tablist' : 'radiogroup'}
+      aria-label={label}
+      className={mergeClasses(
+        'flex-row flex-wrap',
+        isTabList ? 'gap-x-[2px] xs:gap-x-2' : 'gap-x-2',
+      )}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={option.value}
+            role={role}
+            aria-selected={isTabList ? isSelected : undefined}
+            aria-checked={isTabList ? undefined : isSelected}
+            onPress={() => onChange(option.value)}
+            className={mergeClasses(
+              'min-h-target min-w-target max-w-full justify-center py-1 active:opacity-70',
+              isTabList && 'grow',
+            )}
+          >
+            <View
+              className={mergeClasses(
+                'rounded-full border pb-[6px] pt-[8px]',
+                isTabList ? 'px-1' : 'px-3.5',
+                isSelected ? 'border-accent bg-accent' : 'border-border bg-card',
+              )}
+            >
+              <Text
+                variant="label"
+                className={mergeClasses('text-center', isSelected ? 'text-onAccent' : 'text-muted')}
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Modal, View } from 'react-native';
+
+import { ThemeScope } from './ThemeScope';
+
+interface Props extends PropsWithChildren {
+  label: string;
+  onClose: () => void;
+}
+
+/** A dialog over a scrim. The scrim, Escape and Android's back button all close it. */
+export function ModalLayer({ label, onClose, children }: Props): ReactElement {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      {/* On the web a modal renders outside the root element and its colour variables. */}
+      <ThemeScope>
+        <View
+          aria-hidden
+          className="absolute inset-0 bg-scrim"
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        {children}
+      </ThemeScope>
+    </Modal>
+  );
+}

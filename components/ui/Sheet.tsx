@@ -1,0 +1,73 @@
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_WIDTHS, MIN_SCREEN_WIDTHS, SPACING } from '@/lib/theme/tokens';
+
+import { IconAction } from './IconAction';
+import { KeyboardAvoidingView } from './keyboard';
+import { ModalLayer } from './ModalLayer';
+import { SlideIn } from './SlideIn';
+import { Text } from './Text';
+
+interface Props extends PropsWithChildren {
+  title: string;
+  onClose: () => void;
+  /** Actions that stay visible under the scrolling content. */
+  footer?: ReactNode;
+  /** Set to false when the content is a list that scrolls itself. */
+  isScrollable?: boolean;
+}
+
+/** A bottom sheet, centred on tablets. It is open for as long as it is rendered. */
+export function Sheet({
+  title,
+  onClose,
+  footer,
+  isScrollable = true,
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isCentered = useWindowDimensions().width >= MIN_SCREEN_WIDTHS.md;
+  const marginTop = insets.top + SPACING.gutter * 2;
+  return (
+    <ModalLayer label={title} onClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.container,
+          { marginTop, justifyContent: isCentered ? 'center' : 'flex-end' },
+        ]}
+      >
+        <SlideIn from="bottom" style={{ flexShrink: 1, width: '100%', maxWidth: MAX_WIDTHS.sheet }}>
+          <View
+            onAccessibilityEscape={onClose}
+            className="shrink rounded-t-sheet border border-border bg-card md:mb-8 md:rounded-b-sheet"
+            style={{ paddingBottom: isCentered ? 0 : insets.bottom }}
+          >
+            <View className="flex-row items-center gap-2 border-b border-border py-1.5 pl-4 pr-1.5">
+              <Text variant="heading" className="flex-1">
+                {title}
+              </Text>
+              <IconAction icon="close-outline" label={t('actions.close')} onPress={onClose} />
+            </View>
+            {isScrollable ? (
+              <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+                <View className="gap-3 p-4">{children}</View>
+              </ScrollView>
+            ) : (
+              children
+            )}
+            {footer ? <View className="gap-2 border-t border-border p-4">{footer}</View> : null}
+          </View>
+        </SlideIn>
+      </KeyboardAvoidingView>
+    </ModalLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
+});

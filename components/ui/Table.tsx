@@ -1,0 +1,68 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { mergeClasses } from '@/lib/theme/merge-classes';
+
+import { Text } from './Text';
+
+export interface ColumnDefinition<Row> {
+  header: string;
+  /** Share of the table's width, relative to the other columns. Defaults to 1. */
+  flex?: number;
+  align?: 'flex-start' | 'center' | 'flex-end';
+  renderCell: (row: Row) => ReactNode;
+}
+
+interface Props<Row> {
+  label: string;
+  columns: ColumnDefinition<Row>[];
+  rows: readonly Row[];
+  getRowKey: (row: Row) => string | number;
+  isRowHighlighted?: (row: Row) => boolean;
+}
+
+const TABLE_ROW_CLASSES = 'flex-row items-center gap-1.5 px-3 py-2';
+
+export function Table<Row>({
+  label,
+  columns,
+  rows,
+  getRowKey,
+  isRowHighlighted,
+}: Props<Row>): ReactElement {
+  const cellStyles = columns.map(({ flex = 1, align }) => ({ flex, alignItems: align }));
+  return (
+    <View
+      role="table"
+      aria-label={label}
+      className="overflow-hidden rounded-card border border-border bg-card"
+    >
+      <View role="row" className={mergeClasses(TABLE_ROW_CLASSES, 'bg-accentTint')}>
+        {columns.map((column, columnIndex) => (
+          <View key={column.header} role="columnheader" style={cellStyles[columnIndex]}>
+            <Text variant="caption" className="font-strong text-accent">
+              {column.header}
+            </Text>
+          </View>
+        ))}
+      </View>
+      {rows.map((row, rowIndex) => (
+        <View
+          key={getRowKey(row)}
+          role="row"
+          className={mergeClasses(
+            TABLE_ROW_CLASSES,
+            rowIndex % 2 === 1 ? 'bg-stripe' : 'bg-card',
+            isRowHighlighted?.(row) && 'bg-actionTint',
+          )}
+        >
+          {columns.map((column, columnIndex) => (
+            <View key={column.header} role="cell" style={cellStyles[columnIndex]}>
+              {column.renderCell(row)}
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { mergeClasses } from '@/lib/theme/merge-classes';
+
+const VARIANT_CLASSES = {
+  display: 'font-strong text-display text-foreground',
+  title: 'font-strong text-title text-foreground',
+  heading: 'font-strong text-heading text-foreground',
+  subheading: 'font-strong text-prose text-foreground',
+  prose: 'font-regular text-prose text-foreground',
+  body: 'font-regular text-body text-foreground',
+  label: 'font-strong text-body text-foreground',
+  muted: 'font-regular text-body text-muted',
+  caption: 'font-regular text-caption text-muted',
+  eyebrow: 'font-strong text-caption uppercase tracking-[0.6px] text-muted',
+  mono: 'font-mono text-body text-foreground',
+};
+
+type TextVariant = keyof typeof VARIANT_CLASSES;
+
+const HEADING_LEVELS: Partial<Record<TextVariant, number>> = { title: 1, heading: 2 };
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+}
+
+export function Text({ variant = 'body', className, ...props }: TextProps): ReactElement {
+  const headingLevel = HEADING_LEVELS[variant];
+  return (
+    <NativeText
+      role={headingLevel ? 'heading' : undefined}
+      aria-level={headingLevel}
+      className={mergeClasses(VARIANT_CLASSES[variant], className)}
+      {...props}
+    />
+  );
+}

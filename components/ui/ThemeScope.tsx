@@ -1,0 +1,27 @@
+import { vars } from 'nativewind';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { PALETTES, type Palette } from '@/lib/theme/tokens';
+import { useResolvedColorScheme } from '@/lib/theme/use-palette';
+
+function createColorVariables(palette: Palette): ReturnType<typeof vars> {
+  return vars(
+    Object.fromEntries(Object.entries(palette).map(([token, color]) => [`--${token}`, color])),
+  );
+}
+
+const COLOR_VARIABLES = {
+  light: createColorVariables(PALETTES.light),
+  dark: createColorVariables(PALETTES.dark),
+};
+
+/** Defines the variables behind Tailwind's colour classes for its descendants. */
+export function ThemeScope({ children }: PropsWithChildren): ReactElement {
+  const scheme = useResolvedColorScheme();
+  return (
+    <View className="flex-1" style={COLOR_VARIABLES[scheme]}>
+      {children}
+    </View>
+  );
+}

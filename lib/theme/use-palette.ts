@@ -1,0 +1,17 @@
+import { useColorScheme } from 'react-native';
+
+import { useSettings } from '@/lib/settings/settings-store';
+
+import { PALETTES, type ColorScheme, type Palette } from './tokens';
+
+export function useResolvedColorScheme(): ColorScheme {
+  const theme = useSettings((settings) => settings.theme);
+  const systemScheme = useColorScheme();
+  if (theme !== 'system') return theme;
+  return systemScheme === 'dark' ? 'dark' : 'light';
+}
+
+/** Colour values for props that take no class name, such as SVG fills. */
+export function usePalette(): Palette {
+  return PALETTES[useResolvedColorScheme()];
+}
