@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import { RootNavigator } from '@/components/navigation/RootNavigator';
+import { QueryProvider } from '@/components/startup/QueryProvider';
+import { StartupGate } from '@/components/startup/StartupGate';
+import { KeyboardProvider } from '@/components/ui/keyboard';
+import { ThemeScope } from '@/components/ui/ThemeScope';
+import { ToastHost } from '@/components/ui/ToastHost';
+
+export { CrashScreen as ErrorBoundary } from '@/components/errors/CrashScreen';
+
+export default function AppLayout(): ReactElement {
+  return (
+    <KeyboardProvider>
+      <QueryProvider>
+        <StartupGate>
+          <ThemeScope>
+            <RootNavigator />
+            <ToastHost />
+          </ThemeScope>
+        </StartupGate>
+      </QueryProvider>
+    </KeyboardProvider>
+  );
+}

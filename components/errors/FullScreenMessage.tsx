@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { Wordmark } from '@/components/branding/Wordmark';
+import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
+import { ThemeScope } from '@/components/ui/ThemeScope';
+
+/** Depends on no provider, so that it also renders when start-up has failed. */
+export function FullScreenMessage(props: EmptyStateProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ThemeScope>
+      <ScrollView
+        role="main"
+        className="bg-page"
+        contentContainerClassName="grow justify-center px-gutter py-16"
+      >
+        <View className="w-full max-w-sheet gap-6 self-center">
+          <View role="heading" aria-label={t('app.name')} className="items-center">
+            <Wordmark />
+          </View>
+          <EmptyState {...props} />
+        </View>
+      </ScrollView>
+    </ThemeScope>
+  );
+}

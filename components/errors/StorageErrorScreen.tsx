@@ -1,0 +1,21 @@
+import { reloadAppAsync } from 'expo';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FullScreenMessage } from './FullScreenMessage';
+
+/** Browsers raise this error when another tab holds the database's file handle. */
+const FILE_LOCKED_ERROR_NAME = 'NoModificationAllowedError';
+
+export function StorageErrorScreen({ error }: { error: Error }): ReactElement {
+  const { t } = useTranslation();
+  const cause = error.message.includes(FILE_LOCKED_ERROR_NAME) ? 'secondTab' : 'storage';
+  return (
+    <FullScreenMessage
+      icon="albums-outline"
+      title={t(`errors.${cause}Title`)}
+      message={t(`errors.${cause}Message`)}
+      action={{ label: t('errors.reload'), onPress: () => reloadAppAsync() }}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { useState, type ReactElement } from 'react';
+import { Platform, View } from 'react-native';
+import { enableScreens } from 'react-native-screens';
+
+import { TabBarHeightContext } from '@/components/ui/use-bottom-inset';
+
+import { MainHeader } from './MainHeader';
+import { TabPill } from './TabPill';
+
+// Off by default on the web, where inactive tabs would otherwise stay reachable by keyboard.
+if (Platform.OS === 'web') enableScreens();
+
+/** The header and the floating tab bar around every top-level screen. */
+export function MainFrame(): ReactElement {
+  const [tabBarHeight, setTabBarHeight] = useState(0);
+  return (
+    <View className="flex-1">
+      <MainHeader />
+      <View role="main" className="flex-1">
+        <TabBarHeightContext value={tabBarHeight}>
+          <Tabs
+            backBehavior="history"
+            tabBar={() => null}
+            screenOptions={{ headerShown: false, freezeOnBlur: true }}
+          />
+        </TabBarHeightContext>
+      </View>
+      <TabPill onHeightChange={setTabBarHeight} />
+    </View>
+  );
+}

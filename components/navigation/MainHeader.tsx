@@ -1,0 +1,44 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+
+import { ProfileAvatar } from '@/components/profiles/ProfileAvatar';
+import { IconAction } from '@/components/ui/IconAction';
+import { useActiveProfile } from '@/lib/profiles/use-birth-profiles';
+
+import { Wordmark } from '@/components/branding/Wordmark';
+
+import { HeaderBar } from './HeaderBar';
+import { ProfileSwitcherSheet } from './ProfileSwitcherSheet';
+import { TileDrawer } from './TileDrawer';
+
+export function MainHeader(): ReactElement {
+  const { t } = useTranslation();
+  const [openOverlay, setOpenOverlay] = useState<'drawer' | 'profiles' | null>(null);
+  const name = useActiveProfile().data?.name;
+  const closeOverlay = (): void => setOpenOverlay(null);
+  return (
+    <>
+      <HeaderBar>
+        <IconAction
+          icon="menu-outline"
+          label={t('navigation.openMenu')}
+          onPress={() => setOpenOverlay('drawer')}
+        />
+        <Wordmark />
+        <Pressable
+          role="button"
+          aria-label={
+            name ? t('profileSwitcher.openWithName', { name }) : t('profileSwitcher.open')
+          }
+          onPress={() => setOpenOverlay('profiles')}
+          className="h-target w-target items-center justify-center active:opacity-60"
+        >
+          <ProfileAvatar name={name} />
+        </Pressable>
+      </HeaderBar>
+      {openOverlay === 'drawer' && <TileDrawer onClose={closeOverlay} />}
+      {openOverlay === 'profiles' && <ProfileSwitcherSheet onClose={closeOverlay} />}
+    </>
+  );
+}

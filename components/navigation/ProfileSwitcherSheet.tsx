@@ -1,0 +1,55 @@
+import type { Href } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ProfileRadioList } from '@/components/profiles/ProfileRadioList';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { useActiveProfile } from '@/lib/profiles/use-birth-profiles';
+import { updateSettings } from '@/lib/settings/settings-store';
+
+import { openRoute } from './open-route';
+
+export function ProfileSwitcherSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const activeProfile = useActiveProfile().data;
+
+  function closeAndOpenRoute(href: Href): void {
+    onClose();
+    openRoute(href);
+  }
+
+  const actions = (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        className="max-w-full grow"
+        variant="secondary"
+        label={t('profileSwitcher.manage')}
+        onPress={() => closeAndOpenRoute('/profiles')}
+      />
+      <Button
+        className="max-w-full grow"
+        label={t('profileSwitcher.add')}
+        onPress={() => closeAndOpenRoute('/profile/new')}
+      />
+    </View>
+  );
+  return (
+    <Sheet
+      title={t('profileSwitcher.open')}
+      onClose={onClose}
+      footer={actions}
+      isScrollable={false}
+    >
+      <ProfileRadioList
+        label={t('navigation.profiles')}
+        selectedId={activeProfile?.id}
+        onSelect={(profile) => {
+          void updateSettings({ activeProfileId: profile.id });
+          onClose();
+        }}
+      />
+    </Sheet>
+  );
+}

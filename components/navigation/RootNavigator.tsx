@@ -1,0 +1,34 @@
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useSettings } from '@/lib/settings/settings-store';
+import { applySystemTheme } from '@/lib/theme/apply-system-theme';
+import { usePalette, useResolvedColorScheme } from '@/lib/theme/use-palette';
+
+export function RootNavigator(): ReactElement {
+  const theme = useSettings((settings) => settings.theme);
+  const isDark = useResolvedColorScheme() === 'dark';
+  const background = usePalette().page;
+  const insets = useSafeAreaInsets();
+  const navigationTheme = useMemo(
+    () => ({ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background } }),
+    [isDark, background],
+  );
+
+  useEffect(() => applySystemTheme(theme, background), [theme, background]);
+
+  return (
+    <ThemeProvider value={navigationTheme}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <View
+        className="flex-1 bg-page"
+        style={{ paddingLeft: insets.left, paddingRight: insets.right }}
+      >
+        <Stack screenOptions={{ headerShown: false }} />
+      </View>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,70 @@
+import { usePathname } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { mergeClasses } from '@/lib/theme/merge-classes';
+import { usePalette } from '@/lib/theme/use-palette';
+
+import { TAB_DESTINATIONS } from './destinations';
+import { openRoute } from './open-route';
+
+export function TabPill({
+  onHeightChange,
+}: {
+  onHeightChange: (height: number) => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const pathname = usePathname();
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      role="navigation"
+      aria-label={t('navigation.main')}
+      onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
+      className="absolute bottom-0 w-full max-w-column self-center px-[8px] xs:px-[12px]"
+      style={{ paddingBottom: Math.max(insets.bottom, 8) }}
+    >
+      <View
+        role="tablist"
+        className="flex-row rounded-bar border border-border bg-card p-[4px]"
+        style={{ boxShadow: `0 6px 16px ${palette.shadow}` }}
+      >
+        {TAB_DESTINATIONS.map(({ name, icon }) => {
+          const isActive = pathname === `/${name}`;
+          return (
+            <Pressable
+              key={name}
+              role="tab"
+              aria-label={t(`navigation.${name}`)}
+              aria-selected={isActive}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={t(`navigation.${name}`)}
+              onPress={() => openRoute(`/${name}`)}
+              className={mergeClasses(
+                'min-h-[52px] min-w-target grow items-center justify-center gap-[2px] rounded-[20px] px-[2px] active:opacity-60',
+                isActive ? 'bg-actionTint' : 'bg-card',
+              )}
+            >
+              <Icon name={icon} color={isActive ? 'actionText' : 'muted'} />
+              {/* Five labels share one row, so they keep their size as in the system tab bars. */}
+              <Text
+                allowFontScaling={false}
+                className={mergeClasses(
+                  'font-strong text-[12px] leading-[16px]',
+                  isActive ? 'text-actionText' : 'text-muted',
+                )}
+              >
+                {t(`navigation.${name}`)}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,18 @@
+import { router, type Href } from 'expo-router';
+
+import { DRAWER_DESTINATIONS, TAB_DESTINATIONS } from './destinations';
+
+const TOP_LEVEL_PATHS = [...TAB_DESTINATIONS, ...DRAWER_DESTINATIONS].map(({ name }) => `/${name}`);
+
+/** Opens any route. For a top-level route it first dismisses the detail screens above the tabs. */
+export function openRoute(href: Href): void {
+  const pathname = typeof href === 'string' ? href.split('?')[0] : href.pathname;
+  if (TOP_LEVEL_PATHS.includes(pathname) && router.canDismiss()) router.dismissAll();
+  router.navigate(href);
+}
+
+/** A deep link has no history, so Back falls back to the start route. */
+export function navigateBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { FlatList, Pressable } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { ROW_CLASSES, RowContent } from '@/components/ui/RowContent';
+import type { BirthProfile } from '@/lib/contract/records';
+import { formatCalendarDate } from '@/lib/i18n/format-date';
+import { useBirthProfiles } from '@/lib/profiles/use-birth-profiles';
+
+import { ProfileAvatar } from './ProfileAvatar';
+
+interface Props {
+  label: string;
+  selectedId: string | undefined;
+  onSelect: (profile: BirthProfile) => void;
+}
+
+export function ProfileRadioList({ label, selectedId, onSelect }: Props): ReactElement {
+  return (
+    <QueryContent query={useBirthProfiles()}>
+      {(profiles) => (
+        <FlatList
+          role="radiogroup"
+          aria-label={label}
+          data={profiles}
+          renderItem={({ item: profile }) => (
+            <Pressable
+              role="radio"
+              aria-checked={profile.id === selectedId}
+              onPress={() => onSelect(profile)}
+              className={ROW_CLASSES}
+            >
+              <ProfileAvatar name={profile.name} />
+              <RowContent
+                label={profile.name}
+                description={formatCalendarDate(profile.birthDate, 'long')}
+              />
+              {profile.id === selectedId && <Icon name="checkmark-circle" size={22} />}
+            </Pressable>
+          )}
+        />
+      )}
+    </QueryContent>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import type { SavedItem } from '@/lib/contract/records';
+import { useLocalMutation } from '@/lib/query/use-local-mutation';
+import { useLocalQuery } from '@/lib/query/use-local-query';
+import { addSavedItem, isItemSaved } from '@/lib/saved/saved-repository';
+import { useDeleteSavedItem } from '@/lib/saved/use-delete-saved-item';
+import { useServices } from '@/lib/services/services-context';
+import { savedItems } from '@/lib/storage/schema';
+
+/** Adds an item to Saved, or removes it when it is already there. */
+export function SaveToggle({ item }: { item: Omit<SavedItem, 'id' | 'savedAt'> }): ReactElement {
+  const { t } = useTranslation(['saved', 'common']);
+  const { createId } = useServices();
+  const { data: isSaved } = useLocalQuery({
+    key: ['is-saved', item.refId],
+    tables: [savedItems],
+    read: (database, userId) => isItemSaved(database, item.refId, userId),
+  });
+  const addition = useLocalMutation(addSavedItem);
+  const deleteItem = useDeleteSavedItem();
+
+  function toggleItem(): void {
+    if (isSaved) deleteItem(item.refId);
+    else addition.mutate({ ...item, id: createId(), savedAt: new Date().toISOString() });
+  }
+
+  return (
+    <Button
+      variant="plain"
+      icon={isSaved ? 'bookmark' : 'bookmark-outline'}
+      label={isSaved ? t('saved') : t('common:actions.save')}
+      aria-label={t(isSaved ? 'unsaveItem' : 'saveItem', { title: item.title })}
+      onPress={toggleItem}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import type { Href } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { openRoute } from '@/components/navigation/open-route';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconAction } from '@/components/ui/IconAction';
+import { Text } from '@/components/ui/Text';
+import type { SavedItem } from '@/lib/contract/records';
+import { formatDeviceTime } from '@/lib/i18n/format-date';
+
+import { SourceBadge } from './SourceBadge';
+
+export function SavedItemCard({
+  item,
+  onDelete,
+}: {
+  item: SavedItem;
+  onDelete: () => void;
+}): ReactElement {
+  const { t } = useTranslation('saved');
+  return (
+    <Card className="mt-3 gap-2 pb-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <SourceBadge source={item.sourceType} />
+        <Text variant="caption">{formatDeviceTime(new Date(item.savedAt), 'medium')}</Text>
+      </View>
+      <Text variant="heading">{item.title}</Text>
+      <Text variant="prose" selectable>
+        {item.text}
+      </Text>
+      <View className="-mx-2 flex-row items-center justify-between">
+        <Button
+          variant="plain"
+          className="shrink"
+          icon="arrow-redo-outline"
+          label={t('open')}
+          aria-label={t('openItem', { title: item.title })}
+          onPress={() => openRoute(item.refId as Href)}
+        />
+        <IconAction
+          icon="trash-outline"
+          color="muted"
+          label={t('deleteItem', { title: item.title })}
+          onPress={onDelete}
+        />
+      </View>
+    </Card>
+  );
+}

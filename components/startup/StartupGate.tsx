@@ -1,0 +1,36 @@
+import { FiraCode_400Regular } from '@expo-google-fonts/fira-code/400Regular';
+import { NotoSansDevanagari_400Regular } from '@expo-google-fonts/noto-sans-devanagari/400Regular';
+import { NotoSansDevanagari_600SemiBold } from '@expo-google-fonts/noto-sans-devanagari/600SemiBold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+
+import { StorageErrorScreen } from '@/components/errors/StorageErrorScreen';
+import { useStartupState } from '@/lib/startup/use-startup-state';
+import { FONT_FAMILIES } from '@/lib/theme/tokens';
+
+const FONT_ASSETS = {
+  [FONT_FAMILIES.regular]: NotoSansDevanagari_400Regular,
+  [FONT_FAMILIES.strong]: NotoSansDevanagari_600SemiBold,
+  [FONT_FAMILIES.mono]: FiraCode_400Regular,
+  ...Ionicons.font,
+};
+
+void preventAutoHideAsync();
+
+/** Keeps the splash screen up until fonts, settings and the database are ready. */
+export function StartupGate({ children }: PropsWithChildren): ReactNode {
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const startup = useStartupState();
+  // A font failure is not fatal: the system font takes over.
+  const isSettled = startup.status !== 'pending' && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    if (isSettled) hide();
+  }, [isSettled]);
+
+  if (!isSettled) return null;
+  if (startup.status === 'failed') return <StorageErrorScreen error={startup.error} />;
+  return children;
+}

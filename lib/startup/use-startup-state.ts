@@ -1,0 +1,29 @@
+import { getLocales } from 'expo-localization';
+import { useEffect, useState } from 'react';
+
+import { useSession } from '@/lib/account/session-store';
+import { i18n } from '@/lib/i18n/i18n';
+import { useServices } from '@/lib/services/services-context';
+import { useSettings } from '@/lib/settings/settings-store';
+
+type StartupState = { status: 'pending' | 'ready' } | { status: 'failed'; error: Error };
+
+/** Opens the database and restores the persisted stores. */
+export function useStartupState(): StartupState {
+  const { store } = useServices();
+  const [state, setState] = useState<StartupState>({ status: 'pending' });
+
+  useEffect(() => {
+    Promise.all([
+      store.open(),
+      useSettings.persist.rehydrate(),
+      useSession.persist.rehydrate(),
+      i18n.changeLanguage(getLocales()[0].languageTag),
+    ]).then(
+      () => setState({ status: 'ready' }),
+      (error: Error) => setState({ status: 'failed', error }),
+    );
+  }, [store]);
+
+  return state;
+}

@@ -1,0 +1,8 @@
+export async function openTab(page, name) {
+  await page.getByRole('navigation').getByRole('tab', { name }).click();
+}
+
+export async function openDrawerTile(page, name) {
+  await page.getByRole('button', { name: 'Open menu' }).click();
+  await page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+}

@@ -1,0 +1,27 @@
+import { addSavedItem, selectSavedItems } from '@/lib/saved/saved-repository';
+import { saveRecord } from '@/lib/storage/records';
+import { savedItems } from '@/lib/storage/schema';
+import { createMemoryStore } from '@/test/support/memory-store';
+import { buildSavedItem } from '@/test/support/records';
+
+const refId = '/guidance/career?prompt=1';
+
+test('saving twice stores one item with the first text', async () => {
+  const rows = await createMemoryStore().write(async (database) => {
+    await addSavedItem(database, buildSavedItem({ refId, text: 'First' }), null);
+    await addSavedItem(database, buildSavedItem({ refId, text: 'Second' }), null);
+    return database.select().from(savedItems);
+  });
+
+  expect(rows).toMatchObject([{ text: 'First' }]);
+});
+
+test('an item that two devices saved is listed once', async () => {
+  const items = await createMemoryStore().write(async (database) => {
+    await saveRecord(database, 'saved', buildSavedItem({ refId }), 'user-1');
+    await saveRecord(database, 'saved', buildSavedItem({ refId }), 'user-1');
+    return selectSavedItems(database, { source: 'all', offset: 0 }, 'user-1');
+  });
+
+  expect(items).toHaveLength(1);
+});
