@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 interface SessionState {
-  /** The signed-in user. The token itself is kept in the TokenStore. */
+  /** The signed-in user. The token itself is kept in the TokenStorage. */
   user: { uid: string; email: string; createdAt: string } | null;
 }
 

@@ -10,7 +10,7 @@ import { location } from './location';
 import { pdfExporter } from './pdf-exporter';
 import { reminders } from './reminders';
 import { sqliteDriver } from './sqlite-driver';
-import { tokenStore } from './token-store';
+import { tokenStorage } from './token-storage';
 
 async function copyText(text: string): Promise<void> {
   const isCopied = await setStringAsync(text);
@@ -24,7 +24,7 @@ export function createDeviceServices(): DeviceServices {
     pdfExporter,
     files,
     reminders,
-    tokenStore,
+    tokenStorage,
     connectivity,
     clipboard: { copyText },
     createId: randomUUID,

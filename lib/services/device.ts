@@ -47,7 +47,7 @@ export interface ReminderScheduler {
   subscribeToTaps(listener: () => void): Unsubscribe;
 }
 
-export interface TokenStore {
+export interface TokenStorage {
   getToken(): Promise<string | null>;
   setToken(token: string): Promise<void>;
   deleteToken(): Promise<void>;
@@ -68,7 +68,7 @@ export interface DeviceServices {
   pdfExporter: PdfExporter;
   files: FileService;
   reminders: ReminderScheduler;
-  tokenStore: TokenStore;
+  tokenStorage: TokenStorage;
   connectivity: ConnectivityMonitor;
   clipboard: ClipboardService;
   /** Returns a random UUID. */

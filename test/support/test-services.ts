@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createMemoryStore } from './memory-store';
 
-export function createMemoryTokenStore(token = null) {
+export function createMemoryTokenStorage(token = null) {
   return {
     getToken: async () => token,
     setToken: async (newToken) => void (token = newToken),
@@ -14,7 +14,7 @@ export function createTestServices(overrides = {}) {
   return {
     store: createMemoryStore(),
     createId: randomUUID,
-    tokenStore: createMemoryTokenStore(),
+    tokenStorage: createMemoryTokenStorage(),
     location: { getCurrentLocation: jest.fn(async () => ({ status: 'denied' })) },
     pdfExporter: { sharePdf: jest.fn(async () => {}) },
     clipboard: { copyText: jest.fn(async () => {}) },

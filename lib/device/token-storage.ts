@@ -1,10 +1,10 @@
 import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 
-import type { TokenStore } from '@/lib/services/device';
+import type { TokenStorage } from '@/lib/services/device';
 
 const TOKEN_KEY = 'taravali.token';
 
-export const tokenStore: TokenStore = {
+export const tokenStorage: TokenStorage = {
   getToken: () => getItemAsync(TOKEN_KEY),
   setToken: (token) => setItemAsync(TOKEN_KEY, token),
   deleteToken: () => deleteItemAsync(TOKEN_KEY),
