@@ -1,0 +1,73 @@
+import { z } from 'zod';
+
+import { MAX_LABEL_LENGTH, MAX_TEXT_LENGTH } from './records';
+
+/** A reply fails after this long without text, before its first chunk or between two. */
+export const REPLY_TIMEOUT_MS = 30_000;
+export const MAX_HISTORY_MESSAGE_COUNT = 100;
+
+/** Limits in characters. `history` bounds the sum of the history's texts. */
+const maxLengthsSchema = z.object({ text: z.int(), chartContext: z.int(), history: z.int() });
+export type MaxLengths = z.infer<typeof maxLengthsSchema>;
+export const DEFAULT_MAX_LENGTHS: MaxLengths = { text: 2000, chartContext: 2000, history: 12_000 };
+
+const label = z.string().min(1).max(MAX_LABEL_LENGTH);
+const connectionShape = { provider: label, model: label };
+
+export const chatStatusSchema = z.discriminatedUnion('available', [
+  z.object({ available: z.literal(true), ...connectionShape, maxLengths: maxLengthsSchema }),
+  z.object({ available: z.literal(false), reason: z.enum(['no_provider', 'server_limit']) }),
+]);
+export type ChatStatus = z.infer<typeof chatStatusSchema>;
+export type ChatConnection = Extract<ChatStatus, { available: true }>;
+
+const historyMessageSchema = z.object({
+  role: z.enum(['user', 'assistant']),
+  text: z.string().min(1),
+});
+export type HistoryMessage = z.infer<typeof historyMessageSchema>;
+
+export const chatRequestSchema = z.object({
+  conversationId: z.uuid(),
+  text: z.string().trim().min(1),
+  /** The provider and model that the user reviewed. The server refuses any others. */
+  ...connectionShape,
+  chartContext: z.string().optional(),
+  history: z.array(historyMessageSchema).max(MAX_HISTORY_MESSAGE_COUNT).optional(),
+});
+export type ChatRequest = z.infer<typeof chatRequestSchema>;
+
+export const replyErrorReasonSchema = z.enum([
+  'provider_error',
+  'provider_busy',
+  'refused',
+  'empty_reply',
+  'timeout',
+]);
+export type ReplyErrorReason = z.infer<typeof replyErrorReasonSchema>;
+
+/** The server-sent events of `POST /chat/stream`: start, any number of text, then done or error. */
+export const chatEventSchema = z.discriminatedUnion('event', [
+  z.object({ event: z.literal('start'), data: z.object(connectionShape) }),
+  z.object({ event: z.literal('text'), data: z.object({ text: z.string() }) }),
+  z.object({ event: z.literal('done'), data: z.object({ truncated: z.boolean() }) }),
+  z.object({ event: z.literal('error'), data: z.object({ reason: replyErrorReasonSchema }) }),
+]);
+export type ChatEvent = z.infer<typeof chatEventSchema>;
+
+export const replyReportSchema = z.object({
+  text: z.string().min(1).max(MAX_TEXT_LENGTH),
+  ...connectionShape,
+});
+export type ReplyReport = z.infer<typeof replyReportSchema>;
+
+export interface ReplyStreamOptions {
+  /** Aborting closes the connection and rejects the pending call. */
+  signal: AbortSignal;
+  onText: (text: string) => void;
+}
+
+export interface ReplyResult {
+  /** True when the provider ended the reply at its output limit. */
+  truncated: boolean;
+}

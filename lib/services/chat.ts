@@ -1,0 +1,34 @@
+import type {
+  ChatRequest,
+  ChatStatus,
+  ReplyErrorReason,
+  ReplyReport,
+  ReplyResult,
+  ReplyStreamOptions,
+} from '@/lib/contract/chat';
+
+export type ChatFailureReason =
+  | ReplyErrorReason
+  | 'no_connection'
+  | 'no_provider'
+  | 'provider_changed'
+  | 'server_limit'
+  | 'rate_limited'
+  | 'too_long'
+  | 'server_error';
+
+export class ChatError extends Error {
+  readonly reason: ChatFailureReason;
+
+  constructor(reason: ChatFailureReason) {
+    super(`Chat request failed with reason ${reason}`);
+    this.reason = reason;
+  }
+}
+
+export interface ChatService {
+  getStatus(): Promise<ChatStatus>;
+  /** Resolves only for a finished reply. Any failure rejects with a ChatError. */
+  streamReply(request: ChatRequest, options: ReplyStreamOptions): Promise<ReplyResult>;
+  reportReply(report: ReplyReport): Promise<void>;
+}
