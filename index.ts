@@ -1,5 +1,7 @@
+import { createRemoteServices } from '@/lib/backend/remote-services';
+import { getServerUrl } from '@/lib/backend/server-url';
 import { createDeviceServices } from '@/lib/device/device-services';
 
 import { registerApp } from './register-app';
 
-registerApp({ ...createDeviceServices() });
+registerApp({ ...createDeviceServices(), ...createRemoteServices(getServerUrl()) });

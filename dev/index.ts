@@ -1,4 +1,7 @@
-import { registerApp } from '@/register-app';
+import { createRemoteServices } from '@/lib/backend/remote-services';
 import { createDeviceServices } from '@/lib/device/device-services';
+import { registerApp } from '@/register-app';
 
-registerApp({ ...createDeviceServices() });
+import { getDevServerUrl } from './dev-server-url';
+
+registerApp({ ...createDeviceServices(), ...createRemoteServices(getDevServerUrl()) });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createMemoryStore } from './memory-store';
+import { createTestBackend } from './test-backend';
 
 export function createMemoryTokenStorage(token = null) {
   return {
@@ -13,6 +14,7 @@ export function createMemoryTokenStorage(token = null) {
 export function createTestServices(overrides = {}) {
   return {
     store: createMemoryStore(),
+    backend: createTestBackend(),
     createId: randomUUID,
     tokenStorage: createMemoryTokenStorage(),
     location: { getCurrentLocation: jest.fn(async () => ({ status: 'denied' })) },

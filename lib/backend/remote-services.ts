@@ -1,0 +1,7 @@
+import type { RemoteServices } from '@/lib/services/services';
+
+import { createHttpBackend } from './http-backend';
+
+export function createRemoteServices(serverUrl: string | null): RemoteServices {
+  return { backend: createHttpBackend(serverUrl) };
+}

@@ -1,0 +1,26 @@
+import { BackendError } from '@/lib/services/backend';
+
+const METHOD_NAMES = [
+  'signUp',
+  'verifySignUp',
+  'resendCode',
+  'signIn',
+  'signOut',
+  'requestPasswordReset',
+  'confirmPasswordReset',
+  'changePassword',
+  'getUser',
+  'deleteAccount',
+  'pullRecords',
+  'pushRecords',
+  'searchPlaces',
+  'getSponsors',
+];
+
+/** A backend whose methods all reject as unreachable, except those in `overrides`. */
+export function createTestBackend(overrides = {}) {
+  const rejectRequest = () => Promise.reject(new BackendError('unreachable'));
+  return Object.fromEntries(
+    METHOD_NAMES.map((name) => [name, jest.fn(overrides[name] ?? rejectRequest)]),
+  );
+}
