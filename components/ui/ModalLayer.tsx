@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { Modal, View } from 'react-native';
 
 import { ThemeScope } from './ThemeScope';
+import { CloseModalLayersContext, useCloseModalLayers } from './use-close-modal-layers';
 
 interface Props extends PropsWithChildren {
   label: string;
@@ -10,6 +11,13 @@ interface Props extends PropsWithChildren {
 
 /** A dialog over a scrim. The scrim, Escape and Android's back button all close it. */
 export function ModalLayer({ label, onClose, children }: Props): ReactElement {
+  const closeOuterLayers = useCloseModalLayers();
+
+  function closeAllLayers(): void {
+    onClose();
+    closeOuterLayers();
+  }
+
   return (
     <Modal
       transparent
@@ -27,7 +35,7 @@ export function ModalLayer({ label, onClose, children }: Props): ReactElement {
           onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
         />
-        {children}
+        <CloseModalLayersContext value={closeAllLayers}>{children}</CloseModalLayersContext>
       </ThemeScope>
     </Modal>
   );

@@ -7,6 +7,8 @@ import { Text } from './Text';
 
 export interface ColumnDefinition<Row> {
   header: string;
+  /** Replaces the plain header text, for example with a glossary term. */
+  renderHeader?: () => ReactNode;
   /** Share of the table's width, relative to the other columns. Defaults to 1. */
   flex?: number;
   align?: 'flex-start' | 'center' | 'flex-end';
@@ -40,9 +42,11 @@ export function Table<Row>({
       <View role="row" className={mergeClasses(TABLE_ROW_CLASSES, 'bg-accentTint')}>
         {columns.map((column, columnIndex) => (
           <View key={column.header} role="columnheader" style={cellStyles[columnIndex]}>
-            <Text variant="caption" className="font-strong text-accent">
-              {column.header}
-            </Text>
+            {column.renderHeader?.() ?? (
+              <Text variant="caption" className="font-strong text-accent">
+                {column.header}
+              </Text>
+            )}
           </View>
         ))}
       </View>

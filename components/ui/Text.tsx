@@ -17,7 +17,7 @@ const VARIANT_CLASSES = {
   mono: 'font-mono text-body text-foreground',
 };
 
-type TextVariant = keyof typeof VARIANT_CLASSES;
+export type TextVariant = keyof typeof VARIANT_CLASSES;
 
 const HEADING_LEVELS: Partial<Record<TextVariant, number>> = { title: 1, heading: 2 };
 
