@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryContent } from '@/components/ui/QueryContent';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import type { TermId } from '@/lib/learn/ids';
+import { getTermName } from '@/lib/learn/term-names';
+import { useGlossary } from '@/lib/learn/use-learn-content';
+import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+
+import { ArticleLink } from './ArticleLink';
+
+interface Props {
+  term: TermId;
+  onClose: () => void;
+}
+
+export function DefinitionSheet({ term, onClose }: Props): ReactElement {
+  const { t } = useTranslation('learn');
+  const names = useAstrologyNames();
+  const glossaryQuery = useGlossary();
+  return (
+    <Sheet title={getTermName(term, names)} onClose={onClose}>
+      <QueryContent query={glossaryQuery} skeletonHeight={140}>
+        {({ getGlossaryEntry }) => {
+          const { otherNames, definition, articleId } = getGlossaryEntry(term, names);
+          return (
+            <>
+              {otherNames.length > 0 && <Text variant="muted">{otherNames.join(' · ')}</Text>}
+              <Text variant="prose">{definition}</Text>
+              <ArticleLink article={articleId} label={t('glossary.readMore')} />
+            </>
+          );
+        }}
+      </QueryContent>
+    </Sheet>
+  );
+}

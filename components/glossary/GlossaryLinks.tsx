@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import type { TermId } from '@/lib/learn/ids';
+import { getTermName } from '@/lib/learn/term-names';
+import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+
+import { DefinitionTrigger } from './DefinitionTrigger';
+
+interface Props {
+  terms: readonly TermId[];
+  title?: string;
+}
+
+/** A wrapping row of terms, each of which opens its definition. */
+export function GlossaryLinks({ terms, title }: Props): ReactElement {
+  const { t } = useTranslation('learn');
+  const names = useAstrologyNames();
+  return (
+    <View className="gap-1">
+      <Text variant="eyebrow">{title ?? t('glossary.linksTitle')}</Text>
+      <View className="flex-row flex-wrap gap-x-2">
+        {terms.map((term) => (
+          <DefinitionTrigger key={term} term={term}>
+            <View className="flex-row items-center gap-1.5 rounded-full border border-border bg-accentTint px-3 py-1.5">
+              <Icon name="book-outline" size={14} />
+              <Text className="shrink pt-[2px] text-accent">{getTermName(term, names)}</Text>
+            </View>
+          </DefinitionTrigger>
+        ))}
+      </View>
+    </View>
+  );
+}

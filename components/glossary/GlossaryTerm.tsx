@@ -1,0 +1,35 @@
+import type { ComponentProps, ReactElement } from 'react';
+
+import { Text } from '@/components/ui/Text';
+import type { TermId } from '@/lib/learn/ids';
+import { getTermName } from '@/lib/learn/term-names';
+import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import { usePalette } from '@/lib/theme/use-palette';
+
+import { DefinitionTrigger } from './DefinitionTrigger';
+
+interface Props extends Pick<ComponentProps<typeof Text>, 'variant' | 'className'> {
+  term: TermId;
+  /** Defaults to the term's name. */
+  label?: string;
+}
+
+/** Underlined text that opens a definition. It renders a View, so it cannot be nested in Text. */
+export function GlossaryTerm({ term, label, ...textProps }: Props): ReactElement {
+  const names = useAstrologyNames();
+  const palette = usePalette();
+  return (
+    <DefinitionTrigger term={term}>
+      <Text
+        {...textProps}
+        style={{
+          textDecorationLine: 'underline',
+          textDecorationStyle: 'dotted',
+          textDecorationColor: palette.line,
+        }}
+      >
+        {label ?? getTermName(term, names)}
+      </Text>
+    </DefinitionTrigger>
+  );
+}
