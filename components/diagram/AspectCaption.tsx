@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconAction } from '@/components/ui/IconAction';
+import { Text } from '@/components/ui/Text';
+import type { Body } from '@/lib/astrology/zodiac';
+import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+
+interface Props {
+  body: Body;
+  houses: number[];
+  onClear?: () => void;
+}
+
+export function AspectCaption({ body, houses, onClear }: Props): ReactElement {
+  const { t } = useTranslation('diagram');
+  const names = useAstrologyNames();
+  return (
+    <View className="min-h-target flex-row items-center gap-3 rounded-control bg-accentTint pl-4">
+      <View className="h-3 w-3 rotate-45 border-2 border-accent" />
+      <Text className="flex-1 pb-1 pt-1.5">
+        {t('aspects', {
+          name: names.getBodyName(body),
+          houses: houses.map(names.getOrdinal).join(', '),
+          count: houses.length,
+        })}
+      </Text>
+      {onClear && <IconAction icon="close-outline" label={t('hideAspects')} onPress={onClear} />}
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import { memo, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { BODIES, type Body } from '@/lib/astrology/zodiac';
+import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import { mergeClasses } from '@/lib/theme/merge-classes';
+
+interface Props {
+  selectedBody?: Body | null;
+  onPress?: (body: Body) => void;
+}
+
+/** The key to the abbreviations. With `onPress`, each entry is a button. */
+export const BodyKey = memo(function BodyKey({ selectedBody, onPress }: Props): ReactElement {
+  const { getBodyAbbreviation, getBodyName } = useAstrologyNames();
+
+  if (!onPress) {
+    return (
+      <View aria-hidden className="flex-row flex-wrap justify-center gap-x-3 gap-y-1">
+        {BODIES.map((body) => (
+          <Text key={body} variant="caption">
+            <Text variant="caption" className="font-strong text-foreground">
+              {getBodyAbbreviation(body)}
+            </Text>{' '}
+            {getBodyName(body)}
+          </Text>
+        ))}
+      </View>
+    );
+  }
+
+  return (
+    <View className="flex-row flex-wrap justify-center gap-1">
+      {BODIES.map((body) => (
+        <Pressable
+          key={body}
+          role="button"
+          aria-label={getBodyName(body)}
+          onPress={() => onPress(body)}
+          className={mergeClasses(
+            'min-h-target min-w-[18.8%] items-center justify-center rounded-control border pb-0.5 pt-1.5 active:opacity-60',
+            body === selectedBody ? 'border-accent bg-accentTint' : 'border-border bg-card',
+          )}
+        >
+          <Text variant="label">{getBodyAbbreviation(body)}</Text>
+          <Text variant="caption">{getBodyName(body)}</Text>
+        </Pressable>
+      ))}
+    </View>
+  );
+});

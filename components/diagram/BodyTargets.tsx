@@ -1,0 +1,36 @@
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactNode } from 'react';
+
+import type { Body } from '@/lib/astrology/zodiac';
+import { getHouseGeometry, placeLabels, type DiagramHouse, type DiagramStyle } from '@/lib/diagram';
+
+import { createBoxStyle } from './box-style';
+import { PointerTarget } from './PointerTarget';
+
+interface Props {
+  houses: DiagramHouse[];
+  chartStyle: DiagramStyle;
+  onPress: (body: Body) => void;
+}
+
+/** Shortcuts over the natal labels. BodyKey has a full-size button for each of them. */
+export const BodyTargets = memo(function BodyTargets({
+  houses,
+  chartStyle,
+  onPress,
+}: Props): ReactNode {
+  return houses
+    .flatMap((house) => placeLabels(house.labels, getHouseGeometry(house, chartStyle)))
+    .map(
+      ({ label, box }) =>
+        label.kind === 'natal' && (
+          <PointerTarget
+            key={label.body}
+            hitSlop={3}
+            onPress={() => onPress(label.body)}
+            className="rounded border-accent active:border"
+            style={createBoxStyle(box)}
+          />
+        ),
+    );
+}, isEqual);

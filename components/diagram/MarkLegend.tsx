@@ -1,0 +1,78 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { LABEL_MARKS } from '@/lib/diagram';
+import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import { mergeClasses } from '@/lib/theme/merge-classes';
+
+interface EntryProps {
+  mark: string;
+  markClassName: string;
+  meaning: string;
+}
+
+function MarkEntry({ mark, markClassName, meaning }: EntryProps): ReactElement {
+  return (
+    <View accessible className="max-w-full flex-row items-baseline gap-1">
+      <Text variant="caption" className={mergeClasses('font-strong', markClassName)}>
+        {mark}
+      </Text>
+      <Text variant="caption" className="shrink">
+        {meaning}
+      </Text>
+    </View>
+  );
+}
+
+interface Props {
+  hasRetrograde: boolean;
+  hasUncertainty: boolean;
+  hasTransits: boolean;
+}
+
+/** Explains the marks that the diagram shows. */
+export const MarkLegend = memo(function MarkLegend({
+  hasRetrograde,
+  hasUncertainty,
+  hasTransits,
+}: Props): ReactElement {
+  const { t } = useTranslation('diagram');
+  const names = useAstrologyNames();
+  return (
+    <View className="flex-row flex-wrap items-baseline justify-center gap-x-3 gap-y-1">
+      <MarkEntry
+        mark={t('legend.signRange')}
+        markClassName="text-muted"
+        meaning={t('legend.signs')}
+      />
+      <MarkEntry
+        mark={names.getBodyAbbreviation('ascendant')}
+        markClassName="text-actionText"
+        meaning={names.getBodyName('ascendant')}
+      />
+      {hasRetrograde && (
+        <MarkEntry
+          mark={LABEL_MARKS.retrograde}
+          markClassName="text-accent"
+          meaning={t('legend.retrograde')}
+        />
+      )}
+      {hasUncertainty && (
+        <MarkEntry
+          mark={LABEL_MARKS.uncertain}
+          markClassName="text-actionText"
+          meaning={t('legend.uncertain')}
+        />
+      )}
+      {hasTransits && (
+        <MarkEntry
+          mark={names.getBodyAbbreviation('sun')}
+          markClassName="overflow-hidden rounded bg-accent px-1 pt-[2px] text-onAccent"
+          meaning={t('legend.transit')}
+        />
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,47 @@
+import { getSignOfHouse, SIGN_RULERS, type Body, type Planet } from '../zodiac';
+
+import { getRelationship, type Relationship } from './relationships';
+
+export type Dignity = 'exalted' | 'moolatrikona' | 'own' | Relationship | 'debilitated';
+
+/** `degree` is the point of deepest exaltation. */
+export const EXALTATION_POINTS: Record<Planet, { sign: number; degree: number }> = {
+  sun: { sign: 0, degree: 10 },
+  moon: { sign: 1, degree: 3 },
+  mars: { sign: 9, degree: 28 },
+  mercury: { sign: 5, degree: 15 },
+  jupiter: { sign: 3, degree: 5 },
+  venus: { sign: 11, degree: 27 },
+  saturn: { sign: 6, degree: 20 },
+};
+
+/** Degrees within the sign; `from` is inclusive and `to` exclusive. */
+export const MOOLATRIKONA_RANGES: Record<Planet, { sign: number; from: number; to: number }> = {
+  sun: { sign: 4, from: 0, to: 20 },
+  moon: { sign: 1, from: 3, to: 30 },
+  mars: { sign: 0, from: 0, to: 12 },
+  mercury: { sign: 5, from: 15, to: 20 },
+  jupiter: { sign: 8, from: 0, to: 10 },
+  venus: { sign: 6, from: 0, to: 15 },
+  saturn: { sign: 10, from: 0, to: 20 },
+};
+
+export function getDebilitationSign(planet: Planet): number {
+  return getSignOfHouse(7, EXALTATION_POINTS[planet].sign);
+}
+
+/** `longitude` is sidereal, in [0, 360). Null for Rahu and Ketu. */
+export function getDignity(body: Body, longitude: number): Dignity | null {
+  if (body === 'rahu' || body === 'ketu') return null;
+  const sign = Math.floor(longitude / 30);
+  const degree = longitude % 30;
+
+  // Checked first, because the Moon's and Mercury's ranges lie inside their signs of exaltation.
+  const moolatrikona = MOOLATRIKONA_RANGES[body];
+  if (sign === moolatrikona.sign && degree >= moolatrikona.from) {
+    return degree < moolatrikona.to ? 'moolatrikona' : 'own';
+  }
+  if (sign === EXALTATION_POINTS[body].sign) return 'exalted';
+  if (sign === getDebilitationSign(body)) return 'debilitated';
+  return SIGN_RULERS[sign] === body ? 'own' : getRelationship(body, SIGN_RULERS[sign]);
+}

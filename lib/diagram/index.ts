@@ -1,0 +1,8 @@
+export { drawGrid, type GridOptions } from './draw-grid';
+export { drawHouse } from './draw-house';
+export * from './geometry';
+export * from './houses';
+export { placeLabels } from './label-layout';
+export { LABEL_MARKS } from './label-text';
+export { renderDiagramSvg } from './render-svg';
+export type { Shape } from './shapes';
