@@ -43,6 +43,10 @@ export const VIMSHOTTARI_SEQUENCE: readonly { lord: Body; years: number }[] = [
   { lord: 'mercury', years: 17 },
 ];
 
+export function isLunarNode(body: Body): body is Exclude<Body, Planet> {
+  return body === 'rahu' || body === 'ketu';
+}
+
 export function getNakshatraRuler(nakshatra: number): Body {
   return VIMSHOTTARI_SEQUENCE[nakshatra % VIMSHOTTARI_SEQUENCE.length].lord;
 }

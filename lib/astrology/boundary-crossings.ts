@@ -1,0 +1,85 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { divideCircle } from './angles';
+import { type CalculationOptions, DEFAULT_CALCULATION_OPTIONS } from './calculation-options';
+import { assertGeoPosition, assertInRange, assertInterval, type GeoPosition } from './input-ranges';
+import { findCrossings } from './search/find-crossings';
+import { createWindowTrack } from './search/point-tracks';
+import { listStations, scanTrack } from './search/track';
+import { CHART_POINTS, type ChartPoint } from './zodiac-position';
+
+export interface CrossingsInput extends GeoPosition {
+  from: Date;
+  to: Date;
+}
+
+/** `from` and `to` are a sign, a nakshatra or a pada; for `station`, 1 (direct) or -1. */
+export interface BoundaryCrossing {
+  instant: Date;
+  body: ChartPoint;
+  kind: 'sign' | 'nakshatra' | 'pada' | 'station';
+  from: number;
+  to: number;
+}
+
+interface ZodiacPartition {
+  kind: BoundaryCrossing['kind'];
+  edges: number[];
+  getValue: (sector: number) => number;
+}
+
+const MAX_WINDOW_DAYS = 366;
+
+const SIGN_PARTITION: ZodiacPartition = {
+  kind: 'sign',
+  edges: divideCircle(12),
+  getValue: (sector) => sector,
+};
+
+const BODY_PARTITIONS: ZodiacPartition[] = [
+  SIGN_PARTITION,
+  { kind: 'nakshatra', edges: divideCircle(27), getValue: (sector) => sector },
+  { kind: 'pada', edges: divideCircle(108), getValue: (sector) => (sector % 4) + 1 },
+];
+
+/** The crossings of one point, grouped by kind. The ascendant has only changes of sign. */
+export function findPointCrossings(
+  point: ChartPoint,
+  input: CrossingsInput,
+  options: CalculationOptions,
+): BoundaryCrossing[] {
+  const track = createWindowTrack(point, input, options);
+  const samples = scanTrack(track, input.from, input.to);
+  const findPartitionCrossings = ({ kind, edges, getValue }: ZodiacPartition): BoundaryCrossing[] =>
+    findCrossings((timestamp) => track.getMotion(timestamp).angle, samples, edges).map(
+      ({ instant, from, to }) => ({
+        instant,
+        body: point,
+        kind,
+        from: getValue(from),
+        to: getValue(to),
+      }),
+    );
+  if (point === 'ascendant') return findPartitionCrossings(SIGN_PARTITION);
+
+  const stations = listStations(samples).map(({ timestamp, rate }): BoundaryCrossing => {
+    const direction = rate < 0 ? -1 : 1;
+    const instant = new Date(timestamp);
+    return { instant, body: point, kind: 'station', from: -direction, to: direction };
+  });
+  return [...BODY_PARTITIONS.flatMap(findPartitionCrossings), ...stations];
+}
+
+/** Every change of the ascendant's sign and of a body's sign, nakshatra, pada or direction. */
+export function boundaryCrossings(
+  input: CrossingsInput,
+  options: CalculationOptions = DEFAULT_CALCULATION_OPTIONS,
+): BoundaryCrossing[] {
+  assertInterval(input.from, input.to);
+  assertGeoPosition(input);
+  const dayCount = (input.to.getTime() - input.from.getTime()) / millisecondsInDay;
+  assertInRange('The window length in days', dayCount, 0, MAX_WINDOW_DAYS);
+  return CHART_POINTS.flatMap((point) => findPointCrossings(point, input, options)).sort(
+    (left, right) => left.instant.getTime() - right.instant.getTime(),
+  );
+}

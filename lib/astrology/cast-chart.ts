@@ -1,0 +1,67 @@
+import { type CalculationOptions, DEFAULT_CALCULATION_OPTIONS } from './calculation-options';
+import { SiderealSky } from './ephemeris/sidereal-sky';
+import { assertGeoPosition, assertInstant, type GeoPosition } from './input-ranges';
+import { BODIES, type Body, getHouse } from './zodiac';
+import { type ChartPoint, locateInZodiac, type ZodiacPosition } from './zodiac-position';
+
+export interface BodyPosition extends ZodiacPosition {
+  body: Body;
+  retrograde: boolean;
+}
+
+export interface BodyPlacement extends BodyPosition {
+  /** Whole-sign house, 1 to 12. */
+  house: number;
+}
+
+export interface Chart {
+  /** Degrees, including nutation. */
+  ayanamsa: number;
+  ascendant: ZodiacPosition;
+  /** In the order of `BODIES`. */
+  bodies: BodyPlacement[];
+}
+
+export interface ChartInput extends GeoPosition {
+  instant: Date;
+}
+
+function locateBody(sky: SiderealSky, body: Body): BodyPosition {
+  const { angle, rate } = sky.getBodyMotion(body);
+  const { longitude, sign, degree, nakshatra, pada } = locateInZodiac(angle);
+  return { body, longitude, sign, degree, nakshatra, pada, retrograde: rate < 0 };
+}
+
+/** Apparent geocentric sidereal positions, in the order of `BODIES`. */
+export function computeBodyPositions(
+  instant: Date,
+  options: CalculationOptions = DEFAULT_CALCULATION_OPTIONS,
+): BodyPosition[] {
+  assertInstant('instant', instant);
+  const sky = new SiderealSky(instant.getTime(), options);
+  return BODIES.map((body) => locateBody(sky, body));
+}
+
+/** The sidereal whole-sign chart. Throws a RangeError for an invalid instant or position. */
+export function castChart(
+  input: ChartInput,
+  options: CalculationOptions = DEFAULT_CALCULATION_OPTIONS,
+): Chart {
+  assertInstant('instant', input.instant);
+  assertGeoPosition(input);
+  const sky = new SiderealSky(input.instant.getTime(), options);
+  const ascendant = locateInZodiac(sky.getPointMotion('ascendant', input).angle);
+  const bodies = BODIES.map((body) => {
+    const position = locateBody(sky, body);
+    return Object.assign(position, { house: getHouse(position.sign, ascendant.sign) });
+  });
+  return { ayanamsa: sky.frame.trueAyanamsa, ascendant, bodies };
+}
+
+export function getPlacement(chart: Chart, body: Body): BodyPlacement {
+  return chart.bodies[BODIES.indexOf(body)];
+}
+
+export function getPointPosition(chart: Chart, point: ChartPoint): ZodiacPosition {
+  return point === 'ascendant' ? chart.ascendant : getPlacement(chart, point);
+}
