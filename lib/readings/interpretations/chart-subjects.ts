@@ -1,0 +1,67 @@
+import {
+  BODIES,
+  findRunningDashas,
+  getPlacement,
+  getPointPosition,
+  resolveValue,
+  type ChartPoint,
+  type ChartWindow,
+  type DashaRange,
+  type Uncertain,
+} from '@/lib/astrology';
+
+import type { InterpretationSubject } from './subjects';
+
+export type UncertainSubject = Uncertain<InterpretationSubject>;
+
+const BODIES_AFTER_LEADING = BODIES.filter((body) => body !== 'sun' && body !== 'moon');
+
+function resolveSignSubject(window: ChartWindow, point: ChartPoint): UncertainSubject {
+  return resolveValue(window, (chart) => ({
+    kind: 'sign',
+    point,
+    sign: getPointPosition(chart, point).sign,
+  }));
+}
+
+/** The ascendant (given a birth time), the Moon's sign and nakshatra, and the Sun's sign. */
+export function resolveLeadingSubjects(window: ChartWindow): UncertainSubject[] {
+  return [
+    ...(window.hasBirthTime ? [resolveSignSubject(window, 'ascendant')] : []),
+    resolveSignSubject(window, 'moon'),
+    resolveValue(window, (chart) => ({
+      kind: 'nakshatra',
+      point: 'moon',
+      nakshatra: getPlacement(chart, 'moon').nakshatra,
+    })),
+    resolveSignSubject(window, 'sun'),
+  ];
+}
+
+/** The signs of the bodies that `resolveLeadingSubjects` does not cover. */
+export function resolveSignSubjects(window: ChartWindow): UncertainSubject[] {
+  return BODIES_AFTER_LEADING.map((body) => resolveSignSubject(window, body));
+}
+
+/** Empty without a birth time. */
+export function resolveHouseSubjects(window: ChartWindow): UncertainSubject[] {
+  if (!window.hasBirthTime) return [];
+  return BODIES.map((point) =>
+    resolveValue(window, (chart) => ({
+      kind: 'house',
+      point,
+      house: getPlacement(chart, point).house,
+    })),
+  );
+}
+
+/** Every mahadasha that may be running at `now`. Empty when `dashas` is null (hidden). */
+export function listMahadashaSubjects(
+  dashas: readonly DashaRange[] | null,
+  now: Date,
+): InterpretationSubject[] {
+  return findRunningDashas(dashas ?? [], now).map(({ lord }) => ({
+    kind: 'mahadasha',
+    point: lord,
+  }));
+}

@@ -1,0 +1,3 @@
+// `passages` and `transit-notes` hold the long text. Screens load them with `import()`.
+export * from './chart-subjects';
+export * from './subjects';

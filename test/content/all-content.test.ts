@@ -1,0 +1,40 @@
+import { readdirSync } from 'node:fs';
+
+import { readContentEntries } from './support/content-entries';
+import { findNearCopies } from './support/near-copies';
+
+const entries = readContentEntries();
+
+test('the walk finds text in every directory of content/en', () => {
+  const walkedNames = new Set(entries.map(({ location }) => location.split(/[/ ]/)[0]));
+
+  expect(walkedNames).toEqual(new Set(readdirSync('content/en')));
+});
+
+test.each([
+  ['you will', /\byou\s+will\b/i],
+  ['you’ll', /\byou['’]ll\b/i],
+  ['guaranteed', /guaranteed/i],
+  ['destined', /destined/i],
+  ['definitely', /\bdefinitely/i],
+])('no text says "%s"', (_phrase, pattern) => {
+  expect(entries.filter(({ text }) => pattern.test(text))).toEqual([]);
+});
+
+test('no two editorial passages are near copies', () => {
+  // Interface strings are exempt: plural forms and sibling error messages are alike by design.
+  const editorialEntries = entries.filter(({ location }) => !location.startsWith('strings/'));
+
+  expect(findNearCopies(editorialEntries)).toEqual([]);
+});
+
+test('a template with swapped keywords counts as a near copy', () => {
+  const fillTemplate = (body, quality) => ({
+    location: body,
+    text: `With ${body} in this sign, tradition links your manner with ${quality}, and others may notice it long before you do. Where does it help you most?`,
+  });
+
+  const pairs = findNearCopies([fillTemplate('Mars', 'courage'), fillTemplate('Venus', 'charm')]);
+
+  expect(pairs).toEqual([['Mars', 'Venus']]);
+});

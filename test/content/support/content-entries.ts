@@ -1,0 +1,29 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+const CONTENT_DIRECTORY = path.resolve('content/en');
+
+function listJsonStrings(value, location) {
+  if (typeof value === 'string') return [{ location, text: value }];
+  return Object.entries(value ?? {}).flatMap(([key, child]) =>
+    listJsonStrings(child, `${location} > ${key}`),
+  );
+}
+
+function listParagraphs(markdown, fileName) {
+  return markdown
+    .split(/\n\s*\n/)
+    .map((text, index) => ({ location: `${fileName} > paragraph ${index + 1}`, text }));
+}
+
+/** Every JSON string and Markdown paragraph under content/en, as `{ location, text }`. */
+export function readContentEntries() {
+  return readdirSync(CONTENT_DIRECTORY, { recursive: true })
+    .filter((fileName) => /\.(json|md)$/.test(fileName))
+    .flatMap((fileName) => {
+      const source = readFileSync(path.join(CONTENT_DIRECTORY, fileName), 'utf8');
+      return fileName.endsWith('.json')
+        ? listJsonStrings(JSON.parse(source), fileName)
+        : listParagraphs(source, fileName);
+    });
+}
