@@ -6,6 +6,7 @@ import { assertGeoPosition, assertInRange, assertInterval, type GeoPosition } fr
 import { findCrossings } from './search/find-crossings';
 import { createWindowTrack } from './search/point-tracks';
 import { listStations, scanTrack } from './search/track';
+import { BODIES } from './zodiac';
 import { CHART_POINTS, type ChartPoint } from './zodiac-position';
 
 export interface CrossingsInput extends GeoPosition {
@@ -13,11 +14,11 @@ export interface CrossingsInput extends GeoPosition {
   to: Date;
 }
 
-/** `from` and `to` are a sign, a nakshatra or a pada; for `station`, 1 (direct) or -1. */
+/** `from` and `to` are a sign, a nakshatra or a pada, according to `kind`. */
 export interface BoundaryCrossing {
   instant: Date;
   body: ChartPoint;
-  kind: 'sign' | 'nakshatra' | 'pada' | 'station';
+  kind: 'sign' | 'nakshatra' | 'pada';
   from: number;
   to: number;
 }
@@ -50,27 +51,28 @@ export function findPointCrossings(
 ): BoundaryCrossing[] {
   const track = createWindowTrack(point, input, options);
   const samples = scanTrack(track, input.from, input.to);
-  const findPartitionCrossings = ({ kind, edges, getValue }: ZodiacPartition): BoundaryCrossing[] =>
-    findCrossings((timestamp) => track.getMotion(timestamp).angle, samples, edges).map(
-      ({ instant, from, to }) => ({
-        instant,
-        body: point,
-        kind,
-        from: getValue(from),
-        to: getValue(to),
-      }),
-    );
-  if (point === 'ascendant') return findPartitionCrossings(SIGN_PARTITION);
-
-  const stations = listStations(samples).map(({ timestamp, rate }): BoundaryCrossing => {
-    const direction = rate < 0 ? -1 : 1;
-    const instant = new Date(timestamp);
-    return { instant, body: point, kind: 'station', from: -direction, to: direction };
-  });
-  return [...BODY_PARTITIONS.flatMap(findPartitionCrossings), ...stations];
+  const getAngle = (timestamp: number): number => track.getMotion(timestamp).angle;
+  const partitions = point === 'ascendant' ? [SIGN_PARTITION] : BODY_PARTITIONS;
+  return partitions.flatMap(({ kind, edges, getValue }) =>
+    findCrossings(getAngle, samples, edges).map(({ instant, from, to }) => ({
+      instant,
+      body: point,
+      kind,
+      from: getValue(from),
+      to: getValue(to),
+    })),
+  );
 }
 
-/** Every change of the ascendant's sign and of a body's sign, nakshatra, pada or direction. */
+/** The instants at which any body changes direction, grouped by body. */
+export function findStationInstants(input: CrossingsInput, options: CalculationOptions): Date[] {
+  return BODIES.flatMap((body) => {
+    const samples = scanTrack(createWindowTrack(body, input, options), input.from, input.to);
+    return listStations(samples).map((station) => new Date(station.timestamp));
+  });
+}
+
+/** Every change of the ascendant's sign and of a body's sign, nakshatra or pada, in time order. */
 export function boundaryCrossings(
   input: CrossingsInput,
   options: CalculationOptions = DEFAULT_CALCULATION_OPTIONS,

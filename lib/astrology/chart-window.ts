@@ -1,5 +1,5 @@
 import type { Boundary } from './boundaries';
-import { boundaryCrossings } from './boundary-crossings';
+import { boundaryCrossings, findStationInstants } from './boundary-crossings';
 import { type CalculationOptions, DEFAULT_CALCULATION_OPTIONS } from './calculation-options';
 import { castChart, type Chart } from './cast-chart';
 import { SiderealSky } from './ephemeris/sidereal-sky';
@@ -32,6 +32,14 @@ export interface ChartWindow extends BirthWindow {
   segments: WindowSegment[];
 }
 
+export function isExactWindow({ from, to }: BirthWindow): boolean {
+  return from.getTime() === to.getTime();
+}
+
+export function getMiddleInstant(from: Date, to: Date): Date {
+  return new Date((from.getTime() + to.getTime()) / 2);
+}
+
 function splitSegment(window: ChartWindow, segment: WindowSegment, cuts: Date[]): WindowSegment[] {
   const starts = [segment.from];
   for (const cut of cuts) {
@@ -45,7 +53,7 @@ function splitSegment(window: ChartWindow, segment: WindowSegment, cuts: Date[])
   const { latitude, longitude, options } = window;
   return starts.map((from, index) => {
     const to = starts[index + 1] ?? segment.to;
-    const instant = new Date((from.getTime() + to.getTime()) / 2);
+    const instant = getMiddleInstant(from, to);
     return { from, to, chart: castChart({ instant, latitude, longitude }, options) };
   });
 }
@@ -57,7 +65,7 @@ export function splitWindow(window: ChartWindow, instants: readonly Date[]): Cha
   return { ...window, segments };
 }
 
-/** Splits a birth window so that signs, nakshatras, padas, houses and directions hold in each segment. */
+/** Splits a birth window wherever a sign, house, nakshatra, pada or direction changes. */
 export function castChartWindow(
   birth: BirthWindow,
   options: CalculationOptions = DEFAULT_CALCULATION_OPTIONS,
@@ -65,11 +73,10 @@ export function castChartWindow(
   const { instant, from, to } = birth;
   assertInRange('instant', instant.getTime(), from.getTime(), to.getTime());
   const chart = castChart(birth, options);
-  const crossings = from < to ? boundaryCrossings(birth, options) : [];
-  return splitWindow(
-    { ...birth, options, chart, segments: [{ from, to, chart }] },
-    crossings.map((crossing) => crossing.instant),
-  );
+  const window = { ...birth, options, chart, segments: [{ from, to, chart }] };
+  if (isExactWindow(birth)) return window;
+  const crossingInstants = boundaryCrossings(birth, options).map((crossing) => crossing.instant);
+  return splitWindow(window, [...crossingInstants, ...findStationInstants(birth, options)]);
 }
 
 function findBoundaryInstants(window: ChartWindow, boundary: Boundary): Date[] {

@@ -3,7 +3,7 @@ import isEqual from 'fast-deep-equal';
 import { divideCircle } from './angles';
 import { createLongitudeBoundary } from './boundaries';
 import { type Chart, getPlacement, getPointPosition } from './cast-chart';
-import { type ChartWindow, refineWindow } from './chart-window';
+import { type ChartWindow, getMiddleInstant, refineWindow } from './chart-window';
 import { getHouse } from './zodiac';
 import type { ChartPoint } from './zodiac-position';
 
@@ -53,10 +53,11 @@ export function resolveValue<Value>(
   window: ChartWindow,
   select: (chart: Chart, instant: Date) => Value,
 ): Uncertain<Value> {
-  const spans = window.segments.map(({ from, to, chart }) => {
-    const middle = new Date((from.getTime() + to.getTime()) / 2);
-    return { value: select(chart, middle), from, to };
-  });
+  const spans = window.segments.map(({ from, to, chart }) => ({
+    value: select(chart, getMiddleInstant(from, to)),
+    from,
+    to,
+  }));
   return mergeCandidates(select(window.chart, window.instant), spans);
 }
 

@@ -22,14 +22,21 @@ const SCAN_STEP_DAYS: Record<Body, number> = {
   ketu: 1000,
 };
 
-/** The true node reverses about weekly. A reversal shorter than this covers a few arcseconds. */
-const TRUE_NODE_STEP_DAYS = 1;
+/**
+ * The true node reverses about weekly, sometimes only briefly. A reversal shorter than a day moves
+ * it by arcseconds, which matters to a birth window's retrograde mark but not to an ingress.
+ */
+const TRUE_NODE_STEP_DAYS = { ingress: 1, birthWindow: 1 / 48 };
 
 const ASCENDANT_STEP_DEGREES = 15;
 
-export function createBodyTrack(body: Body, options: CalculationOptions): Track {
+export function createBodyTrack(
+  body: Body,
+  options: CalculationOptions,
+  trueNodeStepDays = TRUE_NODE_STEP_DAYS.ingress,
+): Track {
   const isTrueNode = isLunarNode(body) && options.node === 'true';
-  const stepDays = isTrueNode ? TRUE_NODE_STEP_DAYS : SCAN_STEP_DAYS[body];
+  const stepDays = isTrueNode ? trueNodeStepDays : SCAN_STEP_DAYS[body];
   return {
     getMotion: (timestamp) => new SiderealSky(timestamp, options).getBodyMotion(body),
     getStepEnd: (timestamp) => timestamp + stepDays * millisecondsInDay,
@@ -48,17 +55,16 @@ function getAscendantStepEnd(timestamp: number, longitude: number): number {
   return timestamp + Math.round(remainingDays * millisecondsInDay);
 }
 
-/** A track with hourly steps, for a birth window, where even a brief reversal must be found. */
+/** The track of a point for searches inside a birth window. */
 export function createWindowTrack(
   point: ChartPoint,
   position: GeoPosition,
   options: CalculationOptions,
 ): Track {
+  if (point !== 'ascendant')
+    return createBodyTrack(point, options, TRUE_NODE_STEP_DAYS.birthWindow);
   return {
     getMotion: (timestamp) => new SiderealSky(timestamp, options).getPointMotion(point, position),
-    getStepEnd: (timestamp) =>
-      point === 'ascendant'
-        ? getAscendantStepEnd(timestamp, position.longitude)
-        : timestamp + millisecondsInHour,
+    getStepEnd: (timestamp) => getAscendantStepEnd(timestamp, position.longitude),
   };
 }

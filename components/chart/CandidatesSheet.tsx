@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import type { Uncertain } from '@/lib/astrology';
+import { describeTimeSpan, formatBirthplaceTime } from '@/lib/chart/birth-clock';
+import type { ProfileChart } from '@/lib/chart/types';
+
+export interface UncertainValueProps {
+  profileChart: ProfileChart;
+  /** What the value is, for example "Moon’s nakshatra". */
+  subject: string;
+  uncertain: Uncertain<string>;
+}
+
+interface Props extends UncertainValueProps {
+  onClose: () => void;
+}
+
+export function CandidatesSheet({
+  profileChart,
+  subject,
+  uncertain,
+  onClose,
+}: Props): ReactElement {
+  const { t } = useTranslation('chart');
+  const { instant } = profileChart.window;
+  const time = formatBirthplaceTime(profileChart, instant);
+  return (
+    <Sheet title={subject} onClose={onClose}>
+      <Text variant="muted">{t('uncertainty.explanation')}</Text>
+      <RowGroup>
+        {uncertain.candidates.map((candidate) => (
+          <View
+            accessible
+            key={candidate.from.getTime()}
+            className="flex-row items-center gap-3 px-4 py-2.5"
+          >
+            <View className="flex-1">
+              <Text variant="label">{candidate.value}</Text>
+              <Text variant="muted">{describeTimeSpan(profileChart, candidate)}</Text>
+            </View>
+            {candidate.from <= instant && instant < candidate.to && (
+              <Badge
+                tone="action"
+                label={t('uncertainty.atStatedTime', { time })}
+                className="max-w-[50%]"
+              />
+            )}
+          </View>
+        ))}
+      </RowGroup>
+    </Sheet>
+  );
+}

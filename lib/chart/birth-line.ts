@@ -1,0 +1,22 @@
+import type { BirthProfile } from '@/lib/contract/records';
+import { formatCalendarDate } from '@/lib/i18n/format-date';
+import { i18n } from '@/lib/i18n/i18n';
+import { formatCoordinates } from '@/lib/places/format-place';
+
+/** For example "15 Jun 1990, 06:30 ±60 min". */
+export function formatBirthDateTime(profile: BirthProfile): string {
+  const certainty = profile.birthTime === null ? 'unknown' : profile.timeCertainty;
+  return i18n.t(`chart:birthLine.${certainty}`, {
+    date: formatCalendarDate(profile.birthDate, 'medium'),
+    time: profile.birthTime,
+    tolerance: profile.timeToleranceMin ?? 0,
+  });
+}
+
+/** For example "15 Jun 1990, 06:30 · Delhi". A place with no name shows its coordinates. */
+export function formatBirthLine(profile: BirthProfile): string {
+  return i18n.t('chart:birthLine.withPlace', {
+    birth: formatBirthDateTime(profile),
+    place: profile.placeLabel || formatCoordinates(profile.latitude, profile.longitude),
+  });
+}
