@@ -9,7 +9,7 @@ export function createStandInChatService(): ChatService {
     async getStatus() {
       return { available: true, ...STAND_IN_CONNECTION, maxLengths: DEFAULT_MAX_LENGTHS };
     },
-    async streamReply(request, options) {
+    async streamReply(_token, request, options) {
       const outcome = await streamStandInReply(request.text, options);
       if (outcome === 'failed') throw new ChatError('provider_error');
       return { truncated: false };

@@ -26,18 +26,18 @@ function waitUnlessAborted(delayMs: number | null, signal: AbortSignal): Promise
 }
 
 /**
- * Emits the fixed chunks. A `messageText` of `/error` fails in mid-reply, and `/hang` stalls in
- * mid-reply until it is aborted. It uses no Node API, so it also runs inside the app.
+ * Emits the fixed chunks. If `messageText` ends in `/error` it fails in mid-reply; with `/hang` it
+ * stalls until it is aborted. It uses no Node API, so it also runs inside the app.
  */
 export async function streamStandInReply(
   messageText: string,
   { signal, onText }: ReplyStreamOptions,
 ): Promise<'complete' | 'failed'> {
-  const hasFault = messageText === '/error' || messageText === '/hang';
+  const hasFault = messageText.endsWith('/error') || messageText.endsWith('/hang');
   for (const chunk of hasFault ? CHUNKS.slice(0, CHUNK_COUNT_BEFORE_FAULT) : CHUNKS) {
     await waitUnlessAborted(CHUNK_INTERVAL_MS, signal);
     onText(chunk);
   }
-  if (messageText === '/hang') await waitUnlessAborted(null, signal);
+  if (messageText.endsWith('/hang')) await waitUnlessAborted(null, signal);
   return hasFault ? 'failed' : 'complete';
 }

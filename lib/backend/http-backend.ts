@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { attemptSchema, sessionSchema, userSchema } from '@/lib/contract/auth';
 import { placeListSchema } from '@/lib/contract/places';
@@ -6,9 +6,7 @@ import { sponsorListSchema } from '@/lib/contract/sponsors';
 import { pullReplySchema, pushReplySchema } from '@/lib/contract/sync';
 import type { Backend } from '@/lib/services/backend';
 
-import { sendRequest, type BackendRequest } from './send-request';
-
-const emptyReplySchema = z.literal('').transform(() => undefined);
+import { emptyReplySchema, sendRequest, type BackendRequest } from './send-request';
 
 export function createHttpBackend(serverUrl: string | null): Backend {
   function callApi<Reply>(schema: z.ZodType<Reply>, request: BackendRequest): Promise<Reply> {

@@ -1,5 +1,5 @@
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { errorReplySchema } from '@/lib/contract/errors';
 import { REQUEST_TIMEOUT_MS } from '@/lib/contract/limits';
@@ -11,6 +11,8 @@ export interface BackendRequest extends Pick<
 > {
   token?: string;
 }
+
+export const emptyReplySchema = z.literal('').transform(() => undefined);
 
 function createReplyError({ status, data }: AxiosResponse): BackendError {
   const reply = errorReplySchema.safeParse(data).data;

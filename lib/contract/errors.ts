@@ -10,10 +10,13 @@ export const ERROR_STATUS = {
   unauthorized: 401,
   invalid_credentials: 403,
   not_found: 404,
+  provider_changed: 409,
   body_too_large: 413,
   rate_limited: 429,
+  chat_limit: 429,
   internal_error: 500,
   mail_not_configured: 501,
+  provider_not_configured: 501,
   mail_failed: 502,
   unavailable: 503,
 } as const;

@@ -26,9 +26,16 @@ export class ChatError extends Error {
   }
 }
 
+/** `token` is the session token, or null for a guest. It only selects the spending limits. */
 export interface ChatService {
-  getStatus(): Promise<ChatStatus>;
+  /** Rejects with a BackendError. */
+  getStatus(token: string | null): Promise<ChatStatus>;
   /** Resolves only for a finished reply. Any failure rejects with a ChatError. */
-  streamReply(request: ChatRequest, options: ReplyStreamOptions): Promise<ReplyResult>;
+  streamReply(
+    token: string | null,
+    request: ChatRequest,
+    options: ReplyStreamOptions,
+  ): Promise<ReplyResult>;
+  /** Rejects with a BackendError. */
   reportReply(report: ReplyReport): Promise<void>;
 }

@@ -1,8 +1,10 @@
 import type { Backend } from './backend';
+import type { ChatService } from './chat';
 import type { DeviceServices } from './device';
 
 export interface RemoteServices {
   backend: Backend;
+  chat: ChatService;
 }
 
 /** Everything outside the app's own process. Only the entry files construct it. */

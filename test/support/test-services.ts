@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createMemoryStore } from './memory-store';
+import { createScriptedChat } from './scripted-chat';
 import { createTestBackend } from './test-backend';
 
 export function createMemoryTokenStorage(token = null) {
@@ -15,6 +16,7 @@ export function createTestServices(overrides = {}) {
   return {
     store: createMemoryStore(),
     backend: createTestBackend(),
+    chat: createScriptedChat(),
     createId: randomUUID,
     tokenStorage: createMemoryTokenStorage(),
     location: { getCurrentLocation: jest.fn(async () => ({ status: 'denied' })) },
