@@ -4,19 +4,19 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView } from './keyboard';
 import { useScreenContentStyle, type ScreenWidth } from './use-screen-content-style';
 
-/** Leaves room for a hint or an error between the focused input and the keyboard. */
-const KEYBOARD_CLEARANCE = 64;
+interface Props extends PropsWithChildren {
+  width?: ScreenWidth;
+  /** Gap between the focused input and the keyboard. The default fits a hint or an error. */
+  keyboardClearance?: number;
+}
 
 /** The scrolling body of a screen, clear of the keyboard, the tab bar and the home indicator. */
-export function Screen({
-  width,
-  children,
-}: PropsWithChildren<{ width?: ScreenWidth }>): ReactElement {
+export function Screen({ width, keyboardClearance = 64, children }: Props): ReactElement {
   const contentStyle = useScreenContentStyle(width);
   return (
     <KeyboardAwareScrollView
       tabIndex={0}
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={keyboardClearance}
       keyboardShouldPersistTaps="handled"
     >
       <View className="gap-3" style={contentStyle}>
