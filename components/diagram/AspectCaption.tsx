@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { IconAction } from '@/components/ui/IconAction';
 import { Text } from '@/components/ui/Text';
 import type { Body } from '@/lib/astrology/zodiac';
+import { formatList } from '@/lib/i18n/format-list';
 import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
 
 interface Props {
@@ -22,7 +23,7 @@ export function AspectCaption({ body, houses, onClear }: Props): ReactElement {
       <Text className="flex-1 pb-1 pt-1.5">
         {t('aspects', {
           name: names.getBodyName(body),
-          houses: houses.map(names.getOrdinal).join(', '),
+          houses: formatList(houses.map(names.getOrdinal), 'and'),
           count: houses.length,
         })}
       </Text>

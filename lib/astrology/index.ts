@@ -4,6 +4,7 @@ export * from './boundary-crossings';
 export * from './calculation-options';
 export * from './cast-chart';
 export * from './chart-window';
+export * from './classical';
 export * from './dasha-periods';
 export * from './dasha-ranges';
 export * from './day-almanac';

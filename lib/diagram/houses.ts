@@ -1,4 +1,4 @@
-import { getSignOfHouse, type Body } from '@/lib/astrology/zodiac';
+import { getSignOfHouse, isLunarNode, type Body } from '@/lib/astrology/zodiac';
 
 export interface DiagramBody {
   body: Body;
@@ -27,6 +27,11 @@ export interface DiagramHouse {
 
 export type GetAbbreviation = (point: Body | 'ascendant') => string;
 
+/** Backward motion is normal for the nodes, so by convention they carry no mark. */
+export function hasRetrogradeMark({ body, retrograde = false }: DiagramBody): boolean {
+  return retrograde && !isLunarNode(body);
+}
+
 /** The twelve houses in order. They hold only what is drawn, so they can be compared by value. */
 export function groupIntoHouses(
   { ascendant, bodies, transits = [], signValues }: DiagramContent,
@@ -36,8 +41,7 @@ export function groupIntoHouses(
 
   function addBodyLabel(kind: 'natal' | 'transit', placement: DiagramBody): void {
     const { body, sign, uncertain } = placement;
-    // Backward motion is normal for the nodes, so by convention they carry no mark.
-    const retrograde = placement.retrograde && body !== 'rahu' && body !== 'ketu';
+    const retrograde = hasRetrogradeMark(placement);
     labelsBySign[sign].push({ kind, body, text: getAbbreviation(body), retrograde, uncertain });
   }
 

@@ -6,3 +6,4 @@ export { placeLabels } from './label-layout';
 export { LABEL_MARKS } from './label-text';
 export { renderDiagramSvg } from './render-svg';
 export type { Shape } from './shapes';
+export * from './window-content';

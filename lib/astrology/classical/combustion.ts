@@ -1,3 +1,4 @@
+import { subtractDegrees } from '../angles';
 import type { Body } from '../zodiac';
 
 /** Degrees of longitude from the Sun. The Sun and the nodes have no orb. */
@@ -9,3 +10,13 @@ export const COMBUSTION_ORBS: Partial<Record<Body, { direct: number; retrograde:
   venus: { direct: 10, retrograde: 8 },
   saturn: { direct: 15, retrograde: 15 },
 };
+
+export function isWithinCombustionOrb(
+  { body, longitude, retrograde }: { body: Body; longitude: number; retrograde: boolean },
+  sunLongitude: number,
+): boolean {
+  const orbs = COMBUSTION_ORBS[body];
+  if (!orbs) return false;
+  const separation = Math.abs(subtractDegrees(longitude, sunLongitude));
+  return separation < (retrograde ? orbs.retrograde : orbs.direct);
+}

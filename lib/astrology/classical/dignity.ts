@@ -1,5 +1,5 @@
-import { getSignOfHouse, SIGN_RULERS, type Body, type Planet } from '../zodiac';
-
+import { getSignOfHouse, isLunarNode, SIGN_RULERS, type Body, type Planet } from '../zodiac';
+import { locateInZodiac } from '../zodiac-position';
 import { getRelationship, type Relationship } from './relationships';
 
 export type Dignity = 'exalted' | 'moolatrikona' | 'own' | Relationship | 'debilitated';
@@ -30,18 +30,21 @@ export function getDebilitationSign(planet: Planet): number {
   return getSignOfHouse(7, EXALTATION_POINTS[planet].sign);
 }
 
-/** `longitude` is sidereal, in [0, 360). Null for Rahu and Ketu. */
-export function getDignity(body: Body, longitude: number): Dignity | null {
-  if (body === 'rahu' || body === 'ketu') return null;
-  const sign = Math.floor(longitude / 30);
-  const degree = longitude % 30;
+/** `longitude` is sidereal, in [0, 360). */
+export function getPlanetDignity(planet: Planet, longitude: number): Dignity {
+  const { sign, degree } = locateInZodiac(longitude);
 
   // Checked first, because the Moon's and Mercury's ranges lie inside their signs of exaltation.
-  const moolatrikona = MOOLATRIKONA_RANGES[body];
+  const moolatrikona = MOOLATRIKONA_RANGES[planet];
   if (sign === moolatrikona.sign && degree >= moolatrikona.from) {
     return degree < moolatrikona.to ? 'moolatrikona' : 'own';
   }
-  if (sign === EXALTATION_POINTS[body].sign) return 'exalted';
-  if (sign === getDebilitationSign(body)) return 'debilitated';
-  return SIGN_RULERS[sign] === body ? 'own' : getRelationship(body, SIGN_RULERS[sign]);
+  if (sign === EXALTATION_POINTS[planet].sign) return 'exalted';
+  if (sign === getDebilitationSign(planet)) return 'debilitated';
+  return SIGN_RULERS[sign] === planet ? 'own' : getRelationship(planet, SIGN_RULERS[sign]);
+}
+
+/** Null for Rahu and Ketu, about whose dignities the schools disagree. */
+export function getDignity(body: Body, longitude: number): Dignity | null {
+  return isLunarNode(body) ? null : getPlanetDignity(body, longitude);
 }

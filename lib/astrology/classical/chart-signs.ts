@@ -1,0 +1,17 @@
+import { getPlacement, type Chart } from '../cast-chart';
+import { PLANETS, type Planet } from '../zodiac';
+
+/** The sign (0 to 11) of the ascendant and of each of the seven planets. */
+export type ChartSigns = Record<Planet | 'ascendant', number>;
+
+export function mapPlanets<Value>(getValue: (planet: Planet) => Value): Record<Planet, Value> {
+  const entries = PLANETS.map((planet) => [planet, getValue(planet)]);
+  return Object.fromEntries(entries) as Record<Planet, Value>;
+}
+
+export function getChartSigns(chart: Chart): ChartSigns {
+  return {
+    ascendant: chart.ascendant.sign,
+    ...mapPlanets((planet) => getPlacement(chart, planet).sign),
+  };
+}

@@ -1,0 +1,79 @@
+import { createLongitudeBoundary, createSeparationBoundary } from '../boundaries';
+import { getPlacement, type Chart } from '../cast-chart';
+import { refineWindow, type ChartWindow } from '../chart-window';
+import { resolveValue, type Uncertain } from '../uncertainty';
+import { getNakshatraRuler, getSignOfHouse, isLunarNode, type Body, type Planet } from '../zodiac';
+import { getAspectDistances, getAspectedHouses, hasAspectOnSign } from './aspects';
+import { COMBUSTION_ORBS, isWithinCombustionOrb } from './combustion';
+import { getPlanetDignity, MOOLATRIKONA_RANGES, type Dignity } from './dignity';
+import { resolveVargottama } from './resolve-division';
+import { getRuledHouses } from './sign-attributes';
+
+/** A field is null when its rule does not apply to the body, or needs a missing birth time. */
+export interface ResolvedCondition {
+  dignity: Uncertain<Dignity> | null;
+  combust: Uncertain<boolean> | null;
+  ruledHouses: Uncertain<number[]> | null;
+  aspectedHouses: Uncertain<number[]> | null;
+  aspectedSigns: Uncertain<number[]>;
+  aspectedBodies: Uncertain<Body[]>;
+  aspectingBodies: Uncertain<Body[]>;
+  nakshatraRuler: Uncertain<Body>;
+  vargottama: Uncertain<boolean>;
+}
+
+export function resolveDignity(window: ChartWindow, planet: Planet): Uncertain<Dignity> {
+  const { sign, from, to } = MOOLATRIKONA_RANGES[planet];
+  const boundary = createLongitudeBoundary(planet, [30 * sign + from, 30 * sign + to]);
+  return resolveValue(refineWindow(window, [boundary]), (chart) =>
+    getPlanetDignity(planet, getPlacement(chart, planet).longitude),
+  );
+}
+
+function resolveCombustion(window: ChartWindow, body: Body): Uncertain<boolean> | null {
+  const orbs = COMBUSTION_ORBS[body];
+  if (!orbs) return null;
+  const boundary = createSeparationBoundary(body, 'sun', [orbs.direct, orbs.retrograde]);
+  return resolveValue(refineWindow(window, [boundary]), (chart) =>
+    isWithinCombustionOrb(getPlacement(chart, body), getPlacement(chart, 'sun').longitude),
+  );
+}
+
+function listAspectedBodies(chart: Chart, body: Body): Body[] {
+  const source = getPlacement(chart, body);
+  return chart.bodies
+    .filter(({ sign }) => hasAspectOnSign(source, sign))
+    .map((target) => target.body);
+}
+
+function listAspectingBodies(chart: Chart, body: Body): Body[] {
+  const { sign } = getPlacement(chart, body);
+  return chart.bodies
+    .filter((source) => hasAspectOnSign(source, sign))
+    .map((source) => source.body);
+}
+
+export function resolveCondition(window: ChartWindow, body: Body): ResolvedCondition {
+  return {
+    dignity: isLunarNode(body) ? null : resolveDignity(window, body),
+    combust: resolveCombustion(window, body),
+    ruledHouses:
+      window.hasBirthTime && !isLunarNode(body)
+        ? resolveValue(window, (chart) => getRuledHouses(body, chart.ascendant.sign))
+        : null,
+    aspectedHouses: window.hasBirthTime
+      ? resolveValue(window, (chart) => getAspectedHouses(body, getPlacement(chart, body).house))
+      : null,
+    aspectedSigns: resolveValue(window, (chart) =>
+      getAspectDistances(body).map((distance) =>
+        getSignOfHouse(distance, getPlacement(chart, body).sign),
+      ),
+    ),
+    aspectedBodies: resolveValue(window, (chart) => listAspectedBodies(chart, body)),
+    aspectingBodies: resolveValue(window, (chart) => listAspectingBodies(chart, body)),
+    nakshatraRuler: resolveValue(window, (chart) =>
+      getNakshatraRuler(getPlacement(chart, body).nakshatra),
+    ),
+    vargottama: resolveVargottama(window, body),
+  };
+}

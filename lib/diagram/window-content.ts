@@ -1,0 +1,38 @@
+import { getPlacement, getPointPosition } from '@/lib/astrology/cast-chart';
+import type { ChartWindow } from '@/lib/astrology/chart-window';
+import { resolveValue, type Uncertain } from '@/lib/astrology/uncertainty';
+import { BODIES } from '@/lib/astrology/zodiac';
+import type { ChartPoint } from '@/lib/astrology/zodiac-position';
+
+import { hasRetrogradeMark, type DiagramContent } from './houses';
+
+/** A label gets a "?" when its sign or its retrograde mark changes within `window`. */
+export function buildDiagramContent(
+  window: ChartWindow,
+  getSign: (point: ChartPoint) => Uncertain<number>,
+): DiagramContent {
+  const ascendantSign = getSign('ascendant');
+  return {
+    ascendant: { sign: ascendantSign.value, uncertain: !ascendantSign.certain },
+    bodies: BODIES.map((body) => {
+      const sign = getSign(body);
+      const retrograde = resolveValue(window, (chart) =>
+        hasRetrogradeMark(getPlacement(chart, body)),
+      );
+      return {
+        body,
+        sign: sign.value,
+        retrograde: retrograde.value,
+        uncertain: !sign.certain || !retrograde.certain,
+      };
+    }),
+  };
+}
+
+/** Null without a birth time. */
+export function buildNatalDiagram(window: ChartWindow): DiagramContent | null {
+  if (!window.hasBirthTime) return null;
+  return buildDiagramContent(window, (point) =>
+    resolveValue(window, (chart) => getPointPosition(chart, point).sign),
+  );
+}
