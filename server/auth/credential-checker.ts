@@ -1,0 +1,36 @@
+import type { FastifyRequest } from 'fastify';
+
+import type { SignInRequest } from '@/lib/contract/auth';
+
+import type { ServerContext } from '../context';
+import type { UserRow } from '../db/schema';
+import { ApiError } from '../http/api-error';
+import { getAddressKey } from '../http/client-address';
+import { createThrottle } from '../http/throttle';
+import { verifyPassword } from './passwords';
+import { findUserByEmail } from './users';
+
+const CLIENT_LIMIT = { name: 'password-by-client', limit: 10, windowSeconds: 15 * 60 };
+const ACCOUNT_LIMIT = { name: 'password-retries', limit: 30, windowSeconds: 15 * 60 };
+
+type CheckCredentials = (request: FastifyRequest, credentials: SignInRequest) => Promise<UserRow>;
+
+export function createCredentialChecker({ db, pool }: ServerContext): CheckCredentials {
+  const clientThrottle = createThrottle(pool, CLIENT_LIMIT);
+  const accountThrottle = createThrottle(pool, ACCOUNT_LIMIT);
+
+  return async function checkCredentials(request, { email, password }) {
+    const clientKey = `${email} ${getAddressKey(request.ip)}`;
+    const tryCount = CLIENT_LIMIT.limit - (await clientThrottle.consume(clientKey));
+    // A client's first try is exempt from the account's limit, so nobody can lock out the owner.
+    if (tryCount > 1) await accountThrottle.consume(email);
+
+    const user = await findUserByEmail(db, email);
+    const isCorrect = await verifyPassword(user?.passwordHash, password);
+    if (!user || !isCorrect) {
+      throw new ApiError('invalid_credentials', 'The e-mail address or password is wrong');
+    }
+    await clientThrottle.reset(clientKey);
+    return user;
+  };
+}

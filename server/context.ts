@@ -1,0 +1,31 @@
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  RawReplyDefaultExpression,
+  RawRequestDefaultExpression,
+  RawServerDefault,
+} from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { Pool } from 'pg';
+
+import type { Authenticator } from './auth/sessions';
+import type { ServerConfig } from './config';
+import type { Database } from './db/database';
+import type { Mailer } from './mail/mailer';
+
+export type Api = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+export interface ServerContext {
+  config: ServerConfig;
+  pool: Pool;
+  db: Database;
+  authenticator: Authenticator;
+  /** Null when SMTP_URL is unset. */
+  mailer: Mailer | null;
+}

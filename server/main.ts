@@ -1,0 +1,10 @@
+import { readConfig } from './config';
+import { runCommand, waitForShutdownSignal } from './run-command';
+import { startServer } from './start-server';
+
+runCommand(async () => {
+  const config = readConfig(process.env);
+  const server = await startServer(config);
+  await waitForShutdownSignal();
+  await server.close();
+});

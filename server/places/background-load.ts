@@ -1,0 +1,44 @@
+import { execFile } from 'node:child_process';
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { promisify } from 'node:util';
+
+import type { Api, ServerContext } from '../context';
+import { hasPlaces } from './place-store';
+
+const LOAD_COMMAND_PATH = path.join(__dirname, '../commands/load-places.ts');
+const RETRY_DELAY_MS = 30_000;
+
+/** A child process keeps the event loop free, and returns the source data's memory on exit. */
+export async function runPlaceLoader(databaseUrl: string, signal?: AbortSignal): Promise<void> {
+  await promisify(execFile)(process.execPath, ['--import', 'tsx', LOAD_COMMAND_PATH], {
+    env: { ...process.env, DATABASE_URL: databaseUrl },
+    signal,
+  });
+}
+
+/** Fills an empty gazetteer once the server listens. Every other route works in the meantime. */
+export function loadPlacesInBackground(app: Api, { config, db }: ServerContext): void {
+  const shutdown = new AbortController();
+
+  async function loadWithRetries(): Promise<void> {
+    while (!shutdown.signal.aborted) {
+      try {
+        if (await hasPlaces(db)) return;
+        app.log.info('Loading places');
+        await runPlaceLoader(config.DATABASE_URL, shutdown.signal);
+        app.log.info('Places loaded');
+      } catch (error) {
+        if (shutdown.signal.aborted) return;
+        app.log.error(
+          { err: error },
+          'Loading places failed; "npm run server:load-places" shows why',
+        );
+        await sleep(RETRY_DELAY_MS, undefined, { ref: false });
+      }
+    }
+  }
+
+  app.addHook('onListen', async () => void loadWithRetries());
+  app.addHook('preClose', async () => shutdown.abort());
+}

@@ -1,0 +1,89 @@
+import { normalizePlaceName } from '../normalize-name';
+
+const DUPLICATE_RADIUS_KM = 10;
+const KM_PER_DEGREE = 111.2;
+
+export interface Town {
+  name: string;
+  /** Every normalised name of the town, `name` included. */
+  searchNames: Set<string>;
+  latitude: number;
+  longitude: number;
+  countryCode: string;
+  stateCode: string;
+  districtCode: string;
+  population: number;
+  timeZoneId?: string;
+}
+
+/** Equirectangular approximation, which is adequate at DUPLICATE_RADIUS_KM. */
+function isNearby(left: Town, right: Town): boolean {
+  const northDegrees = left.latitude - right.latitude;
+  const eastDegrees =
+    (left.longitude - right.longitude) * Math.cos((left.latitude * Math.PI) / 180);
+  return Math.hypot(northDegrees, eastDegrees) * KM_PER_DEGREE <= DUPLICATE_RADIUS_KM;
+}
+
+function hasSameName(left: Town, right: Town): boolean {
+  return normalizePlaceName(left.name) === normalizePlaceName(right.name);
+}
+
+class TownIndex {
+  readonly towns: Town[] = [];
+  private readonly byPosition = new Map<string, Town>();
+  private readonly byName = new Map<string, Town[]>();
+
+  addTown(town: Town): void {
+    this.towns.push(town);
+    this.byPosition.set(`${town.latitude} ${town.longitude}`, town);
+    for (const name of town.searchNames) {
+      const key = `${town.countryCode} ${name}`;
+      this.byName.set(key, [...(this.byName.get(key) ?? []), town]);
+    }
+  }
+
+  findAtPosition(town: Town): Town | undefined {
+    return this.byPosition.get(`${town.latitude} ${town.longitude}`);
+  }
+
+  /** Nearby towns that have `town.name` as their primary or an alternate name. */
+  listNamesakes(town: Town): Town[] {
+    const namesakes = this.byName.get(`${town.countryCode} ${normalizePlaceName(town.name)}`) ?? [];
+    return namesakes.filter((namesake) => isNearby(namesake, town));
+  }
+}
+
+function copySearchNames(source: Town, target: Town): void {
+  for (const name of source.searchNames) target.searchNames.add(name);
+}
+
+/** `recentTowns` supply current names and regions, and the towns that `detailedTowns` lack. */
+export function mergeTowns(detailedTowns: Town[], recentTowns: Town[]): Town[] {
+  const index = new TownIndex();
+
+  for (const town of [...detailedTowns].sort((left, right) => right.population - left.population)) {
+    // Twin towns such as Kansas City share a name across a state border.
+    const duplicate = index
+      .listNamesakes(town)
+      .find((namesake) => hasSameName(namesake, town) && namesake.stateCode === town.stateCode);
+    if (duplicate) copySearchNames(town, duplicate);
+    else index.addTown(town);
+  }
+
+  const updatedTowns = new Set<Town>();
+  for (const town of recentTowns) {
+    const namesakes = index.listNamesakes(town);
+    const match =
+      index.findAtPosition(town) ?? namesakes.find((namesake) => hasSameName(namesake, town));
+    if (match && !updatedTowns.has(match)) {
+      const { name, stateCode, districtCode } = town;
+      Object.assign(match, { name, stateCode, districtCode });
+      copySearchNames(town, match);
+      updatedTowns.add(match);
+    } else if (namesakes.length === 0) {
+      index.addTown(town);
+      updatedTowns.add(town);
+    }
+  }
+  return index.towns;
+}

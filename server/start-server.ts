@@ -1,0 +1,32 @@
+import { buildApp } from './app';
+import { createAuthenticator } from './auth/sessions';
+import type { ServerConfig } from './config';
+import { createDatabase, createPool } from './db/database';
+import { runMigrations } from './db/run-migrations';
+import { createSmtpMailer } from './mail/mailer';
+
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+
+export interface RunningServer {
+  /** Stops accepting requests and waits up to SHUTDOWN_TIMEOUT_MS for those in flight. */
+  close(): Promise<void>;
+}
+
+export async function startServer(config: ServerConfig): Promise<RunningServer> {
+  await runMigrations(config.DATABASE_URL);
+
+  const pool = createPool(config.DATABASE_URL, config.DATABASE_POOL_SIZE);
+  const db = createDatabase(pool);
+  const mailer = config.SMTP_URL ? createSmtpMailer(config.SMTP_URL, config.MAIL_FROM) : null;
+  const app = await buildApp({ config, pool, db, mailer, authenticator: createAuthenticator(db) });
+  await app.listen({ host: config.HOST, port: config.PORT });
+
+  return {
+    async close() {
+      const timer = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+      await app.close();
+      clearTimeout(timer);
+      await pool.end();
+    },
+  };
+}
