@@ -1,9 +1,6 @@
 import { i18n } from '@/lib/i18n/i18n';
+import { padTwoDigits } from '@/lib/input/normalize-input';
 import type { UtcOffset } from '@/lib/zones';
-
-export function padTwoDigits(value: number): string {
-  return String(value).padStart(2, '0');
-}
 
 /** For example "UTC+05:30". Seconds appear only when they are not zero. */
 export function formatUtcOffset(offsetSeconds: number): string {

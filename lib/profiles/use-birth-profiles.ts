@@ -1,11 +1,19 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { useUserId } from '@/lib/account/session-store';
 import type { BirthProfile } from '@/lib/contract/records';
 import { useLocalQuery } from '@/lib/query/use-local-query';
+import { useServices } from '@/lib/services/services-context';
 import { useSettings } from '@/lib/settings/settings-store';
-import { profiles } from '@/lib/storage/schema';
+import { conversations, profiles } from '@/lib/storage/schema';
 
-import { findActiveProfile, selectProfiles, type ProfileRow } from './profile-repository';
+import {
+  countProfileConversations,
+  findActiveProfile,
+  findProfile,
+  selectProfiles,
+  type ProfileRow,
+} from './profile-repository';
 
 export function useBirthProfiles(): UseQueryResult<ProfileRow[]> {
   return useLocalQuery({ key: ['profiles'], tables: [profiles], read: selectProfiles });
@@ -18,5 +26,28 @@ export function useActiveProfile(): UseQueryResult<BirthProfile | null> {
     key: ['active-profile', activeProfileId],
     tables: [profiles],
     read: (database, userId) => findActiveProfile(database, activeProfileId, userId),
+  });
+}
+
+/**
+ * Reads a profile once for an editor: never from the cache, which can be stale, and never again
+ * after a write, so that a sync cannot close or reset the form. The data is null if it is not found.
+ */
+export function useProfileSnapshot(profileId: string): UseQueryResult<BirthProfile | null> {
+  const { store } = useServices();
+  const userId = useUserId();
+  return useQuery({
+    queryKey: ['profile-snapshot', profileId],
+    queryFn: () => store.read((database) => findProfile(database, profileId, userId)),
+    staleTime: 'static',
+    gcTime: 0,
+  });
+}
+
+export function useProfileConversationCount(profileId: string): UseQueryResult<number> {
+  return useLocalQuery({
+    key: ['profile-conversation-count', profileId],
+    tables: [conversations],
+    read: (database, userId) => countProfileConversations(database, profileId, userId),
   });
 }

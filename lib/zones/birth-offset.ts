@@ -26,6 +26,16 @@ export function listOffsetChoices(time: LocalTimeAtPlace): OffsetChoices {
   return { ambiguity: cityTime ? 'cityTime' : null, offsets };
 }
 
+/** The user's override if there is one, else the only entry of `offsets`, else null. */
+export function selectOffset(
+  offsets: UtcOffset[],
+  overrideSeconds: number | null,
+): UtcOffset | null {
+  if (overrideSeconds === null) return offsets.length === 1 ? offsets[0] : null;
+  const chosenOffset = offsets.find(({ seconds }) => seconds === overrideSeconds);
+  return chosenOffset ?? { seconds: overrideSeconds, kind: 'custom' };
+}
+
 /**
  * The offset of a stored birth, to the second. A synced or imported record can have an unknown zone
  * or an ambiguous time with no choice; its rounded `utcOffsetMin` then decides.
@@ -36,11 +46,9 @@ export function resolveBirthOffset(profile: BirthProfile): UtcOffset {
   const local = getBirthLocalTime(profile.birthDate, profile.birthTime);
   const offsets = zone ? listOffsetChoices({ local, zone, latitude, longitude }).offsets : [];
 
-  if (offsetOverrideSec !== null) {
-    const chosenOffset = offsets.find(({ seconds }) => seconds === offsetOverrideSec);
-    return chosenOffset ?? { seconds: offsetOverrideSec, kind: 'custom' };
-  }
-  if (offsets.length === 1) return offsets[0];
   const storedOffset = offsets.find(({ seconds }) => Math.round(seconds / 60) === utcOffsetMin);
-  return storedOffset ?? { seconds: utcOffsetMin * 60, kind: 'custom' };
+  return (
+    selectOffset(offsets, offsetOverrideSec) ??
+    storedOffset ?? { seconds: utcOffsetMin * 60, kind: 'custom' }
+  );
 }

@@ -1,5 +1,10 @@
 // This module evaluates about 1 MB of zone data. App code reaches it only through `import()`.
-export { listOffsetChoices, resolveBirthOffset, type OffsetChoices } from './birth-offset';
+export {
+  listOffsetChoices,
+  resolveBirthOffset,
+  selectOffset,
+  type OffsetChoices,
+} from './birth-offset';
 export { listBorderZones, zonesNear, type BorderZone } from './nearby-zones';
 export type { LocalTimeAtPlace, OffsetKind, UtcOffset, ZonedPlace } from './types';
 export { getLocalDayBounds, getOffsetAt, utcOffsets } from './utc-offsets';

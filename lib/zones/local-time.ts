@@ -1,6 +1,6 @@
 // Holds no zone data, so app code may import it statically.
 
-const UNKNOWN_BIRTH_TIME = '12:00';
+export const UNKNOWN_BIRTH_TIME = '12:00';
 
 /** The clock time of a birth as `YYYY-MM-DDTHH:mm`. An unknown time counts as noon. */
 export function getBirthLocalTime(birthDate: string, birthTime: string | null): string {

@@ -4,6 +4,7 @@ import { assertCoordinates, findDestination } from './great-circle';
 import type { LocalTimeAtPlace, UtcOffset } from './types';
 import { utcOffsets } from './utc-offsets';
 import { getCurrentZoneId } from './zone-names';
+import { getZoneCountry } from './zone-search';
 
 const RING_RADII_KM = [15, 40, 75];
 const RING_POINT_COUNT = 16;
@@ -30,6 +31,7 @@ export function zonesNear(latitude: number, longitude: number): string[] {
 
 export interface BorderZone {
   zone: string;
+  country: string | undefined;
   offsets: UtcOffset[];
 }
 
@@ -37,6 +39,7 @@ export interface BorderZone {
 export function listBorderZones(time: Omit<LocalTimeAtPlace, 'zone'>): BorderZone[] {
   const candidates = zonesNear(time.latitude, time.longitude).map((zone) => ({
     zone,
+    country: getZoneCountry(zone),
     offsets: utcOffsets({ ...time, zone }),
   }));
   const distinctOffsets = new Set(

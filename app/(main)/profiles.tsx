@@ -1,0 +1,1 @@
+export { ProfileListScreen as default } from '@/components/profiles/ProfileListScreen';

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { mergeClasses } from '@/lib/theme/merge-classes';
+import { CORNER_RADII, FONT_FAMILIES, FONT_SIZES, SPACING } from '@/lib/theme/tokens';
+import { usePalette } from '@/lib/theme/use-palette';
+
+import { MonthPicker, type MonthInputProps } from './MonthPicker';
+
+/** On Android and the web the picker is a drop-down, framed like a text input. */
+export function MonthInput({ value, onChange, isInvalid }: MonthInputProps): ReactElement {
+  const { t } = useTranslation('pickers');
+  const palette = usePalette();
+  return (
+    <View
+      className={mergeClasses(
+        'min-h-target justify-center rounded-control border bg-card',
+        isInvalid ? 'border-danger' : 'border-line',
+      )}
+    >
+      <MonthPicker
+        prompt={t('date.month')}
+        selectedValue={value}
+        onValueChange={onChange}
+        dropdownIconColor={palette.muted}
+        style={[styles.picker, { color: palette.foreground }]}
+      />
+    </View>
+  );
+}
+
+// The negative margins keep the frame as high as the text inputs beside it.
+const styles = StyleSheet.create({
+  picker: Platform.select({
+    web: {
+      minHeight: SPACING.target,
+      marginVertical: -1,
+      marginRight: 6,
+      paddingLeft: 8,
+      borderWidth: 0,
+      borderRadius: CORNER_RADII.control,
+      backgroundColor: 'transparent',
+      fontFamily: FONT_FAMILIES.regular,
+      fontSize: FONT_SIZES.prose,
+    },
+    default: { marginVertical: -6 },
+  }),
+});

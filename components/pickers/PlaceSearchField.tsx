@@ -1,0 +1,53 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { IconAction } from '@/components/ui/IconAction';
+import { TextField } from '@/components/ui/TextField';
+import { MAX_PLACE_QUERY_LENGTH, MIN_PLACE_QUERY_LENGTH, type Place } from '@/lib/contract/places';
+
+import { LITERAL_KEYPAD } from './keypads';
+import { PlaceSuggestions } from './PlaceSuggestions';
+
+export function PlaceSearchField({ onSelect }: { onSelect: (place: Place) => void }): ReactElement {
+  const { t } = useTranslation('pickers');
+  const [text, setText] = useState('');
+  const query = text.trim();
+  const isSearching = query.length >= MIN_PLACE_QUERY_LENGTH;
+
+  function selectPlace(place: Place): void {
+    Keyboard.dismiss();
+    setText('');
+    onSelect(place);
+  }
+
+  return (
+    <View className="gap-1.5">
+      <TextField
+        {...LITERAL_KEYPAD}
+        label={t('search.label')}
+        hint={isSearching ? undefined : t('search.hint')}
+        autoCapitalize="words"
+        enterKeyHint="search"
+        maxLength={MAX_PLACE_QUERY_LENGTH}
+        value={text}
+        onChangeText={setText}
+        trailing={
+          text ? (
+            <IconAction
+              icon="close-outline"
+              label={t('search.clear')}
+              onPress={() => setText('')}
+            />
+          ) : (
+            <View className="w-target items-center">
+              <Icon name="search-outline" />
+            </View>
+          )
+        }
+      />
+      {isSearching && <PlaceSuggestions query={query} onSelect={selectPlace} />}
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatUtcOffset } from '@/lib/places/format-place';
+import type { PlaceInput } from '@/lib/places/place-input';
+import type { BorderZone } from '@/lib/zones';
+
+import { RadioQuestion } from './RadioQuestion';
+
+interface Props {
+  /** The result of `listBorderZones`. Nothing is rendered when it is empty. */
+  borderZones: BorderZone[];
+  value: PlaceInput;
+  onChange: (value: PlaceInput) => void;
+  error?: string;
+}
+
+export function ZoneBorderQuestion({
+  borderZones,
+  value,
+  onChange,
+  error,
+}: Props): ReactElement | null {
+  const { t } = useTranslation('pickers');
+  if (borderZones.length === 0) return null;
+  return (
+    <RadioQuestion
+      question={t('zone.borderQuestion')}
+      reason={t('zone.borderReason')}
+      error={error}
+      options={borderZones.map(({ zone, country, offsets }) => ({
+        label: zone,
+        description: [country, ...offsets.map(({ seconds }) => formatUtcOffset(seconds))].join(
+          ' · ',
+        ),
+        isChecked: zone === value.zone,
+        onPress: () => onChange({ ...value, zone, zoneSource: 'border' }),
+      }))}
+    />
+  );
+}

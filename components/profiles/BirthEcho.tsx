@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import type { ParsedBirth } from '@/lib/profiles/birth-schema';
+import { describeBirthInWords } from '@/lib/profiles/describe-birth';
+
+/** The birth in words, so that a wrong am or pm, month or sign is noticed before saving. */
+export function BirthEcho({ birth }: { birth: ParsedBirth | null }): ReactElement {
+  const { t } = useTranslation('profiles');
+  return (
+    <Card className="gap-1 bg-accentTint">
+      <Text variant="eyebrow">{t('echo.title')}</Text>
+      {birth?.offset ? (
+        <Text variant="subheading">{describeBirthInWords(birth.fields, birth.offset)}</Text>
+      ) : (
+        <Text variant="muted">{t(birth ? 'echo.unanswered' : 'echo.incomplete')}</Text>
+      )}
+    </Card>
+  );
+}

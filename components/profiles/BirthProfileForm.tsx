@@ -1,0 +1,100 @@
+import { router } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+
+import { openRoute } from '@/components/navigation/open-route';
+import { DatePartsField } from '@/components/pickers/DatePartsField';
+import { useFieldBinding } from '@/components/pickers/field-binding';
+import { LITERAL_KEYPAD } from '@/components/pickers/keypads';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import type { BirthProfile } from '@/lib/contract/records';
+import type { Zones } from '@/lib/places/use-zones';
+import { createFormValues, EMPTY_FORM_VALUES } from '@/lib/profiles/form-values';
+import { useBirthForm } from '@/lib/profiles/use-birth-form';
+import { useSaveProfile } from '@/lib/profiles/use-save-profile';
+import { updateSettings } from '@/lib/settings/settings-store';
+
+import { BirthEcho } from './BirthEcho';
+import { BirthplaceFields } from './BirthplaceFields';
+import { BirthTimeFields } from './BirthTimeFields';
+import { OffsetFields } from './OffsetFields';
+import { UnsavedChangesGuard } from './UnsavedChangesGuard';
+
+interface Props {
+  /** Null for a new profile. */
+  profile: BirthProfile | null;
+  zones: Zones;
+}
+
+function openProfileChart(profileId: string): void {
+  void updateSettings({ activeProfileId: profileId, hasOnboarded: true });
+  // After a deep link the editor is the only screen, and must not stay under the chart.
+  if (router.canDismiss()) openRoute('/chart');
+  else router.replace('/chart');
+}
+
+export function BirthProfileForm({ profile, zones }: Props): ReactElement {
+  const { t } = useTranslation(['profiles', 'common']);
+  const [initialValues] = useState(() =>
+    profile ? createFormValues(profile, zones) : EMPTY_FORM_VALUES,
+  );
+  const form = useBirthForm(initialValues, zones);
+  const nameBinding = useFieldBinding(form.control, 'name');
+  const dateBinding = useFieldBinding(form.control, 'date');
+  const saveProfile = useSaveProfile(profile);
+  const savedProfileId = saveProfile.data;
+
+  // Navigating from an effect lets the guard switch off first.
+  useEffect(() => {
+    if (savedProfileId) openProfileChart(savedProfileId);
+  }, [savedProfileId]);
+
+  function submitForm(): void {
+    // Focusing the first invalid input scrolls to it, unless it still has the focus.
+    Keyboard.dismiss();
+    void form.handleSubmit((draft) => saveProfile.mutate(draft))();
+  }
+
+  return (
+    <View className="gap-4">
+      <TextField
+        {...LITERAL_KEYPAD}
+        {...nameBinding}
+        label={t('editor.name')}
+        autoCapitalize="words"
+        value={form.values.name}
+        onChangeText={(name) => form.changeValues({ name })}
+      />
+      <DatePartsField
+        {...dateBinding}
+        label={t('editor.date')}
+        value={form.values.date}
+        onChange={(date) => form.changeValues({ date })}
+      />
+      <BirthTimeFields form={form} />
+      <View className="gap-2 border-t border-border pt-4">
+        <Text variant="heading">{t('editor.place')}</Text>
+        <BirthplaceFields form={form} zones={zones} />
+      </View>
+      <OffsetFields form={form} />
+      <BirthEcho birth={form.birth} />
+      {saveProfile.isError && <Notice tone="danger" message={t('editor.saveFailed')} />}
+      {form.values.needsPlaceReview && (
+        <Text variant="muted" className="text-center">
+          {t('editor.confirmToSave')}
+        </Text>
+      )}
+      <Button
+        label={t('common:actions.save')}
+        disabled={form.values.needsPlaceReview}
+        isBusy={saveProfile.isPending || saveProfile.isSuccess}
+        onPress={submitForm}
+      />
+      <UnsavedChangesGuard isEnabled={form.isChanged && !saveProfile.isSuccess} />
+    </View>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ClockTimeField } from '@/components/pickers/ClockTimeField';
+import { useFieldBinding } from '@/components/pickers/field-binding';
+import { DIGIT_KEYPAD } from '@/components/pickers/keypads';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import {
+  MAX_TOLERANCE_MINUTES,
+  MIN_TOLERANCE_MINUTES,
+  profileSchema,
+} from '@/lib/contract/records';
+import type { BirthTimeInput } from '@/lib/profiles/form-values';
+import type { BirthForm } from '@/lib/profiles/use-birth-form';
+
+export function BirthTimeFields({ form }: { form: BirthForm }): ReactElement {
+  const { t } = useTranslation('profiles');
+  const clockBinding = useFieldBinding(form.control, 'time.clock');
+  const toleranceBinding = useFieldBinding(form.control, 'time.tolerance');
+  const { time } = form.values;
+
+  function changeTime(changes: Partial<BirthTimeInput>): void {
+    form.changeValues({ time: { ...time, ...changes } });
+  }
+
+  return (
+    <>
+      <View className="gap-0.5">
+        <Text variant="label">{t('editor.certainty')}</Text>
+        <ChipGroup
+          label={t('editor.certainty')}
+          options={profileSchema.shape.timeCertainty.options.map((value) => ({
+            value,
+            label: t(`certainty.${value}.option`),
+          }))}
+          value={time.certainty}
+          onChange={(certainty) => changeTime({ certainty })}
+        />
+        <Text variant="caption">{t(`certainty.${time.certainty}.hint`)}</Text>
+      </View>
+      {time.certainty !== 'unknown' && (
+        <ClockTimeField
+          {...clockBinding}
+          label={t('editor.time')}
+          value={time.clock}
+          onChangeText={(clock) => changeTime({ clock })}
+        />
+      )}
+      {time.certainty === 'approximate' && (
+        <TextField
+          {...DIGIT_KEYPAD}
+          {...toleranceBinding}
+          label={t('editor.tolerance')}
+          hint={t('editor.toleranceHint', {
+            min: MIN_TOLERANCE_MINUTES,
+            max: MAX_TOLERANCE_MINUTES,
+          })}
+          value={time.tolerance}
+          onChangeText={(tolerance) => changeTime({ tolerance })}
+        />
+      )}
+    </>
+  );
+}
