@@ -11,6 +11,9 @@ import { useProfileSnapshot } from '@/lib/profiles/use-birth-profiles';
 
 import { BirthProfileForm } from './BirthProfileForm';
 
+/** Leaves room for the first place suggestions above the keyboard. */
+const KEYBOARD_CLEARANCE = 170;
+
 /** Serves `/profile/new`, and `/profile/<id>` for a stored profile. */
 export function ProfileEditorScreen(): ReactElement {
   const { t } = useTranslation('profiles');
@@ -22,7 +25,7 @@ export function ProfileEditorScreen(): ReactElement {
 
   return (
     <DetailFrame title={t(isNew ? 'editor.newTitle' : 'editor.editTitle')}>
-      <Screen>
+      <Screen keyboardClearance={KEYBOARD_CLEARANCE}>
         <QueryContent query={profileQuery}>
           {(profile) => (
             <QueryContent query={zonesQuery}>

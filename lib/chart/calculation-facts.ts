@@ -1,7 +1,8 @@
 import { DAYS_PER_DASHA_YEAR } from '@/lib/astrology';
 import { formatTimeAtOffset } from '@/lib/i18n/format-date';
 import { i18n } from '@/lib/i18n/i18n';
-import { describeUtcOffset, formatCoordinates, padTwoDigits } from '@/lib/places/format-place';
+import { padTwoDigits } from '@/lib/input/normalize-input';
+import { describeUtcOffset, formatCoordinates } from '@/lib/places/format-place';
 
 import { formatBirthDateTime } from './birth-line';
 import { formatDegree } from './format-degree';

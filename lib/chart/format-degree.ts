@@ -1,4 +1,4 @@
-import { padTwoDigits } from '@/lib/places/format-place';
+import { padTwoDigits } from '@/lib/input/normalize-input';
 
 /** Absorbs binary rounding, so that 14.35° is 14°21′00″ and not 14°20′59″. */
 const ARCSECOND_EPSILON = 1e-6;
