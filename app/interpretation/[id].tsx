@@ -1,0 +1,1 @@
+export { InterpretationScreen as default } from '@/components/interpretations/InterpretationScreen';

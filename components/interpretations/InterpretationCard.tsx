@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { BodyGlyph } from '@/components/glyphs/BodyGlyph';
+import { GlyphTile } from '@/components/glyphs/GlyphTile';
+import { openRoute } from '@/components/navigation/open-route';
+import { SaveToggle } from '@/components/saved/SaveToggle';
+import { SourceBadge } from '@/components/saved/SourceBadge';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { formatSubjectTitle } from '@/lib/interpretations/subject-labels';
+import type { PassagesModule } from '@/lib/interpretations/use-passages';
+import { getSubjectId, type InterpretationSubject } from '@/lib/readings/interpretations';
+import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import { mergeClasses } from '@/lib/theme/merge-classes';
+
+interface Props {
+  subject: InterpretationSubject;
+  passages: PassagesModule;
+  /** True when the birth time allows other subjects in this one's place. */
+  isCandidate?: boolean;
+  headingLevel?: number;
+  className?: string;
+}
+
+export function InterpretationCard({
+  subject,
+  passages,
+  isCandidate = false,
+  headingLevel = 3,
+  className,
+}: Props): ReactElement {
+  const { t } = useTranslation('interpretations');
+  const title = formatSubjectTitle(subject, useAstrologyNames());
+  const passage = passages.getPassage(subject);
+  const { description, question } = passages.splitPassage(passage);
+  const refId = `/interpretation/${getSubjectId(subject)}`;
+
+  function openChat(): void {
+    openRoute({ pathname: '/chat', params: { draft: t('ask.draft', { title }) } });
+  }
+
+  return (
+    <Card
+      role="article"
+      aria-label={isCandidate ? t('uncertain.cardTitle', { title }) : title}
+      className={mergeClasses('pb-1', isCandidate && 'border-dashed border-actionText', className)}
+    >
+      <View className="flex-row items-center gap-3">
+        <GlyphTile>
+          <BodyGlyph body={subject.point} />
+        </GlyphTile>
+        <View className="flex-1">
+          <Text variant="subheading" role="heading" aria-level={headingLevel}>
+            {title}
+          </Text>
+          <Text variant="muted">{passage.headline}</Text>
+        </View>
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        <SourceBadge source="editorial" />
+        {isCandidate && <Badge tone="action" label={t('uncertain.badge')} />}
+      </View>
+      <Text variant="prose" selectable>
+        {description}
+      </Text>
+      <View className="border-l-2 border-line pl-3">
+        <Text variant="prose" className="text-accent" selectable>
+          {question}
+        </Text>
+      </View>
+      <View className="-mx-2 mt-auto flex-row flex-wrap justify-between">
+        <SaveToggle item={{ sourceType: 'editorial', refId, title, text: passage.text }} />
+        <Button
+          variant="plain"
+          icon="chatbubble-outline"
+          label={t('ask.label')}
+          aria-label={t('ask.accessibleLabel', { title })}
+          onPress={openChat}
+        />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,36 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { UnknownRouteScreen } from '@/components/errors/UnknownRouteScreen';
+import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
+import { DetailFrame } from '@/components/navigation/DetailFrame';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { Screen } from '@/components/ui/Screen';
+import { listSubjectTerms } from '@/lib/interpretations/subject-terms';
+import { usePassages } from '@/lib/interpretations/use-passages';
+import { findSubject } from '@/lib/readings/interpretations';
+
+import { InterpretationCard } from './InterpretationCard';
+
+/** One card on its own. Saved links here, because the active profile may have changed since. */
+export function InterpretationScreen(): ReactElement {
+  const { t } = useTranslation('interpretations');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const passagesQuery = usePassages();
+  const subject = findSubject(id);
+  if (!subject) return <UnknownRouteScreen />;
+
+  return (
+    <DetailFrame title={t('screenTitle')}>
+      <Screen width="column">
+        <QueryContent query={passagesQuery} skeletonHeight={320}>
+          {(passages) => (
+            <InterpretationCard subject={subject} passages={passages} headingLevel={2} />
+          )}
+        </QueryContent>
+        <GlossaryLinks terms={listSubjectTerms(subject)} />
+      </Screen>
+    </DetailFrame>
+  );
+}

@@ -1,0 +1,9 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { useLazyModule } from '@/lib/query/use-lazy-module';
+
+export type PassagesModule = typeof import('@/lib/readings/interpretations/passages');
+
+export function usePassages(): UseQueryResult<PassagesModule> {
+  return useLazyModule('interpretations', () => import('@/lib/readings/interpretations/passages'));
+}
