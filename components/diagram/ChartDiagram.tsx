@@ -81,6 +81,7 @@ export function ChartDiagram({
       <MarkLegend
         hasRetrograde={labels.some((label) => label.retrograde)}
         hasUncertainty={labels.some((label) => label.uncertain)}
+        hasUncertainHouses={Boolean(content.ascendant.uncertain)}
         hasTransits={labels.some((label) => label.kind === 'transit')}
       />
       {legend === 'full' && <BodyKey selectedBody={selectedBody} onPress={onPressBody} />}

@@ -29,6 +29,7 @@ function MarkEntry({ mark, markClassName, meaning }: EntryProps): ReactElement {
 interface Props {
   hasRetrograde: boolean;
   hasUncertainty: boolean;
+  hasUncertainHouses: boolean;
   hasTransits: boolean;
 }
 
@@ -36,6 +37,7 @@ interface Props {
 export const MarkLegend = memo(function MarkLegend({
   hasRetrograde,
   hasUncertainty,
+  hasUncertainHouses,
   hasTransits,
 }: Props): ReactElement {
   const { t } = useTranslation('diagram');
@@ -64,6 +66,13 @@ export const MarkLegend = memo(function MarkLegend({
           mark={LABEL_MARKS.uncertain}
           markClassName="text-actionText"
           meaning={t('legend.uncertain')}
+        />
+      )}
+      {hasUncertainHouses && (
+        <MarkEntry
+          mark={names.getBodyAbbreviation('ascendant') + LABEL_MARKS.uncertain}
+          markClassName="text-actionText"
+          meaning={t('legend.uncertainHouses')}
         />
       )}
       {hasTransits && (

@@ -21,6 +21,8 @@ interface Props<Row> {
   rows: readonly Row[];
   getRowKey: (row: Row) => string | number;
   isRowHighlighted?: (row: Row) => boolean;
+  /** Closes the gaps between columns, for tables with many narrow ones. */
+  isDense?: boolean;
 }
 
 const TABLE_ROW_CLASSES = 'flex-row items-center gap-1.5 px-3 py-2';
@@ -31,7 +33,9 @@ export function Table<Row>({
   rows,
   getRowKey,
   isRowHighlighted,
+  isDense = false,
 }: Props<Row>): ReactElement {
+  const rowClasses = mergeClasses(TABLE_ROW_CLASSES, isDense && 'gap-0 px-2');
   const cellStyles = columns.map(({ flex = 1, align }) => ({ flex, alignItems: align }));
   return (
     <View
@@ -39,7 +43,7 @@ export function Table<Row>({
       aria-label={label}
       className="overflow-hidden rounded-card border border-border bg-card"
     >
-      <View role="row" className={mergeClasses(TABLE_ROW_CLASSES, 'bg-accentTint')}>
+      <View role="row" className={mergeClasses(rowClasses, 'bg-accentTint')}>
         {columns.map((column, columnIndex) => (
           <View key={column.header} role="columnheader" style={cellStyles[columnIndex]}>
             {column.renderHeader?.() ?? (
@@ -55,7 +59,7 @@ export function Table<Row>({
           key={getRowKey(row)}
           role="row"
           className={mergeClasses(
-            TABLE_ROW_CLASSES,
+            rowClasses,
             rowIndex % 2 === 1 ? 'bg-stripe' : 'bg-card',
             isRowHighlighted?.(row) && 'bg-actionTint',
           )}

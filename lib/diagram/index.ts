@@ -4,6 +4,6 @@ export * from './geometry';
 export * from './houses';
 export { placeLabels } from './label-layout';
 export { LABEL_MARKS } from './label-text';
-export { renderDiagramSvg } from './render-svg';
+export { escapeXml, renderDiagramSvg } from './render-svg';
 export type { Shape } from './shapes';
 export * from './window-content';

@@ -13,7 +13,7 @@ interface SvgOptions {
 
 const FONT_WEIGHTS = { regular: 400, strong: 600 };
 
-function escapeXml(text: string): string {
+export function escapeXml(text: string): string {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 

@@ -1,4 +1,4 @@
-import { millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 import { getSectorIndex } from '../angles';
 import { createLongitudeBoundary } from '../boundaries';
@@ -36,11 +36,14 @@ export interface DivisionPlacement {
 export interface ResolvedDivision {
   /** False when the birth time is unknown, or too vague for this division. */
   hasAscendant: boolean;
+  ascendantInterval: AscendantInterval | null;
   /** The ascendant, if there is one, and then the nine bodies. */
   placements: DivisionPlacement[];
 }
 
 export const ASCENDANT_SEARCH_HOURS = 12;
+/** Even a time recorded as exact can be off by this much. */
+export const NEAR_CHANGE_MINUTES = 2;
 /** A division's ascendant is shown only if it holds for this share of the birth window. */
 const MIN_WINDOW_SHARE = 1 / 3;
 
@@ -68,11 +71,12 @@ export function findAscendantInterval(
   return from && to ? { from, to } : null;
 }
 
-function canShowAscendant(window: ChartWindow, division: Division): boolean {
-  if (!window.hasBirthTime) return false;
-  // D1 is the birth chart, which is drawn for every approximate time.
-  if (division === 1) return true;
-  const { from, to } = findAscendantInterval(window, division) ?? window;
+export function isNearAscendantChange({ from, to }: AscendantInterval, instant: Date): boolean {
+  const margin = Math.min(instant.getTime() - from.getTime(), to.getTime() - instant.getTime());
+  return margin < NEAR_CHANGE_MINUTES * millisecondsInMinute;
+}
+
+function hasEnoughOverlap({ from, to }: AscendantInterval, window: ChartWindow): boolean {
   const [windowStart, windowEnd] = [window.from.getTime(), window.to.getTime()];
   const overlap = Math.min(to.getTime(), windowEnd) - Math.max(from.getTime(), windowStart);
   return overlap >= MIN_WINDOW_SHARE * (windowEnd - windowStart);
@@ -86,7 +90,11 @@ export function resolveVargottama(window: ChartWindow, point: ChartPoint): Uncer
 }
 
 export function resolveDivision(window: ChartWindow, division: Division): ResolvedDivision {
-  const hasAscendant = canShowAscendant(window, division);
+  const ascendantInterval = window.hasBirthTime ? findAscendantInterval(window, division) : null;
+  // D1 is the birth chart, which is drawn for every approximate time.
+  const hasAscendant =
+    window.hasBirthTime &&
+    (division === 1 || hasEnoughOverlap(ascendantInterval ?? window, window));
   const points = hasAscendant ? CHART_POINTS : BODIES;
   const edges = listDivisionEdges(division);
   const refinedWindow = refineWindow(
@@ -106,5 +114,5 @@ export function resolveDivision(window: ChartWindow, division: Division): Resolv
       : null,
     vargottama: division === 1 || division === NAVAMSA ? resolveVargottama(window, point) : null,
   }));
-  return { hasAscendant, placements };
+  return { hasAscendant, ascendantInterval, placements };
 }

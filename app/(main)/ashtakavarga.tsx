@@ -1,0 +1,1 @@
+export { AshtakavargaScreen as default } from '@/components/ashtakavarga/AshtakavargaScreen';

@@ -1,0 +1,1 @@
+export { DivisionsScreen as default } from '@/components/divisions/DivisionsScreen';

@@ -1,0 +1,1 @@
+export { YogasScreen as default } from '@/components/yogas/YogasScreen';

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChartStudyScreen } from '@/components/classical/ChartStudyScreen';
+
+import { AshtakavargaContent } from './AshtakavargaContent';
+
+export function AshtakavargaScreen(): ReactElement {
+  const { t } = useTranslation('ashtakavarga');
+  return (
+    <ChartStudyScreen
+      title={t('title')}
+      rule={t('rule')}
+      terms={['ashtakavarga', 'sarvashtakavarga', 'bindu']}
+      width="page"
+    >
+      {(profileChart) => <AshtakavargaContent profileChart={profileChart} />}
+    </ChartStudyScreen>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { UncertainText } from '@/components/chart/UncertainText';
+import { LabeledValue } from '@/components/ui/LabeledValue';
+import { Notice } from '@/components/ui/Notice';
+import { ASHTAKAVARGA_CONTRIBUTORS, getPointPosition, resolveValue } from '@/lib/astrology';
+import type { ProfileChart } from '@/lib/chart/types';
+import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+
+/** Names the changes of sign behind the table's "?" marks; nothing when there are none. */
+export function UncertainSignsNotice({
+  profileChart,
+}: {
+  profileChart: ProfileChart;
+}): ReactElement | null {
+  const { t } = useTranslation('ashtakavarga');
+  const { getBodyName, getSignName } = useAstrologyNames();
+  const uncertainSigns = ASHTAKAVARGA_CONTRIBUTORS.map((point) => ({
+    name: getBodyName(point),
+    sign: resolveValue(profileChart.window, (chart) =>
+      getSignName(getPointPosition(chart, point).sign),
+    ),
+  })).filter(({ sign }) => !sign.certain);
+  if (uncertainSigns.length === 0) return null;
+
+  return (
+    <Notice icon="time-outline" message={t('uncertain')}>
+      <View className="-my-2 pl-7">
+        {uncertainSigns.map(({ name, sign }) => (
+          <LabeledValue
+            key={name}
+            label={name}
+            value={
+              <UncertainText
+                profileChart={profileChart}
+                subject={t('signSubject', { name })}
+                uncertain={sign}
+              />
+            }
+          />
+        ))}
+      </View>
+    </Notice>
+  );
+}

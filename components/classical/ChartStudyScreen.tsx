@@ -1,0 +1,33 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { ActiveChartContent } from '@/components/chart/ActiveChartContent';
+import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import type { ScreenWidth } from '@/components/ui/use-screen-content-style';
+import type { ProfileChart } from '@/lib/chart/types';
+import type { TermId } from '@/lib/learn/ids';
+import { useActiveProfile } from '@/lib/profiles/use-birth-profiles';
+
+import { RuleNote } from './RuleNote';
+
+interface Props {
+  title: string;
+  rule: string;
+  terms: TermId[];
+  width: ScreenWidth;
+  children: (profileChart: ProfileChart) => ReactNode;
+}
+
+/** A screen that applies one classical technique to the active profile's chart. */
+export function ChartStudyScreen({ title, rule, terms, width, children }: Props): ReactElement {
+  const profile = useActiveProfile().data;
+  return (
+    <Screen width={width}>
+      <ScreenTitle title={title} subtitle={profile?.name} />
+      <ActiveChartContent>{children}</ActiveChartContent>
+      {profile && <RuleNote rule={rule} />}
+      <GlossaryLinks terms={terms} />
+    </Screen>
+  );
+}

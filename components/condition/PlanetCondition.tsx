@@ -1,0 +1,48 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { UncertainText } from '@/components/chart/UncertainText';
+import { RuleNote } from '@/components/classical/RuleNote';
+import { GlossaryTerm } from '@/components/glossary/GlossaryTerm';
+import { LabeledValue } from '@/components/ui/LabeledValue';
+import { Text } from '@/components/ui/Text';
+import type { Body } from '@/lib/astrology';
+import type { ProfileChart } from '@/lib/chart/types';
+import { buildConditionRows, describeConditionRule } from '@/lib/condition/condition-rows';
+import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+
+interface Props {
+  profileChart: ProfileChart;
+  body: Body;
+}
+
+export function PlanetCondition({ profileChart, body }: Props): ReactElement {
+  const { t } = useTranslation('condition');
+  const names = useAstrologyNames();
+  const rows = useMemo(
+    () => buildConditionRows(profileChart.window, body, names),
+    [profileChart, body, names],
+  );
+  return (
+    <View className="border-t border-border pt-4">
+      <Text variant="eyebrow" role="heading" aria-level={3}>
+        {t('title')}
+      </Text>
+      {rows.map(({ label, term, text }) => (
+        <LabeledValue
+          key={label}
+          label={<GlossaryTerm term={term} label={label} variant="muted" />}
+          value={
+            <UncertainText
+              profileChart={profileChart}
+              subject={t('subject', { name: names.getBodyName(body), label })}
+              uncertain={text}
+            />
+          }
+        />
+      ))}
+      <RuleNote rule={describeConditionRule(body, names)} />
+    </View>
+  );
+}

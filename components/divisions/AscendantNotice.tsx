@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { isNearAscendantChange, NEAR_CHANGE_MINUTES, type ResolvedDivision } from '@/lib/astrology';
+import { formatBirthplaceTime } from '@/lib/chart/birth-clock';
+import type { ProfileChart } from '@/lib/chart/types';
+import { describeAscendantInterval } from '@/lib/divisions/division-text';
+
+interface Props {
+  profileChart: ProfileChart;
+  resolved: ResolvedDivision;
+}
+
+/** Says for how long the division's ascendant holds, and what that means for this birth time. */
+export function AscendantNotice({ profileChart, resolved }: Props): ReactElement {
+  const { t } = useTranslation('divisions');
+  const { profile, window } = profileChart;
+  const { hasAscendant, ascendantInterval: interval } = resolved;
+  if (!window.hasBirthTime)
+    return <Notice icon="time-outline" message={t('ascendant.noBirthTime')} />;
+
+  const isBorderline =
+    profile.timeCertainty === 'exact' &&
+    interval &&
+    isNearAscendantChange(interval, window.instant);
+  return (
+    <Card className="flex-row gap-2 bg-accentTint p-3">
+      <Icon name="time-outline" />
+      <View className="flex-1 gap-1">
+        <Text variant="label">{describeAscendantInterval(interval)}</Text>
+        {interval && (
+          <Text variant="muted">
+            {t('ascendant.interval', {
+              from: formatBirthplaceTime(profileChart, interval.from),
+              to: formatBirthplaceTime(profileChart, interval.to),
+            })}
+          </Text>
+        )}
+        {isBorderline && <Text>{t('ascendant.nearChange', { minutes: NEAR_CHANGE_MINUTES })}</Text>}
+        {!hasAscendant && (
+          <Text>{t('ascendant.tooVague', { minutes: profile.timeToleranceMin })}</Text>
+        )}
+      </View>
+    </Card>
+  );
+}

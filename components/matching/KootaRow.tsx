@@ -1,0 +1,85 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { RuleNote } from '@/components/classical/RuleNote';
+import { GlossaryTerm } from '@/components/glossary/GlossaryTerm';
+import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
+import { ROW_CLASSES, RowContent } from '@/components/ui/RowContent';
+import { Text } from '@/components/ui/Text';
+import {
+  KOOTA_MAX_POINTS,
+  type KootaId,
+  type MatchRole,
+  type PointRange,
+  type ResolvedMatch,
+} from '@/lib/astrology';
+import type { ProfileChart } from '@/lib/chart/types';
+import { describeKootaInput, formatPointRange, listKootaWorkings } from '@/lib/matching/koota-text';
+import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+
+import { MoonComparison } from './MoonComparison';
+
+interface DetailsProps {
+  id: KootaId;
+  match: ResolvedMatch;
+  charts: Record<MatchRole, ProfileChart>;
+}
+
+function KootaDetails({ id, match, charts }: DetailsProps): ReactElement {
+  const { t } = useTranslation('matching');
+  const names = useAstrologyNames();
+  const name = t(`kootas.${id}.name`);
+  const workings = listKootaWorkings(id, match.pairs, names);
+  return (
+    <View className="gap-3 px-4 pb-1">
+      <Text>{t(`kootas.${id}.meaning`)}</Text>
+      <MoonComparison
+        charts={charts}
+        moons={match.moons}
+        title={name}
+        describeMoon={(moon) => describeKootaInput(id, moon, names)}
+      />
+      {workings.length > 1 && <Text className="text-actionText">{t('working.alternatives')}</Text>}
+      {workings.map((working) => (
+        <Text key={working}>{working}</Text>
+      ))}
+      <RuleNote rule={t(`kootas.${id}.rule`)} />
+      <View>
+        <Notice icon="chatbubbles-outline" message={t(`kootas.${id}.question`)} />
+        <GlossaryTerm term={id} label={t('definition', { name })} variant="muted" />
+      </View>
+    </View>
+  );
+}
+
+export function KootaRow({
+  points,
+  ...details
+}: DetailsProps & { points: PointRange }): ReactElement {
+  const { t } = useTranslation('matching');
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { id } = details;
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        className={ROW_CLASSES}
+      >
+        <RowContent label={t(`kootas.${id}.name`)} description={t(`kootas.${id}.topic`)} />
+        <Text variant="label" className="text-accent">
+          {t('score', { points: formatPointRange(points), max: KOOTA_MAX_POINTS[id] })}
+        </Text>
+        <Icon
+          name={isExpanded ? 'chevron-up-outline' : 'chevron-down-outline'}
+          size={16}
+          color="muted"
+        />
+      </Pressable>
+      {isExpanded && <KootaDetails {...details} />}
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { UncertainText } from '@/components/chart/UncertainText';
+import { RuleNote } from '@/components/classical/RuleNote';
+import { Card } from '@/components/ui/Card';
+import { LabeledValue } from '@/components/ui/LabeledValue';
+import { Text } from '@/components/ui/Text';
+import { MANGAL_ORIGINS, mapUncertain, resolveMangal, type MangalOrigin } from '@/lib/astrology';
+import type { ProfileChart } from '@/lib/chart/types';
+import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+
+interface MangalValueProps {
+  profileChart: ProfileChart;
+  origin: MangalOrigin;
+}
+
+function MangalValue({ profileChart, origin }: MangalValueProps): ReactElement {
+  const { t } = useTranslation('matching');
+  const { getOrdinal } = useAstrologyNames();
+  const mangal = resolveMangal(profileChart.window, origin);
+  if (!mangal) return <Text variant="muted">{t('mangal.needsBirthTime')}</Text>;
+  return (
+    <UncertainText
+      profileChart={profileChart}
+      subject={t(`mangal.subjects.${origin}`, { name: profileChart.profile.name })}
+      uncertain={mapUncertain(mangal, ({ house, isPresent }) =>
+        t(isPresent ? 'mangal.present' : 'mangal.absent', { house: getOrdinal(house) }),
+      )}
+    />
+  );
+}
+
+export function MangalCard({ charts }: { charts: ProfileChart[] }): ReactElement {
+  const { t } = useTranslation('matching');
+  return (
+    <Card className="mt-1">
+      <Text variant="heading">{t('mangal.title')}</Text>
+      <Text>{t('mangal.meaning')}</Text>
+      {charts.map((profileChart) => (
+        <View key={profileChart.profile.id} className="gap-2 rounded-control bg-stripe p-3">
+          <Text variant="label">{profileChart.profile.name}</Text>
+          {MANGAL_ORIGINS.map((origin) => (
+            <LabeledValue
+              key={origin}
+              label={t(`mangal.origins.${origin}`)}
+              value={<MangalValue profileChart={profileChart} origin={origin} />}
+            />
+          ))}
+        </View>
+      ))}
+      <RuleNote rule={t('mangal.rule')} />
+    </Card>
+  );
+}

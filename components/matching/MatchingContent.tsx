@@ -1,0 +1,76 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { openRoute } from '@/components/navigation/open-route';
+import { FirstProfilePrompt } from '@/components/profiles/FirstProfilePrompt';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconAction } from '@/components/ui/IconAction';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { Text } from '@/components/ui/Text';
+import type { MatchRole } from '@/lib/astrology';
+import { useProfileChart } from '@/lib/chart/use-profile-chart';
+import type { BirthProfile } from '@/lib/contract/records';
+
+import { MatchResult } from './MatchResult';
+import { RolePicker } from './RolePicker';
+
+export function MatchingContent({ profiles }: { profiles: BirthProfile[] }): ReactElement {
+  const { t } = useTranslation('matching');
+  const [profileIds, setProfileIds] = useState<Partial<Record<MatchRole, string>>>({});
+  const brideProfile = profiles.find(({ id }) => id === profileIds.bride);
+  const groomProfile = profiles.find(({ id }) => id === profileIds.groom);
+  const brideQuery = useProfileChart(brideProfile);
+  const groomQuery = useProfileChart(groomProfile);
+
+  function swapRoles(): void {
+    setProfileIds({ bride: profileIds.groom, groom: profileIds.bride });
+  }
+
+  function assignRole(role: MatchRole, { id }: BirthProfile): void {
+    const otherRole = role === 'bride' ? 'groom' : 'bride';
+    if (profileIds[otherRole] === id) swapRoles();
+    else setProfileIds({ ...profileIds, [role]: id });
+  }
+
+  if (profiles.length === 0) return <FirstProfilePrompt />;
+  if (profiles.length === 1) {
+    return (
+      <EmptyState
+        icon="people-outline"
+        title={t('needsSecondProfile.title')}
+        message={t('needsSecondProfile.message')}
+        action={{ label: t('needsSecondProfile.action'), onPress: () => openRoute('/profile/new') }}
+      />
+    );
+  }
+
+  return (
+    <>
+      <View className="flex-row">
+        <RolePicker matchRole="bride" profile={brideProfile} onSelect={assignRole} />
+        <IconAction
+          icon="swap-horizontal-outline"
+          color="accent"
+          label={t('swap')}
+          disabled={!brideProfile && !groomProfile}
+          onPress={swapRoles}
+          className="self-center"
+        />
+        <RolePicker matchRole="groom" profile={groomProfile} onSelect={assignRole} />
+      </View>
+      <Text variant="caption" className="text-center">
+        {t('rolesHint')}
+      </Text>
+      {brideProfile && groomProfile && (
+        <QueryContent query={brideQuery}>
+          {(bride) => (
+            <QueryContent query={groomQuery}>
+              {(groom) => bride && groom && <MatchResult bride={bride} groom={groom} />}
+            </QueryContent>
+          )}
+        </QueryContent>
+      )}
+    </>
+  );
+}

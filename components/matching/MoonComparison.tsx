@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { UncertainText } from '@/components/chart/UncertainText';
+import { Text } from '@/components/ui/Text';
+import {
+  mapUncertain,
+  MATCH_ROLES,
+  type MatchRole,
+  type MoonTraits,
+  type ResolvedMatch,
+} from '@/lib/astrology';
+import type { ProfileChart } from '@/lib/chart/types';
+
+interface Props {
+  charts: Record<MatchRole, ProfileChart>;
+  moons: ResolvedMatch['moons'];
+  /** What is compared, for example "Gana". */
+  title: string;
+  describeMoon: (moon: MoonTraits) => string;
+}
+
+/** One fact about each person's Moon, side by side. */
+export function MoonComparison({ charts, moons, title, describeMoon }: Props): ReactElement {
+  const { t } = useTranslation('matching');
+  return (
+    <View className="flex-row gap-2">
+      {MATCH_ROLES.map((role) => {
+        const subject = t('subject', { name: charts[role].profile.name, title });
+        return (
+          <View
+            key={role}
+            className="flex-1 justify-between rounded-control bg-stripe px-3 pb-1 pt-3"
+          >
+            <Text variant="caption">{subject}</Text>
+            <View className="min-h-target justify-center">
+              <UncertainText
+                profileChart={charts[role]}
+                subject={subject}
+                uncertain={mapUncertain(moons[role], describeMoon)}
+                variant="label"
+              />
+            </View>
+          </View>
+        );
+      })}
+    </View>
+  );
+}

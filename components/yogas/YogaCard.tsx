@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { UncertaintyChip } from '@/components/chart/UncertaintyChip';
+import { BodyGlyph } from '@/components/glyphs/BodyGlyph';
+import { SourceBadge } from '@/components/saved/SourceBadge';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import {
+  listPossibleValues,
+  mapUncertain,
+  type ResolvedYoga,
+  type YogaPlacement,
+} from '@/lib/astrology';
+import type { ProfileChart } from '@/lib/chart/types';
+import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import { describeYogaPlacement } from '@/lib/yogas/describe-placement';
+
+interface Props {
+  yoga: ResolvedYoga;
+  profileChart: ProfileChart;
+}
+
+export function YogaCard({ yoga: { id, status, placements }, profileChart }: Props): ReactElement {
+  const { t } = useTranslation('yogas');
+  const names = useAstrologyNames();
+  const name = t(`definitions.${id}.name`);
+  // A possible yoga may be formed only at other times than the stated one.
+  const shownPlacements = [placements.value, ...listPossibleValues(placements)].find(
+    (list) => list.length > 0,
+  );
+  const describeCandidate = (list: YogaPlacement[]): string =>
+    list.map((placement) => describeYogaPlacement(placement, names)).join('\n') || t('notFormed');
+
+  return (
+    <Card className={status === 'possible' ? 'border-dashed border-line' : undefined}>
+      <View className="gap-1">
+        <View className="flex-row items-center">
+          <Text variant="heading" aria-level={3} className="shrink">
+            {name}
+          </Text>
+          <UncertaintyChip
+            profileChart={profileChart}
+            subject={t('subject', { name })}
+            uncertain={mapUncertain(placements, describeCandidate)}
+          />
+        </View>
+        <Text variant="muted">{t(`definitions.${id}.rule`)}</Text>
+      </View>
+      <View className="gap-1.5 rounded-control bg-stripe p-3">
+        <Text variant="eyebrow">
+          {t(status === 'possible' ? 'possiblePlacementsLabel' : 'placementsLabel')}
+        </Text>
+        {shownPlacements?.map((placement) => (
+          <View key={placement.planet} className="flex-row gap-2">
+            <BodyGlyph body={placement.planet} size={18} />
+            <Text variant="label" className="flex-1">
+              {describeYogaPlacement(placement, names)}
+            </Text>
+          </View>
+        ))}
+      </View>
+      <Text>{t(`definitions.${id}.meaning`)}</Text>
+      <View className="flex-row">
+        <SourceBadge source="editorial" />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChartStudyScreen } from '@/components/classical/ChartStudyScreen';
+
+import { YogaSections } from './YogaSections';
+
+export function YogasScreen(): ReactElement {
+  const { t } = useTranslation('yogas');
+  return (
+    <ChartStudyScreen
+      title={t('title')}
+      rule={t('rule')}
+      terms={['yoga', 'mahapurusha', 'kendra', 'house-ruler']}
+      width="column"
+    >
+      {(profileChart) => <YogaSections profileChart={profileChart} />}
+    </ChartStudyScreen>
+  );
+}
