@@ -1,0 +1,1 @@
+export { GuidanceTopicScreen as default } from '@/components/guidance/GuidanceTopicScreen';

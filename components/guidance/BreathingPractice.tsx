@@ -1,0 +1,66 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/use-announcement';
+import { countBreaths } from '@/lib/guidance/breathing-pace';
+import { useBreathingSession } from '@/lib/guidance/use-breathing-session';
+
+import { BreathingCircle } from './BreathingCircle';
+
+const DURATIONS_IN_MINUTES = [1, 3, 5];
+
+/** Keeps the screen on while it is mounted: a session involves no touches. */
+function WakeLock(): null {
+  useKeepAwake('breathing', { suppressDeactivateWarnings: true });
+  return null;
+}
+
+export function BreathingPractice(): ReactElement {
+  const { t } = useTranslation('guidance', { keyPrefix: 'breathing' });
+  const [durationMinutes, setDurationMinutes] = useState(DURATIONS_IN_MINUTES[0]);
+  const { breath, isComplete, startSession, resetSession } = useBreathingSession(durationMinutes);
+  const total = countBreaths(durationMinutes);
+  const status = breath?.phase ?? (isComplete ? 'complete' : 'ready');
+  useAnnouncement(status === 'ready' ? undefined : t(status));
+
+  function changeDuration(minutes: number): void {
+    resetSession();
+    setDurationMinutes(minutes);
+  }
+
+  return (
+    <Card className="items-center">
+      {breath && <WakeLock />}
+      <BreathingCircle breath={breath} />
+      <View>
+        <Text role="status" className="text-center font-strong text-heading">
+          {t(status)}
+        </Text>
+        <Text variant="muted" className="text-center">
+          {breath ? t('progress', { number: breath.breathNumber, total }) : t('plan', { total })}
+        </Text>
+      </View>
+      <ChipGroup
+        label={t('duration')}
+        options={DURATIONS_IN_MINUTES.map((value) => ({
+          value,
+          label: t('minutes', { count: value }),
+        }))}
+        value={durationMinutes}
+        onChange={changeDuration}
+      />
+      <Button
+        variant={breath ? 'secondary' : 'primary'}
+        label={t(breath ? 'stop' : 'start')}
+        className="w-full max-w-drawer"
+        onPress={breath ? resetSession : startSession}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { useDeviceDate } from '@/lib/calendar/use-device-date';
+import { getFirstPromptIndex, PROMPTS_PER_ROUND } from '@/lib/guidance/gratitude-round';
+import { selectInRotation } from '@/lib/readings/rotation';
+
+import { FeaturedPrompt } from './FeaturedPrompt';
+import { PromptSaveToggle } from './PromptSaveToggle';
+
+interface Props {
+  prompts: string[];
+  /** A prompt opened from Saved, which starts the first round. */
+  linkedPromptNumber: number | undefined;
+}
+
+export function GratitudePractice({ prompts, linkedPromptNumber }: Props): ReactElement {
+  const { t } = useTranslation('guidance');
+  const today = useDeviceDate();
+  const [firstIndex, setFirstIndex] = useState(
+    linkedPromptNumber ? linkedPromptNumber - 1 : getFirstPromptIndex(today),
+  );
+  const [answerCount, setAnswerCount] = useState(0);
+
+  function startNextRound(): void {
+    setFirstIndex(firstIndex + PROMPTS_PER_ROUND);
+    setAnswerCount(0);
+  }
+
+  if (answerCount === PROMPTS_PER_ROUND) {
+    return (
+      <>
+        <FeaturedPrompt label={t('gratitude.completeTitle')} text={t('gratitude.complete')} />
+        <Button variant="secondary" label={t('gratitude.more')} onPress={startNextRound} />
+      </>
+    );
+  }
+
+  const prompt = selectInRotation(prompts, firstIndex + answerCount);
+  return (
+    <>
+      <FeaturedPrompt
+        label={t('gratitude.progress', { number: answerCount + 1, total: PROMPTS_PER_ROUND })}
+        text={prompt}
+      />
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          label={t('gratitude.next')}
+          className="max-w-full grow"
+          onPress={() => setAnswerCount(answerCount + 1)}
+        />
+        <PromptSaveToggle
+          path="/practice/gratitude"
+          subject={t('practices.gratitude.title')}
+          number={prompts.indexOf(prompt) + 1}
+          text={prompt}
+        />
+      </View>
+    </>
+  );
+}

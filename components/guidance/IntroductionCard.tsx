@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { SaveToggle } from '@/components/saved/SaveToggle';
+import { SourceBadge } from '@/components/saved/SourceBadge';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+
+interface Props {
+  path: string;
+  title: string;
+  paragraphs: string[];
+}
+
+/** The text that introduces a topic or a practice, with its label and Save. */
+export function IntroductionCard({ path, title, paragraphs }: Props): ReactElement {
+  const text = paragraphs.join('\n\n');
+  return (
+    <Card className="gap-2 pt-2">
+      <View className="-mr-2 flex-row flex-wrap items-center justify-between">
+        <SourceBadge source="editorial" />
+        <SaveToggle item={{ sourceType: 'guidance', refId: path, title, text }} />
+      </View>
+      {paragraphs.map((paragraph) => (
+        <Text key={paragraph} variant="prose">
+          {paragraph}
+        </Text>
+      ))}
+    </Card>
+  );
+}

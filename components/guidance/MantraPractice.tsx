@@ -1,0 +1,69 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { GradientCard } from '@/components/horoscope/GradientCard';
+import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/use-announcement';
+import type { Practices } from '@/lib/guidance/guidance-content';
+
+import { BeadRing } from './BeadRing';
+
+/** A quarter, a half and the whole of a traditional string of beads. */
+const ROUND_LENGTHS = [27, 54, 108];
+
+export function MantraPractice({ mantra }: { mantra: Practices['mantra'] }): ReactElement {
+  const { t } = useTranslation('guidance', { keyPrefix: 'mantra' });
+  const [total, setTotal] = useState(ROUND_LENGTHS[0]);
+  const [tapCount, setTapCount] = useState(0);
+  const count = Math.min(tapCount, total);
+  const isComplete = count === total;
+  useAnnouncement(isComplete ? t('complete') : undefined);
+  return (
+    <>
+      <GradientCard>
+        <View className="gap-1">
+          <Text className="text-center font-strong text-title text-onHeroAccent">
+            {mantra.devanagari}
+          </Text>
+          <Text variant="subheading" className="text-center text-onHero">
+            {mantra.transliteration}
+          </Text>
+          <Text className="text-center text-onHero">{mantra.translation}</Text>
+        </View>
+      </GradientCard>
+      <Card className="items-center gap-2">
+        <Pressable
+          role="button"
+          disabled={isComplete}
+          onPress={() => setTapCount(count + 1)}
+          className="h-[248px] w-[248px] items-center justify-center rounded-full bg-card px-[28px] active:bg-accentTint"
+        >
+          <BeadRing beadCount={total} filledCount={count} />
+          <Text variant="display" maxFontSizeMultiplier={1.4} className="select-none text-center">
+            {t('progress', { count, total })}
+          </Text>
+          <Text variant="muted" className="select-none text-center">
+            {t(isComplete ? 'complete' : 'hint')}
+          </Text>
+        </Pressable>
+        <ChipGroup
+          label={t('target')}
+          options={ROUND_LENGTHS.map((value) => ({ value, label: String(value) }))}
+          value={total}
+          onChange={setTotal}
+        />
+        <Button
+          variant="plain"
+          icon="refresh-outline"
+          label={t('startAgain')}
+          disabled={count === 0}
+          onPress={() => setTapCount(0)}
+        />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { UnknownRouteScreen } from '@/components/errors/UnknownRouteScreen';
+import { DetailFrame } from '@/components/navigation/DetailFrame';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import type { Practices } from '@/lib/guidance/guidance-content';
+import { practiceParamsSchema, type PracticeId } from '@/lib/guidance/guidance-params';
+import { useGuidanceContent } from '@/lib/guidance/use-guidance-content';
+import { useSettings } from '@/lib/settings/settings-store';
+
+import { BreathingPractice } from './BreathingPractice';
+import { GratitudePractice } from './GratitudePractice';
+import { IntroductionCard } from './IntroductionCard';
+import { MantraPractice } from './MantraPractice';
+import { PracticesSwitch } from './PracticesSwitch';
+
+interface ExerciseProps {
+  id: PracticeId;
+  practices: Practices;
+  linkedPromptNumber: number | undefined;
+}
+
+function PracticeExercise({ id, practices, linkedPromptNumber }: ExerciseProps): ReactElement {
+  switch (id) {
+    case 'breathing':
+      return <BreathingPractice />;
+    case 'gratitude':
+      return (
+        <GratitudePractice
+          prompts={practices.gratitude.prompts}
+          linkedPromptNumber={linkedPromptNumber}
+        />
+      );
+    case 'mantra':
+      return <MantraPractice mantra={practices.mantra} />;
+  }
+}
+
+export function PracticeScreen(): ReactElement {
+  const { t } = useTranslation('guidance');
+  const { data: params } = practiceParamsSchema.safeParse(useLocalSearchParams());
+  const practicesOn = useSettings((settings) => settings.practicesOn);
+  const content = useGuidanceContent();
+  if (!params) return <UnknownRouteScreen />;
+  const { id, prompt } = params;
+  const title = t(`practices.${id}.title`);
+  return (
+    <DetailFrame title={title}>
+      <Screen width="column">
+        {practicesOn ? (
+          <QueryContent query={content}>
+            {({ PRACTICES }) => (
+              <>
+                <PracticeExercise id={id} practices={PRACTICES} linkedPromptNumber={prompt} />
+                <IntroductionCard
+                  path={`/practice/${id}`}
+                  title={title}
+                  paragraphs={PRACTICES[id].introduction}
+                />
+              </>
+            )}
+          </QueryContent>
+        ) : (
+          <>
+            <Text variant="prose">{t('practicesOff')}</Text>
+            <RowGroup>
+              <PracticesSwitch />
+            </RowGroup>
+          </>
+        )}
+      </Screen>
+    </DetailFrame>
+  );
+}

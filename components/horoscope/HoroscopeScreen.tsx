@@ -1,0 +1,29 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { UnknownRouteScreen } from '@/components/errors/UnknownRouteScreen';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useActiveChart } from '@/lib/chart/use-profile-chart';
+import { horoscopeParamsSchema } from '@/lib/horoscope/horoscope-params';
+
+import { SignHoroscope } from './SignHoroscope';
+
+export function HoroscopeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { data: params } = horoscopeParamsSchema.safeParse(useLocalSearchParams());
+  const activeChart = useActiveChart();
+  if (!params) return <UnknownRouteScreen />;
+  return (
+    <Screen width="page">
+      <QueryContent query={activeChart} skeletonHeight={480}>
+        {(profileChart) => <SignHoroscope params={params} profileChart={profileChart} />}
+      </QueryContent>
+      <Text variant="caption" className="max-w-column self-center px-2 pt-2 text-center">
+        {t('disclaimer')}
+      </Text>
+    </Screen>
+  );
+}

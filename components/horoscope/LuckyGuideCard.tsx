@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import type { EditorialReading } from '@/lib/readings';
+
+import { GradientCard } from './GradientCard';
+
+export function LuckyGuideCard({ reading }: { reading: EditorialReading }): ReactElement {
+  const { t } = useTranslation('horoscope', { keyPrefix: 'luckyGuide' });
+  return (
+    <GradientCard>
+      <View>
+        <View className="flex-row items-center gap-2">
+          <Text variant="heading" className="flex-1 text-onHero">
+            {t('title')}
+          </Text>
+          <Icon name="sparkles-outline" color="onHeroAccent" />
+        </View>
+        <Text variant="caption" className="text-onHero">
+          {t('note')}
+        </Text>
+      </View>
+      <View className="gap-1">
+        <Text variant="eyebrow" className="text-onHeroAccent">
+          {t('intention')}
+        </Text>
+        <Text className="font-strong text-title text-onHero">{reading.luckyIntention}</Text>
+      </View>
+      <View className="gap-1">
+        <Text variant="eyebrow" className="text-onHeroAccent">
+          {t('color')}
+        </Text>
+        <View className="flex-row items-center gap-2">
+          <View
+            className="h-7 w-7 rounded-full border-2 border-onHero"
+            style={{ backgroundColor: reading.luckyColorHex }}
+          />
+          <Text variant="prose" className="flex-1 pt-[2px] text-onHero">
+            {reading.luckyColor}
+          </Text>
+        </View>
+      </View>
+      <View className="gap-1">
+        <Text variant="eyebrow" className="text-onHeroAccent">
+          {t('prompt')}
+        </Text>
+        <Text variant="prose" className="text-onHero">
+          {reading.prompt}
+        </Text>
+      </View>
+    </GradientCard>
+  );
+}

@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ArticleLink } from '@/components/glossary/ArticleLink';
+import { Button } from '@/components/ui/Button';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { Text } from '@/components/ui/Text';
+import { TwoColumns } from '@/components/ui/TwoColumns';
+import { useDeviceDate } from '@/lib/calendar/use-device-date';
+import { useLazyModule } from '@/lib/query/use-lazy-module';
+import { getPeriodSpan, READING_PERIODS, type ReadingPeriod } from '@/lib/readings/reading-request';
+
+import { LuckyGuideCard } from './LuckyGuideCard';
+import { ReadingCard } from './ReadingCard';
+import { ReadingFactors } from './ReadingFactors';
+
+interface Props {
+  sign: number;
+  period: ReadingPeriod;
+  /** The date of a reading opened from Saved. Without it the reading follows the device's date. */
+  linkedDate: string | undefined;
+}
+
+export function PeriodReading({ sign, period, linkedDate }: Props): ReactElement {
+  const { t } = useTranslation('horoscope');
+  const today = useDeviceDate();
+  const date = linkedDate ?? today;
+  const isCurrent = getPeriodSpan(period, date).dateKey === getPeriodSpan(period, today).dateKey;
+  const {
+    data: readings,
+    isError,
+    refetch,
+  } = useLazyModule('readings', () => import('@/lib/readings'));
+  const data = useMemo(
+    () => readings?.composeReading({ sign, period, date }),
+    [readings, sign, period, date],
+  );
+  return (
+    <>
+      <ChipGroup
+        role="tab"
+        label={t('periods.label')}
+        options={READING_PERIODS.map((value) => ({ value, label: t(`periods.${value}`) }))}
+        value={isCurrent ? period : null}
+        onChange={(value) => router.setParams({ period: value, date: undefined })}
+      />
+      {!isCurrent && (
+        <View className="flex-row flex-wrap items-center justify-between rounded-card bg-accentTint pl-3 pr-1">
+          <Text className="pt-[2px]">{t('otherDate')}</Text>
+          <Button
+            variant="plain"
+            label={t('backToToday')}
+            onPress={() => router.setParams({ sign: undefined, period: 'day', date: undefined })}
+          />
+        </View>
+      )}
+      <QueryContent query={{ data, isError, refetch }} skeletonHeight={360}>
+        {(reading) => (
+          <TwoColumns
+            start={
+              <>
+                <ReadingCard request={{ sign, period, date }} reading={reading} />
+                <View>
+                  <Text variant="caption">{t('sidereal.note')}</Text>
+                  <ArticleLink article="sidereal-and-western" label={t('sidereal.link')} />
+                </View>
+              </>
+            }
+            end={
+              <>
+                <LuckyGuideCard reading={reading} />
+                <ReadingFactors reading={reading} />
+              </>
+            }
+          />
+        )}
+      </QueryContent>
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import type { ProfileChart } from '@/lib/chart/types';
+import type { HoroscopeParams } from '@/lib/horoscope/horoscope-params';
+import { useHoroscopeSign } from '@/lib/horoscope/use-horoscope-sign';
+import type { Settings } from '@/lib/settings/settings-schema';
+import { updateSettings, useSettings } from '@/lib/settings/settings-store';
+
+import { PeriodReading } from './PeriodReading';
+import { ProfileSignControls } from './ProfileSignControls';
+import { SignSelector } from './SignSelector';
+import { UncertainSignNotice } from './UncertainSignNotice';
+
+interface Props {
+  params: HoroscopeParams;
+  profileChart: ProfileChart | null;
+}
+
+function updateSignSettings(changes: Partial<Settings>): void {
+  void updateSettings(changes);
+  // A sign in the URL takes precedence over the settings.
+  router.setParams({ sign: undefined });
+}
+
+export function SignHoroscope({ params, profileChart }: Props): ReactElement {
+  const { t } = useTranslation('horoscope');
+  const basis = useSettings((settings) => settings.horoscopeBasis);
+  const { sign, profileSign, selectCandidate } = useHoroscopeSign(profileChart, params.sign);
+  const isFollowingProfile = profileChart !== null && profileSign !== null;
+  const subtitle = isFollowingProfile
+    ? t(`profileSign.${basis}`, { name: profileChart.profile.name })
+    : t('generalReading');
+  return (
+    <>
+      <View className="gap-1">
+        <ScreenTitle title={t('title')} subtitle={subtitle}>
+          <SignSelector
+            sign={sign}
+            onChange={(horoscopeSign) => updateSignSettings({ horoscopeSign })}
+          />
+        </ScreenTitle>
+        <ProfileSignControls
+          hasProfile={profileChart !== null}
+          isFollowingProfile={isFollowingProfile}
+          basis={basis}
+          onFollowProfile={(horoscopeBasis) =>
+            updateSignSettings({ horoscopeBasis, horoscopeSign: null })
+          }
+        />
+      </View>
+      {isFollowingProfile && !profileSign.certain && (
+        <UncertainSignNotice
+          profileChart={profileChart}
+          profileSign={profileSign}
+          sign={sign}
+          onChange={selectCandidate}
+        />
+      )}
+      <PeriodReading sign={sign} period={params.period} linkedDate={params.date} />
+    </>
+  );
+}

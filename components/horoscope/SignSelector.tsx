@@ -1,0 +1,77 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { SignGlyph } from '@/components/glyphs/SignGlyph';
+import { Icon } from '@/components/ui/Icon';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { SIGN_IDS } from '@/lib/astrology/zodiac';
+import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import { mergeClasses } from '@/lib/theme/merge-classes';
+
+interface Props {
+  sign: number;
+  onChange: (sign: number) => void;
+}
+
+function SignTiles({ sign: selectedSign, onChange }: Props): ReactElement {
+  const { t } = useTranslation('horoscope');
+  const names = useAstrologyNames();
+  return (
+    <View role="radiogroup" aria-label={t('chooseSign')} className="flex-row flex-wrap gap-2">
+      {SIGN_IDS.map((signId, sign) => (
+        <Pressable
+          key={signId}
+          role="radio"
+          aria-checked={sign === selectedSign}
+          onPress={() => onChange(sign)}
+          className={mergeClasses(
+            'min-w-[30%] grow items-center gap-1 rounded-card border px-1 pb-2 pt-3 active:opacity-70',
+            sign === selectedSign ? 'border-accent bg-accent' : 'border-border bg-page',
+          )}
+        >
+          <SignGlyph sign={sign} size={28} color={sign === selectedSign ? 'onAccent' : 'accent'} />
+          <Text className={sign === selectedSign ? 'text-onAccent' : 'text-foreground'}>
+            {names.getSignName(sign)}
+          </Text>
+        </Pressable>
+      ))}
+    </View>
+  );
+}
+
+/** A pill with the current sign, which opens a sheet of all twelve. */
+export function SignSelector({ sign, onChange }: Props): ReactElement {
+  const { t } = useTranslation('horoscope');
+  const signName = useAstrologyNames().getSignName(sign);
+  const [isOpen, setIsOpen] = useState(false);
+
+  function selectSign(selectedSign: number): void {
+    setIsOpen(false);
+    onChange(selectedSign);
+  }
+
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={t('changeSign', { sign: signName })}
+        onPress={() => setIsOpen(true)}
+        className="min-h-target flex-row items-center gap-2 rounded-full border border-line bg-card px-3 active:opacity-70"
+      >
+        <SignGlyph sign={sign} size={20} />
+        <Text variant="label" className="pt-[2px]">
+          {signName}
+        </Text>
+        <Icon name="chevron-down-outline" size={16} color="muted" />
+      </Pressable>
+      {isOpen && (
+        <Sheet title={t('chooseSign')} onClose={() => setIsOpen(false)}>
+          <SignTiles sign={sign} onChange={selectSign} />
+          <Text variant="caption">{t('sidereal.note')}</Text>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import { expect, test } from '@playwright/test';
+
+import { expectNoAxeViolations } from './support/accessibility';
+import { openDrawerTile, openTab } from './support/navigation';
+import { createProfile } from './support/profiles';
+
+const getSignHeading = (page, name) => page.getByRole('heading', { name, exact: true });
+
+async function switchProfile(page, name) {
+  await page.getByRole('button', { name: /^Switch profile/ }).click();
+  await page.getByRole('radio', { name }).click();
+}
+
+test('acceptance check 11: "Use active profile" shows the second profile’s Sun sign', async ({
+  page,
+}) => {
+  await createProfile(page, { name: 'Ravi', date: '1985-11-01' });
+  await createProfile(page, { name: 'Asha', date: '1990-06-01' });
+  await openTab(page, 'Horoscope');
+  await expect(getSignHeading(page, 'Taurus')).toBeVisible();
+  await page.getByRole('button', { name: 'Taurus, change sign' }).click();
+  await page.getByRole('radio', { name: 'Leo' }).click();
+
+  await switchProfile(page, 'Ravi');
+  await page.getByRole('button', { name: 'Use active profile' }).click();
+
+  await expect(page.getByText('Ravi’s Sun sign')).toBeVisible();
+  await expect(getSignHeading(page, 'Libra')).toBeVisible();
+});
+
+test('Saved reopens a reading at its sign, period and date', async ({ page }) => {
+  await page.goto('/horoscope?sign=4&period=month&date=2024-04-24');
+  await page.getByRole('button', { name: 'Save Leo, April 2024' }).click();
+  await page.getByRole('button', { name: 'Back to today' }).click();
+  await openDrawerTile(page, 'Saved');
+
+  await page.getByRole('button', { name: 'Open source of Leo, April 2024' }).click();
+
+  await expect(getSignHeading(page, 'Leo')).toBeVisible();
+  await expect(page.getByText('April 2024', { exact: true })).toBeVisible();
+});
+
+// Mercury stationed on Thursday 25 April 2024 at 12:54 UTC, which was Friday in Kiritimati.
+for (const timezoneId of ['Pacific/Kiritimati', 'Pacific/Pago_Pago']) {
+  test.describe(timezoneId, () => {
+    test.use({ timezoneId });
+
+    test('the device’s zone does not change a reading', async ({ page }) => {
+      await page.goto('/horoscope?sign=4&period=week&date=2024-04-22');
+
+      await expect(page.getByText(/Mercury[^.]*Thursday|Thursday[^.]*Mercury/)).toBeVisible();
+    });
+  });
+}
+
+test('a long reading ends above the tab bar', async ({ page }) => {
+  await page.goto('/horoscope?sign=1&period=month&date=2027-04-01');
+
+  const lastParagraph = await page.getByText(/Jupiter/).boundingBox();
+  const tabBar = await page.getByRole('navigation').boundingBox();
+
+  expect(lastParagraph.y + lastParagraph.height).toBeLessThan(tabBar.y);
+});
+
+test('Horoscope has no axe violation', async ({ page }) => {
+  await page.goto('/horoscope');
+  await page.getByRole('button', { name: 'Why this reading?' }).click();
+  await expectNoAxeViolations(page);
+
+  await page.getByRole('button', { name: 'Aries, change sign' }).click();
+  await expectNoAxeViolations(page);
+});
+
+test('Guidance, a topic and the practices have no axe violation', async ({ page }) => {
+  await page.goto('/guidance');
+  await page.getByRole('switch', { name: 'Show practices' }).click();
+  await expectNoAxeViolations(page);
+
+  for (const name of ['Career', 'Paced breathing', 'Gratitude', 'Mantra']) {
+    await page.getByRole('button', { name }).click();
+    await expect(page.getByText('Editorial')).toBeVisible();
+    await expectNoAxeViolations(page);
+    await page.getByRole('button', { name: 'Back' }).click();
+  }
+});
