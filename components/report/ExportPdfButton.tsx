@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import type { ProfileChart } from '@/lib/chart/types';
+import { useExportPdf } from '@/lib/report/use-export-pdf';
+
+export function ExportPdfButton({ profileChart }: { profileChart: ProfileChart }): ReactElement {
+  const { t } = useTranslation('report');
+  const pdfExport = useExportPdf();
+  return (
+    <Button
+      variant="plain"
+      className="-mr-2 gap-1"
+      icon="share-outline"
+      label={t('export')}
+      isBusy={pdfExport.isPending}
+      onPress={() => pdfExport.mutate(profileChart)}
+    />
+  );
+}

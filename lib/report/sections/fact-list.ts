@@ -1,0 +1,12 @@
+import { html, type SafeHtml } from '../html';
+
+export function renderFactList(facts: readonly { label: string; value: string }[]): SafeHtml {
+  const items = facts.map(
+    ({ label, value }) =>
+      html`<div>
+        <dt>${label}</dt>
+        <dd>${value}</dd>
+      </div>`,
+  );
+  return html`<dl class="columns three">${items}</dl>`;
+}

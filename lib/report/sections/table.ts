@@ -1,0 +1,29 @@
+import { html, type SafeHtml } from '../html';
+
+export interface ReportRow {
+  header: SafeHtml | string;
+  cells: (SafeHtml | string | null)[];
+  isHighlighted: boolean;
+}
+
+function renderTableRow({ header, cells, isHighlighted }: ReportRow): SafeHtml {
+  return html`<tr class="${isHighlighted && 'highlighted'}">
+    <th scope="row" class="value">${header}</th>
+    ${cells.map((cell) => html`<td>${cell}</td>`)}
+  </tr>`;
+}
+
+export function renderReportTable(columnLabels: string[], rows: ReportRow[]): SafeHtml {
+  return html`<div class="frame">
+    <table>
+      <thead>
+        <tr>
+          ${columnLabels.map((label) => html`<th scope="col">${label}</th>`)}
+        </tr>
+      </thead>
+      <tbody>
+        ${rows.map(renderTableRow)}
+      </tbody>
+    </table>
+  </div>`;
+}
