@@ -5,6 +5,7 @@ import { MAX_BODY_BYTES, REQUEST_TIMEOUT_MS } from '@/lib/contract/limits';
 
 import { registerAccountRoutes } from './auth/account-routes';
 import { registerAuthRoutes } from './auth/auth-routes';
+import { registerChatPlugin } from './chat/chat-plugin';
 import type { Api, ServerContext } from './context';
 import { scheduleCleanup } from './db/cleanup';
 import { registerHealthRoute } from './health-route';
@@ -39,6 +40,7 @@ export async function buildApp(context: ServerContext): Promise<Api> {
   await registerWebApp(app, config.WEB_DIRECTORY);
   await registerOpenApi(app);
   registerHealthRoute(app, context);
+  await app.register(registerChatPlugin, { context });
 
   await app.register(async (api: Api) => {
     throttleByAddress(api, pool, {

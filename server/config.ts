@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { chatConfigSchema } from './chat/chat-config';
+
 function createListSchema(itemSchema: z.ZodType<string, string>): z.ZodType<string[]> {
   return z
     .string()
@@ -40,7 +42,8 @@ const configSchema = z
   .refine((config) => !config.SMTP_URL || config.MAIL_FROM, {
     path: ['MAIL_FROM'],
     error: 'Required when SMTP_URL is set',
-  });
+  })
+  .and(chatConfigSchema);
 
 export type ServerConfig = z.infer<typeof configSchema>;
 

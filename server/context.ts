@@ -9,6 +9,7 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Pool } from 'pg';
 
 import type { Authenticator } from './auth/sessions';
+import type { ChatProvider } from './chat/chat-provider';
 import type { ServerConfig } from './config';
 import type { Database } from './db/database';
 import type { Mailer } from './mail/mailer';
@@ -28,4 +29,5 @@ export interface ServerContext {
   authenticator: Authenticator;
   /** Null when SMTP_URL is unset. */
   mailer: Mailer | null;
+  chatProvider: ChatProvider | null;
 }

@@ -1,5 +1,6 @@
 import { buildApp } from './app';
 import { createAuthenticator } from './auth/sessions';
+import type { ChatProvider } from './chat/chat-provider';
 import type { ServerConfig } from './config';
 import { createDatabase, createPool } from './db/database';
 import { runMigrations } from './db/run-migrations';
@@ -12,13 +13,23 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-export async function startServer(config: ServerConfig): Promise<RunningServer> {
+export async function startServer(
+  config: ServerConfig,
+  chatProvider: ChatProvider | null,
+): Promise<RunningServer> {
   await runMigrations(config.DATABASE_URL);
 
   const pool = createPool(config.DATABASE_URL, config.DATABASE_POOL_SIZE);
   const db = createDatabase(pool);
   const mailer = config.SMTP_URL ? createSmtpMailer(config.SMTP_URL, config.MAIL_FROM) : null;
-  const app = await buildApp({ config, pool, db, mailer, authenticator: createAuthenticator(db) });
+  const app = await buildApp({
+    config,
+    pool,
+    db,
+    mailer,
+    chatProvider,
+    authenticator: createAuthenticator(db),
+  });
   await app.listen({ host: config.HOST, port: config.PORT });
 
   return {

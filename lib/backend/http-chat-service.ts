@@ -18,7 +18,7 @@ const FAILURE_REASONS: Partial<Record<ErrorCode, ChatFailureReason>> = {
   provider_changed: 'provider_changed',
   chat_limit: 'server_limit',
   rate_limited: 'rate_limited',
-  body_too_large: 'too_long',
+  text_too_long: 'too_long',
 };
 
 function createRefusalError(body: unknown): ChatError {

@@ -6,6 +6,7 @@ export const ERROR_STATUS = {
   invalid_code: 400,
   attempt_expired: 400,
   common_password: 400,
+  text_too_long: 400,
   // 401 signs the user out, so it is reserved for a missing, expired or revoked token.
   unauthorized: 401,
   invalid_credentials: 403,

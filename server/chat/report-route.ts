@@ -1,0 +1,47 @@
+import { replyReportSchema } from '@/lib/contract/chat';
+
+import type { Api, ServerContext } from '../context';
+import { ApiError } from '../http/api-error';
+import { getAddressKey } from '../http/client-address';
+import { NO_CONTENT_RESPONSE } from '../http/openapi';
+import { createThrottle } from '../http/throttle';
+import { SECONDS_PER_DAY } from './spending-limits';
+
+const ROUTE_SCHEMA = {
+  summary: 'Mail one reply to the operator',
+  body: replyReportSchema,
+  response: NO_CONTENT_RESPONSE,
+};
+const MAIL_INTRODUCTION =
+  'A user reported this AI reply. The server keeps no replies, so everything below is as the app sent it and has not been verified.';
+
+export function registerReportRoute(app: Api, { config, pool, mailer }: ServerContext): void {
+  const windowSeconds = SECONDS_PER_DAY;
+  const addressThrottle = createThrottle(pool, {
+    name: 'report-address',
+    limit: 10,
+    windowSeconds,
+  });
+  const totalThrottle = createThrottle(pool, { name: 'report-total', limit: 200, windowSeconds });
+
+  app.post('/chat/report', { schema: ROUTE_SCHEMA }, async (request, reply) => {
+    if (!mailer || !config.AI_REPORT_EMAIL) {
+      throw new ApiError('mail_not_configured', 'Reports require SMTP_URL and AI_REPORT_EMAIL');
+    }
+    await addressThrottle.consume(getAddressKey(request.ip));
+    await totalThrottle.consume('all');
+
+    const { provider, model, text } = request.body;
+    try {
+      await mailer.sendMail({
+        to: config.AI_REPORT_EMAIL,
+        subject: 'Taravali: an AI reply was reported',
+        text: `${MAIL_INTRODUCTION}\n\nProvider: ${provider}\nModel: ${model}\n\n${text}`,
+      });
+    } catch (error) {
+      request.log.error({ err: error }, 'Sending a report failed');
+      throw new ApiError('mail_failed', 'The mail server did not accept the report');
+    }
+    return reply.code(204).send();
+  });
+}

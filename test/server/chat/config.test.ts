@@ -1,0 +1,60 @@
+import { chatConfigSchema } from '@/server/chat/chat-config';
+import { createConfiguredProvider } from '@/server/chat/completions-provider';
+import {
+  listProviderRequests,
+  MOCK_CONNECTION,
+  startProviderMock,
+} from '@/test/support/provider-mock';
+import { startTestServer } from '@/test/support/test-server';
+
+import { postJson, postMessage } from './chat-requests';
+
+test.each([
+  ['a base URL without a model', { AI_BASE_URL: 'https://example.test/v1' }],
+  ['a base URL without a scheme', { AI_BASE_URL: 'host:80', AI_MODEL: 'm', AI_PROVIDER_NAME: 'p' }],
+  ['a limit that is not a number', { AI_DAILY_LIMIT: 'many' }],
+])('%s is an invalid configuration', (_name, environment) => {
+  expect(chatConfigSchema.safeParse(environment).success).toBe(false);
+});
+
+test('the key is optional and the name of the token field is a setting', async () => {
+  const mock = await startProviderMock();
+  const config = chatConfigSchema.parse({
+    ...mock.environment,
+    AI_API_KEY: undefined,
+    AI_MAX_TOKENS_FIELD: 'max_completion_tokens',
+  });
+
+  await createConfiguredProvider(config).streamReply([{ role: 'user', content: 'Hello' }], {
+    onText: () => {},
+  });
+
+  const [{ body, headers }] = await listProviderRequests(mock.baseUrl, 'Hello');
+  await mock.close();
+  expect(headers).not.toHaveProperty('authorization');
+  expect(Object.keys(body)).toEqual(['model', 'messages', 'stream', 'max_completion_tokens']);
+});
+
+describe('a server without chat settings', () => {
+  let server;
+  beforeAll(async () => void (server = await startTestServer()));
+  afterAll(() => server.close());
+
+  test('reports that it has no provider', async () => {
+    const response = await fetch(`${server.url}/chat/status`);
+
+    expect(await response.json()).toEqual({ available: false, reason: 'no_provider' });
+  });
+
+  test('refuses a message', async () => {
+    const response = await postMessage(server);
+
+    expect(await response.json()).toMatchObject({ code: 'provider_not_configured' });
+  });
+
+  test('refuses a report', async () => {
+    const response = await postJson(`${server.url}/chat/report`, { ...MOCK_CONNECTION, text: 'a' });
+
+    expect(await response.json()).toMatchObject({ code: 'mail_not_configured' });
+  });
+});
