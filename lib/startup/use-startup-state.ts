@@ -2,6 +2,7 @@ import { getLocales } from 'expo-localization';
 import { useEffect, useState } from 'react';
 
 import { useSession } from '@/lib/account/session-store';
+import { restoreChat } from '@/lib/chat/restore-chat';
 import { i18n } from '@/lib/i18n/i18n';
 import { useServices } from '@/lib/services/services-context';
 import { useSettings } from '@/lib/settings/settings-store';
@@ -19,10 +20,12 @@ export function useStartupState(): StartupState {
       useSettings.persist.rehydrate(),
       useSession.persist.rehydrate(),
       i18n.changeLanguage(getLocales()[0].languageTag),
-    ]).then(
-      () => setState({ status: 'ready' }),
-      (error: Error) => setState({ status: 'failed', error }),
-    );
+    ])
+      .then(() => restoreChat(store))
+      .then(
+        () => setState({ status: 'ready' }),
+        (error: Error) => setState({ status: 'failed', error }),
+      );
   }, [store]);
 
   return state;

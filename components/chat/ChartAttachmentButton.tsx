@@ -1,0 +1,68 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useActiveChart } from '@/lib/chart/use-profile-chart';
+import { buildChartSummary } from '@/lib/chat/chart-summary';
+import { useAttachedProfile } from '@/lib/chat/use-attached-profile';
+import { useSettings } from '@/lib/settings/settings-store';
+import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+
+import { AttachChartSwitch } from './AttachChartSwitch';
+import { OutgoingSection } from './OutgoingSection';
+
+function SummaryPreview(): ReactElement {
+  const { t } = useTranslation('chat');
+  const names = useAstrologyNames();
+  return (
+    <QueryContent query={useActiveChart()}>
+      {(chart) =>
+        chart ? (
+          <OutgoingSection title={t('attach.summaryOf', { name: chart.profile.name })}>
+            <Text>{buildChartSummary(chart.window, names)}</Text>
+          </OutgoingSection>
+        ) : (
+          <Notice message={t('attach.noProfile')} />
+        )
+      }
+    </QueryContent>
+  );
+}
+
+/** Shows whether the chart is attached, and opens the switch with a preview of the summary. */
+export function ChartAttachmentButton(): ReactElement {
+  const { t } = useTranslation(['chat', 'common']);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const attachChart = useSettings((settings) => settings.attachChart);
+  const isAttached = useAttachedProfile() !== null;
+  const closeSheet = (): void => setIsSheetOpen(false);
+  return (
+    <>
+      <Button
+        variant="plain"
+        className={`max-w-full gap-1 rounded-card ${isAttached ? 'bg-accentTint' : 'bg-card'}`}
+        icon={isAttached ? 'checkmark-circle' : 'attach-outline'}
+        label={t(isAttached ? 'attach.on' : 'attach.off')}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <Sheet
+          title={t('attach.title')}
+          onClose={closeSheet}
+          footer={<Button label={t('common:actions.done')} onPress={closeSheet} />}
+        >
+          <RowGroup>
+            <AttachChartSwitch />
+          </RowGroup>
+          <Text variant="muted">{t('attach.caution')}</Text>
+          {attachChart && <SummaryPreview />}
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { IconAction } from '@/components/ui/IconAction';
+import { Text } from '@/components/ui/Text';
+import { openConversation } from '@/lib/chat/chat-store';
+import type { ChatAvailability } from '@/lib/chat/use-chat-availability';
+import { mergeClasses } from '@/lib/theme/merge-classes';
+
+import { HistorySheet } from './HistorySheet';
+import { UnavailableNotice } from './UnavailableNotice';
+import { useIsKeyboardVisible } from './use-is-keyboard-visible';
+
+const LOW_REMAINING_COUNT = 3;
+
+interface Props {
+  availability: ChatAvailability;
+  hasConversation: boolean;
+}
+
+export function ChatHeader({ availability, hasConversation }: Props): ReactElement {
+  const { t } = useTranslation(['chat', 'common']);
+  const [isHistoryOpen, setIsHistoryOpen] = useState(false);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const { connection, unavailableReason, remainingCount } = availability;
+  const statusText = connection
+    ? t('status.connected', { provider: connection.provider, model: connection.model })
+    : t(unavailableReason ? 'status.unavailable' : 'status.checking');
+
+  return (
+    // With large text the header scrolls, so that it cannot crowd out the messages.
+    <View className="max-h-[55%] border-b border-border">
+      <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+        <View className="gap-1 px-gutter pb-2 pt-1">
+          <View className="-mb-1 -mr-2.5 flex-row items-center">
+            <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+              <Text variant="title" className="pt-[3px]">
+                {t('title')}
+              </Text>
+              <Badge
+                className="px-2"
+                label={t('remaining', { count: remainingCount })}
+                tone={remainingCount <= LOW_REMAINING_COUNT ? 'action' : 'neutral'}
+              />
+            </View>
+            <IconAction
+              icon="time-outline"
+              color="accent"
+              label={t('history.title')}
+              onPress={() => setIsHistoryOpen(true)}
+            />
+            <IconAction
+              icon="create-outline"
+              color="accent"
+              label={t('newConversation')}
+              disabled={!hasConversation}
+              onPress={() => openConversation(null)}
+            />
+          </View>
+          <View className="flex-row items-center gap-2">
+            <View
+              className={mergeClasses(
+                'mb-[2px] h-2 w-2 rounded-full border',
+                connection ? 'border-accent bg-accent' : 'border-muted bg-page',
+              )}
+            />
+            <Text variant="caption" className="flex-1 font-strong text-foreground">
+              {statusText}
+            </Text>
+          </View>
+          <UnavailableNotice availability={availability} />
+          {!isKeyboardVisible && <Text variant="caption">{t('common:disclaimer')}</Text>}
+        </View>
+      </ScrollView>
+      {isHistoryOpen && <HistorySheet onClose={() => setIsHistoryOpen(false)} />}
+    </View>
+  );
+}

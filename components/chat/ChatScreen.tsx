@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { KeyboardAvoidingView } from '@/components/ui/keyboard';
+import { useBottomInset } from '@/components/ui/use-bottom-inset';
+import { useChat } from '@/lib/chat/chat-store';
+import { useChatAvailability } from '@/lib/chat/use-chat-availability';
+import { useChatLink } from '@/lib/chat/use-chat-link';
+import { useOpenConversation } from '@/lib/chat/use-conversations';
+import { useQuestionSender } from '@/lib/chat/use-question-sender';
+import { DEFAULT_MAX_LENGTHS } from '@/lib/contract/chat';
+
+import { ChatHeader } from './ChatHeader';
+import { ChatWelcome } from './ChatWelcome';
+import { Composer } from './Composer';
+import { ConversationView } from './ConversationView';
+import { PendingQuery } from './PendingQuery';
+import { ReviewSheet } from './ReviewSheet';
+
+export function ChatScreen(): ReactElement {
+  useChatLink();
+  const availability = useChatAvailability();
+  const sender = useQuestionSender(availability);
+  const conversation = useOpenConversation();
+  const focusedMessageId = useChat((state) => state.focusedMessageId);
+  const marginBottom = useBottomInset();
+  const maxLengths = availability.connection?.maxLengths ?? DEFAULT_MAX_LENGTHS;
+  const { exchangeInReview } = sender;
+
+  return (
+    <KeyboardAvoidingView automaticOffset behavior="padding" style={{ flex: 1, marginBottom }}>
+      <View className="w-full max-w-column flex-1 self-center">
+        <ChatHeader availability={availability} hasConversation={Boolean(conversation.data)} />
+        {conversation.data === undefined && <PendingQuery query={conversation} />}
+        {conversation.data === null && (
+          <ChatWelcome
+            sender={sender}
+            isUnavailable={availability.unavailableReason !== null}
+            isLinkBroken={focusedMessageId !== null}
+          />
+        )}
+        {conversation.data && (
+          <ConversationView
+            key={`${conversation.data.id} ${focusedMessageId}`}
+            conversation={conversation.data}
+            focusedMessageId={focusedMessageId}
+            sender={sender}
+          />
+        )}
+        <Composer sender={sender} maxLength={maxLengths.text} />
+      </View>
+      {exchangeInReview && (
+        <ReviewSheet
+          request={exchangeInReview.request}
+          onSend={() => sender.confirmExchange(exchangeInReview)}
+          onCancel={sender.cancelReview}
+        />
+      )}
+    </KeyboardAvoidingView>
+  );
+}

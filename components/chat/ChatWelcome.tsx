@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, View } from 'react-native';
+
+import { openRoute } from '@/components/navigation/open-route';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { useAttachedProfile } from '@/lib/chat/use-attached-profile';
+import type { QuestionSender } from '@/lib/chat/use-question-sender';
+import { mergeClasses } from '@/lib/theme/merge-classes';
+
+function SuggestedQuestions({ sender }: { sender: QuestionSender }): ReactElement {
+  const { t } = useTranslation('chat');
+  const suggestionsKey = useAttachedProfile() ? 'chartSuggestions' : 'generalSuggestions';
+  return (
+    <View className="gap-2">
+      <View className="mb-3 items-center gap-2">
+        <View className="h-[56px] w-[56px] items-center justify-center rounded-full bg-actionTint">
+          <Icon name="sparkles-outline" size={26} color="actionText" />
+        </View>
+        <Text variant="heading" className="text-center">
+          {t('welcome.title')}
+        </Text>
+        <Text variant="muted" className="w-full max-w-[420px] text-center">
+          {t('welcome.message')}
+        </Text>
+      </View>
+      <Text variant="eyebrow">{t('welcome.suggestionsTitle')}</Text>
+      {t(`welcome.${suggestionsKey}`, { returnObjects: true }).map((text) => (
+        <Pressable
+          key={text}
+          role="button"
+          disabled={!sender.canSend}
+          onPress={() => sender.submitQuestion({ text })}
+          className={mergeClasses(
+            'min-h-target flex-row items-center gap-3 rounded-card border border-border bg-card px-4 py-3 active:opacity-60',
+            !sender.canSend && 'opacity-60',
+          )}
+        >
+          <Text className="flex-1 pt-[2px]">{text}</Text>
+          <Icon name="arrow-forward-outline" size={16} />
+        </Pressable>
+      ))}
+    </View>
+  );
+}
+
+interface Props {
+  sender: QuestionSender;
+  isUnavailable: boolean;
+  /** True when a link from Saved points to a conversation that has been deleted. */
+  isLinkBroken: boolean;
+}
+
+export function ChatWelcome({ sender, isUnavailable, isLinkBroken }: Props): ReactElement {
+  const { t } = useTranslation('chat');
+  return (
+    <ScrollView
+      className="flex-1"
+      contentContainerClassName="grow justify-center gap-4 p-gutter"
+      keyboardShouldPersistTaps="handled"
+    >
+      {isLinkBroken && <Notice message={t('welcome.deleted')} />}
+      {isUnavailable ? (
+        <EmptyState
+          icon="book-outline"
+          title={t('welcome.unavailableTitle')}
+          message={t('welcome.unavailableMessage')}
+          action={{ label: t('welcome.openLearn'), onPress: () => openRoute('/learn') }}
+        />
+      ) : (
+        <SuggestedQuestions sender={sender} />
+      )}
+    </ScrollView>
+  );
+}

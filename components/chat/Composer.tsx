@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { FieldError } from '@/components/ui/FieldError';
+import { IconAction } from '@/components/ui/IconAction';
+import { useAnnouncement } from '@/components/ui/use-announcement';
+import { setDraft, useChat } from '@/lib/chat/chat-store';
+import { stopActiveReply, useSending } from '@/lib/chat/sending-store';
+import type { QuestionSender } from '@/lib/chat/use-question-sender';
+import { usePalette } from '@/lib/theme/use-palette';
+
+import { ChartAttachmentButton } from './ChartAttachmentButton';
+
+interface Props {
+  sender: QuestionSender;
+  maxLength: number;
+}
+
+export function Composer({ sender, maxLength }: Props): ReactElement {
+  const { t } = useTranslation('chat');
+  const palette = usePalette();
+  const draft = useChat((state) => state.draft);
+  const isReplying = useSending((state) => state.activeReply !== null);
+  const hasReplyEnded = useSending((state) => !state.activeReply && state.streamedText !== '');
+  useAnnouncement(hasReplyEnded ? t('message.finished') : undefined);
+
+  const text = draft.trim();
+  // The input has no `maxLength`, which would silently cut pasted text.
+  const isTooLong = text.length > maxLength;
+  const isSendDisabled = !sender.canSend || text === '' || isTooLong;
+
+  return (
+    <View className="gap-1 px-gutter pb-2 pt-1">
+      {isTooLong && (
+        <FieldError message={t('composer.tooLong', { maxLength, length: text.length })} />
+      )}
+      <View className="rounded-sheet border border-line bg-card p-1">
+        <TextInput
+          multiline
+          aria-label={t('composer.label')}
+          placeholder={t('composer.placeholder')}
+          placeholderTextColor={palette.muted}
+          value={draft}
+          onChangeText={setDraft}
+          className="max-h-[116px] min-h-target rounded-card px-2.5 pb-2 pt-3 font-regular text-[1rem] text-foreground web:[field-sizing:content]"
+        />
+        <View className="flex-row items-center gap-1">
+          <View className="flex-1 items-start">
+            <ChartAttachmentButton />
+          </View>
+          {isReplying ? (
+            <Button
+              variant="secondary"
+              className="rounded-card"
+              icon="stop"
+              label={t('composer.stop')}
+              onPress={stopActiveReply}
+            />
+          ) : (
+            <>
+              <IconAction
+                icon="eye-outline"
+                color="accent"
+                label={t('composer.review')}
+                disabled={isSendDisabled}
+                onPress={() => sender.submitQuestion({ text }, { isReviewForced: true })}
+              />
+              <IconAction
+                icon="arrow-up-outline"
+                color="onAction"
+                className="rounded-card bg-action"
+                label={t('composer.send')}
+                disabled={isSendDisabled}
+                onPress={() => sender.submitQuestion({ text })}
+              />
+            </>
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { IconAction } from '@/components/ui/IconAction';
+import { ROW_CLASSES, RowContent } from '@/components/ui/RowContent';
+import { useChat } from '@/lib/chat/chat-store';
+import type { Conversation } from '@/lib/contract/records';
+import { formatDeviceTime } from '@/lib/i18n/format-date';
+import { mergeClasses } from '@/lib/theme/merge-classes';
+
+interface Props {
+  conversation: Conversation;
+  onOpen: () => void;
+  onRename: () => void;
+  onDelete: () => void;
+}
+
+export function HistoryRow({ conversation, onOpen, onRename, onDelete }: Props): ReactElement {
+  const { t } = useTranslation('chat');
+  const { id, title, updatedAt } = conversation;
+  const isOpen = useChat((state) => state.conversationId === id);
+  const time = formatDeviceTime(new Date(updatedAt), 'dateTime');
+  return (
+    <Card
+      className={mergeClasses('flex-row items-center gap-0 p-0 pr-1', isOpen && 'border-accent')}
+    >
+      <Pressable
+        role="button"
+        onPress={onOpen}
+        className={mergeClasses(ROW_CLASSES, 'flex-1 pr-1')}
+      >
+        <RowContent label={title} description={isOpen ? t('history.open', { time }) : time} />
+      </Pressable>
+      <IconAction
+        icon="pencil-outline"
+        color="muted"
+        label={t('history.rename', { title })}
+        onPress={onRename}
+      />
+      <IconAction
+        icon="trash-outline"
+        color="muted"
+        label={t('history.delete', { title })}
+        onPress={onDelete}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,58 @@
+import { memo, type ReactElement } from 'react';
+import { Text as NativeText, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { parseMarkdown, type SpanStyle, type TextBlock } from '@/lib/chat/parse-markdown';
+import { mergeClasses } from '@/lib/theme/merge-classes';
+
+const BLOCK_VARIANTS = { paragraph: 'prose', heading: 'subheading', code: 'mono' } as const;
+const SPAN_CLASSES: Record<SpanStyle, string> = {
+  strong: 'font-strong',
+  em: 'italic',
+  del: 'line-through',
+  code: 'font-mono text-[0.875rem]',
+};
+const INDENT_WIDTH = 22;
+const MAX_INDENT_LEVEL = 3;
+
+function MarkdownBlock({ block }: { block: TextBlock }): ReactElement {
+  const { kind, spans, listDepth, marker, isQuoted } = block;
+  const indentLevel = Math.min(marker ? listDepth - 1 : listDepth, MAX_INDENT_LEVEL);
+  return (
+    <View
+      className={mergeClasses(
+        'flex-row border-line',
+        isQuoted && 'border-l-2 pl-3',
+        kind === 'code' && 'rounded-control bg-page p-3',
+      )}
+      style={{ marginLeft: indentLevel * INDENT_WIDTH }}
+    >
+      {marker ? (
+        <Text variant="prose" className="pr-1 text-muted" style={{ minWidth: INDENT_WIDTH }}>
+          {marker}
+        </Text>
+      ) : null}
+      <Text selectable variant={BLOCK_VARIANTS[kind]} className="flex-1">
+        {spans.map(({ text, styles }, index) => (
+          <NativeText key={index} className={styles.map((style) => SPAN_CLASSES[style]).join(' ')}>
+            {text}
+          </NativeText>
+        ))}
+      </Text>
+    </View>
+  );
+}
+
+export const MarkdownText = memo(function MarkdownText({
+  source,
+}: {
+  source: string;
+}): ReactElement {
+  return (
+    <View className="gap-2">
+      {parseMarkdown(source).map((block, index) => (
+        <MarkdownBlock key={index} block={block} />
+      ))}
+    </View>
+  );
+});

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { useSending } from '@/lib/chat/sending-store';
+import type { QuestionSender } from '@/lib/chat/use-question-sender';
+import type { Message } from '@/lib/contract/records';
+import { usePalette } from '@/lib/theme/use-palette';
+
+interface Props {
+  message: Message;
+  sender: QuestionSender;
+}
+
+function FailureNotice({ message, sender }: Props): ReactElement {
+  const { t } = useTranslation(['chat', 'common']);
+  const reason = useSending((state) => state.failureReasons[message.id]) ?? 'unknown';
+  return (
+    <Notice tone="danger" message={t('message.failed', { reason: t(`failures.${reason}`) })}>
+      <Button
+        variant="secondary"
+        className="self-end"
+        icon="refresh-outline"
+        label={t('common:actions.retry')}
+        disabled={!sender.canSend}
+        onPress={() => sender.submitQuestion(message)}
+      />
+    </Notice>
+  );
+}
+
+function WaitingIndicator(): ReactElement | null {
+  const { t } = useTranslation('chat');
+  const palette = usePalette();
+  const isWaiting = useSending((state) => state.activeReply !== null && !state.streamedText.trim());
+  if (!isWaiting) return null;
+  return (
+    <View role="status" className="flex-row items-center gap-2 py-2">
+      <ActivityIndicator aria-hidden color={palette.accent} />
+      <Text variant="muted" className="flex-1">
+        {t('message.waiting')}
+      </Text>
+    </View>
+  );
+}
+
+export function QuestionBubble({ message, sender }: Props): ReactElement {
+  const { t } = useTranslation('chat');
+  return (
+    <View className="gap-2">
+      <View className="items-end gap-1">
+        <View className="max-w-[85%] rounded-sheet rounded-br-[4px] bg-heroStart px-4 pb-2 pt-2.5">
+          <Text variant="prose" selectable className="text-onHero">
+            {message.text}
+          </Text>
+        </View>
+        {message.attachedContext ? (
+          <Text variant="caption">{t('message.sentWithChart')}</Text>
+        ) : null}
+        {message.status === 'stopped' && <Badge label={t('message.stopped')} />}
+      </View>
+      {message.status === 'sending' && <WaitingIndicator />}
+      {message.status === 'failed' && <FailureNotice message={message} sender={sender} />}
+    </View>
+  );
+}

@@ -1,0 +1,49 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { renameConversation } from '@/lib/chat/conversation-repository';
+import { titleFormSchema } from '@/lib/chat/conversation-title';
+import type { Conversation } from '@/lib/contract/records';
+import { useLocalMutation } from '@/lib/query/use-local-mutation';
+
+interface Props {
+  conversation: Conversation;
+  onClose: () => void;
+}
+
+export function RenameConversationSheet({ conversation, onClose }: Props): ReactElement {
+  const { t } = useTranslation(['chat', 'common']);
+  const renaming = useLocalMutation(renameConversation);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(titleFormSchema),
+    defaultValues: { title: conversation.title },
+  });
+  const submitTitle = handleSubmit(({ title }) =>
+    renaming.mutate({ id: conversation.id, title }, { onSuccess: onClose }),
+  );
+
+  return (
+    <ConfirmSheet
+      title={t('rename.title')}
+      confirmLabel={t('common:actions.save')}
+      isBusy={renaming.isPending}
+      error={renaming.isError ? t('common:errors.saveFailed') : undefined}
+      onConfirm={submitTitle}
+      onCancel={onClose}
+    >
+      <FormTextField
+        autoFocus
+        selectTextOnFocus
+        control={control}
+        name="title"
+        label={t('rename.label')}
+        returnKeyType="done"
+        onSubmitEditing={submitTitle}
+      />
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,66 @@
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SaveToggle } from '@/components/saved/SaveToggle';
+import { Button } from '@/components/ui/Button';
+import { useAnnouncement } from '@/components/ui/use-announcement';
+import { convertToPlainText } from '@/lib/chat/parse-markdown';
+import { MAX_TEXT_LENGTH, type Conversation, type Message } from '@/lib/contract/records';
+import { useServices } from '@/lib/services/services-context';
+import { showToast } from '@/lib/toast/toast-store';
+
+import { ReportButton } from './ReportButton';
+
+const COPIED_LABEL_DURATION_MS = 2000;
+
+function CopyButton({ text }: { text: string }): ReactElement {
+  const { t } = useTranslation('chat');
+  const { clipboard } = useServices();
+  const [isCopied, setIsCopied] = useState(false);
+  useAnnouncement(isCopied ? t('message.copied') : undefined);
+
+  useEffect(() => {
+    if (!isCopied) return;
+    const timeout = setTimeout(() => setIsCopied(false), COPIED_LABEL_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [isCopied]);
+
+  async function copyText(): Promise<void> {
+    try {
+      await clipboard.copyText(text);
+      setIsCopied(true);
+    } catch {
+      showToast({ message: t('message.copyFailed') });
+    }
+  }
+
+  return (
+    <Button
+      variant="plain"
+      icon={isCopied ? 'checkmark-outline' : 'copy-outline'}
+      label={t(isCopied ? 'message.copied' : 'message.copy')}
+      onPress={copyText}
+    />
+  );
+}
+
+interface Props {
+  message: Message;
+  conversation: Conversation;
+}
+
+export function ReplyActions({ message, conversation }: Props): ReactElement {
+  const plainText = useMemo(() => convertToPlainText(message.text), [message.text]);
+  const { id, title, provider, model } = conversation;
+  const refId = `/chat?conversation=${id}&message=${message.id}`;
+  return (
+    <View className="-mx-2.5 -mb-3 -mt-1 flex-row flex-wrap items-center">
+      <SaveToggle
+        item={{ sourceType: 'ai', refId, title, text: plainText.slice(0, MAX_TEXT_LENGTH) }}
+      />
+      <CopyButton text={plainText} />
+      <ReportButton report={{ text: message.text, provider, model }} />
+    </View>
+  );
+}

@@ -1,0 +1,59 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { LabeledValue } from '@/components/ui/LabeledValue';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import type { ChatRequest } from '@/lib/contract/chat';
+
+import { OutgoingSection } from './OutgoingSection';
+
+interface Props {
+  request: ChatRequest;
+  onSend: () => void;
+  onCancel: () => void;
+}
+
+/** Shows every field of `request`, which is the object that Send passes to the chat service. */
+export function ReviewSheet({ request, onSend, onCancel }: Props): ReactElement {
+  const { t } = useTranslation('chat');
+  const { conversationId, provider, model, text, chartContext, history } = request;
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <ConfirmSheet
+      title={t('review.title')}
+      confirmLabel={t('review.send')}
+      onConfirm={onSend}
+      onCancel={onCancel}
+    >
+      <View className="gap-1">
+        <LabeledValue label={t('review.provider')} value={provider} />
+        <LabeledValue label={t('review.model')} value={model} />
+      </View>
+      <Notice icon="shield-checkmark-outline" message={t('review.privacy')} />
+      <OutgoingSection title={t('review.message')}>
+        <Text>{text}</Text>
+      </OutgoingSection>
+      {chartContext ? (
+        <OutgoingSection title={t('review.chart')}>
+          <Text>{chartContext}</Text>
+        </OutgoingSection>
+      ) : null}
+      <Text variant="muted">{t(chartContext ? 'attach.caution' : 'review.noChart')}</Text>
+      {history && (
+        <OutgoingSection title={t('review.history', { count: history.length })}>
+          {history.map((message, index) => (
+            <View key={index}>
+              <Text variant="label">{t(`roles.${message.role}`)}</Text>
+              <Text>{message.text}</Text>
+            </View>
+          ))}
+        </OutgoingSection>
+      )}
+      <Text variant="caption">{t('review.conversationId', { id: conversationId })}</Text>
+    </ConfirmSheet>
+  );
+}

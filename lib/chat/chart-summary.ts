@@ -1,0 +1,35 @@
+import {
+  CHART_POINTS,
+  listPossibleValues,
+  resolvePlacement,
+  type ChartPoint,
+  type ChartWindow,
+  type Uncertain,
+} from '@/lib/astrology';
+import type { AstrologyNames } from '@/lib/i18n/astrology-names';
+import { formatList } from '@/lib/i18n/format-list';
+import { i18n } from '@/lib/i18n/i18n';
+
+function describeValue(uncertain: Uncertain<number>, getName: (value: number) => string): string {
+  if (uncertain.certain) return getName(uncertain.value);
+  const candidates = formatList(listPossibleValues(uncertain).map(getName), 'or');
+  return i18n.t('chat:summary.uncertain', { candidates });
+}
+
+function describePoint(window: ChartWindow, point: ChartPoint, names: AstrologyNames): string {
+  const { sign, house, nakshatra } = resolvePlacement(window, point);
+  const facts = [describeValue(sign, names.getSignName)];
+  if (house && point !== 'ascendant') facts.push(describeValue(house, names.getHouseName));
+  facts.push(describeValue(nakshatra, names.getNakshatraName));
+  return `${names.getBodyName(point)}: ${facts.join(', ')}`;
+}
+
+/** Everything that an AI provider is told about a chart: signs, houses and nakshatras. */
+export function buildChartSummary(window: ChartWindow, names: AstrologyNames): string {
+  const lines = CHART_POINTS.map((point) =>
+    point === 'ascendant' && !window.hasBirthTime
+      ? i18n.t('chat:summary.noBirthTime')
+      : describePoint(window, point, names),
+  );
+  return lines.join('\n');
+}

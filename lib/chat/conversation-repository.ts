@@ -1,0 +1,46 @@
+import { and, desc, eq } from 'drizzle-orm';
+
+import { deleteConversations } from '@/lib/storage/delete-conversations';
+import type { Database } from '@/lib/storage/local-store';
+import { filterVisible, saveRecord } from '@/lib/storage/records';
+import { conversations } from '@/lib/storage/schema';
+
+export type ConversationRow = typeof conversations.$inferSelect;
+
+export async function findConversation(
+  database: Database,
+  id: string | null,
+  userId: string | null,
+): Promise<ConversationRow | null> {
+  if (id === null) return null;
+  const [conversation] = await database
+    .select()
+    .from(conversations)
+    .where(and(eq(conversations.id, id), filterVisible(conversations, userId)));
+  return conversation ?? null;
+}
+
+/** The most recently used conversation comes first. */
+export async function selectConversations(
+  database: Database,
+  userId: string | null,
+): Promise<ConversationRow[]> {
+  return database
+    .select()
+    .from(conversations)
+    .where(filterVisible(conversations, userId))
+    .orderBy(desc(conversations.updatedAt));
+}
+
+export async function renameConversation(
+  database: Database,
+  { id, title }: { id: string; title: string },
+  userId: string | null,
+): Promise<void> {
+  const conversation = await findConversation(database, id, userId);
+  if (conversation) await saveRecord(database, 'conversation', { ...conversation, title }, userId);
+}
+
+export function deleteConversation(database: Database, id: string): Promise<void> {
+  return deleteConversations(database, eq(conversations.id, id));
+}

@@ -1,0 +1,22 @@
+import { getDeviceDate } from '@/lib/calendar/calendar-date';
+import { i18n } from '@/lib/i18n/i18n';
+import type { LocalStore } from '@/lib/storage/local-store';
+import { showToast } from '@/lib/toast/toast-store';
+
+import { useChat } from './chat-store';
+import { countSentMessage } from './daily-limit';
+import { closeInterruptedExchanges } from './exchange-repository';
+
+/** Restores the draft and ends replies that the last run left open. Settings must be loaded. */
+export async function restoreChat(store: LocalStore): Promise<void> {
+  await useChat.persist.rehydrate();
+  try {
+    const today = getDeviceDate(new Date());
+    for (const reply of await store.write(closeInterruptedExchanges)) {
+      if (getDeviceDate(new Date(reply.createdAt)) === today) await countSentMessage();
+    }
+  } catch {
+    // A full disk must not prevent start-up. The next start repeats the write.
+    showToast({ message: i18n.t('errors.saveFailed') });
+  }
+}

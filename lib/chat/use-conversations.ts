@@ -1,0 +1,26 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import type { Conversation } from '@/lib/contract/records';
+import { useLocalQuery } from '@/lib/query/use-local-query';
+import { conversations } from '@/lib/storage/schema';
+
+import { useChat } from './chat-store';
+import { findConversation, selectConversations } from './conversation-repository';
+
+export function useConversations(): UseQueryResult<Conversation[]> {
+  return useLocalQuery<Conversation[]>({
+    key: ['conversations'],
+    tables: [conversations],
+    read: selectConversations,
+  });
+}
+
+/** The data is null for a new conversation, a deleted one, and another account's. */
+export function useOpenConversation(): UseQueryResult<Conversation | null> {
+  const conversationId = useChat((state) => state.conversationId);
+  return useLocalQuery<Conversation | null>({
+    key: ['conversation', conversationId],
+    tables: [conversations],
+    read: (database, userId) => findConversation(database, conversationId, userId),
+  });
+}
