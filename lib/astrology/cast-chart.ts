@@ -52,8 +52,9 @@ export function castChart(
   const sky = new SiderealSky(input.instant.getTime(), options);
   const ascendant = locateInZodiac(sky.getPointMotion('ascendant', input).angle);
   const bodies = BODIES.map((body) => {
-    const position = locateBody(sky, body);
-    return Object.assign(position, { house: getHouse(position.sign, ascendant.sign) });
+    const { longitude, sign, degree, nakshatra, pada, retrograde } = locateBody(sky, body);
+    const house = getHouse(sign, ascendant.sign);
+    return { body, longitude, sign, degree, nakshatra, pada, house, retrograde };
   });
   return { ayanamsa: sky.frame.trueAyanamsa, ascendant, bodies };
 }

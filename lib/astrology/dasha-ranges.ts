@@ -24,7 +24,8 @@ export interface DashaRange {
   periods: DashaRange[];
 }
 
-function locateCycleAt(birth: Date, window: ChartWindow): DashaCycle {
+/** The cycle for a birth at any instant of the window. */
+export function locateCycleAt(birth: Date, window: ChartWindow): DashaCycle {
   const moon = new SiderealSky(birth.getTime(), window.options).getBodyMotion('moon');
   return locateDashaCycle(moon.angle, birth);
 }
@@ -56,10 +57,18 @@ export function resolveDashas(window: ChartWindow, depth = 2): DashaRange[] | nu
   return convertSpans(divideDashaCycle(cycle, depth));
 }
 
+export function isPossiblyRunning({ start, end }: DashaRange, now: Date): boolean {
+  return start.earliest <= now && now < end.latest;
+}
+
+export function isCertainlyRunning({ start, end }: DashaRange, now: Date): boolean {
+  return start.latest <= now && now < end.earliest;
+}
+
 /** The periods of one level that may be running at `now`; the stated birth time's comes first. */
 export function findRunningDashas(ranges: readonly DashaRange[], now: Date): DashaRange[] {
   const isNominal = ({ start, end }: DashaRange): boolean =>
     start.nominal <= now && now < end.nominal;
-  const possible = ranges.filter(({ start, end }) => start.earliest <= now && now < end.latest);
+  const possible = ranges.filter((range) => isPossiblyRunning(range, now));
   return [...possible.filter(isNominal), ...possible.filter((range) => !isNominal(range))];
 }

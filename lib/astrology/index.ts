@@ -10,6 +10,7 @@ export * from './dasha-ranges';
 export * from './day-almanac';
 export * from './longitude-range';
 export * from './panchanga-limbs';
+export * from './running-dasha';
 export * from './sky-events';
 export * from './uncertainty';
 export * from './zodiac';

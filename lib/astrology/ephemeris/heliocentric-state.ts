@@ -26,15 +26,25 @@ const ENGINE_BODIES: Record<OrbitingBody, Body> = {
 const EQUATOR_TO_ECLIPTIC = Rotation_EQJ_ECL();
 const DAYS_PER_MILLENNIUM = 365_250;
 
-function sumSeries(series: Series, millennia: number): number {
-  let sum = 0;
+/** Per millennium. A slower term moves a station by under a minute, so its sine is skipped. */
+const MIN_TERM_RATE = 0.01;
+
+/** The sum of a series, and its rate per day. */
+function sumSeries(series: Series, millennia: number): { value: number; rate: number } {
+  const powers = [1, millennia, millennia * millennia, millennia * millennia * millennia];
+  let value = 0;
+  let rate = 0;
   // Indexed access: without a JIT, iterators and destructuring cost more than the cosines.
   for (let index = 0; index < series.length; index++) {
     const term = series[index];
-    const value = term[0] * Math.cos(term[1] + term[2] * millennia);
-    sum += term[3] === 0 ? value : value * millennia ** term[3];
+    const amplitude = term[0] * powers[term[3]];
+    const frequency = term[2];
+    const angle = term[1] + frequency * millennia;
+    const peakRate = amplitude * frequency;
+    value += amplitude * Math.cos(angle);
+    if (peakRate > MIN_TERM_RATE || peakRate < -MIN_TERM_RATE) rate -= peakRate * Math.sin(angle);
   }
-  return sum;
+  return { value, rate: rate / DAYS_PER_MILLENNIUM };
 }
 
 export function getVectorLength(x: number, y: number, z: number): number {
@@ -53,13 +63,15 @@ export function computeHeliocentricState(body: OrbitingBody, time: AstroTime): S
   const radius = getVectorLength(x, y, z);
   const longitudeShift = sumSeries(series.longitude, millennia);
   const latitudeShift = sumSeries(series.latitude, millennia);
-  const scale = 1 + sumSeries(series.radius, millennia) / radius;
+  const radiusShift = sumSeries(series.radius, millennia);
+  const scale = 1 + radiusShift.value / radius;
+  const scaleRate = radiusShift.rate / radius;
   return new StateVector(
-    x * scale - y * longitudeShift,
-    y * scale + x * longitudeShift,
-    z * scale + radius * latitudeShift,
-    vx - vy * longitudeShift,
-    vy + vx * longitudeShift,
+    x * scale - y * longitudeShift.value,
+    y * scale + x * longitudeShift.value,
+    z * scale + radius * latitudeShift.value,
+    vx * scale - vy * longitudeShift.value + x * scaleRate - y * longitudeShift.rate,
+    vy * scale + vx * longitudeShift.value + y * scaleRate + x * longitudeShift.rate,
     vz,
     time,
   );

@@ -5,9 +5,22 @@ export interface Evaluation {
   value: number;
 }
 
+function getInverseSlope(first: Evaluation, second: Evaluation): number {
+  return (second.timestamp - first.timestamp) / (second.value - first.value);
+}
+
+/** Inverse interpolation: a secant through two evaluations, or a parabola through three. */
+function estimateRoot(current: Evaluation, previous: Evaluation, oldest?: Evaluation): number {
+  const slope = getInverseSlope(previous, current);
+  const curvature = oldest
+    ? (slope - getInverseSlope(oldest, previous)) / (current.value - oldest.value)
+    : 0;
+  return current.timestamp - current.value * (slope - previous.value * curvature);
+}
+
 /**
- * The timestamp at which `evaluate` is zero, between two evaluations of opposite sign.
- * It takes secant steps, and bisects when a step leaves the bracket or converges too slowly.
+ * The timestamp at which `evaluate` is zero, between two evaluations of opposite sign. As in
+ * Brent's method, it interpolates, and bisects when that leaves the bracket or converges slowly.
  */
 export function findRoot(
   evaluate: (timestamp: number) => number,
@@ -16,26 +29,27 @@ export function findRoot(
 ): number {
   let low = start.timestamp;
   let high = end.timestamp;
-  let [previous, current] =
-    Math.abs(start.value) < Math.abs(end.value) ? [end, start] : [start, end];
+  let [current, previous] =
+    Math.abs(start.value) < Math.abs(end.value) ? [start, end] : [end, start];
+  let oldest: Evaluation | undefined;
   let lastStep = Infinity;
   let maxStep = Infinity;
 
   while (current.value !== 0) {
-    const slope = (current.value - previous.value) / (current.timestamp - previous.timestamp);
-    const secant = current.timestamp - current.value / slope;
+    const estimate = estimateRoot(current, previous, oldest);
     const isUsable =
-      secant >= low && secant <= high && Math.abs(secant - current.timestamp) < maxStep;
-    const timestamp = isUsable ? secant : (low + high) / 2;
+      estimate >= low && estimate <= high && Math.abs(estimate - current.timestamp) < maxStep;
+    // A Date holds whole milliseconds, so the function is only defined at those.
+    const timestamp = Math.round(isUsable ? estimate : (low + high) / 2);
     maxStep = lastStep / 2;
     lastStep = Math.abs(timestamp - current.timestamp);
-    if (lastStep < ROOT_TOLERANCE_MS) return Math.round(timestamp);
+    if (lastStep < ROOT_TOLERANCE_MS) return timestamp;
 
+    oldest = previous;
     previous = current;
-    // A Date holds whole milliseconds, so the function is only defined at those.
-    current = { timestamp: Math.round(timestamp), value: evaluate(Math.round(timestamp)) };
-    if (Math.sign(current.value) === Math.sign(start.value)) low = current.timestamp;
-    else high = current.timestamp;
+    current = { timestamp, value: evaluate(timestamp) };
+    if (Math.sign(current.value) === Math.sign(start.value)) low = timestamp;
+    else high = timestamp;
   }
   return current.timestamp;
 }

@@ -1,0 +1,1 @@
+export { BirthChartScreen as default } from '@/components/chart/BirthChartScreen';

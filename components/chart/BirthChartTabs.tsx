@@ -1,0 +1,32 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { listChartTabs } from '@/lib/chart/chart-tabs';
+import type { ProfileChart } from '@/lib/chart/types';
+
+import { DashaPeriodsTab } from './dasha/DashaPeriodsTab';
+import { DetailsTab } from './details/DetailsTab';
+import { DiagramTab } from './DiagramTab';
+
+export function BirthChartTabs({ profileChart }: { profileChart: ProfileChart }): ReactElement {
+  const { t } = useTranslation('chart');
+  const parameters = useLocalSearchParams();
+  const tabs = listChartTabs(profileChart);
+  const activeTab = tabs.find((tab) => tab === parameters.tab) ?? tabs[0];
+  return (
+    <>
+      <ChipGroup
+        role="tab"
+        label={t('tabs.label')}
+        options={tabs.map((tab) => ({ value: tab, label: t(`tabs.${tab}`) }))}
+        value={activeTab}
+        onChange={(tab) => router.setParams({ tab })}
+      />
+      {activeTab === 'diagram' && <DiagramTab profileChart={profileChart} />}
+      {activeTab === 'details' && <DetailsTab profileChart={profileChart} />}
+      {activeTab === 'dasha' && <DashaPeriodsTab profileChart={profileChart} />}
+    </>
+  );
+}

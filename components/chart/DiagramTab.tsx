@@ -1,0 +1,80 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChartDiagram } from '@/components/diagram/ChartDiagram';
+import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
+import { Button } from '@/components/ui/Button';
+import { TwoColumns } from '@/components/ui/TwoColumns';
+import type { Body } from '@/lib/astrology';
+import type { ProfileChart } from '@/lib/chart/types';
+import { buildNatalDiagram } from '@/lib/diagram';
+import { useSettings } from '@/lib/settings/settings-store';
+
+import { ChartSummary } from './ChartSummary';
+import { ExplorerLink } from './ExplorerLink';
+import { HouseFactsSheet } from './facts/HouseFactsSheet';
+import { PointFactsSheet } from './facts/PointFactsSheet';
+
+type SheetSubject = { house: number } | { body: Body };
+
+export function DiagramTab({ profileChart }: { profileChart: ProfileChart }): ReactElement | null {
+  const { t } = useTranslation('chart');
+  const chartStyle = useSettings((settings) => settings.chartStyle);
+  const diagram = useMemo(() => buildNatalDiagram(profileChart.window), [profileChart.window]);
+  const [subject, setSubject] = useState<SheetSubject | null>(null);
+  // The selection outlives the sheet, which covers the diagram and the aspects drawn on it.
+  const [selectedBody, setSelectedBody] = useState<Body | null>(null);
+  if (!diagram) return null;
+
+  function selectBody(body: Body): void {
+    setSelectedBody(body);
+    setSubject({ body });
+  }
+  function closeSheet(): void {
+    setSubject(null);
+  }
+
+  return (
+    <>
+      <TwoColumns
+        start={
+          <ChartDiagram
+            {...diagram}
+            title={t('diagram.title')}
+            selectedBody={selectedBody}
+            onPressHouse={(house) => setSubject({ house })}
+            onPressBody={selectBody}
+            onClearSelection={() => setSelectedBody(null)}
+          />
+        }
+        end={
+          <>
+            <ExplorerLink window={profileChart.window} />
+            <ChartSummary profileChart={profileChart} />
+            <GlossaryLinks
+              terms={[`${chartStyle}-indian`, 'house', 'retrograde', 'aspect', 'sidereal']}
+            />
+          </>
+        }
+      />
+      {subject && 'house' in subject && (
+        <HouseFactsSheet profileChart={profileChart} house={subject.house} onClose={closeSheet} />
+      )}
+      {subject && 'body' in subject && (
+        <PointFactsSheet
+          profileChart={profileChart}
+          point={subject.body}
+          onClose={closeSheet}
+          footer={
+            <Button
+              variant="secondary"
+              icon="eye-outline"
+              label={t('facts.showAspects')}
+              onPress={closeSheet}
+            />
+          }
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Text } from '@/components/ui/Text';
+import {
+  type DashaRange,
+  isCertainlyRunning,
+  isExactWindow,
+  isPossiblyRunning,
+} from '@/lib/astrology';
+import { DASHA_LEVELS, formatDashaDate } from '@/lib/chart/dasha-rows';
+import { formatTextRange } from '@/lib/chart/format-range';
+import type { ProfileChart } from '@/lib/chart/types';
+import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+
+export interface DashaPeriodProps {
+  profileChart: ProfileChart;
+  period: DashaRange;
+  /** 0 for a mahadasha. */
+  depth: number;
+  now: Date;
+}
+
+export function DashaPeriodLabel({
+  profileChart,
+  period,
+  depth,
+  now,
+}: DashaPeriodProps): ReactElement {
+  const { t } = useTranslation('chart');
+  const name = useAstrologyNames().getBodyName(period.lord);
+  const start = formatDashaDate(profileChart, period.start);
+  const end = formatDashaDate(profileChart, period.end);
+  const dateLines = isExactWindow(profileChart.window)
+    ? [formatTextRange(start, end)]
+    : [t('dasha.starts', { date: start }), t('dasha.ends', { date: end })];
+  return (
+    <View className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <Text variant={depth === 0 ? 'label' : 'body'} className="shrink">
+          {t(`dasha.periodNames.${DASHA_LEVELS[depth]}`, { name })}
+        </Text>
+        {isPossiblyRunning(period, now) && (
+          <Badge
+            tone="action"
+            label={t(isCertainlyRunning(period, now) ? 'dasha.now' : 'dasha.possiblyNow')}
+          />
+        )}
+      </View>
+      {dateLines.map((line) => (
+        <Text key={line} variant="caption">
+          {line}
+        </Text>
+      ))}
+    </View>
+  );
+}

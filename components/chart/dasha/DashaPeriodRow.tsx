@@ -1,0 +1,52 @@
+import { type ReactElement, useState } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { BodyGlyph } from '@/components/glyphs/BodyGlyph';
+import { GlyphTile } from '@/components/glyphs/GlyphTile';
+import { Icon } from '@/components/ui/Icon';
+
+import { DashaPeriodLabel, type DashaPeriodProps } from './DashaPeriodLabel';
+
+const PERIOD_ROW_CLASSES = 'min-h-target flex-row items-center gap-3 px-3 py-2';
+
+/** A period that opens into the periods of the next level, where there is one. */
+export function DashaPeriodRow(props: DashaPeriodProps): ReactElement {
+  const { period, depth } = props;
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (period.periods.length === 0) {
+    return (
+      <View accessible className={PERIOD_ROW_CLASSES}>
+        <DashaPeriodLabel {...props} />
+      </View>
+    );
+  }
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        className={`${PERIOD_ROW_CLASSES} active:opacity-60`}
+      >
+        {depth === 0 && (
+          <GlyphTile>
+            <BodyGlyph body={period.lord} />
+          </GlyphTile>
+        )}
+        <DashaPeriodLabel {...props} />
+        <Icon
+          name={isExpanded ? 'chevron-up-outline' : 'chevron-down-outline'}
+          size={16}
+          color="muted"
+        />
+      </Pressable>
+      {isExpanded && (
+        <View className="mb-2 ml-6 border-l-2 border-border">
+          {period.periods.map((child) => (
+            <DashaPeriodRow key={child.lord} {...props} period={child} depth={depth + 1} />
+          ))}
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import { parseISO } from 'date-fns/parseISO';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Text } from '@/components/ui/Text';
+import { TwoColumns } from '@/components/ui/TwoColumns';
+import { isExactWindow } from '@/lib/astrology';
+import { useDeviceDate } from '@/lib/calendar/use-device-date';
+import { describeDashaBalance } from '@/lib/chart/dasha-rows';
+import { listDeepestDashas } from '@/lib/chart/running-periods';
+import type { ProfileChart } from '@/lib/chart/types';
+import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+
+import { DashaPeriodRow } from './DashaPeriodRow';
+import { RunningPeriodsCard } from './RunningPeriodsCard';
+
+export function DashaPeriodsTab({ profileChart }: { profileChart: ProfileChart }): ReactElement {
+  const { t } = useTranslation('chart');
+  const names = useAstrologyNames();
+  const today = useDeviceDate();
+  // Dasha dates are only accurate to a day, so noon stands for the whole of today.
+  const now = useMemo(() => parseISO(`${today}T12:00`), [today]);
+  const dashas = useMemo(() => listDeepestDashas(profileChart), [profileChart]);
+  return (
+    <>
+      <TwoColumns
+        start={
+          <>
+            <RunningPeriodsCard profileChart={profileChart} dashas={dashas} now={now} />
+            <Card className="gap-1">
+              <Text variant="eyebrow" role="heading" aria-level={2}>
+                {t('dasha.balanceTitle')}
+              </Text>
+              <Text>{describeDashaBalance(profileChart, names)}</Text>
+            </Card>
+            {!isExactWindow(profileChart.window) && <Notice message={t('dasha.rangesNote')} />}
+          </>
+        }
+        end={
+          <RowGroup title={t('dasha.listTitle')}>
+            {dashas.map((period) => (
+              <DashaPeriodRow
+                key={period.lord}
+                profileChart={profileChart}
+                period={period}
+                depth={0}
+                now={now}
+              />
+            ))}
+          </RowGroup>
+        }
+      />
+      <GlossaryLinks terms={['dasha', 'vimshottari', 'dasha-balance', 'dasha-year']} />
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { GlossaryTerm } from '@/components/glossary/GlossaryTerm';
+import { Card } from '@/components/ui/Card';
+import { ProgressMeter } from '@/components/ui/ProgressMeter';
+import { Text } from '@/components/ui/Text';
+import type { DashaRange } from '@/lib/astrology';
+import { formatDashaDate } from '@/lib/chart/dasha-rows';
+import { buildRunningPeriods } from '@/lib/chart/running-periods';
+import type { ProfileChart } from '@/lib/chart/types';
+import { getDashaId } from '@/lib/learn/ids';
+import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+
+import { UncertainText } from '../UncertainText';
+
+const LINE_CLASSES = 'flex-row flex-wrap items-center justify-between gap-x-3';
+
+interface Props {
+  profileChart: ProfileChart;
+  dashas: readonly DashaRange[];
+  now: Date;
+}
+
+export function RunningPeriodsCard({ profileChart, dashas, now }: Props): ReactElement {
+  const { t } = useTranslation('chart');
+  const names = useAstrologyNames();
+  const runningPeriods = useMemo(
+    () => buildRunningPeriods(dashas, profileChart, names, now),
+    [dashas, profileChart, names, now],
+  );
+  return (
+    <Card className="gap-1">
+      <Text variant="eyebrow" role="heading" aria-level={2}>
+        {t('dasha.runningTitle')}
+      </Text>
+      {runningPeriods.length === 0 && <Text>{t('dasha.cycleEnded')}</Text>}
+      {runningPeriods.map(({ level, lordName, period, fraction, progress }) => (
+        <View key={level}>
+          <View className={LINE_CLASSES}>
+            <UncertainText
+              profileChart={profileChart}
+              subject={t('dasha.runningSubject', { level: t(`dasha.levels.${level}`) })}
+              uncertain={lordName}
+              term={getDashaId(period.lord)}
+              variant="subheading"
+            />
+            <GlossaryTerm term={level} label={t(`dasha.levels.${level}`)} variant="muted" />
+          </View>
+          <ProgressMeter
+            label={t(`dasha.periodNames.${level}`, { name: lordName.value })}
+            fraction={fraction}
+          />
+          <View className={`${LINE_CLASSES} pt-1.5`}>
+            <Text variant="caption">{progress}</Text>
+            <Text variant="caption" className="shrink">
+              {t('dasha.ends', { date: formatDashaDate(profileChart, period.end) })}
+            </Text>
+          </View>
+        </View>
+      ))}
+    </Card>
+  );
+}

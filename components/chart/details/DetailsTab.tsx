@@ -1,0 +1,46 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import type { ChartPoint } from '@/lib/astrology';
+import { describeNearbyAscendantChange } from '@/lib/chart/ascendant-note';
+import { describeHiddenDasha } from '@/lib/chart/dasha-rows';
+import { buildDetailsRows } from '@/lib/chart/details-rows';
+import type { ProfileChart } from '@/lib/chart/types';
+import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+
+import { ExplorerLink } from '../ExplorerLink';
+import { PointFactsSheet } from '../facts/PointFactsSheet';
+import { CalculationPanel } from './CalculationPanel';
+import { PlacementsTable } from './PlacementsTable';
+
+export function DetailsTab({ profileChart }: { profileChart: ProfileChart }): ReactElement {
+  const { t } = useTranslation('chart');
+  const names = useAstrologyNames();
+  const [selectedPoint, setSelectedPoint] = useState<ChartPoint | null>(null);
+  const rows = useMemo(() => buildDetailsRows(profileChart, names), [profileChart, names]);
+  const ascendantNote = describeNearbyAscendantChange(profileChart, names);
+  const { window, dashas } = profileChart;
+  return (
+    <>
+      {!window.hasBirthTime && <Notice message={t('details.needsBirthTime')} />}
+      {window.hasBirthTime && !dashas && (
+        <Notice message={describeHiddenDasha(profileChart, names)} />
+      )}
+      {ascendantNote !== null && <Text variant="caption">{ascendantNote}</Text>}
+      <PlacementsTable profileChart={profileChart} rows={rows} onSelectPoint={setSelectedPoint} />
+      <ExplorerLink window={window} />
+      <CalculationPanel profileChart={profileChart} />
+      <GlossaryLinks terms={['planet', 'sign', 'degree', 'nakshatra', 'pada', 'retrograde']} />
+      {selectedPoint && (
+        <PointFactsSheet
+          profileChart={profileChart}
+          point={selectedPoint}
+          onClose={() => setSelectedPoint(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,132 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { type ColumnDefinition, Table } from '@/components/ui/Table';
+import { Text } from '@/components/ui/Text';
+import { type ChartPoint, mapUncertain } from '@/lib/astrology';
+import type { DetailsRow } from '@/lib/chart/details-rows';
+import type { ProfileChart } from '@/lib/chart/types';
+import { MIN_SCREEN_WIDTHS } from '@/lib/theme/tokens';
+
+import { ElementValue, type PlacementElement } from '../facts/ElementValue';
+import { PlacementFacts } from '../facts/PlacementFacts';
+import { PointButton } from './PointButton';
+import { StackedCell } from './StackedCell';
+
+/** Screen widths, at normal text size, from which the longest names fit four columns unbroken. */
+const MIN_WIDTH_FOR_SMALL_TEXT = 320;
+const MIN_WIDTH_FOR_BODY_TEXT = 375;
+
+interface Props {
+  profileChart: ProfileChart;
+  rows: DetailsRow[];
+  onSelectPoint: (point: ChartPoint) => void;
+}
+
+/** A column an element on tablets, two-line cells on phones, and a card a row for large text. */
+export function PlacementsTable({ profileChart, rows, onSelectPoint }: Props): ReactNode {
+  const { t } = useTranslation('chart');
+  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = width / fontScale;
+  const isWide = scaledWidth >= MIN_SCREEN_WIDTHS.md;
+  const isTable = scaledWidth >= MIN_WIDTH_FOR_SMALL_TEXT;
+  const sizeClass = isTable && scaledWidth < MIN_WIDTH_FOR_BODY_TEXT ? 'text-caption' : 'text-body';
+
+  const renderName = (row: DetailsRow): ReactElement => (
+    <PointButton
+      row={row}
+      textClassName={sizeClass}
+      hasGlyph={isWide || !isTable}
+      onPress={() => onSelectPoint(row.point)}
+    />
+  );
+  const renderElement = (
+    row: DetailsRow,
+    element: PlacementElement,
+    className: string = sizeClass,
+  ): ReactElement => (
+    <ElementValue profileChart={profileChart} row={row} element={element} className={className} />
+  );
+  // A range across two signs holds their names, which are too wide in the monospaced face.
+  const renderDegree = (row: DetailsRow): ReactElement => (
+    <Text
+      variant={isWide ? 'body' : 'caption'}
+      className={row.sign.certain ? 'font-mono' : undefined}
+    >
+      {row.degree}
+    </Text>
+  );
+
+  if (!isTable) {
+    return rows.map((row) => (
+      <Card key={row.point} className="gap-0 py-2">
+        {renderName(row)}
+        <PlacementFacts profileChart={profileChart} row={row} />
+      </Card>
+    ));
+  }
+
+  const createColumn = (element: PlacementElement, flex: number): ColumnDefinition<DetailsRow> => ({
+    header: t(`elements.${element}`),
+    flex,
+    renderCell: (row) => renderElement(row, element),
+  });
+  const renderWithCaption = (
+    content: ReactNode,
+    row: DetailsRow,
+    element: 'motion' | 'pada',
+  ): ReactElement => (
+    <StackedCell
+      caption={row[element] && renderElement(row, element, 'text-caption text-muted')}
+      isCaptionPressable={!row[element]?.certain}
+    >
+      {content}
+    </StackedCell>
+  );
+  const labelPada = (row: DetailsRow): DetailsRow => ({
+    ...row,
+    pada: mapUncertain(row.pada, (pada) => t('details.padaNumber', { pada })),
+  });
+
+  const columns: ColumnDefinition<DetailsRow>[] = isWide
+    ? [
+        { header: t('elements.body'), flex: 90, renderCell: renderName },
+        createColumn('sign', 80),
+        { header: t('elements.degree'), flex: 110, renderCell: renderDegree },
+        createColumn('nakshatra', 110),
+        createColumn('pada', 44),
+        createColumn('motion', 80),
+      ]
+    : [
+        {
+          header: t('elements.body'),
+          flex: 67,
+          renderCell: (row) => renderWithCaption(renderName(row), row, 'motion'),
+        },
+        {
+          ...createColumn('sign', 68),
+          renderCell: (row) => (
+            <StackedCell caption={renderDegree(row)}>{renderElement(row, 'sign')}</StackedCell>
+          ),
+        },
+        {
+          ...createColumn('nakshatra', 73),
+          renderCell: (row) =>
+            renderWithCaption(renderElement(row, 'nakshatra'), labelPada(row), 'pada'),
+        },
+      ];
+  if (profileChart.window.hasBirthTime) columns.push(createColumn('house', 44));
+
+  return (
+    <Table
+      label={t('details.tableLabel')}
+      columns={columns}
+      rows={rows}
+      getRowKey={(row) => row.point}
+      isRowHighlighted={(row) => row.point === 'ascendant'}
+      rowClassName={isWide ? 'py-0' : 'items-start py-0'}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
+import { Sheet } from '@/components/ui/Sheet';
+import { buildHouseFacts } from '@/lib/chart/house-facts';
+import type { ProfileChart } from '@/lib/chart/types';
+import { getHouseId } from '@/lib/learn/ids';
+import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+
+import { ChartFactLine } from './ChartFactLine';
+
+interface Props {
+  profileChart: ProfileChart;
+  house: number;
+  onClose: () => void;
+}
+
+export function HouseFactsSheet({ profileChart, house, onClose }: Props): ReactElement {
+  const { t } = useTranslation('chart');
+  const names = useAstrologyNames();
+  const title = names.getHouseName(house);
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <View>
+        {buildHouseFacts(profileChart.window, house, names).map((fact) => (
+          <ChartFactLine
+            key={fact.label}
+            {...fact}
+            profileChart={profileChart}
+            subject={t('facts.houseSubject', { house: title, fact: fact.label })}
+          />
+        ))}
+      </View>
+      <GlossaryLinks title={t('facts.learnMore')} terms={[getHouseId(house)]} />
+    </Sheet>
+  );
+}

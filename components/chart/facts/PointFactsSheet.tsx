@@ -1,0 +1,33 @@
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
+import { Sheet } from '@/components/ui/Sheet';
+import type { ChartPoint } from '@/lib/astrology';
+import { buildDetailsRow } from '@/lib/chart/details-rows';
+import type { ProfileChart } from '@/lib/chart/types';
+import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+
+import { PlacementFacts } from './PlacementFacts';
+
+interface Props {
+  profileChart: ProfileChart;
+  point: ChartPoint;
+  onClose: () => void;
+  footer?: ReactNode;
+}
+
+export function PointFactsSheet({ profileChart, point, onClose, footer }: Props): ReactElement {
+  const { t } = useTranslation('chart');
+  const names = useAstrologyNames();
+  const row = useMemo(
+    () => buildDetailsRow(profileChart, point, names),
+    [profileChart, point, names],
+  );
+  return (
+    <Sheet title={row.name} onClose={onClose} footer={footer}>
+      <PlacementFacts profileChart={profileChart} row={row} />
+      <GlossaryLinks title={t('facts.learnMore')} terms={[point]} />
+    </Sheet>
+  );
+}

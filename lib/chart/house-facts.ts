@@ -1,0 +1,63 @@
+import {
+  type Chart,
+  type ChartWindow,
+  getPlacement,
+  getSignOfHouse,
+  type Planet,
+  resolveValue,
+  SIGN_IDS,
+  SIGN_RULERS,
+  type Uncertain,
+} from '@/lib/astrology';
+import type { AstrologyNames } from '@/lib/i18n/astrology-names';
+import { formatList } from '@/lib/i18n/format-list';
+import { i18n } from '@/lib/i18n/i18n';
+import { getHouseId, type TermId } from '@/lib/learn/ids';
+
+export interface HouseFact {
+  label: string;
+  labelTerm: TermId;
+  uncertain: Uncertain<string>;
+  /** The glossary term of the value for the stated birth time. */
+  term?: TermId;
+}
+
+export function buildHouseFacts(
+  window: ChartWindow,
+  house: number,
+  names: AstrologyNames,
+): HouseFact[] {
+  const t = i18n.getFixedT(null, 'chart');
+  const getSign = (chart: Chart): number => getSignOfHouse(house, chart.ascendant.sign);
+  const getRuler = (chart: Chart): Planet => SIGN_RULERS[getSign(chart)];
+  const getRulerHouse = (chart: Chart): number => getPlacement(chart, getRuler(chart)).house;
+  const describeOccupants = (chart: Chart): string => {
+    const occupants = chart.bodies.filter((placement) => placement.house === house);
+    return formatList(occupants.map(({ body }) => names.getBodyName(body))) || t('facts.none');
+  };
+  return [
+    {
+      label: t('elements.sign'),
+      labelTerm: 'sign',
+      uncertain: resolveValue(window, (chart) => names.getSignName(getSign(chart))),
+      term: SIGN_IDS[getSign(window.chart)],
+    },
+    {
+      label: t('facts.occupants'),
+      labelTerm: 'planet',
+      uncertain: resolveValue(window, describeOccupants),
+    },
+    {
+      label: t('facts.ruler'),
+      labelTerm: 'house-ruler',
+      uncertain: resolveValue(window, (chart) => names.getBodyName(getRuler(chart))),
+      term: getRuler(window.chart),
+    },
+    {
+      label: t('facts.rulerHouse'),
+      labelTerm: 'house-ruler',
+      uncertain: resolveValue(window, (chart) => names.getHouseName(getRulerHouse(chart))),
+      term: getHouseId(getRulerHouse(window.chart)),
+    },
+  ];
+}
