@@ -41,3 +41,9 @@ export const BODY_OUTLINES: Record<Body | 'ascendant', string> = {
   rahu: `${traceCircle(6, 17.75, 2.75)}${traceCircle(18, 17.75, 2.75)}M8.7 17.2C8.2 14.4 6 12.8 6 9.5A6 6 0 0 1 18 9.5C18 12.8 15.8 14.4 15.3 17.2`,
   ketu: `${traceCircle(6, 6.25, 2.75)}${traceCircle(18, 6.25, 2.75)}M8.7 6.8C8.2 9.6 6 11.2 6 14.5A6 6 0 0 0 18 14.5C18 11.2 15.8 9.6 15.3 6.8`,
 };
+
+export const CHART_OUTLINES = {
+  north:
+    'M2.5 2.5H21.5V21.5H2.5ZM2.5 2.5L21.5 21.5M21.5 2.5L2.5 21.5M12 2.5L21.5 12L12 21.5L2.5 12Z',
+  south: 'M2 2H22V22H2ZM7 2V22M17 2V22M2 7H22M2 17H22M12 2V7M12 17V22M2 12H7M17 12H22',
+};

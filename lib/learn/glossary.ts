@@ -1,8 +1,9 @@
 import conceptDefinitions from '@/content/en/learn/glossary/concepts.json';
 import subjectDefinitions from '@/content/en/learn/glossary/subjects.json';
 import { createAstrologyNames, type AstrologyNames } from '@/lib/i18n/astrology-names';
+import { i18n } from '@/lib/i18n/i18n';
 
-import { isSubjectId, type ArticleId, type TermId } from './ids';
+import { HOUSE_IDS, isSubjectId, TERM_IDS, type ArticleId, type TermId } from './ids';
 import { getTermName } from './term-names';
 
 interface DefinitionContent {
@@ -41,4 +42,14 @@ export function getGlossaryEntry(id: TermId, names: AstrologyNames): GlossaryEnt
   // JSON strings are not typed as ids; the content tests check that each one resolves.
   const articleId = isSubjectId(id) ? id : (conceptDefinitions[id].article as ArticleId);
   return { id, name, otherNames, aliases, definition, articleId };
+}
+
+/** Every entry in alphabetical order, with the twelve houses in sequence after "House". */
+export function listGlossaryEntries(names: AstrologyNames): GlossaryEntry[] {
+  const collator = new Intl.Collator(i18n.language);
+  const houseEntries = HOUSE_IDS.map((id) => getGlossaryEntry(id, names));
+  return TERM_IDS.filter((id) => !houseEntries.some((entry) => entry.id === id))
+    .map((id) => getGlossaryEntry(id, names))
+    .sort((first, second) => collator.compare(first.name, second.name))
+    .flatMap((entry) => (entry.id === 'house' ? [entry, ...houseEntries] : [entry]));
 }

@@ -1,0 +1,1 @@
+export { ArticleIndexScreen as default } from '@/components/learn/ArticleIndexScreen';

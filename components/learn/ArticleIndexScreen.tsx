@@ -1,0 +1,47 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { openRoute } from '@/components/navigation/open-route';
+import { Button } from '@/components/ui/Button';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import type { CategoryId } from '@/lib/learn/ids';
+import { useArticleLibrary } from '@/lib/learn/use-learn-content';
+
+import { CategoryBrowser } from './CategoryBrowser';
+import { SearchField } from './SearchField';
+import { SearchResults } from './SearchResults';
+
+export function ArticleIndexScreen(): ReactElement {
+  const { t } = useTranslation('learn');
+  const libraryQuery = useArticleLibrary();
+  const [searchText, setSearchText] = useState('');
+  const [category, setCategory] = useState<CategoryId>('basics');
+  return (
+    <Screen width="page">
+      <ScreenTitle title={t('title')} subtitle={t('subtitle')}>
+        <Button
+          variant="secondary"
+          icon="book-outline"
+          label={t('glossary.title')}
+          onPress={() => openRoute('/glossary')}
+        />
+      </ScreenTitle>
+      <SearchField label={t('search.label')} value={searchText} onChange={setSearchText} />
+      <QueryContent query={libraryQuery} skeletonHeight={420}>
+        {(library) =>
+          searchText.trim() === '' ? (
+            <CategoryBrowser library={library} category={category} onChange={setCategory} />
+          ) : (
+            <SearchResults
+              library={library}
+              searchText={searchText}
+              onClear={() => setSearchText('')}
+            />
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
+}

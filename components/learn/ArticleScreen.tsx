@@ -1,0 +1,31 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { UnknownRouteScreen } from '@/components/errors/UnknownRouteScreen';
+import { DetailFrame } from '@/components/navigation/DetailFrame';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { Screen } from '@/components/ui/Screen';
+import { isArticleId } from '@/lib/learn/ids';
+import { useArticleLibrary } from '@/lib/learn/use-learn-content';
+import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+
+import { ArticleLayout } from './ArticleLayout';
+
+export function ArticleScreen(): ReactElement {
+  const { t } = useTranslation('learn');
+  const { id } = useLocalSearchParams();
+  const names = useAstrologyNames();
+  const libraryQuery = useArticleLibrary();
+  if (!isArticleId(id)) return <UnknownRouteScreen />;
+
+  return (
+    <DetailFrame title={libraryQuery.data?.getArticlePreview(id, names).title ?? t('title')}>
+      <Screen width="page">
+        <QueryContent query={libraryQuery} skeletonHeight={420}>
+          {(library) => <ArticleLayout article={library.getArticle(id, names)} />}
+        </QueryContent>
+      </Screen>
+    </DetailFrame>
+  );
+}

@@ -1,0 +1,56 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+
+import { DetailFrame } from '@/components/navigation/DetailFrame';
+import { KeyboardAwareScrollView } from '@/components/ui/keyboard';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { useScreenContentStyle } from '@/components/ui/use-screen-content-style';
+import { useArticleLibrary } from '@/lib/learn/use-learn-content';
+import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+
+import { GlossaryEntryCard } from './GlossaryEntryCard';
+import { NoMatches } from './NoMatches';
+import { SearchField } from './SearchField';
+
+export function GlossaryScreen(): ReactElement {
+  const { t } = useTranslation('learn');
+  const names = useAstrologyNames();
+  const contentStyle = useScreenContentStyle();
+  const libraryQuery = useArticleLibrary();
+  const [searchText, setSearchText] = useState('');
+
+  const library = libraryQuery.data;
+  const entries = useMemo(() => library?.listGlossaryEntries(names) ?? [], [library, names]);
+  const searchTerms = useMemo(() => library?.createTermSearch(entries), [library, entries]);
+
+  return (
+    <DetailFrame title={t('glossary.title')}>
+      <FlatList
+        contentContainerStyle={contentStyle}
+        renderScrollComponent={(props) => <KeyboardAwareScrollView {...props} />}
+        keyboardShouldPersistTaps="handled"
+        data={searchText.trim() === '' ? entries : searchTerms?.(searchText)}
+        renderItem={({ item }) => (
+          <View className="pb-2">
+            <GlossaryEntryCard entry={item} />
+          </View>
+        )}
+        ListHeaderComponent={
+          <View className="pb-3">
+            <SearchField
+              label={t('glossary.searchLabel')}
+              value={searchText}
+              onChange={setSearchText}
+            />
+          </View>
+        }
+        ListEmptyComponent={
+          <QueryContent query={libraryQuery} skeletonHeight={420}>
+            {() => <NoMatches onClear={() => setSearchText('')} />}
+          </QueryContent>
+        }
+      />
+    </DetailFrame>
+  );
+}

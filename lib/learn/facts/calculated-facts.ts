@@ -1,0 +1,29 @@
+import type { AstrologyNames } from '@/lib/i18n/astrology-names';
+
+import { isSubjectId, type ArticleId } from '../ids';
+import { getSubject } from '../subjects';
+import { buildBodyFacts } from './body-facts';
+import { buildDashaFacts } from './dasha-facts';
+import type { ArticleFact } from './fact';
+import { GUIDE_FACT_BUILDERS } from './guide-facts';
+import { buildHouseFacts } from './house-facts';
+import { buildNakshatraFacts, buildSignFacts } from './zodiac-facts';
+
+/** An article's facts that are read from the tables of lib/astrology. */
+export function buildCalculatedFacts(id: ArticleId, names: AstrologyNames): ArticleFact[] {
+  if (!isSubjectId(id)) return GUIDE_FACT_BUILDERS[id]?.(names) ?? [];
+
+  const subject = getSubject(id);
+  switch (subject.kind) {
+    case 'sign':
+      return buildSignFacts(subject.sign, names);
+    case 'body':
+      return buildBodyFacts(subject.body, names);
+    case 'house':
+      return buildHouseFacts(subject.house, names);
+    case 'nakshatra':
+      return buildNakshatraFacts(subject.nakshatra, names);
+    case 'dasha':
+      return buildDashaFacts(subject.body, names);
+  }
+}

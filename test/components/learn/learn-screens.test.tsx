@@ -1,0 +1,101 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { renderApp } from '@/test/support/render-app';
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+describe('the Learn list', () => {
+  test('a category lists its articles', async () => {
+    await renderApp('/learn');
+
+    fireEvent.press(await screen.findByRole('radio', { name: 'Planets' }));
+
+    expect(await screen.findByText('Time, duty and patience')).toBeVisible();
+  });
+
+  test('a search result opens its article', async () => {
+    await renderApp('/learn');
+
+    fireEvent.changeText(await screen.findByLabelText('Search Learn'), 'वृश्चिक');
+    await pressButton(/Scorpio/);
+
+    expect(await screen.findByRole('heading', { name: 'Still water' })).toBeVisible();
+  });
+
+  test('a search without matches leads back to the categories', async () => {
+    await renderApp('/learn');
+
+    fireEvent.changeText(await screen.findByLabelText('Search Learn'), 'zzzz');
+    await pressButton('Browse instead');
+
+    expect(await screen.findByText('What is Jyotisha?')).toBeVisible();
+  });
+});
+
+describe('an article', () => {
+  test('is labelled Editorial', async () => {
+    await renderApp('/learn/rohini');
+
+    expect(await screen.findByText('Editorial')).toBeVisible();
+  });
+
+  test('shows its facts in the chosen name style', async () => {
+    await renderApp('/learn/rohini', { settings: { nameStyle: 'sanskrit' } });
+
+    expect(await screen.findByText('Vrishabha 10°00′')).toBeVisible();
+  });
+
+  test('leads to the next article', async () => {
+    await renderApp('/learn/aries');
+
+    await pressButton('Next: Taurus');
+
+    expect(await screen.findByRole('heading', { name: 'Taurus' })).toBeVisible();
+  });
+
+  test.each([
+    ['reading-the-diamond', /^10th house, Taurus: Sun.*Mercury/],
+    ['south-indian-chart', /^1st house, Leo/],
+    ['sidereal-and-western', /^Two zodiacs/],
+    ['why-birth-time-matters', /^An example morning/],
+  ])('%s has a diagram with an accessible name', async (id, label) => {
+    await renderApp(`/learn/${id}`);
+
+    expect(await screen.findByLabelText(label)).toBeVisible();
+  });
+
+  test('with an unknown id is reported as missing', async () => {
+    await renderApp('/learn/pluto');
+
+    expect(await screen.findByText('This page does not exist')).toBeVisible();
+  });
+});
+
+describe('a term', () => {
+  test('opens its definition', async () => {
+    await renderApp('/learn/aries');
+
+    await pressButton('Exalted here');
+
+    expect(await screen.findByText(/like an honoured guest/)).toBeVisible();
+  });
+
+  test('leads from its definition to its article', async () => {
+    await renderApp('/learn/aries');
+
+    await pressButton('Exalted here');
+    await pressButton('Read more in Learn');
+
+    expect(await screen.findByRole('heading', { name: 'A planet’s condition' })).toBeVisible();
+  });
+
+  test('is found in the glossary by its Sanskrit name', async () => {
+    await renderApp('/glossary');
+
+    fireEvent.changeText(await screen.findByLabelText('Search the glossary'), 'vakri');
+
+    expect(await screen.findByText('Retrograde')).toBeVisible();
+  });
+});

@@ -1,0 +1,71 @@
+import { expect, test } from '@playwright/test';
+
+import { expectNoAxeViolations } from './support/accessibility';
+
+function getTitle(page, name) {
+  return page.getByRole('heading', { level: 1, name, exact: true });
+}
+
+test('Back returns to the chosen category after paging through articles', async ({ page }) => {
+  await page.goto('/learn');
+  await page.getByRole('radio', { name: 'Nakshatras' }).click();
+  await page.getByRole('button', { name: /^Rohini/ }).click();
+  await page.getByRole('button', { name: 'Next: Mrigashira' }).click();
+  await expect(page.getByRole('heading', { name: 'The pleasure of the search' })).toBeInViewport();
+
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+
+  await expect(page.getByRole('radio', { name: 'Nakshatras' })).toBeChecked();
+});
+
+test('a Devanagari search leads to an article and its facts', async ({ page }) => {
+  await page.goto('/learn');
+
+  await page.getByRole('textbox', { name: 'Search Learn' }).fill('शनि');
+  await page.getByRole('button', { name: /^Saturn Time/ }).click();
+
+  await expect(page.getByRole('row', { name: 'Mahadasha 19 years' })).toBeVisible();
+});
+
+test('a glossary entry opens its article', async ({ page }) => {
+  await page.goto('/learn');
+  await page.getByRole('button', { name: 'Glossary' }).click();
+
+  await page.getByRole('textbox', { name: 'Search the glossary' }).pressSequentially('bhukti');
+  await page.getByRole('button', { name: /^Antardasha/ }).click();
+
+  await expect(getTitle(page, 'How dashas work')).toBeVisible();
+});
+
+test('closing a definition returns focus to its term', async ({ page }) => {
+  await page.goto('/learn/mars');
+  const term = page.getByRole('button', { name: 'Moolatrikona' });
+  await term.click();
+  await expect(page.getByRole('dialog')).toContainText('just below exaltation');
+
+  await page.keyboard.press('Escape');
+
+  await expect(term).toBeFocused();
+});
+
+test('the list has no axe violation', async ({ page }) => {
+  await page.goto('/learn');
+  await expect(page.getByText('What is Jyotisha?')).toBeVisible();
+
+  await expectNoAxeViolations(page);
+});
+
+test('an article with a diagram has no axe violation', async ({ page }) => {
+  await page.goto('/learn/sidereal-and-western');
+  await expect(page.getByRole('img', { name: /^Two zodiacs/ })).toBeVisible();
+
+  await expectNoAxeViolations(page);
+});
+
+test('a definition has no axe violation', async ({ page }) => {
+  await page.goto('/learn/reading-the-diamond');
+  await page.getByRole('button', { name: /^10th house, Taurus/ }).click();
+  await expect(page.getByRole('dialog')).toContainText('Karma bhava');
+
+  await expectNoAxeViolations(page);
+});
