@@ -23,9 +23,11 @@ interface Props<Row> {
   isRowHighlighted?: (row: Row) => boolean;
   /** Closes the gaps between columns, for tables with many narrow ones. */
   isDense?: boolean;
+  /** Added to every row except the header. */
+  rowClassName?: string;
 }
 
-const TABLE_ROW_CLASSES = 'flex-row items-center gap-1.5 px-3 py-2';
+const TABLE_ROW_CLASSES = 'flex-row items-center gap-1.5 px-2 py-2 xs:px-3';
 
 export function Table<Row>({
   label,
@@ -34,8 +36,9 @@ export function Table<Row>({
   getRowKey,
   isRowHighlighted,
   isDense = false,
+  rowClassName,
 }: Props<Row>): ReactElement {
-  const rowClasses = mergeClasses(TABLE_ROW_CLASSES, isDense && 'gap-0 px-2');
+  const rowClasses = mergeClasses(TABLE_ROW_CLASSES, isDense && 'gap-0');
   const cellStyles = columns.map(({ flex = 1, align }) => ({ flex, alignItems: align }));
   return (
     <View
@@ -62,6 +65,7 @@ export function Table<Row>({
             rowClasses,
             rowIndex % 2 === 1 ? 'bg-stripe' : 'bg-card',
             isRowHighlighted?.(row) && 'bg-actionTint',
+            rowClassName,
           )}
         >
           {columns.map((column, columnIndex) => (
