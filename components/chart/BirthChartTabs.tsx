@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { InterpretationsTab } from '@/components/interpretations/InterpretationsTab';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { listChartTabs } from '@/lib/chart/chart-tabs';
 import type { ProfileChart } from '@/lib/chart/types';
@@ -26,6 +27,7 @@ export function BirthChartTabs({ profileChart }: { profileChart: ProfileChart })
       />
       {activeTab === 'diagram' && <DiagramTab profileChart={profileChart} />}
       {activeTab === 'details' && <DetailsTab profileChart={profileChart} />}
+      {activeTab === 'interpretations' && <InterpretationsTab profileChart={profileChart} />}
       {activeTab === 'dasha' && <DashaPeriodsTab profileChart={profileChart} />}
     </>
   );

@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PlanetCondition } from '@/components/condition/PlanetCondition';
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { Sheet } from '@/components/ui/Sheet';
 import type { ChartPoint } from '@/lib/astrology';
@@ -27,6 +28,7 @@ export function PointFactsSheet({ profileChart, point, onClose, footer }: Props)
   return (
     <Sheet title={row.name} onClose={onClose} footer={footer}>
       <PlacementFacts profileChart={profileChart} row={row} />
+      {point !== 'ascendant' && <PlanetCondition profileChart={profileChart} body={point} />}
       <GlossaryLinks title={t('facts.learnMore')} terms={[point]} />
     </Sheet>
   );

@@ -1,0 +1,68 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+import { buildProfile } from '@/test/support/records';
+import { renderApp } from '@/test/support/render-app';
+
+function renderChart(url, overrides = {}, { fontScale = 1, settings = {} } = {}) {
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale } });
+  return renderApp(url, { records: { profile: [buildProfile(overrides)] }, settings });
+}
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+test('with no profile it offers to create one', async () => {
+  await renderApp('/chart');
+  expect(await screen.findByText('Create your first birth profile')).toBeOnTheScreen();
+});
+
+test('a house of the diagram opens its facts', async () => {
+  await renderChart('/chart');
+  await pressButton(/^1st house, Gemini/);
+  expect(screen.getByText('Ruler is in')).toBeOnTheScreen();
+  expect(screen.getByText('12th house')).toBeOnTheScreen();
+});
+
+test('a planet opens its facts', async () => {
+  await renderChart('/chart');
+  await pressButton('Moon');
+  expect(screen.getByText(/^15°32′/)).toBeOnTheScreen();
+});
+
+test('a "?" chip opens the candidates with their clock times', async () => {
+  await renderChart('/chart?tab=details', {
+    birthDate: '2000-01-01',
+    birthTime: '18:30',
+    timeCertainty: 'approximate',
+    timeToleranceMin: 60,
+  });
+  await pressButton(/Moon’s nakshatra is uncertain/);
+  expect(screen.getByText('Vishakha')).toBeOnTheScreen();
+  expect(screen.getByText('from 18:33')).toBeOnTheScreen();
+});
+
+test('a link to a hidden tab opens the first available one', async () => {
+  await renderChart('/chart?tab=dasha', { timeCertainty: 'unknown', birthTime: null });
+  expect(await screen.findByRole('tab', { name: 'Details' })).toBeSelected();
+});
+
+test('a mahadasha opens down to its pratyantardashas', async () => {
+  await renderChart('/chart');
+  fireEvent.press(await screen.findByRole('tab', { name: 'Dasha' }));
+  await pressButton(/^Jupiter mahadasha/);
+  await pressButton(/^Saturn antardasha/);
+  expect(screen.getAllByText(/ pratyantardasha$/)).toHaveLength(9);
+});
+
+test('the calculation panel follows the ayanamsa setting', async () => {
+  await renderChart('/chart?tab=details', {}, { settings: { ayanamsa: 'krishnamurti' } });
+  await pressButton(/^How this was calculated/);
+  expect(screen.getByText(/^Krishnamurti, 23°37′/)).toBeOnTheScreen();
+});
+
+test('large text turns the table into a card for each point', async () => {
+  await renderChart('/chart?tab=details', {}, { fontScale: 2 });
+  expect(await screen.findAllByText('House')).toHaveLength(10);
+});
