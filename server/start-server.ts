@@ -7,6 +7,7 @@ import { runMigrations } from './db/run-migrations';
 import { createSmtpMailer } from './mail/mailer';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
+const IDLE_CHECK_MS = 100;
 
 export interface RunningServer {
   /** Stops accepting requests and waits up to SHUTDOWN_TIMEOUT_MS for those in flight. */
@@ -34,9 +35,13 @@ export async function startServer(
 
   return {
     async close() {
-      const timer = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+      app.log.info('Shutting down');
+      const timeout = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+      // A keep-alive connection would otherwise stay open after its last reply.
+      const idleCheck = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_MS);
       await app.close();
-      clearTimeout(timer);
+      clearTimeout(timeout);
+      clearInterval(idleCheck);
       await pool.end();
     },
   };

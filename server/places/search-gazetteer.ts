@@ -14,6 +14,7 @@ import {
 /** An exact match on the primary name of a town of 1,000 people reaches this score. */
 const CONFIDENT_SCORE = 6;
 const MAX_NAME_WORD_COUNT = 4;
+const REGION_STEM_LENGTH = 3;
 
 function listRegionSplits(query: string): QuerySplit[] {
   const words = query.split(' ');
@@ -41,6 +42,13 @@ export async function searchGazetteer(pool: Pool, rawQuery: string): Promise<Pla
   if (!matches.some(({ score }) => score >= CONFIDENT_SCORE)) {
     for (const split of [{ name: query, regionWords: [] }, ...regionSplits]) {
       matches.push(...(await findMisspelled(pool, split)));
+    }
+  }
+  if (matches.length === 0) {
+    // The region may be the misspelled part, which its first letters rarely are.
+    for (const { name, regionWords } of regionSplits) {
+      const stems = regionWords.map((word) => word.slice(0, REGION_STEM_LENGTH));
+      matches.push(...(await findInRegion(pool, { name, regionWords: stems })));
     }
   }
   return rankMatches(matches);

@@ -5,7 +5,7 @@ import type { Place } from '@/lib/contract/places';
 import { normalizePlaceName } from '../normalize-name';
 import { mergeTowns, type Town } from './merge-towns';
 import { getRegion, listRegionWords } from './regions';
-import { listLabelCandidates, selectUniqueLabels } from './town-labels';
+import { buildLabelCandidates, selectUniqueLabels } from './town-labels';
 import { readDetailedTowns, readRecentTowns } from './town-sources';
 
 const PROMINENT_POPULATION = 15_000;
@@ -32,7 +32,7 @@ export function readGazetteer(): GazetteerEntry[] {
   const towns = mergeTowns(readDetailedTowns(), readRecentTowns());
   const regions = towns.map(getRegion);
   const labels = selectUniqueLabels(
-    towns.map((town, index) => listLabelCandidates(town, regions[index])),
+    towns.map((town, index) => buildLabelCandidates(town, regions[index])),
   );
   return towns.map((town, index) => ({
     label: labels[index],

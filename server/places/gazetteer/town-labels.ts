@@ -5,8 +5,16 @@ import type { Region } from './regions';
 /** GeoNames adds transliteration marks (Thāne) that these countries' English spellings lack. */
 const UNACCENTED_COUNTRY_CODES = new Set(['IN', 'NP', 'PK', 'BD', 'LK', 'BT']);
 
-/** From the shortest to the most specific. */
-export function listLabelCandidates(town: Town, { district, state, country }: Region): string[] {
+interface LabelCandidates {
+  short: string;
+  withDistrict: string;
+  withCoordinates: string;
+}
+
+export function buildLabelCandidates(
+  town: Town,
+  { district, state, country }: Region,
+): LabelCandidates {
   function joinParts(parts: string[]): string {
     const spellings = UNACCENTED_COUNTRY_CODES.has(town.countryCode)
       ? parts.map(stripAccents)
@@ -15,21 +23,24 @@ export function listLabelCandidates(town: Town, { district, state, country }: Re
   }
 
   const withDistrict = joinParts([town.name, district, state, country]);
-  return [
-    joinParts([town.name, state, country]),
+  const coordinates = `${town.latitude.toFixed(3)}, ${town.longitude.toFixed(3)}`;
+  return {
+    short: joinParts([town.name, state, country]),
     withDistrict,
-    `${withDistrict} (${town.latitude.toFixed(2)}, ${town.longitude.toFixed(2)})`,
-  ];
+    withCoordinates: `${withDistrict} (${coordinates})`,
+  };
 }
 
-/** Selects, for each town, the shortest of its candidates that fits no other town. */
-export function selectUniqueLabels(candidatesByTown: string[][]): string[] {
+/** Of namesakes in one district, only the first in the list is labelled without coordinates. */
+export function selectUniqueLabels(candidatesByTown: LabelCandidates[]): string[] {
   const townCounts = new Map<string, number>();
-  for (const label of candidatesByTown.flatMap((candidates) => [...new Set(candidates)])) {
-    townCounts.set(label, (townCounts.get(label) ?? 0) + 1);
-  }
-  return candidatesByTown.map(
-    (candidates) =>
-      candidates.find((label) => townCounts.get(label) === 1) ?? candidates[candidates.length - 1],
-  );
+  for (const { short } of candidatesByTown) townCounts.set(short, (townCounts.get(short) ?? 0) + 1);
+
+  const usedLabels = new Set<string>();
+  return candidatesByTown.map(({ short, withDistrict, withCoordinates }) => {
+    if (townCounts.get(short) === 1) return short;
+    if (usedLabels.has(withDistrict)) return withCoordinates;
+    usedLabels.add(withDistrict);
+    return withDistrict;
+  });
 }

@@ -1,0 +1,19 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+
+import { waitForShutdownSignal } from '@/server/run-command';
+
+// With these, Expo CLI needs no network. The caller's environment can override each.
+const EXPO_DEFAULTS = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+
+/** Runs the Expo project in dev/ on this terminal, and resolves with its exit status. */
+export async function runExpo(port: number, variables: Record<string, string>): Promise<number> {
+  const cliArguments = ['start', __dirname, '--port', String(port), ...process.argv.slice(2)];
+  const expo = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...cliArguments], {
+    stdio: 'inherit',
+    env: { ...EXPO_DEFAULTS, ...process.env, ...variables },
+  });
+  void waitForShutdownSignal().then(() => expo.kill());
+  const [status] = await once(expo, 'exit');
+  return status ?? 0;
+}

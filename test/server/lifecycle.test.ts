@@ -1,0 +1,120 @@
+import { readConfig } from '@/server/config';
+import { runMigrations } from '@/server/db/run-migrations';
+import { callApi, createAccount, generateEmail } from '@/test/support/api-client';
+import { startDatabaseProxy } from '@/test/support/database-proxy';
+import { buildEdit } from '@/test/support/mutations';
+import { buildProfile } from '@/test/support/records';
+import { createTemporaryDatabase } from '@/test/support/test-database';
+import { startTestMailbox } from '@/test/support/test-mailbox';
+import { startServerProcess, startTestServer } from '@/test/support/test-server';
+
+import { lockAccount, waitUntil } from './support';
+
+let server;
+let account;
+const cleanups = [];
+
+beforeAll(async () => {
+  server = await startTestServer();
+  account = await createAccount(server);
+});
+afterEach(async () => {
+  while (cleanups.length > 0) await cleanups.pop()();
+});
+afterAll(() => server?.close());
+
+async function startInstance(env = {}) {
+  const instance = await startServerProcess({ ...server.environment, ...env });
+  cleanups.push(instance.close);
+  return instance;
+}
+
+function pushProfile(instance) {
+  const body = { records: [buildEdit(buildProfile())] };
+  return callApi(instance, 'PUT /profiles', { token: account.token, body });
+}
+
+describe('start-up', () => {
+  test.each([
+    [{ DATABASE_URL: '' }, 'DATABASE_URL'],
+    [{ PORT: 'http' }, 'PORT'],
+    [{ TRUSTED_PROXIES: 'true' }, 'TRUSTED_PROXIES'],
+    [{ ALLOWED_ORIGINS: '*' }, 'ALLOWED_ORIGINS'],
+    [{ SMTP_URL: 'smtp://mail.example.com' }, 'MAIL_FROM'],
+  ])('the settings %j are refused with the name %s', (variables, expectedName) => {
+    expect(() => readConfig({ DATABASE_URL: 'postgresql:///taravali', ...variables })).toThrow(
+      expectedName,
+    );
+  });
+
+  test('an invalid sponsors file stops the server with the cause', async () => {
+    await expect(startInstance({ SPONSORS_FILE: 'package.json' })).rejects.toThrow(
+      'SPONSORS_FILE "package.json" is not a valid sponsor list',
+    );
+  });
+
+  test('four concurrent migrators all succeed', async () => {
+    const database = await createTemporaryDatabase();
+    cleanups.push(database.drop);
+    const outcomes = await Promise.allSettled([1, 2, 3, 4].map(() => runMigrations(database.url)));
+    expect(outcomes.map(({ status }) => status)).toEqual(Array(4).fill('fulfilled'));
+  });
+
+  test('health and place search give 503 until places are loaded', async () => {
+    await server.pool.query('CREATE TABLE places_copy AS TABLE places; DELETE FROM places');
+    cleanups.push(() => server.pool.query('INSERT INTO places TABLE places_copy'));
+    expect((await callApi(server, 'GET /health')).status).toBe(503);
+    expect((await callApi(server, 'GET /places?q=Delhi')).status).toBe(503);
+  });
+});
+
+describe('mail', () => {
+  async function requestReset(instance) {
+    return (await callApi(instance, 'POST /auth/reset', { body: { email: generateEmail() } })).body;
+  }
+
+  test('without SMTP_URL the reply says that mail is not set up', async () => {
+    const instance = await startInstance({ SMTP_URL: '' });
+    expect((await requestReset(instance)).code).toBe('mail_not_configured');
+  });
+
+  test('a mail server that is down is reported', async () => {
+    const mailbox = await startTestMailbox();
+    const instance = await startInstance(mailbox.environment);
+    await mailbox.close();
+    expect((await requestReset(instance)).code).toBe('mail_failed');
+  });
+});
+
+test('a database outage in mid-request gives 503, and the same token works after it', async () => {
+  const proxy = await startDatabaseProxy(server.environment.DATABASE_URL);
+  cleanups.push(proxy.stop);
+  const instance = await startInstance({ DATABASE_URL: proxy.url });
+  const lock = await lockAccount(server.pool, account.user.uid);
+  const interruptedPush = pushProfile(instance);
+  await lock.waitForBlockedQuery();
+
+  await proxy.stop();
+  lock.release();
+  expect(await interruptedPush).toMatchObject({ status: 503, body: { code: 'unavailable' } });
+  for (const route of ['GET /account', 'GET /health', 'GET /places?q=Delhi']) {
+    expect((await callApi(instance, route, { token: account.token })).status).toBe(503);
+  }
+
+  await proxy.resume();
+  expect((await pushProfile(instance)).status).toBe(200);
+});
+
+test('SIGTERM lets a request in flight finish', async () => {
+  const instance = await startInstance();
+  const lock = await lockAccount(server.pool, account.user.uid);
+  const push = pushProfile(instance);
+  await lock.waitForBlockedQuery();
+
+  const exitStatus = instance.close();
+  await waitUntil(() => instance.getLog().includes('Shutting down'));
+  lock.release();
+
+  expect((await push).status).toBe(200);
+  expect(await exitStatus).toBe(0);
+});
