@@ -54,7 +54,7 @@ export function ChipGroup<Value extends string | number>({
             <View
               className={mergeClasses(
                 'rounded-full border pb-[6px] pt-[8px]',
-                isTabList ? 'px-1' : 'px-3.5',
+                isTabList ? 'px-1' : 'px-3 xs:px-3.5',
                 isSelected ? 'border-accent bg-accent' : 'border-border bg-card',
               )}
             >
