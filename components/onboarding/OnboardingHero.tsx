@@ -10,7 +10,7 @@ import { CORNER_RADII } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/use-palette';
 
 const MAX_ARTWORK_SIZE = 220;
-const ARTWORK_HEIGHT_RATIO = 0.22;
+const ARTWORK_HEIGHT_RATIO = 0.19;
 
 function listRotations(count: number): string[] {
   return Array.from({ length: count }, (_, index) => `rotate(${(360 * index) / count})`);
@@ -29,7 +29,7 @@ export function OnboardingHero(): ReactElement {
       colors={[heroStart, heroEnd]}
       style={{ flexGrow: 1, justifyContent: 'center', borderRadius: CORNER_RADII.bar }}
     >
-      <View className="items-center px-4 py-6">
+      <View className="items-center px-4 py-5">
         <Svg aria-hidden width={size} height={size} viewBox="-80 -80 160 160">
           <G stroke={onHero} strokeOpacity={0.3} strokeWidth={0.7} fill="none">
             <Circle r={56} />
@@ -58,7 +58,7 @@ export function OnboardingHero(): ReactElement {
           </Text>
           {t('app.nameEnd')}
         </Text>
-        <Text variant="prose" className="text-center text-onHero">
+        <Text variant="prose" className="w-52 max-w-full text-center text-onHero">
           {t('app.tagline')}
         </Text>
       </View>

@@ -1,15 +1,14 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useScreenContentStyle } from '@/components/ui/use-screen-content-style';
-import { updateSettings } from '@/lib/settings/settings-store';
+import { MIN_SCREEN_WIDTHS, SPACING } from '@/lib/theme/tokens';
 
+import { OnboardingActions } from './OnboardingActions';
 import { OnboardingHero } from './OnboardingHero';
 
 const HIGHLIGHTS = [
@@ -18,33 +17,30 @@ const HIGHLIGHTS = [
   { key: 'privacy', icon: 'lock-closed-outline' },
 ] as const;
 
-function continueAsGuest(): void {
-  void updateSettings({ hasOnboarded: true });
-  router.replace('/profiles');
-}
-
-/** Opens Account above Profiles, so that Back from it leads into the app. */
-function openSignIn(): void {
-  continueAsGuest();
-  router.push('/account');
-}
+/** With larger text, pinned actions would leave too little room for the rest. */
+const MAX_PINNED_FONT_SCALE = 1.3;
 
 export function OnboardingScreen(): ReactElement {
-  const { t } = useTranslation(['profiles', 'common']);
+  const { t } = useTranslation('profiles');
   const insets = useSafeAreaInsets();
+  const contentStyle = useScreenContentStyle('page');
+  const { width, fontScale } = useWindowDimensions();
+  const areActionsPinned = width < MIN_SCREEN_WIDTHS.md && fontScale <= MAX_PINNED_FONT_SCALE;
   return (
     <View role="main" className="flex-1" style={{ paddingTop: insets.top }}>
       <ScrollView
+        tabIndex={0}
         contentContainerStyle={[
-          useScreenContentStyle('page'),
+          contentStyle,
           { flexGrow: 1, justifyContent: 'center' },
+          areActionsPinned && { paddingBottom: SPACING.gutter },
         ]}
       >
         <View className="grow gap-5 md:grow-0 md:flex-row md:gap-10 md:px-8">
           <View className="grow md:flex-1">
             <OnboardingHero />
           </View>
-          <View className="gap-4 md:flex-1 md:gap-6 md:py-6">
+          <View className="gap-3 md:flex-1 md:gap-6 md:py-6">
             {HIGHLIGHTS.map(({ key, icon }) => (
               <View key={key} className="flex-row gap-3">
                 <View className="h-[40px] w-[40px] items-center justify-center rounded-full bg-accentTint">
@@ -56,16 +52,15 @@ export function OnboardingScreen(): ReactElement {
                 </View>
               </View>
             ))}
-            <Text variant="caption" className="border-t border-border pt-3">
-              {t('common:disclaimer')}
-            </Text>
-            <View className="gap-2">
-              <Button label={t('onboarding.continueAsGuest')} onPress={continueAsGuest} />
-              <Button variant="secondary" label={t('onboarding.signIn')} onPress={openSignIn} />
-            </View>
+            {!areActionsPinned && <OnboardingActions />}
           </View>
         </View>
       </ScrollView>
+      {areActionsPinned && (
+        <View style={[contentStyle, { paddingTop: 0 }]}>
+          <OnboardingActions />
+        </View>
+      )}
     </View>
   );
 }

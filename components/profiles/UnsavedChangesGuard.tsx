@@ -6,7 +6,7 @@ import { Keyboard } from 'react-native';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 
-import { useUnloadWarning } from './use-unload-warning';
+import { useBrowserExitGuard } from './use-browser-exit-guard';
 
 /** Asks before the screen is removed, whether by Back, Android's back button or the iOS swipe. */
 export function UnsavedChangesGuard({ isEnabled }: { isEnabled: boolean }): ReactElement | null {
@@ -14,7 +14,7 @@ export function UnsavedChangesGuard({ isEnabled }: { isEnabled: boolean }): Reac
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  useUnloadWarning(isEnabled);
+  useBrowserExitGuard(isEnabled);
   usePreventRemove(isEnabled, ({ data }) => {
     Keyboard.dismiss();
     setBlockedAction(data.action);

@@ -1,6 +1,6 @@
 import { i18n } from '@/lib/i18n/i18n';
 
-import { normalizeNumericText } from './normalize-input';
+import { normalizeNumericText, parseWholeNumber } from './normalize-input';
 import type { ParseResult } from './parse-result';
 
 export type Axis = 'latitude' | 'longitude';
@@ -65,6 +65,7 @@ export function parseCoordinateInput(input: string, axis: Axis): ParseResult<num
 }
 
 interface PairCandidate extends Record<Axis, string> {
+  /** True when both halves have equally many numbers. */
   isBalanced: boolean;
 }
 
@@ -74,6 +75,9 @@ function splitAtSeparator(text: string, separator: RegExpExecArray): PairCandida
   const first = readAngle(firstText);
   const second = readAngle(secondText);
   if (!first || !second) return [];
+  // "28.37 12" could as well be degrees, minutes and seconds of one coordinate.
+  const hasBareInteger = [firstText, secondText].some((part) => parseWholeNumber(part) !== null);
+  if (hasBareInteger && separator[0].trim() === '') return [];
   const isBalanced = first.numbers.length === second.numbers.length;
   const isLongitudeFirst = AXIS_RULES.longitude.hemispheres.includes(first.hemisphere ?? '');
   return isLongitudeFirst

@@ -34,7 +34,7 @@ export interface ParsedBirth {
   borderZones: BorderZone[];
   needsZoneChoice: boolean;
   offsetChoices: OffsetChoices;
-  /** Null while a question is unanswered. */
+  /** Null while `offsetChoices` is ambiguous and the user has not chosen. */
   offset: UtcOffset | null;
 }
 
@@ -93,18 +93,16 @@ export function createBirthSchema(zones: Zones): z.ZodType<ParsedBirth, BirthInp
         latitude,
         longitude,
       };
-      const isZoneGiven = zoneSource === 'place' || zoneSource === 'typed';
-      const borderZones = isZoneGiven ? [] : zones.listBorderZones(localTime);
-      const needsZoneChoice = zoneSource === 'automatic' && borderZones.length > 0;
+      const isOffsetAutomatic = zoneSource === 'automatic' && offsetOverrideSec === null;
+      const borderZones =
+        isOffsetAutomatic || zoneSource === 'border' ? zones.listBorderZones(localTime) : [];
       const offsetChoices = zones.listOffsetChoices(localTime);
       return {
         fields: { birthDate: date, ...time, ...place, offsetOverrideSec },
         borderZones,
-        needsZoneChoice,
+        needsZoneChoice: isOffsetAutomatic && borderZones.length > 0,
         offsetChoices,
-        offset: needsZoneChoice
-          ? null
-          : zones.selectOffset(offsetChoices.offsets, offsetOverrideSec),
+        offset: zones.selectOffset(offsetChoices.offsets, offsetOverrideSec),
       };
     });
 }

@@ -1,0 +1,230 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { selectProfiles } from '@/lib/profiles/profile-repository';
+import { BackendError } from '@/lib/services/backend';
+import { useSettings } from '@/lib/settings/settings-store';
+import { saveRecord } from '@/lib/storage/records';
+import { conversations } from '@/lib/storage/schema';
+import { enterNameAndBirthTime, enterText, pressButton } from '@/test/support/profile-editor';
+import { buildConversation, buildProfile } from '@/test/support/records';
+import { renderApp } from '@/test/support/render-app';
+import { createTestBackend } from '@/test/support/test-backend';
+
+const readProfiles = (store) => store.read((database) => selectProfiles(database, null));
+
+async function waitForSavedProfiles(store) {
+  await waitFor(() => expect(screen.queryByLabelText('Latitude')).toBeNull());
+  return act(() => readProfiles(store));
+}
+
+describe('Onboarding', () => {
+  test('acceptance check 1: a new guest reaches the empty Profiles screen', async () => {
+    await renderApp('/', { settings: { hasOnboarded: false } });
+
+    await pressButton('Continue as guest');
+
+    expect(await screen.findByText('Create your first birth profile')).toBeVisible();
+    expect(useSettings.getState().hasOnboarded).toBe(true);
+  });
+
+  test('"Sign in" opens Account', async () => {
+    await renderApp('/', { settings: { hasOnboarded: false } });
+
+    await pressButton('Sign in');
+
+    expect(screen).toHavePathname('/account');
+    expect(useSettings.getState().hasOnboarded).toBe(true);
+  });
+});
+
+describe('Profiles', () => {
+  const profiles = ['Asha', 'Bina', 'Chetan'].map((name, index) =>
+    buildProfile({ name, createdAt: new Date(index).toISOString() }),
+  );
+
+  test('tapping a profile makes it active', async () => {
+    await renderApp('/profiles', { records: { profile: profiles } });
+
+    fireEvent.press(await screen.findByText('Bina'));
+
+    expect(await screen.findByLabelText('Switch profile, now Bina')).toBeVisible();
+  });
+
+  test('deleting the active profile activates the next one', async () => {
+    await renderApp('/profiles', {
+      records: { profile: profiles },
+      settings: { activeProfileId: profiles[1].id },
+    });
+
+    await pressButton('Delete Bina');
+    await pressButton('Delete');
+
+    expect(await screen.findByLabelText('Switch profile, now Chetan')).toBeVisible();
+  });
+
+  test('deletion removes as many conversations as the confirmation states', async () => {
+    const conversation = [profiles[0].id, profiles[0].id, null].map((profileId) =>
+      buildConversation({ profileId }),
+    );
+    const { store } = await renderApp('/profiles', {
+      records: { profile: [profiles[0]], conversation },
+    });
+
+    await pressButton('Delete Asha');
+    await screen.findByText(/its 2 conversations/);
+    await pressButton('Delete');
+    await screen.findByText('Create your first birth profile');
+
+    expect(await store.read((database) => database.select().from(conversations))).toMatchObject([
+      { profileId: null },
+    ]);
+  });
+
+  test('a profile that waits for upload is marked', async () => {
+    const { store } = await renderApp('/profiles');
+
+    await act(() => store.write((database) => saveRecord(database, 'profile', profiles[0], 'uid')));
+
+    expect(await screen.findByText('Sync pending')).toBeVisible();
+  });
+
+  test('only the first rows of 500 profiles are rendered', async () => {
+    await renderApp('/profiles', {
+      records: { profile: Array.from({ length: 500 }, () => buildProfile()) },
+    });
+
+    expect((await screen.findAllByText('Exact time')).length).toBeLessThan(30);
+  });
+});
+
+describe('Profile Editor', () => {
+  test('a double tap on Save stores one active profile', async () => {
+    const { store } = await renderApp('/profile/new');
+    await enterNameAndBirthTime();
+    await enterText('Latitude', '28.61, 77.21');
+
+    fireEvent.press(screen.getByLabelText('Save'));
+    fireEvent.press(screen.getByLabelText('Save'));
+
+    expect(await waitForSavedProfiles(store)).toMatchObject([
+      { id: useSettings.getState().activeProfileId, birthDate: '1990-06-15', utcOffsetMin: 330 },
+    ]);
+    expect(screen).toHavePathname('/chart');
+  });
+
+  test('a failed write is reported and keeps the typed values', async () => {
+    const profile = buildProfile();
+    const { store } = await renderApp(`/profile/${profile.id}`, {
+      records: { profile: [profile] },
+    });
+    await enterText('Name', 'Asha Rao');
+    jest.spyOn(store, 'write').mockRejectedValue(new Error('SQLITE_FULL'));
+
+    await pressButton('Save');
+
+    expect(await screen.findByText(/The profile was not saved/)).toBeVisible();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Asha Rao');
+  });
+
+  test('a system back action on a changed form asks first', async () => {
+    await renderApp('/profiles');
+    await pressButton('Create your first birth profile');
+    await enterText('Name', 'Asha');
+
+    act(() => router.back());
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Asha');
+  });
+
+  test('an unknown profile id shows the not-found screen', async () => {
+    await renderApp('/profile/unknown');
+
+    expect(await screen.findByText('This page does not exist')).toBeVisible();
+  });
+
+  test('an unavailable location leads to manual entry', async () => {
+    const location = { getCurrentLocation: () => Promise.reject(new Error('Timeout')) };
+    await renderApp('/profile/new', { services: { location } });
+
+    await pressButton('Use current location');
+
+    expect(await screen.findByText('Enter birthplace manually')).toBeVisible();
+  });
+
+  test('a late position does not replace typed coordinates', async () => {
+    let resolvePosition;
+    const location = {
+      getCurrentLocation: () => new Promise((resolve) => (resolvePosition = resolve)),
+    };
+    await renderApp('/profile/new', { services: { location } });
+    await pressButton('Use current location');
+    await screen.findByRole('button', { busy: true });
+    await enterText('Latitude', '28.61');
+
+    await act(async () => resolvePosition({ status: 'found', latitude: 1, longitude: 2 }));
+
+    expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('28.61');
+  });
+});
+
+describe('place search', () => {
+  const PUNE = {
+    label: 'Pune, India',
+    latitude: 18.52,
+    longitude: 73.86,
+    timeZoneId: 'Asia/Kolkata',
+  };
+
+  function renderSearch(searchPlaces) {
+    return renderApp('/profile/new', {
+      services: { backend: createTestBackend({ searchPlaces }) },
+    });
+  }
+
+  test('quick typing sends one request', async () => {
+    const { backend } = await renderSearch(async () => [PUNE]);
+
+    for (const text of ['Pu', 'Pun', 'Pune']) await enterText('Search for a place', text);
+    await screen.findByText(PUNE.label);
+
+    expect(backend.searchPlaces.mock.calls.map(([query]) => query)).toEqual(['Pune']);
+  });
+
+  test('a late reply does not replace a newer one', async () => {
+    const resolvers = {};
+    await renderSearch((query) => new Promise((resolve) => (resolvers[query] = resolve)));
+    for (const query of ['Puri', 'Pune']) {
+      await enterText('Search for a place', query);
+      await waitFor(() => expect(resolvers).toHaveProperty(query));
+    }
+    resolvers.Pune([PUNE]);
+    await screen.findByText(PUNE.label);
+
+    resolvers.Puri([{ ...PUNE, label: 'Puri, India' }]);
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+
+    expect(screen.getByText(PUNE.label)).toBeVisible();
+  });
+
+  test.each([
+    ['unreachable', 'Needs a connection'],
+    ['unconfigured', /has no server/],
+    ['refused', /Wait a minute/],
+  ])('a backend that is %s shows %s', async (kind, expectedText) => {
+    await renderSearch(() => Promise.reject(new BackendError(kind)));
+
+    await enterText('Search for a place', 'Pune');
+
+    expect(await screen.findByText(expectedText)).toBeVisible();
+  });
+
+  test('an empty result suggests what to try', async () => {
+    await renderSearch(async () => []);
+
+    await enterText('Search for a place', 'Xyzzy');
+
+    expect(await screen.findByText(/Try another spelling/)).toBeVisible();
+  });
+});
