@@ -1,3 +1,4 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Animated, Easing, Platform, StyleSheet, View } from 'react-native';
 
@@ -21,7 +22,7 @@ export function BreathingCircle({ breath }: { breath: BreathState | null }): Rea
     }
     const animation = Animated.timing(scale, {
       toValue: PHASE_END_SCALES[phase],
-      duration: BREATH_PHASE_SECONDS[phase] * 1000,
+      duration: BREATH_PHASE_SECONDS[phase] * millisecondsInSecond,
       easing: Easing.inOut(Easing.sin),
       useNativeDriver: Platform.OS !== 'web',
     });

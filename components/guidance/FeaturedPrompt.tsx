@@ -3,11 +3,13 @@ import { View } from 'react-native';
 
 import { GradientCard } from '@/components/horoscope/GradientCard';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/use-announcement';
 
 export function FeaturedPrompt({ label, text }: { label: string; text: string }): ReactElement {
+  useAnnouncement(text);
   return (
     <GradientCard>
-      <View aria-live="polite" className="min-h-36 justify-center gap-2">
+      <View role="status" className="min-h-36 justify-center gap-2">
         <Text variant="eyebrow" className="text-center text-onHeroAccent">
           {label}
         </Text>

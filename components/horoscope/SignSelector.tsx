@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { SignGlyph } from '@/components/glyphs/SignGlyph';
 import { Icon } from '@/components/ui/Icon';
@@ -10,6 +10,9 @@ import { SIGN_IDS } from '@/lib/astrology/zodiac';
 import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
 import { mergeClasses } from '@/lib/theme/merge-classes';
 
+/** Three tiles fit in a row, and fewer with enlarged text. */
+const TILE_WIDTH_PERCENT = 30;
+
 interface Props {
   sign: number;
   onChange: (sign: number) => void;
@@ -18,6 +21,7 @@ interface Props {
 function SignTiles({ sign: selectedSign, onChange }: Props): ReactElement {
   const { t } = useTranslation('horoscope');
   const names = useAstrologyNames();
+  const { fontScale } = useWindowDimensions();
   return (
     <View role="radiogroup" aria-label={t('chooseSign')} className="flex-row flex-wrap gap-2">
       {SIGN_IDS.map((signId, sign) => (
@@ -26,8 +30,9 @@ function SignTiles({ sign: selectedSign, onChange }: Props): ReactElement {
           role="radio"
           aria-checked={sign === selectedSign}
           onPress={() => onChange(sign)}
+          style={{ flexBasis: `${TILE_WIDTH_PERCENT * Math.max(1, fontScale)}%` }}
           className={mergeClasses(
-            'min-w-[30%] grow items-center gap-1 rounded-card border px-1 pb-2 pt-3 active:opacity-70',
+            'max-w-full grow items-center gap-1 rounded-card border px-1 pb-2 pt-3 active:opacity-70',
             sign === selectedSign ? 'border-accent bg-accent' : 'border-border bg-page',
           )}
         >

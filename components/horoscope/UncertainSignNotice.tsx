@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
 import { listPossibleValues, mapUncertain, type Uncertain } from '@/lib/astrology';
 import { describeCandidates } from '@/lib/chart/birth-clock';
 import type { ProfileChart } from '@/lib/chart/types';
@@ -25,7 +26,10 @@ export function UncertainSignNotice({
   const { getSignName } = useAstrologyNames();
   const candidates = describeCandidates(profileChart, mapUncertain(profileSign, getSignName));
   return (
-    <Notice icon="help-circle-outline" message={t('uncertainSign', { candidates })}>
+    <View className="flex-row flex-wrap items-center gap-x-3 rounded-card bg-accentTint px-3 py-2">
+      <Text variant="caption" className="min-w-32 flex-1 text-foreground">
+        {t('uncertainSign', { candidates })}
+      </Text>
       <ChipGroup
         label={t('possibleSigns')}
         options={listPossibleValues(profileSign).map((value) => ({
@@ -35,6 +39,6 @@ export function UncertainSignNotice({
         value={sign}
         onChange={onChange}
       />
-    </Notice>
+    </View>
   );
 }

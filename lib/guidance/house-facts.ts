@@ -36,7 +36,7 @@ export function resolveHouseFacts(
     const ruler = getPlacement(chart, SIGN_RULERS[getSign(chart)]);
     return t('houses.rulerPlacement', {
       body: names.getBodyName(ruler.body),
-      house: names.getHouseName(ruler.house),
+      house: names.getOrdinal(ruler.house),
     });
   }
 

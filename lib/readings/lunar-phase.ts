@@ -1,7 +1,6 @@
 import { subtractDegrees } from '@/lib/astrology/angles';
 
-export const LUNAR_PHASES = ['new', 'waxing', 'full', 'waning'] as const;
-export type LunarPhase = (typeof LUNAR_PHASES)[number];
+export type LunarPhase = 'new' | 'waxing' | 'full' | 'waning';
 
 /** Elongation grows by 10.7° to 14.4° a day, so "new" and "full" each last one or two days. */
 const SYZYGY_ORB_DEGREES = 10;
