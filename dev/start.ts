@@ -29,7 +29,6 @@ runCommand(async () => {
   const metroPort = await findFreePort(PREFERRED_METRO_PORT);
   const serverPort = Number(process.env.PORT) || (await findFreePort(PREFERRED_SERVER_PORT));
   const server = await startServerOrWarn(serverPort, metroPort);
-  console.log(`Web app: http://localhost:${metroPort}\n`);
 
   const status = await runExpo(metroPort, { EXPO_PUBLIC_DEV_SERVER_PORT: String(serverPort) });
   await server?.close();

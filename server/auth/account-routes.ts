@@ -35,7 +35,10 @@ export function registerAccountRoutes(app: Api, { db, pool, authenticator }: Ser
   });
 
   app.delete('/account', { schema: SCHEMAS.deleteAccount }, async (request, reply) => {
-    await deleteUser(pool, await authenticator.requireUser(request));
+    const user = await authenticator.requireUser(request);
+    await deleteUser(pool, user);
+    // After a restore from backup, the operator repeats deletions from these lines.
+    request.log.warn({ userId: user.id }, 'Account deleted');
     return reply.code(204).send();
   });
 }

@@ -1,12 +1,15 @@
 import { readConfig } from '../config';
 import { runExclusively } from '../db/database';
+import { runMigrations } from '../db/run-migrations';
 import { readGazetteer } from '../places/gazetteer/read-gazetteer';
 import { storeGazetteer } from '../places/gazetteer/store-gazetteer';
 import { hasPlaces } from '../places/place-store';
 import { runCommand } from '../run-command';
 
 runCommand(async () => {
-  await runExclusively(readConfig(process.env).DATABASE_URL, 'places', async (db) => {
+  const { DATABASE_URL } = readConfig(process.env);
+  await runMigrations(DATABASE_URL);
+  await runExclusively(DATABASE_URL, 'places', async (db) => {
     if (!(await hasPlaces(db))) await storeGazetteer(db, readGazetteer());
   });
 });
