@@ -1,5 +1,6 @@
 import { useRef, useState, type RefObject } from 'react';
 import type {
+  LayoutChangeEvent,
   NativeScrollEvent,
   NativeSyntheticEvent,
   ScrollView,
@@ -24,7 +25,8 @@ export function useFollowingScroll(startsAtEnd: boolean): FollowingScroll {
   const isFollowing = useRef(startsAtEnd);
   const isPrepending = useRef(false);
   const offset = useRef(0);
-  const contentHeight = useRef(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
   const [isScrolledUp, setIsScrolledUp] = useState(!startsAtEnd);
 
   function setFollowing(value: boolean): void {
@@ -46,11 +48,16 @@ export function useFollowingScroll(startsAtEnd: boolean): FollowingScroll {
 
   function handleContentSizeChange(_width: number, height: number): void {
     if (isPrepending.current) {
-      const y = offset.current + height - contentHeight.current;
+      const y = offset.current + height - contentHeight;
       ref.current?.scrollTo({ y, animated: false });
     }
     isPrepending.current = false;
-    contentHeight.current = height;
+    setContentHeight(height);
+    scrollIfFollowing();
+  }
+
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    setViewportHeight(nativeEvent.layout.height);
     scrollIfFollowing();
   }
 
@@ -59,10 +66,10 @@ export function useFollowingScroll(startsAtEnd: boolean): FollowingScroll {
       ref,
       scrollEventThrottle: 16,
       onScroll: handleScroll,
-      onLayout: scrollIfFollowing,
+      onLayout: handleLayout,
       onContentSizeChange: handleContentSizeChange,
     },
-    isScrolledUp,
+    isScrolledUp: isScrolledUp && contentHeight > viewportHeight,
     followEnd() {
       setFollowing(true);
       scrollIfFollowing();
