@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { SignStrip, type SignSegment } from './SignStrip';
 
 // A schematic morning on which each sign takes exactly two hours to rise. Lengths are in minutes.
-const CLOCK_LABELS = ['06:00', '08:00', '10:00', '12:00'];
+const BOUNDARY_TIMES = ['08:00', '10:00'];
 const STRIP_MINUTES = 360;
 const WINDOW_MINUTES = 60;
 
@@ -31,9 +31,9 @@ export function BirthWindowFigure(): ReactElement {
       {BIRTH_WINDOWS.map(({ id, startMinute, signIds }) => (
         <View key={id} className="gap-1">
           <Text variant="label">{t(`figures.birthTime.${id}.birth`)}</Text>
-          <View className="-mx-3 flex-row justify-between">
-            {CLOCK_LABELS.map((label) => (
-              <Text key={label} variant="caption">
+          <View className="w-2/3 flex-row self-center">
+            {BOUNDARY_TIMES.map((label) => (
+              <Text key={label} variant="caption" className="flex-1 text-center">
                 {label}
               </Text>
             ))}

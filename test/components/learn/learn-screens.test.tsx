@@ -1,5 +1,9 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
 
+import { GlossaryTerm } from '@/components/glossary/GlossaryTerm';
+import { Sheet } from '@/components/ui/Sheet';
 import { renderApp } from '@/test/support/render-app';
 
 async function pressButton(name) {
@@ -89,6 +93,25 @@ describe('a term', () => {
     await pressButton('Read more in Learn');
 
     expect(await screen.findByRole('heading', { name: 'A planet’s condition' })).toBeVisible();
+  });
+
+  test('inside a sheet closes that sheet when its article opens', async () => {
+    const onClose = jest.fn();
+    renderRouter({
+      index: () => (
+        <QueryClientProvider client={new QueryClient()}>
+          <Sheet title="Mars" onClose={onClose}>
+            <GlossaryTerm term="pada" />
+          </Sheet>
+        </QueryClientProvider>
+      ),
+      'learn/[id]': () => null,
+    });
+
+    await pressButton('Pada');
+    await pressButton('Read more in Learn');
+
+    expect(onClose).toHaveBeenCalledTimes(1);
   });
 
   test('is found in the glossary by its Sanskrit name', async () => {
