@@ -49,20 +49,20 @@ export function InterpretationCard({
       aria-label={isCandidate ? t('uncertain.cardTitle', { title }) : title}
       className={mergeClasses('pb-1', isCandidate && 'border-dashed border-actionText', className)}
     >
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
         <GlyphTile>
           <BodyGlyph body={subject.point} />
         </GlyphTile>
-        <View className="flex-1">
+        <View className="min-w-40 flex-1">
           <Text variant="subheading" role="heading" aria-level={headingLevel}>
             {title}
           </Text>
           <Text variant="muted">{passage.headline}</Text>
         </View>
-      </View>
-      <View className="flex-row flex-wrap gap-2">
-        <SourceBadge source="editorial" />
-        {isCandidate && <Badge tone="action" label={t('uncertain.badge')} />}
+        <View className="max-w-full flex-row flex-wrap gap-2 self-start">
+          <SourceBadge source="editorial" />
+          {isCandidate && <Badge tone="action" label={t('uncertain.badge')} />}
+        </View>
       </View>
       <Text variant="prose" selectable>
         {description}

@@ -1,22 +1,49 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import type { ProfileChart } from '@/lib/chart/types';
+import type { PassagesModule } from '@/lib/interpretations/use-passages';
+import { getSubjectId, type UncertainSubject } from '@/lib/readings/interpretations';
 
-interface Props extends PropsWithChildren {
+import { PlacementCards } from './PlacementCards';
+
+export interface SectionContent {
   title: string;
   introduction?: string;
+  placements: UncertainSubject[];
+}
+
+interface Props {
+  section: SectionContent;
+  profileChart: ProfileChart;
+  passages: PassagesModule;
 }
 
 /** A heading over cards, which take two columns from the `md` breakpoint. */
-export function InterpretationSection({ title, introduction, children }: Props): ReactElement {
+export function InterpretationSection({
+  section,
+  profileChart,
+  passages,
+}: Props): ReactElement | null {
+  const { title, introduction, placements } = section;
+  if (placements.length === 0) return null;
   return (
     <View className="gap-2">
       <View>
         <Text variant="heading">{title}</Text>
         {introduction ? <Text variant="muted">{introduction}</Text> : null}
       </View>
-      <View className="gap-3 md:flex-row md:flex-wrap">{children}</View>
+      <View className="gap-3 md:flex-row md:flex-wrap">
+        {placements.map((placement) => (
+          <PlacementCards
+            key={getSubjectId(placement.value)}
+            profileChart={profileChart}
+            placement={placement}
+            passages={passages}
+          />
+        ))}
+      </View>
     </View>
   );
 }

@@ -4,6 +4,10 @@ import { useLazyModule } from '@/lib/query/use-lazy-module';
 
 export type PassagesModule = typeof import('@/lib/readings/interpretations/passages');
 
+export function importPassages(): Promise<PassagesModule> {
+  return import('@/lib/readings/interpretations/passages');
+}
+
 export function usePassages(): UseQueryResult<PassagesModule> {
-  return useLazyModule('interpretations', () => import('@/lib/readings/interpretations/passages'));
+  return useLazyModule('interpretations', importPassages);
 }

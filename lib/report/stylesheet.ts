@@ -58,6 +58,7 @@ export const REPORT_STYLESHEET = `
   .compact td:last-child { text-align: right; padding-left: 0; }
 
   .candidates td, .candidates th { padding: 2px 10px 2px 0; vertical-align: top; border-top: 1px solid ${colors.border}; }
+  .candidates th { width: 25%; }
   .candidates tbody tr { background: none; }
 
   .readings { margin-top: 10px; break-inside: avoid; }

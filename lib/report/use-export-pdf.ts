@@ -1,7 +1,9 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { useDeviceNoon } from '@/lib/calendar/use-device-noon';
 import type { ProfileChart } from '@/lib/chart/types';
+import { importPassages } from '@/lib/interpretations/use-passages';
 import { useServices } from '@/lib/services/services-context';
 import { useSettings } from '@/lib/settings/settings-store';
 import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
@@ -13,10 +15,14 @@ export function useExportPdf(): UseMutationResult<void, Error, ProfileChart> {
   const { pdfExporter } = useServices();
   const names = useAstrologyNames();
   const chartStyle = useSettings((settings) => settings.chartStyle);
+  const now = useDeviceNoon();
   return useMutation({
     mutationFn: async (profileChart: ProfileChart) => {
-      const { buildReport } = await import('./build-report');
-      await pdfExporter.sharePdf(buildReport({ profileChart, names, chartStyle, now: new Date() }));
+      const [{ buildReport }, passages] = await Promise.all([
+        import('./build-report'),
+        importPassages(),
+      ]);
+      await pdfExporter.sharePdf(buildReport({ profileChart, names, chartStyle, passages, now }));
     },
     onError: () => showToast({ message: t('exportFailed') }),
   });

@@ -1,8 +1,9 @@
 import {
   BODIES,
-  findRunningDashas,
   getPlacement,
   getPointPosition,
+  mapUncertain,
+  resolveRunningLords,
   resolveValue,
   type ChartPoint,
   type ChartWindow,
@@ -55,13 +56,14 @@ export function resolveHouseSubjects(window: ChartWindow): UncertainSubject[] {
   );
 }
 
-/** Every mahadasha that may be running at `now`. Empty when `dashas` is null (hidden). */
-export function listMahadashaSubjects(
+/** The mahadasha running at `now`. Empty when dashas are hidden or their cycle may have ended. */
+export function resolveMahadashaSubjects(
+  window: ChartWindow,
   dashas: readonly DashaRange[] | null,
   now: Date,
-): InterpretationSubject[] {
-  return findRunningDashas(dashas ?? [], now).map(({ lord }) => ({
-    kind: 'mahadasha',
-    point: lord,
-  }));
+): UncertainSubject[] {
+  if (!dashas) return [];
+  const lords = resolveRunningLords(window, dashas, now);
+  if (lords.candidates.some(({ value }) => value.length === 0)) return [];
+  return [mapUncertain(lords, ([point]) => ({ kind: 'mahadasha', point }))];
 }

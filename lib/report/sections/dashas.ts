@@ -1,4 +1,4 @@
-import { findRunningDashas } from '@/lib/astrology';
+import { findRunningDashas, isExactWindow } from '@/lib/astrology';
 import {
   buildDashaRows,
   describeDashaBalance,
@@ -34,8 +34,10 @@ function renderAntardashas({ name, periods }: DashaRow): SafeHtml {
   </div>`;
 }
 
-export function renderDashas({ profileChart, names, now }: ReportInput): SafeHtml {
-  const { dashas, profile } = profileChart;
+export function renderDashas({ profileChart, names, now }: ReportInput): SafeHtml | null {
+  const { dashas, window } = profileChart;
+  // The note that replaces the diagrams already says that dashas need a birth time.
+  if (!window.hasBirthTime) return null;
   if (!dashas)
     return html`<section class="note">${describeHiddenDasha(profileChart, names)}</section>`;
 
@@ -56,7 +58,7 @@ export function renderDashas({ profileChart, names, now }: ReportInput): SafeHtm
       };
     }),
   );
-  const isApproximate = profile.timeCertainty === 'approximate';
+  const isApproximate = !isExactWindow(window);
   return html`<section>
       <h2>${t('dasha.listTitle')}</h2>
       <p>

@@ -1,21 +1,22 @@
 import { listPossibleValues } from '@/lib/astrology';
-import type { AstrologyNames } from '@/lib/i18n/astrology-names';
 import { i18n } from '@/lib/i18n/i18n';
 import { formatSubjectTitle } from '@/lib/interpretations/subject-labels';
 import { resolveLeadingSubjects, type UncertainSubject } from '@/lib/readings/interpretations';
-import { getPassage, splitPassage } from '@/lib/readings/interpretations/passages';
 
 import { html, type SafeHtml } from '../html';
 import type { ReportInput } from '../report-input';
 
 const CARDS_PER_ROW = 2;
 
-function renderPlacementCards(placement: UncertainSubject, names: AstrologyNames): SafeHtml[] {
+function renderPlacementCards(
+  placement: UncertainSubject,
+  { names, passages }: ReportInput,
+): SafeHtml[] {
   const isCandidate = !placement.certain;
   const candidateLabel = i18n.t('interpretations:uncertain.badge');
   return listPossibleValues(placement).map((subject) => {
-    const passage = getPassage(subject);
-    const { description, question } = splitPassage(passage);
+    const passage = passages.getPassage(subject);
+    const { description, question } = passages.splitPassage(passage);
     return html`<article class="frame ${isCandidate && 'candidate'}">
       <header>
         <h3>${formatSubjectTitle(subject, names)}</h3>
@@ -29,10 +30,10 @@ function renderPlacementCards(placement: UncertainSubject, names: AstrologyNames
   });
 }
 
-export function renderInterpretations({ profileChart, names }: ReportInput): SafeHtml {
-  const placements = resolveLeadingSubjects(profileChart.window);
+export function renderInterpretations(input: ReportInput): SafeHtml {
+  const placements = resolveLeadingSubjects(input.profileChart.window);
   const hasCandidates = placements.some((placement) => !placement.certain);
-  const cards = placements.flatMap((placement) => renderPlacementCards(placement, names));
+  const cards = placements.flatMap((placement) => renderPlacementCards(placement, input));
   // Each row is a block of its own, so that page breaks fall between rows and never inside a grid.
   const rows: SafeHtml[] = [];
   for (let index = 0; index < cards.length; index += CARDS_PER_ROW) {

@@ -4,9 +4,9 @@ import { castChartWindow, listPossibleValues, resolveDashas } from '@/lib/astrol
 import {
   findSubject,
   getSubjectId,
-  listMahadashaSubjects,
   resolveHouseSubjects,
   resolveLeadingSubjects,
+  resolveMahadashaSubjects,
   resolveSignSubjects,
 } from '@/lib/readings/interpretations';
 
@@ -25,6 +25,12 @@ function castDelhiWindow({ toleranceMinutes = 0, hasBirthTime = true } = {}) {
 
 function listCandidateIds(placement) {
   return listPossibleValues(placement).map(getSubjectId);
+}
+
+function listMahadashaIds(window, date) {
+  return resolveMahadashaSubjects(window, resolveDashas(window), new Date(date)).flatMap(
+    listCandidateIds,
+  );
 }
 
 test('the ascendant, Moon and Sun lead, in that order', () => {
@@ -70,21 +76,22 @@ test('an unknown time has no house subjects', () => {
 });
 
 test('the mahadasha just after birth is that of the nakshatra lord', () => {
-  const subjects = listMahadashaSubjects(resolveDashas(castDelhiWindow()), new Date('1991-01-01'));
-
-  expect(subjects.map(getSubjectId)).toEqual(['rahu-mahadasha']);
+  expect(listMahadashaIds(castDelhiWindow(), '1991-01-01')).toEqual(['rahu-mahadasha']);
 });
 
 test('both mahadashas are candidates while the date of their change is uncertain', () => {
-  const dashas = resolveDashas(castDelhiWindow({ toleranceMinutes: 60 }));
+  // A third of Rahu's 18 years remains at birth, and a later birth ends them sooner.
+  const ids = listMahadashaIds(castDelhiWindow({ toleranceMinutes: 60 }), '1996-06-15');
 
-  const subjects = listMahadashaSubjects(dashas, dashas[0].end.earliest);
-
-  expect(subjects.map(getSubjectId)).toEqual(['rahu-mahadasha', 'jupiter-mahadasha']);
+  expect(ids).toEqual(['rahu-mahadasha', 'jupiter-mahadasha']);
 });
 
-test('hidden dashas give no mahadasha subject', () => {
-  expect(listMahadashaSubjects(null, new Date('1991-01-01'))).toEqual([]);
+test('an unknown time has no mahadasha subject', () => {
+  expect(listMahadashaIds(castDelhiWindow({ hasBirthTime: false }), '1991-01-01')).toEqual([]);
+});
+
+test('there is no mahadasha subject after the 120-year cycle', () => {
+  expect(listMahadashaIds(castDelhiWindow(), '2111-01-01')).toEqual([]);
 });
 
 test('findSubject resolves a stored id', () => {

@@ -1,6 +1,7 @@
 import { computeProfileChart } from '@/lib/chart/compute-profile-chart';
 import { buildDetailsRows } from '@/lib/chart/details-rows';
 import { createAstrologyNames } from '@/lib/i18n/astrology-names';
+import * as passages from '@/lib/readings/interpretations/passages';
 import { buildReport } from '@/lib/report/build-report';
 import { buildProfile } from '@/test/support/records';
 
@@ -15,7 +16,13 @@ async function renderReport(
 ) {
   const profileChart = await computeProfileChart(buildProfile(profile), options);
   const names = createAstrologyNames(nameStyle);
-  const { html } = buildReport({ profileChart, names, chartStyle, now: new Date(2020, 5, 1) });
+  const { html } = buildReport({
+    profileChart,
+    names,
+    chartStyle,
+    passages,
+    now: new Date(2020, 5, 1),
+  });
   const text = html
     .split('<body>')[1]
     .replace(/<[^>]+>/g, ' ')

@@ -1,0 +1,63 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { buildProfile } from '@/test/support/records';
+import { renderApp } from '@/test/support/render-app';
+
+async function renderInterpretations(overrides) {
+  const profile = buildProfile(overrides);
+  await renderApp('/chart?tab=interpretations', {
+    records: { profile: [profile] },
+    settings: { activeProfileId: profile.id },
+  });
+  await screen.findByText('Moon in Aquarius');
+}
+
+test('an exact time shows a card for each placement and for the mahadasha', async () => {
+  await renderInterpretations();
+
+  // The ascendant, the Moon's nakshatra, nine signs, nine houses and one mahadasha.
+  expect(screen.getAllByText('Ask about this')).toHaveLength(21);
+});
+
+test('each candidate of an uncertain placement is marked', async () => {
+  await renderInterpretations({ timeCertainty: 'approximate', timeToleranceMin: 120 });
+
+  for (const sign of ['Taurus', 'Gemini', 'Cancer']) {
+    expect(screen.getByLabelText(`Possibly Ascendant in ${sign}`)).toHaveTextContent(
+      /EditorialPossible/,
+    );
+  }
+});
+
+test('an unknown time shows no ascendant, house or mahadasha card', async () => {
+  await renderInterpretations({ timeCertainty: 'unknown', birthTime: null });
+
+  expect(screen.queryAllByText(/^Ascendant in|in the \d+\w\w house$|mahadasha$/)).toEqual([]);
+  expect(screen.getByText(/the houses needs a birth time/)).toBeVisible();
+});
+
+test('a saved card reopens from Saved', async () => {
+  await renderApp('/interpretation/moon-in-shatabhisha');
+  fireEvent.press(await screen.findByLabelText('Save Moon in Shatabhisha'));
+  act(() => router.replace('/saved'));
+
+  fireEvent.press(await screen.findByLabelText(/^Open.*Moon in Shatabhisha/));
+
+  expect(await screen.findByText('A circle of one’s own')).toBeVisible();
+  expect(screen).toHavePathname('/interpretation/moon-in-shatabhisha');
+});
+
+test('Ask about this opens Chat with a draft that names the placement', async () => {
+  await renderApp('/interpretation/sun-in-taurus');
+
+  fireEvent.press(await screen.findByLabelText('Ask about this: Sun in Taurus'));
+
+  expect(await screen.findByDisplayValue(/“Sun in Taurus”/)).toBeVisible();
+});
+
+test('an unknown card id shows the not-found screen', async () => {
+  await renderApp('/interpretation/pluto-in-aries');
+
+  expect(await screen.findByText('This page does not exist')).toBeVisible();
+});

@@ -1,0 +1,97 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+import { pdfExporter } from '@/lib/device/pdf-exporter';
+import { buildProfile } from '@/test/support/records';
+import { renderApp } from '@/test/support/render-app';
+
+// expo-file-system ships an in-memory mock; these two packages ship none.
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const DOCUMENT = { html: '<head></head><p>First</p>', fileName: 'chart.pdf' };
+
+beforeEach(() => {
+  shareAsync.mockReset();
+  printToFileAsync.mockReset().mockImplementation(async ({ html }) => {
+    const file = new File(Paths.cache, 'printed.pdf');
+    file.write(html);
+    return { uri: file.uri, numberOfPages: 1 };
+  });
+});
+
+async function pressExport() {
+  const profile = buildProfile();
+  await renderApp('/chart', {
+    records: { profile: [profile] },
+    settings: { activeProfileId: profile.id },
+    services: { pdfExporter },
+  });
+  fireEvent.press(await screen.findByLabelText('Export PDF'));
+}
+
+function readSharedFile() {
+  return new File(shareAsync.mock.lastCall[0]).text();
+}
+
+test('acceptance check 10: Export PDF shares a file with the details table', async () => {
+  await pressExport();
+
+  await waitFor(() =>
+    expect(shareAsync).toHaveBeenCalledWith(`${Paths.cache.uri}exports/Asha-birth-chart.pdf`, {
+      mimeType: 'application/pdf',
+      UTI: 'com.adobe.pdf',
+    }),
+  );
+  expect(await readSharedFile()).toMatch(/<table>.*Moon.*Aquarius.*Shatabhisha.*<\/table>/s);
+});
+
+test('a failure to print shows a message', async () => {
+  printToFileAsync.mockRejectedValue(new Error('PdfNotRenderedException'));
+
+  await pressExport();
+
+  expect(await screen.findByText(/The PDF could not be created/)).toBeVisible();
+});
+
+test('a cancelled share frees the button and shows no message', async () => {
+  // On both platforms, shareAsync resolves with no value when the sheet is dismissed.
+  let dismissSheet;
+  shareAsync.mockReturnValue(new Promise((resolve) => (dismissSheet = resolve)));
+  await pressExport();
+  await waitFor(() => expect(screen.getByLabelText('Export PDF')).toBeDisabled());
+
+  dismissSheet();
+
+  await waitFor(() => expect(screen.getByLabelText('Export PDF')).toBeEnabled());
+  expect(screen.queryByText(/The PDF could not be created/)).toBeNull();
+});
+
+test('margins come from the option on iOS and from CSS on Android, never both', async () => {
+  await pdfExporter.sharePdf(DOCUMENT);
+
+  const [{ html, margins }] = printToFileAsync.mock.lastCall;
+  expect({ margins, hasPageRule: html.includes('@page') }).toEqual(
+    Platform.select({
+      ios: { margins: { top: 40, right: 40, bottom: 40, left: 40 }, hasPageRule: false },
+      android: { margins: undefined, hasPageRule: true },
+    }),
+  );
+});
+
+test('a second export replaces the file of the same name', async () => {
+  await pdfExporter.sharePdf(DOCUMENT);
+
+  await pdfExporter.sharePdf({ ...DOCUMENT, html: '<p>Second</p>' });
+
+  expect(await readSharedFile()).toBe('<p>Second</p>');
+});
+
+test('a Devanagari file name is percent-encoded once in the shared URI', async () => {
+  await pdfExporter.sharePdf({ ...DOCUMENT, fileName: 'आरव.pdf' });
+
+  expect(shareAsync.mock.lastCall[0]).toBe(`${Paths.cache.uri}exports/${encodeURI('आरव.pdf')}`);
+});
