@@ -38,7 +38,7 @@ export interface ParsedBirth {
   offset: UtcOffset | null;
 }
 
-function parseBirthDate(parts: DateParts): ParseResult<string> {
+function parseDateInRange(parts: DateParts): ParseResult<string> {
   const result = parseDateParts(parts);
   if ('error' in result) return result;
   if (result.value < MIN_BIRTH_DATE) {
@@ -80,7 +80,7 @@ const birthTimeSchema: z.ZodType<BirthTime, BirthTimeInput> = z
 export function createBirthSchema(zones: Zones): z.ZodType<ParsedBirth, BirthInput> {
   return z
     .object({
-      date: createParserSchema(parseBirthDate),
+      date: createParserSchema(parseDateInRange),
       time: birthTimeSchema,
       place: createPlaceSchema(zones),
       offset: createParserSchema(parseOffsetInput),
