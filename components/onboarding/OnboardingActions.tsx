@@ -15,7 +15,7 @@ function continueAsGuest(): void {
 /** Opens Account above Profiles, so that Back from it leads into the app. */
 function openSignIn(): void {
   continueAsGuest();
-  router.push('/account');
+  router.push('/account?from=onboarding');
 }
 
 export function OnboardingActions(): ReactElement {
