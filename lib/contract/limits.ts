@@ -9,3 +9,5 @@ export const MAX_PAGE_SIZE = 200;
 export const MAX_RECORDS_PER_ACCOUNT = 200_000;
 /** Mutation ids that the server remembers for one record, and that one mutation may list. */
 export const MAX_MUTATION_IDS = 32;
+/** Epochs in one version vector. */
+export const MAX_VECTOR_EPOCHS = 64;

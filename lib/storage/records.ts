@@ -27,7 +27,21 @@ export interface RecordContent {
   saved: SavedItem;
 }
 
-const NEW_MUTATION_ID = sql<string>`lower(hex(randomblob(16)))`;
+export type RecordRow = RecordTable['$inferSelect'];
+
+/** Parents come before their children. */
+export const RECORD_KINDS: RecordKind[] = ['profile', 'conversation', 'message', 'saved'];
+
+/** A version 4 UUID, generated for each row so that one statement can write many. */
+export const NEW_MUTATION_ID = sql<string>`lower(printf('%s-%s-4%.3s-8%.3s-%s',
+  hex(randomblob(4)), hex(randomblob(2)), hex(randomblob(2)), hex(randomblob(2)), hex(randomblob(6))))`;
+
+type SyncColumnName = 'ownerId' | 'syncState' | 'baseRevision' | 'baseVector' | 'mutationId';
+
+export function getRecordContent<Row extends RecordRow>(row: Row): Omit<Row, SyncColumnName> {
+  const { ownerId, syncState, baseRevision, baseVector, mutationId, ...content } = row;
+  return content;
+}
 
 /** Signed out, every record is visible. Signed in, the guest's and that account's are. */
 export function filterVisible(table: { ownerId: Column }, userId: string | null): SQL | undefined {
@@ -45,16 +59,42 @@ export async function saveRecord<Kind extends RecordKind>(
   const values = { ...(content as RecordContent[RecordKind]), mutationId: NEW_MUTATION_ID };
   await database
     .insert(table)
-    .values({ ...values, ownerId, baseRevision: 0, syncState: ownerId ? 'pending' : 'local' })
+    .values({
+      ...values,
+      ownerId,
+      baseRevision: 0,
+      baseVector: null,
+      syncState: ownerId ? 'pending' : 'local',
+    })
     .onConflictDoUpdate({
       target: table.id,
       set: {
         ...values,
         ownerId: table.ownerId,
         baseRevision: table.baseRevision,
+        baseVector: table.baseVector,
         syncState: sql`case when ${table.ownerId} is null then 'local' else 'pending' end`,
       },
     });
+}
+
+/** Inserts up to 500 new records in one statement. Rejects if an id already exists. */
+export async function insertRecords<Kind extends RecordKind>(
+  database: Database,
+  kind: Kind,
+  contents: RecordContent[Kind][],
+  ownerId: string | null,
+): Promise<void> {
+  if (contents.length === 0) return;
+  const table: RecordTable = RECORD_TABLES[kind];
+  const syncState: RecordRow['syncState'] = ownerId ? 'pending' : 'local';
+  const rows = contents.map((content: RecordContent[RecordKind]) => ({
+    ...content,
+    ownerId,
+    syncState,
+    mutationId: NEW_MUTATION_ID,
+  }));
+  await database.insert(table).values(rows);
 }
 
 /** Deletes the records that match `condition`, leaving a tombstone for each one with an owner. */
@@ -71,10 +111,17 @@ export async function deleteRecords(
       ownerId: table.ownerId,
       syncState: sql`'deleted'`.as('sync_state'),
       baseRevision: table.baseRevision,
+      baseVector: table.baseVector,
       mutationId: NEW_MUTATION_ID.as('mutation_id'),
     })
     .from(table)
     .where(and(condition, isNotNull(table.ownerId)));
-  await database.insert(tombstones).select(ownedRecords).onConflictDoNothing();
+  await database
+    .insert(tombstones)
+    .select(ownedRecords)
+    .onConflictDoUpdate({
+      target: [tombstones.ownerId, tombstones.kind, tombstones.id],
+      set: { syncState: 'deleted', mutationId: NEW_MUTATION_ID },
+    });
   await database.delete(table).where(condition);
 }

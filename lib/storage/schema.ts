@@ -1,8 +1,10 @@
 import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { BirthProfile, Message, SavedItem } from '@/lib/contract/records';
+import type { SyncCollection, SyncKind } from '@/lib/contract/sync';
+import type { VersionVector } from '@/lib/contract/version-vector';
 
-export type RecordKind = 'profile' | 'conversation' | 'message' | 'saved';
+export type RecordKind = SyncKind;
 
 const syncColumns = {
   /** The uid of the owning account, or null for a guest record. */
@@ -10,28 +12,34 @@ const syncColumns = {
   syncState: text({ enum: ['local', 'synced', 'pending', 'deleted'] }).notNull(),
   /** The last server revision that this device has seen; 0 before the first upload. */
   baseRevision: integer().notNull().default(0),
+  /** The version vector of that revision; null until the server has been restored once. */
+  baseVector: text({ mode: 'json' }).$type<VersionVector>(),
   /** Changes with every local write, so that a repeated push is recognised. */
   mutationId: text().notNull(),
 };
 
-export const profiles = sqliteTable('profiles', {
-  id: text().primaryKey(),
-  name: text().notNull(),
-  birthDate: text().notNull(),
-  birthTime: text(),
-  timeCertainty: text().$type<BirthProfile['timeCertainty']>().notNull(),
-  timeToleranceMin: integer(),
-  placeLabel: text().notNull(),
-  latitude: real().notNull(),
-  longitude: real().notNull(),
-  timeZoneId: text().notNull(),
-  utcOffsetMin: integer().notNull(),
-  offsetOverrideSec: integer(),
-  placeSource: text().$type<BirthProfile['placeSource']>().notNull(),
-  createdAt: text().notNull(),
-  updatedAt: text().notNull(),
-  ...syncColumns,
-});
+export const profiles = sqliteTable(
+  'profiles',
+  {
+    id: text().primaryKey(),
+    name: text().notNull(),
+    birthDate: text().notNull(),
+    birthTime: text(),
+    timeCertainty: text().$type<BirthProfile['timeCertainty']>().notNull(),
+    timeToleranceMin: integer(),
+    placeLabel: text().notNull(),
+    latitude: real().notNull(),
+    longitude: real().notNull(),
+    timeZoneId: text().notNull(),
+    utcOffsetMin: integer().notNull(),
+    offsetOverrideSec: integer(),
+    placeSource: text().$type<BirthProfile['placeSource']>().notNull(),
+    createdAt: text().notNull(),
+    updatedAt: text().notNull(),
+    ...syncColumns,
+  },
+  (table) => [index('profiles_by_sync_state').on(table.syncState, table.ownerId, table.id)],
+);
 
 /** Derived from a profile and recomputed when `fingerprint` differs. Never synced. */
 export const charts = sqliteTable('charts', {
@@ -64,7 +72,10 @@ export const conversations = sqliteTable(
     updatedAt: text().notNull(),
     ...syncColumns,
   },
-  (table) => [index('conversations_by_profile').on(table.profileId)],
+  (table) => [
+    index('conversations_by_profile').on(table.profileId),
+    index('conversations_by_sync_state').on(table.syncState, table.ownerId, table.id),
+  ],
 );
 
 export const messages = sqliteTable(
@@ -83,7 +94,7 @@ export const messages = sqliteTable(
   (table) => [
     index('messages_by_conversation').on(table.conversationId, table.createdAt),
     index('messages_by_status').on(table.status),
-    index('messages_by_sync_state').on(table.syncState, table.ownerId),
+    index('messages_by_sync_state').on(table.syncState, table.ownerId, table.id, table.status),
   ],
 );
 
@@ -101,6 +112,7 @@ export const savedItems = sqliteTable(
   (table) => [
     index('saved_items_by_ref').on(table.refId),
     index('saved_items_by_date').on(table.savedAt),
+    index('saved_items_by_sync_state').on(table.syncState, table.ownerId, table.id),
   ],
 );
 
@@ -113,5 +125,59 @@ export const tombstones = sqliteTable(
     ...syncColumns,
     ownerId: text().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.ownerId, table.kind, table.id] })],
+  (table) => [
+    primaryKey({ columns: [table.ownerId, table.kind, table.id] }),
+    index('tombstones_by_sync_state').on(table.syncState, table.ownerId, table.kind, table.id),
+  ],
 );
+
+/** Every account that has signed in on this device. */
+export const syncAccounts = sqliteTable('sync_accounts', {
+  ownerId: text().primaryKey(),
+  email: text().notNull(),
+  lastSyncedAt: text(),
+});
+
+export const syncCursors = sqliteTable(
+  'sync_cursors',
+  {
+    ownerId: text().notNull(),
+    collection: text().$type<SyncCollection>().notNull(),
+    cursor: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.ownerId, table.collection] })],
+);
+
+/** Mutations that were sent and have no result yet. `sequence` is the order of sending. */
+export const unconfirmedMutations = sqliteTable(
+  'unconfirmed_mutations',
+  {
+    sequence: integer().primaryKey(),
+    ownerId: text().notNull(),
+    recordKey: text().notNull(),
+    mutationId: text().notNull().unique('unconfirmed_mutations_by_id'),
+  },
+  (table) => [index('unconfirmed_mutations_by_record').on(table.recordKey)],
+);
+
+/** Ids that differ between an account and this device, because two owners use the same id. */
+export const idAliases = sqliteTable(
+  'id_aliases',
+  {
+    ownerId: text().notNull(),
+    remoteId: text().notNull(),
+    localId: text().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.remoteId, table.ownerId] }),
+    index('id_aliases_by_local_id').on(table.localId),
+  ],
+);
+
+/** Resolved conflicts that the user has not dismissed. `label` is the record's name or title. */
+export const syncConflicts = sqliteTable('sync_conflicts', {
+  id: integer().primaryKey(),
+  ownerId: text().notNull(),
+  resolution: text({ enum: ['keptBoth', 'recovered', 'deletionUndone'] }).notNull(),
+  label: text().notNull(),
+});

@@ -17,16 +17,26 @@ CREATE TABLE `conversations` (
 	`owner_id` text,
 	`sync_state` text NOT NULL,
 	`base_revision` integer DEFAULT 0 NOT NULL,
+	`base_vector` text,
 	`mutation_id` text NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `conversations_by_profile` ON `conversations` (`profile_id`);--> statement-breakpoint
+CREATE INDEX `conversations_by_sync_state` ON `conversations` (`sync_state`,`owner_id`,`id`);--> statement-breakpoint
 CREATE TABLE `dashas` (
 	`profile_id` text PRIMARY KEY NOT NULL,
 	`periods` text NOT NULL,
 	FOREIGN KEY (`profile_id`) REFERENCES `charts`(`profile_id`) ON UPDATE cascade ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `id_aliases` (
+	`owner_id` text NOT NULL,
+	`remote_id` text NOT NULL,
+	`local_id` text NOT NULL,
+	PRIMARY KEY(`remote_id`, `owner_id`)
+);
+--> statement-breakpoint
+CREATE INDEX `id_aliases_by_local_id` ON `id_aliases` (`local_id`);--> statement-breakpoint
 CREATE TABLE `messages` (
 	`id` text PRIMARY KEY NOT NULL,
 	`conversation_id` text NOT NULL,
@@ -39,12 +49,13 @@ CREATE TABLE `messages` (
 	`owner_id` text,
 	`sync_state` text NOT NULL,
 	`base_revision` integer DEFAULT 0 NOT NULL,
+	`base_vector` text,
 	`mutation_id` text NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `messages_by_conversation` ON `messages` (`conversation_id`,`created_at`);--> statement-breakpoint
 CREATE INDEX `messages_by_status` ON `messages` (`status`);--> statement-breakpoint
-CREATE INDEX `messages_by_sync_state` ON `messages` (`sync_state`,`owner_id`);--> statement-breakpoint
+CREATE INDEX `messages_by_sync_state` ON `messages` (`sync_state`,`owner_id`,`id`,`status`);--> statement-breakpoint
 CREATE TABLE `profiles` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -64,9 +75,11 @@ CREATE TABLE `profiles` (
 	`owner_id` text,
 	`sync_state` text NOT NULL,
 	`base_revision` integer DEFAULT 0 NOT NULL,
+	`base_vector` text,
 	`mutation_id` text NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `profiles_by_sync_state` ON `profiles` (`sync_state`,`owner_id`,`id`);--> statement-breakpoint
 CREATE TABLE `saved_items` (
 	`id` text PRIMARY KEY NOT NULL,
 	`source_type` text NOT NULL,
@@ -77,17 +90,51 @@ CREATE TABLE `saved_items` (
 	`owner_id` text,
 	`sync_state` text NOT NULL,
 	`base_revision` integer DEFAULT 0 NOT NULL,
+	`base_vector` text,
 	`mutation_id` text NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `saved_items_by_ref` ON `saved_items` (`ref_id`);--> statement-breakpoint
 CREATE INDEX `saved_items_by_date` ON `saved_items` (`saved_at`);--> statement-breakpoint
+CREATE INDEX `saved_items_by_sync_state` ON `saved_items` (`sync_state`,`owner_id`,`id`);--> statement-breakpoint
+CREATE TABLE `sync_accounts` (
+	`owner_id` text PRIMARY KEY NOT NULL,
+	`email` text NOT NULL,
+	`last_synced_at` text
+);
+--> statement-breakpoint
+CREATE TABLE `sync_conflicts` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`owner_id` text NOT NULL,
+	`resolution` text NOT NULL,
+	`label` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `sync_cursors` (
+	`owner_id` text NOT NULL,
+	`collection` text NOT NULL,
+	`cursor` text NOT NULL,
+	PRIMARY KEY(`owner_id`, `collection`)
+);
+--> statement-breakpoint
 CREATE TABLE `tombstones` (
 	`kind` text NOT NULL,
 	`id` text NOT NULL,
 	`owner_id` text NOT NULL,
 	`sync_state` text NOT NULL,
 	`base_revision` integer DEFAULT 0 NOT NULL,
+	`base_vector` text,
 	`mutation_id` text NOT NULL,
 	PRIMARY KEY(`owner_id`, `kind`, `id`)
 );
+--> statement-breakpoint
+CREATE INDEX `tombstones_by_sync_state` ON `tombstones` (`sync_state`,`owner_id`,`kind`,`id`);--> statement-breakpoint
+CREATE TABLE `unconfirmed_mutations` (
+	`sequence` integer PRIMARY KEY NOT NULL,
+	`owner_id` text NOT NULL,
+	`record_key` text NOT NULL,
+	`mutation_id` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `unconfirmed_mutations_by_id` ON `unconfirmed_mutations` (`mutation_id`);--> statement-breakpoint
+CREATE INDEX `unconfirmed_mutations_by_record` ON `unconfirmed_mutations` (`record_key`);
