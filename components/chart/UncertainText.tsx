@@ -19,7 +19,15 @@ interface Props extends UncertainValueProps {
 export function UncertainText({ term, variant, className, ...props }: Props): ReactElement {
   const { value, certain } = props.uncertain;
   if (certain && term) {
-    return <GlossaryTerm term={term} label={value} variant={variant} className={className} />;
+    // The padding matches the chip's, so that first lines align whether or not the text wraps.
+    return (
+      <GlossaryTerm
+        term={term}
+        label={value}
+        variant={variant}
+        className={mergeClasses('py-3', className)}
+      />
+    );
   }
   const text = (
     <Text variant={variant} className={mergeClasses('shrink', className)}>

@@ -25,7 +25,7 @@ export function UncertaintyChip({
         aria-label={t(labelKey, { subject, value: uncertain.value })}
         onPress={() => setIsOpen(true)}
         className={mergeClasses(
-          'min-h-target min-w-target max-w-full justify-center active:opacity-60',
+          'min-h-target min-w-target max-w-full justify-center py-3 active:opacity-60',
           !children && 'items-center',
         )}
       >

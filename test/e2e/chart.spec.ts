@@ -94,9 +94,9 @@ test('a planet’s aspects stay on the diagram after its sheet closes', async ({
 });
 
 test('a mahadasha opens into its antardashas by keyboard', async ({ page }) => {
-  await createProfile(page);
+  await createProfile(page, { certainty: 'approximate', toleranceMinutes: 15 });
   await getSectionTab(page, 'Dasha').click();
   await page.getByRole('button', { name: 'Jupiter mahadasha' }).press('Enter');
-  await expect(page.getByRole('button', { name: /\w antardasha/ })).toHaveCount(9);
+  await expect(page.getByText(/\w antardasha$/)).toHaveCount(9);
   await expectNoAxeViolations(page);
 });

@@ -1,4 +1,3 @@
-import { parseISO } from 'date-fns/parseISO';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +8,7 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
 import { TwoColumns } from '@/components/ui/TwoColumns';
 import { isExactWindow } from '@/lib/astrology';
-import { useDeviceDate } from '@/lib/calendar/use-device-date';
+import { useDeviceNoon } from '@/lib/calendar/use-device-noon';
 import { describeDashaBalance } from '@/lib/chart/dasha-rows';
 import { listDeepestDashas } from '@/lib/chart/running-periods';
 import type { ProfileChart } from '@/lib/chart/types';
@@ -21,9 +20,7 @@ import { RunningPeriodsCard } from './RunningPeriodsCard';
 export function DashaPeriodsTab({ profileChart }: { profileChart: ProfileChart }): ReactElement {
   const { t } = useTranslation('chart');
   const names = useAstrologyNames();
-  const today = useDeviceDate();
-  // Dasha dates are only accurate to a day, so noon stands for the whole of today.
-  const now = useMemo(() => parseISO(`${today}T12:00`), [today]);
+  const now = useDeviceNoon();
   const dashas = useMemo(() => listDeepestDashas(profileChart), [profileChart]);
   return (
     <>

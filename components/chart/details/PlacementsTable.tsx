@@ -5,7 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { type ColumnDefinition, Table } from '@/components/ui/Table';
 import { Text } from '@/components/ui/Text';
-import { type ChartPoint, mapUncertain } from '@/lib/astrology';
+import { type ChartPoint, isExactWindow, mapUncertain } from '@/lib/astrology';
 import type { DetailsRow } from '@/lib/chart/details-rows';
 import type { ProfileChart } from '@/lib/chart/types';
 import { MIN_SCREEN_WIDTHS } from '@/lib/theme/tokens';
@@ -49,11 +49,11 @@ export function PlacementsTable({ profileChart, rows, onSelectPoint }: Props): R
   ): ReactElement => (
     <ElementValue profileChart={profileChart} row={row} element={element} className={className} />
   );
-  // A range across two signs holds their names, which are too wide in the monospaced face.
+  // A range is too wide for its column in the monospaced face.
   const renderDegree = (row: DetailsRow): ReactElement => (
     <Text
       variant={isWide ? 'body' : 'caption'}
-      className={row.sign.certain ? 'font-mono' : undefined}
+      className={isExactWindow(profileChart.window) ? 'font-mono' : undefined}
     >
       {row.degree}
     </Text>
@@ -94,7 +94,7 @@ export function PlacementsTable({ profileChart, rows, onSelectPoint }: Props): R
     ? [
         { header: t('elements.body'), flex: 90, renderCell: renderName },
         createColumn('sign', 80),
-        { header: t('elements.degree'), flex: 110, renderCell: renderDegree },
+        { header: t('elements.degree'), flex: 140, renderCell: renderDegree },
         createColumn('nakshatra', 110),
         createColumn('pada', 44),
         createColumn('motion', 80),
@@ -106,18 +106,18 @@ export function PlacementsTable({ profileChart, rows, onSelectPoint }: Props): R
           renderCell: (row) => renderWithCaption(renderName(row), row, 'motion'),
         },
         {
-          ...createColumn('sign', 68),
+          ...createColumn('sign', 70),
           renderCell: (row) => (
             <StackedCell caption={renderDegree(row)}>{renderElement(row, 'sign')}</StackedCell>
           ),
         },
         {
-          ...createColumn('nakshatra', 73),
+          ...createColumn('nakshatra', 75),
           renderCell: (row) =>
             renderWithCaption(renderElement(row, 'nakshatra'), labelPada(row), 'pada'),
         },
       ];
-  if (profileChart.window.hasBirthTime) columns.push(createColumn('house', 44));
+  if (profileChart.window.hasBirthTime) columns.push(createColumn('house', 42));
 
   return (
     <Table

@@ -17,7 +17,7 @@ export function PointButton({ row, textClassName, hasGlyph, onPress }: Props): R
     <Pressable
       role="button"
       onPress={onPress}
-      className="min-h-target flex-row items-center gap-2 active:opacity-60"
+      className="min-h-target flex-row items-center gap-2 py-3 active:opacity-60"
     >
       {hasGlyph && <BodyGlyph body={row.point} size={20} />}
       <Text variant="label" className={`shrink text-accent ${textClassName}`}>

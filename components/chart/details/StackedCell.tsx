@@ -9,7 +9,7 @@ interface Props extends PropsWithChildren {
 
 export function StackedCell({ caption, isCaptionPressable, children }: Props): ReactElement {
   return (
-    <View className="grow">
+    <View className="max-w-full">
       {children}
       {caption ? (
         <View className={isCaptionPressable ? undefined : 'pointer-events-none -mt-3 pb-2'}>

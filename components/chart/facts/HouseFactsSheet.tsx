@@ -4,12 +4,14 @@ import { View } from 'react-native';
 
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 import { buildHouseFacts } from '@/lib/chart/house-facts';
 import type { ProfileChart } from '@/lib/chart/types';
 import { getHouseId } from '@/lib/learn/ids';
 import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
 
 import { ChartFactLine } from './ChartFactLine';
+import { TermIntroduction } from './TermIntroduction';
 
 interface Props {
   profileChart: ProfileChart;
@@ -23,6 +25,11 @@ export function HouseFactsSheet({ profileChart, house, onClose }: Props): ReactE
   const title = names.getHouseName(house);
   return (
     <Sheet title={title} onClose={onClose}>
+      <TermIntroduction term={getHouseId(house)}>
+        <Text variant="label" className="pt-[2px] text-accent">
+          {house}
+        </Text>
+      </TermIntroduction>
       <View>
         {buildHouseFacts(profileChart.window, house, names).map((fact) => (
           <ChartFactLine

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { GlossaryTerm } from '@/components/glossary/GlossaryTerm';
 import { LabeledValue } from '@/components/ui/LabeledValue';
 import { Text } from '@/components/ui/Text';
+import { isExactWindow } from '@/lib/astrology';
 import type { DetailsRow } from '@/lib/chart/details-rows';
 import type { ProfileChart } from '@/lib/chart/types';
 
@@ -33,7 +34,9 @@ export function PlacementFacts({ profileChart, row }: Props): ReactElement {
           }
           value={
             element === 'degree' ? (
-              <Text variant={row.sign.certain ? 'mono' : 'body'}>{row.degree}</Text>
+              <Text variant={isExactWindow(profileChart.window) ? 'mono' : 'body'}>
+                {row.degree}
+              </Text>
             ) : (
               <ElementValue profileChart={profileChart} row={row} element={element} />
             )

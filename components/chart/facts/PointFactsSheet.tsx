@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PlanetCondition } from '@/components/condition/PlanetCondition';
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
+import { BodyGlyph } from '@/components/glyphs/BodyGlyph';
 import { Sheet } from '@/components/ui/Sheet';
 import type { ChartPoint } from '@/lib/astrology';
 import { buildDetailsRow } from '@/lib/chart/details-rows';
@@ -10,6 +11,7 @@ import type { ProfileChart } from '@/lib/chart/types';
 import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
 
 import { PlacementFacts } from './PlacementFacts';
+import { TermIntroduction } from './TermIntroduction';
 
 interface Props {
   profileChart: ProfileChart;
@@ -27,6 +29,9 @@ export function PointFactsSheet({ profileChart, point, onClose, footer }: Props)
   );
   return (
     <Sheet title={row.name} onClose={onClose} footer={footer}>
+      <TermIntroduction term={point}>
+        <BodyGlyph body={point} />
+      </TermIntroduction>
       <PlacementFacts profileChart={profileChart} row={row} />
       {point !== 'ascendant' && <PlanetCondition profileChart={profileChart} body={point} />}
       <GlossaryLinks title={t('facts.learnMore')} terms={[point]} />

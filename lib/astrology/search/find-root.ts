@@ -18,6 +18,13 @@ function estimateRoot(current: Evaluation, previous: Evaluation, oldest?: Evalua
   return current.timestamp - current.value * (slope - previous.value * curvature);
 }
 
+/** Next to a near-vertical stretch, a step can be short although the root is still far away. */
+function isConverging(current: Evaluation, previous: Evaluation, oldest?: Evaluation): boolean {
+  if (!oldest) return false;
+  const earlierResidual = Math.min(Math.abs(previous.value), Math.abs(oldest.value));
+  return Math.abs(current.value) < earlierResidual / 20;
+}
+
 /**
  * The timestamp at which `evaluate` is zero, between two evaluations of opposite sign. As in
  * Brent's method, it interpolates, and bisects when that leaves the bracket or converges slowly.
@@ -35,16 +42,20 @@ export function findRoot(
   let lastStep = Infinity;
   let maxStep = Infinity;
 
-  while (current.value !== 0) {
+  while (current.value !== 0 && high - low > ROOT_TOLERANCE_MS) {
     const estimate = estimateRoot(current, previous, oldest);
-    const isUsable =
-      estimate >= low && estimate <= high && Math.abs(estimate - current.timestamp) < maxStep;
+    const step = Math.abs(estimate - current.timestamp);
+    const isBracketed = estimate >= low && estimate <= high;
+    const isShortStep = step < ROOT_TOLERANCE_MS;
+    if (isBracketed && isShortStep && isConverging(current, previous, oldest)) {
+      return Math.round(estimate);
+    }
+
+    const isUsable = isBracketed && !isShortStep && step < maxStep;
     // A Date holds whole milliseconds, so the function is only defined at those.
     const timestamp = Math.round(isUsable ? estimate : (low + high) / 2);
     maxStep = lastStep / 2;
     lastStep = Math.abs(timestamp - current.timestamp);
-    if (lastStep < ROOT_TOLERANCE_MS) return timestamp;
-
     oldest = previous;
     previous = current;
     current = { timestamp, value: evaluate(timestamp) };
