@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { mergeClasses } from '@/lib/theme/merge-classes';
 
 import { Text } from './Text';
+
+/** On a narrower screen, four tabs fit one row only in smaller text. */
+const MIN_WIDTH_FOR_FULL_SIZE_TABS = 360;
 
 export interface ChipOption<Value> {
   value: Value;
@@ -28,14 +31,12 @@ export function ChipGroup<Value extends string | number>({
   role = 'radio',
 }: Props<Value>): ReactElement {
   const isTabList = role === 'tab';
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_FULL_SIZE_TABS;
   return (
     <View
       role={isTabList ? 'tablist' : 'radiogroup'}
       aria-label={label}
-      className={mergeClasses(
-        'flex-row flex-wrap',
-        isTabList ? 'gap-x-[2px] xs:gap-x-2' : 'gap-x-2',
-      )}
+      className={mergeClasses('flex-row flex-wrap', isTabList ? 'gap-x-1.5 xs:gap-x-2' : 'gap-x-2')}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -60,7 +61,11 @@ export function ChipGroup<Value extends string | number>({
             >
               <Text
                 variant="label"
-                className={mergeClasses('text-center', isSelected ? 'text-onAccent' : 'text-muted')}
+                className={mergeClasses(
+                  'text-center',
+                  isTabList && isNarrow && 'text-caption',
+                  isSelected ? 'text-onAccent' : 'text-muted',
+                )}
               >
                 {option.label}
               </Text>

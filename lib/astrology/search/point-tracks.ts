@@ -1,4 +1,4 @@
-import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import type { CalculationOptions } from '../calculation-options';
 import { computeSiderealAngle, SIDEREAL_DEGREES_PER_DAY } from '../ephemeris/ascendant';
