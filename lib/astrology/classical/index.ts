@@ -5,6 +5,7 @@ export * from './chart-signs';
 export * from './combustion';
 export * from './dignity';
 export * from './divisions';
+export * from './house-groups';
 export * from './koota-tables';
 export * from './kootas';
 export * from './mangal';

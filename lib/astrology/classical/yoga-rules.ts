@@ -2,6 +2,7 @@ import { getHouse, getSignOfHouse, PLANETS, SIGN_RULERS, type Planet } from '../
 import { hasAspectOnSign } from './aspects';
 import type { ChartSigns } from './chart-signs';
 import { EXALTATION_POINTS } from './dignity';
+import { KENDRA_HOUSES } from './house-groups';
 
 /** A placement that helps to meet a yoga's rule. */
 export interface YogaPlacement {
@@ -19,14 +20,13 @@ export interface YogaRule {
   findPlacements: (signs: ChartSigns) => YogaPlacement[];
 }
 
-const KENDRAS = [1, 4, 7, 10];
 const FLANKING_HOUSES = [2, 12];
 const FLANKING_PLANETS: Planet[] = ['mars', 'mercury', 'jupiter', 'venus', 'saturn'];
 
 function findInHouses(
   signs: ChartSigns,
   planets: Planet[],
-  houses: number[],
+  houses: readonly number[],
   origin: 'ascendant' | 'sun' | 'moon',
 ): YogaPlacement[] {
   return planets
@@ -57,7 +57,7 @@ function createMahapurushaRule(planet: Planet): YogaRule {
     findPlacements(signs) {
       const sign = signs[planet];
       const isDignified = SIGN_RULERS[sign] === planet || EXALTATION_POINTS[planet].sign === sign;
-      return isDignified ? findInHouses(signs, [planet], KENDRAS, 'ascendant') : [];
+      return isDignified ? findInHouses(signs, [planet], KENDRA_HOUSES, 'ascendant') : [];
     },
   };
 }
@@ -88,7 +88,7 @@ function createFlankingRule(origin: 'sun' | 'moon', occupiedHouses: number[]): Y
 }
 
 function findGajaKesari(signs: ChartSigns): YogaPlacement[] {
-  const [jupiter] = findInHouses(signs, ['jupiter'], KENDRAS, 'moon');
+  const [jupiter] = findInHouses(signs, ['jupiter'], KENDRA_HOUSES, 'moon');
   return jupiter ? [{ planet: 'moon', sign: signs.moon }, jupiter] : [];
 }
 
