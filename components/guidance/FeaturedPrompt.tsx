@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { GradientCard } from '@/components/horoscope/GradientCard';
+import { GradientCard } from '@/components/ui/GradientCard';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 

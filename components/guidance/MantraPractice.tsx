@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import { GradientCard } from '@/components/horoscope/GradientCard';
+import { GradientCard } from '@/components/ui/GradientCard';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import type { Practices } from '@/lib/guidance/guidance-content';

@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { EditorialReading } from '@/lib/readings';
 
-import { GradientCard } from './GradientCard';
+import { GradientCard } from '@/components/ui/GradientCard';
 
 export function LuckyGuideCard({ reading }: { reading: EditorialReading }): ReactElement {
   const { t } = useTranslation('horoscope', { keyPrefix: 'luckyGuide' });

@@ -1,9 +1,11 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { Tabs } from 'expo-router/js-tabs';
 import { useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 import { TabBarHeightContext } from '@/components/ui/use-bottom-inset';
+import { usePalette } from '@/lib/theme/use-palette';
 
 import { MainHeader } from './MainHeader';
 import { TabPill } from './TabPill';
@@ -14,6 +16,7 @@ if (Platform.OS === 'web') enableScreens();
 /** The header and the floating tab bar around every top-level screen. */
 export function MainFrame(): ReactElement {
   const [tabBarHeight, setTabBarHeight] = useState(0);
+  const { page } = usePalette();
   return (
     <View className="flex-1">
       <MainHeader />
@@ -26,6 +29,17 @@ export function MainFrame(): ReactElement {
           />
         </TabBarHeightContext>
       </View>
+      {/* Fades the content out as it scrolls behind the tab bar. */}
+      <LinearGradient
+        colors={[`${page}00`, page, page]}
+        style={{
+          position: 'absolute',
+          bottom: 0,
+          width: '100%',
+          height: tabBarHeight,
+          pointerEvents: 'none',
+        }}
+      />
       <TabPill onHeightChange={setTabBarHeight} />
     </View>
   );
