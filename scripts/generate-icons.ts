@@ -20,6 +20,12 @@ const ICON_FILES = [
     size: 96,
     svg: renderMarkSvg({ background: 'none', scale: 1.1 }),
   },
+  { path: 'public/icon-192.png', size: 192, svg: renderMarkSvg() },
+  {
+    path: 'public/icon-512.png',
+    size: 512,
+    svg: renderMarkSvg({ background: 'square', scale: 0.88 }),
+  },
   { path: 'assets/splash.png', size: 512, svg: renderMarkSvg() },
   { path: 'assets/favicon.png', size: 96, svg: renderMarkSvg() },
 ];
