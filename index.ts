@@ -1,7 +1,12 @@
+import { SponsorSlot } from '@/components/ads/SponsorSlot';
 import { createRemoteServices } from '@/lib/backend/remote-services';
 import { getServerUrl } from '@/lib/backend/server-url';
 import { createDeviceServices } from '@/lib/device/device-services';
 
 import { registerApp } from './register-app';
 
-registerApp({ ...createDeviceServices(), ...createRemoteServices(getServerUrl()) });
+registerApp({
+  ...createDeviceServices(),
+  ...createRemoteServices(getServerUrl()),
+  AdSlot: SponsorSlot,
+});

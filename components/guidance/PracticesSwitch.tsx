@@ -9,6 +9,7 @@ export function PracticesSwitch(): ReactElement {
   const practicesOn = useSettings((settings) => settings.practicesOn);
   return (
     <SwitchRow
+      icon="leaf-outline"
       label={t('practicesSwitch.label')}
       description={t('practicesSwitch.description')}
       value={practicesOn}

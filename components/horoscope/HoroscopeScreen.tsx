@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AdPlacement } from '@/components/ads/AdPlacement';
 import { UnknownRouteScreen } from '@/components/errors/UnknownRouteScreen';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
@@ -21,6 +22,7 @@ export function HoroscopeScreen(): ReactElement {
       <QueryContent query={activeChart} skeletonHeight={480}>
         {(profileChart) => <SignHoroscope params={params} profileChart={profileChart} />}
       </QueryContent>
+      <AdPlacement />
       <Text variant="caption" className="max-w-column self-center px-2 pt-2 text-center">
         {t('disclaimer')}
       </Text>

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AdPlacement } from '@/components/ads/AdPlacement';
 import { openRoute } from '@/components/navigation/open-route';
 import { Button } from '@/components/ui/Button';
 import { QueryContent } from '@/components/ui/QueryContent';
@@ -42,6 +43,7 @@ export function ArticleIndexScreen(): ReactElement {
           )
         }
       </QueryContent>
+      <AdPlacement />
     </Screen>
   );
 }

@@ -1,33 +1,71 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import type { ReminderScheduler } from '@/lib/services/device';
 
 // Scheduling under an existing identifier replaces that notification.
-const DAILY_REMINDER_ID = 'daily-reflection';
+const NOTIFICATION_ID = 'daily-reflection';
+const CHANNEL_ID = 'daily-reflection';
+
+// Without a handler, a notification that fires while the app is in the foreground is discarded.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
+});
+
+async function createChannel(name: string): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  const importance = Notifications.AndroidImportance.DEFAULT;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, { name, importance });
+}
+
+/** Android users can block one channel while the app keeps its permission. */
+async function isChannelBlocked(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
+async function hasPermission(): Promise<boolean> {
+  // Unlike `granted`, `status` also reflects Android's switch for all of an app's notifications.
+  const { status, ios } = await Notifications.getPermissionsAsync();
+  if (ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL) return true;
+  return status === 'granted' && !(await isChannelBlocked());
+}
 
 export const reminders: ReminderScheduler = {
   isSupported: true,
-  hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,
-  requestPermission: async () => (await Notifications.requestPermissionsAsync()).granted,
+  hasPermission,
+
+  async requestPermission(channelName) {
+    // Android 13 shows its permission prompt only after a channel exists.
+    await createChannel(channelName);
+    await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+    return hasPermission();
+  },
 
   async scheduleReminder({ hour, minute, title, body, channelName }) {
-    await Notifications.setNotificationChannelAsync(DAILY_REMINDER_ID, {
-      name: channelName,
-      importance: Notifications.AndroidImportance.DEFAULT,
-    });
+    await createChannel(channelName);
     await Notifications.scheduleNotificationAsync({
-      identifier: DAILY_REMINDER_ID,
-      content: { title, body },
+      identifier: NOTIFICATION_ID,
+      content: { title, body, sound: true },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DAILY,
-        channelId: DAILY_REMINDER_ID,
+        channelId: CHANNEL_ID,
         hour,
         minute,
       },
     });
   },
 
-  cancelReminder: () => Notifications.cancelScheduledNotificationAsync(DAILY_REMINDER_ID),
+  async cancelReminder() {
+    await Notifications.cancelScheduledNotificationAsync(NOTIFICATION_ID);
+    await Notifications.dismissNotificationAsync(NOTIFICATION_ID);
+  },
 
   subscribeToTaps(listener) {
     function handleTap(): void {

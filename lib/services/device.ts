@@ -39,7 +39,8 @@ export interface DailyReminder {
 export interface ReminderScheduler {
   isSupported: boolean;
   hasPermission(): Promise<boolean>;
-  requestPermission(): Promise<boolean>;
+  /** Prompts the user if the system allows it. `channelName` labels the Android channel. */
+  requestPermission(channelName: string): Promise<boolean>;
   /** Replaces any reminder that is already scheduled. */
   scheduleReminder(reminder: DailyReminder): Promise<void>;
   cancelReminder(): Promise<void>;

@@ -1,3 +1,4 @@
+import type { AdServices } from './ads';
 import type { Backend } from './backend';
 import type { ChatService } from './chat';
 import type { DeviceServices } from './device';
@@ -8,4 +9,4 @@ export interface RemoteServices {
 }
 
 /** Everything outside the app's own process. Only the entry files construct it. */
-export type Services = DeviceServices & RemoteServices;
+export type Services = DeviceServices & RemoteServices & AdServices;

@@ -26,6 +26,8 @@ export const settingsSchema = z.object({
     .default(null),
   remindersOn: z.boolean().default(false),
   reminderTime: z.iso.time({ precision: -1 }).default('08:00'),
+  /** Why the app itself turned reminders off. Settings shows it as a hint until dismissed. */
+  reminderFailure: z.enum(['permission', 'scheduling']).nullable().default(null),
   practicesOn: z.boolean().default(false),
   attachChart: z.boolean().default(false),
   aiDailyCount: z.int().min(0).default(0),

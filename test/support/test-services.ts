@@ -17,6 +17,7 @@ export function createTestServices(overrides = {}) {
     store: createMemoryStore(),
     backend: createTestBackend(),
     chat: createScriptedChat(),
+    AdSlot: () => null,
     createId: randomUUID,
     tokenStorage: createMemoryTokenStorage(),
     location: { getCurrentLocation: jest.fn(async () => ({ status: 'denied' })) },
