@@ -32,14 +32,15 @@ export const DASHA_LEVELS = ['mahadasha', 'antardasha', 'pratyantardasha'] as co
 /** A wider range is given in months, because days would suggest a precision that it lacks. */
 const MAX_DAY_PRECISION_RANGE_MS = 60 * millisecondsInDay;
 
-export function formatDashaDate(
-  { clock }: ProfileChart,
-  { earliest, latest }: InstantRange,
-): string {
-  const isWide = latest.getTime() - earliest.getTime() > MAX_DAY_PRECISION_RANGE_MS;
+function isWideRange({ earliest, latest }: InstantRange): boolean {
+  return latest.getTime() - earliest.getTime() > MAX_DAY_PRECISION_RANGE_MS;
+}
+
+export function formatDashaDate({ clock }: ProfileChart, range: InstantRange): string {
+  const style = isWideRange(range) ? 'shortMonthYear' : 'medium';
   const formatBound = (instant: Date): string =>
-    formatTimeAtOffset(instant, clock.offset.seconds, isWide ? 'shortMonthYear' : 'medium');
-  return formatTextRange(formatBound(earliest), formatBound(latest));
+    formatTimeAtOffset(instant, clock.offset.seconds, style);
+  return formatTextRange(formatBound(range.earliest), formatBound(range.latest));
 }
 
 export function buildDashaRows(
@@ -57,18 +58,18 @@ export function buildDashaRows(
 }
 
 /** In dasha years, twelfths of them, and days. Parts that are zero are left out. */
-function formatDashaLength(from: Date, to: Date): string {
+function formatDashaLength(from: Date, to: Date, smallestUnit: 'months' | 'days'): string {
   const dayCount = (to.getTime() - from.getTime()) / millisecondsInDay;
   const daysPerMonth = DAYS_PER_DASHA_YEAR / 12;
   const counts = {
     years: Math.floor(dayCount / DAYS_PER_DASHA_YEAR),
     months: Math.floor((dayCount % DAYS_PER_DASHA_YEAR) / daysPerMonth),
-    days: Math.floor(dayCount % daysPerMonth),
+    days: smallestUnit === 'days' ? Math.floor(dayCount % daysPerMonth) : 0,
   };
   const parts = (['years', 'months', 'days'] as const)
     .filter((unit) => counts[unit] > 0)
     .map((unit) => i18n.t(`chart:dasha.${unit}`, { count: counts[unit] }));
-  return parts.join(' ') || i18n.t('chart:dasha.days', { count: 0 });
+  return parts.join(' ') || i18n.t(`chart:dasha.${smallestUnit}`, { count: 0 });
 }
 
 /** Why a chart whose `dashas` is null has none. */
@@ -85,8 +86,9 @@ export function describeDashaBalance(profileChart: ProfileChart, names: Astrolog
   const { window, dashas } = profileChart;
   if (!dashas) return describeHiddenDasha(profileChart, names);
   const [{ lord, end }] = dashas;
-  const min = formatDashaLength(window.to, end.earliest);
-  const max = formatDashaLength(window.from, end.latest);
+  const smallestUnit = isWideRange(end) ? 'months' : 'days';
+  const min = formatDashaLength(window.to, end.earliest, smallestUnit);
+  const max = formatDashaLength(window.from, end.latest, smallestUnit);
   const duration = isExactWindow(window) ? min : i18n.t('chart:dasha.durationRange', { min, max });
   return i18n.t('chart:dasha.balance', { name: names.getBodyName(lord), duration });
 }

@@ -48,12 +48,14 @@ export function RunningPeriodsCard({ profileChart, dashas, now }: Props): ReactE
             />
             <GlossaryTerm term={level} label={t(`dasha.levels.${level}`)} variant="muted" />
           </View>
-          <ProgressMeter
-            label={t(`dasha.periodNames.${level}`, { name: lordName.value })}
-            fraction={fraction}
-          />
+          {lordName.certain && (
+            <ProgressMeter
+              label={t(`dasha.periodNames.${level}`, { name: lordName.value })}
+              fraction={fraction}
+            />
+          )}
           <View className={`${LINE_CLASSES} pt-1.5`}>
-            <Text variant="caption">{progress}</Text>
+            <Text variant="caption">{lordName.certain ? progress : t('dasha.possiblyNow')}</Text>
             <Text variant="caption" className="shrink">
               {t('dasha.ends', { date: formatDashaDate(profileChart, period.end) })}
             </Text>

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { buildHouseFacts } from '@/lib/chart/house-facts';
@@ -40,7 +39,6 @@ export function HouseFactsSheet({ profileChart, house, onClose }: Props): ReactE
           />
         ))}
       </View>
-      <GlossaryLinks title={t('facts.learnMore')} terms={[getHouseId(house)]} />
     </Sheet>
   );
 }

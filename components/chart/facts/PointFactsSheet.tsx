@@ -1,8 +1,6 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PlanetCondition } from '@/components/condition/PlanetCondition';
-import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { BodyGlyph } from '@/components/glyphs/BodyGlyph';
 import { Sheet } from '@/components/ui/Sheet';
 import type { ChartPoint } from '@/lib/astrology';
@@ -21,7 +19,6 @@ interface Props {
 }
 
 export function PointFactsSheet({ profileChart, point, onClose, footer }: Props): ReactElement {
-  const { t } = useTranslation('chart');
   const names = useAstrologyNames();
   const row = useMemo(
     () => buildDetailsRow(profileChart, point, names),
@@ -34,7 +31,6 @@ export function PointFactsSheet({ profileChart, point, onClose, footer }: Props)
       </TermIntroduction>
       <PlacementFacts profileChart={profileChart} row={row} />
       {point !== 'ascendant' && <PlanetCondition profileChart={profileChart} body={point} />}
-      <GlossaryLinks title={t('facts.learnMore')} terms={[point]} />
     </Sheet>
   );
 }

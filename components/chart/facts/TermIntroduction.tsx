@@ -1,6 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ArticleLink } from '@/components/glossary/ArticleLink';
 import { GlyphTile } from '@/components/glyphs/GlyphTile';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Text } from '@/components/ui/Text';
@@ -8,18 +10,27 @@ import type { TermId } from '@/lib/learn/ids';
 import { useGlossary } from '@/lib/learn/use-learn-content';
 import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
 
-/** A term's definition, beside the glyph given as `children`. */
+/** A term's definition and article link, beside the glyph given as `children`. */
 export function TermIntroduction({
   term,
   children,
 }: PropsWithChildren<{ term: TermId }>): ReactElement {
+  const { t } = useTranslation('learn');
   const names = useAstrologyNames();
   return (
-    <View className="flex-row items-start gap-3 border-b border-border pb-3">
+    <View className="flex-row items-start gap-3 border-b border-border pb-1">
       <GlyphTile>{children}</GlyphTile>
       <View className="flex-1">
-        <QueryContent query={useGlossary()} skeletonHeight={60}>
-          {({ getGlossaryEntry }) => <Text>{getGlossaryEntry(term, names).definition}</Text>}
+        <QueryContent query={useGlossary()} skeletonHeight={84}>
+          {({ getGlossaryEntry }) => {
+            const { definition, articleId } = getGlossaryEntry(term, names);
+            return (
+              <>
+                <Text>{definition}</Text>
+                <ArticleLink article={articleId} label={t('glossary.readMore')} />
+              </>
+            );
+          }}
         </QueryContent>
       </View>
     </View>

@@ -54,6 +54,7 @@ export function getVectorLength(x: number, y: number, z: number): number {
 /**
  * Position (AU) and velocity (AU/day) on the J2000 ecliptic, with the VSOP87 terms that
  * astronomy-engine omits. The corrections are below 0.001 rad, so they are applied to first order.
+ * Those in latitude are left out: only longitudes are used, and they barely depend on them.
  */
 export function computeHeliocentricState(body: OrbitingBody, time: AstroTime): StateVector {
   const equatorialState = HelioState(ENGINE_BODIES[body], time);
@@ -62,14 +63,13 @@ export function computeHeliocentricState(body: OrbitingBody, time: AstroTime): S
   const millennia = time.tt / DAYS_PER_MILLENNIUM;
   const radius = getVectorLength(x, y, z);
   const longitudeShift = sumSeries(series.longitude, millennia);
-  const latitudeShift = sumSeries(series.latitude, millennia);
   const radiusShift = sumSeries(series.radius, millennia);
   const scale = 1 + radiusShift.value / radius;
   const scaleRate = radiusShift.rate / radius;
   return new StateVector(
     x * scale - y * longitudeShift.value,
     y * scale + x * longitudeShift.value,
-    z * scale + radius * latitudeShift.value,
+    z * scale,
     vx * scale - vy * longitudeShift.value + x * scaleRate - y * longitudeShift.rate,
     vy * scale + vx * longitudeShift.value + y * scaleRate + x * longitudeShift.rate,
     vz,

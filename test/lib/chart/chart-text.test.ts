@@ -81,6 +81,12 @@ describe('dasha text', () => {
     expect(describeDashaBalance(await computeChart(birth), names)).toBe('Sun, 4 months 24 days');
   });
 
+  test('an approximate time gives the balance as a range of whole months', async () => {
+    // 146 days, give or take 84.
+    const profileChart = await computeChart({ ...birth, ...APPROXIMATE_TIME });
+    expect(describeDashaBalance(profileChart, names)).toBe('Sun, about 2 months to 7 months');
+  });
+
   test('an exact time gives dates at the birthplace', async () => {
     const profileChart = await computeChart(birth);
     const [row] = buildDashaRows(profileChart.dashas, profileChart, names);
