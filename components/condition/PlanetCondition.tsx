@@ -42,7 +42,7 @@ export function PlanetCondition({ profileChart, body }: Props): ReactElement {
           }
         />
       ))}
-      <RuleNote rule={describeConditionRule(body, names)} />
+      <RuleNote rule={describeConditionRule(body)} />
     </View>
   );
 }

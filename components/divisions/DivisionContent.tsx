@@ -23,7 +23,9 @@ export function DivisionContent({ profileChart, division }: Props): ReactElement
     <TwoColumns
       start={
         <>
-          {diagram && <ChartDiagram title={getDivisionLabel(division)} {...diagram} />}
+          {diagram && (
+            <ChartDiagram title={getDivisionLabel(division)} legend="marks" {...diagram} />
+          )}
           <AscendantNotice profileChart={profileChart} resolved={resolved} />
         </>
       }

@@ -24,7 +24,7 @@ interface Props {
 
 export function DivisionTable({ profileChart, division, resolved }: Props): ReactElement {
   const { t } = useTranslation('divisions');
-  const { getBodyName, getOrdinal, getSignName } = useAstrologyNames();
+  const { getBodyName, getSignName } = useAstrologyNames();
 
   const planetColumn: ColumnDefinition<DivisionPlacement> = {
     header: t('table.planet'),
@@ -69,7 +69,7 @@ export function DivisionTable({ profileChart, division, resolved }: Props): Reac
         <UncertainText
           profileChart={profileChart}
           subject={t('subjects.house', { name: getBodyName(point), division })}
-          uncertain={mapUncertain(house, getOrdinal)}
+          uncertain={mapUncertain(house, String)}
         />
       ),
   };
@@ -80,6 +80,7 @@ export function DivisionTable({ profileChart, division, resolved }: Props): Reac
       columns={
         resolved.hasAscendant ? [planetColumn, signColumn, houseColumn] : [planetColumn, signColumn]
       }
+      rowClassName="min-h-[48px] py-0.5"
       rows={resolved.placements}
       getRowKey={({ point }) => point}
       isRowHighlighted={({ point }) => point === 'ascendant'}

@@ -38,7 +38,7 @@ function KootaDetails({ id, match, charts }: DetailsProps): ReactElement {
       <MoonComparison
         charts={charts}
         moons={match.moons}
-        title={name}
+        title={t(`kootas.${id}.input`)}
         describeMoon={(moon) => describeKootaInput(id, moon, names)}
       />
       {workings.length > 1 && <Text className="text-actionText">{t('working.alternatives')}</Text>}

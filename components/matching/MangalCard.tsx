@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { UncertainText } from '@/components/chart/UncertainText';
 import { RuleNote } from '@/components/classical/RuleNote';
 import { Card } from '@/components/ui/Card';
-import { LabeledValue } from '@/components/ui/LabeledValue';
 import { Text } from '@/components/ui/Text';
 import { MANGAL_ORIGINS, mapUncertain, resolveMangal, type MangalOrigin } from '@/lib/astrology';
 import type { ProfileChart } from '@/lib/chart/types';
@@ -42,11 +41,10 @@ export function MangalCard({ charts }: { charts: ProfileChart[] }): ReactElement
         <View key={profileChart.profile.id} className="gap-2 rounded-control bg-stripe p-3">
           <Text variant="label">{profileChart.profile.name}</Text>
           {MANGAL_ORIGINS.map((origin) => (
-            <LabeledValue
-              key={origin}
-              label={t(`mangal.origins.${origin}`)}
-              value={<MangalValue profileChart={profileChart} origin={origin} />}
-            />
+            <View key={origin}>
+              <Text variant="caption">{t(`mangal.origins.${origin}`)}</Text>
+              <MangalValue profileChart={profileChart} origin={origin} />
+            </View>
           ))}
         </View>
       ))}

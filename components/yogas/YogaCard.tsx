@@ -36,7 +36,7 @@ export function YogaCard({ yoga: { id, status, placements }, profileChart }: Pro
   return (
     <Card className={status === 'possible' ? 'border-dashed border-line' : undefined}>
       <View className="gap-1">
-        <View className="flex-row items-center">
+        <View className="flex-row flex-wrap items-center">
           <Text variant="heading" aria-level={3} className="shrink">
             {name}
           </Text>
@@ -45,6 +45,9 @@ export function YogaCard({ yoga: { id, status, placements }, profileChart }: Pro
             subject={t('subject', { name })}
             uncertain={mapUncertain(placements, describeCandidate)}
           />
+          <View className="ml-auto">
+            <SourceBadge source="editorial" />
+          </View>
         </View>
         <Text variant="muted">{t(`definitions.${id}.rule`)}</Text>
       </View>
@@ -62,9 +65,6 @@ export function YogaCard({ yoga: { id, status, placements }, profileChart }: Pro
         ))}
       </View>
       <Text>{t(`definitions.${id}.meaning`)}</Text>
-      <View className="flex-row">
-        <SourceBadge source="editorial" />
-      </View>
     </Card>
   );
 }

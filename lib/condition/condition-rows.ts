@@ -60,9 +60,9 @@ export function buildConditionRows(
   ].filter((row) => row !== null);
 }
 
-export function describeConditionRule(body: Body, names: AstrologyNames): string {
+export function describeConditionRule(body: Body): string {
   const orbs = COMBUSTION_ORBS[body];
   if (!orbs) return t(body === 'sun' ? 'rules.plain' : 'rules.node');
   const key = orbs.direct === orbs.retrograde ? 'rules.oneOrb' : 'rules.twoOrbs';
-  return t(key, { name: names.getBodyName(body), ...orbs });
+  return t(key, orbs);
 }

@@ -54,8 +54,12 @@ function* generateRowStacks(
   const vertexYs = labelArea.map(([, y]) => y);
   const minY = Math.min(...vertexYs) + VERTICAL_PADDING;
   const maxY = Math.max(...vertexYs) - VERTICAL_PADDING;
+  // A tall, narrow house starts with more rows.
+  const vertexXs = labelArea.map(([x]) => x);
+  const aspectRatio = Math.max(1, (maxY - minY) / (Math.max(...vertexXs) - Math.min(...vertexXs)));
+  const minRowCount = Math.min(labelCount, Math.round(Math.sqrt(labelCount * aspectRatio)));
   for (const offset of BLOCK_OFFSETS) {
-    for (let rowCount = Math.round(Math.sqrt(labelCount)); rowCount <= labelCount; rowCount++) {
+    for (let rowCount = minRowCount; rowCount <= labelCount; rowCount++) {
       const top = center[1] + offset - (rowCount * rowHeight) / 2;
       if (top < minY || top + rowCount * rowHeight > maxY) break;
       yield Array.from({ length: rowCount }, (_, rowIndex) =>

@@ -9,7 +9,7 @@ import { createProfile } from './support/profiles';
 
 test.use({ viewport: { width: 320, height: 700 } });
 
-/** Runs in the page. Each box has the text's laid-out width and the height of its glyphs. */
+/** Runs in the page. Each box bounds a text's glyphs where Chromium laid them out. */
 function measureTextBoxes(svgElements) {
   const context = document.createElement('canvas').getContext('2d');
   const referenceSize = 200;
@@ -19,12 +19,12 @@ function measureTextBoxes(svgElements) {
       context.font = `${referenceSize}px ${fontFamily}`;
       const metrics = context.measureText(element.textContent);
       const scale = parseFloat(fontSize) / referenceSize;
-      const { x, width } = element.getBBox();
+      const origin = element.getStartPositionOfChar(0);
       return {
         text: element.textContent,
-        x,
-        y: Number(element.getAttribute('y')) - metrics.actualBoundingBoxAscent * scale,
-        width,
+        x: origin.x - metrics.actualBoundingBoxLeft * scale,
+        y: origin.y - metrics.actualBoundingBoxAscent * scale,
+        width: (metrics.actualBoundingBoxLeft + metrics.actualBoundingBoxRight) * scale,
         height: (metrics.actualBoundingBoxAscent + metrics.actualBoundingBoxDescent) * scale,
       };
     }),

@@ -81,7 +81,7 @@ describe('PlanetCondition', () => {
     await renderCondition('venus');
 
     expect(
-      screen.getByText(/^Parashara’s dignities.* 10° of the Sun, or 8° when retrograde/),
+      screen.getByText(/^Parashara’s dignities.* 10° from the Sun, or 8° when retrograde/),
     ).toBeVisible();
   });
 
