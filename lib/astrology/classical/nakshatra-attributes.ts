@@ -25,7 +25,7 @@ const YONI_BY_NAKSHATRA: readonly Yoni[] = [
   'dog', 'monkey', 'mongoose', 'monkey', 'lion', 'horse', 'lion', 'cow', 'elephant',
 ];
 
-const NADI_CYCLE: readonly Nadi[] = ['adi', 'madhya', 'antya', 'antya', 'madhya', 'adi'];
+const NADI_PATTERN: readonly Nadi[] = ['adi', 'madhya', 'antya', 'antya', 'madhya', 'adi'];
 
 export function getGana(nakshatra: number): Gana {
   return GANA_BY_NAKSHATRA[nakshatra];
@@ -36,5 +36,5 @@ export function getYoni(nakshatra: number): Yoni {
 }
 
 export function getNadi(nakshatra: number): Nadi {
-  return NADI_CYCLE[nakshatra % NADI_CYCLE.length];
+  return NADI_PATTERN[nakshatra % NADI_PATTERN.length];
 }

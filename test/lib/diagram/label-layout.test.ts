@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { BODIES } from '@/lib/astrology/zodiac';
 import { createSquare, getHouseGeometry, groupIntoHouses, placeLabels } from '@/lib/diagram';
 import { createAstrologyNames } from '@/lib/i18n/astrology-names';
 import { ALL_HOUSES, buildStellium, findCollisions } from '@/test/support/diagram-collisions';
@@ -44,7 +45,24 @@ const CROWDED_HOUSES = [
       bodies: buildStellium(0, ALL_MARKS),
       transits: buildStellium(0, ALL_MARKS),
     },
-    minFontSize: 6,
+    minFontSize: 7,
+  },
+  {
+    name: 'the ascendant and nine bodies with every mark, as in the Hora,',
+    content: {
+      ascendant: { sign: 0, uncertain: true },
+      bodies: BODIES.map((body) => ({ body, sign: 0, ...ALL_MARKS })),
+    },
+    minFontSize: 9,
+  },
+  {
+    name: 'the ascendant, eight bodies and nine transits',
+    content: {
+      ascendant: { sign: 0 },
+      bodies: buildStellium(0),
+      transits: BODIES.map((body) => ({ body, sign: 0 })),
+    },
+    minFontSize: 8,
   },
 ];
 
