@@ -1,4 +1,4 @@
-import { getSignOfHouse, isLunarNode, SIGN_RULERS, type Body, type Planet } from '../zodiac';
+import { getSignOfHouse, SIGN_RULERS, type Planet } from '../zodiac';
 import { locateInZodiac } from '../zodiac-position';
 import { getRelationship, type Relationship } from './relationships';
 
@@ -31,7 +31,7 @@ export function getDebilitationSign(planet: Planet): number {
 }
 
 /** `longitude` is sidereal, in [0, 360). */
-export function getPlanetDignity(planet: Planet, longitude: number): Dignity {
+export function getDignity(planet: Planet, longitude: number): Dignity {
   const { sign, degree } = locateInZodiac(longitude);
 
   // Checked first, because the Moon's and Mercury's ranges lie inside their signs of exaltation.
@@ -42,9 +42,4 @@ export function getPlanetDignity(planet: Planet, longitude: number): Dignity {
   if (sign === EXALTATION_POINTS[planet].sign) return 'exalted';
   if (sign === getDebilitationSign(planet)) return 'debilitated';
   return SIGN_RULERS[sign] === planet ? 'own' : getRelationship(planet, SIGN_RULERS[sign]);
-}
-
-/** Null for Rahu and Ketu, about whose dignities the schools disagree. */
-export function getDignity(body: Body, longitude: number): Dignity | null {
-  return isLunarNode(body) ? null : getPlanetDignity(body, longitude);
 }

@@ -5,7 +5,7 @@ import { resolveValue, type Uncertain } from '../uncertainty';
 import { getNakshatraRuler, getSignOfHouse, isLunarNode, type Body, type Planet } from '../zodiac';
 import { getAspectDistances, getAspectedHouses, hasAspectOnSign } from './aspects';
 import { COMBUSTION_ORBS, isWithinCombustionOrb } from './combustion';
-import { getPlanetDignity, MOOLATRIKONA_RANGES, type Dignity } from './dignity';
+import { getDignity, MOOLATRIKONA_RANGES, type Dignity } from './dignity';
 import { resolveVargottama } from './resolve-division';
 import { getRuledHouses } from './sign-attributes';
 
@@ -26,7 +26,7 @@ export function resolveDignity(window: ChartWindow, planet: Planet): Uncertain<D
   const { sign, from, to } = MOOLATRIKONA_RANGES[planet];
   const boundary = createLongitudeBoundary(planet, [30 * sign + from, 30 * sign + to]);
   return resolveValue(refineWindow(window, [boundary]), (chart) =>
-    getPlanetDignity(planet, getPlacement(chart, planet).longitude),
+    getDignity(planet, getPlacement(chart, planet).longitude),
   );
 }
 
