@@ -21,7 +21,7 @@ interface Props {
 }
 
 export function ChatHeader({ availability, hasConversation }: Props): ReactElement {
-  const { t } = useTranslation(['chat', 'common']);
+  const { t } = useTranslation('chat');
   const [isHistoryOpen, setIsHistoryOpen] = useState(false);
   const isKeyboardVisible = useIsKeyboardVisible();
   const { connection, unavailableReason, remainingCount } = availability;
@@ -71,7 +71,7 @@ export function ChatHeader({ availability, hasConversation }: Props): ReactEleme
             </Text>
           </View>
           <UnavailableNotice availability={availability} />
-          {!isKeyboardVisible && <Text variant="caption">{t('common:disclaimer')}</Text>}
+          {!isKeyboardVisible && <Text variant="caption">{t('disclaimer')}</Text>}
         </View>
       </ScrollView>
       {isHistoryOpen && <HistorySheet onClose={() => setIsHistoryOpen(false)} />}

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import { openRoute } from '@/components/navigation/open-route';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
 import { useAttachedProfile } from '@/lib/chat/use-attached-profile';
 import type { QuestionSender } from '@/lib/chat/use-question-sender';
@@ -64,12 +65,14 @@ export function ChatWelcome({ sender, isUnavailable, isLinkBroken }: Props): Rea
     >
       {isLinkBroken && <Notice message={t('welcome.deleted')} />}
       {isUnavailable ? (
-        <EmptyState
-          icon="book-outline"
-          title={t('welcome.unavailableTitle')}
-          message={t('welcome.unavailableMessage')}
-          action={{ label: t('welcome.openLearn'), onPress: () => openRoute('/learn') }}
-        />
+        <RowGroup>
+          <ListRow
+            icon="book-outline"
+            label={t('welcome.openLearn')}
+            description={t('welcome.unavailableMessage')}
+            onPress={() => openRoute('/learn')}
+          />
+        </RowGroup>
       ) : (
         <SuggestedQuestions sender={sender} />
       )}

@@ -36,15 +36,16 @@ export function Composer({ sender, maxLength }: Props): ReactElement {
       {isTooLong && (
         <FieldError message={t('composer.tooLong', { maxLength, length: text.length })} />
       )}
-      <View className="rounded-sheet border border-line bg-card p-1">
+      <View className="rounded-sheet border border-line bg-card p-1 web:focus-within:border-accent">
         <TextInput
           multiline
           aria-label={t('composer.label')}
           placeholder={t('composer.placeholder')}
           placeholderTextColor={palette.muted}
+          style={{ color: palette.foreground }}
           value={draft}
           onChangeText={setDraft}
-          className="max-h-[116px] min-h-target rounded-card px-2.5 pb-2 pt-3 font-regular text-[1rem] text-foreground web:[field-sizing:content]"
+          className="max-h-[116px] min-h-target rounded-card px-2.5 pb-2 pt-3 font-regular text-[1rem] web:outline-none web:[field-sizing:content]"
         />
         <View className="flex-row items-center gap-1">
           <View className="flex-1 items-start">

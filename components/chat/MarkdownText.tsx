@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { memo, type ReactElement } from 'react';
 import { Text as NativeText, View } from 'react-native';
 
@@ -43,6 +44,9 @@ function MarkdownBlock({ block }: { block: TextBlock }): ReactElement {
   );
 }
 
+// Each streamed chunk parses the whole reply again, but changes only its last block.
+const MemoizedBlock = memo(MarkdownBlock, (previous, next) => isEqual(previous.block, next.block));
+
 export const MarkdownText = memo(function MarkdownText({
   source,
 }: {
@@ -51,7 +55,7 @@ export const MarkdownText = memo(function MarkdownText({
   return (
     <View className="gap-2">
       {parseMarkdown(source).map((block, index) => (
-        <MarkdownBlock key={index} block={block} />
+        <MemoizedBlock key={index} block={block} />
       ))}
     </View>
   );

@@ -37,12 +37,12 @@ export function ReviewSheet({ request, onSend, onCancel }: Props): ReactElement 
       <OutgoingSection title={t('review.message')}>
         <Text>{text}</Text>
       </OutgoingSection>
+      <Text variant="muted">{t(chartContext ? 'attach.caution' : 'review.noChart')}</Text>
       {chartContext ? (
         <OutgoingSection title={t('review.chart')}>
           <Text>{chartContext}</Text>
         </OutgoingSection>
       ) : null}
-      <Text variant="muted">{t(chartContext ? 'attach.caution' : 'review.noChart')}</Text>
       {history && (
         <OutgoingSection title={t('review.history', { count: history.length })}>
           {history.map((message, index) => (

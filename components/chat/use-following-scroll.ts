@@ -23,6 +23,7 @@ interface FollowingScroll {
 export function useFollowingScroll(startsAtEnd: boolean): FollowingScroll {
   const ref = useRef<ScrollView>(null);
   const isFollowing = useRef(startsAtEnd);
+  const isDragging = useRef(false);
   const isPrepending = useRef(false);
   const offset = useRef(0);
   const [contentHeight, setContentHeight] = useState(0);
@@ -35,7 +36,7 @@ export function useFollowingScroll(startsAtEnd: boolean): FollowingScroll {
   }
 
   function scrollIfFollowing(): void {
-    if (isFollowing.current) ref.current?.scrollToEnd({ animated: false });
+    if (isFollowing.current && !isDragging.current) ref.current?.scrollToEnd({ animated: false });
   }
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
@@ -66,6 +67,8 @@ export function useFollowingScroll(startsAtEnd: boolean): FollowingScroll {
       ref,
       scrollEventThrottle: 16,
       onScroll: handleScroll,
+      onScrollBeginDrag: () => (isDragging.current = true),
+      onScrollEndDrag: () => (isDragging.current = false),
       onLayout: handleLayout,
       onContentSizeChange: handleContentSizeChange,
     },

@@ -10,17 +10,21 @@ import type { AstrologyNames } from '@/lib/i18n/astrology-names';
 import { formatList } from '@/lib/i18n/format-list';
 import { i18n } from '@/lib/i18n/i18n';
 
-function describeValue(uncertain: Uncertain<number>, getName: (value: number) => string): string {
+function describeValue(
+  element: 'sign' | 'house' | 'nakshatra',
+  uncertain: Uncertain<number>,
+  getName: (value: number) => string,
+): string {
   if (uncertain.certain) return getName(uncertain.value);
   const candidates = formatList(listPossibleValues(uncertain).map(getName), 'or');
-  return i18n.t('chat:summary.uncertain', { candidates });
+  return i18n.t(`chat:summary.uncertain.${element}`, { candidates });
 }
 
 function describePoint(window: ChartWindow, point: ChartPoint, names: AstrologyNames): string {
   const { sign, house, nakshatra } = resolvePlacement(window, point);
-  const facts = [describeValue(sign, names.getSignName)];
-  if (house && point !== 'ascendant') facts.push(describeValue(house, names.getHouseName));
-  facts.push(describeValue(nakshatra, names.getNakshatraName));
+  const facts = [describeValue('sign', sign, names.getSignName)];
+  if (house && point !== 'ascendant') facts.push(describeValue('house', house, names.getHouseName));
+  facts.push(describeValue('nakshatra', nakshatra, names.getNakshatraName));
   return `${names.getBodyName(point)}: ${facts.join(', ')}`;
 }
 

@@ -96,7 +96,8 @@ test('the list follows a reply, also across tabs, until the reader scrolls up', 
   await openTab(page, 'Chat');
   await expect(lines.last()).toBeInViewport();
 
-  await getMessageList(page).evaluate((list) => list.scroll({ y: 0, animated: false }));
+  await getMessageList(page).hover();
+  await page.mouse.wheel(0, -100_000);
   await expect(lines.nth((await lines.count()) + 5)).toBeAttached();
   await expect(lines.first()).toBeInViewport();
 

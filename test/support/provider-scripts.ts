@@ -65,7 +65,7 @@ export const PROVIDER_SCRIPTS = {
   reasoning: (response) =>
     response.end(formatChunk({ reasoning_content: 'Hmm.' }) + PARTIAL_CHUNKS + FINAL_CHUNKS),
   endless: (response) =>
-    writeUntilClosed(response, 60, (index) => formatText(`Line ${index}.\n\n`)),
+    writeUntilClosed(response, 150, (index) => formatText(`Line ${index}.\n\n`)),
   oversized: (response) => writeUntilClosed(response, 1, () => formatText('x'.repeat(3000))),
 
   async 'split-characters'(response) {

@@ -70,7 +70,9 @@ describe('privacy over random profiles', () => {
     ...listIndexes(12).map(names.getSignName),
     ...listIndexes(27).map(names.getNakshatraName),
     ...listIndexes(12).map((index) => names.getHouseName(index + 1)),
-    'uncertain',
+    'sign uncertain',
+    'house uncertain',
+    'nakshatra uncertain',
     'or',
   ];
   const allowedPattern = new RegExp(`\\b(${allowedTerms.join('|')})\\b|[\\s:,()]`, 'g');
@@ -113,7 +115,7 @@ describe('chart summary', () => {
   test('an approximate time lists every candidate', async () => {
     const lines = await getSummaryLines({ timeCertainty: 'approximate', timeToleranceMin: 120 });
 
-    expect(lines[0]).toContain('Ascendant: uncertain (Taurus, Gemini or Cancer)');
+    expect(lines[0]).toContain('Ascendant: sign uncertain (Taurus, Gemini or Cancer)');
   });
 
   test('an unknown time gives no ascendant and no house', async () => {
