@@ -1,4 +1,6 @@
-import { normalizeDegrees } from '../angles';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+
+import { normalizeDegrees, subtractDegrees } from '../angles';
 import type { CalculationOptions } from '../calculation-options';
 import type { GeoPosition } from '../input-ranges';
 import type { AngularMotion } from '../search/track';
@@ -6,8 +8,16 @@ import type { Body } from '../zodiac';
 import type { ChartPoint } from '../zodiac-position';
 import { computeAscendantMotion } from './ascendant';
 import { computeMoonMotion, computeRahuMotion } from './moon';
-import { computePlanetMotion, createGeocenter, type Geocenter } from './planets';
+import {
+  createGeocenter,
+  estimatePlanetMotion,
+  type Geocenter,
+  MAX_RATE_ERROR,
+  type SunOrPlanet,
+} from './planets';
 import { createSiderealFrame, type SiderealFrame } from './sidereal-frame';
+
+const DIFFERENCE_MS = millisecondsInHour;
 
 /** Sidereal longitudes at one instant. Work that bodies share is done once, on first use. */
 export class SiderealSky {
@@ -33,8 +43,7 @@ export class SiderealSky {
         return { angle: normalizeDegrees(angle + 180), rate };
       }
       default:
-        this.geocenter ??= createGeocenter(this.frame);
-        return computePlanetMotion(body, this.geocenter);
+        return this.getPlanetMotion(body);
     }
   }
 
@@ -42,5 +51,20 @@ export class SiderealSky {
     return point === 'ascendant'
       ? computeAscendantMotion(this.frame, position)
       : this.getBodyMotion(point);
+  }
+
+  private getPlanetMotion(planet: SunOrPlanet): AngularMotion {
+    this.geocenter ??= createGeocenter(this.frame);
+    const motion = estimatePlanetMotion(planet, this.geocenter);
+    if (Math.abs(motion.rate) > MAX_RATE_ERROR) return motion;
+
+    // Near a station the estimate could have the wrong sign, so take a central difference.
+    const [earlier, later] = [-DIFFERENCE_MS, DIFFERENCE_MS].map((offset) => {
+      const timestamp = this.frame.time.date.getTime() + offset;
+      const frame = createSiderealFrame(timestamp, this.options.ayanamsa);
+      return estimatePlanetMotion(planet, createGeocenter(frame)).angle;
+    });
+    const rate = (subtractDegrees(later, earlier) / (2 * DIFFERENCE_MS)) * millisecondsInDay;
+    return { angle: motion.angle, rate };
   }
 }
