@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 
 import { getDeviceDate } from './calendar-date';
 
-function subscribeToClock(onChange: () => void): () => void {
+export function subscribeToClock(onChange: () => void): () => void {
   const interval = setInterval(onChange, millisecondsInMinute);
   const subscription = AppState.addEventListener('change', onChange);
   return () => {

@@ -2,6 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
+import { BirthPanchangaPanel } from '@/components/panchanga/BirthPanchangaPanel';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { ChartPoint } from '@/lib/astrology';
@@ -32,6 +33,7 @@ export function DetailsTab({ profileChart }: { profileChart: ProfileChart }): Re
       {ascendantNote !== null && <Text variant="caption">{ascendantNote}</Text>}
       <PlacementsTable profileChart={profileChart} rows={rows} onSelectPoint={setSelectedPoint} />
       <ExplorerLink window={window} />
+      <BirthPanchangaPanel profileChart={profileChart} />
       <CalculationPanel profileChart={profileChart} />
       <GlossaryLinks terms={['planet', 'sign', 'degree', 'nakshatra', 'pada', 'retrograde']} />
       {selectedPoint && (

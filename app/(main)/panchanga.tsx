@@ -1,0 +1,1 @@
+export { AlmanacScreen as default } from '@/components/panchanga/AlmanacScreen';

@@ -1,0 +1,1 @@
+export { TransitsScreen as default } from '@/components/transits/TransitsScreen';

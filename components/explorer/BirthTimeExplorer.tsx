@@ -1,0 +1,54 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
+import { Notice } from '@/components/ui/Notice';
+import { TwoColumns } from '@/components/ui/TwoColumns';
+import { formatBirthLine } from '@/lib/chart/birth-line';
+import type { ProfileChart } from '@/lib/chart/types';
+import { buildExplorerContent } from '@/lib/explorer/explorer-elements';
+import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+
+import { FindingList } from './FindingList';
+import { WindowScrubber } from './WindowScrubber';
+
+export function BirthTimeExplorer({ profileChart }: { profileChart: ProfileChart }): ReactElement {
+  const { t } = useTranslation('explorer');
+  const names = useAstrologyNames();
+  const { tracks, constantFindings, changingFindings } = useMemo(
+    () => buildExplorerContent(profileChart, names),
+    [profileChart, names],
+  );
+  const { profile, window } = profileChart;
+  return (
+    <>
+      <WindowScrubber profileChart={profileChart} tracks={tracks} />
+      <Notice
+        icon="lock-closed-outline"
+        message={t('profileUnchanged', { name: profile.name, birth: formatBirthLine(profile) })}
+      />
+      {!window.hasBirthTime && <Notice message={t('needsBirthTime')} />}
+      <TwoColumns
+        start={
+          changingFindings.length > 0 ? (
+            <FindingList
+              title={t('lists.changing')}
+              findings={changingFindings}
+              glyphColor="actionText"
+            />
+          ) : (
+            <Notice icon="checkmark-circle-outline" message={t('lists.nothingChanges')} />
+          )
+        }
+        end={
+          <FindingList
+            title={t('lists.constant')}
+            findings={constantFindings}
+            glyphColor="accent"
+          />
+        }
+      />
+      <GlossaryLinks terms={['uncertainty', 'ascendant', 'nakshatra', 'pada']} />
+    </>
+  );
+}

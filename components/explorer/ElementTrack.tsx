@@ -1,0 +1,33 @@
+import { memo, type ReactElement } from 'react';
+
+import { LabeledTrack } from '@/components/timeline/LabeledTrack';
+import type { ChartElement } from '@/lib/explorer/explorer-elements';
+import type { TimeSpan } from '@/lib/timeline/time-span';
+
+interface Props {
+  range: TimeSpan;
+  element: ChartElement;
+  /** The index of the candidate under the slider's thumb. */
+  selectedIndex: number;
+}
+
+export const ElementTrack = memo(function ElementTrack({
+  range,
+  element,
+  selectedIndex,
+}: Props): ReactElement {
+  const { candidates } = element.values;
+  return (
+    <LabeledTrack
+      title={element.subject}
+      value={candidates[selectedIndex].value}
+      range={range}
+      bands={candidates.map(({ from, to, value }, index) => ({
+        from,
+        to,
+        label: value,
+        tone: index === selectedIndex ? 'selected' : 'quiet',
+      }))}
+    />
+  );
+});

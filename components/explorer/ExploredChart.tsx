@@ -1,0 +1,44 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ChartDiagram } from '@/components/diagram/ChartDiagram';
+import { getPlacement, type Chart, type ChartWindow } from '@/lib/astrology';
+
+import { PlacementTile } from './PlacementTile';
+
+interface Props {
+  window: ChartWindow;
+  chart: Chart;
+}
+
+/** The diagram at the explored minute, or the planets alone without a birth time. */
+export const ExploredChart = memo(function ExploredChart({ window, chart }: Props): ReactElement {
+  const { t } = useTranslation('explorer');
+  if (window.hasBirthTime) {
+    return (
+      <ChartDiagram
+        title={t('diagramTitle')}
+        ascendant={chart.ascendant}
+        bodies={chart.bodies}
+        legend="marks"
+      />
+    );
+  }
+  return (
+    <View role="list" className="flex-row flex-wrap gap-1.5">
+      {chart.bodies.map(({ body, sign, nakshatra }) => {
+        const atNoon = getPlacement(window.chart, body);
+        return (
+          <PlacementTile
+            key={body}
+            body={body}
+            sign={sign}
+            nakshatra={nakshatra}
+            isHighlighted={sign !== atNoon.sign || nakshatra !== atNoon.nakshatra}
+          />
+        );
+      })}
+    </View>
+  );
+});

@@ -1,0 +1,45 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { TimelineAxis } from '@/components/timeline/TimelineAxis';
+import { Button } from '@/components/ui/Button';
+import { getMiddleInstant } from '@/lib/astrology';
+import { formatBirthplaceTime } from '@/lib/chart/birth-clock';
+import type { ProfileChart } from '@/lib/chart/types';
+
+import { SLIDER_TRACK_INSET } from './MinuteSlider';
+
+interface Props {
+  profileChart: ProfileChart;
+  statedMinute: number;
+  isAtStatedTime: boolean;
+  onChange: (minute: number) => void;
+}
+
+/** The time axis, and the button that returns to the stated time. */
+export const ScrubberFooter = memo(function ScrubberFooter({
+  profileChart,
+  statedMinute,
+  isAtStatedTime,
+  onChange,
+}: Props): ReactElement {
+  const { t } = useTranslation('explorer');
+  const { from, to, instant } = profileChart.window;
+  return (
+    <View style={{ marginHorizontal: SLIDER_TRACK_INSET }}>
+      <TimelineAxis
+        start={formatBirthplaceTime(profileChart, from)}
+        middle={formatBirthplaceTime(profileChart, getMiddleInstant(from, to))}
+        end={formatBirthplaceTime(profileChart, to)}
+      />
+      <Button
+        variant="plain"
+        icon="refresh-outline"
+        label={t('controls.reset', { time: formatBirthplaceTime(profileChart, instant) })}
+        disabled={isAtStatedTime}
+        onPress={() => onChange(statedMinute)}
+      />
+    </View>
+  );
+});

@@ -1,0 +1,76 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { TimelineCursor } from '@/components/timeline/TimelineCursor';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { TwoColumns } from '@/components/ui/TwoColumns';
+import { formatBirthplaceTime } from '@/lib/chart/birth-clock';
+import type { ProfileChart } from '@/lib/chart/types';
+import { describeExploredInstant } from '@/lib/explorer/describe-instant';
+import type { ChartElement } from '@/lib/explorer/explorer-elements';
+import { buildMinuteScale, getMinuteInstant } from '@/lib/explorer/minute-scale';
+import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import { findSpanIndex } from '@/lib/timeline/time-span';
+
+import { ElementTrack } from './ElementTrack';
+import { ExploredChart } from './ExploredChart';
+import { MinuteSlider, SLIDER_TRACK_INSET } from './MinuteSlider';
+import { MinuteStepper } from './MinuteStepper';
+import { ScrubberFooter } from './ScrubberFooter';
+
+interface Props {
+  profileChart: ProfileChart;
+  tracks: ChartElement[];
+}
+
+/** Holds the explored minute. The chart and the tracks re-render only when it crosses a change. */
+export function WindowScrubber({ profileChart, tracks }: Props): ReactElement {
+  const names = useAstrologyNames();
+  const { window } = profileChart;
+  const scale = useMemo(() => buildMinuteScale(window, tracks), [window, tracks]);
+  const [minute, setMinute] = useState(scale.statedMinute);
+  const instant = getMinuteInstant(window, minute);
+  const time = formatBirthplaceTime(profileChart, instant);
+  const description = describeExploredInstant(window, instant, names);
+  const { chart } = window.segments[findSpanIndex(window.segments, instant)];
+  return (
+    <TwoColumns
+      start={<ExploredChart window={window} chart={chart} />}
+      end={
+        <Card className="gap-0 px-1.5 py-1.5">
+          <MinuteStepper scale={scale} minute={minute} time={time} onChange={setMinute} />
+          <Text variant="caption" className="text-center">
+            {description}
+          </Text>
+          <MinuteSlider
+            minute={minute}
+            lastMinute={scale.lastMinute}
+            valueText={`${time}, ${description}`}
+            onChange={setMinute}
+          />
+          <View
+            className="-mt-3 gap-2 pb-3 pt-2"
+            style={{ marginHorizontal: SLIDER_TRACK_INSET, pointerEvents: 'none' }}
+          >
+            <TimelineCursor range={window} instant={instant} />
+            {tracks.map((element) => (
+              <ElementTrack
+                key={element.subject}
+                range={window}
+                element={element}
+                selectedIndex={findSpanIndex(element.values.candidates, instant)}
+              />
+            ))}
+          </View>
+          <ScrubberFooter
+            profileChart={profileChart}
+            statedMinute={scale.statedMinute}
+            isAtStatedTime={minute === scale.statedMinute}
+            onChange={setMinute}
+          />
+        </Card>
+      }
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui/Notice';
+import { TwoColumns } from '@/components/ui/TwoColumns';
+import { getVaraAt } from '@/lib/astrology';
+import { getLimbName } from '@/lib/panchanga/limb-names';
+import { computePlaceAlmanac, getPlaceDate } from '@/lib/panchanga/place-almanac';
+import type { StoredPlace } from '@/lib/places/place-input';
+import type { Zones } from '@/lib/places/use-zones';
+import { useCalculationOptions } from '@/lib/settings/settings-store';
+import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+
+import { AlmanacSummary } from './AlmanacSummary';
+import { DayStrip } from './DayStrip';
+import { LimbPeriodList } from './LimbPeriodList';
+
+interface Props {
+  date: string;
+  now: Date;
+  place: StoredPlace;
+  zones: Zones;
+}
+
+export function AlmanacDay({ date, now, place, zones }: Props): ReactElement {
+  const { t } = useTranslation('panchanga');
+  const names = useAstrologyNames();
+  const options = useCalculationOptions();
+  const almanac = useMemo(
+    () => computePlaceAlmanac(date, place, zones, options),
+    [date, place, zones, options],
+  );
+  if (!almanac) return <Notice message={t('skippedDate')} />;
+
+  const isPreviousVaraRunning = date === getPlaceDate(now, place, zones) && now < almanac.start;
+  const runningVara = getLimbName('vara', getVaraAt(now, almanac), names);
+  return (
+    <TwoColumns
+      start={
+        <>
+          {almanac.polar && <Notice message={t(`polar.${almanac.polar}`)} />}
+          {isPreviousVaraRunning && (
+            <Notice
+              icon="moon-outline"
+              message={t('beforeStart', {
+                vara: runningVara,
+                time: almanac.formatTime(almanac.start),
+              })}
+            />
+          )}
+          <AlmanacSummary almanac={almanac} />
+          <DayStrip almanac={almanac} now={now} />
+        </>
+      }
+      end={<LimbPeriodList almanac={almanac} />}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { GradientCard } from '@/components/ui/GradientCard';
+import { Text } from '@/components/ui/Text';
+import { formatTextRange } from '@/lib/chart/format-range';
+import { getLimbName } from '@/lib/panchanga/limb-names';
+import type { PlaceAlmanac } from '@/lib/panchanga/place-almanac';
+import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+
+import { TithiMoon } from './TithiMoon';
+
+export function AlmanacSummary({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
+  const { t } = useTranslation('panchanga');
+  const names = useAstrologyNames();
+  const { sunrise, sunset, rahuKaal, formatTime } = almanac;
+  const [tithi] = almanac.tithis;
+  const times = [
+    { label: t('sunrise'), value: sunrise && formatTime(sunrise) },
+    { label: t('sunset'), value: sunset && formatTime(sunset) },
+    {
+      label: t('rahuKaal'),
+      value: rahuKaal && formatTextRange(formatTime(rahuKaal.start), formatTime(rahuKaal.end)),
+    },
+  ];
+  return (
+    <GradientCard>
+      <View className="flex-row items-center gap-3">
+        <View accessible className="flex-1">
+          <Text variant="label" className="text-onHeroAccent">
+            {getLimbName('vara', almanac.vara, names)}
+          </Text>
+          <Text variant="heading" className="text-title text-onHero">
+            {getLimbName('tithi', tithi.index, names)}
+          </Text>
+          <Text className="text-onHero">{t('until', { time: formatTime(tithi.end) })}</Text>
+        </View>
+        <TithiMoon tithi={tithi.index} />
+      </View>
+      <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2">
+        {times.map(({ label, value }) => (
+          <View key={label} accessible className="max-w-full">
+            <Text variant="caption" className="text-onHeroAccent">
+              {label}
+            </Text>
+            <Text variant="subheading" className="text-onHero">
+              {value ?? t('none')}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </GradientCard>
+  );
+}

@@ -1,0 +1,49 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ChartFactLine } from '@/components/chart/facts/ChartFactLine';
+import { Disclosure } from '@/components/ui/Disclosure';
+import { Text } from '@/components/ui/Text';
+import { mapUncertain } from '@/lib/astrology';
+import type { ProfileChart } from '@/lib/chart/types';
+import { resolveBirthPanchanga } from '@/lib/panchanga/birth-panchanga';
+import { getLimbName, LIMB_TERMS } from '@/lib/panchanga/limb-names';
+import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+
+interface Props {
+  profileChart: ProfileChart;
+}
+
+/** A separate component, so that its searches run only once the panel is expanded. */
+function BirthLimbs({ profileChart }: Props): ReactElement {
+  const { t } = useTranslation('panchanga');
+  const names = useAstrologyNames();
+  const { limbs, hasSunrise } = useMemo(() => resolveBirthPanchanga(profileChart), [profileChart]);
+  return (
+    <>
+      <View>
+        {limbs.map(({ limb, index }) => (
+          <ChartFactLine
+            key={limb}
+            profileChart={profileChart}
+            label={t(`limbs.${limb}`)}
+            labelTerm={LIMB_TERMS[limb]}
+            subject={t('birth.subject', { limb: t(`limbs.${limb}`) })}
+            uncertain={mapUncertain(index, (value) => getLimbName(limb, value, names))}
+          />
+        ))}
+      </View>
+      <Text variant="caption">{t(hasSunrise ? 'birth.varaRule' : 'birth.noSunrise')}</Text>
+    </>
+  );
+}
+
+export function BirthPanchangaPanel({ profileChart }: Props): ReactElement {
+  const { t } = useTranslation('panchanga');
+  return (
+    <Disclosure icon="sunny-outline" label={t('birth.title')} description={t('birth.description')}>
+      <BirthLimbs profileChart={profileChart} />
+    </Disclosure>
+  );
+}

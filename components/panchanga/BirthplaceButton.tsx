@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { getPlaceName } from '@/lib/panchanga/place-almanac';
+import type { StoredPlace } from '@/lib/places/place-input';
+import type { Zones } from '@/lib/places/use-zones';
+import { useActiveProfile } from '@/lib/profiles/use-birth-profiles';
+
+interface Props {
+  zones: Zones;
+  onSelect: (place: StoredPlace) => void;
+}
+
+/** Renders nothing without a profile, or for an imported one whose zone is unknown. */
+export function BirthplaceButton({ zones, onSelect }: Props): ReactElement | null {
+  const { t } = useTranslation('panchanga');
+  const profile = useActiveProfile().data;
+  if (!profile || !zones.findZoneId(profile.timeZoneId)) return null;
+  return (
+    <Button
+      variant="secondary"
+      icon="person-outline"
+      label={t('place.useBirthplace', { place: getPlaceName(profile) })}
+      onPress={() => onSelect(profile)}
+    />
+  );
+}

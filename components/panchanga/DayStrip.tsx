@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Band } from '@/components/timeline/BandTrack';
+import { LabeledTrack } from '@/components/timeline/LabeledTrack';
+import { TimelineAxis } from '@/components/timeline/TimelineAxis';
+import { TimelineCursor } from '@/components/timeline/TimelineCursor';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { getMiddleInstant, type Limb } from '@/lib/astrology';
+import { getLimbName, LIMBS } from '@/lib/panchanga/limb-names';
+import { getDaylightEnd, listLimbPeriods, type PlaceAlmanac } from '@/lib/panchanga/place-almanac';
+import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import { containsInstant, findSpanIndex } from '@/lib/timeline/time-span';
+
+/** Highlights the limbs that run now, or on another day the ones at sunrise. */
+export function DayStrip({ almanac, now }: { almanac: PlaceAlmanac; now: Date }): ReactElement {
+  const { t } = useTranslation('panchanga');
+  const names = useAstrologyNames();
+  const { start, end, rahuKaal, formatTime } = almanac;
+  const range = { from: start, to: end };
+  const isRunning = containsInstant(range, now);
+
+  const daylightEnd = getDaylightEnd(almanac);
+  const sunBands: Band[] = [
+    { from: start, to: daylightEnd, tone: 'daylight' },
+    { from: daylightEnd, to: end, tone: 'quiet', label: t('strip.night') },
+  ];
+  if (rahuKaal) {
+    const label = t('strip.rahuKaalMark');
+    sunBands.push({ from: rahuKaal.start, to: rahuKaal.end, tone: 'marked', label });
+  }
+
+  function renderLimbTrack(limb: Limb): ReactElement {
+    const periods = listLimbPeriods(almanac, limb);
+    const selected = periods[findSpanIndex(periods, isRunning ? now : start)];
+    return (
+      <LabeledTrack
+        key={limb}
+        title={t(`limbs.${limb}`)}
+        value={t('strip.nameUntil', {
+          name: getLimbName(limb, selected.index, names),
+          time: formatTime(selected.to),
+        })}
+        range={range}
+        bands={periods.map((period) => ({
+          ...period,
+          label: getLimbName(limb, period.index, names),
+          tone: period === selected ? 'selected' : 'quiet',
+        }))}
+      />
+    );
+  }
+
+  return (
+    <Card className="gap-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text variant="eyebrow" role="heading" aria-level={2}>
+          {t('strip.title')}
+        </Text>
+        {isRunning && <Badge tone="action" label={t('strip.now', { time: formatTime(now) })} />}
+      </View>
+      <View>
+        <View className="gap-2 pb-3">
+          {isRunning && <TimelineCursor range={range} instant={now} />}
+          <LabeledTrack
+            title={t(rahuKaal ? 'strip.daylightAndRahuKaal' : 'strip.daylight')}
+            range={range}
+            bands={sunBands}
+          />
+          {LIMBS.map(renderLimbTrack)}
+        </View>
+        <TimelineAxis
+          start={formatTime(start)}
+          middle={formatTime(getMiddleInstant(start, end))}
+          end={formatTime(end)}
+        />
+      </View>
+      <Text variant="caption" className="border-t border-border pt-2">
+        {almanac.clockDescription}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RuleNote } from '@/components/classical/RuleNote';
+import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
+import { DatedScreen } from '@/components/pickers/DatedScreen';
+import { Button } from '@/components/ui/Button';
+import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { useCurrentMinute } from '@/lib/calendar/use-current-minute';
+import { getPlaceDate, getPlaceName } from '@/lib/panchanga/place-almanac';
+import type { StoredPlace } from '@/lib/places/place-input';
+import type { Zones } from '@/lib/places/use-zones';
+import { useCalculationOptions } from '@/lib/settings/settings-store';
+
+import { AlmanacDay } from './AlmanacDay';
+
+interface Props {
+  place: StoredPlace;
+  zones: Zones;
+  onChangePlace: () => void;
+}
+
+export function PlaceAlmanacScreen({ place, zones, onChangePlace }: Props): ReactElement {
+  const { t } = useTranslation(['panchanga', 'chart']);
+  const { ayanamsa } = useCalculationOptions();
+  const now = useCurrentMinute();
+  return (
+    <DatedScreen
+      today={getPlaceDate(now, place, zones)}
+      width="page"
+      title={
+        <ScreenTitle title={t('title')} subtitle={getPlaceName(place)}>
+          <Button
+            variant="plain"
+            icon="location-outline"
+            label={t('place.change')}
+            onPress={onChangePlace}
+          />
+        </ScreenTitle>
+      }
+      footer={
+        <>
+          <RuleNote rule={t('rule', { ayanamsa: t(`chart:ayanamsas.${ayanamsa}`) })} />
+          <GlossaryLinks terms={['panchanga', 'vara', 'paksha', 'sunrise', 'rahu-kaal']} />
+        </>
+      }
+    >
+      {(date) => <AlmanacDay date={date} now={now} place={place} zones={zones} />}
+    </DatedScreen>
+  );
+}

@@ -1,0 +1,44 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { splitDate } from '@/lib/input/date-input';
+import { parseSelectableDate } from '@/lib/input/selectable-date';
+
+import { DatePartsField } from './DatePartsField';
+
+interface Props {
+  initialDate: string;
+  onSelect: (date: string) => void;
+  onClose: () => void;
+}
+
+export function DateSheet({ initialDate, onSelect, onClose }: Props): ReactElement {
+  const { t } = useTranslation('pickers');
+  const [parts, setParts] = useState(() => splitDate(initialDate));
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const result = parseSelectableDate(parts);
+
+  function submitDate(): void {
+    setIsSubmitted(true);
+    if ('error' in result) return;
+    onSelect(result.value);
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={t('dateBar.sheetTitle')}
+      onClose={onClose}
+      footer={<Button label={t('dateBar.submit')} onPress={submitDate} />}
+    >
+      <DatePartsField
+        label={t('dateBar.fieldLabel')}
+        value={parts}
+        onChange={setParts}
+        error={isSubmitted && 'error' in result ? result.error : undefined}
+      />
+    </Sheet>
+  );
+}

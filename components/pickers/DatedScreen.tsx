@@ -1,0 +1,47 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { useScreenContentStyle, type ScreenWidth } from '@/components/ui/use-screen-content-style';
+
+import { DateBar } from './DateBar';
+
+const STICKY_CHILD_INDICES = [1];
+
+interface Props {
+  /** `YYYY-MM-DD`. The screen follows it until the user selects another date. */
+  today: string;
+  width: ScreenWidth;
+  title: ReactElement;
+  tabs?: ReactNode;
+  footer: ReactNode;
+  children: (date: string) => ReactNode;
+}
+
+/** A screen under a sticky date bar. A change of date re-renders only the bar and `children`. */
+export function DatedScreen({ today, width, title, tabs, footer, children }: Props): ReactElement {
+  const contentStyle = useScreenContentStyle(width);
+  const [selectedDate, setSelectedDate] = useState<string | null>(null);
+  const date = selectedDate ?? today;
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      stickyHeaderIndices={STICKY_CHILD_INDICES}
+      contentContainerStyle={contentStyle}
+    >
+      {title}
+      <View className="bg-page py-2">
+        <DateBar
+          date={date}
+          today={today}
+          onChange={(nextDate) => setSelectedDate(nextDate === today ? null : nextDate)}
+        />
+      </View>
+      <View className="gap-3">
+        {tabs}
+        {children(date)}
+        {footer}
+      </View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { getSpanFraction, type TimeSpan } from '@/lib/timeline/time-span';
+
+interface Props {
+  range: TimeSpan;
+  instant: Date;
+}
+
+/** A vertical line across its parent. Render it before the tracks, so that it hides no label. */
+export function TimelineCursor({ range, instant }: Props): ReactElement {
+  return (
+    <View
+      className="absolute bottom-0 top-0 -ml-px w-[2px] items-center justify-end bg-action"
+      style={{ left: `${getSpanFraction(range, instant) * 100}%` }}
+    >
+      <View className="h-[8px] w-[8px] rounded-full bg-action" />
+    </View>
+  );
+}

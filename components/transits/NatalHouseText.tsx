@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { UncertainText } from '@/components/chart/UncertainText';
+import type { TextVariant } from '@/components/ui/Text';
+import { mapUncertain, type Body } from '@/lib/astrology';
+import type { ProfileChart } from '@/lib/chart/types';
+import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import { resolveTransitHouse, type HouseOrigin } from '@/lib/transits/transit-houses';
+
+interface Props {
+  profileChart: ProfileChart;
+  body: Body;
+  sign: number;
+  origin: HouseOrigin;
+  variant: TextVariant;
+  className?: string;
+}
+
+/** The natal house of a transit, with a "?" when the sign of `origin` is uncertain. */
+export function NatalHouseText({ body, sign, origin, ...props }: Props): ReactElement {
+  const { t } = useTranslation('transits');
+  const names = useAstrologyNames();
+  const house = resolveTransitHouse(props.profileChart.window, sign, origin);
+  return (
+    <UncertainText
+      {...props}
+      subject={t(`houses.${origin}.subject`, { body: names.getBodyName(body) })}
+      uncertain={mapUncertain(house, (value) =>
+        t(`houses.${origin}.label`, { position: names.getOrdinal(value) }),
+      )}
+    />
+  );
+}

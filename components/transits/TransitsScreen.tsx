@@ -1,0 +1,65 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
+import { DatedScreen } from '@/components/pickers/DatedScreen';
+import { FirstProfilePrompt } from '@/components/profiles/FirstProfilePrompt';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { useDeviceDate } from '@/lib/calendar/use-device-date';
+import type { ProfileChart } from '@/lib/chart/types';
+import { useActiveChart } from '@/lib/chart/use-profile-chart';
+import type { TermId } from '@/lib/learn/ids';
+
+import { PlanetsTab } from './planets/PlanetsTab';
+import { SadeSatiTab } from './sade-sati/SadeSatiTab';
+import { UpcomingTab } from './upcoming/UpcomingTab';
+
+const TRANSIT_TABS = ['planets', 'upcoming', 'sade-sati'] as const;
+
+const TAB_TERMS: Record<(typeof TRANSIT_TABS)[number], TermId[]> = {
+  planets: ['transit', 'natal-house', 'moon-sign', 'retrograde', 'ayanamsa', 'lunar-nodes'],
+  upcoming: ['ingress', 'station', 'retrograde', 'natal-house'],
+  'sade-sati': ['sade-sati', 'saturn', 'moon-sign', 'retrograde'],
+};
+
+export function TransitsScreen(): ReactElement {
+  const { t } = useTranslation('transits');
+  const parameters = useLocalSearchParams();
+  const today = useDeviceDate();
+  const chartQuery = useActiveChart();
+  const activeTab = TRANSIT_TABS.find((tab) => tab === parameters.tab) ?? TRANSIT_TABS[0];
+
+  function renderTab(date: string, profileChart: ProfileChart | null): ReactElement {
+    if (activeTab === 'planets') return <PlanetsTab date={date} profileChart={profileChart} />;
+    if (activeTab === 'upcoming') return <UpcomingTab date={date} profileChart={profileChart} />;
+    if (!profileChart) return <FirstProfilePrompt />;
+    return <SadeSatiTab date={date} profileChart={profileChart} />;
+  }
+
+  return (
+    <DatedScreen
+      today={today}
+      width="page"
+      title={<ScreenTitle title={t('title')} subtitle={chartQuery.data?.profile.name} />}
+      tabs={
+        <ChipGroup
+          role="tab"
+          label={t('tabs.label')}
+          options={TRANSIT_TABS.map((tab) => ({ value: tab, label: t(`tabs.${tab}`) }))}
+          value={activeTab}
+          onChange={(tab) => router.setParams({ tab })}
+        />
+      }
+      footer={<GlossaryLinks terms={TAB_TERMS[activeTab]} />}
+    >
+      {(date) => (
+        <QueryContent query={chartQuery} skeletonHeight={360}>
+          {(profileChart) => renderTab(date, profileChart)}
+        </QueryContent>
+      )}
+    </DatedScreen>
+  );
+}

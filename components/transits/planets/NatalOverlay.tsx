@@ -1,0 +1,43 @@
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChartDiagram } from '@/components/diagram/ChartDiagram';
+import { openRoute } from '@/components/navigation/open-route';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import type { ChartWindow } from '@/lib/astrology';
+import { buildNatalDiagram, type DiagramBody } from '@/lib/diagram';
+
+interface Props {
+  /** Undefined when no profile exists. */
+  window: ChartWindow | undefined;
+  transits: DiagramBody[];
+}
+
+/** The transits over the birth chart, or the reason why there is no chart to draw. */
+export const NatalOverlay = memo(function NatalOverlay({ window, transits }: Props): ReactElement {
+  const { t } = useTranslation(['transits', 'common']);
+  if (!window) {
+    return (
+      <Notice message={t('planets.needsProfile')}>
+        <Button
+          variant="secondary"
+          label={t('common:firstProfile.action')}
+          onPress={() => openRoute('/profile/new')}
+        />
+      </Notice>
+    );
+  }
+
+  const natalDiagram = buildNatalDiagram(window);
+  if (!natalDiagram) return <Notice message={t('planets.needsBirthTime')} />;
+  return (
+    <ChartDiagram
+      {...natalDiagram}
+      title={t('planets.diagramTitle')}
+      transits={transits}
+      legend="marks"
+    />
+  );
+}, isEqual);

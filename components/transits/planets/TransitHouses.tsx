@@ -1,0 +1,56 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { QueryContent } from '@/components/ui/QueryContent';
+import { Text } from '@/components/ui/Text';
+import type { Body } from '@/lib/astrology';
+import type { ProfileChart } from '@/lib/chart/types';
+import { useLazyModule } from '@/lib/query/use-lazy-module';
+import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import { listHouseOrigins, resolveTransitHouse } from '@/lib/transits/transit-houses';
+
+import { NatalHouseText } from '../NatalHouseText';
+
+interface Props {
+  profileChart: ProfileChart;
+  body: Body;
+  sign: number;
+}
+
+/** A transit's natal houses, and the editorial note for the primary one. */
+export const TransitHouses = memo(function TransitHouses(props: Props): ReactElement {
+  const { t } = useTranslation('transits');
+  const names = useAstrologyNames();
+  const notesQuery = useLazyModule(
+    'transit-notes',
+    () => import('@/lib/readings/interpretations/transit-notes'),
+  );
+  const { profileChart, body, sign } = props;
+  const origins = listHouseOrigins(profileChart.window);
+  const house = resolveTransitHouse(profileChart.window, sign, origins[0]);
+
+  function qualifyNote(note: string): string {
+    if (house.certain) return note;
+    return t('planets.conditionalNote', { position: names.getOrdinal(house.value), note });
+  }
+
+  return (
+    <View className="gap-0.5">
+      <View className="flex-row flex-wrap items-center gap-x-3">
+        {origins.map((origin, index) => (
+          <NatalHouseText
+            key={origin}
+            {...props}
+            origin={origin}
+            variant={index === 0 ? 'label' : 'muted'}
+            className={index === 0 ? 'text-accent' : undefined}
+          />
+        ))}
+      </View>
+      <QueryContent query={notesQuery} skeletonHeight={40}>
+        {({ getTransitNote }) => <Text>{qualifyNote(getTransitNote(body, house.value))}</Text>}
+      </QueryContent>
+    </View>
+  );
+});

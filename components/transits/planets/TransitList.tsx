@@ -1,0 +1,49 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SourceBadge } from '@/components/saved/SourceBadge';
+import { Text } from '@/components/ui/Text';
+import type { BodyPosition } from '@/lib/astrology';
+import type { ProfileChart } from '@/lib/chart/types';
+import { useCalculationOptions } from '@/lib/settings/settings-store';
+import { useSignStays } from '@/lib/transits/use-sign-stays';
+
+import { TransitCard } from './TransitCard';
+
+const ListHeading = memo(function ListHeading({ hasNotes }: { hasNotes: boolean }): ReactElement {
+  const { t } = useTranslation('transits');
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-2">
+      <Text variant="eyebrow" role="heading" aria-level={2}>
+        {t('planets.listTitle')}
+      </Text>
+      {hasNotes && <SourceBadge source="editorial" />}
+    </View>
+  );
+});
+
+interface Props {
+  instant: Date;
+  positions: BodyPosition[];
+  profileChart: ProfileChart | null;
+}
+
+export function TransitList({ instant, positions, profileChart }: Props): ReactElement {
+  const stays = useSignStays(instant, useCalculationOptions());
+  return (
+    <View className="gap-2">
+      <ListHeading hasNotes={profileChart !== null} />
+      <View role="list" className="gap-2">
+        {positions.map((position, index) => (
+          <TransitCard
+            key={position.body}
+            position={position}
+            stay={stays[index]}
+            profileChart={profileChart}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SignGlyph } from '@/components/glyphs/SignGlyph';
+import { BandTrack, type Band } from '@/components/timeline/BandTrack';
+import { TimelineCursor } from '@/components/timeline/TimelineCursor';
+import { Badge } from '@/components/ui/Badge';
+import { Disclosure } from '@/components/ui/Disclosure';
+import { Text } from '@/components/ui/Text';
+import { formatTextRange } from '@/lib/chart/format-range';
+import { formatDeviceTime, type DateStyle } from '@/lib/i18n/format-date';
+import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import { containsInstant, type TimeSpan } from '@/lib/timeline/time-span';
+import type { SadeSatiCycle } from '@/lib/transits/sade-sati';
+import { describeCycleAges } from '@/lib/transits/sade-sati-text';
+
+function formatSpan({ from, to }: TimeSpan, style: DateStyle): string {
+  return formatTextRange(formatDeviceTime(from, style), formatDeviceTime(to, style));
+}
+
+interface Props {
+  cycle: SadeSatiCycle;
+  lifetime: TimeSpan;
+  instant: Date;
+}
+
+export function SadeSatiCycleCard({ cycle, lifetime, instant }: Props): ReactElement {
+  const { t } = useTranslation('transits');
+  const names = useAstrologyNames();
+  const isRunning = containsInstant(cycle, instant);
+  const bands = cycle.stays.map(({ from, to, phase }): Band => ({
+    from,
+    to,
+    tone: phase === 'second' ? 'selected' : 'medium',
+    label: t(`sadeSati.phases.${phase}.shortName`),
+  }));
+  return (
+    <Disclosure
+      label={formatSpan(cycle, 'shortMonthYear')}
+      description={describeCycleAges(cycle, lifetime)}
+      isInitiallyExpanded={isRunning}
+    >
+      <View className="pb-3 pt-1.5">
+        {isRunning && <TimelineCursor range={cycle} instant={instant} />}
+        <BandTrack range={cycle} bands={bands} />
+      </View>
+      {cycle.stays.map((stay) => (
+        <View key={stay.from.getTime()} accessible className="flex-row items-center gap-3">
+          <SignGlyph sign={stay.sign} />
+          <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+            <View className="shrink">
+              <Text variant="label">
+                {t('sadeSati.stay', {
+                  phase: t(`sadeSati.phases.${stay.phase}.name`),
+                  sign: names.getSignName(stay.sign),
+                })}
+              </Text>
+              <Text variant="caption">{formatSpan(stay, 'medium')}</Text>
+            </View>
+            {stay.isReentry && <Badge label={t('sadeSati.reentry')} />}
+          </View>
+        </View>
+      ))}
+    </Disclosure>
+  );
+}

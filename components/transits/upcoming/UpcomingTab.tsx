@@ -1,0 +1,44 @@
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Text } from '@/components/ui/Text';
+import type { ProfileChart } from '@/lib/chart/types';
+import { useCalculationOptions } from '@/lib/settings/settings-store';
+import { describeMethod } from '@/lib/transits/transit-instant';
+import { getUpcomingRange } from '@/lib/transits/upcoming-events';
+
+import { EventMonths } from './EventMonths';
+
+interface Props {
+  date: string;
+  profileChart: ProfileChart | null;
+}
+
+export function UpcomingTab({ date, profileChart }: Props): ReactElement {
+  const { t } = useTranslation('transits');
+  const options = useCalculationOptions();
+  const [includesMoon, setIncludesMoon] = useState(false);
+  // The date bar paints first, and the year's list follows in an interruptible render.
+  const deferredDate = useDeferredValue(date);
+  const range = useMemo(() => getUpcomingRange(deferredDate), [deferredDate]);
+  return (
+    <View className="w-full max-w-column gap-3 self-center">
+      <Text variant="caption" className="text-center">
+        {t('upcoming.basis', { method: describeMethod(options) })}
+      </Text>
+      <RowGroup>
+        <SwitchRow
+          icon="moon-outline"
+          label={t('upcoming.includeMoon')}
+          description={t('upcoming.includeMoonDescription')}
+          value={includesMoon}
+          onChange={setIncludesMoon}
+        />
+      </RowGroup>
+      <EventMonths range={range} includesMoon={includesMoon} profileChart={profileChart} />
+    </View>
+  );
+}

@@ -1,0 +1,12 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import { useMemo, useSyncExternalStore } from 'react';
+
+import { subscribeToClock } from './use-device-date';
+
+/** The start of the current minute, refreshed each minute and on resume. */
+export function useCurrentMinute(): Date {
+  const epochMinute = useSyncExternalStore(subscribeToClock, () =>
+    Math.floor(Date.now() / millisecondsInMinute),
+  );
+  return useMemo(() => new Date(epochMinute * millisecondsInMinute), [epochMinute]);
+}

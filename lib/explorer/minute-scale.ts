@@ -1,0 +1,35 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+
+import type { BirthWindow } from '@/lib/astrology';
+
+import type { ChartElement } from './explorer-elements';
+
+/** The slider's values, in whole minutes from the start of the birth window. */
+export interface MinuteScale {
+  lastMinute: number;
+  /** The stated birth time, or noon. */
+  statedMinute: number;
+  /** The first minute of each new value of any element, ascending. */
+  changeMinutes: number[];
+}
+
+export function getMinuteInstant(window: BirthWindow, minute: number): Date {
+  return addMinutes(window.from, minute);
+}
+
+export function buildMinuteScale(window: BirthWindow, elements: ChartElement[]): MinuteScale {
+  const getMinute = (instant: Date): number =>
+    differenceInMinutes(instant, window.from, { roundingMethod: 'ceil' });
+
+  // A whole day's window ends at midnight, which belongs to the next date.
+  const lastMinute = getMinute(window.to) - (window.hasBirthTime ? 0 : 1);
+  const changeMinutes = elements
+    .flatMap(({ values }) => values.candidates.slice(1))
+    .map(({ from }) => Math.min(getMinute(from), lastMinute));
+  return {
+    lastMinute,
+    statedMinute: getMinute(window.instant),
+    changeMinutes: [...new Set(changeMinutes)].sort((left, right) => left - right),
+  };
+}

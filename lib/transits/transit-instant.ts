@@ -1,0 +1,32 @@
+import { parseISO } from 'date-fns/parseISO';
+
+import type { CalculationOptions } from '@/lib/astrology';
+import { i18n } from '@/lib/i18n/i18n';
+import { formatUtcOffset } from '@/lib/places/format-place';
+import { convertToInstant } from '@/lib/zones/local-time';
+
+const TRANSIT_TIME = '12:00';
+
+/** Noon on the device's clock on `date` (`YYYY-MM-DD`). */
+export function getTransitInstant(date: string): Date {
+  return parseISO(`${date}T${TRANSIT_TIME}`);
+}
+
+/** States the instant, the ayanamsa and the node behind the positions of `date`. */
+export function describeTransitBasis(date: string, options: CalculationOptions): string {
+  // `getTimezoneOffset` drops the seconds of a local mean time, so the offset is derived instead.
+  const clockTime = convertToInstant(`${date}T${TRANSIT_TIME}`, 0);
+  const offsetSeconds = (clockTime.getTime() - getTransitInstant(date).getTime()) / 1000;
+  return i18n.t('transits:planets.basis', {
+    time: TRANSIT_TIME,
+    offset: formatUtcOffset(offsetSeconds),
+    method: describeMethod(options),
+  });
+}
+
+export function describeMethod({ ayanamsa, node }: CalculationOptions): string {
+  return i18n.t('transits:method', {
+    ayanamsa: i18n.t(`chart:ayanamsas.${ayanamsa}`),
+    node: i18n.t(`chart:nodes.${node}`),
+  });
+}

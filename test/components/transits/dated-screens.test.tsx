@@ -1,0 +1,209 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { useSettings } from '@/lib/settings/settings-store';
+import { profiles } from '@/lib/storage/schema';
+import { buildProfile } from '@/test/support/records';
+import { renderApp } from '@/test/support/render-app';
+
+const UNKNOWN_TIME = { timeCertainty: 'unknown', birthTime: null };
+
+/** In windows.json the ascendant moves from Cancer to Leo at 04:02:34. */
+const APPROXIMATE_BIRTH = {
+  birthDate: '2023-09-15',
+  birthTime: '04:39',
+  timeCertainty: 'approximate',
+  timeToleranceMin: 60,
+};
+
+/** By default on 2027-03-02, when the Sun is in Aquarius and Mars, Mercury and Jupiter are retrograde. */
+function renderScreen(url, { profile = {}, settings = {}, now = new Date(2027, 2, 2, 9) } = {}) {
+  jest.useFakeTimers({ now });
+  return renderApp(url, { records: { profile: profile ? [buildProfile(profile)] : [] }, settings });
+}
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function expectText(text) {
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+}
+
+describe('Transits', () => {
+  test('a planet shows its houses from the ascendant and the Moon', async () => {
+    await renderScreen('/transits');
+    await expectText('Sun in Aquarius');
+    await expectText('9th house');
+    await expectText('1st from the Moon');
+  });
+
+  test('transits are drawn over the birth chart', async () => {
+    await renderScreen('/transits');
+    expect(
+      await screen.findByLabelText('9th house, Aquarius: Moon, transiting Sun'),
+    ).toBeOnTheScreen();
+  });
+
+  test('a planet shows when it leaves its sign', async () => {
+    await renderScreen('/transits');
+    await expectText(/^1[45] Mar 2027, /);
+  });
+
+  test('with no profile it shows signs alone', async () => {
+    await renderScreen('/transits', { profile: null });
+    await expectText('Saturn in Pisces');
+    expect(screen.queryByText(/^\d+\w\w (house|from the Moon)$/)).toBeNull();
+  });
+
+  test('with no birth time it counts only from the Moon', async () => {
+    await renderScreen('/transits', { profile: UNKNOWN_TIME });
+    await expectText('1st from the Moon');
+    expect(screen.queryByText(/^\d+\w\w house$/)).toBeNull();
+    expect(screen.queryByTestId('chart-diagram')).toBeNull();
+  });
+
+  test('an uncertain ascendant gives each house a "?" with its candidates', async () => {
+    await renderScreen('/transits', { profile: APPROXIMATE_BIRTH });
+    fireEvent.press(
+      await screen.findByLabelText('7th house. House of transiting Sun is uncertain'),
+    );
+    await expectText('until 04:02');
+  });
+
+  test('it names the ayanamsa and node in use', async () => {
+    await renderScreen('/transits', {
+      profile: null,
+      settings: { ayanamsa: 'raman', node: 'true' },
+    });
+    await expectText(/^At 12:00 local time .* Raman · True node$/);
+  });
+
+  test('Today returns from another date', async () => {
+    await renderScreen('/transits', { profile: null });
+    await pressButton('Next day');
+    await expectText('3 Mar 2027');
+    await pressButton('Today');
+    await expectText('2 Mar 2027');
+  });
+
+  test('Coming up lists the Moon only when asked to', async () => {
+    await renderScreen('/transits?tab=upcoming');
+    await expectText('Sun enters Pisces');
+    expect(screen.queryByText(/^Moon enters/)).toBeNull();
+
+    fireEvent(screen.getByLabelText('Include the Moon'), 'valueChange', true);
+    expect(await screen.findAllByText('Moon enters Aries')).not.toHaveLength(0);
+  });
+
+  test('Sade Sati shows the running phase and its re-entries', async () => {
+    await renderScreen('/transits?tab=sade-sati');
+    await expectText('In the third phase on this date');
+    expect(screen.getAllByText('Re-entry')).toHaveLength(3);
+  });
+
+  test('Sade Sati shows a timeline for each possible Moon sign', async () => {
+    const profile = { ...UNKNOWN_TIME, birthDate: '2027-02-16' };
+    await renderScreen('/transits?tab=sade-sati', { profile });
+    await expectText('If the birth Moon is in Taurus');
+    await expectText('If the birth Moon is in Gemini');
+  });
+});
+
+describe('the birth-time explorer', () => {
+  async function dragSlider(value) {
+    await screen.findByLabelText('Birth time');
+    fireEvent(screen.UNSAFE_getByType('RNCSlider'), 'change', { nativeEvent: { value } });
+  }
+
+  test('the diagram follows the thumb', async () => {
+    await renderScreen('/explorer', { profile: APPROXIMATE_BIRTH });
+    await dragSlider(23);
+    expect(screen.getByLabelText(/^1st house, Cancer/)).toBeOnTheScreen();
+    await dragSlider(24);
+    expect(screen.getByLabelText(/^1st house, Leo/)).toBeOnTheScreen();
+  });
+
+  test('a screen reader steps the slider by a minute', async () => {
+    await renderScreen('/explorer', { profile: APPROXIMATE_BIRTH });
+    const slider = await screen.findByRole('adjustable', { name: 'Birth time' });
+    fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+    expect(slider).toHaveAccessibilityValue({ text: /^04:38, 1 min earlier/ });
+  });
+
+  test('it never changes the profile', async () => {
+    const { store } = await renderScreen('/explorer', { profile: APPROXIMATE_BIRTH });
+    await dragSlider(0);
+    await expectText(/^60 min earlier/);
+    const rows = await store.read((database) => database.select().from(profiles));
+    expect(rows).toMatchObject([APPROXIMATE_BIRTH]);
+  });
+
+  test('an unknown time covers the day without a diagram', async () => {
+    await renderScreen('/explorer', { profile: UNKNOWN_TIME });
+    await dragSlider(1439);
+    await expectText('23:59');
+    expect(screen.getByRole('button', { name: 'One minute later' })).toBeDisabled();
+    expect(screen.queryByTestId('chart-diagram')).toBeNull();
+  });
+
+  test('an exact time has nothing to explore', async () => {
+    await renderScreen('/explorer');
+    await expectText('This birth time is exact');
+  });
+});
+
+describe('Panchanga', () => {
+  const TROMSO = {
+    placeLabel: 'Tromsø',
+    latitude: 69.65,
+    longitude: 18.96,
+    timeZoneId: 'Europe/Oslo',
+  };
+  const DELHI = {
+    placeLabel: 'Delhi',
+    latitude: 28.61,
+    longitude: 77.21,
+    timeZoneId: 'Asia/Kolkata',
+  };
+
+  test('the birthplace is used only when chosen', async () => {
+    await renderScreen('/panchanga');
+    await expectText('Use the birthplace (Delhi)');
+    expect(useSettings.getState().panchangaPlace).toBeNull();
+
+    await pressButton('Use the birthplace (Delhi)');
+    await expectText('Through the day');
+    expect(useSettings.getState().panchangaPlace).toEqual(DELHI);
+  });
+
+  test('it shows the reference day on the place’s clock', async () => {
+    const now = new Date('2029-10-10T06:00Z');
+    await renderScreen('/panchanga', { now, settings: { panchangaPlace: DELHI } });
+    await expectText('17:56');
+    await expectText('Shukla Tritiya until 13:41');
+  });
+
+  test('before sunrise it says that the previous vara still runs', async () => {
+    const now = new Date('2024-03-05T03:00+05:30');
+    await renderScreen('/panchanga', { now, settings: { panchangaPlace: DELHI } });
+    await expectText(/it is still Somavara \(Monday\)/);
+  });
+
+  test.each([
+    ['day', '2029-06-18T10:00Z'],
+    ['night', '2012-12-15T10:00Z'],
+  ])('polar %s says that there is no sunrise', async (season, instant) => {
+    await renderScreen('/panchanga', {
+      now: new Date(instant),
+      settings: { panchangaPlace: TROMSO },
+    });
+    await expectText(new RegExp(`no sunrise .* polar ${season}`));
+  });
+});
+
+test('Details shows the birth’s panchanga', async () => {
+  const profile = { birthDate: '2024-03-05', birthTime: '03:00' };
+  await renderScreen('/chart?tab=details', { profile });
+  fireEvent.press(await screen.findByText('Panchanga at birth'));
+  await expectText('Somavara (Monday)');
+});
