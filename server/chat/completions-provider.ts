@@ -76,12 +76,13 @@ export function createConfiguredProvider(config: ChatConfig): ChatProvider | nul
         [config.AI_MAX_TOKENS_FIELD]: config.AI_MAX_OUTPUT_TOKENS,
       });
       // A redirect would send the user's text to a host that the operator did not configure.
+      // With `redirect: 'error'`, Node 20 ignores `signal` after a garbage collection.
       const response = await fetch(url, {
         method: 'POST',
         headers,
         body,
         signal,
-        redirect: 'error',
+        redirect: 'manual',
       });
       const result = await readEventStream(getEventStream(response), (event) =>
         handleChunk(event.data, onText),

@@ -54,6 +54,7 @@ export const PROVIDER_SCRIPTS = {
   disconnect: (response) => response.write(PARTIAL_CHUNKS, () => response.destroy()),
   html: (response) =>
     response.writeHead(200, { 'content-type': 'text/html' }).end('<h1>Raw provider error</h1>'),
+  redirect: (response) => response.writeHead(307, { location: response.req.url }).end(),
   'http-401': (response) => sendHttpError(response, 401),
   'http-429': (response) => sendHttpError(response, 429),
   'http-500': (response) => sendHttpError(response, 500),

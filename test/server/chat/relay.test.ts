@@ -150,6 +150,7 @@ describe('provider behaviours', () => {
     ['invalid-json', 'provider_error'],
     ['disconnect', 'provider_error'],
     ['html', 'provider_error'],
+    ['redirect', 'provider_error'],
     ['http-401', 'provider_error'],
     ['http-429', 'provider_busy'],
     ['http-500', 'provider_error'],

@@ -1,0 +1,48 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
+
+import { chatConfigSchema } from '@/server/chat/chat-config';
+import { createConfiguredProvider } from '@/server/chat/completions-provider';
+import { listProviderRequests, startProviderMock } from '@/test/support/provider-mock';
+
+let mock;
+beforeAll(async () => void (mock = await startProviderMock()));
+afterAll(() => mock.close());
+
+function streamReply(content, options, environment = {}) {
+  const config = chatConfigSchema.parse({ ...mock.environment, ...environment });
+  return createConfiguredProvider(config).streamReply([{ role: 'user', content }], options);
+}
+
+test('without a key, no Authorization header is sent', async () => {
+  await streamReply('No key', { onText: () => {} }, { AI_API_KEY: undefined });
+
+  const [{ headers }] = await listProviderRequests(mock.baseUrl, 'No key');
+  expect(headers).not.toHaveProperty('authorization');
+});
+
+test('AI_MAX_TOKENS_FIELD names the output limit', async () => {
+  await streamReply(
+    'Field',
+    { onText: () => {} },
+    { AI_MAX_TOKENS_FIELD: 'max_completion_tokens' },
+  );
+
+  const [{ body }] = await listProviderRequests(mock.baseUrl, 'Field');
+  expect(Object.keys(body)).toEqual(['model', 'messages', 'stream', 'max_completion_tokens']);
+});
+
+test('aborting still ends the stream after a garbage collection', async () => {
+  setFlagsFromString('--expose-gc');
+  const collectGarbage = runInNewContext('gc');
+  const controller = new AbortController();
+  const onText = jest.fn();
+  const reply = streamReply('[stall]', { signal: controller.signal, onText });
+  while (onText.mock.calls.length === 0) await sleep(10);
+
+  collectGarbage();
+  controller.abort();
+
+  await expect(reply).rejects.toMatchObject({ name: 'AbortError' });
+});
