@@ -1,14 +1,13 @@
 import isEqual from 'fast-deep-equal';
 
 import type { Mutation, ServerRecord } from './sync';
+import { isDerivedFrom, resolveVector } from './version-vector';
 
 /** A record with the bookkeeping that a backend keeps beside it. */
 export interface StoredRecord {
   record: ServerRecord;
   /** Position in the pull order. It exceeds `record.revision` only for a re-uploaded copy. */
   sequence: number;
-  /** The newest revision from before the last restore that this version derives from. */
-  inheritedRevision: number;
   /** The most recent accepted mutations, oldest first. */
   mutationLog: { mutationId: string; revision: number }[];
 }
@@ -26,42 +25,37 @@ function findLoggedRevision(stored: StoredRecord, mutationId: string): number | 
   return stored.mutationLog.find((entry) => entry.mutationId === mutationId)?.revision;
 }
 
-/** The base revision that the device would have sent if no reply had been lost. */
-function getEffectiveBase(stored: StoredRecord, mutation: Mutation): number {
-  const ownRevisions = (mutation.unconfirmedMutationIds ?? []).map(
-    (mutationId) => findLoggedRevision(stored, mutationId) ?? 0,
+/** Also true when the device wrote the stored version itself and the reply was lost. */
+function isBasedOnStoredRevision(stored: StoredRecord, mutation: Mutation): boolean {
+  const ownRevisions = (mutation.unconfirmedMutationIds ?? []).map((mutationId) =>
+    findLoggedRevision(stored, mutationId),
   );
-  return Math.max(mutation.baseRevision, ...ownRevisions);
+  return [mutation.baseRevision, ...ownRevisions].includes(stored.record.revision);
 }
 
-/** A record's history is linear within an epoch, and can fork only at a restore. */
-function isDerivedFrom(stored: StoredRecord, olderRevision: number, epoch: number): boolean {
-  const spansRestore = olderRevision <= epoch && stored.record.revision > epoch;
-  return !spansRestore || olderRevision <= stored.inheritedRevision;
-}
-
-export function decideMutation(
-  stored: StoredRecord | undefined,
-  mutation: Mutation,
-  epoch: number,
-): Decision {
+export function decideMutation(stored: StoredRecord | undefined, mutation: Mutation): Decision {
   const isReupload = mutation.syncState === 'synced' && mutation.baseRevision > 0;
-  if (isReupload && mutation.baseRevision > (stored?.record.revision ?? 0)) {
-    return { action: 'reinstate' };
-  }
-  if (!stored) return { action: 'write' };
+  if (!stored) return { action: isReupload ? 'reinstate' : 'write' };
 
-  const { revision, content } = stored.record;
-  if (isEqual(content, mutation.content)) return { action: 'acknowledge', revision, stored };
+  const { revision, versionVector, content } = stored.record;
+  const storedVector = resolveVector(versionVector, revision);
+  const baseVector = resolveVector(mutation.baseVector, mutation.baseRevision);
+  const storedIncludesBase = isDerivedFrom(storedVector, baseVector);
+  const baseIncludesStored = isDerivedFrom(baseVector, storedVector);
+  if (isReupload && baseIncludesStored && !storedIncludesBase) return { action: 'reinstate' };
+
+  if (isEqual(content, mutation.content)) {
+    // Writing equal content joins two histories that a restore has separated.
+    return storedIncludesBase ? { action: 'acknowledge', revision, stored } : { action: 'write' };
+  }
 
   if (isReupload) {
-    if (isDerivedFrom(stored, mutation.baseRevision, epoch)) {
+    if (storedIncludesBase)
       return { action: 'acknowledge', revision: mutation.baseRevision, stored };
-    }
   } else {
     const loggedRevision = findLoggedRevision(stored, mutation.mutationId);
     if (loggedRevision) return { action: 'acknowledge', revision: loggedRevision, stored };
-    if (getEffectiveBase(stored, mutation) >= revision) return { action: 'write' };
+    if (baseIncludesStored || isBasedOnStoredRevision(stored, mutation)) return { action: 'write' };
   }
 
   const involvesDeletion = content === null || mutation.content === null;

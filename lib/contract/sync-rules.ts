@@ -13,6 +13,7 @@ import {
 } from './sync';
 import type { SyncPosition } from './sync-cursor';
 import { decideMutation, type StoredRecord } from './sync-decision';
+import { mergeVectors, resolveVector, type VersionVector } from './version-vector';
 
 export interface AccountState extends SyncPosition {
   recordCount: number;
@@ -53,10 +54,23 @@ function appendToLog(
   return [...log, ...newEntries].slice(-MAX_MUTATION_IDS);
 }
 
+function buildNextVector(
+  { epoch, counter }: SyncPosition,
+  mutation: Mutation,
+  previous: StoredRecord | undefined,
+): VersionVector | undefined {
+  if (epoch === 0) return undefined;
+  return mergeVectors(
+    resolveVector(mutation.baseVector, mutation.baseRevision),
+    previous ? resolveVector(previous.record.versionVector, previous.record.revision) : {},
+    { [epoch]: counter },
+  );
+}
+
 function applyMutation(account: AccountState, mutation: Mutation): MutationResult {
   const key = getRecordKey(mutation);
   const previous = account.records.get(key);
-  const decision = decideMutation(previous, mutation, account.epoch);
+  const decision = decideMutation(previous, mutation);
 
   if (decision.action === 'conflict') return { status: 'conflict', latest: decision.stored.record };
 
@@ -64,8 +78,10 @@ function applyMutation(account: AccountState, mutation: Mutation): MutationResul
     const { stored, revision } = decision;
     const mutationLog = appendToLog(stored.mutationLog, mutation, revision);
     account.records.set(key, { ...stored, mutationLog });
-    const isCurrent = isEqual(stored.record.content, mutation.content);
-    return { status: 'applied', revision, latest: isCurrent ? null : stored.record };
+    const { content, versionVector } = stored.record;
+    return isEqual(content, mutation.content)
+      ? { status: 'applied', revision, versionVector, latest: null }
+      : { status: 'applied', revision, latest: stored.record };
   }
 
   if (!previous) {
@@ -76,21 +92,18 @@ function applyMutation(account: AccountState, mutation: Mutation): MutationResul
     account.recordCount += 1;
   }
 
-  const { kind, id, content, baseRevision } = mutation;
+  const { kind, id, content, baseRevision, baseVector } = mutation;
   account.counter = Math.max(account.counter, account.epoch, baseRevision) + 1;
-  const revision = decision.action === 'reinstate' ? baseRevision : account.counter;
-  const ancestors = [
-    baseRevision,
-    previous?.record.revision ?? 0,
-    previous?.inheritedRevision ?? 0,
-  ];
+  const version =
+    decision.action === 'reinstate'
+      ? { revision: baseRevision, versionVector: baseVector }
+      : { revision: account.counter, versionVector: buildNextVector(account, mutation, previous) };
   account.records.set(key, {
-    record: { kind, id, revision, content } as ServerRecord,
+    record: { kind, id, ...version, content } as ServerRecord,
     sequence: account.counter,
-    inheritedRevision: Math.max(0, ...ancestors.filter((ancestor) => ancestor <= account.epoch)),
-    mutationLog: appendToLog(previous?.mutationLog ?? [], mutation, revision),
+    mutationLog: appendToLog(previous?.mutationLog ?? [], mutation, version.revision),
   });
-  return { status: 'applied', revision, latest: null };
+  return { status: 'applied', ...version, latest: null };
 }
 
 /** Applies a batch in order to a copy of `before`. Records that did not change keep their identity. */

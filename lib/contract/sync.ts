@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { MAX_BATCH_SIZE, MAX_MUTATION_IDS, MAX_PAGE_SIZE } from './limits';
 import { conversationSchema, messageSchema, profileSchema, savedItemSchema } from './records';
+import { versionVectorSchema } from './version-vector';
 
 export const SYNC_COLLECTIONS = ['profiles', 'conversations', 'saved'] as const;
 export type SyncCollection = (typeof SYNC_COLLECTIONS)[number];
@@ -30,7 +31,9 @@ const envelopeSchema = z.discriminatedUnion('kind', [
 // Half of the safe integer range, so that a counter raised to this value can still be incremented.
 const MAX_BASE_REVISION = 2 ** 52;
 
-export const serverRecordSchema = z.object({ id: z.uuid(), revision: z.int() }).and(envelopeSchema);
+export const serverRecordSchema = z
+  .object({ id: z.uuid(), revision: z.int(), versionVector: versionVectorSchema.optional() })
+  .and(envelopeSchema);
 export type ServerRecord = z.infer<typeof serverRecordSchema>;
 
 export const mutationSchema = z
@@ -40,6 +43,8 @@ export const mutationSchema = z
     syncState: z.enum(['local', 'pending', 'deleted', 'synced']),
     /** The server revision that this version derives from; 0 for a new record. */
     baseRevision: z.int().min(0).max(MAX_BASE_REVISION),
+    /** The `versionVector` that came with that revision, if any. */
+    baseVector: versionVectorSchema.optional(),
     mutationId: z.uuid(),
     /** Earlier mutations of this record that the device sent without receiving a result. */
     unconfirmedMutationIds: z.array(z.uuid()).max(MAX_MUTATION_IDS).optional(),
@@ -60,6 +65,7 @@ export const mutationResultSchema = z.discriminatedUnion('status', [
   z.object({
     status: z.literal('applied'),
     revision: z.int(),
+    versionVector: versionVectorSchema.optional(),
     /** The server's copy, when it has changed again since `revision`. */
     latest: serverRecordSchema.nullable(),
   }),

@@ -65,7 +65,6 @@ export const syncRecords = pgTable(
     key: text().notNull(),
     collection: text().notNull(),
     sequence: bigint({ mode: 'number' }).notNull(),
-    inheritedRevision: bigint({ mode: 'number' }).notNull(),
     mutationLog: json().notNull(),
     /** Text, because jsonb rejects NUL and unpaired surrogates. */
     recordJson: text().notNull(),

@@ -19,18 +19,17 @@ const LOCK_ACCOUNT = `
   SELECT sync_epoch, sync_counter, record_count FROM users WHERE id = $1 FOR NO KEY UPDATE`;
 
 const SELECT_RECORDS = `
-  SELECT key, sequence, inherited_revision, mutation_log, record_json
+  SELECT key, sequence, mutation_log, record_json
   FROM sync_records WHERE user_id = $1 AND key = ANY($2)`;
 
 const SAVE_CHANGES = `
   WITH account AS (UPDATE users SET sync_counter = $3, record_count = $4 WHERE id = $1)
   INSERT INTO sync_records
-    (user_id, collection, key, sequence, inherited_revision, mutation_log, record_json)
-  SELECT $1, $2, key, sequence, inherited_revision, mutation_log, record_json
+    (user_id, collection, key, sequence, mutation_log, record_json)
+  SELECT $1, $2, key, sequence, mutation_log, record_json
   FROM json_populate_recordset(NULL::sync_records, $5)
   ON CONFLICT (user_id, key) DO UPDATE SET
     sequence = excluded.sequence,
-    inherited_revision = excluded.inherited_revision,
     mutation_log = excluded.mutation_log,
     record_json = excluded.record_json`;
 
@@ -50,7 +49,6 @@ async function lockAccountState(
     {
       record: JSON.parse(row.record_json),
       sequence: Number(row.sequence),
-      inheritedRevision: Number(row.inherited_revision),
       mutationLog: row.mutation_log,
     },
   ]);
@@ -68,7 +66,6 @@ function listChangedRows(before: AccountState, after: AccountState): object[] {
     .map(([key, stored]) => ({
       key,
       sequence: stored.sequence,
-      inherited_revision: stored.inheritedRevision,
       mutation_log: stored.mutationLog,
       record_json: JSON.stringify(stored.record),
     }));

@@ -138,6 +138,33 @@ describe('after a restore that lost revisions 2 and above', () => {
   });
 });
 
+describe('after two restores from the same backup', () => {
+  let lostVersion;
+
+  beforeEach(() => {
+    const backup = account;
+    account = { ...backup, epoch: 1000, counter: 1000 };
+    const { revision, versionVector } = pushMutation(buildRename('Between restores', 1));
+    lostVersion = { ...buildReupload('Between restores', revision), baseVector: versionVector };
+    account = { ...backup, epoch: 2000, counter: 2000 };
+  });
+
+  test('an edit made between them replaces the version that it derives from', () => {
+    expect(pushMutation(lostVersion).status).toBe('applied');
+    expect(getStoredName()).toBe('Between restores');
+  });
+
+  test('an edit made between them does not replace an older edit that it never saw', () => {
+    pushMutation(buildReupload('Before both', 2));
+    expect(pushMutation(lostVersion).status).toBe('conflict');
+  });
+
+  test('an edit from before both is not discarded for a newer one that never saw it', () => {
+    pushMutation(lostVersion);
+    expect(pushMutation(buildReupload('Before both', 2)).status).toBe('conflict');
+  });
+});
+
 test.each([
   ['a kind from another collection', 'saved', buildEdit(profile)],
   ['content with another id', 'profiles', buildEdit(profile, { id: buildProfile().id })],
