@@ -24,6 +24,7 @@ export async function registerWebApp(app: FastifyInstance, directory: string): P
 
   await app.register(fastifyStatic, {
     root,
+    preCompressed: true,
     cacheControl: false,
     setHeaders: (reply, filePath) => reply.header('Cache-Control', getCacheControl(filePath)),
   });
