@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { BackgroundSync } from '@/components/account/BackgroundSync';
 import { RootNavigator } from '@/components/navigation/RootNavigator';
 import { QueryProvider } from '@/components/startup/QueryProvider';
 import { StartupGate } from '@/components/startup/StartupGate';
@@ -17,6 +18,7 @@ export default function AppLayout(): ReactElement {
           <ThemeScope>
             <RootNavigator />
             <ToastHost />
+            <BackgroundSync />
           </ThemeScope>
         </StartupGate>
       </QueryProvider>

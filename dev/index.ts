@@ -4,9 +4,14 @@ import { registerApp } from '@/register-app';
 
 import { PlaceholderAdSlot } from './ads/PlaceholderAdSlot';
 import { getDevServerUrl } from './dev-server-url';
+import { createStandInServices } from './stand-in-services';
+
+const remoteServices = process.env.EXPO_PUBLIC_STAND_IN
+  ? createStandInServices()
+  : createRemoteServices(getDevServerUrl());
 
 registerApp({
   ...createDeviceServices(),
   AdSlot: PlaceholderAdSlot,
-  ...createRemoteServices(getDevServerUrl()),
+  ...remoteServices,
 });

@@ -6,6 +6,8 @@ import qrCode from 'qrcode-terminal';
 
 import { waitForShutdownSignal } from '@/server/run-command';
 
+export const PREFERRED_METRO_PORT = 8081;
+
 // With these, Expo CLI needs no network. The caller's environment can override each.
 const EXPO_DEFAULTS = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 

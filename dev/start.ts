@@ -2,10 +2,9 @@ import { runCommand } from '@/server/run-command';
 import type { RunningServer } from '@/server/start-server';
 
 import { findFreePort } from './find-free-port';
-import { runExpo } from './run-expo';
+import { PREFERRED_METRO_PORT, runExpo } from './run-expo';
 import { startDevServer } from './start-dev-server';
 
-const PREFERRED_METRO_PORT = 8081;
 const PREFERRED_SERVER_PORT = 3000;
 
 async function startServerOrWarn(port: number, metroPort: number): Promise<RunningServer | null> {

@@ -14,6 +14,7 @@ export function createHttpBackend(serverUrl: string | null): Backend {
   }
 
   return {
+    isConfigured: serverUrl !== null,
     signUp: (data) => callApi(attemptSchema, { method: 'POST', url: '/auth/signup', data }),
     verifySignUp: (data) => callApi(sessionSchema, { method: 'POST', url: '/auth/verify', data }),
     resendCode: (data) => callApi(emptyReplySchema, { method: 'POST', url: '/auth/resend', data }),

@@ -39,8 +39,14 @@ export class BackendError extends Error {
   }
 }
 
+export function isUnauthorizedError(error: unknown): boolean {
+  return error instanceof BackendError && error.kind === 'unauthorized';
+}
+
 /** The app's server, apart from chat. Every method rejects with a BackendError. */
 export interface Backend {
+  /** False in a build without a server address. */
+  isConfigured: boolean;
   signUp(request: SignUpRequest): Promise<Attempt>;
   verifySignUp(request: VerifyRequest): Promise<Session>;
   /** Replaces the code of a sign-up or reset attempt. */

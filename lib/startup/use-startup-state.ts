@@ -1,7 +1,7 @@
 import { getLocales } from 'expo-localization';
 import { useEffect, useState } from 'react';
 
-import { useSession } from '@/lib/account/session-store';
+import { restoreSession } from '@/lib/account/session';
 import { restoreChat } from '@/lib/chat/restore-chat';
 import { i18n } from '@/lib/i18n/i18n';
 import { useServices } from '@/lib/services/services-context';
@@ -11,14 +11,14 @@ type StartupState = { status: 'pending' | 'ready' } | { status: 'failed'; error:
 
 /** Opens the database and restores the persisted stores. */
 export function useStartupState(): StartupState {
-  const { store } = useServices();
+  const { store, tokenStorage } = useServices();
   const [state, setState] = useState<StartupState>({ status: 'pending' });
 
   useEffect(() => {
     Promise.all([
       store.open(),
       useSettings.persist.rehydrate(),
-      useSession.persist.rehydrate(),
+      restoreSession(tokenStorage),
       i18n.changeLanguage(getLocales()[0].languageTag),
     ])
       .then(() => restoreChat(store))
@@ -26,7 +26,7 @@ export function useStartupState(): StartupState {
         () => setState({ status: 'ready' }),
         (error: Error) => setState({ status: 'failed', error }),
       );
-  }, [store]);
+  }, [store, tokenStorage]);
 
   return state;
 }

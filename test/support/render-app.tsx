@@ -1,6 +1,6 @@
 import { renderRouter } from 'expo-router/testing-library';
 
-import { useSession } from '@/lib/account/session-store';
+import { SIGNED_OUT_SESSION, useSession } from '@/lib/account/session-store';
 import { ServicesContext } from '@/lib/services/services-context';
 import { INITIAL_SETTINGS } from '@/lib/settings/settings-schema';
 import { useSettings } from '@/lib/settings/settings-store';
@@ -24,7 +24,8 @@ export async function renderApp(
     }
   });
   await useSettings.setState({ ...INITIAL_SETTINGS, hasOnboarded: true, ...settings });
-  await useSession.setState({ user });
+  await useSession.setState({ ...SIGNED_OUT_SESSION, user });
+  if (user && !overrides.tokenStorage) await services.tokenStorage.setToken('test-token');
   dismissToast();
 
   renderRouter('./app', {

@@ -20,7 +20,6 @@ const METHOD_NAMES = [
 /** A backend whose methods all reject as unreachable, except those in `overrides`. */
 export function createTestBackend(overrides = {}) {
   const rejectRequest = () => Promise.reject(new BackendError('unreachable'));
-  return Object.fromEntries(
-    METHOD_NAMES.map((name) => [name, jest.fn(overrides[name] ?? rejectRequest)]),
-  );
+  const methods = METHOD_NAMES.map((name) => [name, jest.fn(overrides[name] ?? rejectRequest)]);
+  return { isConfigured: true, ...Object.fromEntries(methods) };
 }

@@ -1,0 +1,1 @@
+export { AccountOverviewScreen as default } from '@/components/account/AccountOverviewScreen';

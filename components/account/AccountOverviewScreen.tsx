@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DetailFrame } from '@/components/navigation/DetailFrame';
+import { navigateBack } from '@/components/navigation/open-route';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { useSession } from '@/lib/account/session-store';
+import { useServices } from '@/lib/services/services-context';
+
+import { SignedInPanel } from './SignedInPanel';
+import { SignedOutPanel } from './SignedOutPanel';
+
+/** Keeps the submit button under the focused field above the keyboard. */
+const KEYBOARD_CLEARANCE = 120;
+
+function AccountContent(): ReactElement {
+  const { t } = useTranslation('account');
+  const { backend } = useServices();
+  const user = useSession((session) => session.user);
+  if (user) return <SignedInPanel user={user} />;
+  if (backend.isConfigured) return <SignedOutPanel />;
+  return (
+    <EmptyState
+      icon="cloud-offline-outline"
+      title={t('unconfigured.title')}
+      message={t('unconfigured.message')}
+      action={{ label: t('unconfigured.action'), onPress: navigateBack }}
+    />
+  );
+}
+
+export function AccountOverviewScreen(): ReactElement {
+  const { t } = useTranslation('account');
+  return (
+    <DetailFrame title={t('title')}>
+      <Screen keyboardClearance={KEYBOARD_CLEARANCE}>
+        <AccountContent />
+      </Screen>
+    </DetailFrame>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { describeRecordCounts } from '@/lib/account/account-text';
+import { setUploadOffer } from '@/lib/account/session-store';
+import type { RecordCounts } from '@/lib/sync/record-counts';
+
+export function GuestRecordsRow({ counts }: { counts: RecordCounts }): ReactElement {
+  const { t } = useTranslation('account');
+  return (
+    <RowGroup>
+      <ListRow
+        icon="phone-portrait-outline"
+        label={t('upload.row')}
+        description={t('upload.rowDescription', { records: describeRecordCounts(counts) })}
+        onPress={() => setUploadOffer(true)}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,57 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ProfileAvatar } from '@/components/profiles/ProfileAvatar';
+import { Card } from '@/components/ui/Card';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { Text } from '@/components/ui/Text';
+import { useSession } from '@/lib/account/session-store';
+import { useSyncSummary } from '@/lib/account/use-sync-summary';
+import type { User } from '@/lib/contract/auth';
+import { formatDeviceTime } from '@/lib/i18n/format-date';
+
+import { AccountActions } from './AccountActions';
+import { ConflictNotices } from './ConflictNotices';
+import { GuestRecordsRow } from './GuestRecordsRow';
+import { OnboardingExit } from './OnboardingExit';
+import { UploadSheet } from './sheets/UploadSheet';
+import { SyncCard } from './SyncCard';
+
+export function SignedInPanel({ user }: { user: User }): ReactElement {
+  const { t } = useTranslation('account');
+  const { from } = useLocalSearchParams<{ from?: string }>();
+  const shouldOfferUpload = useSession((session) => session.shouldOfferUpload);
+  const summaryQuery = useSyncSummary(user.uid);
+  const hasGuestRecords = Boolean(summaryQuery.data?.guestCounts.length);
+  const isAskingAboutUpload = shouldOfferUpload && hasGuestRecords;
+
+  return (
+    <>
+      <Card className="flex-row items-center">
+        <ProfileAvatar name={user.email} />
+        <View className="flex-1">
+          <Text variant="subheading">{user.email}</Text>
+          <Text variant="caption">
+            {t('createdOn', { date: formatDeviceTime(new Date(user.createdAt), 'long') })}
+          </Text>
+        </View>
+      </Card>
+      <QueryContent query={summaryQuery}>
+        {(summary) => (
+          <>
+            <SyncCard summary={summary} />
+            {summary.conflicts.length > 0 && (
+              <ConflictNotices userId={user.uid} conflicts={summary.conflicts} />
+            )}
+            {hasGuestRecords && <GuestRecordsRow counts={summary.guestCounts} />}
+            {isAskingAboutUpload && <UploadSheet user={user} counts={summary.guestCounts} />}
+            {from === 'onboarding' && !isAskingAboutUpload && <OnboardingExit />}
+          </>
+        )}
+      </QueryContent>
+      <AccountActions user={user} pendingCounts={summaryQuery.data?.pendingCounts ?? []} />
+    </>
+  );
+}

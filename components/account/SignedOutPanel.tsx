@@ -1,0 +1,29 @@
+import { useState, type ReactElement } from 'react';
+
+import { useSession } from '@/lib/account/session-store';
+
+import type { AuthStep } from './forms/auth-step';
+import { ResetCodeForm } from './forms/ResetCodeForm';
+import { ResetRequestForm } from './forms/ResetRequestForm';
+import { SignInForm } from './forms/SignInForm';
+import { SignUpCodeForm } from './forms/SignUpCodeForm';
+import { SignUpForm } from './forms/SignUpForm';
+
+export function SignedOutPanel(): ReactElement {
+  const expiredEmail = useSession((session) => session.expiredEmail);
+  const [step, setStep] = useState<AuthStep>({ name: 'signIn', email: expiredEmail ?? '' });
+  const stepProps = { email: step.email, onStepChange: setStep };
+
+  switch (step.name) {
+    case 'signIn':
+      return <SignInForm {...stepProps} hasSessionExpired={expiredEmail !== null} />;
+    case 'signUp':
+      return <SignUpForm {...stepProps} />;
+    case 'signUpCode':
+      return <SignUpCodeForm {...stepProps} attemptId={step.attemptId} />;
+    case 'resetRequest':
+      return <ResetRequestForm {...stepProps} />;
+    case 'resetCode':
+      return <ResetCodeForm {...stepProps} attemptId={step.attemptId} />;
+  }
+}

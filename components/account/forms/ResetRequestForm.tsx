@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { useAccountForm } from '@/lib/account/use-account-form';
+import { resetRequestSchema } from '@/lib/contract/auth';
+import { useServices } from '@/lib/services/services-context';
+
+import { EmailField } from '../fields/EmailField';
+import type { AuthStepProps } from './auth-step';
+import { AuthFormLayout } from './AuthFormLayout';
+
+export function ResetRequestForm({ email, onStepChange }: AuthStepProps): ReactElement {
+  const { t } = useTranslation('account');
+  const { backend } = useServices();
+  const form = useAccountForm({
+    schema: resetRequestSchema,
+    defaultValues: { email },
+    async onSubmit(values) {
+      const { attemptId } = await backend.requestPasswordReset(values);
+      onStepChange({ name: 'resetCode', email: values.email, attemptId });
+    },
+  });
+
+  return (
+    <AuthFormLayout
+      title={t('reset.title')}
+      description={t('reset.description')}
+      submitLabel={t('reset.submit')}
+      submission={form}
+      footer={
+        <Button
+          variant="plain"
+          label={t('reset.signIn')}
+          onPress={() => onStepChange({ name: 'signIn', email: form.getValues('email') })}
+        />
+      }
+    >
+      <EmailField control={form.control} name="email" onSubmitEditing={form.submitForm} />
+    </AuthFormLayout>
+  );
+}

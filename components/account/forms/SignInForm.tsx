@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { beginSession } from '@/lib/account/session';
+import { useAccountForm } from '@/lib/account/use-account-form';
+import { signInRequestSchema } from '@/lib/contract/auth';
+import { useServices } from '@/lib/services/services-context';
+
+import { EmailField } from '../fields/EmailField';
+import { buildNextKeyProps } from '../fields/field-props';
+import { PasswordField } from '../fields/PasswordField';
+import type { AuthStepProps } from './auth-step';
+import { AuthFormLayout } from './AuthFormLayout';
+
+interface Props extends AuthStepProps {
+  hasSessionExpired: boolean;
+}
+
+export function SignInForm({ email, onStepChange, hasSessionExpired }: Props): ReactElement {
+  const { t } = useTranslation('account');
+  const services = useServices();
+  const form = useAccountForm({
+    schema: signInRequestSchema,
+    defaultValues: { email, password: '' },
+    onSubmit: async (values) => beginSession(services, await services.backend.signIn(values)),
+  });
+
+  function openStep(name: 'signUp' | 'resetRequest'): void {
+    onStepChange({ name, email: form.getValues('email') });
+  }
+
+  return (
+    <AuthFormLayout
+      title={t('signIn.title')}
+      description={t('signIn.description')}
+      submitLabel={t('signIn.submit')}
+      submission={form}
+      footer={
+        <>
+          <Button
+            variant="secondary"
+            label={t('signIn.signUp')}
+            onPress={() => openStep('signUp')}
+          />
+          <Button
+            variant="plain"
+            label={t('signIn.reset')}
+            onPress={() => openStep('resetRequest')}
+          />
+          <Text variant="caption" className="text-center">
+            {t('signIn.note')}
+          </Text>
+        </>
+      }
+    >
+      {hasSessionExpired && <Notice message={t('expired.notice')} />}
+      <EmailField
+        control={form.control}
+        name="email"
+        {...buildNextKeyProps(() => form.setFocus('password'))}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        purpose="current"
+        label={t('fields.password')}
+        onSubmitEditing={form.submitForm}
+      />
+    </AuthFormLayout>
+  );
+}

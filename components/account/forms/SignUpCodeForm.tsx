@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { signUpCodeFormSchema } from '@/lib/account/form-rules';
+import { beginSession } from '@/lib/account/session';
+import { useAccountForm } from '@/lib/account/use-account-form';
+import { useServices } from '@/lib/services/services-context';
+
+import { CodeField } from '../fields/CodeField';
+import type { CodeStepProps } from './auth-step';
+import { AuthFormLayout } from './AuthFormLayout';
+import { CodeStepActions } from './CodeStepActions';
+
+export function SignUpCodeForm({ email, attemptId, onStepChange }: CodeStepProps): ReactElement {
+  const { t } = useTranslation('account');
+  const services = useServices();
+  const form = useAccountForm({
+    schema: signUpCodeFormSchema,
+    defaultValues: { code: '' },
+    fieldsByErrorCode: { invalid_code: 'code' },
+    async onSubmit({ code }) {
+      await beginSession(services, await services.backend.verifySignUp({ attemptId, code }));
+    },
+  });
+
+  return (
+    <AuthFormLayout
+      title={t('code.title')}
+      description={t('code.description', { email })}
+      submitLabel={t('code.submit')}
+      submission={form}
+      footer={
+        <CodeStepActions
+          attemptId={attemptId}
+          onRestart={() => onStepChange({ name: 'signUp', email })}
+        />
+      }
+    >
+      <CodeField control={form.control} name="code" onSubmitEditing={form.submitForm} />
+    </AuthFormLayout>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { openRoute } from '@/components/navigation/open-route';
+import { Button } from '@/components/ui/Button';
+import { useAccountForm } from '@/lib/account/use-account-form';
+import { signUpRequestSchema } from '@/lib/contract/auth';
+import { useServices } from '@/lib/services/services-context';
+
+import { EmailField } from '../fields/EmailField';
+import { buildNextKeyProps } from '../fields/field-props';
+import { PasswordField } from '../fields/PasswordField';
+import type { AuthStepProps } from './auth-step';
+import { AuthFormLayout } from './AuthFormLayout';
+
+export function SignUpForm({ email, onStepChange }: AuthStepProps): ReactElement {
+  const { t } = useTranslation('account');
+  const { backend } = useServices();
+  const form = useAccountForm({
+    schema: signUpRequestSchema,
+    defaultValues: { email, password: '' },
+    fieldsByErrorCode: { common_password: 'password' },
+    async onSubmit(values) {
+      const { attemptId } = await backend.signUp(values);
+      onStepChange({ name: 'signUpCode', email: values.email, attemptId });
+    },
+  });
+
+  return (
+    <AuthFormLayout
+      title={t('signUp.title')}
+      description={t('signUp.description')}
+      submitLabel={t('signUp.submit')}
+      submission={form}
+      footer={
+        <>
+          <Button
+            variant="secondary"
+            label={t('signUp.signIn')}
+            onPress={() => onStepChange({ name: 'signIn', email: form.getValues('email') })}
+          />
+          <Button
+            variant="plain"
+            label={t('signUp.privacy')}
+            onPress={() => openRoute('/privacy')}
+          />
+        </>
+      }
+    >
+      <EmailField
+        control={form.control}
+        name="email"
+        {...buildNextKeyProps(() => form.setFocus('password'))}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        purpose="new"
+        label={t('fields.password')}
+        onSubmitEditing={form.submitForm}
+      />
+    </AuthFormLayout>
+  );
+}

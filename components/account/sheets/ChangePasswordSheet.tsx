@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Text } from '@/components/ui/Text';
+import { changePassword } from '@/lib/account/session';
+import { useAccountForm } from '@/lib/account/use-account-form';
+import { changePasswordRequestSchema } from '@/lib/contract/auth';
+import { useServices } from '@/lib/services/services-context';
+import { showToast } from '@/lib/toast/toast-store';
+
+import { buildNextKeyProps } from '../fields/field-props';
+import { PasswordField } from '../fields/PasswordField';
+
+export function ChangePasswordSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation('account');
+  const services = useServices();
+  const form = useAccountForm({
+    schema: changePasswordRequestSchema,
+    defaultValues: { currentPassword: '', newPassword: '' },
+    fieldsByErrorCode: { invalid_credentials: 'currentPassword', common_password: 'newPassword' },
+    async onSubmit(values) {
+      await changePassword(services, values);
+      onClose();
+      showToast({ message: t('password.changed') });
+    },
+  });
+
+  return (
+    <ConfirmSheet
+      title={t('password.action')}
+      confirmLabel={t('password.confirm')}
+      isBusy={form.isSubmitting}
+      error={form.errorMessage}
+      onConfirm={form.submitForm}
+      onCancel={onClose}
+    >
+      <Text variant="muted">{t('password.description')}</Text>
+      <PasswordField
+        control={form.control}
+        name="currentPassword"
+        purpose="current"
+        label={t('fields.currentPassword')}
+        {...buildNextKeyProps(() => form.setFocus('newPassword'))}
+      />
+      <PasswordField
+        control={form.control}
+        name="newPassword"
+        purpose="new"
+        label={t('fields.newPassword')}
+        onSubmitEditing={form.submitForm}
+      />
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,52 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { describeAccountError } from '@/lib/account/account-text';
+import { isDeletionConfirmed } from '@/lib/account/form-rules';
+import { deleteAccount } from '@/lib/account/session';
+import { DELETE_CONFIRMATION, type User } from '@/lib/contract/auth';
+import { useServices } from '@/lib/services/services-context';
+import { showToast } from '@/lib/toast/toast-store';
+
+interface Props {
+  user: User;
+  onClose: () => void;
+}
+
+export function DeleteAccountSheet({ user, onClose }: Props): ReactElement {
+  const { t } = useTranslation('account');
+  const services = useServices();
+  const [confirmation, setConfirmation] = useState('');
+  const deletion = useMutation({
+    mutationFn: () => deleteAccount(services, user.uid),
+    onSuccess: () => showToast({ message: t('deletion.done') }),
+  });
+
+  return (
+    <ConfirmSheet
+      isDestructive
+      title={t('deletion.title')}
+      message={t('deletion.message', { email: user.email })}
+      confirmLabel={t('deletion.action')}
+      isConfirmDisabled={!isDeletionConfirmed(confirmation)}
+      isBusy={deletion.isPending}
+      error={deletion.isError ? describeAccountError(deletion.error) : undefined}
+      onConfirm={() => deletion.mutate()}
+      onCancel={onClose}
+    >
+      <Text variant="muted">{t('deletion.localData')}</Text>
+      <TextField
+        label={t('deletion.field', { word: DELETE_CONFIRMATION })}
+        value={confirmation}
+        onChangeText={setConfirmation}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+      />
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,33 @@
+import { formatList } from '@/lib/i18n/format-list';
+import { i18n } from '@/lib/i18n/i18n';
+import { BackendError } from '@/lib/services/backend';
+import type { ConflictNotice } from '@/lib/sync/conflict-notices';
+import type { RecordCounts } from '@/lib/sync/record-counts';
+
+export function describeAccountError(error: unknown): string {
+  if (!(error instanceof BackendError)) return i18n.t('errors.saveFailed');
+  switch (error.code) {
+    case 'invalid_credentials':
+    case 'attempt_expired':
+    case 'mail_not_configured':
+    case 'mail_failed':
+      return i18n.t(`account:refusals.${error.code}`);
+    case 'rate_limited': {
+      const count = Math.max(1, Math.ceil((error.retryAfterSeconds ?? 0) / 60));
+      return i18n.t('account:refusals.rateLimited', { count });
+    }
+    default:
+      return i18n.t('needsConnection');
+  }
+}
+
+/** For example "2 profiles and 1 saved item". */
+export function describeRecordCounts(counts: RecordCounts): string {
+  return formatList(
+    counts.map(({ category, count }) => i18n.t(`account:counts.${category}`, { count })),
+  );
+}
+
+export function describeConflict({ resolution, label }: ConflictNotice): string {
+  return i18n.t(`account:conflicts.${resolution}`, { label });
+}

@@ -1,0 +1,112 @@
+import { DELETE_CONFIRMATION, type ChangePasswordRequest, type Session } from '@/lib/contract/auth';
+import { i18n } from '@/lib/i18n/i18n';
+import { isUnauthorizedError } from '@/lib/services/backend';
+import type { TokenStorage } from '@/lib/services/device';
+import {
+  adoptGuestRecords,
+  registerAccount,
+  releaseAccountRecords,
+} from '@/lib/sync/record-ownership';
+import {
+  requestSync,
+  requireToken,
+  startSync,
+  stopSync,
+  waitForSync,
+  type AccountServices,
+} from '@/lib/sync/sync-runner';
+import { showToast } from '@/lib/toast/toast-store';
+
+import { setUploadOffer, SIGNED_OUT_SESSION, useSession } from './session-store';
+
+/** A failure is ignored, because every signed-out launch repeats the deletion. */
+async function discardToken(tokenStorage: TokenStorage): Promise<void> {
+  await tokenStorage.deleteToken().catch(() => undefined);
+}
+
+async function clearSession(services: AccountServices, expiredEmail: string | null): Promise<void> {
+  stopSync();
+  await discardToken(services.tokenStorage);
+  await useSession.setState({ ...SIGNED_OUT_SESSION, expiredEmail });
+}
+
+async function expireSession(services: AccountServices): Promise<void> {
+  await clearSession(services, useSession.getState().user?.email ?? null);
+  showToast({ message: i18n.t('account:expired.toast') });
+}
+
+/** Loads the stored session. The iOS keychain outlives a reinstall, so a token can be left over. */
+export async function restoreSession(tokenStorage: TokenStorage): Promise<void> {
+  await useSession.persist.rehydrate();
+  if (!useSession.getState().user) await discardToken(tokenStorage);
+}
+
+/** Starts sync if a user is signed in. */
+export function resumeSync(services: AccountServices): void {
+  const { user } = useSession.getState();
+  if (user) startSync(services, user.uid, () => expireSession(services));
+}
+
+export async function beginSession(
+  services: AccountServices,
+  { token, user }: Session,
+): Promise<void> {
+  await services.store.write((database) => registerAccount(database, user));
+  await services.tokenStorage.setToken(token);
+  // Sync starts in the same tick as the state change, so no screen sees an idle, empty account.
+  const persistence = useSession.setState({ user, expiredEmail: null, shouldOfferUpload: true });
+  resumeSync(services);
+  await persistence;
+}
+
+/** Stops sync and signs this device out, also offline. Local and cloud records are kept. */
+export async function signOut(services: AccountServices): Promise<void> {
+  stopSync();
+  const token = await services.tokenStorage.getToken().catch(() => null);
+  await clearSession(services, null);
+  // A token that cannot be revoked now expires unused.
+  if (token) void services.backend.signOut(token).catch(() => undefined);
+}
+
+/** Pauses sync during a request that revokes the token, because its 401 would end the session. */
+async function runRevokingRequest(
+  services: AccountServices,
+  request: (token: string) => Promise<void>,
+): Promise<void> {
+  stopSync();
+  try {
+    await request(await requireToken(services.tokenStorage));
+  } catch (error) {
+    if (isUnauthorizedError(error)) await expireSession(services);
+    throw error;
+  } finally {
+    resumeSync(services);
+  }
+}
+
+export function changePassword(
+  services: AccountServices,
+  passwords: ChangePasswordRequest,
+): Promise<void> {
+  return runRevokingRequest(services, async (token) => {
+    const session = await services.backend.changePassword(token, passwords);
+    await services.tokenStorage.setToken(session.token);
+  });
+}
+
+/** Deletes the cloud account and signs out. Its local records become guest records. */
+export function deleteAccount(services: AccountServices, userId: string): Promise<void> {
+  return runRevokingRequest(services, async (token) => {
+    await services.backend.deleteAccount(token, { confirmation: DELETE_CONFIRMATION });
+    await services.store.write((database) => releaseAccountRecords(database, userId));
+    await clearSession(services, null);
+  });
+}
+
+/** Pulls first, so that a guest record cannot overwrite a cloud record that has the same id. */
+export async function uploadGuestRecords(services: AccountServices, userId: string): Promise<void> {
+  await waitForSync();
+  await services.store.write((database) => adoptGuestRecords(database, userId));
+  setUploadOffer(false);
+  requestSync();
+}

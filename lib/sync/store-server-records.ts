@@ -1,0 +1,104 @@
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+
+import type { ServerRecord } from '@/lib/contract/sync';
+import {
+  NEW_MUTATION_ID,
+  RECORD_KINDS,
+  RECORD_TABLES,
+  type RecordRow,
+  type RecordTable,
+} from '@/lib/storage/records';
+import { tombstones, type RecordKind } from '@/lib/storage/schema';
+
+import { convertToLocalIds } from './id-aliases';
+import { resolveIdCollisions } from './id-collisions';
+import { filterRecords, filterTombstones, type AccountScope } from './sync-context';
+
+export type BaseVersion = Pick<RecordRow, 'baseRevision' | 'baseVector'>;
+type SyncedColumns = BaseVersion & { ownerId: string; syncState: 'synced'; mutationId: SQL };
+
+export function getBaseVersion(
+  version: Pick<ServerRecord, 'revision' | 'versionVector'>,
+): BaseVersion {
+  return { baseRevision: version.revision, baseVector: version.versionVector ?? null };
+}
+
+function buildSyncedColumns(ownerId: string, record: ServerRecord): SyncedColumns {
+  return { ...getBaseVersion(record), ownerId, syncState: 'synced', mutationId: NEW_MUTATION_ID };
+}
+
+/** The SET clause of an upsert that takes each column but the id from the inserted row. */
+function buildOverwriteClause(table: RecordTable | typeof tombstones): Record<string, SQL> {
+  const names = Object.keys(getTableColumns(table)).filter((name) => name !== 'id');
+  return Object.fromEntries(
+    names.map((name) => [name, sql`excluded.${sql.identifier(toSnakeCase(name))}`]),
+  );
+}
+
+async function storeTombstones(
+  { database, ownerId }: AccountScope,
+  kind: RecordKind,
+  records: ServerRecord[],
+): Promise<void> {
+  const table = RECORD_TABLES[kind];
+  await database
+    .delete(table)
+    .where(and(filterRecords(ownerId, kind, records), eq(table.syncState, 'synced')));
+  await database
+    .insert(tombstones)
+    .values(
+      records.map((record) => ({ kind, id: record.id, ...buildSyncedColumns(ownerId, record) })),
+    )
+    .onConflictDoUpdate({
+      target: [tombstones.ownerId, tombstones.kind, tombstones.id],
+      set: buildOverwriteClause(tombstones),
+      setWhere: eq(tombstones.syncState, 'synced'),
+    });
+}
+
+async function storeLiveRecords(
+  scope: AccountScope,
+  kind: RecordKind,
+  records: ServerRecord[],
+): Promise<void> {
+  const { database, ownerId } = scope;
+  const isTombstoneOfRecords = filterTombstones(ownerId, kind, records);
+  await database
+    .delete(tombstones)
+    .where(and(isTombstoneOfRecords, eq(tombstones.syncState, 'synced')));
+  const pendingDeletions = await database.select().from(tombstones).where(isTombstoneOfRecords);
+  const deletedIds = new Set(pendingDeletions.map(({ id }) => id));
+  const remaining = records.filter(({ id }) => !deletedIds.has(id));
+  if (remaining.length === 0) return;
+
+  const table: RecordTable = RECORD_TABLES[kind];
+  const rows = (await resolveIdCollisions(scope, kind, remaining)).flatMap((record) =>
+    record.content ? [{ ...record.content, ...buildSyncedColumns(ownerId, record) }] : [],
+  );
+  await database
+    .insert(table)
+    .values(rows)
+    .onConflictDoUpdate({
+      target: table.id,
+      set: buildOverwriteClause(table),
+      setWhere: eq(table.syncState, 'synced'),
+    });
+}
+
+/** Stores the server's versions in bulk. A pending edit or deletion is never overwritten. */
+export async function storeServerRecords(
+  scope: AccountScope,
+  remoteRecords: ServerRecord[],
+): Promise<void> {
+  for (const kind of RECORD_KINDS) {
+    const recordsOfKind = remoteRecords.filter((record) => record.kind === kind);
+    if (recordsOfKind.length === 0) continue;
+    // Converted for each kind in turn, because storing a parent can create an alias.
+    const records = await convertToLocalIds(scope, recordsOfKind);
+    const live = records.filter(({ content }) => content !== null);
+    const deleted = records.filter(({ content }) => content === null);
+    if (live.length > 0) await storeLiveRecords(scope, kind, live);
+    if (deleted.length > 0) await storeTombstones(scope, kind, deleted);
+  }
+}

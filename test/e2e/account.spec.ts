@@ -1,0 +1,111 @@
+import { expect, test } from '@playwright/test';
+import { Pool } from 'pg';
+
+import { expectNoAxeViolations } from './support/accessibility';
+import { clickButton, signUp, submitCredentials } from './support/account';
+import { openDrawerTile } from './support/navigation';
+import { createProfile, fillProfileForm, getSaveButton } from './support/profiles';
+
+const GAZETTEER_TABLES = ['places', 'place_names'];
+
+let pool;
+test.beforeAll(() => {
+  pool = new Pool({ connectionString: process.env.E2E_DATABASE_URL });
+});
+test.afterAll(() => pool.end());
+
+async function listTablesContaining(pattern) {
+  const { rows } = await pool.query(
+    `SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> ALL($1) ORDER BY 1`,
+    [GAZETTEER_TABLES],
+  );
+  const tableNames = [];
+  for (const { tablename } of rows) {
+    const matches = await pool.query(`SELECT FROM ${tablename} AS entry WHERE entry::text ~ $1`, [
+      pattern,
+    ]);
+    if (matches.rowCount > 0) tableNames.push(tablename);
+  }
+  return tableNames;
+}
+
+async function findUser(email) {
+  const { rows } = await pool.query('SELECT * FROM users WHERE email = $1', [email]);
+  return rows[0];
+}
+
+async function signUpWithUploadedProfile(page) {
+  await createProfile(page, { name: 'Asha' });
+  await page.goto('/account');
+  const email = await signUp(page);
+  await clickButton(page, 'Upload');
+  await expect.poll(() => findUser(email)).toMatchObject({ record_count: 1 });
+  return email;
+}
+
+test('acceptance check 12: a deleted account is signed out and cannot sign in again', async ({
+  page,
+}) => {
+  const email = await signUpWithUploadedProfile(page);
+  const userPattern = `${(await findUser(email)).id}|${email}`;
+  expect(await listTablesContaining(userPattern)).toEqual(['sessions', 'sync_records', 'users']);
+
+  await clickButton(page, 'Delete account');
+  await page.getByLabel('Type DELETE to confirm').fill('DELETE');
+  await expectNoAxeViolations(page);
+  await clickButton(page.getByRole('dialog'), 'Delete account');
+
+  await submitCredentials(page, 'Sign in', email);
+  await expect(page.getByText('The e-mail address or password is wrong.')).toBeVisible();
+  expect(await listTablesContaining(userPattern)).toEqual([]);
+  await page.goto('/profiles');
+  await expect(page.getByRole('radio', { name: 'Asha' })).toBeVisible();
+});
+
+test('a profile made offline reaches a second browser after reconnecting', async ({
+  page,
+  browser,
+}) => {
+  await page.goto('/account');
+  const email = await signUp(page);
+  await page.goto('/profile/new');
+  await fillProfileForm(page, { name: 'Meera' });
+  await page.context().setOffline(true);
+  await getSaveButton(page).click();
+  await openDrawerTile(page, 'Profiles');
+  await expect(page.getByText('Sync pending')).toBeVisible();
+
+  await page.context().setOffline(false);
+  await expect(page.getByText('Sync pending')).toBeHidden();
+
+  const secondPage = await browser.newPage();
+  await secondPage.goto('/');
+  await clickButton(secondPage, 'Sign in');
+  await submitCredentials(secondPage, 'Sign in', email);
+  await secondPage.waitForURL(/\/chart/);
+  await expect(secondPage.getByRole('heading', { name: 'Meera' })).toBeVisible();
+  await secondPage.close();
+});
+
+test("a second account on the device neither shows nor receives the first's profile", async ({
+  page,
+}) => {
+  await signUpWithUploadedProfile(page);
+  await clickButton(page, 'Sign out');
+  await clickButton(page.getByRole('dialog'), 'Sign out');
+
+  const secondEmail = await signUp(page);
+
+  expect(await findUser(secondEmail)).toMatchObject({ record_count: 0 });
+  await page.goto('/profiles');
+  await expect(page.getByRole('button', { name: 'Create your first birth profile' })).toBeVisible();
+});
+
+test('Account has no accessibility violations, signed out or signed in', async ({ page }) => {
+  await page.goto('/account');
+  await clickButton(page, 'Sign in');
+  await expect(page.getByText('Enter your password.')).toBeVisible();
+  await expectNoAxeViolations(page);
+  await signUp(page);
+  await expectNoAxeViolations(page);
+});

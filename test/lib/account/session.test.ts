@@ -1,0 +1,137 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+
+import {
+  beginSession,
+  changePassword,
+  deleteAccount,
+  restoreSession,
+  signOut,
+} from '@/lib/account/session';
+import { SIGNED_OUT_SESSION, useSession } from '@/lib/account/session-store';
+import { BackendError } from '@/lib/services/backend';
+import { profiles } from '@/lib/storage/schema';
+import { requestSync, stopSync, syncStatusStore, waitForSync } from '@/lib/sync/sync-runner';
+import { TEST_PASSWORD } from '@/test/support/api-client';
+import { buildProfile } from '@/test/support/records';
+import { createSyncDevice, createTestCloud } from '@/test/support/sync-device';
+import { createMemoryTokenStorage } from '@/test/support/test-services';
+
+let session, device;
+
+beforeEach(async () => {
+  const cloud = createTestCloud();
+  session = await cloud.createSession();
+  device = {
+    ...createSyncDevice(cloud.backend, session),
+    tokenStorage: createMemoryTokenStorage(),
+  };
+  await device.saveRecord('profile', buildProfile());
+  await beginSession(device, session);
+  await waitForSync();
+});
+
+afterEach(() => stopSync());
+
+/** Starts a sync, and resolves once its pull is in flight, with a function that completes the pull. */
+function suspendNextPull() {
+  const { pullRecords } = device.backend;
+  return new Promise((resolveSuspension) => {
+    jest.spyOn(device.backend, 'pullRecords').mockImplementationOnce(async (...parameters) => {
+      await new Promise((resumePull) => resolveSuspension(resumePull));
+      return pullRecords(...parameters);
+    });
+    requestSync();
+  });
+}
+
+test('a 401 signs out of the cloud and keeps local records', async () => {
+  device.backend.setFault('unauthorized');
+  await expect(waitForSync()).rejects.toThrow();
+
+  expect(useSession.getState()).toMatchObject({ user: null, expiredEmail: session.user.email });
+  expect(await device.tokenStorage.getToken()).toBeNull();
+  expect(await device.selectRows(profiles)).toMatchObject([{ ownerId: session.user.uid }]);
+});
+
+test.each(['unreachable', 'refused'])('a request that is %s keeps the session', async (kind) => {
+  jest.spyOn(device.backend, 'pullRecords').mockRejectedValue(new BackendError(kind));
+  await expect(waitForSync()).rejects.toThrow();
+
+  expect(useSession.getState().user).toEqual(session.user);
+  expect(syncStatusStore.getState().problem).toBe('connection');
+});
+
+test('an unreadable keychain keeps the session', async () => {
+  jest.spyOn(device.tokenStorage, 'getToken').mockRejectedValue(new Error('Keychain is locked'));
+  await expect(waitForSync()).rejects.toThrow();
+
+  expect(useSession.getState().user).toEqual(session.user);
+});
+
+test('a session restored from a backup without its token ends', async () => {
+  await device.tokenStorage.deleteToken();
+  await expect(waitForSync()).rejects.toThrow();
+
+  expect(useSession.getState()).toMatchObject({ user: null, expiredEmail: session.user.email });
+});
+
+test('a token left by an earlier installation is deleted at launch', async () => {
+  await useSession.setState(SIGNED_OUT_SESSION);
+  await restoreSession(device.tokenStorage);
+
+  expect(await device.tokenStorage.getToken()).toBeNull();
+});
+
+test('signOut revokes the token', async () => {
+  await signOut(device);
+
+  await expect(device.backend.getUser(session.token)).rejects.toMatchObject({
+    kind: 'unauthorized',
+  });
+});
+
+test('signOut does not wait for the server', async () => {
+  jest.spyOn(device.backend, 'signOut').mockReturnValue(new Promise(() => {}));
+  await signOut(device);
+
+  expect(useSession.getState()).toEqual(SIGNED_OUT_SESSION);
+});
+
+test('a reply that arrives after signOut does not access the database', async () => {
+  const resumePull = await suspendNextPull();
+  await signOut(device);
+  const write = jest.spyOn(device.store, 'write');
+
+  resumePull();
+  await yieldToEventLoop();
+
+  expect(write).not.toHaveBeenCalled();
+});
+
+test('a 401 for the token that a password change revoked keeps the session', async () => {
+  const resumePull = await suspendNextPull();
+  await changePassword(device, {
+    currentPassword: TEST_PASSWORD,
+    newPassword: 'another long phrase',
+  });
+
+  resumePull();
+  await yieldToEventLoop();
+
+  expect(useSession.getState().user).toEqual(session.user);
+});
+
+test('deleteAccount turns local records into guest records', async () => {
+  await deleteAccount(device, session.user.uid);
+
+  expect(useSession.getState()).toEqual(SIGNED_OUT_SESSION);
+  expect(await device.selectRows(profiles)).toMatchObject([{ ownerId: null, syncState: 'local' }]);
+});
+
+test('a failed deleteAccount changes nothing', async () => {
+  jest.spyOn(device.backend, 'deleteAccount').mockRejectedValue(new BackendError('unreachable'));
+  await expect(deleteAccount(device, session.user.uid)).rejects.toThrow();
+
+  expect(useSession.getState().user).toEqual(session.user);
+  expect(await device.selectRows(profiles)).toMatchObject([{ syncState: 'synced' }]);
+});
