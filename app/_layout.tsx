@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { BackgroundSync } from '@/components/account/BackgroundSync';
 import { RootNavigator } from '@/components/navigation/RootNavigator';
+import { ReminderObserver } from '@/components/settings/reminders/ReminderObserver';
 import { QueryProvider } from '@/components/startup/QueryProvider';
 import { StartupGate } from '@/components/startup/StartupGate';
 import { KeyboardProvider } from '@/components/ui/keyboard';
@@ -17,6 +18,7 @@ export default function AppLayout(): ReactElement {
         <StartupGate>
           <ThemeScope>
             <RootNavigator />
+            <ReminderObserver />
             <ToastHost />
             <BackgroundSync />
           </ThemeScope>
