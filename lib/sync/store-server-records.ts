@@ -36,19 +36,27 @@ function buildOverwriteClause(table: RecordTable | typeof tombstones): Record<st
   );
 }
 
+function excludeIds(records: ServerRecord[], excluded: { id: string }[]): ServerRecord[] {
+  const excludedIds = new Set(excluded.map(({ id }) => id));
+  return records.filter(({ id }) => !excludedIds.has(id));
+}
+
 async function storeTombstones(
   { database, ownerId }: AccountScope,
   kind: RecordKind,
   records: ServerRecord[],
 ): Promise<void> {
   const table = RECORD_TABLES[kind];
-  await database
-    .delete(table)
-    .where(and(filterRecords(ownerId, kind, records), eq(table.syncState, 'synced')));
+  const isOneOfRecords = filterRecords(ownerId, kind, records);
+  await database.delete(table).where(and(isOneOfRecords, eq(table.syncState, 'synced')));
+  const pendingEdits = await database.select({ id: table.id }).from(table).where(isOneOfRecords);
+  const remaining = excludeIds(records, pendingEdits);
+  if (remaining.length === 0) return;
+
   await database
     .insert(tombstones)
     .values(
-      records.map((record) => ({ kind, id: record.id, ...buildSyncedColumns(ownerId, record) })),
+      remaining.map((record) => ({ kind, id: record.id, ...buildSyncedColumns(ownerId, record) })),
     )
     .onConflictDoUpdate({
       target: [tombstones.ownerId, tombstones.kind, tombstones.id],
@@ -68,8 +76,7 @@ async function storeLiveRecords(
     .delete(tombstones)
     .where(and(isTombstoneOfRecords, eq(tombstones.syncState, 'synced')));
   const pendingDeletions = await database.select().from(tombstones).where(isTombstoneOfRecords);
-  const deletedIds = new Set(pendingDeletions.map(({ id }) => id));
-  const remaining = records.filter(({ id }) => !deletedIds.has(id));
+  const remaining = excludeIds(records, pendingDeletions);
   if (remaining.length === 0) return;
 
   const table: RecordTable = RECORD_TABLES[kind];

@@ -25,6 +25,8 @@ export async function attachUnconfirmedIds(
     .where(filterByRecords(ownerId, mutations))
     .orderBy(unconfirmedMutations.sequence);
   return mutations.map((mutation) => {
+    // The server takes the listed mutations as superseded, and a re-upload supersedes nothing.
+    if (mutation.syncState === 'synced') return mutation;
     const recordKey = getRecordKey(mutation);
     const unconfirmedMutationIds = rows
       .filter((row) => row.recordKey === recordKey && row.mutationId !== mutation.mutationId)

@@ -1,5 +1,11 @@
 import { deleteConversation } from '@/lib/chat/conversation-repository';
-import { conversations, messages, profiles, syncConflicts } from '@/lib/storage/schema';
+import {
+  conversations,
+  messages,
+  profiles,
+  syncConflicts,
+  syncCursors,
+} from '@/lib/storage/schema';
 import { buildConversation, buildMessage, buildProfile } from '@/test/support/records';
 import { createSyncDevice, createTestCloud, syncInOrder } from '@/test/support/sync-device';
 
@@ -64,6 +70,18 @@ describe('a profile on two devices', () => {
 
     expect(await listNames(phone)).toEqual(['Usha']);
     expect(await tablet.selectRows(syncConflicts)).toMatchObject([{ resolution: 'recovered' }]);
+  });
+
+  test('a recovered edit survives a lost request followed by a re-upload', async () => {
+    await phone.deleteRecord('profile', profile);
+    await tablet.saveRecord('profile', { ...profile, name: 'Usha' });
+    await syncInOrder(phone, tablet);
+    jest.spyOn(tablet.backend, 'pushRecords').mockRejectedValueOnce(new Error('Request lost'));
+    await expect(tablet.runSync()).rejects.toThrow('Request lost');
+    await tablet.store.write((database) => database.delete(syncCursors));
+    await syncInOrder(tablet, phone);
+
+    expect(await listNames(phone)).toEqual(['Usha']);
   });
 
   test('a deletion that meets an unseen edit is undone', async () => {
