@@ -1,1 +1,7 @@
-module.exports = require('./metro.shared')(__dirname);
+const createMetroConfig = require('./metro.shared');
+const { assertProductionModule } = require('./scripts/production-module-guard');
+
+const config = createMetroConfig(__dirname);
+config.serializer.processModuleFilter = assertProductionModule;
+
+module.exports = config;

@@ -10,19 +10,21 @@ import { createExportDirectory, EXPORT_DIRECTORY_NAME } from './export-directory
 const CACHE_DIRECTORY_NAMES = [EXPORT_DIRECTORY_NAME, 'DocumentPicker', 'Print'];
 
 export const files: FileService = {
-  async shareJsonFile({ text, fileName }) {
+  // The file stays in the cache: on Android the receiving app may read it after the sheet closes.
+  async shareJsonFile({ bytes, fileName }) {
     const file = new File(createExportDirectory(), fileName);
-    file.write(text);
+    file.write(bytes);
     await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
   },
 
   async pickFile() {
+    // There is no type filter, because mail and messaging apps often mislabel JSON files.
     const { assets } = await getDocumentAsync();
     if (!assets) return null;
-    const file = new File(assets[0].uri);
+    const cachedCopy = new File(assets[0].uri);
     return {
-      sizeBytes: file.size,
-      readText: async () => new TextDecoder().decode(await file.bytes()),
+      sizeBytes: cachedCopy.size,
+      readBytes: () => cachedCopy.bytes().finally(() => cachedCopy.delete()),
     };
   },
 

@@ -20,7 +20,7 @@ import { convertToLocal, getBirthLocalTime } from '@/lib/zones/local-time';
 
 import type { BirthFormValues, BirthTimeInput } from './form-values';
 
-const MIN_BIRTH_DATE = '1800-01-01';
+export const MIN_BIRTH_DATE = '1800-01-01';
 /** No clock on Earth is further ahead than UTC+14. */
 const MAX_CURRENT_OFFSET_SECONDS = 14 * secondsInHour;
 

@@ -17,11 +17,18 @@ export interface PdfExporter {
 
 export interface PickedFile {
   sizeBytes: number;
-  readText(): Promise<string>;
+  /** Can be called once. */
+  readBytes(): Promise<Uint8Array>;
+}
+
+export interface JsonFile {
+  fileName: string;
+  /** UTF-8. */
+  bytes: Uint8Array<ArrayBuffer>;
 }
 
 export interface FileService {
-  shareJsonFile(file: { text: string; fileName: string }): Promise<void>;
+  shareJsonFile(file: JsonFile): Promise<void>;
   /** Resolves with null when the user cancels the picker. */
   pickFile(): Promise<PickedFile | null>;
   /** Deletes every file that sharing or picking left in the app's own storage. */

@@ -8,13 +8,15 @@ import {
 import { profileSchema } from '@/lib/contract/records';
 
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
+export const NAME_STYLE_CHOICES = ['english', 'sanskrit'] as const;
+export const CHART_STYLE_CHOICES = ['north', 'south'] as const;
 
 export const settingsSchema = z.object({
   hasOnboarded: z.boolean().default(false),
   activeProfileId: z.uuid().nullable().default(null),
   theme: z.enum(THEME_CHOICES).default('system'),
-  nameStyle: z.enum(['english', 'sanskrit']).default('english'),
-  chartStyle: z.enum(['north', 'south']).default('north'),
+  nameStyle: z.enum(NAME_STYLE_CHOICES).default('english'),
+  chartStyle: z.enum(CHART_STYLE_CHOICES).default('north'),
   ayanamsa: z.enum(AYANAMSA_IDS).default(DEFAULT_CALCULATION_OPTIONS.ayanamsa),
   node: z.enum(NODE_TYPES).default(DEFAULT_CALCULATION_OPTIONS.node),
   horoscopeBasis: z.enum(['sun', 'moon']).default('sun'),

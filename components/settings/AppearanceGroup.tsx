@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { NAME_STYLE_CHOICES } from '@/lib/settings/settings-schema';
+import { updateSettings, useSettings } from '@/lib/settings/settings-store';
+
+import { ChartStylePicker } from './ChartStylePicker';
+import { ChoiceRow } from './ChoiceRow';
+import { ThemeChips } from './ThemeChips';
+
+export function AppearanceGroup(): ReactElement {
+  const { t } = useTranslation(['settings', 'common']);
+  const selectedNameStyle = useSettings((settings) => settings.nameStyle);
+  return (
+    <RowGroup title={t('appearance.title')}>
+      <ChoiceRow icon="contrast-outline" label={t('common:theme.label')}>
+        <ThemeChips />
+      </ChoiceRow>
+      <ChoiceRow
+        icon="language-outline"
+        label={t('appearance.names.label')}
+        description={t('appearance.names.description')}
+      >
+        <ChipGroup
+          label={t('appearance.names.label')}
+          options={NAME_STYLE_CHOICES.map((value) => ({
+            value,
+            label: t(`appearance.names.${value}`),
+          }))}
+          value={selectedNameStyle}
+          onChange={(nameStyle) => updateSettings({ nameStyle })}
+        />
+      </ChoiceRow>
+      <ChoiceRow
+        icon="diamond-outline"
+        label={t('appearance.chartStyle.label')}
+        description={t('appearance.chartStyle.description')}
+      >
+        <ChartStylePicker />
+      </ChoiceRow>
+    </RowGroup>
+  );
+}

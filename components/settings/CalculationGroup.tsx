@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Text } from '@/components/ui/Text';
+import { AYANAMSA_IDS, NODE_TYPES } from '@/lib/astrology/calculation-options';
+import { updateSettings, useCalculationOptions } from '@/lib/settings/settings-store';
+
+import { ChoiceRow } from './ChoiceRow';
+
+export function CalculationGroup(): ReactElement {
+  const { t } = useTranslation(['settings', 'chart']);
+  const options = useCalculationOptions();
+  return (
+    <RowGroup title={t('calculation.title')}>
+      <ChoiceRow
+        icon="telescope-outline"
+        label={t('calculation.ayanamsa.label')}
+        description={t('calculation.ayanamsa.description')}
+      >
+        <ChipGroup
+          label={t('calculation.ayanamsa.label')}
+          options={AYANAMSA_IDS.map((value) => ({ value, label: t(`chart:ayanamsas.${value}`) }))}
+          value={options.ayanamsa}
+          onChange={(ayanamsa) => updateSettings({ ayanamsa })}
+        />
+      </ChoiceRow>
+      <ChoiceRow
+        icon="moon-outline"
+        label={t('calculation.node.label')}
+        description={t('calculation.node.description')}
+      >
+        <ChipGroup
+          label={t('calculation.node.label')}
+          options={NODE_TYPES.map((value) => ({ value, label: t(`chart:nodes.${value}`) }))}
+          value={options.node}
+          onChange={(node) => updateSettings({ node })}
+        />
+      </ChoiceRow>
+      <View className="gap-3 px-4 pb-2.5 pt-3">
+        <Text variant="caption">{t('calculation.effect')}</Text>
+        <GlossaryLinks
+          title={t('calculation.terms')}
+          terms={['ayanamsa', 'mean-node', 'true-node']}
+        />
+      </View>
+    </RowGroup>
+  );
+}

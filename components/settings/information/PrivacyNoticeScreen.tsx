@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { DetailFrame } from '@/components/navigation/DetailFrame';
+import { GradientCard } from '@/components/ui/GradientCard';
+import { Icon, type IconGlyph } from '@/components/ui/Icon';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useLazyModule } from '@/lib/query/use-lazy-module';
+
+interface TopicProps {
+  icon: string;
+  title: string;
+  paragraphs: string[];
+}
+
+function PrivacyTopic({ icon, title, paragraphs }: TopicProps): ReactElement {
+  return (
+    <View className="gap-2 p-4">
+      <View className="flex-row items-center gap-3">
+        <Icon name={icon as IconGlyph} />
+        <Text variant="subheading" role="heading" aria-level={3} className="flex-1 pt-[2px]">
+          {title}
+        </Text>
+      </View>
+      {paragraphs.map((paragraph) => (
+        <Text key={paragraph}>{paragraph}</Text>
+      ))}
+    </View>
+  );
+}
+
+export function PrivacyNoticeScreen(): ReactElement {
+  const { t } = useTranslation('settings');
+  const notice = useLazyModule('privacy', () => import('@/content/en/information/privacy.json'));
+  return (
+    <DetailFrame title={t('privacy.title')}>
+      <Screen>
+        <QueryContent query={notice} skeletonHeight={480}>
+          {({ headline, summary, sections }) => (
+            <View className="gap-5">
+              <GradientCard>
+                <Text variant="heading" className="text-onHero">
+                  {headline}
+                </Text>
+                <Text className="text-onHero">{summary}</Text>
+              </GradientCard>
+              {sections.map(({ title, topics }) => (
+                <RowGroup key={title} title={title}>
+                  {topics.map((topic) => (
+                    <PrivacyTopic key={topic.title} {...topic} />
+                  ))}
+                </RowGroup>
+              ))}
+            </View>
+          )}
+        </QueryContent>
+      </Screen>
+    </DetailFrame>
+  );
+}

@@ -1,0 +1,60 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { enableReminders } from '@/lib/reminders/reminder-schedule';
+import { useServices } from '@/lib/services/services-context';
+import { updateSettings, useSettings } from '@/lib/settings/settings-store';
+
+import { RowDetail } from '../RowDetail';
+
+export function ReminderSwitch(): ReactElement {
+  const { t } = useTranslation('settings');
+  const { reminders } = useServices();
+  const remindersOn = useSettings((settings) => settings.remindersOn);
+  const failure = useSettings((settings) => settings.reminderFailure);
+  const enabling = useMutation({ mutationFn: () => enableReminders(reminders) });
+
+  function toggleReminders(isOn: boolean): void {
+    if (isOn) enabling.mutate();
+    else void updateSettings({ remindersOn: false });
+  }
+
+  return (
+    <>
+      <SwitchRow
+        icon="notifications-outline"
+        label={t('reminders.label')}
+        description={t(reminders.isSupported ? 'reminders.description' : 'reminders.unsupported')}
+        disabled={!reminders.isSupported}
+        value={remindersOn || enabling.isPending}
+        onChange={toggleReminders}
+      />
+      {failure && !remindersOn && (
+        <RowDetail>
+          <Notice tone="warning" message={t(`reminders.failures.${failure}`)}>
+            <View className="flex-row flex-wrap justify-end gap-2">
+              <Button
+                variant="plain"
+                label={t('reminders.dismiss')}
+                onPress={() => updateSettings({ reminderFailure: null })}
+              />
+              {failure === 'permission' && (
+                <Button
+                  variant="secondary"
+                  className="max-w-full"
+                  label={t('reminders.openSystemSettings')}
+                  onPress={() => Linking.openSettings()}
+                />
+              )}
+            </View>
+          </Notice>
+        </RowDetail>
+      )}
+    </>
+  );
+}

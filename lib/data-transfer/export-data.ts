@@ -1,0 +1,31 @@
+import { getDeviceDate } from '@/lib/calendar/calendar-date';
+import type { JsonFile } from '@/lib/services/device';
+import type { Settings } from '@/lib/settings/settings-schema';
+import type { LocalStore } from '@/lib/storage/local-store';
+
+import { exportedSettingsSchema, serializeExport } from './export-format';
+import type { ProgressListener } from './progress';
+import { readVisibleRecords } from './read-records';
+
+interface ExportRequest {
+  settings: Settings;
+  userId: string | null;
+  onProgress: ProgressListener;
+}
+
+export async function buildExportFile(
+  store: LocalStore,
+  { settings, userId, onProgress }: ExportRequest,
+): Promise<JsonFile> {
+  const now = new Date();
+  const records = await store.read((database) => readVisibleRecords(database, userId, onProgress));
+  const activeProfileId = records.profile.find(({ id }) => id === settings.activeProfileId)?.id;
+  return {
+    fileName: `taravali-${getDeviceDate(now)}.json`,
+    bytes: serializeExport({
+      exportedAt: now.toISOString(),
+      settings: exportedSettingsSchema.parse({ ...settings, activeProfileId }),
+      records,
+    }),
+  };
+}
