@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { Notice } from '@/components/ui/Notice';
 import { TwoColumns } from '@/components/ui/TwoColumns';
-import { formatBirthLine } from '@/lib/chart/birth-line';
 import type { ProfileChart } from '@/lib/chart/types';
 import { buildExplorerContent } from '@/lib/explorer/explorer-elements';
 import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
@@ -23,10 +22,7 @@ export function BirthTimeExplorer({ profileChart }: { profileChart: ProfileChart
   return (
     <>
       <WindowScrubber profileChart={profileChart} tracks={tracks} />
-      <Notice
-        icon="lock-closed-outline"
-        message={t('profileUnchanged', { name: profile.name, birth: formatBirthLine(profile) })}
-      />
+      <Notice icon="lock-closed-outline" message={t('profileUnchanged', { name: profile.name })} />
       {!window.hasBirthTime && <Notice message={t('needsBirthTime')} />}
       <TwoColumns
         start={

@@ -1,50 +1,66 @@
-import type { ReactElement } from 'react';
+import { memo, type Dispatch, type ReactElement, type SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { IconGlyph } from '@/components/ui/Icon';
 import { IconAction } from '@/components/ui/IconAction';
 import { Text } from '@/components/ui/Text';
-import type { MinuteScale } from '@/lib/explorer/minute-scale';
+import { applyMinuteStep, type MinuteScale, type MinuteStep } from '@/lib/explorer/minute-scale';
 
-interface Props {
+const STEP_ICONS: Record<MinuteStep, IconGlyph> = {
+  previousChange: 'play-skip-back-outline',
+  earlier: 'remove-outline',
+  later: 'add-outline',
+  nextChange: 'play-skip-forward-outline',
+};
+
+interface StepButtonProps {
+  step: MinuteStep;
   scale: MinuteScale;
+  disabled: boolean;
+  setMinute: Dispatch<SetStateAction<number>>;
+}
+
+const MinuteStepButton = memo(function MinuteStepButton({
+  step,
+  scale,
+  disabled,
+  setMinute,
+}: StepButtonProps): ReactElement {
+  const { t } = useTranslation('explorer');
+  return (
+    <IconAction
+      icon={STEP_ICONS[step]}
+      label={t(`controls.${step}`)}
+      color="accent"
+      disabled={disabled}
+      onPress={() => setMinute((minute) => applyMinuteStep(scale, minute, step))}
+    />
+  );
+});
+
+interface Props extends Pick<StepButtonProps, 'scale' | 'setMinute'> {
   minute: number;
   /** The birthplace's clock time at `minute`. */
   time: string;
-  onChange: (minute: number) => void;
 }
 
 /** The explored time, between buttons that move it by a minute or to the nearest change. */
-export function MinuteStepper({ scale, minute, time, onChange }: Props): ReactElement {
-  const { t } = useTranslation('explorer');
-  const { changeMinutes, lastMinute } = scale;
-  // Going back lands on the last minute before a change, so that each press shows a new value.
-  const previousChange = changeMinutes.filter((change) => change <= minute).pop();
-  const minuteBeforeChange = previousChange === undefined ? minute : previousChange - 1;
-  const minuteOfNextChange = changeMinutes.find((change) => change > minute) ?? minute;
-
-  function renderStep(icon: IconGlyph, label: string, targetMinute: number): ReactElement {
-    return (
-      <IconAction
-        icon={icon}
-        label={label}
-        color="accent"
-        disabled={targetMinute === minute}
-        onPress={() => onChange(targetMinute)}
-      />
-    );
+export function MinuteStepper({ scale, minute, time, setMinute }: Props): ReactElement {
+  function renderButton(step: MinuteStep): ReactElement {
+    const disabled = applyMinuteStep(scale, minute, step) === minute;
+    return <MinuteStepButton step={step} scale={scale} disabled={disabled} setMinute={setMinute} />;
   }
 
   return (
     <View className="flex-row items-center">
-      {renderStep('play-skip-back-outline', t('controls.previousChange'), minuteBeforeChange)}
-      {renderStep('remove-outline', t('controls.earlier'), Math.max(minute - 1, 0))}
-      <Text variant="mono" className="flex-1 text-center text-title">
+      {renderButton('previousChange')}
+      {renderButton('earlier')}
+      <Text variant="subheading" className="flex-1 pt-[3px] text-center text-title">
         {time}
       </Text>
-      {renderStep('add-outline', t('controls.later'), Math.min(minute + 1, lastMinute))}
-      {renderStep('play-skip-forward-outline', t('controls.nextChange'), minuteOfNextChange)}
+      {renderButton('later')}
+      {renderButton('nextChange')}
     </View>
   );
 }

@@ -39,7 +39,7 @@ export function WindowScrubber({ profileChart, tracks }: Props): ReactElement {
       start={<ExploredChart window={window} chart={chart} />}
       end={
         <Card className="gap-0 px-1.5 py-1.5">
-          <MinuteStepper scale={scale} minute={minute} time={time} onChange={setMinute} />
+          <MinuteStepper scale={scale} minute={minute} time={time} setMinute={setMinute} />
           <Text variant="caption" className="text-center">
             {description}
           </Text>
@@ -50,7 +50,7 @@ export function WindowScrubber({ profileChart, tracks }: Props): ReactElement {
             onChange={setMinute}
           />
           <View
-            className="-mt-3 gap-2 pb-3 pt-2"
+            className="-mt-3 gap-2 pb-3 pt-3.5"
             style={{ marginHorizontal: SLIDER_TRACK_INSET, pointerEvents: 'none' }}
           >
             <TimelineCursor range={window} instant={instant} />

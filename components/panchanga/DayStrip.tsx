@@ -6,6 +6,7 @@ import type { Band } from '@/components/timeline/BandTrack';
 import { LabeledTrack } from '@/components/timeline/LabeledTrack';
 import { TimelineAxis } from '@/components/timeline/TimelineAxis';
 import { TimelineCursor } from '@/components/timeline/TimelineCursor';
+import { TimelineTicks } from '@/components/timeline/TimelineTicks';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
@@ -19,7 +20,7 @@ import { containsInstant, findSpanIndex } from '@/lib/timeline/time-span';
 export function DayStrip({ almanac, now }: { almanac: PlaceAlmanac; now: Date }): ReactElement {
   const { t } = useTranslation('panchanga');
   const names = useAstrologyNames();
-  const { start, end, rahuKaal, formatTime } = almanac;
+  const { start, end, sunset, rahuKaal, formatTime, formatClockTime } = almanac;
   const range = { from: start, to: end };
   const isRunning = containsInstant(range, now);
 
@@ -36,21 +37,23 @@ export function DayStrip({ almanac, now }: { almanac: PlaceAlmanac; now: Date })
   function renderLimbTrack(limb: Limb): ReactElement {
     const periods = listLimbPeriods(almanac, limb);
     const selected = periods[findSpanIndex(periods, isRunning ? now : start)];
+    const ticks = periods
+      .filter(({ to }) => to < end)
+      .map(({ to }) => ({ instant: to, label: formatClockTime(to) }));
     return (
-      <LabeledTrack
-        key={limb}
-        title={t(`limbs.${limb}`)}
-        value={t('strip.nameUntil', {
-          name: getLimbName(limb, selected.index, names),
-          time: formatTime(selected.to),
-        })}
-        range={range}
-        bands={periods.map((period) => ({
-          ...period,
-          label: getLimbName(limb, period.index, names),
-          tone: period === selected ? 'selected' : 'quiet',
-        }))}
-      />
+      <View key={limb}>
+        <LabeledTrack
+          title={t(`limbs.${limb}`)}
+          value={getLimbName(limb, selected.index, names)}
+          range={range}
+          bands={periods.map((period) => ({
+            ...period,
+            label: getLimbName(limb, period.index, names),
+            tone: period === selected ? 'selected' : 'quiet',
+          }))}
+        />
+        <TimelineTicks range={range} ticks={ticks} />
+      </View>
     );
   }
 
@@ -63,12 +66,16 @@ export function DayStrip({ almanac, now }: { almanac: PlaceAlmanac; now: Date })
         {isRunning && <Badge tone="action" label={t('strip.now', { time: formatTime(now) })} />}
       </View>
       <View>
-        <View className="gap-2 pb-3">
+        <View className="pb-1.5">
           {isRunning && <TimelineCursor range={range} instant={now} />}
           <LabeledTrack
             title={t(rahuKaal ? 'strip.daylightAndRahuKaal' : 'strip.daylight')}
             range={range}
             bands={sunBands}
+          />
+          <TimelineTicks
+            range={range}
+            ticks={sunset ? [{ instant: sunset, label: formatClockTime(sunset) }] : []}
           />
           {LIMBS.map(renderLimbTrack)}
         </View>

@@ -32,9 +32,11 @@ export function TithiMoon({ tithi }: { tithi: number }): ReactElement {
         <Circle
           cx={DISC_RADIUS}
           cy={DISC_RADIUS}
-          r={DISC_RADIUS}
+          r={DISC_RADIUS - 0.5}
           fill={palette.onHero}
-          fillOpacity={0.14}
+          fillOpacity={0.08}
+          stroke={palette.onHeroAccent}
+          strokeOpacity={0.6}
         />
         <Path d={buildLitPath(tithi)} fill={palette.onHeroAccent} />
       </Svg>

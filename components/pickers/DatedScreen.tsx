@@ -1,7 +1,8 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useScreenContentStyle, type ScreenWidth } from '@/components/ui/use-screen-content-style';
+import { useDateSelection } from '@/lib/calendar/use-date-selection';
 
 import { DateBar } from './DateBar';
 
@@ -20,8 +21,7 @@ interface Props {
 /** A screen under a sticky date bar. A change of date re-renders only the bar and `children`. */
 export function DatedScreen({ today, width, title, tabs, footer, children }: Props): ReactElement {
   const contentStyle = useScreenContentStyle(width);
-  const [selectedDate, setSelectedDate] = useState<string | null>(null);
-  const date = selectedDate ?? today;
+  const selection = useDateSelection(today);
   return (
     <ScrollView
       tabIndex={0}
@@ -31,15 +31,11 @@ export function DatedScreen({ today, width, title, tabs, footer, children }: Pro
     >
       {title}
       <View className="bg-page py-2">
-        <DateBar
-          date={date}
-          today={today}
-          onChange={(nextDate) => setSelectedDate(nextDate === today ? null : nextDate)}
-        />
+        <DateBar {...selection} />
       </View>
       <View className="gap-3">
         {tabs}
-        {children(date)}
+        {children(selection.date)}
         {footer}
       </View>
     </ScrollView>

@@ -14,6 +14,8 @@ export interface MinuteScale {
   changeMinutes: number[];
 }
 
+export type MinuteStep = 'previousChange' | 'earlier' | 'later' | 'nextChange';
+
 export function getMinuteInstant(window: BirthWindow, minute: number): Date {
   return addMinutes(window.from, minute);
 }
@@ -32,4 +34,21 @@ export function buildMinuteScale(window: BirthWindow, elements: ChartElement[]):
     statedMinute: getMinute(window.instant),
     changeMinutes: [...new Set(changeMinutes)].sort((left, right) => left - right),
   };
+}
+
+/** Returns `minute` itself when there is nowhere to move. */
+export function applyMinuteStep(scale: MinuteScale, minute: number, step: MinuteStep): number {
+  switch (step) {
+    case 'earlier':
+      return Math.max(minute - 1, 0);
+    case 'later':
+      return Math.min(minute + 1, scale.lastMinute);
+    case 'nextChange':
+      return scale.changeMinutes.find((change) => change > minute) ?? minute;
+    case 'previousChange': {
+      // The minute before the latest change is the nearest one that shows a different value.
+      const latestChange = scale.changeMinutes.filter((change) => change <= minute).pop();
+      return latestChange === undefined ? minute : latestChange - 1;
+    }
+  }
 }

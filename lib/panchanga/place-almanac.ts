@@ -10,7 +10,8 @@ import { convertToLocal } from '@/lib/zones/local-time';
 
 /** One date's almanac, with the clock of its place. */
 export interface PlaceAlmanac extends Almanac {
-  /** The place's clock time. It adds the date when that is not the almanac's. */
+  formatClockTime: (instant: Date) => string;
+  /** The clock time, followed by its date when that is not the almanac's. */
   formatTime: (instant: Date) => string;
   /** The zone and its offset, or both offsets when the clocks change. */
   clockDescription: string;
@@ -50,9 +51,13 @@ export function computePlaceAlmanac(
     options,
   );
 
+  function formatClockTime(instant: Date): string {
+    return formatTimeAtOffset(instant, getPlaceOffset(instant, place, zones).seconds, 'time');
+  }
+
   function formatTime(instant: Date): string {
     const { seconds } = getPlaceOffset(instant, place, zones);
-    const time = formatTimeAtOffset(instant, seconds, 'time');
+    const time = formatClockTime(instant);
     if (convertToLocal(instant, seconds).startsWith(date)) return time;
     const otherDate = formatTimeAtOffset(instant, seconds, 'dayMonth');
     return i18n.t('chart:uncertainty.timeOnDate', { time, date: otherDate });
@@ -64,7 +69,7 @@ export function computePlaceAlmanac(
     offset === nextOffset
       ? i18n.t('panchanga:clock.fixed', { zone, offset })
       : i18n.t('panchanga:clock.changing', { zone, offset, nextOffset });
-  return { ...almanac, formatTime, clockDescription };
+  return { ...almanac, formatClockTime, formatTime, clockDescription };
 }
 
 /** The first period is clipped to the almanac's start. The last one keeps its real end. */

@@ -1,4 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { TwoColumns } from '@/components/ui/TwoColumns';
@@ -19,20 +20,24 @@ export function PlanetsTab({ date, profileChart }: Props): ReactElement {
   const options = useCalculationOptions();
   const instant = useMemo(() => getTransitInstant(date), [date]);
   const positions = useMemo(() => computeBodyPositions(instant, options), [instant, options]);
+  const overview = (
+    <>
+      <Text variant="caption" className="text-center">
+        {describeTransitBasis(date, options)}
+      </Text>
+      <NatalOverlay
+        window={profileChart?.window}
+        transits={positions.map(({ body, sign, retrograde }) => ({ body, sign, retrograde }))}
+      />
+    </>
+  );
+  const list = <TransitList instant={instant} positions={positions} profileChart={profileChart} />;
+
+  if (profileChart?.window.hasBirthTime) return <TwoColumns start={overview} end={list} />;
   return (
-    <TwoColumns
-      start={
-        <>
-          <Text variant="caption" className="text-center">
-            {describeTransitBasis(date, options)}
-          </Text>
-          <NatalOverlay
-            window={profileChart?.window}
-            transits={positions.map(({ body, sign, retrograde }) => ({ body, sign, retrograde }))}
-          />
-        </>
-      }
-      end={<TransitList instant={instant} positions={positions} profileChart={profileChart} />}
-    />
+    <View className="w-full max-w-column gap-3 self-center">
+      {overview}
+      {list}
+    </View>
   );
 }

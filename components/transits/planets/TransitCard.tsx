@@ -1,36 +1,55 @@
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { GlossaryTerm } from '@/components/glossary/GlossaryTerm';
+import { BodyGlyph } from '@/components/glyphs/BodyGlyph';
+import { GlyphTile } from '@/components/glyphs/GlyphTile';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import type { BodyPosition } from '@/lib/astrology';
-import { formatDegree } from '@/lib/chart/format-degree';
+import type { Body } from '@/lib/astrology';
 import type { ProfileChart } from '@/lib/chart/types';
+import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
 import type { TimeSpan } from '@/lib/timeline/time-span';
 
 import { SignStayLine } from './SignStayLine';
-import { RetrogradeMark, TransitHeading } from './TransitHeading';
+import { TransitDegree } from './TransitDegree';
 import { TransitHouses } from './TransitHouses';
 
 interface Props {
-  position: BodyPosition;
+  body: Body;
+  sign: number;
+  isRetrograde: boolean;
   stay: TimeSpan | null;
   profileChart: ProfileChart | null;
 }
 
-/** Most day steps change only the degree, so every other part is memoised. */
 export const TransitCard = memo(function TransitCard({
-  position: { body, sign, degree, retrograde },
+  body,
+  sign,
+  isRetrograde,
   stay,
   profileChart,
 }: Props): ReactElement {
+  const { t } = useTranslation(['transits', 'chart']);
+  const names = useAstrologyNames();
+  const title = t('bodyInSign', { body: names.getBodyName(body), sign: names.getSignName(sign) });
   return (
     <Card role="listitem" className="gap-2 py-3">
-      <View className="flex-row items-center gap-3">
-        <TransitHeading body={body} sign={sign} />
+      <View className="flex-row items-center gap-2">
+        <GlyphTile>
+          <BodyGlyph body={body} />
+        </GlyphTile>
+        <View className="flex-1 items-start pl-1">
+          <GlossaryTerm term={body} label={title} variant="subheading" />
+        </View>
         <View className="items-end">
-          <Text variant="mono">{formatDegree(degree)}</Text>
-          {retrograde && <RetrogradeMark />}
+          <TransitDegree body={body} />
+          {isRetrograde && (
+            <Text variant="caption" className="font-strong text-accent">
+              {t('chart:motion.retrograde')}
+            </Text>
+          )}
         </View>
       </View>
       {profileChart && <TransitHouses profileChart={profileChart} body={body} sign={sign} />}

@@ -10,6 +10,7 @@ import { useCalculationOptions } from '@/lib/settings/settings-store';
 import { useSignStays } from '@/lib/transits/use-sign-stays';
 
 import { TransitCard } from './TransitCard';
+import { TransitPositionsContext } from './TransitDegree';
 
 const ListHeading = memo(function ListHeading({ hasNotes }: { hasNotes: boolean }): ReactElement {
   const { t } = useTranslation('transits');
@@ -35,14 +36,18 @@ export function TransitList({ instant, positions, profileChart }: Props): ReactE
     <View className="gap-2">
       <ListHeading hasNotes={profileChart !== null} />
       <View role="list" className="gap-2">
-        {positions.map((position, index) => (
-          <TransitCard
-            key={position.body}
-            position={position}
-            stay={stays[index]}
-            profileChart={profileChart}
-          />
-        ))}
+        <TransitPositionsContext value={positions}>
+          {positions.map(({ body, sign, retrograde }, index) => (
+            <TransitCard
+              key={body}
+              body={body}
+              sign={sign}
+              isRetrograde={retrograde}
+              stay={stays[index]}
+              profileChart={profileChart}
+            />
+          ))}
+        </TransitPositionsContext>
       </View>
     </View>
   );

@@ -20,24 +20,27 @@ interface Props {
 export const SkyEventRow = memo(function SkyEventRow({ event, profileChart }: Props): ReactElement {
   const names = useAstrologyNames();
   return (
-    <View className="flex-row items-center gap-3 px-3 py-2.5">
+    <View className="flex-row items-center gap-3 p-3">
       <BodyGlyph body={event.body} color={event.kind === 'station' ? 'actionText' : 'accent'} />
-      <View accessible className="flex-1">
+      <View className="flex-1">
         <Text variant="label">{describeSkyEvent(event, names)}</Text>
-        <Text variant="caption">{formatDeviceTime(event.instant, 'dateTime')}</Text>
-      </View>
-      {profileChart && (
-        <View className="max-w-[34%]">
-          <NatalHouseText
-            profileChart={profileChart}
-            body={event.body}
-            sign={getEventSign(event)}
-            origin={listHouseOrigins(profileChart.window)[0]}
-            variant="caption"
-            className="text-right font-strong text-accent"
-          />
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="caption">{formatDeviceTime(event.instant, 'dateTime')}</Text>
+          {profileChart && (
+            // The negative margin keeps the 44-point target of a "?" from stretching the row.
+            <View className="-my-3 min-h-target justify-center">
+              <NatalHouseText
+                profileChart={profileChart}
+                body={event.body}
+                sign={getEventSign(event)}
+                origin={listHouseOrigins(profileChart.window)[0]}
+                variant="caption"
+                className="font-strong text-accent"
+              />
+            </View>
+          )}
         </View>
-      )}
+      </View>
     </View>
   );
 });
