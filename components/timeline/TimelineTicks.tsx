@@ -10,10 +10,10 @@ interface Props {
   ticks: readonly { instant: Date; label: string }[];
 }
 
-/** Labels under instants of a track. Spacers position them, so none overflows an end. */
+/** Clock times under a track. The row overhangs by half a label, which centres each on its instant. */
 export function TimelineTicks({ range, ticks }: Props): ReactElement {
   return (
-    <View aria-hidden className="min-h-2">
+    <View aria-hidden className="-mx-4 min-h-2">
       {ticks.map(({ instant, label }, index) => {
         const fraction = getSpanFraction(range, instant);
         return (
@@ -22,7 +22,7 @@ export function TimelineTicks({ range, ticks }: Props): ReactElement {
             className={mergeClasses('w-full flex-row pt-0.5', index > 0 && 'absolute')}
           >
             <View style={{ flexGrow: fraction }} />
-            <Text variant="caption" className="text-foreground">
+            <Text variant="caption" className="bg-card px-px text-foreground">
               {label}
             </Text>
             <View style={{ flexGrow: 1 - fraction }} />

@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import { memo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChartDiagram } from '@/components/diagram/ChartDiagram';
@@ -18,6 +18,7 @@ interface Props {
 /** The transits over the birth chart, or the reason why there is no chart to draw. */
 export const NatalOverlay = memo(function NatalOverlay({ window, transits }: Props): ReactElement {
   const { t } = useTranslation(['transits', 'common']);
+  const natalDiagram = useMemo(() => window && buildNatalDiagram(window), [window]);
   if (!window) {
     return (
       <Notice message={t('planets.needsProfile')}>
@@ -30,7 +31,6 @@ export const NatalOverlay = memo(function NatalOverlay({ window, transits }: Pro
     );
   }
 
-  const natalDiagram = buildNatalDiagram(window);
   if (!natalDiagram) return <Notice message={t('planets.needsBirthTime')} />;
   return (
     <ChartDiagram

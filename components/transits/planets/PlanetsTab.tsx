@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -20,6 +20,8 @@ export function PlanetsTab({ date, profileChart }: Props): ReactElement {
   const options = useCalculationOptions();
   const instant = useMemo(() => getTransitInstant(date), [date]);
   const positions = useMemo(() => computeBodyPositions(instant, options), [instant, options]);
+  // A sign change redraws two houses, which the date and the list need not wait for.
+  const drawnPositions = useDeferredValue(positions);
   const overview = (
     <>
       <Text variant="caption" className="text-center">
@@ -27,7 +29,7 @@ export function PlanetsTab({ date, profileChart }: Props): ReactElement {
       </Text>
       <NatalOverlay
         window={profileChart?.window}
-        transits={positions.map(({ body, sign, retrograde }) => ({ body, sign, retrograde }))}
+        transits={drawnPositions.map(({ body, sign, retrograde }) => ({ body, sign, retrograde }))}
       />
     </>
   );

@@ -1,6 +1,6 @@
 import { computeProfileChart } from '@/lib/chart/compute-profile-chart';
 import { buildExplorerContent } from '@/lib/explorer/explorer-elements';
-import { buildMinuteScale } from '@/lib/explorer/minute-scale';
+import { applyMinuteStep, buildMinuteScale } from '@/lib/explorer/minute-scale';
 import { createAstrologyNames } from '@/lib/i18n/astrology-names';
 import { buildProfile } from '@/test/support/records';
 import { assertForSampledBirths } from '@/test/support/sampled-births';
@@ -60,6 +60,19 @@ describe('Delhi on 2023-09-15 at 04:39 ±60 minutes', () => {
       changeMinutes: [24, 76],
     });
   });
+});
+
+test.each([
+  ['earlier', 0, 0],
+  ['later', 120, 120],
+  ['nextChange', 24, 76],
+  ['nextChange', 76, 76],
+  ['previousChange', 76, 75],
+  ['previousChange', 75, 23],
+  ['previousChange', 23, 23],
+])('the step %s from minute %d ends at minute %d', (step, minute, expected) => {
+  const scale = { lastMinute: 120, statedMinute: 60, changeMinutes: [24, 76] };
+  expect(applyMinuteStep(scale, minute, step)).toBe(expected);
 });
 
 test('an unknown time shows no ascendant and no house', async () => {
