@@ -5,8 +5,8 @@ import type { ProfileChart } from '@/lib/chart/types';
 import type { AstrologyNames } from '@/lib/i18n/astrology-names';
 import { i18n } from '@/lib/i18n/i18n';
 
-const ELEMENT_KINDS = ['sign', 'nakshatra', 'pada', 'house', 'motion'] as const;
-type ElementKind = (typeof ELEMENT_KINDS)[number];
+const PLACEMENT_FIELDS = ['sign', 'nakshatra', 'pada', 'house', 'motion'] as const;
+type PlacementField = (typeof PLACEMENT_FIELDS)[number];
 
 /** Beyond this many candidates, a list gives the number of changes in place of their times. */
 const MAX_LISTED_CANDIDATES = 5;
@@ -14,7 +14,7 @@ const MAX_LISTED_CANDIDATES = 5;
 /** One element of one point across the birth window, such as the Moon's nakshatra. */
 export interface ChartElement {
   point: ChartPoint;
-  kind: ElementKind;
+  kind: PlacementField;
   subject: string;
   values: Uncertain<string>;
 }
@@ -33,7 +33,7 @@ export interface ExplorerContent {
 }
 
 function listElements(row: DetailsRow): ChartElement[] {
-  return ELEMENT_KINDS.flatMap((kind) => {
+  return PLACEMENT_FIELDS.flatMap((kind) => {
     const values = row[kind];
     // The ascendant is in the 1st house by definition.
     if (!values || (row.point === 'ascendant' && kind === 'house')) return [];
