@@ -1,3 +1,5 @@
+// UTCDateMini must extend the real Date, so it loads before fake timers replace that class.
+import '@date-fns/utc/date/mini';
 import './setup-unit';
 
 import { configure } from '@testing-library/react-native';
