@@ -1,5 +1,5 @@
 import { addHours } from 'date-fns/addHours';
-import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInHour } from 'date-fns/constants';
 
 import { type CalculationOptions, DEFAULT_CALCULATION_OPTIONS } from './calculation-options';
 import { SiderealSky } from './ephemeris/sidereal-sky';
@@ -13,10 +13,7 @@ export interface AlmanacInput extends GeoPosition {
   dayStart: Date;
   /** The next local midnight. Defaults to 24 hours after `dayStart`. */
   dayEnd?: Date;
-  /**
-   * The civil date's weekday, 0 for Sunday. The default comes from local mean time, which is a
-   * day out in zones on the far side of the date line, such as Samoa.
-   */
+  /** The civil date's weekday, 0 for Sunday. */
   weekday?: number;
 }
 
@@ -43,6 +40,8 @@ export interface Almanac {
   yogas: LimbSpan[];
   karanas: LimbSpan[];
 }
+
+type AlmanacWithoutWeekday = Omit<Almanac, 'vara' | 'rahuKaal'>;
 
 const START_HOUR_WITHOUT_SUNRISE = 6;
 
@@ -80,40 +79,49 @@ function computeRahuKaal(sunrise: Date, sunset: Date, vara: number): Almanac['ra
   return { start: new Date(end - duration), end: new Date(end) };
 }
 
-function getMeanTimeWeekday({ dayStart, longitude }: AlmanacInput): number {
-  return new Date(dayStart.getTime() + (0.5 + longitude / 360) * millisecondsInDay).getUTCDay();
-}
-
-/** The panchanga of one civil date at one place, from its sunrise to the next. */
+/**
+ * The panchanga of one civil date at one place, from its sunrise to the next. The vara and Rahu kaal
+ * need `weekday`: near the date line, as in the two Samoas, one `dayStart` begins different dates.
+ */
+export function dayAlmanac(
+  input: AlmanacInput & { weekday: number },
+  options?: CalculationOptions,
+): Almanac;
+export function dayAlmanac(
+  input: AlmanacInput,
+  options?: CalculationOptions,
+): AlmanacWithoutWeekday;
 export function dayAlmanac(
   input: AlmanacInput,
   options: CalculationOptions = DEFAULT_CALCULATION_OPTIONS,
-): Almanac {
-  const { dayStart, dayEnd = addHours(dayStart, 24), weekday = getMeanTimeWeekday(input) } = input;
+): Almanac | AlmanacWithoutWeekday {
+  const { dayStart, dayEnd = addHours(dayStart, 24), weekday } = input;
   const dayDuration = dayEnd.getTime() - dayStart.getTime();
   assertInstant('dayStart', dayStart);
   assertGeoPosition(input);
   assertInRange('The day length in hours', dayDuration / millisecondsInHour, 0, 48);
-  assertInRange('weekday', weekday, 0, 6);
 
   const sunrise = findSunEvent('sunrise', input, dayStart, dayDuration);
   const sunset = findSunEvent('sunset', input, sunrise ?? dayStart);
   const start = sunrise ?? addHours(dayStart, START_HOUR_WITHOUT_SUNRISE);
   const end =
     findSunEvent('sunrise', input, dayEnd) ?? addHours(dayEnd, START_HOUR_WITHOUT_SUNRISE);
-  return {
+  const almanac = {
     sunrise,
     sunset,
     polar: sunrise ? null : getPolarSeason(input, start),
     start,
     end,
-    vara: weekday,
-    rahuKaal: sunrise && sunset ? computeRahuKaal(sunrise, sunset, weekday) : null,
     tithis: listLimbSpans('tithi', start, end, options),
     nakshatras: listLimbSpans('nakshatra', start, end, options),
     yogas: listLimbSpans('yoga', start, end, options),
     karanas: listLimbSpans('karana', start, end, options),
   };
+  if (weekday === undefined) return almanac;
+
+  assertInRange('weekday', weekday, 0, 6);
+  const rahuKaal = sunrise && sunset ? computeRahuKaal(sunrise, sunset, weekday) : null;
+  return { ...almanac, vara: weekday, rahuKaal };
 }
 
 /** The vara at `instant`, given the almanac of its civil date or of the date before. */

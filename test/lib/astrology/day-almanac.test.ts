@@ -16,6 +16,7 @@ function computeAlmanac(date, { lat, lon, zone }, overrides = {}) {
     dayStart: moment.tz(date, zone).toDate(),
     latitude: lat,
     longitude: lon,
+    weekday: new Date(date).getUTCDay(),
     ...overrides,
   });
 }
@@ -74,8 +75,14 @@ test.each([
   );
 });
 
-test('the given weekday overrides local mean time across the date line', () => {
-  expect(computeAlmanac('2024-03-05', KIRITIMATI, { weekday: 2 }).vara).toBe(2);
+test('the vara follows the civil date across the date line', () => {
+  expect(computeAlmanac('2024-03-05', KIRITIMATI).vara).toBe(2);
+});
+
+test('without a weekday there is no vara', () => {
+  expect(computeAlmanac('2024-03-05', KIRITIMATI, { weekday: undefined })).not.toHaveProperty(
+    'vara',
+  );
 });
 
 test.each([
