@@ -1,18 +1,9 @@
-import type { Coordinates } from './types';
+import type { GeoPosition } from '@/lib/astrology/input-ranges';
 
 const EARTH_RADIUS_KM = 6371;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
-export function assertCoordinates({ latitude, longitude }: Coordinates): void {
-  if (!Number.isFinite(latitude) || Math.abs(latitude) > 90) {
-    throw new RangeError(`latitude must be from -90 to 90, received ${latitude}`);
-  }
-  if (!Number.isFinite(longitude) || Math.abs(longitude) > 180) {
-    throw new RangeError(`longitude must be from -180 to 180, received ${longitude}`);
-  }
-}
-
-export function measureDistanceKm(from: Coordinates, to: Coordinates): number {
+export function measureDistanceKm(from: GeoPosition, to: GeoPosition): number {
   const fromLatitude = from.latitude * RADIANS_PER_DEGREE;
   const toLatitude = to.latitude * RADIANS_PER_DEGREE;
   const longitudeDelta = (to.longitude - from.longitude) * RADIANS_PER_DEGREE;
@@ -24,10 +15,10 @@ export function measureDistanceKm(from: Coordinates, to: Coordinates): number {
 
 /** The point `distanceKm` from `origin`, at `bearing` degrees clockwise from north. */
 export function findDestination(
-  origin: Coordinates,
+  origin: GeoPosition,
   bearing: number,
   distanceKm: number,
-): Coordinates {
+): GeoPosition {
   const arc = distanceKm / EARTH_RADIUS_KM;
   const latitude = origin.latitude * RADIANS_PER_DEGREE;
   const northward = Math.sin(arc) * Math.cos(bearing * RADIANS_PER_DEGREE);

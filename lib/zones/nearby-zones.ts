@@ -1,6 +1,8 @@
 import lookUpZone from '@photostructure/tz-lookup';
 
-import { assertCoordinates, findDestination } from './great-circle';
+import { assertGeoPosition } from '@/lib/astrology/input-ranges';
+
+import { findDestination } from './great-circle';
 import type { LocalTimeAtPlace, UtcOffset } from './types';
 import { utcOffsets } from './utc-offsets';
 import { getCurrentZoneId } from './zone-names';
@@ -20,7 +22,7 @@ const OPEN_SEA_PREFIX = 'Etc/';
  */
 export function zonesNear(latitude: number, longitude: number): string[] {
   const center = { latitude, longitude };
-  assertCoordinates(center);
+  assertGeoPosition(center);
   const ringPoints = RING_RADII_KM.flatMap((radiusKm) =>
     RING_BEARINGS.map((bearing) => findDestination(center, bearing, radiusKm)),
   );

@@ -1,3 +1,5 @@
+import type { GeoPosition } from '@/lib/astrology/input-ranges';
+
 /** Why clocks showed an offset. Every kind but `standard` is explained to the user. */
 export type OffsetKind =
   | 'standard'
@@ -15,14 +17,7 @@ export interface UtcOffset {
   kind: OffsetKind;
 }
 
-export interface Coordinates {
-  /** Degrees north, from -90 to 90. */
-  latitude: number;
-  /** Degrees east, from -180 to 180. */
-  longitude: number;
-}
-
-export interface ZonedPlace extends Coordinates {
+export interface ZonedPlace extends GeoPosition {
   /** An IANA zone name, current or former, in any letter case. */
   zone: string;
 }

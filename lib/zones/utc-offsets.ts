@@ -1,6 +1,7 @@
 import { millisecondsInDay, secondsInDay } from 'date-fns/constants';
 
-import { assertCoordinates } from './great-circle';
+import { assertGeoPosition } from '@/lib/astrology/input-ranges';
+
 import { convertToInstant } from './local-time';
 import type { LocalTimeAtPlace, UtcOffset, ZonedPlace } from './types';
 import { getZoneHistory, type OffsetPeriod } from './zone-history';
@@ -10,7 +11,7 @@ import { getZoneHistory, type OffsetPeriod } from './zone-history';
 const SECONDS_PER_DEGREE = 240;
 
 function getPlaceHistory(place: ZonedPlace): OffsetPeriod[] {
-  assertCoordinates(place);
+  assertGeoPosition(place);
   return getZoneHistory(place.zone);
 }
 
