@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatUtcOffset } from '@/lib/places/format-place';
+import { describeUtcOffset } from '@/lib/places/format-place';
 import type { PlaceInput } from '@/lib/places/place-input';
 import type { BorderZone } from '@/lib/zones';
 
@@ -28,11 +28,9 @@ export function ZoneBorderQuestion({
       question={t('zone.borderQuestion')}
       reason={t('zone.borderReason')}
       error={error}
-      options={borderZones.map(({ zone, country, offsets }) => ({
-        label: zone,
-        description: [country, ...offsets.map(({ seconds }) => formatUtcOffset(seconds))].join(
-          ' · ',
-        ),
+      options={borderZones.map(({ zone, country, offsets }, index) => ({
+        label: index === 0 ? t('zone.likeliest', { zone }) : zone,
+        description: [country, ...offsets.map(describeUtcOffset)].join(' · '),
         isChecked: zone === value.zone,
         onPress: () => onChange({ ...value, zone, zoneSource: 'border' }),
       }))}

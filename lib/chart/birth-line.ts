@@ -5,11 +5,10 @@ import { formatCoordinates } from '@/lib/places/format-place';
 
 /** For example "15 Jun 1990, 06:30 ±60 min". */
 export function formatBirthDateTime(profile: BirthProfile): string {
-  const certainty = profile.birthTime === null ? 'unknown' : profile.timeCertainty;
-  return i18n.t(`chart:birthLine.${certainty}`, {
+  return i18n.t(`chart:birthLine.${profile.timeCertainty}`, {
     date: formatCalendarDate(profile.birthDate, 'medium'),
     time: profile.birthTime,
-    tolerance: profile.timeToleranceMin ?? 0,
+    tolerance: profile.timeToleranceMin,
   });
 }
 

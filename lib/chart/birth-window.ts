@@ -1,8 +1,10 @@
 import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
+import { max } from 'date-fns/max';
 
 import type { BirthWindow } from '@/lib/astrology';
 import type { BirthProfile } from '@/lib/contract/records';
+import { reconcileBirthTime } from '@/lib/profiles/birth-time';
 import { convertToInstant, getBirthLocalTime } from '@/lib/zones/local-time';
 
 import type { BirthClock } from './types';
@@ -18,7 +20,8 @@ function findTransition(
   { start, end }: Interval,
 ): BirthClock['transition'] {
   const secondsBefore = getOffsetSeconds(start);
-  const secondsAfter = getOffsetSeconds(end);
+  // `end` is exclusive: a change at the following midnight is not part of the birth date.
+  const secondsAfter = getOffsetSeconds(max([start, addMinutes(end, -1)]));
   if (secondsBefore === secondsAfter) return null;
   let instant = start;
   while (instant < end && getOffsetSeconds(instant) === secondsBefore) {
@@ -32,8 +35,8 @@ export async function resolveBirthWindow(
   profile: BirthProfile,
 ): Promise<{ birth: BirthWindow; clock: BirthClock }> {
   const zones = await import('@/lib/zones');
-  const { birthDate, latitude, longitude, timeCertainty, timeZoneId } = profile;
-  const birthTime = timeCertainty === 'unknown' ? null : profile.birthTime;
+  const { birthDate, latitude, longitude, timeZoneId } = profile;
+  const { birthTime, timeToleranceMin } = reconcileBirthTime(profile);
   const offset = zones.resolveBirthOffset({ ...profile, birthTime });
   const instant = convertToInstant(getBirthLocalTime(birthDate, birthTime), offset.seconds);
 
@@ -46,7 +49,7 @@ export async function resolveBirthWindow(
 
   function getInterval(): Interval {
     if (birthTime !== null) {
-      const tolerance = timeCertainty === 'approximate' ? (profile.timeToleranceMin ?? 0) : 0;
+      const tolerance = timeToleranceMin ?? 0;
       return { start: addMinutes(instant, -tolerance), end: addMinutes(instant, tolerance) };
     }
     if (isZoneClock) return zones.getLocalDayBounds(birthDate, place);

@@ -7,6 +7,9 @@ export const MAX_LABEL_LENGTH = 200;
 export const MAX_TEXT_LENGTH = 20_000;
 export const MIN_TOLERANCE_MINUTES = 5;
 export const MAX_TOLERANCE_MINUTES = 180;
+export const MIN_BIRTH_DATE = '1800-01-01';
+/** Fixed, so that a record's validity does not depend on a clock. The editor also refuses the future. */
+const MAX_BIRTH_DATE = '2100-12-31';
 
 const recordId = z.uuid();
 const timestamp = z.iso.datetime();
@@ -16,7 +19,9 @@ const longText = z.string().max(MAX_TEXT_LENGTH);
 export const profileSchema = z.object({
   id: recordId,
   name: z.string().min(1).max(MAX_NAME_LENGTH),
-  birthDate: z.iso.date(),
+  birthDate: z.iso.date().refine((date) => date >= MIN_BIRTH_DATE && date <= MAX_BIRTH_DATE, {
+    error: `birthDate must be from ${MIN_BIRTH_DATE} to ${MAX_BIRTH_DATE}`,
+  }),
   birthTime: z.iso.time({ precision: -1 }).nullable(),
   timeCertainty: z.enum(['exact', 'approximate', 'unknown']),
   timeToleranceMin: z.int().min(MIN_TOLERANCE_MINUTES).max(MAX_TOLERANCE_MINUTES).nullable(),

@@ -4,15 +4,17 @@ import { normalizeNumericText, padTwoDigits } from './normalize-input';
 import type { ParseResult } from './parse-result';
 
 const MERIDIEM_PATTERN = / ?([ap])\.? ?(?:m\.?)?$/;
+/** Birth records often give "0630 hrs". */
+const HOURS_SUFFIX_PATTERN = / ?(?:h|hrs?\.?|hours)$/;
 /** "630" and "0630". */
 const COMPACT_PATTERN = /^(\d{1,2})(\d{2})$/;
-/** "6", "6:30", "6.30", "6h30", "6 30" and "6:30:00". */
-const SEPARATED_PATTERN = /^(\d{1,2})(?: ?[:.,h ] ?(\d{1,2})(?:[:.](\d{2}))?)?$/;
+/** "6", "6:30", "6.30", "6h30", "6-30", "6 30" and "6:30:00". */
+const SEPARATED_PATTERN = /^(\d{1,2})(?: ?[:.,h -] ?(\d{1,2})(?:[:.](\d{2}))?)?$/;
 
 /** Parses a typed time to `HH:mm`. Without am or pm it is read on the 24-hour clock. */
 export function parseTimeInput(input: string): ParseResult<string> {
-  const text = normalizeNumericText(input);
-  if (text === '') return { error: i18n.t('pickers:time.errors.empty') };
+  if (input.trim() === '') return { error: i18n.t('pickers:time.errors.empty') };
+  const text = normalizeNumericText(input).replace(HOURS_SUFFIX_PATTERN, '');
   if (/^(12(:00)? ?)?noon$/.test(text)) return { value: '12:00' };
   if (/midnight|^24[:.]?00$/.test(text)) return { error: i18n.t('pickers:time.errors.midnight') };
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { MAX_LABEL_LENGTH, profileSchema } from '@/lib/contract/records';
 import { i18n } from '@/lib/i18n/i18n';
 import { parseCoordinateInput } from '@/lib/input/coordinate-input';
-import { normalizeLabelText } from '@/lib/input/normalize-input';
+import { normalizeLabelText, normalizeNumericText } from '@/lib/input/normalize-input';
 import { createParserSchema, type ParseResult } from '@/lib/input/parse-result';
 
 import { distributeCoordinatePair, type PlaceInput, type StoredPlace } from './place-input';
@@ -16,6 +16,7 @@ export interface ParsedPlace extends StoredPlace {
 
 /** IST, EST and the like. tzdb knows a few as names, but its EST is Panama, not New York. */
 const ABBREVIATION_PATTERN = /^(?!gmt)[a-z]{2,3}t$/i;
+const OFFSET_PREFIX_PATTERN = /^(utc|gmt)? ?[+-]? ?\d/;
 
 /** Parses a zone name to its current id. Empty text gives null. */
 export function parseZoneInput(input: string, zones: Zones): ParseResult<string | null> {
@@ -25,7 +26,9 @@ export function parseZoneInput(input: string, zones: Zones): ParseResult<string 
     return { error: i18n.t('pickers:zone.errors.abbreviation', { name: name.toUpperCase() }) };
   }
   const zoneId = zones.findZoneId(name);
-  return zoneId ? { value: zoneId } : { error: i18n.t('pickers:zone.errors.unknown') };
+  if (zoneId) return { value: zoneId };
+  const isOffset = OFFSET_PREFIX_PATTERN.test(normalizeNumericText(name));
+  return { error: i18n.t(isOffset ? 'pickers:zone.errors.offset' : 'pickers:zone.errors.unknown') };
 }
 
 export function createPlaceSchema(zones: Zones): z.ZodType<ParsedPlace, PlaceInput> {

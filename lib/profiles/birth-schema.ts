@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import {
   MAX_TOLERANCE_MINUTES,
+  MIN_BIRTH_DATE,
   MIN_TOLERANCE_MINUTES,
   type BirthProfile,
 } from '@/lib/contract/records';
@@ -18,14 +19,15 @@ import type { Zones } from '@/lib/places/use-zones';
 import type { BorderZone, OffsetChoices, UtcOffset } from '@/lib/zones';
 import { convertToLocal, getBirthLocalTime } from '@/lib/zones/local-time';
 
+import type { BirthTime } from './birth-time';
 import type { BirthFormValues, BirthTimeInput } from './form-values';
 
-export const MIN_BIRTH_DATE = '1800-01-01';
+export { MIN_BIRTH_DATE };
+
 /** No clock on Earth is further ahead than UTC+14. */
 const MAX_CURRENT_OFFSET_SECONDS = 14 * secondsInHour;
 
 export type BirthInput = Pick<BirthFormValues, 'date' | 'time' | 'place' | 'offset'>;
-type BirthTime = Pick<BirthProfile, 'birthTime' | 'timeCertainty' | 'timeToleranceMin'>;
 
 /** A birth whose fields are each valid, with the questions that they raise together. */
 export interface ParsedBirth {

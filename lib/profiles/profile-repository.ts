@@ -6,17 +6,20 @@ import type { Database } from '@/lib/storage/local-store';
 import { deleteRecords, filterVisible } from '@/lib/storage/records';
 import { conversations, profiles } from '@/lib/storage/schema';
 
+import { reconcileBirthTime } from './birth-time';
+
 export type ProfileRow = typeof profiles.$inferSelect;
 
 export async function selectProfiles(
   database: Database,
   userId: string | null,
 ): Promise<ProfileRow[]> {
-  return database
+  const rows = await database
     .select()
     .from(profiles)
     .where(filterVisible(profiles, userId))
     .orderBy(profiles.createdAt, profiles.id);
+  return rows.map(reconcileBirthTime);
 }
 
 export async function findProfile(
@@ -28,7 +31,7 @@ export async function findProfile(
     .select()
     .from(profiles)
     .where(and(eq(profiles.id, profileId), filterVisible(profiles, userId)));
-  return profile ?? null;
+  return profile ? reconcileBirthTime(profile) : null;
 }
 
 /** Falls back to the first visible profile when `activeProfileId` is unset, deleted or hidden. */
@@ -45,7 +48,7 @@ export async function findActiveProfile(
     .where(filterVisible(profiles, userId))
     .orderBy(profiles.createdAt, profiles.id)
     .limit(1);
-  return firstProfile ?? null;
+  return firstProfile ? reconcileBirthTime(firstProfile) : null;
 }
 
 export async function countProfileConversations(

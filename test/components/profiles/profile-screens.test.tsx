@@ -89,6 +89,12 @@ describe('Profiles', () => {
     expect(await screen.findByText('Sync pending')).toBeVisible();
   });
 
+  test('a synced profile that claims an exact time but has none reads as unknown', async () => {
+    await renderApp('/profiles', { records: { profile: [buildProfile({ birthTime: null })] } });
+
+    expect(await screen.findByText('Time unknown')).toBeVisible();
+  });
+
   test('only the first rows of 500 profiles are rendered', async () => {
     await renderApp('/profiles', {
       records: { profile: Array.from({ length: 500 }, () => buildProfile()) },
@@ -166,6 +172,25 @@ describe('Profile Editor', () => {
     await act(async () => resolvePosition({ status: 'found', latitude: 1, longitude: 2 }));
 
     expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('28.61');
+  });
+});
+
+describe('a birth in Oslo in 1960, when Sweden kept another time', () => {
+  beforeEach(async () => {
+    await renderApp('/profile/new');
+    await enterNameAndBirthTime();
+    await enterText('Year', '1960');
+    await enterText('Latitude', '59.91, 10.75');
+  });
+
+  test('is not echoed while the border question is open', () => {
+    expect(screen.getByText(/^Answer the question above/)).toBeVisible();
+  });
+
+  test('has Norway’s offset in the zone marked as most likely', () => {
+    fireEvent.press(screen.getByText('Europe/Oslo (most likely)'));
+
+    expect(screen.getByText(/in the morning, UTC\+02:00/)).toBeVisible();
   });
 });
 

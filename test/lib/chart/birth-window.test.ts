@@ -60,6 +60,31 @@ test('an imported profile with an unknown zone uses its stored offset', async ()
   expect(instant).toEqual(new Date('1990-06-15T06:30+02:00'));
 });
 
+test('an approximate time with no tolerance spans the widest one', async () => {
+  const { from, to } = await resolveBirth({ timeCertainty: 'approximate' });
+  expect(to - from).toBe(6 * millisecondsInHour);
+});
+
+test('an approximate time keeps its length across a clock change', async () => {
+  const birth = await resolveBirth({
+    ...PARIS,
+    birthDate: '2021-03-28',
+    birthTime: '01:45',
+    timeCertainty: 'approximate',
+    timeToleranceMin: 30,
+  });
+  expect(birth).toMatchObject({
+    from: new Date('2021-03-28T01:15+01:00'),
+    to: new Date('2021-03-28T03:15+02:00'),
+  });
+});
+
+test('a clock change at the following midnight is outside an unknown time', async () => {
+  const saoPaulo = { latitude: -23.55, longitude: -46.63, timeZoneId: 'America/Sao_Paulo' };
+  const profile = buildProfile({ ...saoPaulo, ...UNKNOWN_TIME, birthDate: '2018-11-03' });
+  expect((await resolveBirthWindow(profile)).clock.transition).toBeNull();
+});
+
 describe('formatBirthplaceTime', () => {
   test('adds the date to a time on another day', async () => {
     const profileChart = await computeProfileChart(buildProfile());

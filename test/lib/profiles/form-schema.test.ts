@@ -64,6 +64,7 @@ test.each([
   [{ place: { label: 'a'.repeat(201) } }, 'place.label', /at most 200/],
   [{ place: { zone: 'Asia/Delhi' } }, 'place.zone', /No time zone has that name/],
   [{ place: { zone: 'est' } }, 'place.zone', /EST can stand for more than one zone/],
+  [{ place: { zone: 'UTC+5:30' } }, 'place.zone', /an offset, not a zone/],
   [{ place: BAIRGANIA }, 'place.zoneSource', /Choose the time zone/],
   [{ date: '2021-10-31', time: { clock: '2:30' }, place: PARIS }, 'offset', /Choose an offset/],
   [{ date: '2021-03-28', time: { clock: '2:30' }, place: PARIS }, 'offset', /Choose an offset/],
