@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { UncertainText } from '@/components/chart/UncertainText';
 import { LabeledValue } from '@/components/ui/LabeledValue';
 import { Notice } from '@/components/ui/Notice';
-import { ASHTAKAVARGA_CONTRIBUTORS, getPointPosition, resolveValue } from '@/lib/astrology';
+import { ASHTAKAVARGA_CONTRIBUTORS, mapUncertain, resolvePointSign } from '@/lib/astrology';
 import type { ProfileChart } from '@/lib/chart/types';
 import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
 
@@ -19,9 +19,7 @@ export function UncertainSignsNotice({
   const { getBodyName, getSignName } = useAstrologyNames();
   const uncertainSigns = ASHTAKAVARGA_CONTRIBUTORS.map((point) => ({
     name: getBodyName(point),
-    sign: resolveValue(profileChart.window, (chart) =>
-      getSignName(getPointPosition(chart, point).sign),
-    ),
+    sign: mapUncertain(resolvePointSign(profileChart.window, point), getSignName),
   })).filter(({ sign }) => !sign.certain);
   if (uncertainSigns.length === 0) return null;
 

@@ -11,17 +11,18 @@ import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
 interface Props {
   body: Body;
   houses: number[];
+  isUncertain: boolean;
   onClear?: () => void;
 }
 
-export function AspectCaption({ body, houses, onClear }: Props): ReactElement {
+export function AspectCaption({ body, houses, isUncertain, onClear }: Props): ReactElement {
   const { t } = useTranslation('diagram');
   const names = useAstrologyNames();
   return (
     <View className="min-h-target flex-row items-center gap-3 rounded-control bg-accentTint pl-4">
       <View className="h-3 w-3 rotate-45 border-2 border-accent" />
       <Text className="flex-1 pb-1 pt-1.5">
-        {t('aspects', {
+        {t(isUncertain ? 'uncertainAspects' : 'aspects', {
           name: names.getBodyName(body),
           houses: formatList(houses.map(names.getOrdinal), 'and'),
           count: houses.length,

@@ -76,7 +76,12 @@ export function ChartDiagram({
         </View>
       </View>
       {selection && (
-        <AspectCaption body={selection.body} houses={aspectedHouses} onClear={onClearSelection} />
+        <AspectCaption
+          body={selection.body}
+          houses={aspectedHouses}
+          isUncertain={Boolean(selection.uncertain || content.ascendant.uncertain)}
+          onClear={onClearSelection}
+        />
       )}
       <MarkLegend
         hasRetrograde={labels.some((label) => label.retrograde)}

@@ -25,20 +25,21 @@ interface Props {
 export function MoonComparison({ charts, moons, title, describeMoon }: Props): ReactElement {
   const { t } = useTranslation('matching');
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       {MATCH_ROLES.map((role) => {
         const subject = t('subject', { name: charts[role].profile.name, title });
+        const uncertain = mapUncertain(moons[role], describeMoon);
         return (
           <View
             key={role}
-            className="flex-1 justify-between rounded-control bg-stripe px-3 pb-1 pt-3"
+            className="min-w-[48%] max-w-full grow rounded-control bg-stripe px-3 pt-3"
           >
             <Text variant="caption">{subject}</Text>
-            <View className="min-h-target justify-center">
+            <View className={uncertain.certain ? 'pb-3 pt-1' : '-mt-2'}>
               <UncertainText
                 profileChart={charts[role]}
                 subject={subject}
-                uncertain={mapUncertain(moons[role], describeMoon)}
+                uncertain={uncertain}
                 variant="label"
               />
             </View>

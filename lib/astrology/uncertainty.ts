@@ -27,6 +27,7 @@ export interface UncertainPlacement {
   sign: Uncertain<number>;
   nakshatra: Uncertain<number>;
   pada: Uncertain<number>;
+  nakshatraPada: Uncertain<{ nakshatra: number; pada: number }>;
   retrograde: Uncertain<boolean>;
   /** Null without a birth time. */
   house: Uncertain<number> | null;
@@ -77,15 +78,24 @@ export function listPossibleValues<Value>({ candidates }: Uncertain<Value>): Val
   );
 }
 
+export function resolvePointSign(window: ChartWindow, point: ChartPoint): Uncertain<number> {
+  return resolveValue(window, (chart) => getPointPosition(chart, point).sign);
+}
+
 /** Each element of one point's placement, resolved on its own. */
 export function resolvePlacement(window: ChartWindow, point: ChartPoint): UncertainPlacement {
   const padaWindow = point === 'ascendant' ? refineWindow(window, [ASCENDANT_PADAS]) : window;
+  const nakshatraPada = resolveValue(padaWindow, (chart) => {
+    const { nakshatra, pada } = getPointPosition(chart, point);
+    return { nakshatra, pada };
+  });
   const selectHouse = (chart: Chart): number =>
     getHouse(getPointPosition(chart, point).sign, chart.ascendant.sign);
   return {
-    sign: resolveValue(window, (chart) => getPointPosition(chart, point).sign),
-    nakshatra: resolveValue(padaWindow, (chart) => getPointPosition(chart, point).nakshatra),
-    pada: resolveValue(padaWindow, (chart) => getPointPosition(chart, point).pada),
+    sign: resolvePointSign(window, point),
+    nakshatra: mapUncertain(nakshatraPada, ({ nakshatra }) => nakshatra),
+    pada: mapUncertain(nakshatraPada, ({ pada }) => pada),
+    nakshatraPada,
     retrograde: resolveValue(
       window,
       (chart) => point !== 'ascendant' && getPlacement(chart, point).retrograde,

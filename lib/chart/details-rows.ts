@@ -26,6 +26,8 @@ export interface DetailsRow {
   sign: Uncertain<string>;
   nakshatra: Uncertain<string>;
   pada: Uncertain<string>;
+  /** For example "Swati, pada 4". */
+  nakshatraPada: Uncertain<string>;
   /** Null without a birth time. */
   house: Uncertain<string> | null;
   /** Null when the point is direct throughout the window. */
@@ -33,17 +35,21 @@ export interface DetailsRow {
 }
 
 function describeDegree(window: ChartWindow, point: ChartPoint, names: AstrologyNames): string {
-  if (isExactWindow(window))
+  if (isExactWindow(window)) {
     return formatDegree(getPointPosition(window.chart, point).degree, 'second');
+  }
   const { start, end, length } = resolveLongitudeRange(window, point);
   if (length >= 360) return i18n.t('chart:details.anyDegree');
 
-  const isWithinOneSign = start.degree + length < 30;
-  const formatBound = (position: ZodiacPosition): string => {
-    const degree = formatDegree(position.degree);
-    if (isWithinOneSign) return degree;
-    return i18n.t('chart:details.degreeInSign', { degree, sign: names.getSignName(position.sign) });
-  };
+  if (start.degree + length < 30) {
+    const bounds = { start: formatDegree(start.degree), end: formatDegree(end.degree) };
+    return bounds.start === bounds.end ? bounds.start : i18n.t('chart:details.degreeRange', bounds);
+  }
+  const formatBound = ({ degree, sign }: ZodiacPosition): string =>
+    i18n.t('chart:details.degreeInSign', {
+      degree: formatDegree(degree),
+      sign: names.getSignName(sign),
+    });
   return formatTextRange(formatBound(start), formatBound(end));
 }
 
@@ -56,7 +62,10 @@ export function buildDetailsRow(
   point: ChartPoint,
   names: AstrologyNames,
 ): DetailsRow {
-  const { sign, nakshatra, pada, house, retrograde } = resolvePlacement(window, point);
+  const { sign, nakshatra, pada, nakshatraPada, house, retrograde } = resolvePlacement(
+    window,
+    point,
+  );
   const isAlwaysDirect = retrograde.certain && !retrograde.value;
   return {
     point,
@@ -65,6 +74,12 @@ export function buildDetailsRow(
     sign: mapUncertain(sign, names.getSignName),
     nakshatra: mapUncertain(nakshatra, names.getNakshatraName),
     pada: mapUncertain(pada, String),
+    nakshatraPada: mapUncertain(nakshatraPada, (value) =>
+      i18n.t('chart:details.nakshatraPada', {
+        nakshatra: names.getNakshatraName(value.nakshatra),
+        pada: value.pada,
+      }),
+    ),
     house: house && mapUncertain(house, String),
     motion: isAlwaysDirect ? null : mapUncertain(retrograde, describeMotion),
   };

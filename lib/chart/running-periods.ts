@@ -25,9 +25,14 @@ export interface RunningPeriod {
   progress: string;
 }
 
-/** Adds pratyantardashas for an exact birth time; a few minutes of doubt would blur them. */
+/** Adds pratyantardashas for an exact birth time; a tolerance can exceed their length. */
 export function listDeepestDashas({ window, dashas }: ProfileChart): DashaRange[] {
   return (isExactWindow(window) ? resolveDashas(window, DASHA_LEVELS.length) : dashas) ?? [];
+}
+
+/** Noon stands for today, and precedes a birth later that day. No period runs before birth. */
+export function clampToBirth(now: Date, { window }: ProfileChart): Date {
+  return now < window.to ? window.to : now;
 }
 
 function getElapsedFraction(

@@ -1,6 +1,6 @@
-import { getPlacement, getPointPosition } from '@/lib/astrology/cast-chart';
+import { getPlacement } from '@/lib/astrology/cast-chart';
 import type { ChartWindow } from '@/lib/astrology/chart-window';
-import { resolveValue, type Uncertain } from '@/lib/astrology/uncertainty';
+import { resolvePointSign, resolveValue, type Uncertain } from '@/lib/astrology/uncertainty';
 import { BODIES } from '@/lib/astrology/zodiac';
 import type { ChartPoint } from '@/lib/astrology/zodiac-position';
 
@@ -32,7 +32,5 @@ export function buildDiagramContent(
 /** Null without a birth time. */
 export function buildNatalDiagram(window: ChartWindow): DiagramContent | null {
   if (!window.hasBirthTime) return null;
-  return buildDiagramContent(window, (point) =>
-    resolveValue(window, (chart) => getPointPosition(chart, point).sign),
-  );
+  return buildDiagramContent(window, (point) => resolvePointSign(window, point));
 }

@@ -18,7 +18,7 @@ function formatIntervalLength(interval: AscendantInterval | null): string {
     : t('duration.minutes', { count: Math.round(minutes) });
 }
 
-/** For example "Ascendant holds for 15 minutes". */
+/** For example "Ascendant holds for about 15 minutes". */
 export function describeAscendantInterval(interval: AscendantInterval | null): string {
   return t('ascendant.summary', { duration: formatIntervalLength(interval) });
 }

@@ -10,7 +10,7 @@ import { TwoColumns } from '@/components/ui/TwoColumns';
 import { isExactWindow } from '@/lib/astrology';
 import { useDeviceNoon } from '@/lib/calendar/use-device-noon';
 import { describeDashaBalance } from '@/lib/chart/dasha-rows';
-import { listDeepestDashas } from '@/lib/chart/running-periods';
+import { clampToBirth, listDeepestDashas } from '@/lib/chart/running-periods';
 import type { ProfileChart } from '@/lib/chart/types';
 import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
 
@@ -20,7 +20,7 @@ import { RunningPeriodsCard } from './RunningPeriodsCard';
 export function DashaPeriodsTab({ profileChart }: { profileChart: ProfileChart }): ReactElement {
   const { t } = useTranslation('chart');
   const names = useAstrologyNames();
-  const now = useDeviceNoon();
+  const now = clampToBirth(useDeviceNoon(), profileChart);
   const dashas = useMemo(() => listDeepestDashas(profileChart), [profileChart]);
   return (
     <>

@@ -5,13 +5,14 @@ import { useWindowDimensions } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { type ColumnDefinition, Table } from '@/components/ui/Table';
 import { Text } from '@/components/ui/Text';
-import { type ChartPoint, isExactWindow, mapUncertain } from '@/lib/astrology';
+import { type ChartPoint, isExactWindow } from '@/lib/astrology';
 import type { DetailsRow } from '@/lib/chart/details-rows';
 import type { ProfileChart } from '@/lib/chart/types';
 import { MIN_SCREEN_WIDTHS } from '@/lib/theme/tokens';
 
 import { ElementValue, type PlacementElement } from '../facts/ElementValue';
 import { PlacementFacts } from '../facts/PlacementFacts';
+import { NakshatraCell } from './NakshatraCell';
 import { PointButton } from './PointButton';
 import { StackedCell } from './StackedCell';
 
@@ -73,22 +74,6 @@ export function PlacementsTable({ profileChart, rows, onSelectPoint }: Props): R
     flex,
     renderCell: (row) => renderElement(row, element),
   });
-  const renderWithCaption = (
-    content: ReactNode,
-    row: DetailsRow,
-    element: 'motion' | 'pada',
-  ): ReactElement => (
-    <StackedCell
-      caption={row[element] && renderElement(row, element, 'text-caption text-muted')}
-      isCaptionPressable={!row[element]?.certain}
-    >
-      {content}
-    </StackedCell>
-  );
-  const labelPada = (row: DetailsRow): DetailsRow => ({
-    ...row,
-    pada: mapUncertain(row.pada, (pada) => t('details.padaNumber', { pada })),
-  });
 
   const columns: ColumnDefinition<DetailsRow>[] = isWide
     ? [
@@ -102,25 +87,39 @@ export function PlacementsTable({ profileChart, rows, onSelectPoint }: Props): R
     : [
         {
           header: t('elements.body'),
-          flex: 67,
-          renderCell: (row) => renderWithCaption(renderName(row), row, 'motion'),
+          flex: 69,
+          renderCell: (row) => (
+            <StackedCell
+              caption={row.motion && renderElement(row, 'motion', 'text-caption text-muted')}
+              isCaptionPressable={!row.motion?.certain}
+            >
+              {renderName(row)}
+            </StackedCell>
+          ),
         },
         {
-          ...createColumn('sign', 70),
+          ...createColumn('sign', 83),
           renderCell: (row) => (
             <StackedCell caption={renderDegree(row)}>{renderElement(row, 'sign')}</StackedCell>
           ),
         },
         {
-          ...createColumn('nakshatra', 75),
-          renderCell: (row) =>
-            renderWithCaption(renderElement(row, 'nakshatra'), labelPada(row), 'pada'),
+          ...createColumn('nakshatra', 83),
+          renderCell: (row) => (
+            <NakshatraCell profileChart={profileChart} row={row} textClassName={sizeClass} />
+          ),
         },
       ];
-  if (profileChart.window.hasBirthTime) columns.push(createColumn('house', 42));
+  if (profileChart.window.hasBirthTime) {
+    columns.push({
+      ...createColumn('house', 38),
+      renderCell: (row) => renderElement(row, 'house', `pl-1.5 ${sizeClass}`),
+    });
+  }
 
   return (
     <Table
+      isDense={!isWide}
       label={t('details.tableLabel')}
       columns={columns}
       rows={rows}

@@ -9,7 +9,7 @@ interface Props extends PropsWithChildren {
 
 export function StackedCell({ caption, isCaptionPressable, children }: Props): ReactElement {
   return (
-    <View className="max-w-full">
+    <View className="max-w-full pr-0.5">
       {children}
       {caption ? (
         <View className={isCaptionPressable ? undefined : 'pointer-events-none -mt-3 pb-2'}>

@@ -1,5 +1,4 @@
-export const GANAS = ['deva', 'manushya', 'rakshasa'] as const;
-export type Gana = (typeof GANAS)[number];
+export type Gana = 'deva' | 'manushya' | 'rakshasa';
 
 // prettier-ignore
 export const YONIS = [

@@ -22,7 +22,7 @@ export interface ResolvedCondition {
   vargottama: Uncertain<boolean>;
 }
 
-export function resolveDignity(window: ChartWindow, planet: Planet): Uncertain<Dignity> {
+function resolveDignity(window: ChartWindow, planet: Planet): Uncertain<Dignity> {
   const { sign, from, to } = MOOLATRIKONA_RANGES[planet];
   const boundary = createLongitudeBoundary(planet, [30 * sign + from, 30 * sign + to]);
   return resolveValue(refineWindow(window, [boundary]), (chart) =>

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { format } from 'date-fns/format';
 import { Dimensions } from 'react-native';
 
 import { buildProfile } from '@/test/support/records';
@@ -39,8 +40,15 @@ test('a "?" chip opens the candidates with their clock times', async () => {
     timeToleranceMin: 60,
   });
   await pressButton(/Moon’s nakshatra is uncertain/);
-  expect(screen.getByText('Vishakha')).toBeOnTheScreen();
+  expect(screen.getByText('Vishakha, pada 1')).toBeOnTheScreen();
   expect(screen.getByText('from 18:33')).toBeOnTheScreen();
+});
+
+test('aspected houses are qualified when the ascendant is uncertain', async () => {
+  await renderChart('/chart', { timeCertainty: 'approximate', timeToleranceMin: 120 });
+  await pressButton('Saturn');
+  await pressButton('Show aspects on the chart');
+  expect(await screen.findByText(/^Saturn aspects .* at the stated birth time/)).toBeOnTheScreen();
 });
 
 test('a link to a hidden tab opens the first available one', async () => {
@@ -54,6 +62,17 @@ test('a mahadasha opens down to its pratyantardashas', async () => {
   await pressButton(/^Jupiter mahadasha/);
   await pressButton(/^Saturn antardasha/);
   expect(screen.getAllByText(/ pratyantardasha$/)).toHaveLength(9);
+});
+
+test('a birth later than the device’s noon already has a running mahadasha', async () => {
+  const birthDate = format(new Date(), 'yyyy-MM-dd');
+  // The last minute of a date in the westernmost zone follows that date's noon everywhere.
+  await renderChart('/chart?tab=dasha', {
+    birthDate,
+    birthTime: '23:59',
+    timeZoneId: 'Etc/GMT+12',
+  });
+  expect(await screen.findByText('Now')).toBeOnTheScreen();
 });
 
 test('the calculation panel follows the ayanamsa setting', async () => {

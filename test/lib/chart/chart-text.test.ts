@@ -57,6 +57,11 @@ describe('details rows for 1990-06-15 in Delhi', () => {
     expect(describeCandidates(profileChart, sign)).toBe('Taurus until 07:23, then Gemini');
   });
 
+  test('a degree range within one sign does not name it', async () => {
+    const { degree } = buildDetailsRow(await computeChart(APPROXIMATE_TIME), 'moon', names);
+    expect(degree).toMatch(/^14°5\d′–16°0\d′$/);
+  });
+
   test('a degree range across two signs names them', async () => {
     // At 2.39′ an hour, the Sun is 17.6′ short of Gemini at midnight and 39.7′ into it a day later.
     const { degree } = buildDetailsRow(await computeChart(UNKNOWN_TIME), 'sun', names);
