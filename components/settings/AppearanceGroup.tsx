@@ -7,7 +7,7 @@ import { NAME_STYLE_CHOICES } from '@/lib/settings/settings-schema';
 import { updateSettings, useSettings } from '@/lib/settings/settings-store';
 
 import { ChartStylePicker } from './ChartStylePicker';
-import { ChoiceRow } from './ChoiceRow';
+import { StaticRow } from './StaticRow';
 import { ThemeChips } from './ThemeChips';
 
 export function AppearanceGroup(): ReactElement {
@@ -15,10 +15,10 @@ export function AppearanceGroup(): ReactElement {
   const selectedNameStyle = useSettings((settings) => settings.nameStyle);
   return (
     <RowGroup title={t('appearance.title')}>
-      <ChoiceRow icon="contrast-outline" label={t('common:theme.label')}>
+      <StaticRow icon="contrast-outline" label={t('common:theme.label')}>
         <ThemeChips />
-      </ChoiceRow>
-      <ChoiceRow
+      </StaticRow>
+      <StaticRow
         icon="language-outline"
         label={t('appearance.names.label')}
         description={t('appearance.names.description')}
@@ -32,14 +32,14 @@ export function AppearanceGroup(): ReactElement {
           value={selectedNameStyle}
           onChange={(nameStyle) => updateSettings({ nameStyle })}
         />
-      </ChoiceRow>
-      <ChoiceRow
+      </StaticRow>
+      <StaticRow
         icon="diamond-outline"
         label={t('appearance.chartStyle.label')}
         description={t('appearance.chartStyle.description')}
       >
         <ChartStylePicker />
-      </ChoiceRow>
+      </StaticRow>
     </RowGroup>
   );
 }

@@ -9,14 +9,14 @@ import { Text } from '@/components/ui/Text';
 import { AYANAMSA_IDS, NODE_TYPES } from '@/lib/astrology/calculation-options';
 import { updateSettings, useCalculationOptions } from '@/lib/settings/settings-store';
 
-import { ChoiceRow } from './ChoiceRow';
+import { StaticRow } from './StaticRow';
 
 export function CalculationGroup(): ReactElement {
   const { t } = useTranslation(['settings', 'chart']);
   const options = useCalculationOptions();
   return (
     <RowGroup title={t('calculation.title')}>
-      <ChoiceRow
+      <StaticRow
         icon="telescope-outline"
         label={t('calculation.ayanamsa.label')}
         description={t('calculation.ayanamsa.description')}
@@ -27,8 +27,8 @@ export function CalculationGroup(): ReactElement {
           value={options.ayanamsa}
           onChange={(ayanamsa) => updateSettings({ ayanamsa })}
         />
-      </ChoiceRow>
-      <ChoiceRow
+      </StaticRow>
+      <StaticRow
         icon="moon-outline"
         label={t('calculation.node.label')}
         description={t('calculation.node.description')}
@@ -39,7 +39,7 @@ export function CalculationGroup(): ReactElement {
           value={options.node}
           onChange={(node) => updateSettings({ node })}
         />
-      </ChoiceRow>
+      </StaticRow>
       <View className="gap-3 px-4 pb-2.5 pt-3">
         <Text variant="caption">{t('calculation.effect')}</Text>
         <GlossaryLinks

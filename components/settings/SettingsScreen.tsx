@@ -29,7 +29,7 @@ export function SettingsScreen(): ReactElement {
 
   const startColumn = (
     <View className="gap-5 pb-2">
-      <RowGroup>
+      <RowGroup title={t('account.title')}>
         <ListRow
           icon="person-circle-outline"
           label={t('account.label')}

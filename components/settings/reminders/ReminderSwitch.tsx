@@ -11,6 +11,7 @@ import { useServices } from '@/lib/services/services-context';
 import { updateSettings, useSettings } from '@/lib/settings/settings-store';
 
 import { RowDetail } from '../RowDetail';
+import { StaticRow } from '../StaticRow';
 
 export function ReminderSwitch(): ReactElement {
   const { t } = useTranslation('settings');
@@ -24,13 +25,22 @@ export function ReminderSwitch(): ReactElement {
     else void updateSettings({ remindersOn: false });
   }
 
+  if (!reminders.isSupported) {
+    return (
+      <StaticRow
+        icon="notifications-off-outline"
+        label={t('reminders.label')}
+        description={t('reminders.unsupported')}
+      />
+    );
+  }
+
   return (
     <>
       <SwitchRow
         icon="notifications-outline"
         label={t('reminders.label')}
-        description={t(reminders.isSupported ? 'reminders.description' : 'reminders.unsupported')}
-        disabled={!reminders.isSupported}
+        description={t('reminders.description')}
         value={remindersOn || enabling.isPending}
         onChange={toggleReminders}
       />

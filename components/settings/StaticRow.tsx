@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { RowContent, type RowContentProps } from '@/components/ui/RowContent';
 
-/** A labelled row with its options, given as `children`, underneath. */
-export function ChoiceRow({
+/** A row that is not pressable itself. `children` hold any controls under its label. */
+export function StaticRow({
   children,
   ...content
 }: PropsWithChildren<RowContentProps>): ReactElement {

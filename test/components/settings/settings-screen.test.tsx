@@ -1,0 +1,252 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { setDraft } from '@/lib/chat/chat-store';
+import { useSettings } from '@/lib/settings/settings-store';
+import { buildExportText, createPickedFile, selectAllContents } from '@/test/support/data-transfer';
+import { buildConversation, buildMessage, buildProfile } from '@/test/support/records';
+import { renderApp } from '@/test/support/render-app';
+import { createMemoryTokenStorage, createTestServices } from '@/test/support/test-services';
+
+const pressText = async (text) => fireEvent.press(await screen.findByText(text));
+const findReminderSwitch = () => screen.findByLabelText('Daily reminder');
+const toggleReminders = async (isOn) => fireEvent(await findReminderSwitch(), 'valueChange', isOn);
+const PERMISSION_HINT = /notifications are not allowed/;
+
+/** The native switch has a `value` prop on iOS and an `on` prop on Android. */
+function isReminderSwitchOn() {
+  const { props } = screen.getByLabelText('Daily reminder');
+  return props.value ?? props.on;
+}
+
+async function renderWithReminders(url, { settings, records, ...overrides } = {}) {
+  const reminders = { ...createTestServices().reminders, ...overrides };
+  await renderApp(url, { settings, records, services: { reminders } });
+  return reminders;
+}
+
+test('each option updates its setting', async () => {
+  await renderApp('/settings');
+
+  for (const label of ['Dark', 'Sanskrit', 'South Indian', 'Raman']) await pressText(label);
+  fireEvent.press(screen.getByRole('radio', { name: 'True node' }));
+
+  expect(useSettings.getState()).toMatchObject({
+    theme: 'dark',
+    nameStyle: 'sanskrit',
+    chartStyle: 'south',
+    ayanamsa: 'raman',
+    node: 'true',
+  });
+});
+
+describe('reminders', () => {
+  const settings = { remindersOn: true };
+
+  test('launching restores the schedule without a permission prompt', async () => {
+    const reminders = await renderWithReminders('/settings', { settings });
+
+    await waitFor(() => expect(reminders.scheduleReminder).toHaveBeenCalledTimes(1));
+    expect(reminders.requestPermission).not.toHaveBeenCalled();
+  });
+
+  test('turning the switch on schedules one reminder with fixed text', async () => {
+    const reminders = await renderWithReminders('/settings', {
+      records: { profile: [buildProfile()] },
+    });
+
+    await toggleReminders(true);
+
+    await waitFor(() => expect(reminders.scheduleReminder).toHaveBeenCalledTimes(1));
+    expect(reminders.scheduleReminder).toHaveBeenCalledWith({
+      hour: 8,
+      minute: 0,
+      title: 'A moment to reflect',
+      body: 'Today’s reading is ready when you are.',
+      channelName: 'Daily reminder',
+    });
+  });
+
+  test('denied permission reverts the switch with a hint', async () => {
+    const reminders = await renderWithReminders('/settings', {
+      requestPermission: async () => false,
+    });
+
+    await toggleReminders(true);
+
+    expect(await screen.findByText(PERMISSION_HINT)).toBeVisible();
+    await waitFor(() => expect(isReminderSwitchOn()).toBe(false));
+    expect(reminders.scheduleReminder).not.toHaveBeenCalled();
+  });
+
+  test('permission withdrawn in the background reverts the switch on resume', async () => {
+    AppState.addEventListener.mockClear();
+    const reminders = await renderWithReminders('/settings', { settings });
+    await waitFor(() => expect(reminders.scheduleReminder).toHaveBeenCalled());
+    reminders.hasPermission.mockResolvedValue(false);
+
+    await act(async () =>
+      AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')),
+    );
+
+    expect(await screen.findByText(PERMISSION_HINT)).toBeVisible();
+    expect(isReminderSwitchOn()).toBe(false);
+  });
+
+  test('a scheduling failure reverts the switch with a hint', async () => {
+    await renderWithReminders('/settings', {
+      settings,
+      scheduleReminder: () => Promise.reject(new Error('Alarm failed')),
+    });
+
+    expect(await screen.findByText(/could not update the reminder/)).toBeVisible();
+    expect(isReminderSwitchOn()).toBe(false);
+  });
+
+  test('a new time reschedules the reminder', async () => {
+    const reminders = await renderWithReminders('/settings', { settings });
+
+    await pressText('Reminder time');
+    fireEvent.changeText(screen.getByLabelText('Time'), '9.15 pm');
+    await act(async () => fireEvent.press(screen.getByText('Save')));
+
+    await waitFor(() =>
+      expect(reminders.scheduleReminder.mock.lastCall).toMatchObject([{ hour: 21, minute: 15 }]),
+    );
+  });
+
+  test('turning the switch off cancels the reminder', async () => {
+    const reminders = await renderWithReminders('/settings', { settings });
+
+    await toggleReminders(false);
+
+    await waitFor(() => expect(reminders.cancelReminder).toHaveBeenCalled());
+  });
+
+  test('the tap that launched the app opens Horoscope instead of the chart', async () => {
+    function subscribeToTaps(listener) {
+      listener();
+      return () => {};
+    }
+
+    await renderWithReminders('/', {
+      settings,
+      records: { profile: [buildProfile()] },
+      subscribeToTaps,
+    });
+    await screen.findByRole('tab', { name: 'Horoscope', selected: true });
+    await act(() => jest.advanceTimersByTimeAsync(500));
+
+    expect(screen).toHavePathname('/horoscope');
+  });
+
+  test('a tap replaces an older reading with today’s', async () => {
+    const reminders = await renderWithReminders('/horoscope?sign=3&period=month&date=2020-01-01');
+    await screen.findByText(/January 2020/);
+    const [reportTap] = reminders.subscribeToTaps.mock.lastCall;
+
+    await act(async () => reportTap());
+
+    expect(screen).toHavePathnameWithParams('/horoscope?period=day');
+  });
+});
+
+describe('export and import', () => {
+  const profile = buildProfile({ name: 'आशा' });
+
+  test('Export data shares a file with the device’s records', async () => {
+    const { files } = await renderApp('/settings', { records: { profile: [profile] } });
+
+    await pressText('Export data');
+
+    await waitFor(() => expect(files.shareJsonFile).toHaveBeenCalled());
+    const [{ bytes }] = files.shareJsonFile.mock.lastCall;
+    expect(JSON.parse(Buffer.from(bytes).toString()).profiles).toEqual([profile]);
+  });
+
+  test('a failed export is reported', async () => {
+    const { files } = await renderApp('/settings');
+    files.shareJsonFile.mockRejectedValue(new Error('ENOSPC'));
+
+    await pressText('Export data');
+
+    expect(await screen.findByText(/export could not be made/)).toBeVisible();
+  });
+
+  test('an import writes only after its preview is confirmed', async () => {
+    const text = await buildExportText({ profile: [profile] });
+    const { files, store } = await renderApp('/settings');
+    files.pickFile.mockResolvedValue(createPickedFile(`\uFEFF${text}`));
+
+    await pressText('Import data');
+    await screen.findByText(/This adds 1 profile\./);
+    expect((await selectAllContents(store)).profile).toEqual([]);
+
+    await pressText('Import');
+    await screen.findByText('Imported 1 profile');
+    expect((await selectAllContents(store)).profile).toEqual([profile]);
+  });
+});
+
+describe('Delete all local data', () => {
+  const MARKER = 'Zephyrine';
+  const conversation = buildConversation({ title: MARKER });
+  const records = {
+    profile: [buildProfile({ name: MARKER })],
+    conversation: [conversation],
+    message: [buildMessage({ conversationId: conversation.id, text: MARKER })],
+  };
+  const UNSYNCED_NOTICE =
+    /3 records exist only on this device: 1 profile, 1 conversation and 1 message/;
+
+  async function confirmDeletion() {
+    await pressText('Delete all local data');
+    await screen.findByText(UNSYNCED_NOTICE);
+    await pressText('Delete everything');
+  }
+
+  test('leaves no personal data in any store', async () => {
+    const panchangaPlace = { placeLabel: MARKER, latitude: 0, longitude: 0, timeZoneId: 'UTC' };
+    const { store, tokenStorage, files, reminders } = await renderApp('/chart', {
+      records,
+      settings: { panchangaPlace, remindersOn: true },
+      user: { uid: 'user-1', email: `${MARKER}@example.com`, createdAt: conversation.createdAt },
+      services: { tokenStorage: createMemoryTokenStorage('token') },
+    });
+    await screen.findByRole('tab', { name: 'Details' });
+    setDraft(MARKER);
+    const queryCache = screen.UNSAFE_getByType(QueryClientProvider).props.client.getQueryCache();
+    const dumpQueryCache = () =>
+      JSON.stringify(queryCache.getAll().map(({ queryKey, state }) => [queryKey, state.data]));
+    expect(dumpQueryCache()).toContain(MARKER);
+    fireEvent.press(screen.getByLabelText('Open menu'));
+    await pressText('Settings');
+
+    await confirmDeletion();
+    await screen.findByText('Continue as guest');
+    await act(() => jest.advanceTimersByTimeAsync(2000));
+
+    expect(Object.values(await selectAllContents(store)).flat()).toEqual([]);
+    expect(
+      JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())),
+    ).not.toContain(MARKER);
+    expect(dumpQueryCache()).not.toContain(MARKER);
+    expect(await tokenStorage.getToken()).toBeNull();
+    expect(files.deleteCachedFiles).toHaveBeenCalled();
+    expect(reminders.cancelReminder).toHaveBeenCalled();
+  });
+
+  test('a failure is reported and can be retried', async () => {
+    const { files } = await renderApp('/settings', { records });
+    files.deleteCachedFiles.mockRejectedValueOnce(new Error('EBUSY'));
+
+    await confirmDeletion();
+    await screen.findByText(/Not everything could be deleted/);
+    await screen.findByText('No record exists only on this device.');
+    await pressText('Delete everything');
+
+    expect(await screen.findByText('Continue as guest')).toBeVisible();
+  });
+});

@@ -1,0 +1,204 @@
+import { readFileSync } from 'node:fs';
+
+import { expect, test } from '@playwright/test';
+
+import { callApi, createAccount } from '../support/api-client';
+import { MOCK_REPLY } from '../support/provider-scripts';
+import { buildConversation, buildMessage, buildProfile } from '../support/records';
+
+import { expectNoAxeViolations } from './support/accessibility';
+import { submitCredentials, waitUntilSynced } from './support/account';
+import { openChat, sendFirstMessage } from './support/chat';
+import { waitForCode } from './support/mail';
+import { openDrawerTile } from './support/navigation';
+import { createProfile } from './support/profiles';
+
+const FIXTURE_TEXT = readFileSync('test/fixtures/formats/export-v1.json', 'utf8');
+const MARKER = 'Zephyrine';
+
+const getRow = (page, name) => page.getByRole('main').getByRole('button', { name });
+const getSheetButton = (page, name) =>
+  page.getByRole('dialog').getByRole('button', { name, exact: true });
+
+async function downloadExport(page) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getRow(page, 'Export data').click(),
+  ]);
+  return readFileSync(await download.path(), 'utf8');
+}
+
+async function chooseImportFile(page, text) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    getRow(page, 'Import data').click(),
+  ]);
+  await chooser.setFiles({
+    name: 'data.json',
+    mimeType: 'application/json',
+    buffer: Buffer.from(text),
+  });
+}
+
+async function importFile(page, text) {
+  await chooseImportFile(page, text);
+  await getSheetButton(page, 'Import').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+async function deleteLocalData(page) {
+  await getRow(page, 'Delete all local data').click();
+  await getSheetButton(page, 'Delete everything').click();
+  await page.waitForURL('/onboarding');
+}
+
+/** The contents of localStorage, sessionStorage and every file in the origin private file system. */
+function dumpBrowserStorage(page) {
+  return page.evaluate(async () => {
+    const contents = [JSON.stringify(localStorage), JSON.stringify(sessionStorage)];
+    const directories = [await navigator.storage.getDirectory()];
+    for (const directory of directories) {
+      for await (const entry of directory.values()) {
+        if (entry.kind === 'directory') directories.push(entry);
+        else contents.push(await (await entry.getFile()).text());
+      }
+    }
+    return contents.join('\n');
+  });
+}
+
+test('export, delete all and import give the same data back', async ({ page }) => {
+  await page.goto('/settings');
+  await importFile(page, FIXTURE_TEXT);
+  const exportedText = await downloadExport(page);
+
+  await deleteLocalData(page);
+  await page.getByRole('button', { name: 'Continue as guest' }).click();
+  await expect(page.getByRole('button', { name: 'Create your first birth profile' })).toBeVisible();
+  await openDrawerTile(page, 'Settings');
+  await importFile(page, exportedText);
+
+  expect(JSON.parse(await downloadExport(page))).toEqual({
+    ...JSON.parse(FIXTURE_TEXT),
+    exportedAt: expect.any(String),
+  });
+});
+
+test('deletion leaves no name, message or draft in the browser’s storage', async ({ page }) => {
+  const markers = ['name', 'message', 'draft'].map((source) => `${MARKER} ${source}`);
+  const findMarkers = async () => {
+    const contents = await dumpBrowserStorage(page);
+    return markers.filter((marker) => contents.includes(marker));
+  };
+  await createProfile(page, { name: markers[0] });
+  await openChat(page);
+  await sendFirstMessage(page, markers[1]);
+  await expect(page.getByText(MOCK_REPLY)).toBeVisible();
+  await page.getByRole('textbox', { name: 'Message' }).fill(markers[2]);
+  await openDrawerTile(page, 'Settings');
+  expect(await findMarkers()).toEqual(markers);
+
+  await deleteLocalData(page);
+
+  expect(await findMarkers()).toEqual([]);
+});
+
+test('deletion leaves the cloud copy untouched', async ({ page, baseURL }) => {
+  const server = { url: baseURL, mailbox: { waitForCode } };
+  const { token, user } = await createAccount(server);
+  const pullProfiles = async () => (await callApi(server, 'GET /profiles', { token })).body.records;
+  await page.goto('/account');
+  await submitCredentials(page, 'Sign in', user.email);
+  await waitUntilSynced(page);
+  await createProfile(page, { name: MARKER });
+  await expect.poll(pullProfiles).toHaveLength(1);
+  const expectedRecords = await pullProfiles();
+  await openDrawerTile(page, 'Settings');
+
+  await deleteLocalData(page);
+  await page.goto('/profiles');
+
+  await expect(page.getByRole('button', { name: 'Create your first birth profile' })).toBeVisible();
+  expect(await pullProfiles()).toEqual(expectedRecords);
+});
+
+test('500 profiles and 20,000 messages import and export with progress', async ({ page }) => {
+  test.slow();
+  const conversation = buildConversation();
+  const records = {
+    profiles: Array.from({ length: 500 }, (_, index) => buildProfile({ name: `Profile ${index}` })),
+    conversations: [conversation],
+    messages: Array.from({ length: 20_000 }, (_, index) =>
+      buildMessage({ conversationId: conversation.id, text: `Message ${index}` }),
+    ),
+  };
+  // Polls on every animation frame, because the meter can be visible for under a second.
+  const waitForPartialProgress = (label) =>
+    page.waitForFunction((name) => {
+      const percent = Number(document.querySelector(`[aria-label="${name}"]`)?.ariaValueNow);
+      return percent > 0 && percent < 100;
+    }, label);
+  await page.goto('/settings');
+
+  await chooseImportFile(page, JSON.stringify({ ...JSON.parse(FIXTURE_TEXT), ...records }));
+  await Promise.all([waitForPartialProgress('Importing'), getSheetButton(page, 'Import').click()]);
+  await expect(page.getByRole('dialog')).toBeHidden({ timeout: 120_000 });
+  const [exportedText] = await Promise.all([
+    downloadExport(page),
+    waitForPartialProgress('Preparing your file'),
+  ]);
+
+  expect(JSON.parse(exportedText).messages).toHaveLength(20_000);
+});
+
+test('a truncated file is rejected with its cause', async ({ page }) => {
+  await page.goto('/settings');
+
+  await chooseImportFile(page, FIXTURE_TEXT.slice(0, 500));
+
+  await expect(page.getByText(/cut off or damaged.*Nothing was changed/)).toBeInViewport();
+});
+
+test('on the web the reminder row has an explanation instead of a switch', async ({ page }) => {
+  await page.goto('/settings');
+
+  await expect(page.getByText('Reminders need the phone app.')).toBeVisible();
+  await expect(page.getByRole('switch', { name: 'Daily reminder' })).toBeHidden();
+});
+
+test('Settings, its sheets, Privacy and About have no accessibility violations', async ({
+  page,
+}) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.goto('/settings');
+  await chooseImportFile(page, FIXTURE_TEXT);
+  await expect(page.getByText(/This adds 3\sprofiles/)).toBeVisible();
+  await expectNoAxeViolations(page);
+  await getSheetButton(page, 'Cancel').click();
+  await expectNoAxeViolations(page);
+
+  await getRow(page, 'Delete all local data').click();
+  await expect(page.getByText('No record exists only on this device.')).toBeVisible();
+  await expectNoAxeViolations(page);
+  await getSheetButton(page, 'Cancel').click();
+
+  await getRow(page, 'Privacy').click();
+  await expect(page.getByText('When you chat')).toBeVisible();
+  await expectNoAxeViolations(page);
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await getRow(page, 'Version and credits').click();
+  await expect(page.getByText(/^Version \d+\.\d+\.\d+$/)).toBeVisible();
+  await expect(page.getByText('GeoNames', { exact: true })).toBeVisible();
+  await expectNoAxeViolations(page);
+});
+
+test('the production build shows the server’s sponsor, requested without user data', async ({
+  page,
+}) => {
+  const [request] = await Promise.all([page.waitForRequest(/\/sponsors/), page.goto('/learn')]);
+
+  await expect(page.getByRole('button', { name: /^Ad Night Sky Books/ })).toBeVisible();
+  expect(new URL(request.url()).search).toBe('');
+  expect(await request.headerValue('referer')).toBeFalsy();
+});
