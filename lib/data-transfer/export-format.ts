@@ -8,7 +8,6 @@ import {
   savedItemSchema,
   type Message,
 } from '@/lib/contract/records';
-import { MIN_BIRTH_DATE } from '@/lib/profiles/birth-schema';
 import { settingsSchema } from '@/lib/settings/settings-schema';
 import type { RecordContent } from '@/lib/storage/records';
 import type { RecordKind } from '@/lib/storage/schema';
@@ -41,14 +40,14 @@ export function isMessageSettled({ status }: Message): boolean {
 }
 
 /** The date at a birthplace is at most one day ahead of the UTC date. */
-function isBirthDateInRange(birthDate: string): boolean {
+function isFutureDate(birthDate: string): boolean {
   const utcDate = new Date().toISOString().slice(0, 10);
-  return birthDate >= MIN_BIRTH_DATE && birthDate <= addCalendarDays(utcDate, 1);
+  return birthDate > addCalendarDays(utcDate, 1);
 }
 
 export const IMPORT_SCHEMAS: { [Kind in RecordKind]: z.ZodType<RecordContent[Kind]> } = {
   profile: profileSchema
-    .refine((profile) => isBirthDateInRange(profile.birthDate), { path: ['birthDate'] })
+    .refine((profile) => !isFutureDate(profile.birthDate), { path: ['birthDate'] })
     .refine((profile) => profile.timeCertainty === 'unknown' || profile.birthTime !== null, {
       path: ['birthTime'],
     })

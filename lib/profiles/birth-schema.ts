@@ -22,8 +22,6 @@ import { convertToLocal, getBirthLocalTime } from '@/lib/zones/local-time';
 import type { BirthTime } from './birth-time';
 import type { BirthFormValues, BirthTimeInput } from './form-values';
 
-export { MIN_BIRTH_DATE };
-
 /** No clock on Earth is further ahead than UTC+14. */
 const MAX_CURRENT_OFFSET_SECONDS = 14 * secondsInHour;
 
