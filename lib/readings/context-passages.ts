@@ -4,38 +4,33 @@ import { format } from 'date-fns/format';
 import backgrounds from '@/content/en/horoscope/backgrounds.json';
 import events from '@/content/en/horoscope/events.json';
 
-import type { EventFactor, PlacementFactor, RetrogradeEventKind } from './editorial-reading';
+import type { EventFactor, RetrogradeEventKind, TransitFactor } from './editorial-reading';
 import { selectInRotation } from './rotation';
-import { isSignChangeOf } from './sky-factors';
 
 type MultiDayPeriod = 'week' | 'month';
-type ContextFactor = PlacementFactor | EventFactor;
 
 const BACKGROUNDS: Record<string, Record<number, string[]>> = backgrounds;
+const HOUSE_NAMES: Record<number, string> = events.houseNames;
 const INGRESSES: Record<string, Record<number, string>> = events.ingresses;
 const RETROGRADE_LOOPS: Record<
   string,
   Record<RetrogradeEventKind, string[]>
 > = events.retrogradeLoops;
 
-/** Replaces `{when}` with the UTC weekday or day of the month of `instant`. */
-export function insertEventDate(passage: string, instant: Date, period: MultiDayPeriod): string {
-  return passage.replace('{when}', format(new UTCDateMini(instant), events.datePatterns[period]));
+/** Replaces `{when}` with the event's UTC weekday or day of the month, and `{house}` with its house. */
+export function interpolateEvent(
+  passage: string,
+  { instant, house }: EventFactor,
+  period: MultiDayPeriod,
+): string {
+  return passage
+    .replace('{when}', format(new UTCDateMini(instant), events.datePatterns[period]))
+    .replace('{house}', HOUSE_NAMES[house]);
 }
 
-/** A change of sign supersedes the same body's placement, which holds for only part of the period. */
-export function listContextFactors(
-  background: PlacementFactor,
-  event: EventFactor | undefined,
-): ContextFactor[] {
-  if (!event) return [background];
-  if (isSignChangeOf(background.body, event)) return [event];
-  return [background, event];
-}
-
-/** One sentence for the middle of a weekly or monthly reading. */
+/** One sentence for the second paragraph of a weekly or monthly reading. */
 export function selectContextPassage(
-  factor: ContextFactor,
+  factor: TransitFactor,
   period: MultiDayPeriod,
   rotationIndex: number,
 ): string {
@@ -46,5 +41,5 @@ export function selectContextPassage(
     factor.kind === 'ingress'
       ? INGRESSES[factor.body][factor.house]
       : selectInRotation(RETROGRADE_LOOPS[factor.body][factor.kind], rotationIndex);
-  return insertEventDate(passage, factor.instant, period);
+  return interpolateEvent(passage, factor, period);
 }

@@ -1,5 +1,3 @@
-import { addHours } from 'date-fns/addHours';
-
 import closings from '@/content/en/horoscope/day-closings.json';
 import nakshatraPassages from '@/content/en/horoscope/day-nakshatras.json';
 import openings from '@/content/en/horoscope/day-openings.json';
@@ -14,8 +12,6 @@ import { computePositionsByBody } from './sky-factors';
 const OPENINGS: Record<number, { text: string; intention: string; prompt: string }[]> = openings;
 const CLOSINGS: Record<number, Record<LunarPhase, string[]>> = closings;
 
-const SAMPLE_HOUR_UTC = 12;
-
 /**
  * Every list rotates with `dayIndex`, and the lists' lengths are what prevents repetition.
  * Read "Why readings do not repeat" in docs/horoscopes.md before changing a length.
@@ -25,7 +21,7 @@ export function selectDayPassages(
   span: PeriodSpan,
   dayIndex: number,
 ): PassageSelection {
-  const { sun, moon } = computePositionsByBody(addHours(span.start, SAMPLE_HOUR_UTC));
+  const { sun, moon } = computePositionsByBody(span.midpoint);
   const house = getHouse(moon.sign, sign);
   const phase = classifyLunarPhase(moon.longitude, sun.longitude);
   const { text, intention, prompt } = selectInRotation(OPENINGS[house], dayIndex);

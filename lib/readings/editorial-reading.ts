@@ -18,10 +18,11 @@ export type RetrogradeEventKind = 'retrograde' | 'direct' | 'reentry';
 /** For a change of sign, `sign` and `house` are the ones entered. */
 export type EventFactor = BodyInHouse & { kind: 'ingress' | RetrogradeEventKind; instant: Date };
 
+export type TransitFactor = PlacementFactor | EventFactor;
+
 /** A fact about the sky that selected one passage of a reading. */
 export type ReadingFactor =
-  | PlacementFactor
-  | EventFactor
+  | TransitFactor
   | { kind: 'nakshatra'; body: 'moon'; nakshatra: number }
   | { kind: 'phase'; body: 'moon'; phase: LunarPhase };
 

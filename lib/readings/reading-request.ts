@@ -28,6 +28,7 @@ export type ReadingRequest = z.infer<typeof readingRequestSchema>;
 
 export interface PeriodSpan {
   start: Date;
+  midpoint: Date;
   /** The last millisecond of the period. */
   end: Date;
   /** `YYYY-MM-DD` of the day or of the week's Monday, or `YYYY-MM` of the month. */
@@ -44,5 +45,7 @@ const PERIOD_RULES = {
 export function getPeriodSpan(period: ReadingPeriod, date: string): PeriodSpan {
   const { getStart, getEnd, keyPattern } = PERIOD_RULES[period];
   const start: Date = getStart(new UTCDateMini(date));
-  return { start, end: getEnd(start), dateKey: lightFormat(start, keyPattern) };
+  const end: Date = getEnd(start);
+  const midpoint = new Date(Math.ceil((start.getTime() + end.getTime()) / 2));
+  return { start, midpoint, end, dateKey: lightFormat(start, keyPattern) };
 }

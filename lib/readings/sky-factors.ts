@@ -12,26 +12,26 @@ import type { EventFactor, PlacementFactor } from './editorial-reading';
 import type { PeriodSpan } from './reading-request';
 
 /** Slowest first. Ketu is omitted because it changes sign together with Rahu. */
-const EVENT_BODIES: Body[] = ['saturn', 'rahu', 'jupiter', 'mars', 'venus', 'sun', 'mercury'];
-export const SLOW_BODIES = ['jupiter', 'saturn', 'rahu'] as const;
+const SLOW_BODIES: Body[] = ['saturn', 'rahu', 'jupiter'];
+const EVENT_BODIES: Body[] = [...SLOW_BODIES, 'mars', 'venus', 'sun', 'mercury'];
 
 export function computePositionsByBody(instant: Date): Record<Body, BodyPosition> {
   const entries = computeBodyPositions(instant).map((position) => [position.body, position]);
   return Object.fromEntries(entries);
 }
 
-/** The placement of `body` at the midpoint of `span`. */
-export function findMidpointPlacement(
-  body: Body,
-  readingSign: number,
-  { start, end }: PeriodSpan,
-): PlacementFactor {
-  const { sign } = computePositionsByBody(new Date((start.getTime() + end.getTime()) / 2))[body];
+export function computePlacement(body: Body, readingSign: number, instant: Date): PlacementFactor {
+  const { sign } = computePositionsByBody(instant)[body];
   return { kind: 'placement', body, sign, house: getHouse(sign, readingSign) };
 }
 
-export function isSignChangeOf(body: Body, event: EventFactor): boolean {
-  return event.body === body && (event.kind === 'ingress' || event.kind === 'reentry');
+export function isStation({ kind }: EventFactor): boolean {
+  return kind === 'retrograde' || kind === 'direct';
+}
+
+/** A reading prefers this to the body's placement, which holds for only part of the period. */
+export function findSignChange(body: Body, events: EventFactor[]): EventFactor | undefined {
+  return events.find((event) => event.body === body && !isStation(event));
 }
 
 function classifyEvent(event: SkyEvent): EventFactor['kind'] {
@@ -41,9 +41,9 @@ function classifyEvent(event: SkyEvent): EventFactor['kind'] {
 }
 
 /** Lower is rarer: a slow body's change of sign, then a station, then any other change of sign. */
-function getEventRank({ kind, body }: EventFactor): number {
-  if (kind === 'retrograde' || kind === 'direct') return 1;
-  return SLOW_BODIES.some((slowBody) => slowBody === body) ? 0 : 2;
+function getEventRank(event: EventFactor): number {
+  if (isStation(event)) return 1;
+  return SLOW_BODIES.includes(event.body) ? 0 : 2;
 }
 
 /** The ingresses and stations in `span`, rarest first. */

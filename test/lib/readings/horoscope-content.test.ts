@@ -14,6 +14,7 @@ const TRANSITING_BODIES = [...FAST_BODIES, 'jupiter', 'saturn', 'rahu'];
 
 const statement = expect.stringMatching(/^[^{}]+[.”]$/);
 const datedStatement = expect.stringMatching(/^[^{}]+\{when\}[^{}]+\.$/);
+const eventStatement = expect.stringMatching(/^(?=.*\{when\})([^{}]|\{when\}|\{house\})+\.$/);
 const luckyGuide = { intention: statement, prompt: expect.stringMatching(/\?$/) };
 const repeatMatcher = (matcher, count) => Array(count).fill(matcher);
 
@@ -42,6 +43,10 @@ describe.each(HOUSES)('house %i', (house) => {
     for (const body of FAST_BODIES) expectVariants(weekThemes[body][house], theme);
   });
 
+  test('has a name for event passages', () => {
+    expect(events.houseNames[house]).toMatch(/^your /);
+  });
+
   test('has a monthly theme', () => {
     expectVariants(monthThemes[house], {
       opening: datedStatement,
@@ -68,7 +73,7 @@ test.each(['mercury', 'venus', 'mars', 'jupiter', 'saturn'])(
   '%s has passages for its retrograde loop',
   (body) => {
     for (const kind of ['retrograde', 'direct', 'reentry']) {
-      expectVariants(events.retrogradeLoops[body][kind], datedStatement);
+      expectVariants(events.retrogradeLoops[body][kind], eventStatement);
     }
   },
 );
