@@ -1,5 +1,5 @@
 import type { Href } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,15 +11,15 @@ import { Text } from '@/components/ui/Text';
 import type { SavedItem } from '@/lib/contract/records';
 import { formatDeviceTime } from '@/lib/i18n/format-date';
 
+import { SavedText } from './SavedText';
 import { SourceBadge } from './SourceBadge';
 
-export function SavedItemCard({
-  item,
-  onDelete,
-}: {
+interface Props {
   item: SavedItem;
-  onDelete: () => void;
-}): ReactElement {
+  onDelete: (refId: string) => void;
+}
+
+export const SavedItemCard = memo(function SavedItemCard({ item, onDelete }: Props): ReactElement {
   const { t } = useTranslation('saved');
   return (
     <Card className="mt-3 gap-2 pb-1">
@@ -28,9 +28,7 @@ export function SavedItemCard({
         <Text variant="caption">{formatDeviceTime(new Date(item.savedAt), 'medium')}</Text>
       </View>
       <Text variant="heading">{item.title}</Text>
-      <Text variant="prose" selectable>
-        {item.text}
-      </Text>
+      <SavedText text={item.text} />
       <View className="-mx-2 flex-row items-center justify-between">
         <Button
           variant="plain"
@@ -44,9 +42,9 @@ export function SavedItemCard({
           icon="trash-outline"
           color="muted"
           label={t('deleteItem', { title: item.title })}
-          onPress={onDelete}
+          onPress={() => onDelete(item.refId)}
         />
       </View>
     </Card>
   );
-}
+});

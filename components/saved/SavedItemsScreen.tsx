@@ -36,9 +36,7 @@ export function SavedItemsScreen(): ReactElement {
     <FlatList
       contentContainerStyle={useScreenContentStyle()}
       data={items.data}
-      renderItem={({ item }) => (
-        <SavedItemCard item={item} onDelete={() => deleteItem(item.refId)} />
-      )}
+      renderItem={({ item }) => <SavedItemCard item={item} onDelete={deleteItem} />}
       initialNumToRender={4}
       windowSize={7}
       onEndReached={() => items.hasNextPage && items.fetchNextPage({ cancelRefetch: false })}

@@ -1,4 +1,4 @@
-import { and, desc, eq, lt, notExists } from 'drizzle-orm';
+import { and, desc, eq, lt, notExists, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { SavedItem } from '@/lib/contract/records';
@@ -7,6 +7,9 @@ import { deleteRecords, filterVisible, saveRecord } from '@/lib/storage/records'
 import { savedItems } from '@/lib/storage/schema';
 
 export type SourceFilter = SavedItem['sourceType'] | 'all';
+
+/** The sort key of the last item on the previous page. */
+export type SavedCursor = Pick<SavedItem, 'savedAt' | 'id'>;
 
 export const SAVED_PAGE_SIZE = 50;
 
@@ -46,7 +49,7 @@ export async function deleteSavedItem(
 /** One page, newest first. An item that two devices saved independently is listed once. */
 export async function selectSavedItems(
   database: Database,
-  { source, offset }: { source: SourceFilter; offset: number },
+  { source, cursor }: { source: SourceFilter; cursor?: SavedCursor },
   userId: string | null,
 ): Promise<SavedItem[]> {
   const other = alias(savedItems, 'other');
@@ -67,10 +70,11 @@ export async function selectSavedItems(
       and(
         filterVisible(savedItems, userId),
         source === 'all' ? undefined : eq(savedItems.sourceType, source),
+        cursor &&
+          sql`(${savedItems.savedAt}, ${savedItems.id}) < (${cursor.savedAt}, ${cursor.id})`,
         notExists(earlierDuplicates),
       ),
     )
-    .orderBy(desc(savedItems.savedAt))
-    .limit(SAVED_PAGE_SIZE)
-    .offset(offset);
+    .orderBy(desc(savedItems.savedAt), desc(savedItems.id))
+    .limit(SAVED_PAGE_SIZE);
 }

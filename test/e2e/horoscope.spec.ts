@@ -34,19 +34,19 @@ test('Saved reopens a reading at its sign, period and date', async ({ page }) =>
   await page.getByRole('button', { name: 'Back to today' }).click();
   await openDrawerTile(page, 'Saved');
 
-  await page.getByRole('button', { name: 'Open source of Leo, April 2024' }).click();
+  await page.getByRole('button', { name: 'Open original of Leo, April 2024' }).click();
 
   await expect(getSignHeading(page, 'Leo')).toBeVisible();
   await expect(page.getByText('April 2024', { exact: true })).toBeVisible();
 });
 
-// Mercury stationed on Thursday 25 April 2024 at 12:54 UTC, which was Friday in Kiritimati.
+// In events.json Mercury stations on Thursday 10 June 2027 at 18:14 UTC, a Friday in Kiritimati.
 for (const timezoneId of ['Pacific/Kiritimati', 'Pacific/Pago_Pago']) {
   test.describe(timezoneId, () => {
     test.use({ timezoneId });
 
     test('the device’s zone does not change a reading', async ({ page }) => {
-      await page.goto('/horoscope?sign=4&period=week&date=2024-04-22');
+      await page.goto('/horoscope?sign=4&period=week&date=2027-06-07');
 
       await expect(page.getByText(/Mercury[^.]*Thursday|Thursday[^.]*Mercury/)).toBeVisible();
     });
@@ -54,7 +54,9 @@ for (const timezoneId of ['Pacific/Kiritimati', 'Pacific/Pago_Pago']) {
 }
 
 test('a long reading ends above the tab bar', async ({ page }) => {
-  await page.goto('/horoscope?sign=1&period=month&date=2027-04-01');
+  // Leo's reading for September 2028 is the longest from 2027 to 2034.
+  await page.clock.setSystemTime('2028-09-15T12:00:00Z');
+  await page.goto('/horoscope?sign=4&period=month');
 
   const lastParagraph = await page.getByText(/Jupiter/).boundingBox();
   const tabBar = await page.getByRole('navigation').boundingBox();

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildSavedItem } from '@/test/support/records';
 import { renderApp } from '@/test/support/render-app';
@@ -28,6 +28,16 @@ test('Undo restores a deleted item', async () => {
   expect(await screen.findByText('Career')).toBeVisible();
 });
 
+test('a deleted item leaves the list before the list is read again', async () => {
+  const { store } = await renderApp('/saved', { records: { saved } });
+  const deleteButton = await screen.findByRole('button', { name: 'Delete Career' });
+  jest.spyOn(store, 'read').mockReturnValue(new Promise(() => {}));
+
+  fireEvent.press(deleteButton);
+
+  await waitFor(() => expect(screen.queryByText('Career')).toBeNull());
+});
+
 test('a failed deletion is reported', async () => {
   const { store } = await renderApp('/saved', { records: { saved } });
   const deleteButton = await screen.findByRole('button', { name: 'Delete Career' });
@@ -36,4 +46,15 @@ test('a failed deletion is reported', async () => {
   fireEvent.press(deleteButton);
 
   expect(await screen.findByText(/could not be saved/)).toBeVisible();
+});
+
+test('a long reply shows its end only after Show all', async () => {
+  const text = `${'The Moon reflects. '.repeat(100)}The end.`;
+  await renderApp('/saved', { records: { saved: [buildSavedItem({ sourceType: 'ai', text })] } });
+  const showAllButton = await screen.findByRole('button', { name: 'Show all' });
+  expect(screen.queryByText(/The end/)).toBeNull();
+
+  fireEvent.press(showAllButton);
+
+  expect(screen.getByText(text)).toBeVisible();
 });

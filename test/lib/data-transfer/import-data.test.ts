@@ -106,7 +106,7 @@ describe('records', () => {
     await importRecords(records);
 
     const listedItems = await services.store.read((database) =>
-      selectSavedItems(database, { source: 'all', offset: 0 }, null),
+      selectSavedItems(database, { source: 'all' }, null),
     );
     expect(listedItems.map(({ text }) => text).sort()).toEqual(['Another text', savedReply.text]);
   });

@@ -1,5 +1,5 @@
-import { addSavedItem, selectSavedItems } from '@/lib/saved/saved-repository';
-import { saveRecord } from '@/lib/storage/records';
+import { addSavedItem, SAVED_PAGE_SIZE, selectSavedItems } from '@/lib/saved/saved-repository';
+import { insertRecords, saveRecord } from '@/lib/storage/records';
 import { savedItems } from '@/lib/storage/schema';
 import { createMemoryStore } from '@/test/support/memory-store';
 import { buildSavedItem } from '@/test/support/records';
@@ -20,8 +20,21 @@ test('an item that two devices saved is listed once', async () => {
   const items = await createMemoryStore().write(async (database) => {
     await saveRecord(database, 'saved', buildSavedItem({ refId }), 'user-1');
     await saveRecord(database, 'saved', buildSavedItem({ refId }), 'user-1');
-    return selectSavedItems(database, { source: 'all', offset: 0 }, 'user-1');
+    return selectSavedItems(database, { source: 'all' }, 'user-1');
   });
 
   expect(items).toHaveLength(1);
+});
+
+test('items with the same savedAt appear on exactly one page', async () => {
+  const items = Array.from({ length: SAVED_PAGE_SIZE + 10 }, () => buildSavedItem());
+
+  const listedItems = await createMemoryStore().write(async (database) => {
+    await insertRecords(database, 'saved', items, null);
+    const selectPage = (cursor) => selectSavedItems(database, { source: 'all', cursor }, null);
+    const firstPage = await selectPage(undefined);
+    return [...firstPage, ...(await selectPage(firstPage.at(-1)))];
+  });
+
+  expect(listedItems.map(({ id }) => id).sort()).toEqual(items.map(({ id }) => id).sort());
 });
