@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { GlossaryTerm } from '@/components/glossary/GlossaryTerm';
 import { BodyGlyph } from '@/components/glyphs/BodyGlyph';
 import { GlyphTile } from '@/components/glyphs/GlyphTile';
 import { openRoute } from '@/components/navigation/open-route';
@@ -12,6 +13,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { formatSubjectTitle } from '@/lib/interpretations/subject-labels';
+import { getSubjectTerm } from '@/lib/interpretations/subject-term';
 import type { PassagesModule } from '@/lib/interpretations/use-passages';
 import { getSubjectId, type InterpretationSubject } from '@/lib/readings/interpretations';
 import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
@@ -54,9 +56,10 @@ export function InterpretationCard({
           <BodyGlyph body={subject.point} />
         </GlyphTile>
         <View className="min-w-40 flex-1">
-          <Text variant="subheading" role="heading" aria-level={headingLevel}>
-            {title}
-          </Text>
+          {/* The negative margin keeps the 44-point target from spreading the two lines apart. */}
+          <View role="heading" aria-level={headingLevel} className="z-10 -my-2.5 items-start">
+            <GlossaryTerm term={getSubjectTerm(subject)} label={title} variant="subheading" />
+          </View>
           <Text variant="muted">{passage.headline}</Text>
         </View>
         <View className="max-w-full flex-row flex-wrap gap-2 self-start">

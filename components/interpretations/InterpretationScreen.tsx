@@ -7,7 +7,7 @@ import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { DetailFrame } from '@/components/navigation/DetailFrame';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
-import { listSubjectTerms } from '@/lib/interpretations/subject-terms';
+import { getSubjectTerm } from '@/lib/interpretations/subject-term';
 import { usePassages } from '@/lib/interpretations/use-passages';
 import { findSubject } from '@/lib/readings/interpretations';
 
@@ -29,7 +29,7 @@ export function InterpretationScreen(): ReactElement {
             <InterpretationCard subject={subject} passages={passages} headingLevel={2} />
           )}
         </QueryContent>
-        <GlossaryLinks terms={listSubjectTerms(subject)} />
+        <GlossaryLinks terms={[subject.point, getSubjectTerm(subject)]} />
       </Screen>
     </DetailFrame>
   );

@@ -12,6 +12,8 @@ export interface SectionContent {
   title: string;
   introduction?: string;
   placements: UncertainSubject[];
+  /** Whether the cards of uncertain placements start hidden behind their summary rows. */
+  areCandidatesCollapsed?: boolean;
 }
 
 interface Props {
@@ -26,7 +28,7 @@ export function InterpretationSection({
   profileChart,
   passages,
 }: Props): ReactElement | null {
-  const { title, introduction, placements } = section;
+  const { title, introduction, placements, areCandidatesCollapsed = false } = section;
   if (placements.length === 0) return null;
   return (
     <View className="gap-2">
@@ -41,6 +43,7 @@ export function InterpretationSection({
             profileChart={profileChart}
             placement={placement}
             passages={passages}
+            isInitiallyExpanded={!areCandidatesCollapsed}
           />
         ))}
       </View>

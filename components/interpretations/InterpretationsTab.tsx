@@ -37,6 +37,8 @@ export function InterpretationsTab({ profileChart }: { profileChart: ProfileChar
       title: t('sections.houses'),
       introduction: t('introductions.houses'),
       placements: resolveHouseSubjects(window),
+      // An uncertain ascendant gives each of the nine bodies two or more candidate houses.
+      areCandidatesCollapsed: true,
     },
   ];
 

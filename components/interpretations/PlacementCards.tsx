@@ -1,9 +1,8 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { UncertaintyChip } from '@/components/chart/UncertaintyChip';
-import { Text } from '@/components/ui/Text';
+import { DisclosureButton } from '@/components/ui/DisclosureButton';
 import { listPossibleValues, mapUncertain } from '@/lib/astrology';
 import { describeCandidates } from '@/lib/chart/birth-clock';
 import type { ProfileChart } from '@/lib/chart/types';
@@ -18,34 +17,44 @@ interface Props {
   profileChart: ProfileChart;
   placement: UncertainSubject;
   passages: PassagesModule;
+  /** Applies only to an uncertain placement. A certain one always shows its card. */
+  isInitiallyExpanded: boolean;
 }
 
-/** One card for each value that the placement may have, under a notice when there are several. */
-export function PlacementCards({ profileChart, placement, passages }: Props): ReactElement {
+/** One card for each value that the placement may have, under a summary row when there are several. */
+export function PlacementCards({
+  profileChart,
+  placement,
+  passages,
+  isInitiallyExpanded,
+}: Props): ReactElement {
   const { t } = useTranslation('interpretations');
   const names = useAstrologyNames();
-  const element = formatSubjectElement(placement.value, names);
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const cards = listPossibleValues(placement).map((subject) => (
+    <InterpretationCard
+      key={getSubjectId(subject)}
+      subject={subject}
+      passages={passages}
+      isCandidate={!placement.certain}
+      className="md:grow md:basis-2/5"
+    />
+  ));
+  if (placement.certain) return <>{cards}</>;
+
   const values = mapUncertain(placement, (subject) => formatSubjectValue(subject, names));
   return (
     <>
-      {!placement.certain && (
-        <View className="w-full flex-row items-center gap-2 rounded-card border border-border bg-actionTint py-2 pl-4 pr-2">
-          <View className="flex-1">
-            <Text variant="label">{t('uncertain.title', { element })}</Text>
-            <Text>{describeCandidates(profileChart, values)}</Text>
-          </View>
-          <UncertaintyChip profileChart={profileChart} subject={element} uncertain={values} />
-        </View>
-      )}
-      {listPossibleValues(placement).map((subject) => (
-        <InterpretationCard
-          key={getSubjectId(subject)}
-          subject={subject}
-          passages={passages}
-          isCandidate={!placement.certain}
-          className="md:grow md:basis-2/5"
+      <View className="w-full rounded-card border border-border bg-actionTint">
+        <DisclosureButton
+          icon="help-circle-outline"
+          label={t('uncertain.title', { element: formatSubjectElement(placement.value, names) })}
+          description={describeCandidates(profileChart, values)}
+          isExpanded={isExpanded}
+          onChange={setIsExpanded}
         />
-      ))}
+      </View>
+      {isExpanded && cards}
     </>
   );
 }

@@ -1,9 +1,9 @@
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from './Card';
-import { Icon } from './Icon';
-import { ROW_CLASSES, RowContent, type RowContentProps } from './RowContent';
+import { DisclosureButton } from './DisclosureButton';
+import type { RowContentProps } from './RowContent';
 
 interface Props extends PropsWithChildren<RowContentProps> {
   isInitiallyExpanded?: boolean;
@@ -17,19 +17,7 @@ export function Disclosure({
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   return (
     <Card className="gap-0 p-0">
-      <Pressable
-        role="button"
-        aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
-        className={ROW_CLASSES}
-      >
-        <RowContent {...content} />
-        <Icon
-          name={isExpanded ? 'chevron-up-outline' : 'chevron-down-outline'}
-          size={16}
-          color="muted"
-        />
-      </Pressable>
+      <DisclosureButton {...content} isExpanded={isExpanded} onChange={setIsExpanded} />
       {isExpanded && <View className="gap-3 border-t border-border p-4">{children}</View>}
     </Card>
   );

@@ -30,6 +30,27 @@ test('each candidate of an uncertain placement is marked', async () => {
   }
 });
 
+test('the candidates of an uncertain house open from its summary row', async () => {
+  await renderInterpretations({ timeCertainty: 'approximate', timeToleranceMin: 120 });
+
+  fireEvent.press(screen.getByText('Moon’s house depends on the time'));
+
+  // Aquarius is the 10th house from Taurus, the 9th from Gemini and the 8th from Cancer.
+  expect(screen.getAllByText(/^\w+ in the \w+ house$/).map(({ props }) => props.children)).toEqual([
+    'Moon in the 10th house',
+    'Moon in the 9th house',
+    'Moon in the 8th house',
+  ]);
+});
+
+test('a card’s title opens a definition', async () => {
+  await renderApp('/interpretation/moon-in-shatabhisha');
+
+  fireEvent.press(await screen.findByText('Moon in Shatabhisha'));
+
+  expect(await screen.findByText('Read more')).toBeOnTheScreen();
+});
+
 test('an unknown time shows no ascendant, house or mahadasha card', async () => {
   await renderInterpretations({ timeCertainty: 'unknown', birthTime: null });
 
