@@ -1,8 +1,19 @@
+import { PALETTES } from '@/lib/theme/tokens';
+
 /** A4, in points. */
 export const PDF_PAGE = { width: 595, height: 842, margin: 40 };
 
-/** Adds the CSS rule from which browsers and Android's WebView take the page size and margins. */
+const PAGE_RULE = `@page {
+  size: A4;
+  margin: ${PDF_PAGE.margin}pt;
+  @bottom-right {
+    content: counter(page) ' / ' counter(pages);
+    font: 10px sans-serif;
+    color: ${PALETTES.light.muted};
+  }
+}`;
+
+/** Adds the CSS rule that gives browsers and Android's WebView the page size, margins and numbers. */
 export function addPageRule(html: string): string {
-  const pageRule = `@page { size: A4; margin: ${PDF_PAGE.margin}pt; }`;
-  return html.replace('</head>', `<style>${pageRule}</style></head>`);
+  return html.replace('</head>', `<style>${PAGE_RULE}</style></head>`);
 }

@@ -68,3 +68,15 @@ test('the PDF for an approximate time explains its marks', async ({ page, contex
   expect(text).toMatch(/Moon Aquarius .* Shatabhisha \?/);
   expect(text).toMatch(/Moon’s nakshatra Shatabhisha until \d\d:\d\d, then Purva Bhadrapada/);
 });
+
+test('every page of the PDF is numbered', async ({ page, context }) => {
+  await createProfile(page);
+
+  const text = await renderPdfText(context, (await capturePrintedDocument(page)).html);
+
+  // pdftotext ends each page with a form feed.
+  const pages = text.split('\f').slice(0, -1);
+  expect(pages.map((pageText) => pageText.trim().split('\n').at(-1).trim())).toEqual(
+    pages.map((_, index) => `${index + 1} / ${pages.length}`),
+  );
+});

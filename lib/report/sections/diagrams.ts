@@ -27,7 +27,7 @@ function renderLegendEntry(symbol: string, meaning: string): SafeHtml {
   return html`<p><strong>${symbol}</strong> ${meaning}</p>`;
 }
 
-function renderLegend({ chartStyle, names }: ReportInput): SafeHtml {
+function renderLegend({ names }: ReportInput): SafeHtml {
   const t = i18n.getFixedT(null, 'diagram');
   const entries = [
     ...CHART_POINTS.map((point) =>
@@ -35,7 +35,7 @@ function renderLegend({ chartStyle, names }: ReportInput): SafeHtml {
     ),
     renderLegendEntry(LABEL_MARKS.retrograde, t('legend.retrograde')),
     renderLegendEntry(LABEL_MARKS.uncertain, t('legend.uncertain')),
-    chartStyle === 'north' && html`<p>${t('legend.signNumbers')}</p>`,
+    html`<p>${t('legend.signNumbers')}</p>`,
   ];
   return html`<div class="legend muted">${entries}</div>`;
 }

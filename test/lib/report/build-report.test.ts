@@ -116,6 +116,10 @@ describe('settings', () => {
     expect((await renderReport()).html).not.toContain('>Birth chart</text>');
   });
 
+  test.each(['north', 'south'])('the %s legend explains the sign numbers', async (chartStyle) => {
+    expect((await renderReport({}, { chartStyle })).text).toContain('Numbers are signs');
+  });
+
   test('Sanskrit names are used when chosen', async () => {
     expect((await renderReport({}, { nameStyle: 'sanskrit' })).text).toContain('Chandra Kumbha');
   });
