@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { HouseFactLines } from '@/components/chart/facts/HouseFactLines';
 import { GlossaryTerm } from '@/components/glossary/GlossaryTerm';
 import { openRoute } from '@/components/navigation/open-route';
 import { Button } from '@/components/ui/Button';
@@ -15,8 +16,6 @@ import type { LinkedHouse } from '@/lib/guidance/guidance-content';
 import { formatList } from '@/lib/i18n/format-list';
 import { getHouseId } from '@/lib/learn/ids';
 import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
-
-import { HousePlacements } from './HousePlacements';
 
 function ProfileNote({ profileChart }: { profileChart: ProfileChart | null }): ReactElement {
   const { t } = useTranslation(['guidance', 'common']);
@@ -58,7 +57,7 @@ export function LinkedHouses({ houses }: { houses: LinkedHouse[] }): ReactElemen
                 <GlossaryTerm term={getHouseId(house)} variant="subheading" />
                 <Text variant="muted">{meaning}</Text>
                 {profileChart?.window.hasBirthTime && (
-                  <HousePlacements profileChart={profileChart} house={house} />
+                  <HouseFactLines profileChart={profileChart} house={house} />
                 )}
               </View>
             ))}

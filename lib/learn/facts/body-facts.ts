@@ -6,7 +6,7 @@ import {
   MOOLATRIKONA_RANGES,
   NATURAL_RELATIONSHIPS,
 } from '@/lib/astrology/classical';
-import type { Body, Planet } from '@/lib/astrology/zodiac';
+import { isLunarNode, type Body, type Planet } from '@/lib/astrology/zodiac';
 import type { AstrologyNames } from '@/lib/i18n/astrology-names';
 import { formatList } from '@/lib/i18n/format-list';
 import { i18n } from '@/lib/i18n/i18n';
@@ -37,10 +37,9 @@ function buildDignityFacts(planet: Planet, names: AstrologyNames): ArticleFact[]
 }
 
 export function buildBodyFacts(body: Body, names: AstrologyNames): ArticleFact[] {
-  const isNode = body === 'rahu' || body === 'ketu';
   const positions = formatList(getAspectDistances(body).map(names.getOrdinal));
   return [
-    ...(isNode ? [] : buildDignityFacts(body, names)),
+    ...(isLunarNode(body) ? [] : buildDignityFacts(body, names)),
     createFact('aspects', i18n.t('learn:facts.aspects', { positions }), 'aspect'),
     createFact('nakshatras', formatRuledNakshatras(body, names), 'nakshatra-lord'),
     createTermFact('mahadasha', formatDashaYears(body), names),

@@ -6,7 +6,7 @@ import { buildBodyFacts } from './body-facts';
 import { buildDashaFacts } from './dasha-facts';
 import type { ArticleFact } from './fact';
 import { GUIDE_FACT_BUILDERS } from './guide-facts';
-import { buildHouseFacts } from './house-facts';
+import { buildHouseArticleFacts } from './house-facts';
 import { buildNakshatraFacts, buildSignFacts } from './zodiac-facts';
 
 /** An article's facts that are read from the tables of lib/astrology. */
@@ -20,7 +20,7 @@ export function buildCalculatedFacts(id: ArticleId, names: AstrologyNames): Arti
     case 'body':
       return buildBodyFacts(subject.body, names);
     case 'house':
-      return buildHouseFacts(subject.house, names);
+      return buildHouseArticleFacts(subject.house, names);
     case 'nakshatra':
       return buildNakshatraFacts(subject.nakshatra, names);
     case 'dasha':

@@ -17,7 +17,7 @@ const HOUSE_GROUPS = [
   { term: 'dusthana', houses: DUSTHANA_HOUSES },
 ] as const;
 
-export function buildHouseFacts(house: number, names: AstrologyNames): ArticleFact[] {
+export function buildHouseArticleFacts(house: number, names: AstrologyNames): ArticleFact[] {
   const groups = HOUSE_GROUPS.filter(({ houses }) => houses.includes(house));
   const oppositeHouse = ((house + 5) % 12) + 1;
   return [

@@ -120,7 +120,8 @@ describe('a guidance topic', () => {
     await pressControl('button', /In your chart/);
 
     // Gemini rises, so Pisces is the 10th house. Jupiter was in Gemini in June 1990.
-    expect(await screen.findByText('Jupiter, in the 1st')).toBeVisible();
+    expect(await screen.findByText('Jupiter')).toBeVisible();
+    expect(screen.getByText('1st house')).toBeVisible();
   });
 
   test('marks placements that an approximate time leaves uncertain', async () => {

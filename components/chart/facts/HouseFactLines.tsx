@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { buildHouseFacts } from '@/lib/chart/house-facts';
+import type { ProfileChart } from '@/lib/chart/types';
+import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+
+import { ChartFactLine } from './ChartFactLine';
+
+interface Props {
+  profileChart: ProfileChart;
+  house: number;
+}
+
+/** The sign, occupants and ruler of a natal house. `profileChart` must have a birth time. */
+export function HouseFactLines({ profileChart, house }: Props): ReactElement {
+  const { t } = useTranslation('chart');
+  const names = useAstrologyNames();
+  return (
+    <View className="self-stretch">
+      {buildHouseFacts(profileChart.window, house, names).map((fact) => (
+        <ChartFactLine
+          key={fact.label}
+          {...fact}
+          profileChart={profileChart}
+          subject={t('facts.houseSubject', { house: names.getHouseName(house), fact: fact.label })}
+        />
+      ))}
+    </View>
+  );
+}
