@@ -1,7 +1,7 @@
 import { secondsInMinute } from 'date-fns/constants';
 
 export const BREATH_PHASE_SECONDS = { inhale: 4, exhale: 6 };
-export type BreathPhase = keyof typeof BREATH_PHASE_SECONDS;
+type BreathPhase = keyof typeof BREATH_PHASE_SECONDS;
 
 const BREATH_SECONDS = BREATH_PHASE_SECONDS.inhale + BREATH_PHASE_SECONDS.exhale;
 

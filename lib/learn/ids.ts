@@ -11,7 +11,7 @@ export const HOUSE_IDS = [
   'house-1', 'house-2', 'house-3', 'house-4', 'house-5', 'house-6',
   'house-7', 'house-8', 'house-9', 'house-10', 'house-11', 'house-12',
 ] as const;
-export type HouseId = (typeof HOUSE_IDS)[number];
+type HouseId = (typeof HOUSE_IDS)[number];
 
 /** `house` runs from 1 to 12. */
 export function getHouseId(house: number): HouseId {
@@ -54,7 +54,7 @@ export function isArticleId(value: unknown): value is ArticleId {
 
 /** Terms that are explained inside an article on a wider subject. */
 // prettier-ignore
-export const CONCEPT_IDS = [
+const CONCEPT_IDS = [
   'jyotisha', 'birth-chart', 'planet', 'sign', 'house', 'whole-sign-houses', 'ascendant', 'degree',
   'nakshatra', 'pada', 'retrograde', 'sidereal', 'tropical', 'ayanamsa', 'lunar-nodes',
   'mean-node', 'true-node', 'uncertainty', 'utc-offset', 'north-indian', 'south-indian', 'editorial',
@@ -75,10 +75,10 @@ export const CONCEPT_IDS = [
 
   'ashtakoota', 'varna', 'vashya', 'tara', 'yoni', 'graha-maitri', 'gana', 'bhakoot', 'nadi', 'mangal',
 ] as const;
-export type ConceptId = (typeof CONCEPT_IDS)[number];
+type ConceptId = (typeof CONCEPT_IDS)[number];
 
 /** Terms that have an article of their own, under the same id. */
-export const SUBJECT_IDS = [...SIGN_IDS, ...BODIES, ...HOUSE_IDS, ...NAKSHATRA_IDS, ...DASHA_IDS];
+const SUBJECT_IDS = [...SIGN_IDS, ...BODIES, ...HOUSE_IDS, ...NAKSHATRA_IDS, ...DASHA_IDS];
 export type SubjectId = (typeof SUBJECT_IDS)[number];
 
 export type TermId = SubjectId | ConceptId;

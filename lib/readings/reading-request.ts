@@ -12,7 +12,7 @@ export const READING_PERIODS = ['day', 'week', 'month'] as const;
 export type ReadingPeriod = (typeof READING_PERIODS)[number];
 
 export const MIN_READING_DATE = '1800-01-01';
-export const MAX_READING_DATE = '2100-12-31';
+const MAX_READING_DATE = '2100-12-31';
 
 export const readingRequestSchema = z.object({
   sign: z.int().min(0).max(11),

@@ -1,6 +1,6 @@
 import { foldSpelling, splitWords } from './spelling';
 
-export interface SearchDocument<Item> {
+interface SearchDocument<Item> {
   item: Item;
   /** Matched in any spelling, and ranked first. */
   names: string[];

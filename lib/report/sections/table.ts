@@ -1,6 +1,6 @@
 import { html, type SafeHtml } from '../html';
 
-export interface ReportRow {
+interface ReportRow {
   header: SafeHtml | string;
   cells: (SafeHtml | string | null)[];
   isHighlighted: boolean;

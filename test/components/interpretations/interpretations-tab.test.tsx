@@ -48,7 +48,7 @@ test('a card’s title opens a definition', async () => {
 
   fireEvent.press(await screen.findByText('Moon in Shatabhisha'));
 
-  expect(await screen.findByText('Read more')).toBeOnTheScreen();
+  expect(await screen.findByText(/^Read more/)).toBeOnTheScreen();
 });
 
 test('an unknown time shows no ascendant, house or mahadasha card', async () => {
