@@ -10,7 +10,10 @@ export function ProfileAvatar({ name }: { name: string | undefined }): ReactElem
       className="h-[36px] w-[36px] items-center justify-center rounded-full bg-accent"
     >
       {name ? (
-        <Text allowFontScaling={false} className="pt-[3px] font-strong text-[16px] text-onAccent">
+        <Text
+          allowFontScaling={false}
+          className="pt-[3px] font-strong text-[16px] leading-[21px] text-onAccent"
+        >
           {Array.from(name)[0].toUpperCase()}
         </Text>
       ) : (

@@ -94,8 +94,6 @@ test.describe('a new profile', () => {
       [{}, 'Friday 15 June 1990, 6:30 in the morning, UTC+05:30 · 28°37′N 77°13′E'],
       [{ date: '1943-06-15' }, 'UTC+06:30 (war time)'],
       [{ date: '1935-01-15', latitude: 52.37, longitude: 4.89 }, 'UTC+00:19:32'],
-      [{ date: '1880-06-01', latitude: '48°N', longitude: '10°E' }, 'UTC+00:40 (local mean time)'],
-      [{ date: '1960-07-01', latitude: 59.91, longitude: 10.75 }, 'UTC+02:00 (daylight saving)'],
     ]) {
       await fillProfileForm(page, birth);
       await expect(page.getByText(expectedText)).toBeVisible();
@@ -120,6 +118,17 @@ test.describe('a new profile', () => {
       await expect(page.getByRole('main').getByRole('alert')).toHaveText(expectedMessage);
       await expect(page.getByRole('main').getByRole('alert')).toBeInViewport();
       await expect(getEditorField(page, 'Longitude')).toHaveValue('77.21');
+    }
+  });
+
+  test('near a border, the most likely zone gives the historical offset', async ({ page }) => {
+    for (const [birth, expectedOffset] of [
+      [{ date: '1880-06-01', latitude: '48°N', longitude: '10°E' }, 'UTC+00:40 (local mean time)'],
+      [{ date: '1960-07-01', latitude: 59.91, longitude: 10.75 }, 'UTC+02:00 (daylight saving)'],
+    ]) {
+      await fillProfileForm(page, birth);
+      await page.getByRole('radio', { name: 'most likely' }).click();
+      await expect(page.getByText(`in the morning, ${expectedOffset}`)).toBeVisible();
     }
   });
 
