@@ -15,7 +15,10 @@ export function Wordmark(): ReactElement {
       className="flex-row items-center gap-[10px]"
     >
       <TaravaliMark size={38} />
-      <Text allowFontScaling={false} className="pt-[3px] font-strong text-[20px] text-foreground">
+      <Text
+        allowFontScaling={false}
+        className="pt-[3px] font-strong text-[20px] leading-[26px] text-foreground"
+      >
         <Text className="text-accent">{t('app.nameStart')}</Text>
         {t('app.nameEnd')}
       </Text>

@@ -1,4 +1,5 @@
 import { router, type Href } from 'expo-router';
+import { Keyboard } from 'react-native';
 
 import { DRAWER_DESTINATIONS, TAB_DESTINATIONS } from './destinations';
 
@@ -7,7 +8,10 @@ const TOP_LEVEL_PATHS = [...TAB_DESTINATIONS, ...DRAWER_DESTINATIONS].map(({ nam
 /** Opens any route. For a top-level route it first dismisses the detail screens above the tabs. */
 export function openRoute(href: Href): void {
   const pathname = typeof href === 'string' ? href.split('?')[0] : href.pathname;
-  if (TOP_LEVEL_PATHS.includes(pathname) && router.canDismiss()) router.dismissAll();
+  // The previous screen stays mounted, so its input would keep the keyboard open.
+  Keyboard.dismiss();
+  // `dismissAll` would also dismiss the tabs when a deep-linked screen lies beneath them.
+  if (TOP_LEVEL_PATHS.includes(pathname) && router.canDismiss()) router.dismissTo(href);
   router.navigate(href);
 }
 

@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { Modal, View } from 'react-native';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { Keyboard, Modal, Platform, View } from 'react-native';
 
 import { ThemeScope } from './ThemeScope';
 import { CloseModalLayersContext, useCloseModalLayers } from './use-close-modal-layers';
@@ -12,10 +12,23 @@ interface Props extends PropsWithChildren {
 /** A dialog over a scrim. The scrim, Escape and Android's back button all close it. */
 export function ModalLayer({ label, onClose, children }: Props): ReactElement {
   const closeOuterLayers = useCloseModalLayers();
+  const [isDismissing, setIsDismissing] = useState(false);
 
-  function closeAllLayers(): void {
+  function closeWithOuterLayers(): void {
     onClose();
     closeOuterLayers();
+  }
+
+  function closeAllLayers(): void {
+    // When nested modals unmount together, iOS leaves the outer one frozen over the app.
+    if (Platform.OS === 'ios') setIsDismissing(true);
+    else closeWithOuterLayers();
+  }
+
+  function handleScrimPress(): void {
+    // The iOS number pad has no key that hides it, and closing the dialog would discard the input.
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else onClose();
   }
 
   return (
@@ -25,15 +38,18 @@ export function ModalLayer({ label, onClose, children }: Props): ReactElement {
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
+      visible={!isDismissing}
+      onDismiss={isDismissing ? closeWithOuterLayers : undefined}
       onRequestClose={onClose}
     >
       {/* On the web a modal renders outside the root element and its colour variables. */}
       <ThemeScope>
         <View
           aria-hidden
+          testID="scrim"
           className="absolute inset-0 bg-scrim"
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={handleScrimPress}
         />
         <CloseModalLayersContext value={closeAllLayers}>{children}</CloseModalLayersContext>
       </ThemeScope>

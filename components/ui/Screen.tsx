@@ -18,6 +18,7 @@ export function Screen({ width, keyboardClearance = 64, children }: Props): Reac
       tabIndex={0}
       bottomOffset={keyboardClearance}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
     >
       <View className="gap-3" style={contentStyle}>
         {children}

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_WIDTHS, MIN_SCREEN_WIDTHS, SPACING } from '@/lib/theme/tokens';
@@ -8,6 +8,7 @@ import { MAX_WIDTHS, MIN_SCREEN_WIDTHS, SPACING } from '@/lib/theme/tokens';
 import { IconAction } from './IconAction';
 import { KeyboardAvoidingView } from './keyboard';
 import { ModalLayer } from './ModalLayer';
+import { SheetScrollView } from './SheetScrollView';
 import { SlideIn } from './SlideIn';
 import { Text } from './Text';
 
@@ -32,10 +33,12 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const isCentered = useWindowDimensions().width >= MIN_SCREEN_WIDTHS.md;
   const marginTop = insets.top + SPACING.gutter * 2;
+  const paddingBottom = isCentered ? 0 : insets.bottom;
   return (
     <ModalLayer label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-paddingBottom}
         style={[
           styles.container,
           { marginTop, justifyContent: isCentered ? 'center' : 'flex-end' },
@@ -44,8 +47,10 @@ export function Sheet({
         <SlideIn from="bottom" style={{ flexShrink: 1, width: '100%', maxWidth: MAX_WIDTHS.sheet }}>
           <View
             onAccessibilityEscape={onClose}
+            // An enclosing sheet must not scroll for this sheet's inputs.
+            onFocus={(event) => event.stopPropagation()}
             className="shrink rounded-t-sheet border border-border bg-card md:mb-8 md:rounded-b-sheet"
-            style={{ paddingBottom: isCentered ? 0 : insets.bottom }}
+            style={{ paddingBottom }}
           >
             <View className="flex-row items-center gap-2 border-b border-border py-1.5 pl-4 pr-1.5">
               <Text variant="heading" className="flex-1">
@@ -53,13 +58,7 @@ export function Sheet({
               </Text>
               <IconAction icon="close-outline" label={t('actions.close')} onPress={onClose} />
             </View>
-            {isScrollable ? (
-              <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
-                <View className="gap-3 p-4">{children}</View>
-              </ScrollView>
-            ) : (
-              children
-            )}
+            {isScrollable ? <SheetScrollView>{children}</SheetScrollView> : children}
             {footer ? <View className="gap-2 border-t border-border p-4">{footer}</View> : null}
           </View>
         </SlideIn>

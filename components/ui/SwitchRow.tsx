@@ -26,7 +26,8 @@ export function SwitchRow({ value, onChange, disabled, ...content }: Props): Rea
       </Pressable>
       <View>
         <Switch
-          aria-label={content.label}
+          // The native Switch ignores `aria-label`.
+          accessibilityLabel={content.label}
           value={value}
           onValueChange={onChange}
           disabled={disabled}

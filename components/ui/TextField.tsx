@@ -37,6 +37,7 @@ export function TextField({
           aria-label={label}
           aria-invalid={Boolean(error)}
           aria-describedby={error || hint ? descriptionId : undefined}
+          accessibilityHint={error ?? hint}
           placeholderTextColor={palette.muted}
           className={mergeClasses(
             'min-h-target w-full rounded-control border bg-card px-3 py-2 font-regular text-[1rem] text-foreground',

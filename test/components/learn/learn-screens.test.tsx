@@ -4,6 +4,7 @@ import { renderRouter } from 'expo-router/testing-library';
 
 import { GlossaryTerm } from '@/components/glossary/GlossaryTerm';
 import { Sheet } from '@/components/ui/Sheet';
+import { finishModalDismissal } from '@/test/support/modals';
 import { renderApp } from '@/test/support/render-app';
 
 async function pressButton(name) {
@@ -110,6 +111,8 @@ describe('a term', () => {
 
     await pressButton('Pada');
     await pressButton('Read more in Learn');
+    finishModalDismissal();
+    finishModalDismissal();
 
     expect(onClose).toHaveBeenCalledTimes(1);
   });

@@ -1,8 +1,19 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Keyboard, Platform } from 'react-native';
 
+import { openRoute } from '@/components/navigation/open-route';
+import { Button } from '@/components/ui/Button';
+import { ModalLayer } from '@/components/ui/ModalLayer';
+import { useCloseModalLayers } from '@/components/ui/use-close-modal-layers';
+import * as savedItems from '@/lib/saved/use-saved-items';
 import { createMemoryStore } from '@/test/support/memory-store';
+import { finishModalDismissal } from '@/test/support/modals';
 import { buildProfile } from '@/test/support/records';
 import { renderApp } from '@/test/support/render-app';
+
+// `restoreAllMocks` would also reset the preset's mocks of native modules.
+const spies = [];
+afterEach(() => spies.splice(0).forEach((spy) => spy.mockRestore()));
 
 test('the avatar switches the active profile', async () => {
   const profile = [buildProfile({ name: 'Asha' }), buildProfile({ name: 'Ravi' })];
@@ -18,6 +29,63 @@ test('an unknown link offers a way back', async () => {
   await renderApp('/no-such-route');
 
   expect(await screen.findByRole('button', { name: 'Go to the start' })).toBeVisible();
+});
+
+test('after a deep link to a detail screen, switching tabs keeps the tabs mounted', async () => {
+  const getTabsKey = () => screen.getRouterState().routes[0].state.routes.at(-1).key;
+  await renderApp('/account');
+  await screen.findByRole('button', { name: 'Back' });
+  act(() => openRoute('/saved'));
+  const initialKey = getTabsKey();
+
+  fireEvent.press(await screen.findByRole('tab', { name: 'Chart' }));
+
+  expect(screen).toHavePathname('/chart');
+  expect(getTabsKey()).toBe(initialKey);
+});
+
+test('the crash screen leads to the start, not to the screen that crashed', async () => {
+  spies.push(
+    jest.spyOn(console, 'error').mockImplementation(() => {}),
+    jest.spyOn(savedItems, 'useSavedItems').mockImplementation(() => {
+      throw new Error('Render failure');
+    }),
+  );
+  await renderApp('/saved');
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Go to the start' }));
+
+  expect(await screen.findByRole('heading', { name: 'Profiles' })).toBeVisible();
+});
+
+test('a tap beside a sheet hides the keyboard and keeps the sheet open', async () => {
+  await renderApp('/saved');
+  fireEvent.press(await screen.findByRole('button', { name: 'Switch profile' }));
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  spies.push(dismissKeyboard, jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true));
+
+  fireEvent(screen.getByTestId('scrim', { includeHiddenElements: true }), 'responderRelease');
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+  expect(screen.getByRole('heading', { name: 'Switch profile' })).toBeVisible();
+});
+
+test('only on iOS does an outer modal wait for the dismissal of the inner one', () => {
+  const closeOuterModal = jest.fn();
+  const CloseAllButton = () => <Button label="Close all" onPress={useCloseModalLayers()} />;
+  render(
+    <ModalLayer label="Outer" onClose={closeOuterModal}>
+      <ModalLayer label="Inner" onClose={jest.fn()}>
+        <CloseAllButton />
+      </ModalLayer>
+    </ModalLayer>,
+  );
+
+  fireEvent.press(screen.getByRole('button', { name: 'Close all' }));
+  expect(closeOuterModal).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 0 : 1);
+  finishModalDismissal();
+
+  expect(closeOuterModal).toHaveBeenCalledTimes(1);
 });
 
 test('a database that fails to open is reported', async () => {
