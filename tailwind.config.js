@@ -10,8 +10,8 @@ const convertToPixels = (object) => mapValues(object, (value) => `${value}px`);
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  // Relative paths let the project in dev/ share this file.
-  content: { relative: true, files: ['./app/**/*.tsx', './components/**/*.{ts,tsx}'] },
+  // Absolute paths let the project in dev/ share this file.
+  content: [`${__dirname}/app/**/*.tsx`, `${__dirname}/components/**/*.{ts,tsx}`],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {

@@ -23,8 +23,10 @@ async function printAppAddresses(port: number): Promise<void> {
 /** Runs the Expo project in dev/ on this terminal, and resolves with its exit status. */
 export async function runExpo(port: number, variables: Record<string, string>): Promise<number> {
   await printAppAddresses(port);
-  const cliArguments = ['start', __dirname, '--port', String(port), ...process.argv.slice(2)];
+  const cliArguments = ['start', '--port', String(port), ...process.argv.slice(2)];
   const expo = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...cliArguments], {
+    // NativeWind gives phones no styles unless the working directory is the project's root.
+    cwd: __dirname,
     stdio: 'inherit',
     env: { ...EXPO_DEFAULTS, ...process.env, ...variables },
   });
