@@ -1,11 +1,48 @@
 import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 import { PALETTES } from './lib/theme/tokens';
 import { version } from './package.json';
 
 const APPLICATION_ID = 'app.taravali.mobile';
+
+/** Declared by Expo's template or by libraries, for features that the app does not use. */
+const BLOCKED_ANDROID_PERMISSIONS = [
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.VIBRATE',
+  // Push messages and the install referrer.
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  // Launcher badges.
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
+/** expo-notifications always adds the push entitlement, which local notifications do not need. */
+function removePushEntitlement(expoConfig: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(expoConfig, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
+}
 
 const config: ExpoConfig = {
   name: 'Taravali',
@@ -15,11 +52,17 @@ const config: ExpoConfig = {
   version,
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APPLICATION_ID,
+    blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: PALETTES.light.heroStart,
     },
   },
@@ -28,8 +71,10 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-sqlite',
-    'expo-localization',
-    ['expo-secure-store', { faceIDPermission: false }],
+    // A right-to-left system language would mirror the chart's touch targets but not its artwork.
+    ['expo-localization', { supportsRTL: false }],
+    // The plugin's backup rules cover only shared preferences, and so leave out the database.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-notifications',
       { icon: './assets/notification-icon.png', color: PALETTES.light.accent },
@@ -38,7 +83,7 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationWhenInUsePermission:
-          'Taravali reads your location once, when you ask it to, to fill in a birthplace.',
+          'Taravali reads your location once, when you ask it to, to fill in a birthplace or the place for your daily Panchanga.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,
@@ -56,4 +101,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default removePushEntitlement(config);

@@ -1,0 +1,53 @@
+import { execFileSync } from 'node:child_process';
+
+const introspection = execFileSync(
+  process.execPath,
+  [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
+  { encoding: 'utf8', env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
+);
+const { ios, android } = JSON.parse(introspection)._internal.modResults;
+const { manifest } = android.manifest;
+const [application] = manifest.application;
+
+test('the Android manifest requests only the network and foreground location', () => {
+  const permissions = manifest['uses-permission']
+    .filter(({ $: attributes }) => attributes['tools:node'] !== 'remove')
+    .map(({ $: attributes }) => attributes['android:name']);
+
+  expect(permissions.sort()).toEqual([
+    'android.permission.ACCESS_COARSE_LOCATION',
+    'android.permission.ACCESS_FINE_LOCATION',
+    'android.permission.INTERNET',
+  ]);
+});
+
+test('the only iOS purpose string explains the use of foreground location', () => {
+  // A build phase of expo-dev-launcher removes its local network string from release builds.
+  const purposeStrings = Object.entries(ios.infoPlist).filter(
+    ([key]) => key.endsWith('UsageDescription') && key !== 'NSLocalNetworkUsageDescription',
+  );
+
+  expect(Object.fromEntries(purposeStrings)).toEqual({
+    NSLocationWhenInUseUsageDescription: expect.stringMatching(/birthplace.+Panchanga/),
+  });
+});
+
+test('iOS has no push entitlement and no background mode', () => {
+  expect(ios.entitlements).toEqual({});
+  expect(ios.infoPlist.UIBackgroundModes).toBeUndefined();
+});
+
+test('Android backs up the app without rules that leave out the database', () => {
+  expect(application.$['android:allowBackup']).toBe('true');
+  expect(application.$['android:fullBackupContent']).toBeUndefined();
+  expect(application.$['android:dataExtractionRules']).toBeUndefined();
+});
+
+test('a right-to-left system language does not mirror the layout', () => {
+  const androidSetting = android.strings.resources.string.find(
+    ({ $: attributes }) => attributes.name === 'ExpoLocalization_supportsRTL',
+  );
+
+  expect(androidSetting._).toBe('false');
+  expect(ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+});
