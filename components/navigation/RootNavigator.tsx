@@ -27,7 +27,13 @@ export function RootNavigator(): ReactElement {
         className="flex-1 bg-page"
         style={{ paddingLeft: insets.left, paddingRight: insets.right }}
       >
-        <Stack screenOptions={{ headerShown: false }} />
+        <Stack
+          screenOptions={({ route }) => ({
+            headerShown: false,
+            // From iOS 26 a swipe anywhere goes back, which would compete with the explorer's slider.
+            fullScreenGestureEnabled: route.name === 'explorer' ? false : undefined,
+          })}
+        />
       </View>
     </ThemeProvider>
   );

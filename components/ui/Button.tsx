@@ -6,7 +6,7 @@ import type { ColorToken } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/use-palette';
 
 import { Icon, type IconGlyph } from './Icon';
-import { Text } from './Text';
+import { MAX_LABEL_FONT_SCALE, Text } from './Text';
 
 const BUTTON_VARIANTS = {
   primary: { className: 'border-action bg-action', color: 'onAction' },
@@ -52,6 +52,7 @@ export function Button({
       {!isBusy && icon && <Icon name={icon} size={18} color={color} />}
       <Text
         variant="label"
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
         className="shrink pt-[2px] text-center"
         style={{ color: palette[color] }}
       >

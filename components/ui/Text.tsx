@@ -21,6 +21,9 @@ export type TextVariant = keyof typeof VARIANT_CLASSES;
 
 const HEADING_LEVELS: Partial<Record<TextVariant, number>> = { title: 1, heading: 2 };
 
+/** iOS enlarges text up to 3.6 times, at which a fixed header or footer would fill the screen. */
+export const MAX_LABEL_FONT_SCALE = 2;
+
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
 }
@@ -31,6 +34,7 @@ export function Text({ variant = 'body', className, ...props }: TextProps): Reac
     <NativeText
       role={headingLevel ? 'heading' : undefined}
       aria-level={headingLevel}
+      maxFontSizeMultiplier={headingLevel ? MAX_LABEL_FONT_SCALE : undefined}
       className={mergeClasses(VARIANT_CLASSES[variant], className)}
       {...props}
     />

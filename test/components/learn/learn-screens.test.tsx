@@ -1,5 +1,6 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Stack } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { GlossaryTerm } from '@/components/glossary/GlossaryTerm';
@@ -99,6 +100,7 @@ describe('a term', () => {
   test('inside a sheet closes that sheet when its article opens', async () => {
     const onClose = jest.fn();
     renderRouter({
+      _layout: () => <Stack />,
       index: () => (
         <QueryClientProvider client={new QueryClient()}>
           <Sheet title="Mars" onClose={onClose}>

@@ -70,7 +70,7 @@ test('a tap beside a sheet hides the keyboard and keeps the sheet open', async (
   expect(screen.getByRole('heading', { name: 'Switch profile' })).toBeVisible();
 });
 
-test('only on iOS does an outer modal wait for the dismissal of the inner one', () => {
+test('nested modals close one after the other on iOS, and together on Android', () => {
   const closeOuterModal = jest.fn();
   const CloseAllButton = () => <Button label="Close all" onPress={useCloseModalLayers()} />;
   render(
@@ -82,6 +82,7 @@ test('only on iOS does an outer modal wait for the dismissal of the inner one', 
   );
 
   fireEvent.press(screen.getByRole('button', { name: 'Close all' }));
+  finishModalDismissal();
   expect(closeOuterModal).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 0 : 1);
   finishModalDismissal();
 
