@@ -47,16 +47,17 @@ export function ReminderSwitch(): ReactElement {
       {failure && !remindersOn && (
         <RowDetail>
           <Notice tone="warning" message={t(`reminders.failures.${failure}`)}>
-            <View className="flex-row flex-wrap justify-end gap-2">
+            <View className="flex-row flex-wrap-reverse gap-x-2">
               <Button
                 variant="plain"
+                className="grow"
                 label={t('reminders.dismiss')}
                 onPress={() => updateSettings({ reminderFailure: null })}
               />
               {failure === 'permission' && (
                 <Button
                   variant="secondary"
-                  className="max-w-full"
+                  className="max-w-full grow"
                   label={t('reminders.openSystemSettings')}
                   onPress={() => Linking.openSettings()}
                 />
