@@ -1,0 +1,41 @@
+import { createAccount } from '@/test/support/api-client';
+import { startTestServer } from '@/test/support/test-server';
+
+import { SimulatedHistory } from './simulation/simulated-history';
+
+const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);
+const HISTORY_COUNT = Number(process.env.SYNC_HISTORY_COUNT ?? 36);
+const SEEDS = Array.from({ length: HISTORY_COUNT }, (_, index) => FIRST_SEED + index);
+
+let server;
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.close());
+
+function findViolations(model, records) {
+  const markers = records.map(({ marker }) => marker);
+  const ids = records.map(({ content }) => content.id);
+  return {
+    lostEdits: model.listRequiredMarkers().filter((marker) => !markers.includes(marker)),
+    obsoleteVersions: model.listForbiddenMarkers().filter((marker) => markers.includes(marker)),
+    orphanedMessages: records.filter(
+      ({ kind, content }) => kind === 'message' && !ids.includes(content.conversationId),
+    ),
+  };
+}
+
+test.each(SEEDS)('three devices converge and lose nothing with seed %i', async (seed) => {
+  const history = new SimulatedHistory(server, await createAccount(server), seed);
+
+  await history.runSteps();
+  await history.settleDevices();
+
+  const [serverRecords, ...recordsByDevice] = await history.collectRecords();
+  for (const records of recordsByDevice) expect(records).toEqual(serverRecords);
+  expect(findViolations(history.model, serverRecords)).toEqual({
+    lostEdits: [],
+    obsoleteVersions: [],
+    orphanedMessages: [],
+  });
+});
