@@ -19,6 +19,8 @@ import { OnboardingExit } from './OnboardingExit';
 import { UploadSheet } from './sheets/UploadSheet';
 import { SyncCard } from './SyncCard';
 
+const SYNC_CARD_HEIGHT = 204;
+
 export function SignedInPanel({ user }: { user: User }): ReactElement {
   const { t } = useTranslation('account');
   const { from } = useLocalSearchParams<{ from?: string }>();
@@ -38,7 +40,7 @@ export function SignedInPanel({ user }: { user: User }): ReactElement {
           </Text>
         </View>
       </Card>
-      <QueryContent query={summaryQuery}>
+      <QueryContent query={summaryQuery} skeletonHeight={SYNC_CARD_HEIGHT}>
         {(summary) => (
           <>
             <SyncCard summary={summary} />

@@ -106,6 +106,8 @@ export function deleteAccount(services: AccountServices, userId: string): Promis
 /** Pulls first, so that a guest record cannot overwrite a cloud record that has the same id. */
 export async function uploadGuestRecords(services: AccountServices, userId: string): Promise<void> {
   await waitForSync();
+  const isDeclinedMeanwhile = !useSession.getState().shouldOfferUpload;
+  if (isDeclinedMeanwhile) return;
   await services.store.write((database) => adoptGuestRecords(database, userId));
   setUploadOffer(false);
   requestSync();

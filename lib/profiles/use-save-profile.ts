@@ -5,6 +5,7 @@ import type { BirthProfile } from '@/lib/contract/records';
 import { useLocalMutation } from '@/lib/query/use-local-mutation';
 import { useServices } from '@/lib/services/services-context';
 import { saveRecord } from '@/lib/storage/records';
+import { preserveUnseenVersion } from '@/lib/sync/conflict-copy';
 
 import type { ProfileDraft } from './form-schema';
 
@@ -17,7 +18,9 @@ export function useSaveProfile(
   return useLocalMutation(async (database, draft: ProfileDraft, userId) => {
     const updatedAt = new Date().toISOString();
     const createdAt = original?.createdAt ?? updatedAt;
-    await saveRecord(database, 'profile', { ...draft, id, createdAt, updatedAt }, userId);
+    const profile = { ...draft, id, createdAt, updatedAt };
+    if (original) await preserveUnseenVersion({ database, createId }, original, profile);
+    await saveRecord(database, 'profile', profile, userId);
     return id;
   });
 }

@@ -1,21 +1,12 @@
-import isEqual from 'fast-deep-equal';
-
-import { MAX_NAME_LENGTH, type BirthProfile } from '@/lib/contract/records';
+import type { BirthProfile } from '@/lib/contract/records';
 import type { Mutation, ServerRecord } from '@/lib/contract/sync';
-import { i18n } from '@/lib/i18n/i18n';
-import { getRecordContent, insertRecords, RECORD_TABLES } from '@/lib/storage/records';
+import { getRecordContent, RECORD_TABLES } from '@/lib/storage/records';
 import { profiles, tombstones, type RecordKind } from '@/lib/storage/schema';
 
+import { addConflictCopy } from './conflict-copy';
 import { addConflictNotice } from './conflict-notices';
 import { getBaseVersion, type BaseVersion } from './store-server-records';
 import { filterRecords, filterTombstones, type AccountScope } from './sync-context';
-
-/** Shortens `name` by whole code points until the marked name fits. */
-function formatCopyName(name: string): string {
-  const copyName = i18n.t('account:conflicts.copyName', { name });
-  if (copyName.length <= MAX_NAME_LENGTH) return copyName;
-  return formatCopyName(Array.from(name).slice(0, -1).join(''));
-}
 
 /** Makes the local record a pending successor of the server's tombstone, so that it is restored. */
 export async function recoverRecord(
@@ -43,21 +34,13 @@ async function keepBothProfiles(
   id: string,
   serverProfile: BirthProfile,
 ): Promise<void> {
-  const { database, ownerId, createId } = scope;
+  const { database, ownerId } = scope;
   const [row] = await database
     .update(profiles)
     .set({ syncState: 'synced' })
     .where(filterRecords(ownerId, 'profile', [{ id }]))
     .returning();
-  if (!row) return;
-
-  const localProfile = getRecordContent(row);
-  const isSameEdit = isEqual(localProfile, { ...serverProfile, id, updatedAt: row.updatedAt });
-  if (isSameEdit) return;
-
-  const name = row.name === serverProfile.name ? formatCopyName(row.name) : row.name;
-  await insertRecords(database, 'profile', [{ ...localProfile, id: createId(), name }], ownerId);
-  await addConflictNotice(scope, 'keptBoth', serverProfile);
+  if (row) await addConflictCopy(scope, getRecordContent(row), serverProfile);
 }
 
 /**

@@ -1,8 +1,10 @@
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
+import isEqual from 'fast-deep-equal';
 
 import type { ServerRecord } from '@/lib/contract/sync';
 import {
+  getRecordContent,
   NEW_MUTATION_ID,
   RECORD_KINDS,
   RECORD_TABLES,
@@ -65,6 +67,23 @@ async function storeTombstones(
     });
 }
 
+/** A pull returns the device's own uploads too, and reading them costs less than rewriting them. */
+async function listAlreadyStored(
+  { database, ownerId }: AccountScope,
+  kind: RecordKind,
+  records: ServerRecord[],
+): Promise<ServerRecord[]> {
+  const rows = await database
+    .select()
+    .from(RECORD_TABLES[kind])
+    .where(filterRecords(ownerId, kind, records));
+  const rowsById = new Map(rows.map((row) => [row.id, row]));
+  return records.filter(({ id, revision, content }) => {
+    const row = rowsById.get(id);
+    return row?.baseRevision === revision && isEqual(getRecordContent(row), content);
+  });
+}
+
 async function storeLiveRecords(
   scope: AccountScope,
   kind: RecordKind,
@@ -76,7 +95,8 @@ async function storeLiveRecords(
     .delete(tombstones)
     .where(and(isTombstoneOfRecords, eq(tombstones.syncState, 'synced')));
   const pendingDeletions = await database.select().from(tombstones).where(isTombstoneOfRecords);
-  const remaining = excludeIds(records, pendingDeletions);
+  const alreadyStored = await listAlreadyStored(scope, kind, records);
+  const remaining = excludeIds(records, [...pendingDeletions, ...alreadyStored]);
   if (remaining.length === 0) return;
 
   const table: RecordTable = RECORD_TABLES[kind];

@@ -38,7 +38,7 @@ export function AuthFormLayout({
         <Text variant="heading" className="mt-2 w-full text-center">
           {title}
         </Text>
-        <Text variant="muted" className="w-full text-center">
+        <Text variant="muted" className="w-full max-w-[360px] text-center">
           {description}
         </Text>
       </View>
@@ -56,7 +56,7 @@ export function AuthFormLayout({
           onPress={submission.submitForm}
         />
       </Card>
-      <View className="gap-2">{footer}</View>
+      <View className="gap-2 px-4">{footer}</View>
     </View>
   );
 }

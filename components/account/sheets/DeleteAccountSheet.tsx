@@ -30,7 +30,7 @@ export function DeleteAccountSheet({ user, onClose }: Props): ReactElement {
     <ConfirmSheet
       isDestructive
       title={t('deletion.title')}
-      message={t('deletion.message', { email: user.email })}
+      message={t('deletion.message')}
       confirmLabel={t('deletion.action')}
       isConfirmDisabled={!isDeletionConfirmed(confirmation)}
       isBusy={deletion.isPending}

@@ -26,7 +26,7 @@ export function UploadSheet({ user, counts }: { user: User; counts: RecordCounts
       onConfirm={() => upload.mutate()}
       onCancel={() => setUploadOffer(false)}
     >
-      <Text variant="muted">{t('upload.detail', { email: user.email })}</Text>
+      <Text variant="muted">{t('upload.detail')}</Text>
     </ConfirmSheet>
   );
 }

@@ -1,9 +1,11 @@
+import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
 import { TEST_LOGIN } from '@/dev/backend/test-login';
 import { createHttpBackend } from '@/lib/backend/http-backend';
 import { saveRecord } from '@/lib/storage/records';
+import { profiles } from '@/lib/storage/schema';
 import { buildEdit } from '@/test/support/mutations';
 import { buildProfile } from '@/test/support/records';
 import { renderApp } from '@/test/support/render-app';
@@ -186,6 +188,25 @@ describe('signed in', () => {
     await saveProfile(services, { ...profile, birthTime: '09:00' });
     await waitFor(() =>
       expect(screen.getAllByText(/“Asha” was changed on two devices/)).toHaveLength(2),
+    );
+  });
+
+  test('an edit that arrives while the Profile Editor is open is kept as a copy', async () => {
+    const { store } = await renderSignedIn();
+    const profile = buildProfile();
+    await saveProfile({ store }, profile);
+    act(() => router.push(`/profile/${profile.id}`));
+    await typeText('Birth time', '08:00');
+    await saveProfile(
+      { store },
+      { ...profile, birthTime: '07:00', updatedAt: '2027-02-01T00:00:00.000Z' },
+    );
+    await pressButton('Save');
+    await waitFor(async () =>
+      expect(await store.read((database) => database.select().from(profiles))).toMatchObject([
+        { id: profile.id, birthTime: '08:00' },
+        { name: 'Asha (copy)', birthTime: '07:00' },
+      ]),
     );
   });
 

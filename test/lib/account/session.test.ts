@@ -6,8 +6,9 @@ import {
   deleteAccount,
   restoreSession,
   signOut,
+  uploadGuestRecords,
 } from '@/lib/account/session';
-import { SIGNED_OUT_SESSION, useSession } from '@/lib/account/session-store';
+import { setUploadOffer, SIGNED_OUT_SESSION, useSession } from '@/lib/account/session-store';
 import { BackendError } from '@/lib/services/backend';
 import { profiles } from '@/lib/storage/schema';
 import { requestSync, stopSync, syncStatusStore, waitForSync } from '@/lib/sync/sync-runner';
@@ -119,6 +120,18 @@ test('a 401 for the token that a password change revoked keeps the session', asy
   await yieldToEventLoop();
 
   expect(useSession.getState().user).toEqual(session.user);
+});
+
+test('an upload that is declined during its pull does not happen', async () => {
+  await device.saveRecord('profile', buildProfile(), null);
+  const upload = uploadGuestRecords(device, session.user.uid);
+  setUploadOffer(false);
+  await upload;
+
+  expect(await device.selectRows(profiles)).toMatchObject([
+    { syncState: 'synced' },
+    { syncState: 'local' },
+  ]);
 });
 
 test('deleteAccount turns local records into guest records', async () => {

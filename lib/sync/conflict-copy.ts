@@ -1,0 +1,46 @@
+import { eq } from 'drizzle-orm';
+import isEqual from 'fast-deep-equal';
+
+import { MAX_NAME_LENGTH, type BirthProfile } from '@/lib/contract/records';
+import { i18n } from '@/lib/i18n/i18n';
+import { getRecordContent, insertRecords } from '@/lib/storage/records';
+import { profiles } from '@/lib/storage/schema';
+
+import { addConflictNotice } from './conflict-notices';
+import type { AccountScope } from './sync-context';
+
+/** Shortens `name` by whole code points until the marked name fits. */
+function formatCopyName(name: string): string {
+  const copyName = i18n.t('account:conflicts.copyName', { name });
+  if (copyName.length <= MAX_NAME_LENGTH) return copyName;
+  return formatCopyName(Array.from(name).slice(0, -1).join(''));
+}
+
+/** Stores `replaced` under a new id with a notice, unless `replacement` has the same details. */
+export async function addConflictCopy(
+  scope: AccountScope,
+  replaced: BirthProfile,
+  replacement: BirthProfile,
+): Promise<void> {
+  if (isEqual(replaced, { ...replacement, id: replaced.id, updatedAt: replaced.updatedAt })) return;
+
+  const { database, ownerId, createId } = scope;
+  const name = replaced.name === replacement.name ? formatCopyName(replaced.name) : replaced.name;
+  await insertRecords(database, 'profile', [{ ...replaced, id: createId(), name }], ownerId);
+  await addConflictNotice(scope, 'keptBoth', replacement);
+}
+
+/** Call before saving `edited`: sync may have stored a newer version while the editor was open. */
+export async function preserveUnseenVersion(
+  { database, createId }: Omit<AccountScope, 'ownerId'>,
+  original: BirthProfile,
+  edited: BirthProfile,
+): Promise<void> {
+  const [row] = await database.select().from(profiles).where(eq(profiles.id, original.id));
+  if (!row?.ownerId || row.updatedAt === original.updatedAt) return;
+  await addConflictCopy(
+    { database, createId, ownerId: row.ownerId },
+    getRecordContent(row),
+    edited,
+  );
+}
