@@ -7,6 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Text } from '@/components/ui/Text';
 import { useDeviceNoon } from '@/lib/calendar/use-device-noon';
+import { clampToBirth } from '@/lib/chart/running-periods';
 import type { ProfileChart } from '@/lib/chart/types';
 import { usePassages } from '@/lib/interpretations/use-passages';
 import {
@@ -23,7 +24,7 @@ const GLOSSARY_TERMS = ['editorial', 'nakshatra', 'sign-ruler', 'exalted', 'debi
 export function InterpretationsTab({ profileChart }: { profileChart: ProfileChart }): ReactElement {
   const { t } = useTranslation('interpretations');
   const passagesQuery = usePassages();
-  const now = useDeviceNoon();
+  const now = clampToBirth(useDeviceNoon(), profileChart);
   const { window, dashas } = profileChart;
   const sections: SectionContent[] = [
     { title: t('sections.leading'), placements: resolveLeadingSubjects(window) },

@@ -1,8 +1,8 @@
 import {
   BODIES,
   getPlacement,
-  getPointPosition,
   mapUncertain,
+  resolvePointSign,
   resolveRunningLords,
   resolveValue,
   type ChartPoint,
@@ -18,11 +18,7 @@ export type UncertainSubject = Uncertain<InterpretationSubject>;
 const BODIES_AFTER_LEADING = BODIES.filter((body) => body !== 'sun' && body !== 'moon');
 
 function resolveSignSubject(window: ChartWindow, point: ChartPoint): UncertainSubject {
-  return resolveValue(window, (chart) => ({
-    kind: 'sign',
-    point,
-    sign: getPointPosition(chart, point).sign,
-  }));
+  return mapUncertain(resolvePointSign(window, point), (sign) => ({ kind: 'sign', point, sign }));
 }
 
 /** The ascendant (given a birth time), the Moon's sign and nakshatra, and the Sun's sign. */

@@ -5,6 +5,7 @@ import {
   describeHiddenDasha,
   type DashaRow,
 } from '@/lib/chart/dasha-rows';
+import { clampToBirth } from '@/lib/chart/running-periods';
 import { formatDeviceTime } from '@/lib/i18n/format-date';
 import { i18n } from '@/lib/i18n/i18n';
 
@@ -43,7 +44,7 @@ export function renderDashas({ profileChart, names, now }: ReportInput): SafeHtm
 
   const t = i18n.getFixedT(null, ['chart', 'report']);
   const rows = buildDashaRows(dashas, profileChart, names);
-  const running = findRunningDashas(dashas, now);
+  const running = findRunningDashas(dashas, clampToBirth(now, profileChart));
   const runningLabel = t(`report:dasha.${running.length > 1 ? 'possiblyRunning' : 'running'}`, {
     date: formatDeviceTime(now, 'medium'),
   });

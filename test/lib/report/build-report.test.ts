@@ -12,7 +12,7 @@ const UNCERTAIN_NAKSHATRA = { ...APPROXIMATE_TIME, birthTime: '14:30' };
 
 async function renderReport(
   profile = {},
-  { options, chartStyle = 'north', nameStyle = 'english' } = {},
+  { options, chartStyle = 'north', nameStyle = 'english', now = new Date(2020, 5, 1) } = {},
 ) {
   const profileChart = await computeProfileChart(buildProfile(profile), options);
   const names = createAstrologyNames(nameStyle);
@@ -21,7 +21,7 @@ async function renderReport(
     names,
     chartStyle,
     passages,
-    now: new Date(2020, 5, 1),
+    now,
   });
   const text = html
     .split('<body>')[1]
@@ -54,6 +54,12 @@ describe('an exact time', () => {
     expect((await renderReport()).text).toMatch(
       /Saturn \d+ \w+ 2012 \d+ \w+ 2031 Running on 1 Jun 2020/,
     );
+  });
+
+  test('marks the first mahadasha for a birth later on the same day', async () => {
+    const { text } = await renderReport({}, { now: new Date('1990-06-15T00:00:00Z') });
+
+    expect(text).toMatch(/Rahu 15 Jun 1990 \d+ \w+ \d+ Running on/);
   });
 
   test('has no uncertainty marks', async () => {
