@@ -31,7 +31,7 @@ export interface FormSubmission {
   errorMessage: string | undefined;
 }
 
-type AccountForm<Values extends FieldValues> = FormSubmission &
+export type AccountForm<Values extends FieldValues> = FormSubmission &
   Pick<UseFormReturn<Values, unknown, Values>, 'control' | 'getValues' | 'setFocus'>;
 
 function findFieldErrorCode(error: unknown): FieldErrorCode | undefined {

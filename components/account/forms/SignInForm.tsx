@@ -9,9 +9,7 @@ import { useAccountForm } from '@/lib/account/use-account-form';
 import { signInRequestSchema } from '@/lib/contract/auth';
 import { useServices } from '@/lib/services/services-context';
 
-import { EmailField } from '../fields/EmailField';
-import { buildNextKeyProps } from '../fields/field-props';
-import { PasswordField } from '../fields/PasswordField';
+import { CredentialFields } from '../fields/CredentialFields';
 import type { AuthStepProps } from './auth-step';
 import { AuthFormLayout } from './AuthFormLayout';
 
@@ -57,18 +55,7 @@ export function SignInForm({ email, onStepChange, hasSessionExpired }: Props): R
       }
     >
       {hasSessionExpired && <Notice message={t('expired.notice')} />}
-      <EmailField
-        control={form.control}
-        name="email"
-        {...buildNextKeyProps(() => form.setFocus('password'))}
-      />
-      <PasswordField
-        control={form.control}
-        name="password"
-        purpose="current"
-        label={t('fields.password')}
-        onSubmitEditing={form.submitForm}
-      />
+      <CredentialFields form={form} passwordPurpose="current" />
     </AuthFormLayout>
   );
 }

@@ -7,9 +7,7 @@ import { useAccountForm } from '@/lib/account/use-account-form';
 import { signUpRequestSchema } from '@/lib/contract/auth';
 import { useServices } from '@/lib/services/services-context';
 
-import { EmailField } from '../fields/EmailField';
-import { buildNextKeyProps } from '../fields/field-props';
-import { PasswordField } from '../fields/PasswordField';
+import { CredentialFields } from '../fields/CredentialFields';
 import type { AuthStepProps } from './auth-step';
 import { AuthFormLayout } from './AuthFormLayout';
 
@@ -47,18 +45,7 @@ export function SignUpForm({ email, onStepChange }: AuthStepProps): ReactElement
         </>
       }
     >
-      <EmailField
-        control={form.control}
-        name="email"
-        {...buildNextKeyProps(() => form.setFocus('password'))}
-      />
-      <PasswordField
-        control={form.control}
-        name="password"
-        purpose="new"
-        label={t('fields.password')}
-        onSubmitEditing={form.submitForm}
-      />
+      <CredentialFields form={form} passwordPurpose="new" />
     </AuthFormLayout>
   );
 }
