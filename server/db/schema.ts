@@ -100,6 +100,8 @@ export const placeNames = pgTable(
     weight: real().notNull(),
     /** Whether the name is also matched by misspellings and by very short prefixes. */
     isProminent: boolean().notNull(),
+    /** True for the name of the place's state, which matches only in full. */
+    isStateName: boolean().notNull(),
   },
   (table) => [
     index('place_names_by_prefix').on(table.name.op('text_pattern_ops')),

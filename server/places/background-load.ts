@@ -11,7 +11,7 @@ const RETRY_DELAY_MS = 30_000;
 
 /** A child process keeps the event loop free, and returns the source data's memory on exit. */
 export async function runPlaceLoader(databaseUrl: string, signal?: AbortSignal): Promise<void> {
-  await promisify(execFile)(process.execPath, ['--import', 'tsx', LOAD_COMMAND_PATH], {
+  await promisify(execFile)(process.execPath, ['--require', 'tsx/cjs', LOAD_COMMAND_PATH], {
     env: { ...process.env, DATABASE_URL: databaseUrl },
     signal,
   });

@@ -10,6 +10,8 @@ const PENALTY_PER_EDIT = 1.5;
 const MAX_EDIT_DISTANCE = 2;
 /** A shorter text is a prefix of, or two edits away from, thousands of names. */
 const MIN_DISTINCTIVE_LENGTH = 4;
+/** The primary name of a city of 300,000 people, or another name of a city of three million. */
+const MIN_CITY_WEIGHT = 6.48;
 const LAST_CODE_POINT = '\u{10FFFF}';
 
 export interface ScoredPlace extends Place {
@@ -32,6 +34,7 @@ const SELECT_BY_PREFIX = `
     FROM place_names
     WHERE name ~>=~ $1 AND name ~<~ $2
       AND (is_prominent OR name = $1 OR length($1) >= ${MIN_DISTINCTIVE_LENGTH})
+      AND (NOT is_state_name OR name = $1)
     GROUP BY place_id
     ORDER BY score DESC, place_id
     LIMIT ${MAX_PLACE_RESULTS}
@@ -53,6 +56,11 @@ const SELECT_SIMILAR = `
     AND name % $1 AND region_words LIKE ALL($2)
   ORDER BY similarity(name, $1) DESC, weight DESC
   LIMIT 300`;
+
+const SELECT_CITIES = `
+  SELECT ${PLACE_COLUMNS}, weight AS score
+  FROM place_names JOIN places ON id = place_id
+  WHERE name = ANY($1) AND weight >= ${MIN_CITY_WEIGHT} AND NOT is_state_name`;
 
 /** Normalised words contain no LIKE wildcards. */
 function buildPrefixPatterns(regionWords: string[]): string[] {
@@ -79,6 +87,11 @@ export async function findInRegion(
     text: SELECT_IN_REGION,
     values: [name, buildPrefixPatterns(regionWords), wholeWordPatterns],
   });
+  return rows;
+}
+
+export async function findLargeCities(pool: Pool, names: string[]): Promise<ScoredPlace[]> {
+  const { rows } = await pool.query<ScoredPlace>(SELECT_CITIES, [names]);
   return rows;
 }
 

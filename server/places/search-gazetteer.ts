@@ -6,6 +6,7 @@ import { normalizePlaceName } from './normalize-name';
 import {
   findByPrefix,
   findInRegion,
+  findLargeCities,
   findMisspelled,
   type QuerySplit,
   type ScoredPlace,
@@ -23,6 +24,17 @@ function listRegionSplits(query: string): QuerySplit[] {
     name: words.slice(0, index + 1).join(' '),
     regionWords: words.slice(index + 1),
   }));
+}
+
+/** Every run of up to MAX_NAME_WORD_COUNT consecutive words. */
+function listPhrases(query: string): string[] {
+  const words = query.split(' ');
+  const phrases: string[] = [];
+  for (let start = 0; start < words.length; start++) {
+    const maxEnd = Math.min(words.length, start + MAX_NAME_WORD_COUNT);
+    for (let end = start + 1; end <= maxEnd; end++) phrases.push(words.slice(start, end).join(' '));
+  }
+  return phrases;
 }
 
 function rankMatches(matches: ScoredPlace[]): Place[] {
@@ -51,5 +63,10 @@ export async function searchGazetteer(pool: Pool, rawQuery: string): Promise<Pla
       matches.push(...(await findInRegion(pool, { name, regionWords: stems })));
     }
   }
+  if (matches.length === 0) {
+    // The gazetteer has few neighbourhoods and no hospitals, but the query may name their city.
+    matches.push(...(await findLargeCities(pool, listPhrases(query))));
+  }
+
   return rankMatches(matches);
 }

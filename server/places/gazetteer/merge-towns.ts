@@ -28,7 +28,7 @@ function hasSameName(left: Town, right: Town): boolean {
   return normalizePlaceName(left.name) === normalizePlaceName(right.name);
 }
 
-class TownIndex {
+export class TownIndex {
   readonly towns: Town[] = [];
   private readonly byPosition = new Map<string, Town>();
   private readonly byName = new Map<string, Town[]>();

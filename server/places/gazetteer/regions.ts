@@ -54,7 +54,7 @@ export function getRegion({ countryCode, stateCode, districtCode }: Town): Regio
   };
 }
 
-function getInitials(name: string): string {
+export function getInitials(name: string): string {
   const initials = name.replace(/[^A-Z]/g, '');
   return initials.length > 1 ? initials : '';
 }

@@ -31,8 +31,14 @@ export async function storeGazetteer(db: Database, entries: GazetteerEntry[]): P
   }));
   // Sorted, so that the rows of one prefix are on adjacent pages.
   const nameRows = entries
-    .flatMap(({ names, isProminent }, id) =>
-      names.map(({ name, weight }) => ({ name, weight, place_id: id, is_prominent: isProminent })),
+    .flatMap(({ names }, id) =>
+      names.map(({ name, weight, isProminent, isStateName }) => ({
+        name,
+        weight,
+        place_id: id,
+        is_prominent: isProminent,
+        is_state_name: isStateName,
+      })),
     )
     .sort((left, right) => Number(left.name > right.name) - Number(left.name < right.name));
 

@@ -50,6 +50,12 @@ test.each([
   ['Tromso', 'Tromsø, Troms, Norway'],
   ['  del', 'Delhi, India'],
   ['Coimb', 'Coimbatore, Tamil Nadu, India'],
+  ['New Delhi', 'New Delhi, Delhi, India'],
+  ['New Delhi, India', 'New Delhi, Delhi, India'],
+  ['NYC', 'New York City, New York, United States'],
+  ['Rajasthan', 'Jaipur, Rajasthan, India'],
+  ['Andheri Mumbai', 'Mumbai, Maharashtra, India'],
+  ['Lilavati Hospital, Bombay, Maharashtra', 'Mumbai, Maharashtra, India'],
 ])('"%s" ranks %s first', async (query, expectedLabel) => {
   expect((await searchLabels(query))[0]).toBe(expectedLabel);
 });
@@ -58,6 +64,18 @@ test('towns of one name in one state are told apart by district', async () => {
   const labels = await searchLabels('Rampur Uttar Pradesh');
   expect(labels.length).toBeGreaterThan(1);
   expect(labels).toContainEqual(expect.stringContaining('Saharanpur'));
+});
+
+test('an Indian state ranks its towns above a foreign town of its name', async () => {
+  expect((await searchLabels('Goa'))[0]).toMatch(/, Goa, India$/);
+});
+
+test('the start of a state’s name does not match its towns', async () => {
+  expect(await searchLabels('Maha')).not.toContain('Pune, Maharashtra, India');
+});
+
+test('an airport code does not match its city', async () => {
+  expect(await searchLabels('Goa')).not.toContain('Genoa, Liguria, Italy');
 });
 
 test('a common name returns ten results', async () => {

@@ -1,1 +1,0 @@
-ALTER TABLE "sync_records" DROP COLUMN "inherited_revision";

@@ -1,0 +1,79 @@
+import { readFileSync } from 'node:fs';
+
+import {
+  conversations,
+  messages,
+  profiles,
+  savedItems,
+} from '@/test/fixtures/formats/export-v1.json';
+import { callApi } from '@/test/support/api-client';
+import { buildEdit } from '@/test/support/mutations';
+import { createTemporaryDatabase } from '@/test/support/test-database';
+import { startServerProcess } from '@/test/support/test-server';
+
+// The dump represents deployed databases. Never regenerate it: add a new one instead. Its account
+// has the records of export-v1.json and one deleted profile, in revisions 1 to 10.
+const DUMP_PATH = 'test/fixtures/formats/server-database-v1.sql';
+const CREDENTIALS = { email: 'asha@example.com', password: 'saffron lantern at dusk' };
+const token = 'fixture-token';
+
+let database;
+let server;
+
+async function startServerOnDump() {
+  database = await createTemporaryDatabase();
+  await database.pool.query(readFileSync(DUMP_PATH, 'utf8'));
+  await database.pool.query(`UPDATE sessions SET expires_at = now() + interval '1 day'`);
+  server = await startServerProcess({ DATABASE_URL: database.url });
+}
+
+async function stopServer() {
+  await server?.close();
+  await database?.drop();
+}
+
+describe('a server started on a version 1 database', () => {
+  beforeAll(startServerOnDump);
+  afterAll(stopServer);
+
+  test('accepts the stored password', async () => {
+    const { body } = await callApi(server, 'POST /auth/signin', { body: CREDENTIALS });
+
+    expect(body.user.email).toBe(CREDENTIALS.email);
+  });
+
+  test.each([
+    ['profiles', [...profiles, null]],
+    ['conversations', [...conversations, ...messages]],
+    ['saved', savedItems],
+  ])('serves every record of /%s to the stored session', async (collection, expectedContents) => {
+    const { body } = await callApi(server, `GET /${collection}`, { token });
+
+    expect(body.records.map(({ content }) => content)).toEqual(expectedContents);
+  });
+
+  test('continues from a cursor that version 1 issued', async () => {
+    const { body } = await callApi(server, 'GET /profiles?cursor=0-3', { token });
+
+    expect(body).toMatchObject({ reset: false, records: [{ revision: 5, content: null }] });
+  });
+
+  test('finds the stored place', async () => {
+    const { body } = await callApi(server, 'GET /places?q=Delhi');
+
+    expect(body).toMatchObject([{ label: 'Delhi, India' }]);
+  });
+});
+
+describe('an edit of a record in a version 1 database', () => {
+  beforeAll(startServerOnDump);
+  afterAll(stopServer);
+
+  test('is applied with the next revision', async () => {
+    const records = [buildEdit({ ...profiles[0], name: 'Asha Rao' }, { baseRevision: 1 })];
+
+    const { body } = await callApi(server, 'PUT /profiles', { token, body: { records } });
+
+    expect(body.results).toMatchObject([{ status: 'applied', revision: 11 }]);
+  });
+});
