@@ -8,6 +8,8 @@ import { createSmtpMailer } from './mail/mailer';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_CHECK_MS = 100;
+// With Node's default of 511, the kernel drops the rest of a burst of connections.
+const LISTEN_BACKLOG = 4096;
 
 export interface RunningServer {
   /** Stops accepting requests and waits up to SHUTDOWN_TIMEOUT_MS for those in flight. */
@@ -31,7 +33,7 @@ export async function startServer(
     chatProvider,
     authenticator: createAuthenticator(db),
   });
-  await app.listen({ host: config.HOST, port: config.PORT });
+  await app.listen({ host: config.HOST, port: config.PORT, backlog: LISTEN_BACKLOG });
 
   return {
     async close() {

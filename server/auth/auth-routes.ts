@@ -18,7 +18,7 @@ import { createAttempt, getAttempt, redeemCode, replaceCode } from './attempts';
 import { createCodeSender } from './code-sender';
 import { createCredentialChecker } from './credential-checker';
 import { hashNewPassword } from './passwords';
-import { createUser, replacePassword, signInUser } from './users';
+import { changePassword, createUser, resetPassword, signInUser } from './users';
 
 const ATTEMPT_RESPONSE = { 200: attemptSchema };
 const SESSION_RESPONSE = { 200: sessionSchema };
@@ -80,7 +80,7 @@ function registerCodeRoutes(app: Api, context: ServerContext): void {
     // Hashed first, so that a refused password does not use up the code.
     const passwordHash = await hashNewPassword(request.body.password);
     const { email } = await redeemCode(db, 'reset', request.body);
-    return replacePassword(pool, email, passwordHash);
+    return resetPassword(pool, email, passwordHash);
   });
 }
 
@@ -94,8 +94,8 @@ function registerPasswordRoutes(app: Api, context: ServerContext): void {
 
   app.post('/auth/password', { schema: SCHEMAS.changePassword }, async (request) => {
     const { email } = await authenticator.requireUser(request);
-    await checkCredentials(request, { email, password: request.body.currentPassword });
-    return replacePassword(pool, email, await hashNewPassword(request.body.newPassword));
+    const user = await checkCredentials(request, { email, password: request.body.currentPassword });
+    return changePassword(pool, user, await hashNewPassword(request.body.newPassword));
   });
 }
 

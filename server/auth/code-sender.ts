@@ -23,8 +23,8 @@ export function createCodeSender({ db, pool, mailer }: ServerContext): SendCode 
 
   return async function sendCode(request, attempt) {
     if (!mailer) throw new ApiError('mail_not_configured', 'Mail is not set up on this server');
-    const clientKey = `${attempt.email} ${getAddressKey(request.ip)}`;
-    await clientThrottle.consume(clientKey);
+    const addressKey = getAddressKey(request.ip);
+    await clientThrottle.consume(attempt.email, addressKey);
     await recipientThrottle.consume(attempt.email);
 
     const code = generateCode();
@@ -33,7 +33,7 @@ export function createCodeSender({ db, pool, mailer }: ServerContext): SendCode 
       await mailer.sendMail(composeAttemptMail(attempt, code, hasAccount));
     } catch (error) {
       request.log.error({ err: error }, 'Sending mail failed');
-      await clientThrottle.refund(clientKey);
+      await clientThrottle.refund(attempt.email, addressKey);
       await recipientThrottle.refund(attempt.email);
       throw new ApiError('mail_failed', 'The mail server did not accept the message');
     }

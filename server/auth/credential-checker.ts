@@ -20,17 +20,17 @@ export function createCredentialChecker({ db, pool }: ServerContext): CheckCrede
   const accountThrottle = createThrottle(pool, ACCOUNT_LIMIT);
 
   return async function checkCredentials(request, { email, password }) {
-    const clientKey = `${email} ${getAddressKey(request.ip)}`;
-    const tryCount = CLIENT_LIMIT.limit - (await clientThrottle.consume(clientKey));
-    // A client's first try is exempt from the account's limit, so nobody can lock out the owner.
-    if (tryCount > 1) await accountThrottle.consume(email);
+    const addressKey = getAddressKey(request.ip);
+    const attemptCount = CLIENT_LIMIT.limit - (await clientThrottle.consume(email, addressKey));
+    // A client's first attempt is exempt from the account's limit, so nobody can lock out the owner.
+    if (attemptCount > 1) await accountThrottle.consume(email);
 
     const user = await findUserByEmail(db, email);
     const isCorrect = await verifyPassword(user?.passwordHash, password);
     if (!user || !isCorrect) {
       throw new ApiError('invalid_credentials', 'The e-mail address or password is wrong');
     }
-    await clientThrottle.reset(clientKey);
+    await clientThrottle.reset(email, addressKey);
     return user;
   };
 }

@@ -1,16 +1,18 @@
-import { getTableName } from 'drizzle-orm';
+import { getTableName, sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import type { Pool } from 'pg';
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { RateLimiterPostgres } from 'rate-limiter-flexible';
 
 import type { ErrorCode } from '@/lib/contract/errors';
 
+import type { Database } from '../db/database';
 import { throttles } from '../db/schema';
 import { hashText } from '../hash-text';
 import { ApiError } from './api-error';
+import { batchIncrements } from './batch-increments';
 import { getAddressKey } from './client-address';
 
-export interface ThrottleOptions {
+interface ThrottleOptions {
   name: string;
   limit: number;
   windowSeconds: number;
@@ -20,10 +22,15 @@ export interface ThrottleOptions {
 /** A fixed-window counter in the database, shared by all instances. */
 export interface Throttle {
   /** Counts one use and returns the remaining count. Throws an ApiError past the limit. */
-  consume(key: string): Promise<number>;
-  refund(key: string): Promise<void>;
-  reset(key: string): Promise<void>;
-  getRemaining(key: string): Promise<number>;
+  consume(...keyParts: string[]): Promise<number>;
+  refund(...keyParts: string[]): Promise<void>;
+  reset(...keyParts: string[]): Promise<void>;
+  getRemaining(...keyParts: string[]): Promise<number>;
+}
+
+/** Parts are hashed: they are e-mail and IP addresses, and the column holds 255 characters. */
+function formatKey(keyParts: string[]): string {
+  return keyParts.map(hashText).join(':');
 }
 
 export function createThrottle(
@@ -41,27 +48,31 @@ export function createThrottle(
     duration: windowSeconds,
   });
 
-  // Keys are hashed: they contain e-mail and IP addresses, and the column holds 255 characters.
+  // `penalty` adds points like `consume`, but does not reject past the limit.
+  const incrementCounter = batchIncrements((key, points) => limiter.penalty(key, points));
+
   return {
-    async consume(key) {
-      try {
-        return (await limiter.consume(hashText(key))).remainingPoints;
-      } catch (rejection) {
-        if (!(rejection instanceof RateLimiterRes)) throw rejection;
-        const message = `Limit "${name}" of ${limit} per ${windowSeconds} s exceeded`;
-        throw new ApiError(code, message, Math.ceil(rejection.msBeforeNext / 1000));
-      }
+    async consume(...keyParts) {
+      const { consumedPoints, msBeforeNext } = await incrementCounter(formatKey(keyParts));
+      if (consumedPoints <= limit) return limit - consumedPoints;
+      const message = `Limit "${name}" of ${limit} per ${windowSeconds} s exceeded`;
+      throw new ApiError(code, message, Math.ceil(msBeforeNext / 1000));
     },
-    async refund(key) {
-      await limiter.reward(hashText(key));
+    async refund(...keyParts) {
+      await limiter.reward(formatKey(keyParts));
     },
-    async reset(key) {
-      await limiter.delete(hashText(key));
+    async reset(...keyParts) {
+      await limiter.delete(formatKey(keyParts));
     },
-    async getRemaining(key) {
-      return (await limiter.get(hashText(key)))?.remainingPoints ?? limit;
+    async getRemaining(...keyParts) {
+      return (await limiter.get(formatKey(keyParts)))?.remainingPoints ?? limit;
     },
   };
+}
+
+/** Deletes the counters of every throttle whose key has `keyPart`. */
+export async function deleteCounters(db: Database, keyPart: string): Promise<void> {
+  await db.delete(throttles).where(sql`strpos(${throttles.key}, ${hashText(keyPart)}) > 0`);
 }
 
 /** Throttles every route of `scope` by client address, before the body is read. */

@@ -15,6 +15,7 @@ export async function lockAccount(pool, userId) {
   await client.query('BEGIN');
   await client.query('SELECT FROM users WHERE id = $1 FOR UPDATE', [userId]);
   return {
+    client,
     waitForBlockedQuery: () =>
       waitUntil(async () => {
         const { rowCount } = await pool.query(

@@ -17,7 +17,7 @@ const DEFAULT_ENVIRONMENT = {
 
 /** Runs a server entry point in a child process that inherits no settings from the shell. */
 export async function startServerProcess(env, entryPath = 'server/main.ts') {
-  const child = spawn(process.execPath, ['--import', 'tsx', entryPath], {
+  const child = spawn(process.execPath, ['--require', 'tsx/cjs', entryPath], {
     cwd: ROOT_DIRECTORY,
     env: { ...DEFAULT_ENVIRONMENT, ...env },
   });

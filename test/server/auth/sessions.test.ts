@@ -1,9 +1,10 @@
+import { hashText } from '@/server/hash-text';
 import { callApi, createAccount, generateEmail, TEST_PASSWORD } from '@/test/support/api-client';
 import { buildEdit } from '@/test/support/mutations';
 import { buildProfile } from '@/test/support/records';
 import { startTestServer } from '@/test/support/test-server';
 
-import { buildProxyHeaders, dumpDatabase } from '../support';
+import { buildProxyHeaders, dumpDatabase, lockAccount } from '../support';
 
 const NEW_PASSWORD = 'monsoon over the river';
 
@@ -90,6 +91,20 @@ describe('password change', () => {
     expect(await getAccountStatus(body.token)).toBe(200);
   });
 
+  test('is refused when a reset finishes while it is in flight', async () => {
+    const lock = await lockAccount(server.pool, account.user.uid);
+    const change = changePassword(TEST_PASSWORD);
+    await lock.waitForBlockedQuery();
+
+    await lock.client.query(`UPDATE users SET password_hash = 'reset' WHERE id = $1`, [
+      account.user.uid,
+    ]);
+    await lock.client.query('COMMIT');
+    lock.release();
+
+    expect((await change).body.code).toBe('invalid_credentials');
+  });
+
   test('a wrong current password is refused without ending the session', async () => {
     expect((await changePassword('not the password')).status).toBe(403);
     expect(await getAccountStatus(account.token)).toBe(200);
@@ -122,6 +137,8 @@ describe('account deletion', () => {
     await deleteAccount('DELETE');
 
     const dump = await dumpDatabase(server.pool);
-    for (const value of [email, user.uid, profile.id]) expect(dump).not.toContain(value);
+    for (const value of [email, hashText(email), user.uid, profile.id]) {
+      expect(dump).not.toContain(value);
+    }
   });
 });
