@@ -69,7 +69,7 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/favicon.png' },
   experiments: { typedRoutes: true },
   plugins: [
-    ['expo-router', { sitemap: false }],
+    ['expo-router', { sitemap: false, asyncRoutes: { web: 'production' } }],
     'expo-sqlite',
     // A right-to-left system language would mirror the chart's touch targets but not its artwork.
     ['expo-localization', { supportsRTL: false }],

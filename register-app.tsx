@@ -8,13 +8,17 @@ import type { ReactElement } from 'react';
 import type { Services } from '@/lib/services/services';
 import { ServicesContext } from '@/lib/services/services-context';
 
+import { getRoutes } from './app-routes';
+
 /** Starts the app on `services`. The production and development entries differ only in those. */
 export function registerApp(services: Services): void {
+  // The database opens while the router renders. `useStartupState` reports a failure.
+  services.store.open().catch(() => undefined);
+
   function App(): ReactElement {
-    const routes = require.context('./app', true, /\.tsx$/);
     return (
       <ServicesContext value={services}>
-        <ExpoRoot context={routes} />
+        <ExpoRoot context={getRoutes()} />
       </ServicesContext>
     );
   }

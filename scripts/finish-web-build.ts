@@ -1,15 +1,20 @@
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { gzipSync } from 'node:zlib';
 
 import { generateSW } from 'workbox-build';
 
 import strings from '@/content/en/strings/common.json';
 import { PALETTES } from '@/lib/theme/tokens';
 
+import { writeCompressedCopies } from './compressed-copies';
+
 const OUTPUT_DIRECTORY = 'dist';
-const COMPRESSIBLE_FILE_PATTERN = /\.(js|css|wasm|ttf)$/;
 const MAX_PRECACHED_FILE_BYTES = 8 * 1024 * 1024;
+const STARTUP_LINKS = [
+  { pattern: /\.ttf$/, attributes: 'rel="preload" as="font" crossorigin' },
+  // A worker cannot use its page's preloads, so these go through the HTTP cache.
+  { pattern: /\.wasm$|\bworker-\w+\.js$/, attributes: 'rel="prefetch"' },
+];
 
 async function writeManifest(): Promise<void> {
   const manifest = {
@@ -25,6 +30,19 @@ async function writeManifest(): Promise<void> {
     ],
   };
   await writeFile(path.join(OUTPUT_DIRECTORY, 'manifest.json'), JSON.stringify(manifest));
+}
+
+/** Without these links the browser finds the fonts and SQLite only after the app's script has run. */
+async function addStartupLinks(): Promise<void> {
+  const fileNames = await readdir(OUTPUT_DIRECTORY, { recursive: true });
+  const links = STARTUP_LINKS.flatMap(({ pattern, attributes }) =>
+    fileNames
+      .filter((name) => pattern.test(name))
+      .map((name) => `<link ${attributes} href="/${name.replaceAll(path.sep, '/')}">`),
+  );
+  const pagePath = path.join(OUTPUT_DIRECTORY, 'index.html');
+  const page = await readFile(pagePath, 'utf8');
+  await writeFile(pagePath, page.replace('</head>', `${links.join('')}</head>`));
 }
 
 /** The worker precaches the build and has no runtime caching, so it never stores an API reply. */
@@ -45,19 +63,11 @@ async function writeServiceWorker(): Promise<void> {
   if (warnings.length > 0) throw new Error(`generateSW reported warnings: ${warnings.join('; ')}`);
 }
 
-/** The server sends these copies to browsers that accept gzip. */
-async function writeCompressedCopies(): Promise<void> {
-  const fileNames = await readdir(OUTPUT_DIRECTORY, { recursive: true });
-  for (const fileName of fileNames.filter((name) => COMPRESSIBLE_FILE_PATTERN.test(name))) {
-    const filePath = path.join(OUTPUT_DIRECTORY, fileName);
-    await writeFile(`${filePath}.gz`, gzipSync(await readFile(filePath)));
-  }
-}
-
 async function finishWebBuild(): Promise<void> {
   await writeManifest();
+  await addStartupLinks();
   await writeServiceWorker();
-  await writeCompressedCopies();
+  await writeCompressedCopies(OUTPUT_DIRECTORY);
 }
 
 void finishWebBuild();

@@ -40,15 +40,17 @@ export class LocalStore {
   private readonly driver: SqlDriver;
   private readonly listeners = new Set<ChangeListener>();
   private connection: SqlConnection | null = null;
+  private opening: Promise<void> | null = null;
   private queueTail: Promise<unknown> = Promise.resolve();
 
   constructor(driver: SqlDriver) {
     this.driver = driver;
   }
 
-  /** Opens and migrates the database ahead of the first query. */
+  /** Opens and migrates the database ahead of the first query. Later calls share the result. */
   open(): Promise<void> {
-    return this.enqueueTask(async () => {});
+    this.opening ??= this.enqueueTask(async () => {});
+    return this.opening;
   }
 
   read<Result>(query: (database: Database) => PromiseLike<Result>): Promise<Result> {
