@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { renameConversation } from '@/lib/chat/conversation-repository';
-import { titleFormSchema } from '@/lib/chat/conversation-title';
+import { titleFormSchema } from '@/lib/chat/title-form-schema';
 import type { Conversation } from '@/lib/contract/records';
 import { useLocalMutation } from '@/lib/query/use-local-mutation';
 

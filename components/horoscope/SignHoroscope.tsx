@@ -7,7 +7,7 @@ import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import type { ProfileChart } from '@/lib/chart/types';
 import type { HoroscopeParams } from '@/lib/horoscope/horoscope-params';
 import { useHoroscopeSign } from '@/lib/horoscope/use-horoscope-sign';
-import type { Settings } from '@/lib/settings/settings-schema';
+import type { Settings } from '@/lib/settings/settings';
 import { updateSettings, useSettings } from '@/lib/settings/settings-store';
 
 import { PeriodReading } from './PeriodReading';

@@ -8,11 +8,8 @@ import { DIGIT_KEYPAD } from '@/components/pickers/keypads';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import {
-  MAX_TOLERANCE_MINUTES,
-  MIN_TOLERANCE_MINUTES,
-  profileSchema,
-} from '@/lib/contract/records';
+import { MAX_TOLERANCE_MINUTES, MIN_TOLERANCE_MINUTES } from '@/lib/contract/limits';
+import { profileSchema } from '@/lib/contract/records';
 import type { BirthTimeInput } from '@/lib/profiles/form-values';
 import type { BirthForm } from '@/lib/profiles/use-birth-form';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { NAME_STYLE_CHOICES } from '@/lib/settings/settings-schema';
+import { NAME_STYLE_CHOICES } from '@/lib/settings/settings';
 import { updateSettings, useSettings } from '@/lib/settings/settings-store';
 
 import { ChartStylePicker } from './ChartStylePicker';

@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { CHART_STYLE_CHOICES } from '@/lib/settings/settings-schema';
+import { CHART_STYLE_CHOICES } from '@/lib/settings/settings';
 import { updateSettings, useSettings } from '@/lib/settings/settings-store';
 import { mergeClasses } from '@/lib/theme/merge-classes';
 import { usePalette } from '@/lib/theme/use-palette';

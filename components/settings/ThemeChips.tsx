@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import { THEME_CHOICES } from '@/lib/settings/settings-schema';
+import { THEME_CHOICES } from '@/lib/settings/settings';
 import { updateSettings, useSettings } from '@/lib/settings/settings-store';
 
 export function ThemeChips(): ReactElement {

@@ -3,11 +3,11 @@ import { z } from 'zod';
 import {
   CODE_LENGTH,
   codeSchema,
-  DELETE_CONFIRMATION,
   MAX_PASSWORD_LENGTH,
   MIN_PASSWORD_LENGTH,
   passwordSchema,
 } from '@/lib/contract/auth';
+import { DELETE_CONFIRMATION } from '@/lib/contract/delete-confirmation';
 import { i18n } from '@/lib/i18n/i18n';
 import { normalizeNumericText } from '@/lib/input/normalize-input';
 

@@ -1,4 +1,5 @@
-import { DELETE_CONFIRMATION, type ChangePasswordRequest, type Session } from '@/lib/contract/auth';
+import type { ChangePasswordRequest, Session } from '@/lib/contract/auth';
+import { DELETE_CONFIRMATION } from '@/lib/contract/delete-confirmation';
 import { i18n } from '@/lib/i18n/i18n';
 import { isUnauthorizedError } from '@/lib/services/backend';
 import type { TokenStorage } from '@/lib/services/device';

@@ -1,41 +1,38 @@
-import type { z } from 'zod';
-
-import { attemptSchema, sessionSchema, userSchema } from '@/lib/contract/auth';
-import { placeListSchema } from '@/lib/contract/places';
-import { sponsorListSchema } from '@/lib/contract/sponsors';
-import { pullReplySchema, pushReplySchema } from '@/lib/contract/sync';
 import type { Backend } from '@/lib/services/backend';
 
-import { emptyReplySchema, sendRequest, type BackendRequest } from './send-request';
+import type { Reply, ReplyName } from './reply-schemas';
+import { sendRequest, type BackendRequest } from './send-request';
 
 export function createHttpBackend(serverUrl: string | null): Backend {
-  function callApi<Reply>(schema: z.ZodType<Reply>, request: BackendRequest): Promise<Reply> {
-    return sendRequest(serverUrl, schema, request);
+  function callApi<Name extends ReplyName>(
+    replyName: Name,
+    request: BackendRequest,
+  ): Promise<Reply<Name>> {
+    return sendRequest(serverUrl, replyName, request);
   }
 
   return {
     isConfigured: serverUrl !== null,
-    signUp: (data) => callApi(attemptSchema, { method: 'POST', url: '/auth/signup', data }),
-    verifySignUp: (data) => callApi(sessionSchema, { method: 'POST', url: '/auth/verify', data }),
-    resendCode: (data) => callApi(emptyReplySchema, { method: 'POST', url: '/auth/resend', data }),
-    signIn: (data) => callApi(sessionSchema, { method: 'POST', url: '/auth/signin', data }),
-    signOut: (token) =>
-      callApi(emptyReplySchema, { method: 'POST', url: '/auth/signout', token, data: {} }),
+    signUp: (data) => callApi('attempt', { method: 'POST', url: '/auth/signup', data }),
+    verifySignUp: (data) => callApi('session', { method: 'POST', url: '/auth/verify', data }),
+    resendCode: (data) => callApi('empty', { method: 'POST', url: '/auth/resend', data }),
+    signIn: (data) => callApi('session', { method: 'POST', url: '/auth/signin', data }),
+    signOut: (token) => callApi('empty', { method: 'POST', url: '/auth/signout', token, data: {} }),
     requestPasswordReset: (data) =>
-      callApi(attemptSchema, { method: 'POST', url: '/auth/reset', data }),
+      callApi('attempt', { method: 'POST', url: '/auth/reset', data }),
     confirmPasswordReset: (data) =>
-      callApi(sessionSchema, { method: 'POST', url: '/auth/reset/confirm', data }),
+      callApi('session', { method: 'POST', url: '/auth/reset/confirm', data }),
     changePassword: (token, data) =>
-      callApi(sessionSchema, { method: 'POST', url: '/auth/password', token, data }),
-    getUser: (token) => callApi(userSchema, { url: '/account', token }),
+      callApi('session', { method: 'POST', url: '/auth/password', token, data }),
+    getUser: (token) => callApi('user', { url: '/account', token }),
     deleteAccount: (token, data) =>
-      callApi(emptyReplySchema, { method: 'DELETE', url: '/account', token, data }),
+      callApi('empty', { method: 'DELETE', url: '/account', token, data }),
     pullRecords: (token, collection, params) =>
-      callApi(pullReplySchema, { url: `/${collection}`, token, params }),
+      callApi('pull', { url: `/${collection}`, token, params }),
     pushRecords: (token, collection, records) =>
-      callApi(pushReplySchema, { method: 'PUT', url: `/${collection}`, token, data: { records } }),
+      callApi('push', { method: 'PUT', url: `/${collection}`, token, data: { records } }),
     searchPlaces: (query, signal) =>
-      callApi(placeListSchema, { url: '/places', params: { q: query }, signal }),
-    getSponsors: () => callApi(sponsorListSchema, { url: '/sponsors' }),
+      callApi('places', { url: '/places', params: { q: query }, signal }),
+    getSponsors: () => callApi('sponsors', { url: '/sponsors' }),
   };
 }

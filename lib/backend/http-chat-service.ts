@@ -1,17 +1,11 @@
 import { fetch } from 'expo/fetch';
 
-import {
-  chatEventSchema,
-  chatStatusSchema,
-  type ChatRequest,
-  type ReplyResult,
-  type ReplyStreamOptions,
-} from '@/lib/contract/chat';
-import { errorReplySchema, type ErrorCode } from '@/lib/contract/errors';
+import type { ChatRequest, ReplyResult, ReplyStreamOptions } from '@/lib/contract/chat';
+import type { ErrorCode, ErrorReply } from '@/lib/contract/errors';
 import { readEventStream } from '@/lib/contract/read-event-stream';
 import { ChatError, type ChatFailureReason, type ChatService } from '@/lib/services/chat';
 
-import { emptyReplySchema, sendRequest } from './send-request';
+import { sendRequest } from './send-request';
 
 const FAILURE_REASONS: Partial<Record<ErrorCode, ChatFailureReason>> = {
   provider_not_configured: 'no_provider',
@@ -21,8 +15,7 @@ const FAILURE_REASONS: Partial<Record<ErrorCode, ChatFailureReason>> = {
   text_too_long: 'too_long',
 };
 
-function createRefusalError(body: unknown): ChatError {
-  const { code } = errorReplySchema.parse(body);
+function createRefusalError({ code }: ErrorReply): ChatError {
   return new ChatError(FAILURE_REASONS[code] ?? 'server_error');
 }
 
@@ -32,6 +25,7 @@ async function requestReply(
   request: ChatRequest,
   { signal, onText }: ReplyStreamOptions,
 ): Promise<ReplyResult> {
+  const { REPLY_SCHEMAS } = await import('./reply-schemas');
   // axios cannot stream a response on React Native.
   const response = await fetch(`${serverUrl.replace(/\/+$/, '')}/chat/stream`, {
     method: 'POST',
@@ -43,10 +37,15 @@ async function requestReply(
     body: JSON.stringify(request),
     signal,
   });
-  if (!response.ok || !response.body) throw createRefusalError(await response.json());
+  if (!response.ok || !response.body) {
+    throw createRefusalError(REPLY_SCHEMAS.error.parse(await response.json()));
+  }
 
   const result = await readEventStream(response.body, (message) => {
-    const { event, data } = chatEventSchema.parse({ ...message, data: JSON.parse(message.data) });
+    const { event, data } = REPLY_SCHEMAS.chatEvent.parse({
+      ...message,
+      data: JSON.parse(message.data),
+    });
     if (event === 'error') throw new ChatError(data.reason);
     if (event === 'text') onText(data.text);
     return event === 'done' ? data : null;
@@ -58,7 +57,7 @@ async function requestReply(
 export function createHttpChatService(serverUrl: string | null): ChatService {
   return {
     getStatus: (token) =>
-      sendRequest(serverUrl, chatStatusSchema, { url: '/chat/status', token: token ?? undefined }),
+      sendRequest(serverUrl, 'chatStatus', { url: '/chat/status', token: token ?? undefined }),
 
     async streamReply(token, request, options) {
       if (!serverUrl) throw new ChatError('no_provider');
@@ -71,6 +70,6 @@ export function createHttpChatService(serverUrl: string | null): ChatService {
     },
 
     reportReply: (data) =>
-      sendRequest(serverUrl, emptyReplySchema, { method: 'POST', url: '/chat/report', data }),
+      sendRequest(serverUrl, 'empty', { method: 'POST', url: '/chat/report', data }),
   };
 }

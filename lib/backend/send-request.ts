@@ -1,9 +1,10 @@
-import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
-import { z } from 'zod';
+import type { AxiosRequestConfig } from 'axios';
 
-import { errorReplySchema } from '@/lib/contract/errors';
+import type { ErrorReply } from '@/lib/contract/errors';
 import { REQUEST_TIMEOUT_MS } from '@/lib/contract/limits';
 import { BackendError } from '@/lib/services/backend';
+
+import type { Reply, ReplyName } from './reply-schemas';
 
 export interface BackendRequest extends Pick<
   AxiosRequestConfig,
@@ -12,23 +13,31 @@ export interface BackendRequest extends Pick<
   token?: string;
 }
 
-export const emptyReplySchema = z.literal('').transform(() => undefined);
+/** The cause is dropped because an axios error holds the request's token and password. */
+function throwUnreachableError(): never {
+  throw new BackendError('unreachable');
+}
 
-function createReplyError({ status, data }: AxiosResponse): BackendError {
-  const reply = errorReplySchema.safeParse(data).data;
+function createReplyError(status: number, reply: ErrorReply | undefined): BackendError {
   if (status === 401) return new BackendError('unauthorized', reply);
   const isServerFault = !reply || reply.code === 'unavailable' || reply.code === 'internal_error';
   return new BackendError(isServerFault ? 'unreachable' : 'refused', reply);
 }
 
-export async function sendRequest<Reply>(
+export async function sendRequest<Name extends ReplyName>(
   serverUrl: string | null,
-  replySchema: z.ZodType<Reply>,
+  replyName: Name,
   { token, ...request }: BackendRequest,
-): Promise<Reply> {
+): Promise<Reply<Name>> {
   if (!serverUrl) throw new BackendError('unconfigured');
 
-  const response = await axios
+  // Loaded by the first request, because the first screen makes none.
+  const [{ default: axios }, { REPLY_SCHEMAS }] = await Promise.all([
+    import('axios'),
+    import('./reply-schemas'),
+  ]).catch(throwUnreachableError);
+
+  const { status, data } = await axios
     .request({
       ...request,
       baseURL: serverUrl,
@@ -36,14 +45,11 @@ export async function sendRequest<Reply>(
       headers: token ? { Authorization: `Bearer ${token}` } : {},
       validateStatus: null,
     })
-    .catch(() => {
-      // The axios error is dropped because it holds the request's token and password.
-      throw new BackendError('unreachable');
-    });
-  if (response.status >= 300) throw createReplyError(response);
+    .catch(throwUnreachableError);
+  if (status >= 300) throw createReplyError(status, REPLY_SCHEMAS.error.safeParse(data).data);
 
   // A captive portal answers 200 with its own page.
-  const reply = replySchema.safeParse(response.data);
+  const reply = REPLY_SCHEMAS[replyName].safeParse(data);
   if (!reply.success) throw new BackendError('unreachable');
-  return reply.data;
+  return reply.data as Reply<Name>;
 }

@@ -2,7 +2,7 @@ import type { ChartWindow } from '@/lib/astrology';
 import type { ChatConnection, ChatRequest, HistoryMessage } from '@/lib/contract/chat';
 import type { Message } from '@/lib/contract/records';
 import { createAstrologyNames } from '@/lib/i18n/astrology-names';
-import type { Settings } from '@/lib/settings/settings-schema';
+import type { Settings } from '@/lib/settings/settings';
 
 import { buildChartSummary } from './chart-summary';
 

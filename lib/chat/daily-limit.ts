@@ -1,5 +1,5 @@
 import { getDeviceDate } from '@/lib/calendar/calendar-date';
-import type { Settings } from '@/lib/settings/settings-schema';
+import type { Settings } from '@/lib/settings/settings';
 import { updateSettings, useSettings } from '@/lib/settings/settings-store';
 
 export const DAILY_MESSAGE_LIMIT = 20;

@@ -11,3 +11,7 @@ export const MAX_RECORDS_PER_ACCOUNT = 200_000;
 export const MAX_MUTATION_IDS = 32;
 /** Epochs in one version vector. */
 export const MAX_VECTOR_EPOCHS = 64;
+
+/** The tolerance of an approximate birth time, on either side. */
+export const MIN_TOLERANCE_MINUTES = 5;
+export const MAX_TOLERANCE_MINUTES = 180;

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
+import { MAX_TOLERANCE_MINUTES, MIN_TOLERANCE_MINUTES } from './limits';
+
 /** Content of the user's records, as synced and exported. Sync metadata is not part of it. */
 
 export const MAX_NAME_LENGTH = 40;
 export const MAX_LABEL_LENGTH = 200;
 export const MAX_TEXT_LENGTH = 20_000;
-export const MIN_TOLERANCE_MINUTES = 5;
-export const MAX_TOLERANCE_MINUTES = 180;
 export const MIN_BIRTH_DATE = '1800-01-01';
 /** Fixed, so that a record's validity does not depend on a clock. The editor also refuses the future. */
 const MAX_BIRTH_DATE = '2100-12-31';

@@ -1,9 +1,10 @@
 import { getDeviceDate } from '@/lib/calendar/calendar-date';
 import type { JsonFile } from '@/lib/services/device';
-import type { Settings } from '@/lib/settings/settings-schema';
+import type { Settings } from '@/lib/settings/settings';
 import type { LocalStore } from '@/lib/storage/local-store';
 
-import { exportedSettingsSchema, serializeExport } from './export-format';
+import { serializeExport } from './export-format';
+import { exportedSettingsSchema } from './exported-settings';
 import type { ProgressListener } from './progress';
 import { readVisibleRecords } from './read-records';
 

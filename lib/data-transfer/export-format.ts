@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { addCalendarDays } from '@/lib/calendar/calendar-date';
 import {
@@ -8,9 +8,10 @@ import {
   savedItemSchema,
   type Message,
 } from '@/lib/contract/records';
-import { settingsSchema } from '@/lib/settings/settings-schema';
 import type { RecordContent } from '@/lib/storage/records';
 import type { RecordKind } from '@/lib/storage/schema';
+
+import type { ExportedSettings } from './exported-settings';
 
 /** See docs/export-format.md. */
 export const EXPORT_FORMAT_NAME = 'taravali-export';
@@ -25,15 +26,6 @@ export const LIST_KEYS = {
   message: 'messages',
   saved: 'savedItems',
 } as const satisfies Record<RecordKind, string>;
-
-/** The omitted fields describe one installation, not the user's preferences. */
-export const exportedSettingsSchema = settingsSchema.omit({
-  hasOnboarded: true,
-  reminderFailure: true,
-  aiDailyCount: true,
-  aiCountDate: true,
-});
-export type ExportedSettings = z.infer<typeof exportedSettingsSchema>;
 
 export function isMessageSettled({ status }: Message): boolean {
   return status !== 'sending' && status !== 'streaming';

@@ -2,7 +2,8 @@ import type { Services } from '@/lib/services/services';
 import { updateSettings, useSettings } from '@/lib/settings/settings-store';
 import type { Database } from '@/lib/storage/local-store';
 
-import { exportedSettingsSchema, type ExportContent } from './export-format';
+import type { ExportContent } from './export-format';
+import { exportedSettingsSchema } from './exported-settings';
 import { insertAdditions, readDeviceSnapshot } from './import-records';
 import { planImport, type ImportPlan } from './plan-import';
 import { planSettings, type SettingsPlan } from './plan-settings';

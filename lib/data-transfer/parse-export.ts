@@ -8,13 +8,13 @@ import type { RecordKind } from '@/lib/storage/schema';
 import {
   EXPORT_FORMAT_NAME,
   EXPORT_FORMAT_VERSION,
-  exportedSettingsSchema,
   IMPORT_SCHEMAS,
   LIST_KEYS,
   MAX_IMPORT_BYTES,
   MAX_IMPORT_MEGABYTES,
   type ExportContent,
 } from './export-format';
+import { exportedSettingsSchema } from './exported-settings';
 
 /** `message` is translated and names the cause. */
 export class InvalidExportError extends Error {}

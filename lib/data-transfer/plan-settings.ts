@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
-import type { ExportedSettings } from './export-format';
+import type { ExportedSettings } from './exported-settings';
 
 export interface SettingsPlan {
   values: ExportedSettings;

@@ -4,7 +4,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { signOut } from '@/lib/account/session';
 import { resetChat } from '@/lib/chat/reset-chat';
 import type { Services } from '@/lib/services/services';
-import { INITIAL_SETTINGS } from '@/lib/settings/settings-schema';
+import { INITIAL_SETTINGS } from '@/lib/settings/settings';
 import { useSettings } from '@/lib/settings/settings-store';
 import { dismissToast } from '@/lib/toast/toast-store';
 

@@ -1,12 +1,8 @@
 import { secondsInHour } from 'date-fns/constants';
 import { z } from 'zod';
 
-import {
-  MAX_TOLERANCE_MINUTES,
-  MIN_BIRTH_DATE,
-  MIN_TOLERANCE_MINUTES,
-  type BirthProfile,
-} from '@/lib/contract/records';
+import { MAX_TOLERANCE_MINUTES, MIN_TOLERANCE_MINUTES } from '@/lib/contract/limits';
+import { MIN_BIRTH_DATE, type BirthProfile } from '@/lib/contract/records';
 import { formatCalendarDate } from '@/lib/i18n/format-date';
 import { i18n } from '@/lib/i18n/i18n';
 import { parseDateParts, type DateParts } from '@/lib/input/date-input';

@@ -1,4 +1,5 @@
-import { MAX_TOLERANCE_MINUTES, type BirthProfile } from '@/lib/contract/records';
+import { MAX_TOLERANCE_MINUTES } from '@/lib/contract/limits';
+import type { BirthProfile } from '@/lib/contract/records';
 
 export type BirthTime = Pick<BirthProfile, 'birthTime' | 'timeCertainty' | 'timeToleranceMin'>;
 

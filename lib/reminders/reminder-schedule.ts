@@ -1,6 +1,6 @@
 import { i18n } from '@/lib/i18n/i18n';
 import type { DailyReminder, ReminderScheduler } from '@/lib/services/device';
-import type { Settings } from '@/lib/settings/settings-schema';
+import type { Settings } from '@/lib/settings/settings';
 import { updateSettings, useSettings } from '@/lib/settings/settings-store';
 
 /** The text is the same for everyone, because it can appear on a lock screen. */

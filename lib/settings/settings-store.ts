@@ -7,7 +7,7 @@ import type { CalculationOptions } from '@/lib/astrology/calculation-options';
 import { i18n } from '@/lib/i18n/i18n';
 import { showToast } from '@/lib/toast/toast-store';
 
-import { INITIAL_SETTINGS, type Settings } from './settings-schema';
+import { INITIAL_SETTINGS, type Settings } from './settings';
 
 export const useSettings = create<Settings>()(
   persist(() => INITIAL_SETTINGS, {

@@ -7,7 +7,6 @@ import type { Services } from '@/lib/services/services';
 
 import type { RejectionReason } from './push-collection';
 import { countPendingChanges, SYNCED_TABLES } from './record-counts';
-import { syncAccount } from './sync-account';
 import { SyncScheduler } from './sync-scheduler';
 
 export type AccountServices = Pick<Services, 'store' | 'backend' | 'createId' | 'tokenStorage'>;
@@ -40,6 +39,8 @@ export function startSync(
   async function runSync(signal: AbortSignal): Promise<void> {
     syncStatusStore.setState({ isSyncing: true });
     try {
+      // Loaded by the first run, so that a guest's start-up does not evaluate it.
+      const { syncAccount } = await import('./sync-account');
       const token = await requireToken(services.tokenStorage);
       const { rejection } = await syncAccount(services, { ownerId, token, signal });
       if (!signal.aborted) syncStatusStore.setState({ isSyncing: false, problem: rejection });

@@ -1,7 +1,7 @@
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance } from 'react-native';
 
-import type { Settings } from '@/lib/settings/settings-schema';
+import type { Settings } from '@/lib/settings/settings';
 
 /** Makes system surfaces (keyboard, pickers, window background) follow the app's theme. */
 export function applySystemTheme(theme: Settings['theme'], backgroundColor: string): void {

@@ -1,4 +1,4 @@
-import type { Settings } from '@/lib/settings/settings-schema';
+import type { Settings } from '@/lib/settings/settings';
 
 /** Makes browser surfaces (scrollbars, selects, overscroll area) follow the app's theme. */
 export function applySystemTheme(theme: Settings['theme'], backgroundColor: string): void {

@@ -1,7 +1,7 @@
 import { buildExportFile } from '@/lib/data-transfer/export-data';
 import { applyImport } from '@/lib/data-transfer/import-data';
 import { parseExportFile } from '@/lib/data-transfer/parse-export';
-import { INITIAL_SETTINGS } from '@/lib/settings/settings-schema';
+import { INITIAL_SETTINGS } from '@/lib/settings/settings';
 import { getRecordContent, insertRecords, RECORD_TABLES } from '@/lib/storage/records';
 
 import { createMemoryStore } from './memory-store';

@@ -2,7 +2,7 @@ import { renderRouter } from 'expo-router/testing-library';
 
 import { SIGNED_OUT_SESSION, useSession } from '@/lib/account/session-store';
 import { ServicesContext } from '@/lib/services/services-context';
-import { INITIAL_SETTINGS } from '@/lib/settings/settings-schema';
+import { INITIAL_SETTINGS } from '@/lib/settings/settings';
 import { useSettings } from '@/lib/settings/settings-store';
 import { saveRecord } from '@/lib/storage/records';
 import { dismissToast } from '@/lib/toast/toast-store';

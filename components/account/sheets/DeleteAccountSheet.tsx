@@ -8,7 +8,8 @@ import { TextField } from '@/components/ui/TextField';
 import { describeAccountError } from '@/lib/account/account-text';
 import { isDeletionConfirmed } from '@/lib/account/form-rules';
 import { deleteAccount } from '@/lib/account/session';
-import { DELETE_CONFIRMATION, type User } from '@/lib/contract/auth';
+import type { User } from '@/lib/contract/auth';
+import { DELETE_CONFIRMATION } from '@/lib/contract/delete-confirmation';
 import { useServices } from '@/lib/services/services-context';
 import { showToast } from '@/lib/toast/toast-store';
 

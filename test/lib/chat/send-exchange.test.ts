@@ -7,7 +7,7 @@ import { resetChat } from '@/lib/chat/reset-chat';
 import { restoreChat } from '@/lib/chat/restore-chat';
 import { sendExchange } from '@/lib/chat/send-exchange';
 import { isReviewRequired, stopActiveReply, useSending } from '@/lib/chat/sending-store';
-import { INITIAL_SETTINGS } from '@/lib/settings/settings-schema';
+import { INITIAL_SETTINGS } from '@/lib/settings/settings';
 import { useSettings } from '@/lib/settings/settings-store';
 import { saveRecord } from '@/lib/storage/records';
 import { useToast } from '@/lib/toast/toast-store';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { INITIAL_SETTINGS } from '@/lib/settings/settings-schema';
+import { INITIAL_SETTINGS } from '@/lib/settings/settings';
 import { useSettings } from '@/lib/settings/settings-store';
 import {
   buildExportText,
