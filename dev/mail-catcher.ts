@@ -7,7 +7,7 @@ import { SMTPServer } from 'smtp-server';
 
 import type { Mail } from '@/server/mail/mailer';
 
-export interface MailCatcher {
+interface MailCatcher {
   /** The settings that make the server send its mail here. */
   environment: { SMTP_URL: string; MAIL_FROM: string };
   close(): Promise<void>;

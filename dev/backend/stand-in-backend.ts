@@ -9,9 +9,9 @@ import { StandInRecords } from './stand-in-records';
 
 /** `timeout` fails every call after 30 s; `unauthorized` fails every call that needs a token. */
 export const faultSchema = z.enum(['none', 'timeout', 'unauthorized']).default('none');
-export type Fault = z.infer<typeof faultSchema>;
+type Fault = z.infer<typeof faultSchema>;
 
-export interface StandInBackend extends Backend {
+interface StandInBackend extends Backend {
   setFault(fault: Fault): void;
 }
 

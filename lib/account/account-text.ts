@@ -4,6 +4,13 @@ import { BackendError } from '@/lib/services/backend';
 import type { ConflictNotice } from '@/lib/sync/conflict-notices';
 import type { RecordCounts } from '@/lib/sync/record-counts';
 
+function describeRateLimit(retryAfterSeconds: number): string {
+  const minutes = Math.max(1, Math.ceil(retryAfterSeconds / 60));
+  return minutes > 60
+    ? i18n.t('account:refusals.rateLimitedForHours', { hours: Math.ceil(minutes / 60) })
+    : i18n.t('account:refusals.rateLimited', { count: minutes });
+}
+
 export function describeAccountError(error: unknown): string {
   if (!(error instanceof BackendError)) return i18n.t('errors.saveFailed');
   switch (error.code) {
@@ -12,10 +19,8 @@ export function describeAccountError(error: unknown): string {
     case 'mail_not_configured':
     case 'mail_failed':
       return i18n.t(`account:refusals.${error.code}`);
-    case 'rate_limited': {
-      const count = Math.max(1, Math.ceil((error.retryAfterSeconds ?? 0) / 60));
-      return i18n.t('account:refusals.rateLimited', { count });
-    }
+    case 'rate_limited':
+      return describeRateLimit(error.retryAfterSeconds ?? 0);
     default:
       return i18n.t('needsConnection');
   }
@@ -24,7 +29,7 @@ export function describeAccountError(error: unknown): string {
 /** For example "2 profiles and 1 saved item". */
 export function describeRecordCounts(counts: RecordCounts): string {
   return formatList(
-    counts.map(({ category, count }) => i18n.t(`account:counts.${category}`, { count })),
+    counts.map(({ category, count }) => i18n.t(`data:counts.${category}`, { count })),
   );
 }
 

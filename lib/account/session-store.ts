@@ -28,8 +28,16 @@ export const useSession = create<SessionState>()(
   }),
 );
 
+function selectUserId({ user }: SessionState): string | null {
+  return user?.uid ?? null;
+}
+
+export function getUserId(): string | null {
+  return selectUserId(useSession.getState());
+}
+
 export function useUserId(): string | null {
-  return useSession((session) => session.user?.uid ?? null);
+  return useSession(selectUserId);
 }
 
 export function setUploadOffer(shouldOfferUpload: boolean): void {

@@ -18,11 +18,16 @@ import {
 } from '@/lib/sync/sync-runner';
 import { showToast } from '@/lib/toast/toast-store';
 
-import { setUploadOffer, SIGNED_OUT_SESSION, useSession } from './session-store';
+import { getUserId, setUploadOffer, SIGNED_OUT_SESSION, useSession } from './session-store';
 
 /** A failure is ignored, because every signed-out launch repeats the deletion. */
 async function discardToken(tokenStorage: TokenStorage): Promise<void> {
   await tokenStorage.deleteToken().catch(() => undefined);
+}
+
+/** Does not wait for the reply. A token that cannot be revoked now expires unused. */
+function revokeToken({ backend }: AccountServices, token: string): void {
+  backend.signOut(token).catch(() => undefined);
 }
 
 async function clearSession(services: AccountServices, expiredEmail: string | null): Promise<void> {
@@ -39,19 +44,21 @@ async function expireSession(services: AccountServices): Promise<void> {
 /** Loads the stored session. The iOS keychain outlives a reinstall, so a token can be left over. */
 export async function restoreSession(tokenStorage: TokenStorage): Promise<void> {
   await useSession.persist.rehydrate();
-  if (!useSession.getState().user) await discardToken(tokenStorage);
+  if (getUserId() === null) await discardToken(tokenStorage);
 }
 
 /** Starts sync if a user is signed in. */
 export function resumeSync(services: AccountServices): void {
-  const { user } = useSession.getState();
-  if (user) startSync(services, user.uid, () => expireSession(services));
+  const userId = getUserId();
+  if (userId) startSync(services, userId, () => expireSession(services));
 }
 
+/** Discards a session whose reply arrives after another sign-in has finished. */
 export async function beginSession(
   services: AccountServices,
   { token, user }: Session,
 ): Promise<void> {
+  if (getUserId() !== null) return revokeToken(services, token);
   await services.store.write((database) => registerAccount(database, user));
   await services.tokenStorage.setToken(token);
   // Sync starts in the same tick as the state change, so no screen sees an idle, empty account.
@@ -65,20 +72,23 @@ export async function signOut(services: AccountServices): Promise<void> {
   stopSync();
   const token = await services.tokenStorage.getToken().catch(() => null);
   await clearSession(services, null);
-  // A token that cannot be revoked now expires unused.
-  if (token) void services.backend.signOut(token).catch(() => undefined);
+  if (token) revokeToken(services, token);
 }
 
-/** Pauses sync during a request that revokes the token, because its 401 would end the session. */
+/**
+ * Pauses sync during a request that revokes the token, because its 401 would end the session.
+ * Before the reply arrives, `userId` may sign out and another user may sign in.
+ */
 async function runRevokingRequest(
   services: AccountServices,
+  userId: string | null,
   request: (token: string) => Promise<void>,
 ): Promise<void> {
   stopSync();
   try {
     await request(await requireToken(services.tokenStorage));
   } catch (error) {
-    if (isUnauthorizedError(error)) await expireSession(services);
+    if (isUnauthorizedError(error) && getUserId() === userId) await expireSession(services);
     throw error;
   } finally {
     resumeSync(services);
@@ -89,18 +99,20 @@ export function changePassword(
   services: AccountServices,
   passwords: ChangePasswordRequest,
 ): Promise<void> {
-  return runRevokingRequest(services, async (token) => {
+  const userId = getUserId();
+  return runRevokingRequest(services, userId, async (token) => {
     const session = await services.backend.changePassword(token, passwords);
-    await services.tokenStorage.setToken(session.token);
+    if (getUserId() === userId) await services.tokenStorage.setToken(session.token);
+    else revokeToken(services, session.token);
   });
 }
 
 /** Deletes the cloud account and signs out. Its local records become guest records. */
 export function deleteAccount(services: AccountServices, userId: string): Promise<void> {
-  return runRevokingRequest(services, async (token) => {
+  return runRevokingRequest(services, userId, async (token) => {
     await services.backend.deleteAccount(token, { confirmation: DELETE_CONFIRMATION });
     await services.store.write((database) => releaseAccountRecords(database, userId));
-    await clearSession(services, null);
+    if (getUserId() === userId) await clearSession(services, null);
   });
 }
 

@@ -17,6 +17,8 @@ function buildHistory(messages: Message[], maxLength: number): HistoryMessage[] 
     const question = messages[index - 1];
     const reply = messages[index];
     if (question.role !== 'user' || reply.role !== 'assistant') continue;
+    // An imported message can be empty, and the server refuses a history that has one.
+    if (question.text === '' || reply.text === '') continue;
     totalLength += question.text.length + reply.text.length;
     if (totalLength > maxLength) break;
     history.unshift(question, reply);

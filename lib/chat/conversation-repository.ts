@@ -5,7 +5,7 @@ import type { Database } from '@/lib/storage/local-store';
 import { filterVisible, saveRecord } from '@/lib/storage/records';
 import { conversations } from '@/lib/storage/schema';
 
-export type ConversationRow = typeof conversations.$inferSelect;
+type ConversationRow = typeof conversations.$inferSelect;
 
 export async function findConversation(
   database: Database,

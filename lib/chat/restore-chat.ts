@@ -7,9 +7,8 @@ import { useChat } from './chat-store';
 import { countSentMessage } from './daily-limit';
 import { closeInterruptedExchanges } from './exchange-repository';
 
-/** Restores the draft and ends replies that the last run left open. Settings must be loaded. */
-export async function restoreChat(store: LocalStore): Promise<void> {
-  await useChat.persist.rehydrate();
+/** Ends every exchange that is stored as unfinished. No reply may be running. */
+export async function recoverInterruptedExchanges(store: LocalStore): Promise<void> {
   try {
     const today = getDeviceDate(new Date());
     for (const reply of await store.write(closeInterruptedExchanges)) {
@@ -19,4 +18,10 @@ export async function restoreChat(store: LocalStore): Promise<void> {
     // A full disk must not prevent start-up. The next start repeats the write.
     showToast({ message: i18n.t('errors.saveFailed') });
   }
+}
+
+/** Restores the draft and ends replies that the last run left open. Settings must be loaded. */
+export async function restoreChat(store: LocalStore): Promise<void> {
+  await useChat.persist.rehydrate();
+  await recoverInterruptedExchanges(store);
 }

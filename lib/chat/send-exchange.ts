@@ -8,6 +8,7 @@ import { countSentMessage, isDailyLimitReached } from './daily-limit';
 import { discardReply, saveQuestion, saveReply, type Exchange } from './exchange-repository';
 import { receiveReply, type ReplyOutcome } from './receive-reply';
 import { startCheckpoints, watchForDeletion } from './reply-watchers';
+import { recoverInterruptedExchanges } from './restore-chat';
 import { useSending } from './sending-store';
 
 type SendServices = Pick<Services, 'store' | 'chat' | 'tokenStorage'>;
@@ -49,6 +50,12 @@ async function runExchange(
   await saveOutcome(store, exchange, outcome);
 }
 
+/** A failed final write would otherwise leave the messages as `sending` and `streaming`. */
+async function handleStorageFailure(store: LocalStore): Promise<void> {
+  showToast({ message: i18n.t('errors.saveFailed') });
+  await recoverInterruptedExchanges(store);
+}
+
 /**
  * Sends a question and stores its reply, whichever screen is showing. It does nothing while
  * another reply is running or once the device's daily limit is reached.
@@ -57,7 +64,7 @@ export async function sendExchange(services: SendServices, exchange: Exchange): 
   if (useSending.getState().activeReply || isDailyLimitReached()) return;
   const controller = new AbortController();
   const completion = runExchange(services, exchange, controller)
-    .catch(() => showToast({ message: i18n.t('errors.saveFailed') }))
+    .catch(() => handleStorageFailure(services.store))
     .finally(() => useSending.setState({ activeReply: null }));
   useSending.setState({
     activeReply: { stopReply: () => controller.abort(), completion },

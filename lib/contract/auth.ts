@@ -4,11 +4,11 @@ import { DELETE_CONFIRMATION } from './delete-confirmation';
 
 export const MIN_PASSWORD_LENGTH = 10;
 export const MAX_PASSWORD_LENGTH = 128;
-export const MAX_EMAIL_LENGTH = 254;
+const MAX_EMAIL_LENGTH = 254;
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 10;
 
-export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email());
+const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email());
 export const passwordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
 export const codeSchema = z.string().trim().length(CODE_LENGTH).regex(/^\d+$/);
 

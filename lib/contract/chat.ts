@@ -37,7 +37,7 @@ export const chatRequestSchema = z.object({
 });
 export type ChatRequest = z.infer<typeof chatRequestSchema>;
 
-export const replyErrorReasonSchema = z.enum([
+const replyErrorReasonSchema = z.enum([
   'provider_error',
   'provider_busy',
   'refused',

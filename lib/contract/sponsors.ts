@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const sponsorSchema = z.object({
+const sponsorSchema = z.object({
   title: z.string().min(1).max(60),
   line: z.string().min(1).max(140),
   link: z.url({ protocol: /^https$/ }).max(2000),

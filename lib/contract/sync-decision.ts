@@ -12,7 +12,7 @@ export interface StoredRecord {
   mutationLog: { mutationId: string; revision: number }[];
 }
 
-export type Decision =
+type Decision =
   /** Store the content under a new revision. */
   | { action: 'write' }
   /** Store a copy that a restore had lost, under its original revision. */

@@ -22,7 +22,7 @@ export interface AccountState extends SyncPosition {
 }
 
 type InvalidResult = Extract<MutationResult, { status: 'invalid' }>;
-export type ParsedMutation = Mutation | InvalidResult;
+type ParsedMutation = Mutation | InvalidResult;
 
 export function getRecordKey({ kind, id }: { kind: SyncKind; id: string }): string {
   return `${kind}/${id}`;

@@ -31,7 +31,7 @@ const envelopeSchema = z.discriminatedUnion('kind', [
 // Half of the safe integer range, so that a counter raised to this value can still be incremented.
 const MAX_BASE_REVISION = 2 ** 52;
 
-export const serverRecordSchema = z
+const serverRecordSchema = z
   .object({ id: z.uuid(), revision: z.int(), versionVector: versionVectorSchema.optional() })
   .and(envelopeSchema);
 export type ServerRecord = z.infer<typeof serverRecordSchema>;
@@ -61,7 +61,7 @@ export type Mutation = z.infer<typeof mutationSchema>;
 /** Items are validated one by one, so that a malformed record cannot block its batch. */
 export const pushRequestSchema = z.object({ records: z.array(z.unknown()).max(MAX_BATCH_SIZE) });
 
-export const mutationResultSchema = z.discriminatedUnion('status', [
+const mutationResultSchema = z.discriminatedUnion('status', [
   z.object({
     status: z.literal('applied'),
     revision: z.int(),

@@ -1,4 +1,5 @@
 import type { BirthProfile, Conversation, Message, SavedItem } from '@/lib/contract/records';
+import { reconcileBirthTime } from '@/lib/profiles/birth-time';
 
 // Records with equal content keys count as one record. A key contains no id, so the copy that one
 // import made is recognised by the next.
@@ -8,7 +9,7 @@ function serializeFields(fields: object): string {
 }
 
 export function getProfileKey({ id, updatedAt, ...fields }: BirthProfile): string {
-  return serializeFields(fields);
+  return serializeFields(reconcileBirthTime(fields));
 }
 
 /** Omits the fields that change when a conversation is merely continued. */

@@ -1,4 +1,5 @@
 import { MAX_LABEL_LENGTH, type SavedItem } from '@/lib/contract/records';
+import { replacePathIds } from '@/lib/storage/path-ids';
 import type { RecordContent } from '@/lib/storage/records';
 import type { RecordKind } from '@/lib/storage/schema';
 
@@ -73,11 +74,6 @@ function matchList<Kind extends RecordKind>(
   return match;
 }
 
-/** Rewrites the record ids among the query parameters of an in-app path. */
-function remapPath(path: string, deviceIds: ReadonlyMap<string, string>): string {
-  return path.replace(/=([^&]+)/g, (_match, value: string) => `=${deviceIds.get(value) ?? value}`);
-}
-
 /** Saved lists one item for each `refId`, so a second version needs a distinct one. */
 function buildCopyRefId({ id, refId }: SavedItem): string {
   const suffix = `${refId.includes('?') ? '&' : '?'}copy=${id}`;
@@ -111,7 +107,7 @@ export function planImport(
         conversationId: conversations.deviceIds.get(conversationId)!,
       })),
       saved: savedItems.additions
-        .map((item) => ({ ...item, refId: remapPath(item.refId, chatIds) }))
+        .map((item) => ({ ...item, refId: replacePathIds(item.refId, chatIds) }))
         .map((item) =>
           usedRefIds.has(item.refId) ? { ...item, refId: buildCopyRefId(item) } : item,
         ),

@@ -1,5 +1,6 @@
 import { and, gt, sql } from 'drizzle-orm';
 
+import { reconcileBirthTime } from '@/lib/profiles/birth-time';
 import type { Database } from '@/lib/storage/local-store';
 import {
   filterVisible,
@@ -67,7 +68,8 @@ export async function readVisibleRecords(
     selectContents(database, kind, userId, countRecords);
 
   return removeDanglingReferences({
-    profile: await selectKind('profile'),
+    // An import refuses the whole file for one profile whose time fields disagree.
+    profile: (await selectKind('profile')).map(reconcileBirthTime),
     conversation: await selectKind('conversation'),
     message: (await selectKind('message')).filter(isMessageSettled),
     saved: await selectKind('saved'),

@@ -1,7 +1,6 @@
-import { and, ne } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 
-import { formatList } from '@/lib/i18n/format-list';
-import { i18n } from '@/lib/i18n/i18n';
+import { describeRecordCounts } from '@/lib/account/account-text';
 import type { Database } from '@/lib/storage/local-store';
 import { filterVisible, RECORD_KINDS, RECORD_TABLES } from '@/lib/storage/records';
 import type { RecordKind } from '@/lib/storage/schema';
@@ -9,6 +8,8 @@ import type { RecordKind } from '@/lib/storage/schema';
 export interface UnsyncedCounts extends Record<RecordKind, number> {
   /** How many of the counted records belong to another account, and so are not in an export. */
   hidden: number;
+  /** Synced records of signed-out accounts, which may have been deleted from another device. */
+  unverified: number;
 }
 
 /** Counts the records of every owner whose latest version exists only on this device. */
@@ -16,7 +17,14 @@ export async function countUnsyncedRecords(
   database: Database,
   userId: string | null,
 ): Promise<UnsyncedCounts> {
-  const counts: UnsyncedCounts = { profile: 0, conversation: 0, message: 0, saved: 0, hidden: 0 };
+  const counts: UnsyncedCounts = {
+    profile: 0,
+    conversation: 0,
+    message: 0,
+    saved: 0,
+    hidden: 0,
+    unverified: 0,
+  };
   for (const kind of RECORD_KINDS) {
     const table = RECORD_TABLES[kind];
     const isUnsynced = ne(table.syncState, 'synced');
@@ -26,6 +34,10 @@ export async function countUnsyncedRecords(
     );
     counts[kind] = await database.$count(table, isUnsynced);
     counts.hidden += counts[kind] - visibleCount;
+    counts.unverified += await database.$count(
+      table,
+      and(eq(table.syncState, 'synced'), sql`${table.ownerId} is not ${userId}`),
+    );
   }
   return counts;
 }
@@ -35,9 +47,9 @@ export function summarizeRecordCounts(getCount: (kind: RecordKind) => number): {
   count: number;
   text: string;
 } {
-  const kinds = RECORD_KINDS.filter((kind) => getCount(kind) > 0);
+  const counts = RECORD_KINDS.map((kind) => ({ category: kind, count: getCount(kind) }));
   return {
-    count: kinds.reduce((sum, kind) => sum + getCount(kind), 0),
-    text: formatList(kinds.map((kind) => i18n.t(`data:counts.${kind}`, { count: getCount(kind) }))),
+    count: counts.reduce((sum, { count }) => sum + count, 0),
+    text: describeRecordCounts(counts.filter(({ count }) => count > 0)),
   };
 }

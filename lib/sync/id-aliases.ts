@@ -1,5 +1,6 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 
+import { listPathIds, replacePathIds } from '@/lib/storage/path-ids';
 import type { RecordContent } from '@/lib/storage/records';
 import { idAliases, type RecordKind } from '@/lib/storage/schema';
 
@@ -12,13 +13,11 @@ interface RecordEnvelope {
 
 export type IdMap = ReadonlyMap<string, string>;
 
-const UUID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/gi;
-
 function listMentionedIds({ id, content }: RecordEnvelope): string[] {
   if (!content) return [id];
   if ('profileId' in content && content.profileId) return [id, content.profileId];
   if ('conversationId' in content) return [id, content.conversationId];
-  if ('refId' in content) return [id, ...(content.refId.match(UUID_PATTERN) ?? [])];
+  if ('refId' in content) return [id, ...listPathIds(content.refId)];
   return [id];
 }
 
@@ -32,7 +31,7 @@ export function replaceIds<Item extends RecordEnvelope>(record: Item, newIds: Id
   const content = { ...original, id };
   if ('profileId' in content && content.profileId) content.profileId = mapId(content.profileId);
   if ('conversationId' in content) content.conversationId = mapId(content.conversationId);
-  if ('refId' in content) content.refId = content.refId.replace(UUID_PATTERN, mapId);
+  if ('refId' in content) content.refId = replacePathIds(content.refId, newIds);
   return { ...record, id, content };
 }
 

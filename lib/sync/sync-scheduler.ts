@@ -1,8 +1,8 @@
 import { BackendError } from '@/lib/services/backend';
 
-export const CHANGE_DELAY_MS = 1000;
-export const FIRST_RETRY_DELAY_MS = 4000;
-export const MAX_RETRY_DELAY_MS = 300_000;
+const CHANGE_DELAY_MS = 1000;
+const FIRST_RETRY_DELAY_MS = 4000;
+const MAX_RETRY_DELAY_MS = 300_000;
 
 interface SyncTasks {
   runSync(signal: AbortSignal): Promise<void>;

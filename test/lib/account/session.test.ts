@@ -17,10 +17,11 @@ import { buildProfile } from '@/test/support/records';
 import { createSyncDevice, createTestCloud } from '@/test/support/sync-device';
 import { createMemoryTokenStorage } from '@/test/support/test-services';
 
-let session, device;
+let cloud, session, device;
 
 beforeEach(async () => {
-  const cloud = createTestCloud();
+  await useSession.setState(SIGNED_OUT_SESSION);
+  cloud = createTestCloud();
   session = await cloud.createSession();
   device = {
     ...createSyncDevice(cloud.backend, session),
@@ -147,4 +148,63 @@ test('a failed deleteAccount changes nothing', async () => {
 
   expect(useSession.getState().user).toEqual(session.user);
   expect(await device.selectRows(profiles)).toMatchObject([{ syncState: 'synced' }]);
+});
+
+test('a sign-in reply that arrives after another sign-in is discarded', async () => {
+  await beginSession(device, await cloud.createSession());
+
+  expect(await device.tokenStorage.getToken()).toBe(session.token);
+});
+
+describe('a reply that arrives after the user has signed out', () => {
+  const PASSWORDS = { currentPassword: TEST_PASSWORD, newPassword: 'another long phrase' };
+  let secondSession;
+
+  /** Calls `callback` after the server has handled the next request and before its reply arrives. */
+  function interceptNextReply(methodName, callback) {
+    device.backend[methodName] = (...parameters) =>
+      cloud.backend[methodName](...parameters).finally(callback);
+  }
+
+  async function switchAccount() {
+    await signOut(device);
+    secondSession = await cloud.createSession();
+    await beginSession(device, secondSession);
+  }
+
+  test('a password change stores no token', async () => {
+    interceptNextReply('changePassword', () => signOut(device));
+
+    await changePassword(device, PASSWORDS);
+
+    expect(await device.tokenStorage.getToken()).toBeNull();
+  });
+
+  test('a password change does not redirect the uploads of a second account', async () => {
+    interceptNextReply('changePassword', switchAccount);
+    await changePassword(device, PASSWORDS);
+    const profile = buildProfile();
+
+    await device.saveRecord('profile', profile, secondSession.user.uid);
+    await waitForSync();
+
+    expect(await cloud.listContents(secondSession, 'profiles')).toEqual([profile]);
+  });
+
+  test('an account deletion does not sign a second account out', async () => {
+    interceptNextReply('deleteAccount', switchAccount);
+
+    await deleteAccount(device, session.user.uid);
+
+    expect(useSession.getState().user).toEqual(secondSession.user);
+  });
+
+  test('a 401 does not sign a second account out', async () => {
+    await cloud.backend.signOut(session.token);
+    interceptNextReply('changePassword', switchAccount);
+
+    await expect(changePassword(device, PASSWORDS)).rejects.toThrow();
+
+    expect(useSession.getState().user).toEqual(secondSession.user);
+  });
 });

@@ -152,6 +152,14 @@ describe('history', () => {
     });
   });
 
+  test('it leaves out a pair with an empty message', async () => {
+    const pair = buildPair('Question', 'Answer');
+
+    const { history } = await prepareRequest({ messages: [...pair, ...buildPair('Why?', '')] });
+
+    expect(history).toEqual(pair);
+  });
+
   test('it keeps the newest pairs that fit in 12,000 characters', async () => {
     const pairs = ['1', '2', '3'].map((text) => buildPair(text, 'a'.repeat(5999)));
 

@@ -150,6 +150,17 @@ describe('interruptions', () => {
     expect(useSettings.getState().aiDailyCount).toBe(1);
   });
 
+  test('a reply whose final write fails is stopped at its last checkpoint', async () => {
+    const { stream, completion } = await startExchange();
+    stream.emitText('Half');
+    jest.spyOn(services.store, 'write').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+
+    stream.finishReply();
+    await completion;
+
+    expect(await describeMessages()).toEqual(['Question: complete', 'Half: stopped']);
+  });
+
   test('a restart before any text fails the question', async () => {
     await startExchange();
 

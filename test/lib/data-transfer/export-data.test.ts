@@ -1,4 +1,10 @@
-import { buildExportText, exportStore, storeRecords } from '@/test/support/data-transfer';
+import { parseExportFile } from '@/lib/data-transfer/parse-export';
+import {
+  buildExportText,
+  createPickedFile,
+  exportStore,
+  storeRecords,
+} from '@/test/support/data-transfer';
 import { createMemoryStore } from '@/test/support/memory-store';
 import { buildConversation, buildMessage, buildProfile } from '@/test/support/records';
 
@@ -42,4 +48,13 @@ test('a reply that is still streaming is not exported', async () => {
 
 test('a message whose conversation has not been pulled yet is not exported', async () => {
   expect(JSON.parse(await buildExportText({ message: [buildMessage()] })).messages).toEqual([]);
+});
+
+test('a synced profile whose time fields disagree leaves the export importable', async () => {
+  const profile = buildProfile({ timeCertainty: 'exact', birthTime: null });
+  const text = await buildExportText({ profile: [profile] });
+
+  const { records } = await parseExportFile(createPickedFile(text));
+
+  expect(records.profile).toEqual([{ ...profile, timeCertainty: 'unknown' }]);
 });
