@@ -1,3 +1,5 @@
+const defaultTheme = require('tailwindcss/defaultTheme');
+
 const tokens = require('./lib/theme/tokens');
 
 function mapValues(object, mapValue) {
@@ -7,6 +9,11 @@ function mapValues(object, mapValue) {
 }
 
 const convertToPixels = (object) => mapValues(object, (value) => `${value}px`);
+
+// In pixels, so that a browser's text size enlarges only the text, as a phone's does.
+const spacingScale = mapValues(defaultTheme.spacing, (length) =>
+  length.endsWith('rem') ? `${parseFloat(length) * 16}px` : length,
+);
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
@@ -25,6 +32,7 @@ module.exports = {
       `${size / 16}rem`,
       `${Math.round(size * tokens.LINE_HEIGHT_RATIO) / 16}rem`,
     ]),
+    spacing: spacingScale,
     extend: {
       fontFamily: mapValues(tokens.FONT_FAMILIES, (family) => [family, 'sans-serif']),
       borderRadius: convertToPixels(tokens.CORNER_RADII),

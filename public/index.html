@@ -21,6 +21,11 @@
       #root {
         display: flex;
       }
+      /* Inset, because scroll views and cards clip a ring that lies outside its control. */
+      :where(:focus-visible) {
+        outline: 2px solid var(--accent);
+        outline-offset: -2px;
+      }
     </style>
   </head>
   <body>

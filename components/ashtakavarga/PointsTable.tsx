@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Table, type ColumnDefinition } from '@/components/ui/Table';
+import { Table } from '@/components/ui/Table';
+import type { ColumnDefinition } from '@/components/ui/table-types';
 import { Text } from '@/components/ui/Text';
 import { PLANETS, SIGN_IDS, type AshtakavargaPoints, type Uncertain } from '@/lib/astrology';
 import { LABEL_MARKS } from '@/lib/diagram';
@@ -65,7 +66,11 @@ export function PointsTable({ points, ascendantSign }: Props): ReactElement {
         getRowKey={(sign) => sign}
         isRowHighlighted={(sign) => sign === ascendantSign}
       />
-      {ascendantSign !== null && <Text variant="caption">{t('tableCaption')}</Text>}
+      {ascendantSign !== null && (
+        <Text variant="caption">
+          {t('tableCaption', { sign: names.getSignName(ascendantSign) })}
+        </Text>
+      )}
     </>
   );
 }

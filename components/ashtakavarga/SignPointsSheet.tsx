@@ -6,6 +6,7 @@ import { UncertainText } from '@/components/chart/UncertainText';
 import { BodyGlyph } from '@/components/glyphs/BodyGlyph';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import {
   ASHTAKAVARGA_CONTRIBUTORS,
   mapUncertain,
@@ -42,6 +43,7 @@ interface Props {
 
 export function SignPointsSheet({ profileChart, points, sign, onClose }: Props): ReactElement {
   const { t } = useTranslation('ashtakavarga');
+  const isLargeText = useIsLargeText();
   const { getBodyName, getSignName } = useAstrologyNames();
   return (
     <Sheet title={t('sheetTitle', { sign: getSignName(sign) })} onClose={onClose}>
@@ -50,7 +52,7 @@ export function SignPointsSheet({ profileChart, points, sign, onClose }: Props):
           <View key={planet} className="min-h-target flex-row items-center gap-2">
             <BodyGlyph body={planet} size={20} />
             <Text className="flex-1">{getBodyName(planet)}</Text>
-            <PointDots count={points.byBody[planet][sign].value} />
+            {!isLargeText && <PointDots count={points.byBody[planet][sign].value} />}
             <View className="ml-3 min-w-target">
               <UncertainText
                 profileChart={profileChart}

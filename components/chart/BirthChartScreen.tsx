@@ -1,14 +1,20 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/ui/Screen';
+import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { useActiveProfile } from '@/lib/profiles/use-birth-profiles';
 
 import { ActiveChartContent } from './ActiveChartContent';
 import { BirthChartTabs } from './BirthChartTabs';
 import { BirthChartTitle } from './BirthChartTitle';
 
 export function BirthChartScreen(): ReactElement {
+  const { t } = useTranslation();
+  const hasNoProfile = useActiveProfile().data === null;
   return (
     <Screen width="page">
+      {hasNoProfile && <ScreenTitle title={t('navigation.chart')} />}
       <ActiveChartContent>
         {(profileChart) => (
           <>

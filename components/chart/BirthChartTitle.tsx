@@ -4,17 +4,26 @@ import { View } from 'react-native';
 import { ExportPdfButton } from '@/components/report/ExportPdfButton';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { formatBirthLine } from '@/lib/chart/birth-line';
 import type { ProfileChart } from '@/lib/chart/types';
 
+const MAX_NAME_LENGTH_BESIDE_BUTTON = 20;
+
 export function BirthChartTitle({ profileChart }: { profileChart: ProfileChart }): ReactElement {
+  const isLargeText = useIsLargeText();
   const { profile } = profileChart;
+  const isNameFullWidth = isLargeText || profile.name.length > MAX_NAME_LENGTH_BESIDE_BUTTON;
+  const exportButton = <ExportPdfButton profileChart={profileChart} />;
   return (
     <View>
-      <ScreenTitle title={profile.name}>
-        <ExportPdfButton profileChart={profileChart} />
-      </ScreenTitle>
-      <Text variant="muted">{formatBirthLine(profile)}</Text>
+      <ScreenTitle title={profile.name}>{!isNameFullWidth && exportButton}</ScreenTitle>
+      <View className={isLargeText ? 'items-start' : 'flex-row items-center justify-between gap-2'}>
+        <Text variant="muted" className="shrink">
+          {formatBirthLine(profile)}
+        </Text>
+        {isNameFullWidth && exportButton}
+      </View>
     </View>
   );
 }

@@ -38,18 +38,14 @@ export function CandidatesSheet({
           <View
             accessible
             key={candidate.from.getTime()}
-            className="flex-row items-center gap-3 px-4 py-2.5"
+            className="flex-row flex-wrap items-center justify-between gap-x-3 px-4 py-2.5"
           >
-            <View className="flex-1">
+            <View className="shrink">
               <Text variant="label">{candidate.value}</Text>
               <Text variant="muted">{describeTimeSpan(profileChart, candidate)}</Text>
             </View>
             {candidate.from <= instant && instant < candidate.to && (
-              <Badge
-                tone="action"
-                label={t('uncertainty.atStatedTime', { time })}
-                className="max-w-[50%]"
-              />
+              <Badge tone="action" label={t('uncertainty.atStatedTime', { time })} />
             )}
           </View>
         ))}

@@ -2,11 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { IconAction } from '@/components/ui/IconAction';
 import { Notice } from '@/components/ui/Notice';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { useActiveChart } from '@/lib/chart/use-profile-chart';
 import { buildChartSummary } from '@/lib/chat/chart-summary';
 import { useAttachedProfile } from '@/lib/chat/use-attached-profile';
@@ -37,19 +39,24 @@ function SummaryPreview(): ReactElement {
 /** Shows whether the chart is attached, and opens the switch with a preview of the summary. */
 export function ChartAttachmentButton(): ReactElement {
   const { t } = useTranslation(['chat', 'common']);
+  const isLargeText = useIsLargeText();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const attachChart = useSettings((settings) => settings.attachChart);
   const isAttached = useAttachedProfile() !== null;
   const closeSheet = (): void => setIsSheetOpen(false);
+  const buttonProps = {
+    className: `max-w-full gap-1 rounded-card ${isAttached ? 'bg-accentTint' : 'bg-card'}`,
+    icon: isAttached ? 'checkmark-circle' : 'attach-outline',
+    label: t(isAttached ? 'attach.on' : 'attach.off'),
+    onPress: (): void => setIsSheetOpen(true),
+  } as const;
   return (
     <>
-      <Button
-        variant="plain"
-        className={`max-w-full gap-1 rounded-card ${isAttached ? 'bg-accentTint' : 'bg-card'}`}
-        icon={isAttached ? 'checkmark-circle' : 'attach-outline'}
-        label={t(isAttached ? 'attach.on' : 'attach.off')}
-        onPress={() => setIsSheetOpen(true)}
-      />
+      {isLargeText ? (
+        <IconAction color="accent" {...buttonProps} />
+      ) : (
+        <Button variant="plain" {...buttonProps} />
+      )}
       {isSheetOpen && (
         <Sheet
           title={t('attach.title')}

@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { IconAction } from '@/components/ui/IconAction';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { openConversation } from '@/lib/chat/chat-store';
 import type { ChatAvailability } from '@/lib/chat/use-chat-availability';
 import { mergeClasses } from '@/lib/theme/merge-classes';
@@ -22,6 +23,7 @@ interface Props {
 
 export function ChatHeader({ availability, hasConversation }: Props): ReactElement {
   const { t } = useTranslation('chat');
+  const isLargeText = useIsLargeText();
   const [isHistoryOpen, setIsHistoryOpen] = useState(false);
   const isKeyboardVisible = useIsKeyboardVisible();
   const { connection, unavailableReason, remainingCount } = availability;
@@ -29,9 +31,22 @@ export function ChatHeader({ availability, hasConversation }: Props): ReactEleme
     ? t('status.connected', { provider: connection.provider, model: connection.model })
     : t(unavailableReason ? 'status.unavailable' : 'status.checking');
 
+  const remainingBadge = (
+    <Badge
+      className="px-2"
+      label={t('remaining', { count: remainingCount })}
+      tone={remainingCount <= LOW_REMAINING_COUNT ? 'action' : 'neutral'}
+    />
+  );
+
   return (
     // With large text the header scrolls, so that it cannot crowd out the messages.
-    <View className="max-h-[55%] border-b border-border">
+    <View
+      className={mergeClasses(
+        'border-b border-border',
+        isLargeText && !unavailableReason ? 'max-h-[33%]' : 'max-h-[55%]',
+      )}
+    >
       <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
         <View className="gap-1 px-gutter pb-2 pt-1">
           <View className="-mb-1 -mr-2.5 flex-row items-center">
@@ -39,11 +54,7 @@ export function ChatHeader({ availability, hasConversation }: Props): ReactEleme
               <Text variant="title" className="pt-[3px]">
                 {t('title')}
               </Text>
-              <Badge
-                className="px-2"
-                label={t('remaining', { count: remainingCount })}
-                tone={remainingCount <= LOW_REMAINING_COUNT ? 'action' : 'neutral'}
-              />
+              {!isLargeText && remainingBadge}
             </View>
             <IconAction
               icon="time-outline"
@@ -71,6 +82,7 @@ export function ChatHeader({ availability, hasConversation }: Props): ReactEleme
             </Text>
           </View>
           <UnavailableNotice availability={availability} />
+          {isLargeText && remainingBadge}
           {!isKeyboardVisible && <Text variant="caption">{t('disclaimer')}</Text>}
         </View>
       </ScrollView>

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
+import { Announcement } from '@/components/ui/Announcement';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { IconAction } from '@/components/ui/IconAction';
-import { useAnnouncement } from '@/components/ui/use-announcement';
 import { setDraft, useChat } from '@/lib/chat/chat-store';
 import { stopActiveReply, useSending } from '@/lib/chat/sending-store';
 import type { QuestionSender } from '@/lib/chat/use-question-sender';
@@ -24,7 +24,6 @@ export function Composer({ sender, maxLength }: Props): ReactElement {
   const draft = useChat((state) => state.draft);
   const isReplying = useSending((state) => state.activeReply !== null);
   const hasReplyEnded = useSending((state) => !state.activeReply && state.streamedText !== '');
-  useAnnouncement(hasReplyEnded ? t('message.finished') : undefined);
 
   const text = draft.trim();
   // The input has no `maxLength`, which would silently cut pasted text.
@@ -33,6 +32,7 @@ export function Composer({ sender, maxLength }: Props): ReactElement {
 
   return (
     <View className="gap-1 px-gutter pb-2 pt-1">
+      <Announcement message={hasReplyEnded ? t('message.finished') : undefined} />
       {isTooLong && (
         <FieldError message={t('composer.tooLong', { maxLength, length: text.length })} />
       )}

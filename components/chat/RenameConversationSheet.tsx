@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -36,7 +37,8 @@ export function RenameConversationSheet({ conversation, onClose }: Props): React
       onCancel={onClose}
     >
       <FormTextField
-        autoFocus
+        // On the web an auto-focused input stops the sheet from returning focus to its button.
+        autoFocus={Platform.OS !== 'web'}
         selectTextOnFocus
         control={control}
         name="title"

@@ -2,11 +2,11 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Announcement } from '@/components/ui/Announcement';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { useAnnouncement } from '@/components/ui/use-announcement';
 import type { ReplyReport } from '@/lib/contract/chat';
 import type { BackendError } from '@/lib/services/backend';
 import { useServices } from '@/lib/services/services-context';
@@ -30,7 +30,6 @@ export function ReportButton({ report }: { report: ReplyReport }): ReactElement 
     onSuccess: () => setIsConfirming(false),
   });
   const { isSuccess: isReported, error } = submission;
-  useAnnouncement(isReported ? t('report.sent') : undefined);
 
   function openConfirmation(): void {
     submission.reset();
@@ -39,6 +38,7 @@ export function ReportButton({ report }: { report: ReplyReport }): ReactElement 
 
   return (
     <>
+      <Announcement message={isReported ? t('report.sent') : undefined} />
       <Button
         variant="plain"
         className="ml-auto"

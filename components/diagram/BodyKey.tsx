@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { BODIES, type Body } from '@/lib/astrology/zodiac';
 import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
 import { mergeClasses } from '@/lib/theme/merge-classes';
@@ -13,6 +14,7 @@ interface Props {
 
 /** The key to the abbreviations. With `onPress`, each entry is a button. */
 export const BodyKey = memo(function BodyKey({ selectedBody, onPress }: Props): ReactElement {
+  const isLargeText = useIsLargeText();
   const { getBodyAbbreviation, getBodyName } = useAstrologyNames();
 
   if (!onPress) {
@@ -40,6 +42,7 @@ export const BodyKey = memo(function BodyKey({ selectedBody, onPress }: Props): 
           onPress={() => onPress(body)}
           className={mergeClasses(
             'min-h-target min-w-[18.8%] items-center justify-center rounded-control border pb-0.5 pt-1.5 active:opacity-60',
+            isLargeText && 'grow px-3',
             body === selectedBody ? 'border-accent bg-accentTint' : 'border-border bg-card',
           )}
         >

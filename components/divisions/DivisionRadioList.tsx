@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
+import { ChoicePressable } from '@/components/ui/ChoicePressable';
 import { Icon } from '@/components/ui/Icon';
 import { ROW_CLASSES } from '@/components/ui/RowContent';
 import { Text } from '@/components/ui/Text';
@@ -31,7 +32,7 @@ export function DivisionRadioList({ window, value, onChange }: DivisionChoicePro
   return (
     <ScrollView role="radiogroup" aria-label={t('title')}>
       {LISTED_DIVISIONS.map((division) => (
-        <Pressable
+        <ChoicePressable
           key={division}
           role="radio"
           aria-checked={division === value}
@@ -48,7 +49,7 @@ export function DivisionRadioList({ window, value, onChange }: DivisionChoicePro
             )}
           </View>
           {division === value && <Icon name="checkmark-circle" size={22} />}
-        </Pressable>
+        </ChoicePressable>
       ))}
     </ScrollView>
   );

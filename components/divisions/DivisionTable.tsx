@@ -4,7 +4,8 @@ import { View } from 'react-native';
 
 import { UncertainText } from '@/components/chart/UncertainText';
 import { BodyGlyph } from '@/components/glyphs/BodyGlyph';
-import { Table, type ColumnDefinition } from '@/components/ui/Table';
+import { Table } from '@/components/ui/Table';
+import type { ColumnDefinition } from '@/components/ui/table-types';
 import { Text } from '@/components/ui/Text';
 import {
   listPossibleValues,

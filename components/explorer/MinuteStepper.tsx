@@ -5,7 +5,9 @@ import { View } from 'react-native';
 import type { IconGlyph } from '@/components/ui/Icon';
 import { IconAction } from '@/components/ui/IconAction';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { applyMinuteStep, type MinuteScale, type MinuteStep } from '@/lib/explorer/minute-scale';
+import { mergeClasses } from '@/lib/theme/merge-classes';
 
 const STEP_ICONS: Record<MinuteStep, IconGlyph> = {
   previousChange: 'play-skip-back-outline',
@@ -47,6 +49,7 @@ interface Props extends Pick<StepButtonProps, 'scale' | 'setMinute'> {
 
 /** The explored time, between buttons that move it by a minute or to the nearest change. */
 export function MinuteStepper({ scale, minute, time, setMinute }: Props): ReactElement {
+  const isLargeText = useIsLargeText();
   function renderButton(step: MinuteStep): ReactElement {
     const disabled = applyMinuteStep(scale, minute, step) === minute;
     return <MinuteStepButton step={step} scale={scale} disabled={disabled} setMinute={setMinute} />;
@@ -56,7 +59,10 @@ export function MinuteStepper({ scale, minute, time, setMinute }: Props): ReactE
     <View className="flex-row items-center">
       {renderButton('previousChange')}
       {renderButton('earlier')}
-      <Text variant="subheading" className="flex-1 pt-[3px] text-center text-title">
+      <Text
+        variant="subheading"
+        className={mergeClasses('flex-1 pt-[3px] text-center', !isLargeText && 'text-title')}
+      >
         {time}
       </Text>
       {renderButton('later')}

@@ -1,9 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { BodyGlyph } from '@/components/glyphs/BodyGlyph';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { useFontScale } from '@/components/ui/use-font-scale';
 import type { Body } from '@/lib/astrology';
 import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
 import { mergeClasses } from '@/lib/theme/merge-classes';
@@ -26,7 +27,7 @@ export const PlacementTile = memo(function PlacementTile({
   isHighlighted,
 }: Props): ReactElement {
   const names = useAstrologyNames();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <Card
       accessible

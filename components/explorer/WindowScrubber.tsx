@@ -5,6 +5,7 @@ import { TimelineCursor } from '@/components/timeline/TimelineCursor';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { TwoColumns } from '@/components/ui/TwoColumns';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { formatBirthplaceTime } from '@/lib/chart/birth-clock';
 import type { ProfileChart } from '@/lib/chart/types';
 import { describeExploredInstant } from '@/lib/explorer/describe-instant';
@@ -26,6 +27,7 @@ interface Props {
 
 /** Holds the explored minute. The chart and the tracks re-render only when it crosses a change. */
 export function WindowScrubber({ profileChart, tracks }: Props): ReactElement {
+  const isLargeText = useIsLargeText();
   const names = useAstrologyNames();
   const { window } = profileChart;
   const scale = useMemo(() => buildMinuteScale(window, tracks), [window, tracks]);
@@ -34,43 +36,45 @@ export function WindowScrubber({ profileChart, tracks }: Props): ReactElement {
   const time = formatBirthplaceTime(profileChart, instant);
   const description = describeExploredInstant(window, instant, names);
   const { chart } = window.segments[findSpanIndex(window.segments, instant)];
-  return (
-    <TwoColumns
-      start={<ExploredChart window={window} chart={chart} />}
-      end={
-        <Card className="gap-0 px-1.5 py-1.5">
-          <MinuteStepper scale={scale} minute={minute} time={time} setMinute={setMinute} />
-          <Text variant="caption" className="text-center">
-            {description}
-          </Text>
-          <MinuteSlider
-            minute={minute}
-            lastMinute={scale.lastMinute}
-            valueText={`${time}, ${description}`}
-            onChange={setMinute}
+
+  const exploredChart = <ExploredChart window={window} chart={chart} />;
+  const controls = (
+    <Card className="gap-0 px-1.5 py-1.5">
+      <MinuteStepper scale={scale} minute={minute} time={time} setMinute={setMinute} />
+      <Text variant="caption" className="text-center">
+        {description}
+      </Text>
+      <MinuteSlider
+        minute={minute}
+        lastMinute={scale.lastMinute}
+        valueText={`${time}, ${description}`}
+        onChange={setMinute}
+      />
+      <View
+        className="-mt-3 gap-2 pb-3 pt-3.5"
+        style={{ marginHorizontal: SLIDER_TRACK_INSET, pointerEvents: 'none' }}
+      >
+        <TimelineCursor range={window} instant={instant} />
+        {tracks.map((element) => (
+          <ElementTrack
+            key={element.subject}
+            range={window}
+            element={element}
+            selectedIndex={findSpanIndex(element.values.candidates, instant)}
           />
-          <View
-            className="-mt-3 gap-2 pb-3 pt-3.5"
-            style={{ marginHorizontal: SLIDER_TRACK_INSET, pointerEvents: 'none' }}
-          >
-            <TimelineCursor range={window} instant={instant} />
-            {tracks.map((element) => (
-              <ElementTrack
-                key={element.subject}
-                range={window}
-                element={element}
-                selectedIndex={findSpanIndex(element.values.candidates, instant)}
-              />
-            ))}
-          </View>
-          <ScrubberFooter
-            profileChart={profileChart}
-            statedMinute={scale.statedMinute}
-            isAtStatedTime={minute === scale.statedMinute}
-            onChange={setMinute}
-          />
-        </Card>
-      }
-    />
+        ))}
+      </View>
+      <ScrubberFooter
+        profileChart={profileChart}
+        statedMinute={scale.statedMinute}
+        isAtStatedTime={minute === scale.statedMinute}
+        onChange={setMinute}
+      />
+    </Card>
   );
+
+  // With large text the nine planet tiles would push the slider several screens down.
+  if (isLargeText && !window.hasBirthTime)
+    return <TwoColumns start={controls} end={exploredChart} />;
+  return <TwoColumns start={exploredChart} end={controls} />;
 }

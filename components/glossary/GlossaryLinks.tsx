@@ -25,7 +25,7 @@ export function GlossaryLinks({ terms, title }: Props): ReactElement {
       <View className="flex-row flex-wrap gap-x-2">
         {terms.map((term) => (
           <DefinitionTrigger key={term} term={term}>
-            <View className="flex-row items-center gap-1.5 rounded-full border border-border bg-accentTint px-3 py-1.5">
+            <View className="my-1 flex-row items-center gap-1.5 rounded-full border border-border bg-accentTint px-3 py-1.5">
               <Icon name="book-outline" size={14} />
               <Text className="shrink pt-[2px] text-accent">{getTermName(term, names)}</Text>
             </View>

@@ -6,9 +6,11 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { GradientCard } from '@/components/ui/GradientCard';
-import { Text } from '@/components/ui/Text';
+import { MAX_LABEL_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import type { Practices } from '@/lib/guidance/guidance-content';
+import { mergeClasses } from '@/lib/theme/merge-classes';
 
 import { BeadRing } from './BeadRing';
 
@@ -17,6 +19,7 @@ const ROUND_LENGTHS = [27, 54, 108];
 
 export function MantraPractice({ mantra }: { mantra: Practices['mantra'] }): ReactElement {
   const { t } = useTranslation('guidance', { keyPrefix: 'mantra' });
+  const isLargeText = useIsLargeText();
   const [total, setTotal] = useState(ROUND_LENGTHS[0]);
   const [tapCount, setTapCount] = useState(0);
   const count = Math.min(tapCount, total);
@@ -43,10 +46,14 @@ export function MantraPractice({ mantra }: { mantra: Practices['mantra'] }): Rea
           className="h-[248px] w-[248px] items-center justify-center rounded-full bg-card px-[28px] active:bg-accentTint"
         >
           <BeadRing beadCount={total} filledCount={count} />
-          <Text variant="display" maxFontSizeMultiplier={1.4} className="select-none text-center">
+          <Text
+            variant="display"
+            className={mergeClasses('select-none text-center', isLargeText && 'text-prose')}
+            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          >
             {t('progress', { count, total })}
           </Text>
-          <Text variant="muted" className="select-none text-center">
+          <Text variant="muted" aria-live="polite" className="select-none text-center">
             {t(isComplete ? 'complete' : 'hint')}
           </Text>
         </Pressable>

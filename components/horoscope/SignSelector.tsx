@@ -1,11 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { SignGlyph } from '@/components/glyphs/SignGlyph';
+import { ChoicePressable } from '@/components/ui/ChoicePressable';
 import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useFontScale } from '@/components/ui/use-font-scale';
 import { SIGN_IDS } from '@/lib/astrology/zodiac';
 import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
 import { mergeClasses } from '@/lib/theme/merge-classes';
@@ -21,11 +23,11 @@ interface Props {
 function SignTiles({ sign: selectedSign, onChange }: Props): ReactElement {
   const { t } = useTranslation('horoscope');
   const names = useAstrologyNames();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <View role="radiogroup" aria-label={t('chooseSign')} className="flex-row flex-wrap gap-2">
       {SIGN_IDS.map((signId, sign) => (
-        <Pressable
+        <ChoicePressable
           key={signId}
           role="radio"
           aria-checked={sign === selectedSign}
@@ -40,7 +42,7 @@ function SignTiles({ sign: selectedSign, onChange }: Props): ReactElement {
           <Text className={sign === selectedSign ? 'text-onAccent' : 'text-foreground'}>
             {names.getSignName(sign)}
           </Text>
-        </Pressable>
+        </ChoicePressable>
       ))}
     </View>
   );

@@ -58,7 +58,12 @@ export function InterpretationCard({
         <View className="min-w-40 flex-1">
           {/* The negative margin keeps the 44-point target from spreading the two lines apart. */}
           <View role="heading" aria-level={headingLevel} className="z-10 -my-2.5 items-start">
-            <GlossaryTerm term={getSubjectTerm(subject)} label={title} variant="subheading" />
+            <GlossaryTerm
+              term={getSubjectTerm(subject)}
+              label={title}
+              variant="subheading"
+              className="py-2.5"
+            />
           </View>
           <Text variant="muted">{passage.headline}</Text>
         </View>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { GradientCard } from '@/components/ui/GradientCard';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import type { Article } from '@/lib/learn/articles';
 import { getReadingPosition } from '@/lib/learn/reading-order';
 
@@ -11,6 +12,7 @@ import { ArticleEmblem } from './ArticleEmblem';
 
 export function ArticleHero({ article }: { article: Article }): ReactElement {
   const { t } = useTranslation('learn');
+  const isLargeText = useIsLargeText();
   const { category, position, articleCount } = getReadingPosition(article.id);
   return (
     <GradientCard>
@@ -30,9 +32,11 @@ export function ArticleHero({ article }: { article: Article }): ReactElement {
             <Text className="text-onHero">{article.otherNames.join(' · ')}</Text>
           )}
         </View>
-        <View className="h-[72px] w-[72px] items-center justify-center rounded-full border border-onHeroAccent">
-          <ArticleEmblem id={article.id} size={40} color="onHeroAccent" />
-        </View>
+        {!isLargeText && (
+          <View className="h-[72px] w-[72px] items-center justify-center rounded-full border border-onHeroAccent">
+            <ArticleEmblem id={article.id} size={40} color="onHeroAccent" />
+          </View>
+        )}
       </View>
     </GradientCard>
   );

@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import type { Article, ArticlePreview } from '@/lib/learn/articles';
 import { mergeClasses } from '@/lib/theme/merge-classes';
 
@@ -21,6 +22,7 @@ interface PagerButtonProps {
 
 function PagerButton({ direction, article }: PagerButtonProps): ReactElement {
   const { t } = useTranslation('learn');
+  const isLargeText = useIsLargeText();
   const { icon, row, text } = DIRECTION_STYLES[direction];
   return (
     <Pressable
@@ -28,7 +30,7 @@ function PagerButton({ direction, article }: PagerButtonProps): ReactElement {
       aria-label={t(`article.${direction}Label`, { title: article.title })}
       // Replacing keeps Back one step from the list, however many articles were paged through.
       onPress={() => router.replace(`/learn/${article.id}`)}
-      className="flex-1 active:opacity-60"
+      className={mergeClasses('active:opacity-60', isLargeText ? 'w-full' : 'flex-1')}
     >
       <Card className={mergeClasses('grow items-center gap-2 p-3', row)}>
         <Icon name={icon} size={16} />
@@ -47,7 +49,7 @@ function PagerButton({ direction, article }: PagerButtonProps): ReactElement {
 
 export function ArticlePager({ previous, next }: Pick<Article, 'previous' | 'next'>): ReactElement {
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       {previous && <PagerButton direction="previous" article={previous} />}
       {next && <PagerButton direction="next" article={next} />}
     </View>

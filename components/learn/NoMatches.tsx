@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useAnnouncement } from '@/components/ui/use-announcement';
@@ -8,11 +9,13 @@ export function NoMatches({ onClear }: { onClear: () => void }): ReactElement {
   const { t } = useTranslation('learn');
   useAnnouncement(t('search.emptyTitle'));
   return (
-    <EmptyState
-      icon="search-outline"
-      title={t('search.emptyTitle')}
-      message={t('search.emptyMessage')}
-      action={{ label: t('search.emptyAction'), onPress: onClear }}
-    />
+    <View role="status">
+      <EmptyState
+        icon="search-outline"
+        title={t('search.emptyTitle')}
+        message={t('search.emptyMessage')}
+        action={{ label: t('search.emptyAction'), onPress: onClear }}
+      />
+    </View>
   );
 }

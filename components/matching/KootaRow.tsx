@@ -69,10 +69,15 @@ export function KootaRow({
         onPress={() => setIsExpanded(!isExpanded)}
         className={ROW_CLASSES}
       >
-        <RowContent label={t(`kootas.${id}.name`)} description={t(`kootas.${id}.topic`)} />
-        <Text variant="label" className="text-accent">
-          {t('score', { points: formatPointRange(points), max: KOOTA_MAX_POINTS[id] })}
-        </Text>
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+          <View className="shrink">
+            <Text variant="label">{t(`kootas.${id}.name`)}</Text>
+            <Text variant="caption">{t(`kootas.${id}.topic`)}</Text>
+          </View>
+          <Text variant="label" className="text-accent">
+            {t('score', { points: formatPointRange(points), max: KOOTA_MAX_POINTS[id] })}
+          </Text>
+        </View>
         <Icon
           name={isExpanded ? 'chevron-up-outline' : 'chevron-down-outline'}
           size={16}

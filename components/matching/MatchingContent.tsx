@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconAction } from '@/components/ui/IconAction';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import type { MatchRole } from '@/lib/astrology';
 import { useProfileChart } from '@/lib/chart/use-profile-chart';
 import type { BirthProfile } from '@/lib/contract/records';
@@ -17,6 +18,7 @@ import { RolePicker } from './RolePicker';
 
 export function MatchingContent({ profiles }: { profiles: BirthProfile[] }): ReactElement {
   const { t } = useTranslation('matching');
+  const isLargeText = useIsLargeText();
   const [profileIds, setProfileIds] = useState<Partial<Record<MatchRole, string>>>({});
   const brideProfile = profiles.find(({ id }) => id === profileIds.bride);
   const groomProfile = profiles.find(({ id }) => id === profileIds.groom);
@@ -47,10 +49,10 @@ export function MatchingContent({ profiles }: { profiles: BirthProfile[] }): Rea
 
   return (
     <>
-      <View className="flex-row">
+      <View className={isLargeText ? 'flex-col' : 'flex-row'}>
         <RolePicker matchRole="bride" profile={brideProfile} onSelect={assignRole} />
         <IconAction
-          icon="swap-horizontal-outline"
+          icon={isLargeText ? 'swap-vertical-outline' : 'swap-horizontal-outline'}
           color="accent"
           label={t('swap')}
           disabled={!brideProfile && !groomProfile}

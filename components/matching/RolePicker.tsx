@@ -6,6 +6,7 @@ import { ProfileAvatar } from '@/components/profiles/ProfileAvatar';
 import { ProfileRadioList } from '@/components/profiles/ProfileRadioList';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import type { MatchRole } from '@/lib/astrology';
 import type { BirthProfile } from '@/lib/contract/records';
 import { mergeClasses } from '@/lib/theme/merge-classes';
@@ -18,6 +19,7 @@ interface Props {
 
 export function RolePicker({ matchRole, profile, onSelect }: Props): ReactElement {
   const { t } = useTranslation('matching');
+  const isLargeText = useIsLargeText();
   const [isListOpen, setIsListOpen] = useState(false);
   const title = t(`roles.${matchRole}`);
   return (
@@ -26,7 +28,8 @@ export function RolePicker({ matchRole, profile, onSelect }: Props): ReactElemen
         role="button"
         onPress={() => setIsListOpen(true)}
         className={mergeClasses(
-          'flex-1 items-center gap-1.5 rounded-card border bg-card px-2 py-3 active:opacity-60',
+          'items-center gap-1.5 rounded-card border bg-card px-2 py-3 active:opacity-60',
+          !isLargeText && 'flex-1',
           profile ? 'border-solid border-border' : 'border-dashed border-line',
         )}
       >

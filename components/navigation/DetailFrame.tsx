@@ -4,6 +4,8 @@ import { View } from 'react-native';
 
 import { IconAction } from '@/components/ui/IconAction';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
+import { mergeClasses } from '@/lib/theme/merge-classes';
 
 import { HeaderBar } from './HeaderBar';
 import { navigateBack } from './open-route';
@@ -14,11 +16,15 @@ export function DetailFrame({
   children,
 }: PropsWithChildren<{ title: string }>): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <View className="flex-1">
       <HeaderBar>
         <IconAction icon="arrow-back-outline" label={t('actions.back')} onPress={navigateBack} />
-        <Text variant="title" className="flex-1 py-2 pr-2">
+        <Text
+          variant="title"
+          className={mergeClasses('flex-1 py-2 pr-2', isLargeText && 'text-prose')}
+        >
           {title}
         </Text>
       </HeaderBar>

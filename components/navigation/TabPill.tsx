@@ -1,9 +1,10 @@
 import { usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ChoicePressable } from '@/components/ui/ChoicePressable';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { mergeClasses } from '@/lib/theme/merge-classes';
@@ -37,7 +38,7 @@ export function TabPill({
         {TAB_DESTINATIONS.map(({ name, icon }) => {
           const isActive = pathname === `/${name}`;
           return (
-            <Pressable
+            <ChoicePressable
               key={name}
               role="tab"
               aria-label={t(`navigation.${name}`)}
@@ -46,8 +47,8 @@ export function TabPill({
               accessibilityLargeContentTitle={t(`navigation.${name}`)}
               onPress={() => openRoute(`/${name}`)}
               className={mergeClasses(
-                'min-h-[52px] min-w-target grow items-center justify-center gap-[2px] rounded-[20px] px-[2px] active:opacity-60',
-                isActive ? 'bg-actionTint' : 'bg-card',
+                'min-h-[52px] min-w-target grow items-center justify-center gap-[2px] rounded-[20px] border px-px active:opacity-60',
+                isActive ? 'border-action bg-actionTint' : 'border-card bg-card',
               )}
             >
               <Icon name={icon} color={isActive ? 'actionText' : 'muted'} />
@@ -61,7 +62,7 @@ export function TabPill({
               >
                 {t(`navigation.${name}`)}
               </Text>
-            </Pressable>
+            </ChoicePressable>
           );
         })}
       </View>

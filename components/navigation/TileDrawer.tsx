@@ -28,8 +28,10 @@ export function TileDrawer({ onClose }: { onClose: () => void }): ReactElement {
         style={{ flex: 1, width: '100%', maxWidth: MAX_WIDTHS.drawer + insets.left }}
       >
         <View
+          // On the web the drawer takes the first focus, so that Close shows no focus ring.
+          tabIndex={-1}
           onAccessibilityEscape={onClose}
-          className="flex-1 bg-page"
+          className="flex-1 bg-page web:outline-none"
           style={{ paddingTop: insets.top, paddingBottom: insets.bottom, paddingLeft: insets.left }}
         >
           <View className="min-h-header flex-row items-center justify-between border-b border-border pl-gutter pr-1.5">

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useFontScale } from '@/components/ui/use-font-scale';
 import { useScreenContentStyle } from '@/components/ui/use-screen-content-style';
 import { MIN_SCREEN_WIDTHS, SPACING } from '@/lib/theme/tokens';
 
@@ -24,7 +25,8 @@ export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation('profiles');
   const insets = useSafeAreaInsets();
   const contentStyle = useScreenContentStyle('page');
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const areActionsPinned = width < MIN_SCREEN_WIDTHS.md && fontScale <= MAX_PINNED_FONT_SCALE;
   return (
     <View role="main" className="flex-1" style={{ paddingTop: insets.top }}>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { GradientCard } from '@/components/ui/GradientCard';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { formatTextRange } from '@/lib/chart/format-range';
 import { getLimbName } from '@/lib/panchanga/limb-names';
 import type { PlaceAlmanac } from '@/lib/panchanga/place-almanac';
@@ -13,6 +14,7 @@ import { TithiMoon } from './TithiMoon';
 
 export function AlmanacSummary({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
   const { t } = useTranslation('panchanga');
+  const isLargeText = useIsLargeText();
   const names = useAstrologyNames();
   const { sunrise, sunset, rahuKaal, formatTime } = almanac;
   const [tithi] = almanac.tithis;
@@ -36,7 +38,7 @@ export function AlmanacSummary({ almanac }: { almanac: PlaceAlmanac }): ReactEle
           </Text>
           <Text className="text-onHero">{t('until', { time: formatTime(tithi.end) })}</Text>
         </View>
-        <TithiMoon tithi={tithi.index} />
+        {!isLargeText && <TithiMoon tithi={tithi.index} />}
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-4 gap-y-2">
         {times.map(({ label, value }) => (

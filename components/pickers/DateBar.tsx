@@ -2,12 +2,12 @@ import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { Announcement } from '@/components/ui/Announcement';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconAction } from '@/components/ui/IconAction';
 import { Text } from '@/components/ui/Text';
-import { useAnnouncement } from '@/components/ui/use-announcement';
 import type { DateSelection } from '@/lib/calendar/use-date-selection';
 import { formatCalendarDate } from '@/lib/i18n/format-date';
 import { FIRST_SELECTABLE_DATE, LAST_SELECTABLE_DATE } from '@/lib/input/selectable-date';
@@ -55,7 +55,6 @@ export function DateBar({ date, ...controls }: DateSelection): ReactElement {
   const { t } = useTranslation('pickers');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const fullDate = formatCalendarDate(date, 'full');
-  useAnnouncement(fullDate);
   return (
     <Card className="flex-row flex-wrap items-center justify-end gap-0 p-1">
       <Pressable
@@ -70,6 +69,7 @@ export function DateBar({ date, ...controls }: DateSelection): ReactElement {
           <Text variant="label">{formatCalendarDate(date, 'medium')}</Text>
         </View>
       </Pressable>
+      <Announcement message={fullDate} />
       <DayButtons
         {...controls}
         hasPreviousDay={date > FIRST_SELECTABLE_DATE}

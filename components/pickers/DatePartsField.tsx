@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { TextInput, View, type ViewStyle } from 'react-native';
 
 import { FieldError } from '@/components/ui/FieldError';
 import { Text } from '@/components/ui/Text';
+import { useFontScale } from '@/components/ui/use-font-scale';
 import type { DateParts } from '@/lib/input/date-input';
 import { mergeClasses } from '@/lib/theme/merge-classes';
 
@@ -22,7 +23,7 @@ interface Props extends FieldBinding {
 /** Day, named month and year, so that day and month cannot be swapped. */
 export function DatePartsField({ label, value, onChange, error, ref }: Props): ReactElement {
   const { t } = useTranslation('pickers');
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isInvalid = Boolean(error);
   const inputClasses = mergeClasses(
     'min-h-target w-full rounded-control border bg-card px-3 py-2 font-regular text-[1rem] text-foreground',

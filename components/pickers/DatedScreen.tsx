@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { useScreenContentStyle, type ScreenWidth } from '@/components/ui/use-screen-content-style';
 import { useDateSelection } from '@/lib/calendar/use-date-selection';
 
@@ -20,13 +21,15 @@ interface Props {
 
 /** A screen under a sticky date bar. A change of date re-renders only the bar and `children`. */
 export function DatedScreen({ today, width, title, tabs, footer, children }: Props): ReactElement {
+  const isLargeText = useIsLargeText();
   const contentStyle = useScreenContentStyle(width);
   const selection = useDateSelection(today);
   return (
     <ScrollView
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      stickyHeaderIndices={STICKY_CHILD_INDICES}
+      // With large text a sticky bar would cover a third of the screen.
+      stickyHeaderIndices={isLargeText ? undefined : STICKY_CHILD_INDICES}
       contentContainerStyle={contentStyle}
     >
       {title}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { useFontScale } from '@/components/ui/use-font-scale';
 import { mergeClasses } from '@/lib/theme/merge-classes';
 import { CORNER_RADII, FONT_FAMILIES, FONT_SIZES, SPACING } from '@/lib/theme/tokens';
 import { usePalette } from '@/lib/theme/use-palette';
@@ -11,6 +12,7 @@ import { MonthPicker, type MonthInputProps } from './MonthPicker';
 /** On Android and the web the picker is a drop-down, framed like a text input. */
 export function MonthInput({ value, onChange, isInvalid }: MonthInputProps): ReactElement {
   const { t } = useTranslation('pickers');
+  const fontScale = useFontScale();
   const palette = usePalette();
   return (
     <View
@@ -24,7 +26,11 @@ export function MonthInput({ value, onChange, isInvalid }: MonthInputProps): Rea
         selectedValue={value}
         onValueChange={onChange}
         dropdownIconColor={palette.muted}
-        style={[styles.picker, { color: palette.foreground }]}
+        style={[
+          styles.picker,
+          { color: palette.foreground },
+          Platform.OS === 'web' && { fontSize: FONT_SIZES.prose * fontScale },
+        ]}
       />
     </View>
   );
@@ -42,7 +48,6 @@ const styles = StyleSheet.create({
       borderRadius: CORNER_RADII.control,
       backgroundColor: 'transparent',
       fontFamily: FONT_FAMILIES.regular,
-      fontSize: FONT_SIZES.prose,
     },
     default: { marginVertical: -6 },
   }),

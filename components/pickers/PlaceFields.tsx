@@ -8,9 +8,11 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import type { Place } from '@/lib/contract/places';
 import {
   changeCoordinate,
+  changeLabel,
   createDevicePlaceInput,
   createPlaceInput,
   distributeCoordinatePair,
@@ -45,6 +47,7 @@ export function PlaceFields({
   locationNotice,
 }: Props): ReactElement {
   const { t } = useTranslation('pickers');
+  const isLargeText = useIsLargeText();
   const { location } = useServices();
   const detection = useMutation({ mutationFn: () => location.getCurrentLocation() });
   const isDenied = detection.data?.status === 'denied';
@@ -101,7 +104,7 @@ export function PlaceFields({
             key={axis}
             {...MIXED_KEYPAD}
             {...bindings[axis]}
-            className="min-w-32 flex-1"
+            className={isLargeText ? 'w-full' : 'flex-1'}
             label={t(`coordinates.${axis}.label`)}
             hint={t(`coordinates.${axis}.hint`)}
             value={value[axis]}
@@ -117,7 +120,7 @@ export function PlaceFields({
         label={t('place.label')}
         autoCapitalize="words"
         value={value.label}
-        onChangeText={(label) => changeInput({ ...value, label })}
+        onChangeText={(label) => changeInput(changeLabel(value, label))}
       />
     </View>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 
+import { ChoicePressable } from '@/components/ui/ChoicePressable';
 import { Icon } from '@/components/ui/Icon';
 import { ROW_CLASSES, RowContent } from '@/components/ui/RowContent';
 
@@ -13,9 +13,14 @@ export interface RadioRowProps {
 
 export function RadioRow({ isChecked, onPress, ...content }: RadioRowProps): ReactElement {
   return (
-    <Pressable role="radio" aria-checked={isChecked} onPress={onPress} className={ROW_CLASSES}>
+    <ChoicePressable
+      role="radio"
+      aria-checked={isChecked}
+      onPress={onPress}
+      className={ROW_CLASSES}
+    >
       <Icon name={isChecked ? 'radio-button-on' : 'radio-button-off'} size={22} />
       <RowContent {...content} />
-    </Pressable>
+    </ChoicePressable>
   );
 }

@@ -1,11 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { openRoute } from '@/components/navigation/open-route';
 import { Badge } from '@/components/ui/Badge';
+import { ChoicePressable } from '@/components/ui/ChoicePressable';
 import { IconAction } from '@/components/ui/IconAction';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { formatCalendarDate } from '@/lib/i18n/format-date';
 import { formatCoordinates } from '@/lib/places/format-place';
 import type { ProfileRow } from '@/lib/profiles/profile-repository';
@@ -26,11 +28,12 @@ export const ProfileListItem = memo(function ProfileListItem({
   onDelete,
 }: Props): ReactElement {
   const { t } = useTranslation('profiles');
+  const isLargeText = useIsLargeText();
   const { id, name, birthTime, timeCertainty } = profile;
   const date = formatCalendarDate(profile.birthDate, 'long');
   return (
     <View className="mt-3">
-      <Pressable
+      <ChoicePressable
         role="radio"
         aria-checked={isActive}
         onPress={() => updateSettings({ activeProfileId: id })}
@@ -40,14 +43,9 @@ export const ProfileListItem = memo(function ProfileListItem({
         )}
       >
         <View className="flex-row items-start gap-3">
-          <ProfileAvatar name={name} />
+          {!isLargeText && <ProfileAvatar name={name} />}
           <View className="flex-1">
-            <View className="flex-row items-start gap-2">
-              <Text variant="subheading" className="flex-1">
-                {name}
-              </Text>
-              {isActive && <Badge tone="accent" label={t('list.active')} />}
-            </View>
+            <Text variant="subheading">{name}</Text>
             <Text>{birthTime ? t('list.dateAndTime', { date, time: birthTime }) : date}</Text>
             <Text variant="muted">
               {profile.placeLabel || formatCoordinates(profile.latitude, profile.longitude)}
@@ -55,13 +53,14 @@ export const ProfileListItem = memo(function ProfileListItem({
           </View>
         </View>
         <View className="flex-row flex-wrap gap-1.5 pr-[80px]">
+          {isActive && <Badge tone="accent" label={t('list.active')} />}
           <Badge
             tone={timeCertainty === 'exact' ? 'neutral' : 'action'}
             label={t(`certainty.${timeCertainty}.badge`, { minutes: profile.timeToleranceMin })}
           />
           {profile.syncState === 'pending' && <Badge label={t('list.pending')} />}
         </View>
-      </Pressable>
+      </ChoicePressable>
       {/* Siblings of the card, because a screen reader cannot reach a control inside another. */}
       <View className="absolute bottom-0.5 right-1.5 flex-row">
         <IconAction

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { FlatList, Pressable } from 'react-native';
+import { FlatList } from 'react-native';
 
+import { ChoicePressable } from '@/components/ui/ChoicePressable';
 import { Icon } from '@/components/ui/Icon';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ROW_CLASSES, RowContent } from '@/components/ui/RowContent';
@@ -25,7 +26,7 @@ export function ProfileRadioList({ label, selectedId, onSelect }: Props): ReactE
           aria-label={label}
           data={profiles}
           renderItem={({ item: profile }) => (
-            <Pressable
+            <ChoicePressable
               role="radio"
               aria-checked={profile.id === selectedId}
               onPress={() => onSelect(profile)}
@@ -37,7 +38,7 @@ export function ProfileRadioList({ label, selectedId, onSelect }: Props): ReactE
                 description={formatCalendarDate(profile.birthDate, 'long')}
               />
               {profile.id === selectedId && <Icon name="checkmark-circle" size={22} />}
-            </Pressable>
+            </ChoicePressable>
           )}
         />
       )}

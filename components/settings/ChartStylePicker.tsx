@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { ChoicePressable } from '@/components/ui/ChoicePressable';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { CHART_STYLE_CHOICES } from '@/lib/settings/settings';
@@ -28,7 +29,7 @@ export function ChartStylePicker(): ReactElement {
       {CHART_STYLE_CHOICES.map((chartStyle) => {
         const isSelected = chartStyle === selectedStyle;
         return (
-          <Pressable
+          <ChoicePressable
             key={chartStyle}
             role="radio"
             aria-checked={isSelected}
@@ -55,7 +56,7 @@ export function ChartStylePicker(): ReactElement {
                 <Icon name="checkmark-circle" size={18} />
               </View>
             )}
-          </Pressable>
+          </ChoicePressable>
         );
       })}
     </View>

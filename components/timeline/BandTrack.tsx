@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { useFontScale } from '@/components/ui/use-font-scale';
 import { mergeClasses } from '@/lib/theme/merge-classes';
 import { getSpanFraction, type TimeSpan } from '@/lib/timeline/time-span';
 
@@ -32,7 +33,7 @@ interface Props {
 
 /** Time spans drawn to scale. Decorative: the caller states the same facts in text. */
 export function BandTrack({ range, bands }: Props): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [trackWidth, setTrackWidth] = useState(0);
   return (
     <View

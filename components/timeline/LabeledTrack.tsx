@@ -15,15 +15,12 @@ interface Props extends ComponentProps<typeof BandTrack> {
 export function LabeledTrack({ title, value, ...track }: Props): ReactElement {
   return (
     <View>
-      <View accessible className="flex-row items-end justify-between gap-2">
+      <View accessible className="flex-row flex-wrap items-end justify-between gap-x-2">
         <Text variant="caption" className="shrink bg-card px-px">
           {title}
         </Text>
         {value !== undefined && (
-          <Text
-            variant="caption"
-            className="shrink bg-card px-px text-right font-strong text-foreground"
-          >
+          <Text variant="caption" className="shrink bg-card px-px font-strong text-foreground">
             {value}
           </Text>
         )}

@@ -23,7 +23,7 @@ export function Badge({ label, tone = 'neutral', className }: Props): ReactEleme
   return (
     <View
       className={mergeClasses(
-        'max-w-full rounded-full px-2.5 pb-[2px] pt-[4px]',
+        'max-w-full rounded-sheet px-2.5 pb-[2px] pt-[4px]',
         background,
         className,
       )}

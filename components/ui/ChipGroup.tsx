@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { mergeClasses } from '@/lib/theme/merge-classes';
 
+import { ChoicePressable } from './ChoicePressable';
 import { Text } from './Text';
 
 /** On a narrower screen, four tabs fit one row only in smaller text. */
@@ -41,7 +42,7 @@ export function ChipGroup<Value extends string | number>({
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Pressable
+          <ChoicePressable
             key={option.value}
             role={role}
             aria-selected={isTabList ? isSelected : undefined}
@@ -70,7 +71,7 @@ export function ChipGroup<Value extends string | number>({
                 {option.label}
               </Text>
             </View>
-          </Pressable>
+          </ChoicePressable>
         );
       })}
     </View>

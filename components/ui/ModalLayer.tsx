@@ -1,8 +1,18 @@
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { Keyboard, Modal, Platform, View } from 'react-native';
 
 import { ThemeScope } from './ThemeScope';
 import { CloseModalLayersContext, useCloseModalLayers } from './use-close-modal-layers';
+
+/** Lets a nested layer report that it covers the enclosing one. */
+const SetIsCoveredContext = createContext<((isCovered: boolean) => void) | null>(null);
 
 interface Props extends PropsWithChildren {
   label: string;
@@ -13,6 +23,13 @@ interface Props extends PropsWithChildren {
 export function ModalLayer({ label, onClose, children }: Props): ReactElement {
   const closeOuterLayers = useCloseModalLayers();
   const [isDismissing, setIsDismissing] = useState(false);
+  const [isCovered, setIsCovered] = useState(false);
+  const setIsOuterCovered = use(SetIsCoveredContext);
+
+  useEffect(() => {
+    setIsOuterCovered?.(true);
+    return () => setIsOuterCovered?.(false);
+  }, [setIsOuterCovered]);
 
   function closeWithOuterLayers(): void {
     onClose();
@@ -38,6 +55,8 @@ export function ModalLayer({ label, onClose, children }: Props): ReactElement {
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
+      // Phones hide a covered modal from screen readers by themselves.
+      aria-hidden={Platform.OS === 'web' && isCovered}
       visible={!isDismissing}
       onDismiss={isDismissing ? closeWithOuterLayers : undefined}
       onRequestClose={onClose}
@@ -51,7 +70,9 @@ export function ModalLayer({ label, onClose, children }: Props): ReactElement {
           onStartShouldSetResponder={() => true}
           onResponderRelease={handleScrimPress}
         />
-        <CloseModalLayersContext value={closeAllLayers}>{children}</CloseModalLayersContext>
+        <CloseModalLayersContext value={closeAllLayers}>
+          <SetIsCoveredContext value={setIsCovered}>{children}</SetIsCoveredContext>
+        </CloseModalLayersContext>
       </ThemeScope>
     </Modal>
   );

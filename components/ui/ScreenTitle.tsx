@@ -2,6 +2,10 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from './Text';
+import { useFontScale } from './use-font-scale';
+
+/** With less room than this beside the actions, they move below the title. */
+const MIN_TITLE_WIDTH = 128;
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -10,9 +14,10 @@ interface Props extends PropsWithChildren {
 
 /** The first row of a top-level screen. `children` hold its actions. */
 export function ScreenTitle({ title, subtitle, children }: Props): ReactElement {
+  const fontScale = useFontScale();
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2">
-      <View className="min-w-32 flex-1">
+    <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+      <View className="shrink grow" style={{ flexBasis: MIN_TITLE_WIDTH * fontScale }}>
         <Text variant="title">{title}</Text>
         {subtitle ? <Text variant="muted">{subtitle}</Text> : null}
       </View>

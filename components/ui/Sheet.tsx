@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { mergeClasses } from '@/lib/theme/merge-classes';
 import { MAX_WIDTHS, MIN_SCREEN_WIDTHS, SPACING } from '@/lib/theme/tokens';
 
 import { IconAction } from './IconAction';
@@ -11,6 +12,7 @@ import { ModalLayer } from './ModalLayer';
 import { SheetScrollView } from './SheetScrollView';
 import { SlideIn } from './SlideIn';
 import { Text } from './Text';
+import { useIsLargeText } from './use-is-large-text';
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -30,6 +32,7 @@ export function Sheet({
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
   const isCentered = useWindowDimensions().width >= MIN_SCREEN_WIDTHS.md;
   const marginTop = insets.top + SPACING.gutter * 2;
@@ -46,14 +49,19 @@ export function Sheet({
       >
         <SlideIn from="bottom" style={{ flexShrink: 1, width: '100%', maxWidth: MAX_WIDTHS.sheet }}>
           <View
+            // On the web the sheet takes the first focus, so that Close shows no focus ring.
+            tabIndex={-1}
             onAccessibilityEscape={onClose}
             // An enclosing sheet must not scroll for this sheet's inputs.
             onFocus={(event) => event.stopPropagation()}
-            className="shrink rounded-t-sheet border border-border bg-card md:mb-8 md:rounded-b-sheet"
+            className="shrink rounded-t-sheet border border-border bg-card web:outline-none md:mb-8 md:rounded-b-sheet"
             style={{ paddingBottom }}
           >
             <View className="flex-row items-center gap-2 border-b border-border py-1.5 pl-4 pr-1.5">
-              <Text variant="heading" className="flex-1">
+              <Text
+                variant="heading"
+                className={mergeClasses('flex-1 pb-1 pt-1.5', isLargeText && 'text-prose')}
+              >
                 {title}
               </Text>
               <IconAction icon="close-outline" label={t('actions.close')} onPress={onClose} />

@@ -1,35 +1,16 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { mergeClasses } from '@/lib/theme/merge-classes';
 
+import { StackedTable } from './StackedTable';
+import type { TableProps } from './table-types';
 import { Text } from './Text';
-
-export interface ColumnDefinition<Row> {
-  header: string;
-  /** Replaces the plain header text, for example with a glossary term. */
-  renderHeader?: () => ReactNode;
-  /** Share of the table's width, relative to the other columns. Defaults to 1. */
-  flex?: number;
-  align?: 'flex-start' | 'center' | 'flex-end';
-  renderCell: (row: Row) => ReactNode;
-}
-
-interface Props<Row> {
-  label: string;
-  columns: ColumnDefinition<Row>[];
-  rows: readonly Row[];
-  getRowKey: (row: Row) => string | number;
-  isRowHighlighted?: (row: Row) => boolean;
-  /** Closes the gaps between columns, for tables with many narrow ones. */
-  isDense?: boolean;
-  /** Added to every row except the header. */
-  rowClassName?: string;
-}
+import { useIsLargeText } from './use-is-large-text';
 
 const TABLE_ROW_CLASSES = 'flex-row items-center gap-1.5 px-2 py-2 xs:px-3';
 
-export function Table<Row>({
+function ColumnTable<Row>({
   label,
   columns,
   rows,
@@ -37,7 +18,7 @@ export function Table<Row>({
   isRowHighlighted,
   isDense = false,
   rowClassName,
-}: Props<Row>): ReactElement {
+}: TableProps<Row>): ReactElement {
   const rowClasses = mergeClasses(TABLE_ROW_CLASSES, isDense && 'gap-0');
   const cellStyles = columns.map(({ flex = 1, align }) => ({ flex, alignItems: align }));
   return (
@@ -77,4 +58,8 @@ export function Table<Row>({
       ))}
     </View>
   );
+}
+
+export function Table<Row>(props: TableProps<Row>): ReactElement {
+  return useIsLargeText() ? <StackedTable {...props} /> : <ColumnTable {...props} />;
 }

@@ -17,6 +17,9 @@ const VARIANT_CLASSES = {
   mono: 'font-mono text-body text-foreground',
 };
 
+/** A browser otherwise lets a long word overflow its row, where a phone breaks it. */
+const WORD_BREAK_CLASS = 'web:[overflow-wrap:anywhere]';
+
 export type TextVariant = keyof typeof VARIANT_CLASSES;
 
 const HEADING_LEVELS: Partial<Record<TextVariant, number>> = { title: 1, heading: 2 };
@@ -35,7 +38,7 @@ export function Text({ variant = 'body', className, ...props }: TextProps): Reac
       role={headingLevel ? 'heading' : undefined}
       aria-level={headingLevel}
       maxFontSizeMultiplier={headingLevel ? MAX_LABEL_FONT_SCALE : undefined}
-      className={mergeClasses(VARIANT_CLASSES[variant], className)}
+      className={mergeClasses(WORD_BREAK_CLASS, VARIANT_CLASSES[variant], className)}
       {...props}
     />
   );

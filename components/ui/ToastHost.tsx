@@ -1,10 +1,12 @@
 import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { dismissToast, useToast } from '@/lib/toast/toast-store';
 
 import { Button } from './Button';
+import { IconAction } from './IconAction';
 import { Text } from './Text';
 import { useAnnouncement } from './use-announcement';
 
@@ -12,6 +14,7 @@ const TOAST_DURATION_MS = 7000;
 const TAB_BAR_CLEARANCE = 84;
 
 export function ToastHost(): ReactElement | null {
+  const { t } = useTranslation();
   const toast = useToast((state) => state.toast);
   const insets = useSafeAreaInsets();
   useAnnouncement(toast?.message);
@@ -27,8 +30,8 @@ export function ToastHost(): ReactElement | null {
   return (
     <View
       role="alert"
-      className="absolute min-h-[52px] w-[92%] max-w-sheet flex-row items-center gap-2 self-center rounded-card border border-accent bg-accentTint py-1 pl-4 pr-2"
-      style={{ bottom: insets.bottom + TAB_BAR_CLEARANCE, pointerEvents: action ? 'auto' : 'none' }}
+      className="absolute min-h-[52px] w-[92%] max-w-sheet flex-row items-center self-center rounded-card border border-accent bg-accentTint py-1 pl-4 pr-1"
+      style={{ bottom: insets.bottom + TAB_BAR_CLEARANCE }}
     >
       <Text className="flex-1 py-2">{message}</Text>
       {action && (
@@ -41,6 +44,7 @@ export function ToastHost(): ReactElement | null {
           }}
         />
       )}
+      <IconAction icon="close-outline" label={t('actions.hideToast')} onPress={dismissToast} />
     </View>
   );
 }

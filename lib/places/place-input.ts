@@ -66,10 +66,16 @@ export function distributeCoordinatePair(input: PlaceInput): PlaceInput {
   return pair ? { ...input, ...pair } : input;
 }
 
-/** Edited coordinates make the place manual, and its zone automatic unless the user entered it. */
+/** A renamed search result becomes manual, so that its label survives a change of coordinates. */
+export function changeLabel(input: PlaceInput, label: string): PlaceInput {
+  return { ...input, label, source: input.source === 'search' ? 'manual' : input.source };
+}
+
+/** Edited coordinates make the place manual, and drop a label or zone that the user did not type. */
 export function changeCoordinate(input: PlaceInput, axis: Axis, text: string): PlaceInput {
   const zone = input.zoneSource === 'typed' ? {} : AUTOMATIC_ZONE;
-  const changedInput: PlaceInput = { ...input, ...zone, [axis]: text, source: 'manual' };
+  const label = input.source === 'search' ? '' : input.label;
+  const changedInput: PlaceInput = { ...input, ...zone, label, [axis]: text, source: 'manual' };
   // While it is being typed, "28.61, 7" already reads as a pair; it is distributed on blur instead.
   const isKeystroke = Math.abs(text.length - input[axis].length) <= 1;
   return isKeystroke ? changedInput : distributeCoordinatePair(changedInput);

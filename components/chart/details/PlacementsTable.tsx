@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { type ColumnDefinition, Table } from '@/components/ui/Table';
+import { Table } from '@/components/ui/Table';
+import type { ColumnDefinition } from '@/components/ui/table-types';
 import { Text } from '@/components/ui/Text';
+import { useFontScale } from '@/components/ui/use-font-scale';
 import { type ChartPoint, isExactWindow } from '@/lib/astrology';
 import type { DetailsRow } from '@/lib/chart/details-rows';
 import type { ProfileChart } from '@/lib/chart/types';
@@ -29,7 +31,8 @@ interface Props {
 /** A column an element on tablets, two-line cells on phones, and a card a row for large text. */
 export function PlacementsTable({ profileChart, rows, onSelectPoint }: Props): ReactNode {
   const { t } = useTranslation('chart');
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const scaledWidth = width / fontScale;
   const isWide = scaledWidth >= MIN_SCREEN_WIDTHS.md;
   const isTable = scaledWidth >= MIN_WIDTH_FOR_SMALL_TEXT;

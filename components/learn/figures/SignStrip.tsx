@@ -46,8 +46,10 @@ export function SignStrip({ segments, highlightedSignIds }: Props): ReactElement
                 <SignGlyph sign={sign} size={20} color={isHighlighted ? 'onAccent' : 'muted'} />
                 <Text
                   variant="caption"
+                  // The strip is drawn to scale, so its segments cannot grow with the text.
+                  allowFontScaling={false}
                   className={mergeClasses(
-                    'max-w-full',
+                    'max-w-full text-[12px] leading-[17px]',
                     isHighlighted && 'font-strong text-onAccent',
                   )}
                 >

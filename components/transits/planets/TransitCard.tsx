@@ -7,9 +7,11 @@ import { BodyGlyph } from '@/components/glyphs/BodyGlyph';
 import { GlyphTile } from '@/components/glyphs/GlyphTile';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import type { Body } from '@/lib/astrology';
 import type { ProfileChart } from '@/lib/chart/types';
 import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import { mergeClasses } from '@/lib/theme/merge-classes';
 import type { TimeSpan } from '@/lib/timeline/time-span';
 
 import { SignStayLine } from './SignStayLine';
@@ -32,18 +34,19 @@ export const TransitCard = memo(function TransitCard({
   profileChart,
 }: Props): ReactElement {
   const { t } = useTranslation(['transits', 'chart']);
+  const isLargeText = useIsLargeText();
   const names = useAstrologyNames();
   const title = t('bodyInSign', { body: names.getBodyName(body), sign: names.getSignName(sign) });
   return (
     <Card role="listitem" className="gap-2 py-3">
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-x-2">
         <GlyphTile>
           <BodyGlyph body={body} />
         </GlyphTile>
-        <View className="flex-1 items-start pl-1">
+        <View className={mergeClasses('flex-1 items-start pl-1', isLargeText && 'min-w-[75%]')}>
           <GlossaryTerm term={body} label={title} variant="subheading" />
         </View>
-        <View className="items-end">
+        <View className={isLargeText ? 'items-start' : 'items-end'}>
           <TransitDegree body={body} />
           {isRetrograde && (
             <Text variant="caption" className="font-strong text-accent">

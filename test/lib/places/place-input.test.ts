@@ -1,5 +1,10 @@
 import { formatCoordinates } from '@/lib/places/format-place';
-import { changeCoordinate, createPlaceInput, EMPTY_PLACE_INPUT } from '@/lib/places/place-input';
+import {
+  changeCoordinate,
+  changeLabel,
+  createPlaceInput,
+  EMPTY_PLACE_INPUT,
+} from '@/lib/places/place-input';
 import { buildProfile } from '@/test/support/records';
 
 test('a pasted pair fills both coordinates', () => {
@@ -22,6 +27,18 @@ test('new coordinates drop the zone of a search result', () => {
   const input = changeCoordinate(createPlaceInput(buildProfile(), 'search'), 'longitude', '2.35');
 
   expect(input).toMatchObject({ zone: '', zoneSource: 'automatic', source: 'manual' });
+});
+
+test('new coordinates drop the label of a search result', () => {
+  const input = changeCoordinate(createPlaceInput(buildProfile(), 'search'), 'longitude', '2.35');
+
+  expect(input.label).toBe('');
+});
+
+test('new coordinates keep a label typed over a search result', () => {
+  const renamedInput = changeLabel(createPlaceInput(buildProfile(), 'search'), 'Our village');
+
+  expect(changeCoordinate(renamedInput, 'longitude', '77.4').label).toBe('Our village');
 });
 
 test('new coordinates keep a typed zone', () => {
