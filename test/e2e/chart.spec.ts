@@ -1,6 +1,5 @@
 import { expect, test } from '@playwright/test';
 
-import { expectNoAxeViolations } from './support/accessibility';
 import { openDrawerTile } from './support/navigation';
 import { createProfile, getSaveButton } from './support/profiles';
 
@@ -33,7 +32,6 @@ test('acceptance check 2: an exact birth shows the diagram, nine bodies and an a
 }) => {
   await createProfile(page, { date: '1990-06-15', time: '06:30' });
   await expect(page.getByRole('group', { name: 'Birth chart' })).toBeInViewport({ ratio: 1 });
-  await expectNoAxeViolations(page);
 
   await getSectionTab(page, 'Details').click();
   for (const name of POINT_NAMES) await expect(getDetailsRow(page, name)).toBeVisible();
@@ -73,20 +71,17 @@ test('acceptance check 4: a Moon near a nakshatra boundary has a "?" and no Dash
   await getSectionTab(page, 'Details').click();
   await expect(getSectionTab(page, 'Dasha')).toBeHidden();
   await expect(page.getByText('Swati until 18:33, then Vishakha')).toBeVisible();
-  await expectNoAxeViolations(page);
 
   const chip = getDetailsRow(page, 'Moon').getByRole('button', { name: 'nakshatra is uncertain' });
   await expect(chip).toContainText('?');
   await chip.click();
   await expect(page.getByRole('dialog')).toContainText(/Swati.*until 18:33.*Vishakha.*from 18:33/);
-  await expectNoAxeViolations(page);
 });
 
 test('a planet’s aspects stay on the diagram after its sheet closes', async ({ page }) => {
   await createProfile(page);
   await page.getByRole('button', { name: 'Saturn', exact: true }).click();
   await expect(page.getByRole('dialog')).toContainText('Retrograde');
-  await expectNoAxeViolations(page);
 
   await page.getByRole('button', { name: 'Show aspects on the chart' }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
@@ -98,5 +93,4 @@ test('a mahadasha opens into its antardashas by keyboard', async ({ page }) => {
   await getSectionTab(page, 'Dasha').click();
   await page.getByRole('button', { name: 'Jupiter mahadasha' }).press('Enter');
   await expect(page.getByText(/\w antardasha$/)).toHaveCount(9);
-  await expectNoAxeViolations(page);
 });

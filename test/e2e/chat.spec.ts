@@ -5,7 +5,6 @@ import { expect, test } from '@playwright/test';
 import { listProviderRequests } from '../support/provider-mock';
 import { MOCK_PARTIAL_REPLY, MOCK_REPLY } from '../support/provider-scripts';
 
-import { expectNoAxeViolations } from './support/accessibility';
 import { openChat, sendFirstMessage, submitMessage } from './support/chat';
 import { openDrawerTile, openTab } from './support/navigation';
 
@@ -22,7 +21,6 @@ test('acceptance check 7: offline, chat is unavailable and creates no reply', as
   await expect(page.getByText('AI chat is unavailable: Needs a connection.')).toBeVisible();
   await expect(getButton(page, 'Send message')).toBeDisabled();
   await expect(getMessageList(page)).toBeHidden();
-  await expectNoAxeViolations(page);
 
   await page.context().setOffline(false);
   await expect(getButton(page, 'Send message')).toBeEnabled();
@@ -82,7 +80,6 @@ test('HTML in a reply stays text and no image is fetched', async ({ page }) => {
 
   await expect(page.getByText('<img src="/reply-image.png"')).toBeVisible();
   await expect(page.getByText('A crescent')).toBeVisible();
-  await expectNoAxeViolations(page);
   expect(requestUrls.filter((url) => url.includes('reply-image'))).toEqual([]);
 });
 
@@ -124,7 +121,6 @@ test('a conversation reopened from the history continues without a review', asyn
 test('the history renames and deletes a conversation', async ({ page }) => {
   await submitMessage(page, 'About the Moon');
   await expect(getButton(page, 'Send')).toBeVisible();
-  await expectNoAxeViolations(page);
   await getButton(page, 'Send').click();
   await getButton(page, 'Conversation history').click();
 
@@ -132,7 +128,6 @@ test('the history renames and deletes a conversation', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Title' }).fill('Chandra');
   await getButton(page, 'Save').click();
   await expect(getButton(page, 'Delete Chandra')).toBeVisible();
-  await expectNoAxeViolations(page);
   await getButton(page, 'Delete Chandra').click();
   await getButton(page, 'Delete').click();
 

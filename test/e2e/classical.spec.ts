@@ -1,6 +1,5 @@
 import { expect, test } from '@playwright/test';
 
-import { expectNoAxeViolations } from './support/accessibility';
 import { openDrawerTile } from './support/navigation';
 import { createProfile } from './support/profiles';
 
@@ -9,13 +8,11 @@ test.beforeEach(({ page }) => createProfile(page));
 test('a division chosen from the list replaces the Navamsa', async ({ page }) => {
   await openDrawerTile(page, 'Divisions');
   await page.getByRole('button', { name: 'Choose a division, now Navamsa (D9)' }).click();
-  await expectNoAxeViolations(page);
 
   await page.getByRole('radio', { name: /^Dashamsha/ }).click();
 
   // Gemini 14°20′ is the fifth tenth of an odd sign, counted from the sign itself.
   await expect(page.getByRole('img', { name: /^1st house, Libra: Ascendant/ })).toBeVisible();
-  await expectNoAxeViolations(page);
 });
 
 test('Yogas shows the placements that form a yoga', async ({ page }) => {
@@ -23,13 +20,11 @@ test('Yogas shows the placements that form a yoga', async ({ page }) => {
 
   await expect(page.getByRole('heading', { name: 'Durudhara' })).toBeVisible();
   await expect(page.getByText('Mars in Pisces, 2nd from Moon')).toBeVisible();
-  await expectNoAxeViolations(page);
 });
 
 test('an Ashtakavarga house opens the points of its sign', async ({ page }) => {
   await openDrawerTile(page, 'Ashtakavarga');
   await expect(page.getByRole('table', { name: 'Points by sign and planet' })).toBeVisible();
-  await expectNoAxeViolations(page);
 
   await page.getByRole('button', { name: /^4th house, Virgo: \d+ points/ }).click();
 
@@ -51,5 +46,4 @@ test('Matching gives a range for an uncertain Moon', async ({ page }) => {
   await page.getByRole('radio', { name: /Dev/ }).click();
 
   await expect(page.getByText('20–26')).toBeVisible();
-  await expectNoAxeViolations(page);
 });

@@ -1,6 +1,5 @@
 import { expect, test } from '@playwright/test';
 
-import { expectNoAxeViolations } from './support/accessibility';
 import { openDrawerTile } from './support/navigation';
 import { createProfile, fillProfileForm, getEditorField, getSaveButton } from './support/profiles';
 
@@ -11,7 +10,6 @@ test.use({ timezoneId: 'America/Los_Angeles' });
 test('acceptance check 1: a new guest reaches the empty Profiles screen', async ({ page }) => {
   await page.goto('/');
   await expect(page.getByText(/no substitute for/)).toBeVisible();
-  await expectNoAxeViolations(page);
 
   await page.getByRole('button', { name: 'Continue as guest' }).click();
 
@@ -31,7 +29,6 @@ test('an edit appears in the list and in the reopened editor', async ({ page }) 
   await expect(
     page.getByRole('radio', { name: /Asha Rao.*15 June 1990.*Exact time/ }),
   ).toBeChecked();
-  await expectNoAxeViolations(page);
   await page.getByRole('button', { name: 'Edit Asha Rao' }).click();
 
   await expect(getEditorField(page, 'Name')).toHaveValue('Asha Rao');
@@ -137,7 +134,6 @@ test.describe('a new profile', () => {
     await expect(page.getByText(/02:30 came twice/)).toBeVisible();
     await getSaveButton(page).click();
     await expect(page.getByText('Choose an offset to continue.')).toBeInViewport();
-    await expectNoAxeViolations(page);
 
     await page.getByRole('radio', { name: /The second time/ }).click();
 
@@ -163,7 +159,6 @@ test.describe('a new profile', () => {
     await fillProfileForm(page);
     await page.getByRole('button', { name: 'Choose from the zone list' }).click();
     await getEditorField(page, 'Search by city or country').fill('nepal');
-    await expectNoAxeViolations(page);
 
     await page.getByRole('radio', { name: /Asia\/Kathmandu/ }).click();
 

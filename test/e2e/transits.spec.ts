@@ -1,6 +1,5 @@
 import { expect, test } from '@playwright/test';
 
-import { expectNoAxeViolations } from './support/accessibility';
 import { openDrawerTile, openTab } from './support/navigation';
 import { createProfile, getEditorField } from './support/profiles';
 
@@ -60,7 +59,6 @@ test('dates stop at 1800 and 2100', async ({ page }) => {
 
   await selectDate(page, '2101-01-01');
   await expect(page.getByText('Choose a date from 1800 to 2100.')).toBeVisible();
-  await expectNoAxeViolations(page);
 });
 
 test('Transits shows natal houses, the coming year and Sade Sati in local time', async ({
@@ -74,16 +72,13 @@ test('Transits shows natal houses, the coming year and Sade Sati in local time',
   await expect(page.getByRole('listitem').filter({ hasText: 'Sun in Aquarius' })).toContainText(
     /9th house.*1st from the Moon.*12 Feb 2027, 20:(3[89]|40).*14 Mar 2027, 18:(29|3[01])/,
   );
-  await expectNoAxeViolations(page);
 
   await page.getByRole('tab', { name: 'Coming up' }).click();
   await expect(page.getByText('Saturn returns to Pisces')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'February 2028' })).toBeVisible();
-  await expectNoAxeViolations(page);
 
   await page.getByRole('tab', { name: 'Sade Sati' }).click();
   await expect(page.getByText('This Sade Sati ends on 23 February 2028.')).toBeVisible();
-  await expectNoAxeViolations(page);
 });
 
 test('the explorer follows the keyboard, the step buttons and the pointer', async ({ page }) => {
@@ -91,7 +86,6 @@ test('the explorer follows the keyboard, the step buttons and the pointer', asyn
   await getButton(page, /Explore the birth time/).click();
   const slider = page.getByRole('slider', { name: 'Birth time' });
   await expect(slider).toBeInViewport({ ratio: 1 });
-  await expectNoAxeViolations(page);
 
   await slider.press('Home');
   await slider.press('ArrowRight');
@@ -116,7 +110,6 @@ test('Panchanga keeps the chosen place, and uses its clock', async ({ page }) =>
   await getButton(page, 'Choose a place').click();
   await getButton(page, 'Use this place').click();
   await expect(getEditorField(page, 'Latitude')).toHaveAttribute('aria-invalid', 'true');
-  await expectNoAxeViolations(page);
 
   await getEditorField(page, 'Latitude').fill('28.61');
   await getEditorField(page, 'Longitude').fill('77.21');
@@ -128,5 +121,4 @@ test('Panchanga keeps the chosen place, and uses its clock', async ({ page }) =>
   await expect(page.getByRole('listitem').filter({ hasText: 'Shukla Tritiya' })).toContainText(
     'until 13:41',
   );
-  await expectNoAxeViolations(page);
 });

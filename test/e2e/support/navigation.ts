@@ -6,3 +6,8 @@ export async function openDrawerTile(page, name) {
   await page.getByRole('button', { name: 'Open menu' }).click();
   await page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 }
+
+export async function switchProfile(page, name) {
+  await page.getByRole('button', { name: /^Switch profile/ }).click();
+  await page.getByRole('radio', { name }).click();
+}

@@ -1,0 +1,85 @@
+import { readdirSync } from 'node:fs';
+
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, test } from '@playwright/test';
+
+import { FLOWS } from './sweep/flows';
+import { findSmallTargets, findTextOverflows } from './sweep/layout-checks';
+
+const DARK_PAGE_COLOR = 'rgb(8, 38, 40)';
+const ROUTES_WITH_AD = ['/horoscope', '/learn'];
+
+// Reduced motion shows each sheet at its final position at once.
+test.use({ viewport: { width: 320, height: 568 }, contextOptions: { reducedMotion: 'reduce' } });
+test.describe.configure({ timeout: 240_000 });
+
+async function waitUntilLoaded(page) {
+  await page.getByRole('heading').first().waitFor();
+  await expect(page.locator('[aria-label="Loading"]:visible')).toHaveCount(0);
+}
+
+/** Every rule in the light theme, then the only rule that depends on colour in the dark one. */
+async function findAxeViolations(page) {
+  const createBuilder = () =>
+    new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  const light = await createBuilder().analyze();
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect(page.locator('body')).toHaveCSS('background-color', DARK_PAGE_COLOR);
+  const dark = await createBuilder().withRules('color-contrast').analyze();
+  await page.emulateMedia({ colorScheme: 'light' });
+
+  return [...light.violations, ...dark.violations].flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`),
+  );
+}
+
+function matchRoute(route) {
+  return expect.stringMatching(`^${route.replace('+', '\\+').replace(/\[\w+\]/, '[^/]+')}$`);
+}
+
+test('the flows cover every route', () => {
+  const routes = readdirSync('app', { recursive: true, encoding: 'utf8' })
+    .filter((filePath) => /(?<!_layout|index)\.tsx$/.test(filePath))
+    .map((filePath) => `/${filePath.replace(/\(\w+\)\/|\.tsx$/g, '')}`);
+
+  expect(FLOWS.flatMap((flow) => flow.routes).sort()).toEqual(routes.sort());
+});
+
+for (const { name, routes, visitScreens } of FLOWS) {
+  test(`${name}: screens pass the accessibility, ad and network checks`, async ({
+    page,
+    baseURL,
+  }) => {
+    const visitedPaths = [];
+    const requestOrigins = new Set();
+    page.context().on('request', (request) => requestOrigins.add(new URL(request.url()).origin));
+
+    await visitScreens(page, async (screenName) => {
+      await waitUntilLoaded(page);
+      expect.soft(await findAxeViolations(page), screenName).toEqual([]);
+      expect.soft(await page.evaluate(findTextOverflows), screenName).toEqual([]);
+      expect.soft(await page.evaluate(findSmallTargets), screenName).toEqual([]);
+
+      const { pathname } = new URL(page.url());
+      const ads = page.getByText('Ad', { exact: true }).filter({ visible: true });
+      await expect.soft(ads, screenName).toHaveCount(ROUTES_WITH_AD.includes(pathname) ? 1 : 0);
+      visitedPaths.push(pathname);
+    });
+
+    expect(visitedPaths).toEqual(expect.arrayContaining(routes.map(matchRoute)));
+    expect([...requestOrigins]).toEqual([baseURL]);
+  });
+
+  test(`${name}: text at 200% is not cut`, async ({ page }) => {
+    const session = await page.context().newCDPSession(page);
+    await session.send('Page.enable');
+    await session.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+
+    await visitScreens(page, async (screenName) => {
+      await waitUntilLoaded(page);
+      expect.soft(await page.evaluate(findTextOverflows), screenName).toEqual([]);
+    });
+
+    await expect(page.locator('html')).toHaveCSS('font-size', '32px');
+  });
+}

@@ -1,0 +1,38 @@
+import { visitFirstLaunch, visitSettings } from './account-flows';
+import { visitCharts, visitStudies } from './chart-flows';
+import { visitChat, visitReadings } from './reading-flows';
+
+/** Each flow navigates inside the app, and calls `checkScreen` on every one of its `routes`. */
+export const FLOWS = [
+  {
+    name: 'first launch',
+    visitScreens: visitFirstLaunch,
+    routes: ['/+not-found', '/onboarding', '/profile/[id]'],
+  },
+  { name: 'charts', visitScreens: visitCharts, routes: ['/chart', '/explorer'] },
+  {
+    name: 'studies',
+    visitScreens: visitStudies,
+    routes: ['/transits', '/panchanga', '/divisions', '/ashtakavarga', '/matching', '/yogas'],
+  },
+  {
+    name: 'readings',
+    visitScreens: visitReadings,
+    routes: [
+      '/horoscope',
+      '/guidance',
+      '/guidance/[topic]',
+      '/practice/[id]',
+      '/learn',
+      '/learn/[id]',
+      '/glossary',
+      '/interpretation/[id]',
+    ],
+  },
+  { name: 'chat', visitScreens: visitChat, routes: ['/chat', '/saved'] },
+  {
+    name: 'settings',
+    visitScreens: visitSettings,
+    routes: ['/settings', '/privacy', '/about', '/account', '/profiles'],
+  },
+];

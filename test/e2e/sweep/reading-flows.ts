@@ -1,0 +1,62 @@
+import { submitMessage } from '../support/chat';
+import { openDrawerTile, openTab } from '../support/navigation';
+import { checkSheet, getButton, seedRecords } from './flow-steps';
+
+export async function visitReadings(page, checkScreen) {
+  await seedRecords(page);
+  await openTab(page, 'Horoscope');
+  await getButton(page, /^Why this reading/).click();
+  await checkScreen('Horoscope');
+  await checkSheet(page, checkScreen, /change sign/);
+
+  await openDrawerTile(page, 'Guidance');
+  await checkScreen('Guidance');
+  for (const name of ['Career', 'Paced breathing', 'Gratitude', 'Mantra']) {
+    await page.getByRole('button', { name }).click();
+    await checkScreen(name);
+    await getButton(page, 'Back').click();
+  }
+
+  await openTab(page, 'Learn');
+  await checkScreen('Learn');
+  await getButton(page, /Western/).click();
+  await checkScreen('Article with a figure');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Glossary').click();
+  await page.getByRole('textbox', { name: 'Search the glossary' }).fill('mars');
+  await checkScreen('Glossary');
+  await getButton(page, /^Mars/).click();
+  await checkScreen('Article with facts');
+  await checkSheet(page, checkScreen, /^Moolatrikona/);
+
+  await page.goto('/interpretation/sun-in-aries');
+  await checkScreen('Interpretation');
+}
+
+export async function visitChat(page, checkScreen) {
+  await seedRecords(page);
+  await openDrawerTile(page, 'Saved');
+  await checkScreen('Saved');
+  await openTab(page, 'Chat');
+  await checkScreen('Chat');
+  await checkSheet(page, checkScreen, 'Attach chart');
+
+  await submitMessage(page, 'Tell me about the Moon');
+  await getButton(page, 'Send').waitFor();
+  await checkScreen('Review sheet');
+  await getButton(page, 'Send').click();
+  await checkSheet(page, checkScreen, 'Report');
+  await submitMessage(page, '[stream-error] And the Sun?');
+  await getButton(page, 'Retry').waitFor();
+  await checkScreen('Conversation with a failed message');
+
+  await getButton(page, 'Conversation history').click();
+  await checkScreen('History sheet');
+  await checkSheet(page, checkScreen, /^Rename/);
+  await checkSheet(page, checkScreen, /^Delete/);
+  await getButton(page, 'Close').click();
+
+  await page.context().setOffline(true);
+  await page.getByText('AI chat is unavailable').waitFor();
+  await checkScreen('Chat offline');
+}
