@@ -6,7 +6,7 @@ import { RuleNote } from '@/components/classical/RuleNote';
 import { GlossaryTerm } from '@/components/glossary/GlossaryTerm';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
-import { ROW_CLASSES, RowContent } from '@/components/ui/RowContent';
+import { ROW_CLASSES } from '@/components/ui/RowContent';
 import { Text } from '@/components/ui/Text';
 import {
   KOOTA_MAX_POINTS,

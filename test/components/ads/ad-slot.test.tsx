@@ -20,6 +20,12 @@ async function renderSponsorSlot(getSponsors) {
   return backend;
 }
 
+test.each(['/horoscope', '/learn'])('%s shows the injected slot', async (url) => {
+  await renderApp(url, { services: { AdSlot: PlaceholderAdSlot } });
+
+  expect(await screen.findByText('Ad placeholder')).toBeVisible();
+});
+
 test('a sponsor banner is marked "Ad" and opens its link unchanged', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await renderSponsorSlot(async () => sponsors);
