@@ -7,9 +7,9 @@ import {
   mutationSchema,
   type Mutation,
   type MutationResult,
+  type RecordKind,
   type ServerRecord,
   type SyncCollection,
-  type SyncKind,
 } from './sync';
 import type { SyncPosition } from './sync-cursor';
 import { decideMutation, type StoredRecord } from './sync-decision';
@@ -24,7 +24,7 @@ export interface AccountState extends SyncPosition {
 type InvalidResult = Extract<MutationResult, { status: 'invalid' }>;
 type ParsedMutation = Mutation | InvalidResult;
 
-export function getRecordKey({ kind, id }: { kind: SyncKind; id: string }): string {
+export function getRecordKey({ kind, id }: { kind: RecordKind; id: string }): string {
   return `${kind}/${id}`;
 }
 
@@ -86,6 +86,8 @@ function applyMutation(account: AccountState, mutation: Mutation): MutationResul
 
   if (!previous) {
     if (account.recordCount >= MAX_RECORDS_PER_ACCOUNT) {
+      // A full account can never receive this record, so its deletion needs no tombstone.
+      if (mutation.content === null) return { status: 'applied', revision: 0, latest: null };
       const message = `An account holds at most ${MAX_RECORDS_PER_ACCOUNT} records`;
       return { status: 'invalid', reason: 'record_limit', message };
     }

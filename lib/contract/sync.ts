@@ -7,9 +7,9 @@ import { versionVectorSchema } from './version-vector';
 export const SYNC_COLLECTIONS = ['profiles', 'conversations', 'saved'] as const;
 export type SyncCollection = (typeof SYNC_COLLECTIONS)[number];
 
-export type SyncKind = 'profile' | 'conversation' | 'message' | 'saved';
+export type RecordKind = 'profile' | 'conversation' | 'message' | 'saved';
 
-export const COLLECTION_BY_KIND: Record<SyncKind, SyncCollection> = {
+export const COLLECTION_BY_KIND: Record<RecordKind, SyncCollection> = {
   profile: 'profiles',
   conversation: 'conversations',
   message: 'conversations',

@@ -8,8 +8,8 @@ import {
   savedItemSchema,
   type Message,
 } from '@/lib/contract/records';
+import type { RecordKind } from '@/lib/contract/sync';
 import type { RecordContent } from '@/lib/storage/records';
-import type { RecordKind } from '@/lib/storage/schema';
 
 import type { ExportedSettings } from './exported-settings';
 

@@ -1,4 +1,5 @@
 import type { Message } from '@/lib/contract/records';
+import type { RecordKind } from '@/lib/contract/sync';
 import type { Database } from '@/lib/storage/local-store';
 import {
   insertRecords,
@@ -6,7 +7,7 @@ import {
   RECORD_TABLES,
   type RecordContent,
 } from '@/lib/storage/records';
-import { conversations, type RecordKind } from '@/lib/storage/schema';
+import { conversations } from '@/lib/storage/schema';
 
 import type { RecordLists } from './export-format';
 import type { DeviceSnapshot } from './plan-import';

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import type { RecordKind } from '@/lib/contract/sync';
 import { i18n } from '@/lib/i18n/i18n';
 import type { PickedFile } from '@/lib/services/device';
 import type { RecordContent } from '@/lib/storage/records';
-import type { RecordKind } from '@/lib/storage/schema';
 
 import {
   EXPORT_FORMAT_NAME,

@@ -1,7 +1,7 @@
 import { MAX_LABEL_LENGTH, type SavedItem } from '@/lib/contract/records';
+import type { RecordKind } from '@/lib/contract/sync';
 import { replacePathIds } from '@/lib/storage/path-ids';
 import type { RecordContent } from '@/lib/storage/records';
-import type { RecordKind } from '@/lib/storage/schema';
 
 import {
   createMessageKeyGetter,

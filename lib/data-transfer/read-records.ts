@@ -1,5 +1,6 @@
 import { and, gt, sql } from 'drizzle-orm';
 
+import type { RecordKind } from '@/lib/contract/sync';
 import { reconcileBirthTime } from '@/lib/profiles/birth-time';
 import type { Database } from '@/lib/storage/local-store';
 import {
@@ -9,7 +10,6 @@ import {
   type RecordRow,
   type RecordTable,
 } from '@/lib/storage/records';
-import type { RecordKind } from '@/lib/storage/schema';
 
 import { isMessageSettled, type RecordLists } from './export-format';
 import { createProgressCounter, type ProgressListener } from './progress';

@@ -1,9 +1,9 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
 
 import { describeRecordCounts } from '@/lib/account/account-text';
+import type { RecordKind } from '@/lib/contract/sync';
 import type { Database } from '@/lib/storage/local-store';
 import { filterVisible, RECORD_KINDS, RECORD_TABLES } from '@/lib/storage/records';
-import type { RecordKind } from '@/lib/storage/schema';
 
 export interface UnsyncedCounts extends Record<RecordKind, number> {
   /** How many of the counted records belong to another account, and so are not in an export. */

@@ -1,16 +1,10 @@
 import { and, eq, isNotNull, isNull, or, sql, type Column, type SQL } from 'drizzle-orm';
 
 import type { BirthProfile, Conversation, Message, SavedItem } from '@/lib/contract/records';
+import type { RecordKind } from '@/lib/contract/sync';
 
 import type { Database } from './local-store';
-import {
-  conversations,
-  messages,
-  profiles,
-  savedItems,
-  tombstones,
-  type RecordKind,
-} from './schema';
+import { conversations, messages, profiles, savedItems, tombstones } from './schema';
 
 export const RECORD_TABLES = {
   profile: profiles,

@@ -1,10 +1,8 @@
 import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { BirthProfile, Message, SavedItem } from '@/lib/contract/records';
-import type { SyncCollection, SyncKind } from '@/lib/contract/sync';
+import type { RecordKind, SyncCollection } from '@/lib/contract/sync';
 import type { VersionVector } from '@/lib/contract/version-vector';
-
-export type RecordKind = SyncKind;
 
 const syncColumns = {
   /** The uid of the owning account, or null for a guest record. */

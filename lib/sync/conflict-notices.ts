@@ -1,8 +1,9 @@
 import { desc, eq } from 'drizzle-orm';
 
+import type { RecordKind } from '@/lib/contract/sync';
 import type { Database } from '@/lib/storage/local-store';
 import type { RecordContent } from '@/lib/storage/records';
-import { syncConflicts, type RecordKind } from '@/lib/storage/schema';
+import { syncConflicts } from '@/lib/storage/schema';
 
 import type { AccountScope } from './sync-context';
 

@@ -1,8 +1,9 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 
+import type { RecordKind } from '@/lib/contract/sync';
 import { listPathIds, replacePathIds } from '@/lib/storage/path-ids';
 import type { RecordContent } from '@/lib/storage/records';
-import { idAliases, type RecordKind } from '@/lib/storage/schema';
+import { idAliases } from '@/lib/storage/schema';
 
 import type { AccountScope } from './sync-context';
 

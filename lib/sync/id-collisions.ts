@@ -1,9 +1,9 @@
 import { and, eq, inArray, ne, notExists, sql } from 'drizzle-orm';
 
-import type { ServerRecord } from '@/lib/contract/sync';
+import type { RecordKind, ServerRecord } from '@/lib/contract/sync';
 import type { Database } from '@/lib/storage/local-store';
 import { RECORD_TABLES } from '@/lib/storage/records';
-import { conversations, messages, type RecordKind } from '@/lib/storage/schema';
+import { conversations, messages } from '@/lib/storage/schema';
 
 import { createAliases, replaceIds, type IdMap } from './id-aliases';
 import type { AccountScope } from './sync-context';

@@ -1,8 +1,9 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 
+import type { RecordKind } from '@/lib/contract/sync';
 import type { Database } from '@/lib/storage/local-store';
 import { RECORD_KINDS, RECORD_TABLES } from '@/lib/storage/records';
-import { tombstones, type RecordKind } from '@/lib/storage/schema';
+import { tombstones } from '@/lib/storage/schema';
 
 import { filterSendableRecords } from './select-mutations';
 

@@ -2,6 +2,7 @@ import { and, eq, getTableColumns, inArray, isNull, ne, sql } from 'drizzle-orm'
 import { alias, type SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { User } from '@/lib/contract/auth';
+import type { RecordKind } from '@/lib/contract/sync';
 import type { Database } from '@/lib/storage/local-store';
 import { NEW_MUTATION_ID, RECORD_KINDS, RECORD_TABLES } from '@/lib/storage/records';
 import {
@@ -11,7 +12,6 @@ import {
   syncCursors,
   tombstones,
   unconfirmedMutations,
-  type RecordKind,
 } from '@/lib/storage/schema';
 
 import { reassignChildren } from './id-collisions';

@@ -1,7 +1,7 @@
 import type { BirthProfile } from '@/lib/contract/records';
-import type { Mutation, ServerRecord } from '@/lib/contract/sync';
+import type { Mutation, RecordKind, ServerRecord } from '@/lib/contract/sync';
 import { getRecordContent, RECORD_TABLES } from '@/lib/storage/records';
-import { profiles, tombstones, type RecordKind } from '@/lib/storage/schema';
+import { profiles, tombstones } from '@/lib/storage/schema';
 
 import { addConflictCopy } from './conflict-copy';
 import { addConflictNotice } from './conflict-notices';

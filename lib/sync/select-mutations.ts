@@ -1,9 +1,9 @@
 import { and, eq, gt, inArray, type SQL } from 'drizzle-orm';
 
 import { MAX_BATCH_SIZE } from '@/lib/contract/limits';
-import type { Mutation } from '@/lib/contract/sync';
+import type { Mutation, RecordKind } from '@/lib/contract/sync';
 import { getRecordContent, RECORD_TABLES, type RecordRow } from '@/lib/storage/records';
-import { messages, tombstones, type RecordKind } from '@/lib/storage/schema';
+import { messages, tombstones } from '@/lib/storage/schema';
 
 import type { AccountScope } from './sync-context';
 

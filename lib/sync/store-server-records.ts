@@ -2,7 +2,7 @@ import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import isEqual from 'fast-deep-equal';
 
-import type { ServerRecord } from '@/lib/contract/sync';
+import type { RecordKind, ServerRecord } from '@/lib/contract/sync';
 import {
   getRecordContent,
   NEW_MUTATION_ID,
@@ -11,7 +11,7 @@ import {
   type RecordRow,
   type RecordTable,
 } from '@/lib/storage/records';
-import { tombstones, type RecordKind } from '@/lib/storage/schema';
+import { tombstones } from '@/lib/storage/schema';
 
 import { convertToLocalIds } from './id-aliases';
 import { resolveIdCollisions } from './id-collisions';

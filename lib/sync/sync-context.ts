@@ -1,9 +1,10 @@
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 
+import type { RecordKind } from '@/lib/contract/sync';
 import type { Backend } from '@/lib/services/backend';
 import type { Database } from '@/lib/storage/local-store';
 import { RECORD_TABLES } from '@/lib/storage/records';
-import { tombstones, type RecordKind } from '@/lib/storage/schema';
+import { tombstones } from '@/lib/storage/schema';
 
 /** One account's view of an open transaction. */
 export interface AccountScope {

@@ -86,23 +86,52 @@ describe('mail', () => {
   });
 });
 
-test('a database outage in mid-request gives 503, and the same token works after it', async () => {
-  const proxy = await startDatabaseProxy(server.environment.DATABASE_URL);
-  cleanups.push(proxy.stop);
-  const instance = await startInstance({ DATABASE_URL: proxy.url });
-  const lock = await lockAccount(server.pool, account.user.uid);
-  const interruptedPush = pushProfile(instance);
-  await lock.waitForBlockedQuery();
+describe('a database outage', () => {
+  let proxy;
+  let instance;
 
-  await proxy.stop();
-  lock.release();
-  expect(await interruptedPush).toMatchObject({ status: 503, body: { code: 'unavailable' } });
-  for (const route of ['GET /account', 'GET /health', 'GET /places?q=Delhi']) {
-    expect((await callApi(instance, route, { token: account.token })).status).toBe(503);
+  beforeAll(async () => {
+    proxy = await startDatabaseProxy(server.environment.DATABASE_URL);
+    instance = await startServerProcess({ ...server.environment, DATABASE_URL: proxy.url });
+  });
+  afterAll(async () => {
+    await instance?.close();
+    await proxy?.stop();
+  });
+
+  async function startOutage() {
+    await proxy.stop();
+    cleanups.push(proxy.resume);
   }
 
-  await proxy.resume();
-  expect((await pushProfile(instance)).status).toBe(200);
+  test('gives 503 to a request in flight', async () => {
+    const lock = await lockAccount(server.pool, account.user.uid);
+    const push = pushProfile(instance);
+    await lock.waitForBlockedQuery();
+
+    await startOutage();
+    lock.release();
+
+    expect(await push).toMatchObject({ status: 503, body: { code: 'unavailable' } });
+  });
+
+  test.each(['GET /account', 'GET /health', 'GET /places?q=Delhi'])(
+    'gives 503 to %s',
+    async (route) => {
+      await startOutage();
+
+      expect((await callApi(instance, route, { token: account.token })).status).toBe(503);
+    },
+  );
+
+  test('leaves the token valid and needs no restart', async () => {
+    await proxy.stop();
+    await pushProfile(instance);
+
+    await proxy.resume();
+
+    expect((await pushProfile(instance)).status).toBe(200);
+  });
 });
 
 test('SIGTERM lets a request in flight finish', async () => {

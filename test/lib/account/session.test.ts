@@ -46,12 +46,18 @@ function suspendNextPull() {
   });
 }
 
-test('a 401 signs out of the cloud and keeps local records', async () => {
+test('a 401 ends the session', async () => {
   device.backend.setFault('unauthorized');
   await expect(waitForSync()).rejects.toThrow();
 
   expect(useSession.getState()).toMatchObject({ user: null, expiredEmail: session.user.email });
   expect(await device.tokenStorage.getToken()).toBeNull();
+});
+
+test('a 401 keeps local records', async () => {
+  device.backend.setFault('unauthorized');
+  await expect(waitForSync()).rejects.toThrow();
+
   expect(await device.selectRows(profiles)).toMatchObject([{ ownerId: session.user.uid }]);
 });
 

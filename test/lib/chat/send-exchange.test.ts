@@ -180,14 +180,28 @@ describe('interruptions', () => {
     expect(await describeMessages()).toEqual([]);
   });
 
-  test('resetChat aborts the reply and clears the chat state', async () => {
+  test('resetChat aborts the reply', async () => {
     const { stream } = await startExchange();
-    setDraft('Next question');
 
     await resetChat();
 
     expect(stream.signal.aborted).toBe(true);
+  });
+
+  test('resetChat clears the draft and the open conversation', async () => {
+    await completeExchange();
+    setDraft('Next question');
+
+    await resetChat();
+
     expect(useChat.getState()).toMatchObject({ draft: '', conversationId: null });
+  });
+
+  test('the first request after resetChat needs a review', async () => {
+    await completeExchange();
+
+    await resetChat();
+
     expect(isReviewRequired(request)).toBe(true);
   });
 });

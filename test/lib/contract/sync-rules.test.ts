@@ -1,3 +1,4 @@
+import { MAX_RECORDS_PER_ACCOUNT } from '@/lib/contract/limits';
 import { applyMutations, parseMutation } from '@/lib/contract/sync-rules';
 import { buildDeletion, buildEdit } from '@/test/support/mutations';
 import { buildConversation, buildMessage, buildProfile } from '@/test/support/records';
@@ -180,4 +181,9 @@ test.each([
     status: 'invalid',
     reason: 'malformed',
   });
+});
+
+test('a full account accepts the deletion of a record that it never stored', () => {
+  account.recordCount = MAX_RECORDS_PER_ACCOUNT;
+  expect(pushMutation(buildDeletion(buildMessage(), { kind: 'message' })).status).toBe('applied');
 });
