@@ -2,9 +2,9 @@ import { fetch } from 'expo/fetch';
 
 import type { ChatRequest, ReplyResult, ReplyStreamOptions } from '@/lib/contract/chat';
 import type { ErrorCode, ErrorReply } from '@/lib/contract/errors';
-import { readEventStream } from '@/lib/contract/read-event-stream';
 import { ChatError, type ChatFailureReason, type ChatService } from '@/lib/services/chat';
 
+import { readEventStream } from './read-event-stream';
 import { sendRequest } from './send-request';
 
 const FAILURE_REASONS: Partial<Record<ErrorCode, ChatFailureReason>> = {

@@ -1,7 +1,10 @@
+import http, { type IncomingMessage, type RequestOptions } from 'node:http';
+import https from 'node:https';
+
 import { z } from 'zod';
 
 import type { ReplyResult } from '@/lib/contract/chat';
-import { readEventStream } from '@/lib/contract/read-event-stream';
+import { createEventDecoder } from '@/lib/contract/event-decoder';
 
 import type { ChatConfig } from './chat-config';
 import { ProviderError, type ChatProvider } from './chat-provider';
@@ -42,14 +45,43 @@ function handleChunk(data: string, onText: (text: string) => void): ReplyResult 
   return finishReason ? { truncated: finishReason === 'length' } : null;
 }
 
-function getEventStream({ ok, status, headers, body }: Response): ReadableStream<Uint8Array> {
-  if (!ok) {
-    throw new ProviderError(status === 429 ? 'provider_busy' : 'provider_error', `HTTP ${status}`);
+/**
+ * Follows no redirect, which would send the user's text to a host that is not configured. An open
+ * stream needs about twice as much memory with `fetch`.
+ */
+function postRequest(url: URL, options: RequestOptions, body: string): Promise<IncomingMessage> {
+  const client = url.protocol === 'https:' ? https : http;
+  return new Promise((resolve, reject) => {
+    client
+      .request(url, { ...options, method: 'POST' }, resolve)
+      .on('error', reject)
+      .end(body);
+  });
+}
+
+function assertEventStream({ statusCode, headers }: IncomingMessage): void {
+  if (statusCode !== 200) {
+    const reason = statusCode === 429 ? 'provider_busy' : 'provider_error';
+    throw new ProviderError(reason, `HTTP ${statusCode}`);
   }
-  if (!body || !headers.get('content-type')?.includes('text/event-stream')) {
+  if (!headers['content-type']?.includes('text/event-stream')) {
     throw new ProviderError('provider_error', 'Content-Type is not text/event-stream');
   }
-  return body;
+}
+
+async function readReply(
+  response: IncomingMessage,
+  onText: (text: string) => void,
+): Promise<ReplyResult> {
+  assertEventStream(response);
+  const decodeEvents = createEventDecoder();
+  for await (const chunk of response) {
+    for (const { data } of decodeEvents(chunk)) {
+      const result = handleChunk(data, onText);
+      if (result) return result;
+    }
+  }
+  throw new ProviderError('provider_error', 'Stream ended before finish_reason');
 }
 
 /** A client for the chat-completions protocol, or null when no provider is configured. */
@@ -62,6 +94,7 @@ export function createConfiguredProvider(config: ChatConfig): ChatProvider | nul
   const headers: Record<string, string> = {
     accept: 'text/event-stream',
     'content-type': 'application/json',
+    'user-agent': 'Taravali',
   };
   if (config.AI_API_KEY) headers.authorization = `Bearer ${config.AI_API_KEY}`;
 
@@ -75,20 +108,12 @@ export function createConfiguredProvider(config: ChatConfig): ChatProvider | nul
         stream: true,
         [config.AI_MAX_TOKENS_FIELD]: config.AI_MAX_OUTPUT_TOKENS,
       });
-      // A redirect would send the user's text to a host that the operator did not configure.
-      // With `redirect: 'error'`, Node 20 ignores `signal` after a garbage collection.
-      const response = await fetch(url, {
-        method: 'POST',
-        headers,
-        body,
-        signal,
-        redirect: 'manual',
-      });
-      const result = await readEventStream(getEventStream(response), (event) =>
-        handleChunk(event.data, onText),
-      );
-      if (!result) throw new ProviderError('provider_error', 'Stream ended before finish_reason');
-      return result;
+      const response = await postRequest(url, { headers, signal }, body);
+      try {
+        return await readReply(response, onText);
+      } finally {
+        response.destroy();
+      }
     },
   };
 }

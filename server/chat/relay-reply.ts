@@ -18,8 +18,8 @@ interface RelayOptions {
 /** The messages of other errors can quote the provider's response, so only a code is kept. */
 function describeFailure(error: unknown): { reason: ReplyErrorReason; detail: string } {
   if (error instanceof ProviderError) return { reason: error.reason, detail: error.message };
-  const { name, cause } = error as { name: string; cause?: { code?: string } };
-  return { reason: 'provider_error', detail: cause?.code ?? name };
+  const { name, code } = error as NodeJS.ErrnoException;
+  return { reason: 'provider_error', detail: code ?? name };
 }
 
 /** Sends the provider's reply as chat events. It never rejects and never retries. */

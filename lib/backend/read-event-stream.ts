@@ -1,6 +1,6 @@
-import { createParser, type EventSourceMessage } from 'eventsource-parser';
+import type { EventSourceMessage } from 'eventsource-parser';
 
-const MAX_EVENT_LENGTH = 1_000_000;
+import { createEventDecoder } from '@/lib/contract/event-decoder';
 
 /**
  * Passes each server-sent event to `handleEvent` until it returns a result or throws, then closes
@@ -10,20 +10,11 @@ export async function readEventStream<Result>(
   body: ReadableStream<Uint8Array>,
   handleEvent: (event: EventSourceMessage) => Result | null,
 ): Promise<Result | null> {
-  const events: EventSourceMessage[] = [];
-  const parser = createParser({
-    maxBufferSize: MAX_EVENT_LENGTH,
-    onEvent: (event) => events.push(event),
-    onError: (error) => {
-      if (error.type === 'max-buffer-size-exceeded') throw error;
-    },
-  });
-  const decoder = new TextDecoder();
+  const decodeEvents = createEventDecoder();
   const reader = body.getReader();
   try {
     for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
-      parser.feed(decoder.decode(chunk.value, { stream: true }));
-      for (const event of events.splice(0)) {
+      for (const event of decodeEvents(chunk.value)) {
         const result = handleEvent(event);
         if (result !== null) return result;
       }
