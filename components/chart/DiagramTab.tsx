@@ -14,6 +14,7 @@ import { ChartSummary } from './ChartSummary';
 import { ExplorerLink } from './ExplorerLink';
 import { HouseFactsSheet } from './facts/HouseFactsSheet';
 import { PointFactsSheet } from './facts/PointFactsSheet';
+import { MethodCaption } from './MethodCaption';
 
 type SheetSubject = { house: number } | { body: Body };
 
@@ -51,6 +52,7 @@ export function DiagramTab({ profileChart }: { profileChart: ProfileChart }): Re
           <>
             <ExplorerLink window={profileChart.window} />
             <ChartSummary profileChart={profileChart} />
+            <MethodCaption options={profileChart.window.options} />
             <GlossaryLinks
               terms={[`${chartStyle}-indian`, 'house', 'retrograde', 'aspect', 'sidereal']}
             />

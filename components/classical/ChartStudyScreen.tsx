@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { ActiveChartContent } from '@/components/chart/ActiveChartContent';
+import { MethodCaption } from '@/components/chart/MethodCaption';
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
@@ -25,7 +26,14 @@ export function ChartStudyScreen({ title, rule, terms, width, children }: Props)
   return (
     <Screen width={width}>
       <ScreenTitle title={title} subtitle={profile?.name} />
-      <ActiveChartContent>{children}</ActiveChartContent>
+      <ActiveChartContent>
+        {(profileChart) => (
+          <>
+            {children(profileChart)}
+            <MethodCaption options={profileChart.window.options} />
+          </>
+        )}
+      </ActiveChartContent>
       {profile && <RuleNote rule={rule} />}
       <GlossaryLinks terms={terms} />
     </Screen>

@@ -16,7 +16,7 @@ interface EntryProps {
 function MarkEntry({ mark, markClassName, meaning }: EntryProps): ReactElement {
   return (
     <View accessible className="max-w-full flex-row items-baseline gap-1">
-      <Text variant="caption" className={mergeClasses('font-strong', markClassName)}>
+      <Text variant="caption" className={mergeClasses('shrink-0 font-strong', markClassName)}>
         {mark}
       </Text>
       <Text variant="caption" className="shrink">

@@ -4,8 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { AdPlacement } from '@/components/ads/AdPlacement';
 import { UnknownRouteScreen } from '@/components/errors/UnknownRouteScreen';
+import { openRoute } from '@/components/navigation/open-route';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
+import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Text } from '@/components/ui/Text';
 import { useActiveChart } from '@/lib/chart/use-profile-chart';
 import { horoscopeParamsSchema } from '@/lib/horoscope/horoscope-params';
@@ -13,10 +16,23 @@ import { horoscopeParamsSchema } from '@/lib/horoscope/horoscope-params';
 import { SignHoroscope } from './SignHoroscope';
 
 export function HoroscopeScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'horoscope']);
   const { data: params } = horoscopeParamsSchema.safeParse(useLocalSearchParams());
   const activeChart = useActiveChart();
-  if (!params) return <UnknownRouteScreen />;
+  if (!params) {
+    return (
+      <Screen>
+        <ScreenTitle title={t('navigation.horoscope')} />
+        <EmptyState
+          icon="compass-outline"
+          title={t('errors.notFoundTitle')}
+          message={t('errors.notFoundMessage')}
+          action={{ label: t('horoscope:backToToday'), onPress: () => openRoute('/horoscope') }}
+        />
+      </Screen>
+    );
+  }
+
   return (
     <Screen width="page">
       <QueryContent query={activeChart} skeletonHeight={480}>

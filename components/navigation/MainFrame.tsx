@@ -23,7 +23,8 @@ export function MainFrame(): ReactElement {
       <View role="main" className="flex-1">
         <TabBarHeightContext value={tabBarHeight}>
           <Tabs
-            backBehavior="history"
+            // A browser's Back retraces every step; Android's visits each screen once.
+            backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
             tabBar={() => null}
             screenOptions={{ headerShown: false, freezeOnBlur: true }}
           />

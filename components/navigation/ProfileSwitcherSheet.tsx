@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { FirstProfilePrompt } from '@/components/profiles/FirstProfilePrompt';
 import { ProfileRadioList } from '@/components/profiles/ProfileRadioList';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
@@ -18,6 +19,14 @@ export function ProfileSwitcherSheet({ onClose }: { onClose: () => void }): Reac
   function closeAndOpenRoute(href: Href): void {
     onClose();
     openRoute(href);
+  }
+
+  if (activeProfile === null) {
+    return (
+      <Sheet title={t('profileSwitcher.open')} onClose={onClose}>
+        <FirstProfilePrompt />
+      </Sheet>
+    );
   }
 
   const actions = (

@@ -10,6 +10,7 @@ import { Keyboard, Modal, Platform, View } from 'react-native';
 
 import { ThemeScope } from './ThemeScope';
 import { CloseModalLayersContext, useCloseModalLayers } from './use-close-modal-layers';
+import { useRouteChange } from './use-route-change';
 
 /** Lets a nested layer report that it covers the enclosing one. */
 const SetIsCoveredContext = createContext<((isCovered: boolean) => void) | null>(null);
@@ -47,6 +48,11 @@ export function ModalLayer({ label, onClose, children }: Props): ReactElement {
     if (Keyboard.isVisible()) Keyboard.dismiss();
     else onClose();
   }
+
+  // A link, a notification or the browser's Back can change the screen under an open layer.
+  useRouteChange(() => {
+    if (!isCovered) closeAllLayers();
+  });
 
   return (
     <Modal

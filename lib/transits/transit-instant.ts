@@ -1,6 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 
 import type { CalculationOptions } from '@/lib/astrology';
+import { describeMethod } from '@/lib/chart/describe-method';
 import { i18n } from '@/lib/i18n/i18n';
 import { formatUtcOffset } from '@/lib/places/format-place';
 import { convertToInstant } from '@/lib/zones/local-time';
@@ -21,12 +22,5 @@ export function describeTransitBasis(date: string, options: CalculationOptions):
     time: TRANSIT_TIME,
     offset: formatUtcOffset(offsetSeconds),
     method: describeMethod(options),
-  });
-}
-
-export function describeMethod({ ayanamsa, node }: CalculationOptions): string {
-  return i18n.t('transits:method', {
-    ayanamsa: i18n.t(`chart:ayanamsas.${ayanamsa}`),
-    node: i18n.t(`chart:nodes.${node}`),
   });
 }

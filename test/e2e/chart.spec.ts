@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { openDrawerTile } from './support/navigation';
+import { openDrawerTile, openTab } from './support/navigation';
 import { createProfile, getSaveButton } from './support/profiles';
 
 const POINT_NAMES = [
@@ -93,4 +93,21 @@ test('a mahadasha opens into its antardashas by keyboard', async ({ page }) => {
   await getSectionTab(page, 'Dasha').click();
   await page.getByRole('button', { name: 'Jupiter mahadasha' }).press('Enter');
   await expect(page.getByText(/\w antardasha$/)).toHaveCount(9);
+});
+
+test('the diagram and the dashas follow the ayanamsa and node settings', async ({ page }) => {
+  await createProfile(page);
+  await openDrawerTile(page, 'Settings');
+  for (const name of ['Raman', 'True node']) await page.getByRole('radio', { name }).click();
+
+  await openTab(page, 'Chart');
+
+  // Raman's ayanamsa is about 1°27′ less than Lahiri's, which takes the Sun past Taurus 29°57′.
+  await expect(page.getByRole('button', { name: /^1st house, Gemini.*Sun/ })).toBeVisible();
+  for (const name of ['Diagram', 'Dasha']) {
+    await getSectionTab(page, name).click();
+    await expect(page.getByText('Ayanamsa and node: Raman · True node')).toBeVisible();
+  }
+  // The Moon moves 1°27′ further through Shatabhisha, which takes two years from Rahu's six.
+  await expect(page.getByText(/^Rahu, 4\syears/)).toBeVisible();
 });

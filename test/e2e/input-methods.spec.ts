@@ -34,7 +34,7 @@ test.describe('keyboard', () => {
 
   test('a sheet takes the focus itself, and Tab reaches Close', async ({ page }) => {
     await getButton(page, 'Switch profile').click();
-    await expect(page.getByRole('dialog').locator(':focus')).toContainText('Switch profile');
+    await expect(page.getByRole('dialog').locator(':focus')).toContainText('No birth profile yet');
 
     await page.keyboard.press('Tab');
 

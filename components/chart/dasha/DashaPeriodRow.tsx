@@ -4,6 +4,8 @@ import { Pressable, View } from 'react-native';
 import { BodyGlyph } from '@/components/glyphs/BodyGlyph';
 import { GlyphTile } from '@/components/glyphs/GlyphTile';
 import { Icon } from '@/components/ui/Icon';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
+import { mergeClasses } from '@/lib/theme/merge-classes';
 
 import { DashaPeriodLabel, type DashaPeriodProps } from './DashaPeriodLabel';
 
@@ -11,6 +13,7 @@ const PERIOD_ROW_CLASSES = 'min-h-target flex-row items-center gap-3 px-3 py-2';
 
 /** A period that opens into the periods of the next level, where there is one. */
 export function DashaPeriodRow(props: DashaPeriodProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const { period, depth } = props;
   const [isExpanded, setIsExpanded] = useState(false);
   if (period.periods.length === 0) {
@@ -41,7 +44,9 @@ export function DashaPeriodRow(props: DashaPeriodProps): ReactElement {
         />
       </Pressable>
       {isExpanded && (
-        <View className="mb-2 ml-6 border-l-2 border-border">
+        <View
+          className={mergeClasses('mb-2 border-l-2 border-border', isLargeText ? 'ml-3' : 'ml-6')}
+        >
           {period.periods.map((child) => (
             <DashaPeriodRow key={child.lord} {...props} period={child} depth={depth + 1} />
           ))}

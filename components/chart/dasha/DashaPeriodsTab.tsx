@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MethodCaption } from '@/components/chart/MethodCaption';
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
@@ -51,6 +52,7 @@ export function DashaPeriodsTab({ profileChart }: { profileChart: ProfileChart }
           </RowGroup>
         }
       />
+      <MethodCaption options={profileChart.window.options} />
       <GlossaryLinks terms={['dasha', 'vimshottari', 'dasha-balance', 'dasha-year']} />
     </>
   );

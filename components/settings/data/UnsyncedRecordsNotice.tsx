@@ -8,10 +8,18 @@ import { summarizeRecordCounts, type UnsyncedCounts } from '@/lib/local-data/rec
 export function UnsyncedRecordsNotice({ counts }: { counts: UnsyncedCounts }): ReactElement {
   const { t } = useTranslation('data');
   const { count, text } = summarizeRecordCounts((kind) => counts[kind]);
-  if (count === 0) return <Notice message={t('deletion.noneUnsynced')} />;
+  if (count === 0 && counts.unverified === 0)
+    return <Notice message={t('deletion.noneUnsynced')} />;
   return (
-    <Notice tone="warning" message={t('deletion.unsynced', { count, records: text })}>
-      {counts.hidden > 0 && <Text>{t('deletion.hidden', { count: counts.hidden })}</Text>}
-    </Notice>
+    <>
+      {count > 0 && (
+        <Notice tone="warning" message={t('deletion.unsynced', { count, records: text })}>
+          {counts.hidden > 0 && <Text>{t('deletion.hidden', { count: counts.hidden })}</Text>}
+        </Notice>
+      )}
+      {counts.unverified > 0 && (
+        <Notice tone="warning" message={t('deletion.unverified', { count: counts.unverified })} />
+      )}
+    </>
   );
 }

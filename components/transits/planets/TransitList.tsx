@@ -17,7 +17,7 @@ const ListHeading = memo(function ListHeading({ hasNotes }: { hasNotes: boolean 
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-2">
       <Text variant="eyebrow" role="heading" aria-level={2}>
-        {t('planets.listTitle')}
+        {t(hasNotes ? 'planets.listTitle' : 'planets.listTitleWithoutNotes')}
       </Text>
       {hasNotes && <SourceBadge source="editorial" />}
     </View>

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
+import { describeMethod } from '@/lib/chart/describe-method';
 import type { ProfileChart } from '@/lib/chart/types';
 import { useCalculationOptions } from '@/lib/settings/settings-store';
-import { describeMethod } from '@/lib/transits/transit-instant';
 import { getUpcomingRange } from '@/lib/transits/upcoming-events';
 
 import { EventMonths } from './EventMonths';
