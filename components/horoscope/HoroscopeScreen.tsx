@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AdPlacement } from '@/components/ads/AdPlacement';
-import { UnknownRouteScreen } from '@/components/errors/UnknownRouteScreen';
 import { openRoute } from '@/components/navigation/open-route';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryContent } from '@/components/ui/QueryContent';
