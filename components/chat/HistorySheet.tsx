@@ -8,6 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { openConversation } from '@/lib/chat/chat-store';
 import { useConversations } from '@/lib/chat/use-conversations';
 import type { Conversation } from '@/lib/contract/records';
+import { loadNextPage } from '@/lib/query/use-local-pages';
 
 import { DeleteConversationSheet } from './DeleteConversationSheet';
 import { HistoryRow } from './HistoryRow';
@@ -29,6 +30,8 @@ export function HistorySheet({ onClose }: { onClose: () => void }): ReactElement
       <FlatList
         contentContainerClassName="gap-2 p-4"
         data={conversations.data}
+        windowSize={5}
+        onEndReached={() => loadNextPage(conversations)}
         renderItem={({ item }) => (
           <HistoryRow
             conversation={item}

@@ -10,6 +10,7 @@ import { useScreenContentStyle } from '@/components/ui/use-screen-content-style'
 import type { BirthProfile } from '@/lib/contract/records';
 import { findNextProfileId } from '@/lib/profiles/next-profile';
 import { useActiveProfile, useBirthProfiles } from '@/lib/profiles/use-birth-profiles';
+import { loadNextPage } from '@/lib/query/use-local-pages';
 import { updateSettings } from '@/lib/settings/settings-store';
 
 import { DeleteProfileSheet } from './DeleteProfileSheet';
@@ -36,7 +37,8 @@ export function ProfileListScreen(): ReactElement {
         contentContainerStyle={useScreenContentStyle()}
         data={profiles}
         initialNumToRender={6}
-        windowSize={7}
+        windowSize={5}
+        onEndReached={() => loadNextPage(profilesQuery)}
         renderItem={({ item: profile }) => (
           <ProfileListItem
             profile={profile}

@@ -8,6 +8,7 @@ import { ROW_CLASSES, RowContent } from '@/components/ui/RowContent';
 import type { BirthProfile } from '@/lib/contract/records';
 import { formatCalendarDate } from '@/lib/i18n/format-date';
 import { useBirthProfiles } from '@/lib/profiles/use-birth-profiles';
+import { loadNextPage } from '@/lib/query/use-local-pages';
 
 import { ProfileAvatar } from './ProfileAvatar';
 
@@ -18,13 +19,16 @@ interface Props {
 }
 
 export function ProfileRadioList({ label, selectedId, onSelect }: Props): ReactElement {
+  const profilesQuery = useBirthProfiles();
   return (
-    <QueryContent query={useBirthProfiles()}>
+    <QueryContent query={profilesQuery}>
       {(profiles) => (
         <FlatList
           role="radiogroup"
           aria-label={label}
           data={profiles}
+          windowSize={5}
+          onEndReached={() => loadNextPage(profilesQuery)}
           renderItem={({ item: profile }) => (
             <ChoicePressable
               role="radio"

@@ -9,6 +9,7 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { useScreenContentStyle } from '@/components/ui/use-screen-content-style';
 import { savedItemSchema } from '@/lib/contract/records';
+import { loadNextPage } from '@/lib/query/use-local-pages';
 import type { SourceFilter } from '@/lib/saved/saved-repository';
 import { useDeleteSavedItem } from '@/lib/saved/use-delete-saved-item';
 import { useSavedItems } from '@/lib/saved/use-saved-items';
@@ -39,7 +40,7 @@ export function SavedItemsScreen(): ReactElement {
       renderItem={({ item }) => <SavedItemCard item={item} onDelete={deleteItem} />}
       initialNumToRender={4}
       windowSize={7}
-      onEndReached={() => items.hasNextPage && items.fetchNextPage({ cancelRefetch: false })}
+      onEndReached={() => loadNextPage(items)}
       ListHeaderComponent={
         <View className="gap-2">
           <ScreenTitle title={t('title')} subtitle={t('subtitle')} />

@@ -1,7 +1,8 @@
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 
 import { deleteConversations } from '@/lib/storage/delete-conversations';
 import type { Database } from '@/lib/storage/local-store';
+import { LIST_PAGE_SIZE } from '@/lib/storage/page-size';
 import { filterVisible, saveRecord } from '@/lib/storage/records';
 import { conversations } from '@/lib/storage/schema';
 
@@ -20,16 +21,24 @@ export async function findConversation(
   return conversation ?? null;
 }
 
-/** The most recently used conversation comes first. */
+/** One page, most recently used first. `cursor` is the last row of the previous page. */
 export async function selectConversations(
   database: Database,
   userId: string | null,
+  cursor?: Pick<ConversationRow, 'updatedAt' | 'id'>,
 ): Promise<ConversationRow[]> {
   return database
     .select()
     .from(conversations)
-    .where(filterVisible(conversations, userId))
-    .orderBy(desc(conversations.updatedAt));
+    .where(
+      and(
+        filterVisible(conversations, userId),
+        cursor &&
+          sql`(${conversations.updatedAt}, ${conversations.id}) < (${cursor.updatedAt}, ${cursor.id})`,
+      ),
+    )
+    .orderBy(desc(conversations.updatedAt), desc(conversations.id))
+    .limit(LIST_PAGE_SIZE);
 }
 
 export async function renameConversation(

@@ -1,17 +1,18 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 
 import type { Conversation } from '@/lib/contract/records';
+import { useLocalPages } from '@/lib/query/use-local-pages';
 import { useLocalQuery } from '@/lib/query/use-local-query';
 import { conversations } from '@/lib/storage/schema';
 
 import { useChat } from './chat-store';
 import { findConversation, selectConversations } from './conversation-repository';
 
-export function useConversations(): UseQueryResult<Conversation[]> {
-  return useLocalQuery<Conversation[]>({
+export function useConversations(): UseInfiniteQueryResult<Conversation[]> {
+  return useLocalPages<Conversation>({
     key: ['conversations'],
-    tables: [conversations],
-    read: selectConversations,
+    table: conversations,
+    readPage: selectConversations,
   });
 }
 

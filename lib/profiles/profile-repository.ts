@@ -1,8 +1,9 @@
-import { and, count, eq } from 'drizzle-orm';
+import { and, count, eq, sql } from 'drizzle-orm';
 
 import type { BirthProfile } from '@/lib/contract/records';
 import { deleteConversations } from '@/lib/storage/delete-conversations';
 import type { Database } from '@/lib/storage/local-store';
+import { LIST_PAGE_SIZE } from '@/lib/storage/page-size';
 import { deleteRecords, filterVisible } from '@/lib/storage/records';
 import { conversations, profiles } from '@/lib/storage/schema';
 
@@ -10,15 +11,24 @@ import { reconcileBirthTime } from './birth-time';
 
 export type ProfileRow = typeof profiles.$inferSelect;
 
+/** One page, oldest first. `cursor` is the last row of the previous page. */
 export async function selectProfiles(
   database: Database,
   userId: string | null,
+  cursor?: Pick<ProfileRow, 'createdAt' | 'id'>,
 ): Promise<ProfileRow[]> {
   const rows = await database
     .select()
     .from(profiles)
-    .where(filterVisible(profiles, userId))
-    .orderBy(profiles.createdAt, profiles.id);
+    .where(
+      and(
+        filterVisible(profiles, userId),
+        cursor &&
+          sql`(${profiles.createdAt}, ${profiles.id}) > (${cursor.createdAt}, ${cursor.id})`,
+      ),
+    )
+    .orderBy(profiles.createdAt, profiles.id)
+    .limit(LIST_PAGE_SIZE);
   return rows.map(reconcileBirthTime);
 }
 

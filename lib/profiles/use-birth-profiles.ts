@@ -1,7 +1,8 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tanstack/react-query';
 
 import { useUserId } from '@/lib/account/session-store';
 import type { BirthProfile } from '@/lib/contract/records';
+import { useLocalPages } from '@/lib/query/use-local-pages';
 import { useLocalQuery } from '@/lib/query/use-local-query';
 import { useServices } from '@/lib/services/services-context';
 import { useSettings } from '@/lib/settings/settings-store';
@@ -15,8 +16,12 @@ import {
   type ProfileRow,
 } from './profile-repository';
 
-export function useBirthProfiles(): UseQueryResult<ProfileRow[]> {
-  return useLocalQuery({ key: ['profiles'], tables: [profiles], read: selectProfiles });
+export function useBirthProfiles(): UseInfiniteQueryResult<ProfileRow[]> {
+  return useLocalPages<ProfileRow>({
+    key: ['profiles'],
+    table: profiles,
+    readPage: selectProfiles,
+  });
 }
 
 /** The data is null when no profile exists. */

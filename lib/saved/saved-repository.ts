@@ -3,15 +3,14 @@ import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { SavedItem } from '@/lib/contract/records';
 import type { Database } from '@/lib/storage/local-store';
+import { LIST_PAGE_SIZE } from '@/lib/storage/page-size';
 import { deleteRecords, filterVisible, saveRecord } from '@/lib/storage/records';
 import { savedItems } from '@/lib/storage/schema';
 
 export type SourceFilter = SavedItem['sourceType'] | 'all';
 
 /** The sort key of the last item on the previous page. */
-export type SavedCursor = Pick<SavedItem, 'savedAt' | 'id'>;
-
-export const SAVED_PAGE_SIZE = 50;
+type SavedCursor = Pick<SavedItem, 'savedAt' | 'id'>;
 
 export async function isItemSaved(
   database: Database,
@@ -76,5 +75,5 @@ export async function selectSavedItems(
       ),
     )
     .orderBy(desc(savedItems.savedAt), desc(savedItems.id))
-    .limit(SAVED_PAGE_SIZE);
+    .limit(LIST_PAGE_SIZE);
 }

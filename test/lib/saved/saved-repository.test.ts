@@ -1,4 +1,5 @@
-import { addSavedItem, SAVED_PAGE_SIZE, selectSavedItems } from '@/lib/saved/saved-repository';
+import { addSavedItem, selectSavedItems } from '@/lib/saved/saved-repository';
+import { LIST_PAGE_SIZE } from '@/lib/storage/page-size';
 import { insertRecords, saveRecord } from '@/lib/storage/records';
 import { savedItems } from '@/lib/storage/schema';
 import { createMemoryStore } from '@/test/support/memory-store';
@@ -27,7 +28,7 @@ test('an item that two devices saved is listed once', async () => {
 });
 
 test('items with the same savedAt appear on exactly one page', async () => {
-  const items = Array.from({ length: SAVED_PAGE_SIZE + 10 }, () => buildSavedItem());
+  const items = Array.from({ length: LIST_PAGE_SIZE + 10 }, () => buildSavedItem());
 
   const listedItems = await createMemoryStore().write(async (database) => {
     await insertRecords(database, 'saved', items, null);

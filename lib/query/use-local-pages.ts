@@ -1,0 +1,41 @@
+import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { getTableName, type Table } from 'drizzle-orm';
+
+import { useUserId } from '@/lib/account/session-store';
+import { useServices } from '@/lib/services/services-context';
+import type { Database } from '@/lib/storage/local-store';
+import { LIST_PAGE_SIZE } from '@/lib/storage/page-size';
+
+interface LocalPagesQuery<Row> {
+  key: readonly unknown[];
+  /** The loaded pages are read again after a write to this table. */
+  table: Table;
+  /** Reads up to `LIST_PAGE_SIZE` rows after `cursor`, the last row of the previous page. */
+  readPage: (database: Database, userId: string | null, cursor?: Row) => PromiseLike<Row[]>;
+}
+
+/** A local list that is read a page at a time. The data holds the rows of all loaded pages. */
+export function useLocalPages<Row>({
+  key,
+  table,
+  readPage,
+}: LocalPagesQuery<Row>): UseInfiniteQueryResult<Row[]> {
+  const { store } = useServices();
+  const userId = useUserId();
+  return useInfiniteQuery({
+    queryKey: ['local', userId, ...key],
+    queryFn: ({ pageParam }) =>
+      store.read((database) => readPage(database, userId, pageParam.cursor)),
+    initialPageParam: {} as { cursor?: Row },
+    getNextPageParam: (lastPage: Row[]) =>
+      lastPage.length === LIST_PAGE_SIZE ? { cursor: lastPage.at(-1) } : undefined,
+    select: (data) => data.pages.flat(),
+    meta: { tableNames: [getTableName(table)] },
+    staleTime: Infinity,
+  });
+}
+
+/** For a list's `onEndReached`. */
+export function loadNextPage(query: UseInfiniteQueryResult): void {
+  if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+}
