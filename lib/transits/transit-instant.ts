@@ -13,11 +13,15 @@ export function getTransitInstant(date: string): Date {
   return parseISO(`${date}T${TRANSIT_TIME}`);
 }
 
-/** States the instant, the ayanamsa and the node behind the positions of `date`. */
-export function describeTransitBasis(date: string, options: CalculationOptions): string {
+/** The device clock's offset at the transit instant of `date`, in seconds east of UTC. */
+export function getTransitOffsetSeconds(date: string): number {
   // `getTimezoneOffset` drops the seconds of a local mean time, so the offset is derived instead.
   const clockTime = convertToInstant(`${date}T${TRANSIT_TIME}`, 0);
-  const offsetSeconds = (clockTime.getTime() - getTransitInstant(date).getTime()) / 1000;
+  return (clockTime.getTime() - getTransitInstant(date).getTime()) / 1000;
+}
+
+/** States the instant, the ayanamsa and the node behind a day's positions. */
+export function describeTransitBasis(offsetSeconds: number, options: CalculationOptions): string {
   return i18n.t('transits:planets.basis', {
     time: TRANSIT_TIME,
     offset: formatUtcOffset(offsetSeconds),

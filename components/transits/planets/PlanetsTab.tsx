@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -6,10 +6,27 @@ import { TwoColumns } from '@/components/ui/TwoColumns';
 import { computeBodyPositions } from '@/lib/astrology';
 import type { ProfileChart } from '@/lib/chart/types';
 import { useCalculationOptions } from '@/lib/settings/settings-store';
-import { describeTransitBasis, getTransitInstant } from '@/lib/transits/transit-instant';
+import {
+  describeTransitBasis,
+  getTransitInstant,
+  getTransitOffsetSeconds,
+} from '@/lib/transits/transit-instant';
 
 import { NatalOverlay } from './NatalOverlay';
 import { TransitList } from './TransitList';
+
+const BasisLine = memo(function BasisLine({
+  offsetSeconds,
+}: {
+  offsetSeconds: number;
+}): ReactElement {
+  const options = useCalculationOptions();
+  return (
+    <Text variant="caption" className="text-center">
+      {describeTransitBasis(offsetSeconds, options)}
+    </Text>
+  );
+});
 
 interface Props {
   date: string;
@@ -24,9 +41,7 @@ export function PlanetsTab({ date, profileChart }: Props): ReactElement {
   const drawnPositions = useDeferredValue(positions);
   const overview = (
     <>
-      <Text variant="caption" className="text-center">
-        {describeTransitBasis(date, options)}
-      </Text>
+      <BasisLine offsetSeconds={getTransitOffsetSeconds(date)} />
       <NatalOverlay
         window={profileChart?.window}
         transits={drawnPositions.map(({ body, sign, retrograde }) => ({ body, sign, retrograde }))}
