@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { mergeClasses } from '@/lib/theme/merge-classes';
 
 import { RowGroup } from './RowGroup';
-import type { TableProps } from './table-types';
+import type { TableDefinition } from './table-types';
 import { Text } from './Text';
 
 /** A table for large text: each row's first cell is its title, and the others wrap below it. */
@@ -13,7 +13,7 @@ export function StackedTable<Row>({
   rows,
   getRowKey,
   isRowHighlighted,
-}: TableProps<Row>): ReactElement {
+}: TableDefinition<Row>): ReactElement {
   return (
     <RowGroup>
       {rows.map((row) => (

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { mergeClasses } from '@/lib/theme/merge-classes';
 
 import { StackedTable } from './StackedTable';
-import type { TableProps } from './table-types';
+import type { TableDefinition } from './table-types';
 import { Text } from './Text';
 import { useIsLargeText } from './use-is-large-text';
 
@@ -18,7 +18,7 @@ function ColumnTable<Row>({
   isRowHighlighted,
   isDense = false,
   rowClassName,
-}: TableProps<Row>): ReactElement {
+}: TableDefinition<Row>): ReactElement {
   const rowClasses = mergeClasses(TABLE_ROW_CLASSES, isDense && 'gap-0');
   const cellStyles = columns.map(({ flex = 1, align }) => ({ flex, alignItems: align }));
   return (
@@ -60,6 +60,6 @@ function ColumnTable<Row>({
   );
 }
 
-export function Table<Row>(props: TableProps<Row>): ReactElement {
+export function Table<Row>(props: TableDefinition<Row>): ReactElement {
   return useIsLargeText() ? <StackedTable {...props} /> : <ColumnTable {...props} />;
 }

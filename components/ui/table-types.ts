@@ -10,7 +10,7 @@ export interface ColumnDefinition<Row> {
   renderCell: (row: Row) => ReactNode;
 }
 
-export interface TableProps<Row> {
+export interface TableDefinition<Row> {
   label: string;
   columns: ColumnDefinition<Row>[];
   rows: readonly Row[];

@@ -46,7 +46,9 @@ describe('ChartDiagram', () => {
   });
 
   test('the selected planet’s aspects are stated in words', () => {
-    render(<ChartDiagram {...props} selectedBody="saturn" />);
+    render(
+      <ChartDiagram {...props} bodies={[{ ...saturn, uncertain: false }]} selectedBody="saturn" />,
+    );
 
     expect(screen.getByText('Saturn aspects the 1st, 4th and 9th houses')).toBeVisible();
   });
