@@ -56,5 +56,8 @@ module.exports = {
     createPhoneProject('ios', iosPreset),
     createPhoneProject('android', androidPreset),
   ],
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1GB',
   testTimeout: 120_000,
 };

@@ -3,6 +3,24 @@ import path from 'node:path';
 
 import type { LaunchOptions } from '@playwright/test';
 
+const DISABLED_FEATURES = [
+  // Each browser context would render these hidden pages, at about two seconds of CPU time.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'PreloadTopChromeWebUI',
+  // This list replaces Playwright's, so it repeats the entries that affect navigation or traffic.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 /** Launch options for the Chromium named by CHROMIUM_PATH, or else the one on PATH. */
 export function getChromiumLaunchOptions(): LaunchOptions {
   const candidates = (process.env.PATH ?? '')
@@ -12,5 +30,8 @@ export function getChromiumLaunchOptions(): LaunchOptions {
     process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
   if (!executablePath)
     throw new Error('No "chromium" on PATH. Install Chromium or set CHROMIUM_PATH.');
-  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+  return {
+    executablePath,
+    args: ['--disable-gpu', '--disable-quic', `--disable-features=${DISABLED_FEATURES.join(',')}`],
+  };
 }
