@@ -21,7 +21,6 @@ export const NAKSHATRA_IDS = [
   'vishakha', 'anuradha', 'jyeshtha', 'mula', 'purva-ashadha', 'uttara-ashadha', 'shravana',
   'dhanishta', 'shatabhisha', 'purva-bhadrapada', 'uttara-bhadrapada', 'revati',
 ] as const;
-export type NakshatraId = (typeof NAKSHATRA_IDS)[number];
 
 /** Indexed by sign number. */
 // prettier-ignore

@@ -13,7 +13,7 @@ export async function pressButton(name) {
 }
 
 /** `month` is "1" to "12". On iOS the picker is inside a sheet. */
-export async function selectMonth(month) {
+async function selectMonth(month) {
   if (Platform.OS === 'ios') await pressButton('Month');
   fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', month);
   if (Platform.OS === 'ios') await pressButton('Done');

@@ -5,7 +5,7 @@ import { expect } from '@playwright/test';
 import { extractCode } from '../../support/test-mailbox';
 
 /** Every mail that the server has sent to `recipient`, oldest first. */
-export function listMails(recipient) {
+function listMails(recipient) {
   const lines = readFileSync(process.env.E2E_MAIL_FILE, 'utf8').split('\n').slice(0, -1);
   return lines.map((line) => JSON.parse(line)).filter((mail) => mail.to === recipient);
 }
