@@ -59,5 +59,6 @@ module.exports = {
   // The default leaves one core idle, which is half of a two-core machine.
   maxWorkers: '100%',
   workerIdleMemoryLimit: '1GB',
-  testTimeout: 120_000,
+  // On a cold cache, the first screen test of each worker also compiles the app.
+  testTimeout: 240_000,
 };
