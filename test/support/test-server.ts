@@ -17,10 +17,14 @@ const DEFAULT_ENVIRONMENT = {
 
 /** Runs a server entry point in a child process that inherits no settings from the shell. */
 export async function startServerProcess(env, entryPath = 'server/main.ts') {
-  const child = spawn(process.execPath, ['--require', 'tsx/cjs', entryPath], {
-    cwd: ROOT_DIRECTORY,
-    env: { ...DEFAULT_ENVIRONMENT, ...env },
-  });
+  const child = spawn(
+    process.execPath,
+    ['--max-old-space-size=512', '--require', 'tsx/cjs', entryPath],
+    {
+      cwd: ROOT_DIRECTORY,
+      env: { ...DEFAULT_ENVIRONMENT, ...env },
+    },
+  );
   const exit = once(child, 'close');
   let log = '';
   child.stdout.on('data', (chunk) => (log += chunk));
