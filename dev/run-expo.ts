@@ -9,13 +9,7 @@ import { waitForShutdownSignal } from '@/server/run-command';
 export const PREFERRED_METRO_PORT = 8081;
 
 // With these, Expo CLI needs no network. The caller's environment can override each.
-const EXPO_DEFAULTS = {
-  EXPO_OFFLINE: '1',
-  EXPO_NO_TELEMETRY: '1',
-  EXPO_UNSTABLE_HEADLESS: '1',
-  // Bundles `import()` targets up front, as a release does, so that airplane mode can be tried.
-  EXPO_NO_METRO_LAZY: '1',
-};
+const EXPO_DEFAULTS = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 
 /** Expo CLI prints no QR code of its own in headless mode. */
 async function printAppAddresses(port: number): Promise<void> {
