@@ -4,6 +4,7 @@ import { registerApp } from '@/register-app';
 
 import { PlaceholderAdSlot } from './ads/PlaceholderAdSlot';
 import { getDevServerUrl } from './dev-server-url';
+import { preloadOfflineModules } from './preload-offline-modules';
 import { createStandInServices } from './stand-in-services';
 
 const remoteServices = process.env.EXPO_PUBLIC_STAND_IN
@@ -15,3 +16,4 @@ registerApp({
   AdSlot: PlaceholderAdSlot,
   ...remoteServices,
 });
+preloadOfflineModules();
