@@ -1,12 +1,11 @@
-import { useColorScheme } from 'react-native';
-
 import { useSettings } from '@/lib/settings/settings-store';
 
 import { PALETTES, type ColorScheme, type Palette } from './tokens';
+import { useSystemColorScheme } from './use-system-color-scheme';
 
 export function useResolvedColorScheme(): ColorScheme {
   const theme = useSettings((settings) => settings.theme);
-  const systemScheme = useColorScheme();
+  const systemScheme = useSystemColorScheme();
   if (theme !== 'system') return theme;
   return systemScheme === 'dark' ? 'dark' : 'light';
 }
