@@ -1,5 +1,5 @@
 import { getSectorIndex, subtractDegrees } from '../angles';
-import { findRoot } from './find-root';
+import { type Evaluation, findRoot } from './find-root';
 import { ROOT_MARGIN_MS } from './track';
 
 interface AngleSample {
@@ -34,15 +34,22 @@ function findCrossingsInStep(
   const isForward = subtractDegrees(end.angle, start.angle) > 0;
   const crossings: SectorCrossing[] = [];
   let previous = start;
+  let neighbor: AngleSample | undefined;
   while (sector !== endSector) {
     const nextSector = (sector + (isForward ? 1 : edges.length - 1)) % edges.length;
     const edge = edges[isForward ? nextSector : sector];
+    const subtractEdge = ({ timestamp, angle }: AngleSample): Evaluation => ({
+      timestamp,
+      value: subtractDegrees(angle, edge),
+    });
     const root = findRoot(
       (timestamp) => subtractDegrees(getAngle(timestamp), edge),
-      { timestamp: previous.timestamp, value: subtractDegrees(previous.angle, edge) },
-      { timestamp: end.timestamp, value: subtractDegrees(end.angle, edge) },
+      subtractEdge(previous),
+      subtractEdge(end),
+      neighbor && subtractEdge(neighbor),
     );
     crossings.push({ instant: new Date(root), from: sector, to: nextSector });
+    neighbor = previous;
     previous = { timestamp: root, angle: edge };
     sector = nextSector;
   }

@@ -1,5 +1,8 @@
 export const ROOT_TOLERANCE_MS = 10;
 
+/** Next to a near-vertical stretch, a step can be short although the root is still far away. */
+const MAX_RESIDUAL_RATIO = 1 / 20;
+
 export interface Evaluation {
   timestamp: number;
   value: number;
@@ -18,27 +21,42 @@ function estimateRoot(current: Evaluation, previous: Evaluation, oldest?: Evalua
   return current.timestamp - current.value * (slope - previous.value * curvature);
 }
 
-/** Next to a near-vertical stretch, a step can be short although the root is still far away. */
-function isConverging(current: Evaluation, previous: Evaluation, oldest?: Evaluation): boolean {
-  if (!oldest) return false;
+/**
+ * Whether `estimate` is within the tolerance, judged without evaluating it. Its error is taken as
+ * its step times the slower of the last two convergence rates, plus its distance from the secant's.
+ */
+function hasConverged(
+  estimate: number,
+  current: Evaluation,
+  previous: Evaluation,
+  oldest: Evaluation,
+): boolean {
   const earlierResidual = Math.min(Math.abs(previous.value), Math.abs(oldest.value));
-  return Math.abs(current.value) < earlierResidual / 20;
+  const residualRatio = Math.abs(current.value) / earlierResidual;
+  if (residualRatio >= MAX_RESIDUAL_RATIO) return false;
+
+  const convergenceRate = Math.max(residualRatio, earlierResidual / Math.abs(oldest.value));
+  const step = Math.abs(estimate - current.timestamp);
+  const secantDistance = Math.abs(estimate - estimateRoot(current, previous));
+  return step * convergenceRate + secantDistance < ROOT_TOLERANCE_MS;
 }
 
 /**
  * The timestamp at which `evaluate` is zero, between two evaluations of opposite sign. As in
  * Brent's method, it interpolates, and bisects when that leaves the bracket or converges slowly.
+ * `neighbor` is a known evaluation outside the bracket, which improves the first estimate.
  */
 export function findRoot(
   evaluate: (timestamp: number) => number,
   start: Evaluation,
   end: Evaluation,
+  neighbor?: Evaluation,
 ): number {
   let low = start.timestamp;
   let high = end.timestamp;
   let [current, previous] =
     Math.abs(start.value) < Math.abs(end.value) ? [start, end] : [end, start];
-  let oldest: Evaluation | undefined;
+  let oldest = neighbor;
   let lastStep = Infinity;
   let maxStep = Infinity;
 
@@ -46,12 +64,11 @@ export function findRoot(
     const estimate = estimateRoot(current, previous, oldest);
     const step = Math.abs(estimate - current.timestamp);
     const isBracketed = estimate >= low && estimate <= high;
-    const isShortStep = step < ROOT_TOLERANCE_MS;
-    if (isBracketed && isShortStep && isConverging(current, previous, oldest)) {
+    if (isBracketed && oldest && hasConverged(estimate, current, previous, oldest)) {
       return Math.round(estimate);
     }
 
-    const isUsable = isBracketed && !isShortStep && step < maxStep;
+    const isUsable = isBracketed && step >= ROOT_TOLERANCE_MS && step < maxStep;
     // A Date holds whole milliseconds, so the function is only defined at those.
     const timestamp = Math.round(isUsable ? estimate : (low + high) / 2);
     maxStep = lastStep / 2;

@@ -12,7 +12,7 @@ import type { Track } from './track';
 /** Shorter than the body's shortest retrograde period, and than 180° of its motion. */
 const SCAN_STEP_DAYS: Record<Body, number> = {
   sun: 90,
-  moon: 7,
+  moon: 9,
   mars: 55,
   mercury: 18,
   jupiter: 110,
