@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ChartDiagram } from '@/components/diagram/ChartDiagram';
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { Button } from '@/components/ui/Button';
+import { DeferredMount } from '@/components/ui/DeferredMount';
 import { TwoColumns } from '@/components/ui/TwoColumns';
 import type { Body } from '@/lib/astrology';
 import type { ProfileChart } from '@/lib/chart/types';
@@ -49,14 +50,14 @@ export function DiagramTab({ profileChart }: { profileChart: ProfileChart }): Re
           />
         }
         end={
-          <>
+          <DeferredMount>
             <ExplorerLink window={profileChart.window} />
             <ChartSummary profileChart={profileChart} />
             <MethodCaption options={profileChart.window.options} />
             <GlossaryLinks
               terms={[`${chartStyle}-indian`, 'house', 'retrograde', 'aspect', 'sidereal']}
             />
-          </>
+          </DeferredMount>
         }
       />
       {subject && 'house' in subject && (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { DeferredMount } from '@/components/ui/DeferredMount';
 import { getAspectedHouses } from '@/lib/astrology/classical/aspects';
 import { getHouse, type Body } from '@/lib/astrology/zodiac';
 import { groupIntoHouses, type DiagramContent, type DiagramStyle } from '@/lib/diagram';
@@ -62,17 +63,19 @@ export function ChartDiagram({
           highlightedHouses={aspectedHouses}
         />
         <View style={GRID_STYLE}>
-          {houses.map((house) => (
-            <HouseTarget
-              key={house.house}
-              house={house}
-              chartStyle={chartStyle}
-              onPress={onPressHouse}
-            />
-          ))}
-          {onPressBody && (
-            <BodyTargets houses={houses} chartStyle={chartStyle} onPress={onPressBody} />
-          )}
+          <DeferredMount>
+            {houses.map((house) => (
+              <HouseTarget
+                key={house.house}
+                house={house}
+                chartStyle={chartStyle}
+                onPress={onPressHouse}
+              />
+            ))}
+            {onPressBody && (
+              <BodyTargets houses={houses} chartStyle={chartStyle} onPress={onPressBody} />
+            )}
+          </DeferredMount>
         </View>
       </View>
       {selection && (

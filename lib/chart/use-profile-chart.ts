@@ -1,9 +1,22 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQuery,
+  type QueryExecuteOptions,
+  type QueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
+import { getUserId } from '@/lib/account/session-store';
+import type { CalculationOptions } from '@/lib/astrology';
 import type { BirthProfile } from '@/lib/contract/records';
-import { useActiveProfile } from '@/lib/profiles/use-birth-profiles';
+import { createActiveProfileQuery, useActiveProfile } from '@/lib/profiles/use-birth-profiles';
+import { createLocalQueryOptions } from '@/lib/query/use-local-query';
 import { useServices } from '@/lib/services/services-context';
-import { useCalculationOptions } from '@/lib/settings/settings-store';
+import {
+  selectCalculationOptions,
+  useCalculationOptions,
+  useSettings,
+} from '@/lib/settings/settings-store';
+import type { LocalStore } from '@/lib/storage/local-store';
 
 import { loadProfileChart } from './chart-repository';
 import type { ProfileChart } from './types';
@@ -16,6 +29,18 @@ export interface ActiveChartQuery {
   refetch: () => unknown;
 }
 
+function createChartQueryOptions(
+  store: LocalStore,
+  profile: BirthProfile | null | undefined,
+  options: CalculationOptions,
+): QueryExecuteOptions<ProfileChart | null> {
+  return {
+    queryKey: ['chart', profile, options],
+    queryFn: async () => (profile ? loadProfileChart(store, profile, options) : null),
+    staleTime: Infinity,
+  };
+}
+
 /** Stays pending while `profile` is undefined, and gives null for a null profile. */
 export function useProfileChart(
   profile: BirthProfile | null | undefined,
@@ -23,10 +48,8 @@ export function useProfileChart(
   const { store } = useServices();
   const options = useCalculationOptions();
   return useQuery({
-    queryKey: ['chart', profile, options],
-    queryFn: async () => (profile ? loadProfileChart(store, profile, options) : null),
+    ...createChartQueryOptions(store, profile, options),
     enabled: profile !== undefined,
-    staleTime: Infinity,
   });
 }
 
@@ -35,4 +58,12 @@ export function useActiveChart(): ActiveChartQuery {
   const chartQuery = useProfileChart(profileQuery.data);
   const { isPending, isError, refetch } = profileQuery.isError ? profileQuery : chartQuery;
   return { data: chartQuery.data, isPending, isError, refetch };
+}
+
+/** Fills the cache behind `useActiveChart`, so that the first screen renders once, with its data. */
+export async function preloadActiveChart(client: QueryClient, store: LocalStore): Promise<void> {
+  const settings = useSettings.getState();
+  const profileQuery = createActiveProfileQuery(settings.activeProfileId);
+  const profile = await client.query(createLocalQueryOptions(store, getUserId(), profileQuery));
+  await client.query(createChartQueryOptions(store, profile, selectCalculationOptions(settings)));
 }

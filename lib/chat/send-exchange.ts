@@ -6,9 +6,9 @@ import { showToast } from '@/lib/toast/toast-store';
 import { openConversation, setDraft, useChat } from './chat-store';
 import { countSentMessage, isDailyLimitReached } from './daily-limit';
 import { discardReply, saveQuestion, saveReply, type Exchange } from './exchange-repository';
+import { recoverInterruptedExchanges } from './interrupted-exchanges';
 import { receiveReply, type ReplyOutcome } from './receive-reply';
 import { startCheckpoints, watchForDeletion } from './reply-watchers';
-import { recoverInterruptedExchanges } from './restore-chat';
 import { useSending } from './sending-store';
 
 type SendServices = Pick<Services, 'store' | 'chat' | 'tokenStorage'>;

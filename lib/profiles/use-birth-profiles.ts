@@ -3,7 +3,7 @@ import { useQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tan
 import { useUserId } from '@/lib/account/session-store';
 import type { BirthProfile } from '@/lib/contract/records';
 import { useLocalPages } from '@/lib/query/use-local-pages';
-import { useLocalQuery } from '@/lib/query/use-local-query';
+import { useLocalQuery, type LocalQuery } from '@/lib/query/use-local-query';
 import { useServices } from '@/lib/services/services-context';
 import { useSettings } from '@/lib/settings/settings-store';
 import { conversations, profiles } from '@/lib/storage/schema';
@@ -24,14 +24,20 @@ export function useBirthProfiles(): UseInfiniteQueryResult<ProfileRow[]> {
   });
 }
 
-/** The data is null when no profile exists. */
-export function useActiveProfile(): UseQueryResult<BirthProfile | null> {
-  const activeProfileId = useSettings((settings) => settings.activeProfileId);
-  return useLocalQuery({
+export function createActiveProfileQuery(
+  activeProfileId: string | null,
+): LocalQuery<BirthProfile | null> {
+  return {
     key: ['active-profile', activeProfileId],
     tables: [profiles],
     read: (database, userId) => findActiveProfile(database, activeProfileId, userId),
-  });
+  };
+}
+
+/** The data is null when no profile exists. */
+export function useActiveProfile(): UseQueryResult<BirthProfile | null> {
+  const activeProfileId = useSettings((settings) => settings.activeProfileId);
+  return useLocalQuery(createActiveProfileQuery(activeProfileId));
 }
 
 /**

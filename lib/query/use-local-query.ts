@@ -1,24 +1,30 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type QueryExecuteOptions, type UseQueryResult } from '@tanstack/react-query';
 import { getTableName, type Table } from 'drizzle-orm';
 
 import { useUserId } from '@/lib/account/session-store';
 import { useServices } from '@/lib/services/services-context';
-import type { Database } from '@/lib/storage/local-store';
+import type { Database, LocalStore } from '@/lib/storage/local-store';
 
-interface LocalQuery<Data> {
+export interface LocalQuery<Data> {
   key: readonly unknown[];
   /** The query runs again after a write to any of these tables. */
   tables: Table[];
   read: (database: Database, userId: string | null) => PromiseLike<Data>;
 }
 
-export function useLocalQuery<Data>({ key, tables, read }: LocalQuery<Data>): UseQueryResult<Data> {
-  const { store } = useServices();
-  const userId = useUserId();
-  return useQuery({
+export function createLocalQueryOptions<Data>(
+  store: LocalStore,
+  userId: string | null,
+  { key, tables, read }: LocalQuery<Data>,
+): QueryExecuteOptions<Data> {
+  return {
     queryKey: ['local', userId, ...key],
     queryFn: () => store.read((database) => read(database, userId)),
     meta: { tableNames: tables.map(getTableName) },
     staleTime: Infinity,
-  });
+  };
+}
+
+export function useLocalQuery<Data>(query: LocalQuery<Data>): UseQueryResult<Data> {
+  return useQuery(createLocalQueryOptions(useServices().store, useUserId(), query));
 }

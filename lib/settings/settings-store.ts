@@ -27,6 +27,10 @@ export async function updateSettings(changes: Partial<Settings>): Promise<void> 
   }
 }
 
+export function selectCalculationOptions({ ayanamsa, node }: Settings): CalculationOptions {
+  return { ayanamsa, node };
+}
+
 export function useCalculationOptions(): CalculationOptions {
-  return useSettings(useShallow(({ ayanamsa, node }) => ({ ayanamsa, node })));
+  return useSettings(useShallow(selectCalculationOptions));
 }

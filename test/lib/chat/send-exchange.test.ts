@@ -4,7 +4,7 @@ import { setDraft, useChat } from '@/lib/chat/chat-store';
 import { deleteConversation } from '@/lib/chat/conversation-repository';
 import { selectRecentMessages } from '@/lib/chat/message-repository';
 import { resetChat } from '@/lib/chat/reset-chat';
-import { restoreChat } from '@/lib/chat/restore-chat';
+import { recoverInterruptedExchanges } from '@/lib/chat/interrupted-exchanges';
 import { sendExchange } from '@/lib/chat/send-exchange';
 import { isReviewRequired, stopActiveReply, useSending } from '@/lib/chat/sending-store';
 import { INITIAL_SETTINGS } from '@/lib/settings/settings';
@@ -144,7 +144,7 @@ describe('interruptions', () => {
     stream.emitText(' answer');
     await jest.advanceTimersByTimeAsync(500);
 
-    await restoreChat(services.store);
+    await recoverInterruptedExchanges(services.store);
 
     expect(await describeMessages()).toEqual(['Question: complete', 'Half an answer: stopped']);
     expect(useSettings.getState().aiDailyCount).toBe(1);
@@ -164,7 +164,7 @@ describe('interruptions', () => {
   test('a restart before any text fails the question', async () => {
     await startExchange();
 
-    await restoreChat(services.store);
+    await recoverInterruptedExchanges(services.store);
 
     expect(await describeMessages()).toEqual(['Question: failed']);
   });

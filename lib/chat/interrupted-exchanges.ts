@@ -3,7 +3,6 @@ import { i18n } from '@/lib/i18n/i18n';
 import type { LocalStore } from '@/lib/storage/local-store';
 import { showToast } from '@/lib/toast/toast-store';
 
-import { useChat } from './chat-store';
 import { countSentMessage } from './daily-limit';
 import { closeInterruptedExchanges } from './exchange-repository';
 
@@ -18,10 +17,4 @@ export async function recoverInterruptedExchanges(store: LocalStore): Promise<vo
     // A full disk must not prevent start-up. The next start repeats the write.
     showToast({ message: i18n.t('errors.saveFailed') });
   }
-}
-
-/** Restores the draft and ends replies that the last run left open. Settings must be loaded. */
-export async function restoreChat(store: LocalStore): Promise<void> {
-  await useChat.persist.rehydrate();
-  await recoverInterruptedExchanges(store);
 }

@@ -1,0 +1,6 @@
+import { useDeferredValue, type PropsWithChildren, type ReactNode } from 'react';
+
+/** Mounts `children` in a later, low-priority render, so that the rest of a screen shows first. */
+export function DeferredMount({ children }: PropsWithChildren): ReactNode {
+  return useDeferredValue(true, false) && children;
+}
