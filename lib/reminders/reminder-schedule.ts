@@ -3,12 +3,12 @@ import type { DailyReminder, ReminderScheduler } from '@/lib/services/device';
 import type { Settings } from '@/lib/settings/settings';
 import { updateSettings, useSettings } from '@/lib/settings/settings-store';
 
+import { parseReminderTime } from './reminder-time';
+
 /** The text is the same for everyone, because it can appear on a lock screen. */
 function buildReminder(time: string): DailyReminder {
-  const [hour, minute] = time.split(':').map(Number);
   return {
-    hour,
-    minute,
+    ...parseReminderTime(time),
     title: i18n.t('settings:reminders.notification.title'),
     body: i18n.t('settings:reminders.notification.body'),
     channelName: i18n.t('settings:reminders.label'),

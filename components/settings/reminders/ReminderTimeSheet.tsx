@@ -1,55 +1,73 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { ClockTimeField } from '@/components/pickers/ClockTimeField';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { reminderTimeFormSchema } from '@/lib/reminders/reminder-time-schema';
+import {
+  getDayPeriodStart,
+  HOURS_PER_DAY_PERIOD,
+  listHourOptions,
+  listMinuteOptions,
+  parseReminderTime,
+  serializeReminderTime,
+  type ClockFormat,
+} from '@/lib/reminders/reminder-time';
 import { updateSettings } from '@/lib/settings/settings-store';
 
-const SUGGESTED_TIMES = ['06:00', '08:00', '18:00', '21:00'];
+import { TimePartPicker } from './TimePartPicker';
 
 interface Props {
   initialTime: string;
+  clockFormat: ClockFormat;
   onClose: () => void;
 }
 
-export function ReminderTimeSheet({ initialTime, onClose }: Props): ReactElement {
+export function ReminderTimeSheet({ initialTime, clockFormat, onClose }: Props): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(reminderTimeFormSchema),
-    defaultValues: { reminderTime: initialTime },
-  });
-  const { field, fieldState } = useController({ control, name: 'reminderTime' });
-  const submitTime = handleSubmit(({ reminderTime }) => {
-    void updateSettings({ reminderTime });
+  const initialParts = parseReminderTime(initialTime);
+  const [hour, setHour] = useState(initialParts.hour);
+  const [minute, setMinute] = useState(initialParts.minute);
+
+  function saveTime(): void {
+    void updateSettings({ reminderTime: serializeReminderTime({ hour, minute }) });
     onClose();
-  });
+  }
 
   return (
     <ConfirmSheet
       title={t('reminders.time')}
       confirmLabel={t('common:actions.save')}
-      onConfirm={submitTime}
+      onConfirm={saveTime}
       onCancel={onClose}
     >
-      <ClockTimeField
-        selectTextOnFocus
-        label={t('reminders.timeField')}
-        value={field.value}
-        error={fieldState.error?.message}
-        returnKeyType="done"
-        onChangeText={field.onChange}
-        onSubmitEditing={submitTime}
-      />
-      <ChipGroup
-        label={t('reminders.suggestedTimes')}
-        options={SUGGESTED_TIMES.map((time) => ({ value: time, label: time }))}
-        value={field.value}
-        onChange={field.onChange}
-      />
+      <View className="flex-row gap-3">
+        <TimePartPicker
+          label={t('reminders.hour')}
+          options={listHourOptions(clockFormat, hour)}
+          value={hour}
+          onChange={setHour}
+        />
+        <TimePartPicker
+          label={t('reminders.minute')}
+          options={listMinuteOptions()}
+          value={minute}
+          onChange={setMinute}
+        />
+      </View>
+      {clockFormat === '12-hour' && (
+        <View className="items-center">
+          <ChipGroup
+            label={t('reminders.dayPeriod')}
+            options={[
+              { value: 0, label: t('reminders.am') },
+              { value: HOURS_PER_DAY_PERIOD, label: t('reminders.pm') },
+            ]}
+            value={getDayPeriodStart(hour)}
+            onChange={(startHour) => setHour(startHour + (hour % HOURS_PER_DAY_PERIOD))}
+          />
+        </View>
+      )}
     </ConfirmSheet>
   );
 }
