@@ -34,7 +34,7 @@ export function useImportPreview(): ProgressMutation<ImportPreview | null> {
   return useProgressMutation(async (onProgress) => {
     const file = await services.files.pickFile();
     if (!file) return null;
-    const content = await parseExportFile(file);
+    const content = await parseExportFile(file).finally(file.deleteCopy);
     return { content, changes: await previewImport(services, { content, userId, onProgress }) };
   });
 }

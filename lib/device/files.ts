@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { FileService } from '@/lib/services/device';
 
@@ -19,13 +20,14 @@ export const files: FileService = {
 
   async pickFile() {
     // There is no type filter, because mail and messaging apps often mislabel JSON files.
-    const { assets } = await getDocumentAsync();
+    const { assets } = await getDocumentAsync({
+      // iOS has already copied the file into the app's tmp directory. A second copy in the cache
+      // would hide the URI of the first, which could then not be deleted.
+      copyToCacheDirectory: Platform.OS !== 'ios',
+    });
     if (!assets) return null;
-    const cachedCopy = new File(assets[0].uri);
-    return {
-      sizeBytes: cachedCopy.size,
-      readBytes: () => cachedCopy.bytes().finally(() => cachedCopy.delete()),
-    };
+    const copy = new File(assets[0].uri);
+    return { sizeBytes: copy.size, readBytes: () => copy.bytes(), deleteCopy: () => copy.delete() };
   },
 
   async deleteCachedFiles() {

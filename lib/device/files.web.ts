@@ -21,6 +21,8 @@ export const files: FileService = {
     return {
       sizeBytes: file.size,
       readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+      // A browser reads the user's own file and makes no copy.
+      deleteCopy() {},
     };
   },
 

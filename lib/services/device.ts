@@ -17,8 +17,12 @@ export interface PdfExporter {
 
 export interface PickedFile {
   sizeBytes: number;
-  /** Can be called once. */
   readBytes(): Promise<Uint8Array>;
+}
+
+export interface PickedCopy extends PickedFile {
+  /** Deletes the picker's temporary copy, never the user's own file. */
+  deleteCopy(): void;
 }
 
 export interface JsonFile {
@@ -30,7 +34,7 @@ export interface JsonFile {
 export interface FileService {
   shareJsonFile(file: JsonFile): Promise<void>;
   /** Resolves with null when the user cancels the picker. */
-  pickFile(): Promise<PickedFile | null>;
+  pickFile(): Promise<PickedCopy | null>;
   /** Deletes every file that sharing or picking left in the app's own storage. */
   deleteCachedFiles(): Promise<void>;
 }

@@ -33,7 +33,7 @@ export function selectAllContents(store) {
 
 export function createPickedFile(textOrBytes) {
   const bytes = new Uint8Array(Buffer.from(textOrBytes));
-  return { sizeBytes: bytes.length, readBytes: async () => bytes };
+  return { sizeBytes: bytes.length, readBytes: async () => bytes, deleteCopy() {} };
 }
 
 export async function exportStore(

@@ -10,6 +10,11 @@ import { buildConversation, buildMessage, buildProfile } from '@/test/support/re
 import { renderApp } from '@/test/support/render-app';
 import { createMemoryTokenStorage, createTestServices } from '@/test/support/test-services';
 
+jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
+  useCalendars: () => [{ uses24hourClock: false }],
+}));
+
 const pressText = async (text) => fireEvent.press(await screen.findByText(text));
 const findReminderSwitch = () => screen.findByLabelText('Daily reminder');
 const toggleReminders = async (isOn) => fireEvent(await findReminderSwitch(), 'valueChange', isOn);
@@ -109,7 +114,9 @@ describe('reminders', () => {
     const reminders = await renderWithReminders('/settings', { settings });
 
     await pressText('Reminder time');
-    fireEvent.changeText(screen.getByLabelText('Time'), '9.15 pm');
+    fireEvent(screen.getByLabelText('Hour'), 'valueChange', 9);
+    fireEvent(screen.getByLabelText('Minute'), 'valueChange', 15);
+    await pressText('PM');
     await act(async () => fireEvent.press(screen.getByText('Save')));
 
     await waitFor(() =>
@@ -173,6 +180,16 @@ describe('export and import', () => {
     await pressText('Export data');
 
     expect(await screen.findByText(/export could not be made/)).toBeVisible();
+  });
+
+  test('the copy of a file that is too large to import is deleted', async () => {
+    const { files } = await renderApp('/settings');
+    const deleteCopy = jest.fn();
+    files.pickFile.mockResolvedValue({ sizeBytes: 64_000_001, deleteCopy });
+
+    await pressText('Import data');
+
+    await waitFor(() => expect(deleteCopy).toHaveBeenCalledTimes(1));
   });
 
   test('an import writes only after its preview is confirmed', async () => {
@@ -244,7 +261,7 @@ describe('Delete all local data', () => {
 
     await confirmDeletion();
     await screen.findByText(/Not everything could be deleted/);
-    await screen.findByText('No record exists only on this device.');
+    await screen.findByText('This device has no records that would be lost.');
     await pressText('Delete everything');
 
     expect(await screen.findByText('Continue as guest')).toBeVisible();

@@ -1,6 +1,9 @@
+import { readFileSync } from 'node:fs';
+
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { files } from '@/lib/device/files';
 
@@ -23,6 +26,11 @@ async function shareText(text) {
   return new File(shareAsync.mock.lastCall[0]);
 }
 
+function pickFile({ uri }) {
+  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri }] });
+  return files.pickFile();
+}
+
 test('shares a named JSON file with the given bytes', async () => {
   const sharedFile = await shareText('{"name":"आशा"}');
 
@@ -37,15 +45,38 @@ test('returns null when the picker is cancelled', async () => {
   expect(await files.pickFile()).toBeNull();
 });
 
-test('reads the picker’s copy and then deletes it', async () => {
-  const cachedCopy = createCachedFile('DocumentPicker');
-  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri: cachedCopy.uri }] });
-
-  const pickedFile = await files.pickFile();
+test('reads the picker’s copy', async () => {
+  const pickedFile = await pickFile(createCachedFile('DocumentPicker'));
 
   expect(pickedFile.sizeBytes).toBe(2);
   expect(Buffer.from(await pickedFile.readBytes()).toString()).toBe('{}');
-  expect(cachedCopy.exists).toBe(false);
+});
+
+test('deleteCopy deletes the picker’s copy', async () => {
+  const copy = createCachedFile('DocumentPicker');
+  const pickedFile = await pickFile(copy);
+
+  pickedFile.deleteCopy();
+
+  expect(copy.exists).toBe(false);
+});
+
+test('only Android asks the picker for a copy in the cache', async () => {
+  await pickFile(createCachedFile('DocumentPicker'));
+
+  expect(getDocumentAsync).toHaveBeenLastCalledWith({
+    copyToCacheDirectory: Platform.OS === 'android',
+  });
+});
+
+// If an upgrade opens files in place instead, `deleteCopy` would target the user's own file.
+test('the iOS picker always imports a file as a copy', () => {
+  const source = readFileSync(
+    'node_modules/expo-document-picker/ios/DocumentPickerModule.swift',
+    'utf8',
+  );
+
+  expect(source.match(/asCopy: .*/g)).toEqual(['asCopy: true']);
 });
 
 test('deletes exported, picked and printed files', async () => {
