@@ -24,8 +24,11 @@ export function useLocalPages<Row>({
   const userId = useUserId();
   return useInfiniteQuery({
     queryKey: ['local', userId, ...key],
-    queryFn: ({ pageParam }) =>
-      store.read((database) => readPage(database, userId, pageParam.cursor)),
+    // A write aborts `signal`, which stops a superseded refetch from reading its remaining pages.
+    queryFn: ({ pageParam, signal }) =>
+      store.read(async (database) =>
+        signal.aborted ? [] : readPage(database, userId, pageParam.cursor),
+      ),
     initialPageParam: {} as { cursor?: Row },
     getNextPageParam: (lastPage: Row[]) =>
       lastPage.length === LIST_PAGE_SIZE ? { cursor: lastPage.at(-1) } : undefined,
@@ -36,6 +39,9 @@ export function useLocalPages<Row>({
 }
 
 /** For a list's `onEndReached`. */
-export function loadNextPage(query: UseInfiniteQueryResult): void {
-  if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+export async function loadNextPage(query: UseInfiniteQueryResult): Promise<void> {
+  // A list reports its end once, and `fetchNextPage` does nothing during a refetch.
+  if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+  else if (!query.hasNextPage) return;
+  await query.fetchNextPage({ cancelRefetch: false });
 }

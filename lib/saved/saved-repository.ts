@@ -45,6 +45,11 @@ export async function deleteSavedItem(
   return rows;
 }
 
+/** Each row keeps the owner that it had before deletion. */
+export async function restoreSavedItems(database: Database, rows: SavedItemRow[]): Promise<void> {
+  for (const row of rows) await addSavedItem(database, row, row.ownerId);
+}
+
 /** One page, newest first. An item that two devices saved independently is listed once. */
 export async function selectSavedItems(
   database: Database,

@@ -1,38 +1,61 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useUserId } from '@/lib/account/session-store';
+import { i18n } from '@/lib/i18n/i18n';
 import { useLocalMutation } from '@/lib/query/use-local-mutation';
 import { useServices } from '@/lib/services/services-context';
-import { showToast } from '@/lib/toast/toast-store';
+import { showToast, useToast, type Toast } from '@/lib/toast/toast-store';
 
-import { addSavedItem, deleteSavedItem, type SavedItemRow } from './saved-repository';
-import { removeCachedSavedItem } from './use-saved-items';
+import { insertIntoPages, removeFromPages } from './saved-pages';
+import { deleteSavedItem, restoreSavedItems, type SavedItemRow } from './saved-repository';
+import { editDisplayedItems } from './use-saved-items';
+
+const deletedRowsByToast = new WeakMap<Toast, SavedItemRow[]>();
+
+/** A new toast replaces the visible one, so its Undo also covers the rows of that toast. */
+function showUndoToast(newRows: SavedItemRow[], onUndo: (rows: SavedItemRow[]) => void): void {
+  const visibleToast = useToast.getState().toast;
+  const earlierRows = (visibleToast && deletedRowsByToast.get(visibleToast)) ?? [];
+  const rows = [...earlierRows, ...newRows];
+  const toast = {
+    message: i18n.t('saved:deleted', { count: new Set(rows.map(({ refId }) => refId)).size }),
+    action: { label: i18n.t('actions.undo'), onPress: () => onUndo(rows) },
+  };
+  deletedRowsByToast.set(toast, rows);
+  showToast(toast);
+}
+
+/** `useLocalMutation` has already shown the failure. */
+function ignoreError(): void {}
 
 /** Returns a stable function that deletes the item with a given `refId` and offers Undo. */
 export function useDeleteSavedItem(): (refId: string) => void {
-  const { t } = useTranslation(['saved', 'common']);
   const client = useQueryClient();
   const userId = useUserId();
   const { createId } = useServices();
-  const { mutate: deleteItem } = useLocalMutation(deleteSavedItem);
-  const { mutate: restoreRows } = useLocalMutation(async (database, rows: SavedItemRow[]) => {
-    // The old id has a tombstone that may already be synced, so the restored item gets a new one.
-    for (const row of rows) await addSavedItem(database, { ...row, id: createId() }, row.ownerId);
-  });
+  // `mutate` would drop the callbacks of every call but the latest.
+  const { mutateAsync: deleteRows } = useLocalMutation(deleteSavedItem);
+  const { mutateAsync: insertRows } = useLocalMutation(restoreSavedItems);
 
   return useCallback(
     (refId) => {
-      function handleDeletion(rows: SavedItemRow[]): void {
-        removeCachedSavedItem(client, refId, userId);
-        showToast({
-          message: t('deleted'),
-          action: { label: t('common:actions.undo'), onPress: () => restoreRows(rows) },
-        });
+      async function restoreRows(rows: SavedItemRow[]): Promise<void> {
+        // The old id has a tombstone that may already be synced, so each item gets a new one.
+        const items = rows.map((row) => ({ ...row, id: createId() }));
+        await insertRows(items);
+        editDisplayedItems(client, { items, edit: insertIntoPages, userId });
       }
-      deleteItem(refId, { onSuccess: handleDeletion });
+
+      async function deleteItem(): Promise<void> {
+        const items = await deleteRows(refId);
+        if (items.length === 0) return;
+        editDisplayedItems(client, { items, edit: removeFromPages, userId });
+        showUndoToast(items, (rows) => restoreRows(rows).catch(ignoreError));
+      }
+
+      deleteItem().catch(ignoreError);
     },
-    [client, deleteItem, restoreRows, t, userId],
+    [client, createId, deleteRows, insertRows, userId],
   );
 }

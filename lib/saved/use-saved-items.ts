@@ -4,25 +4,27 @@ import type { SavedItem } from '@/lib/contract/records';
 import { useLocalPages } from '@/lib/query/use-local-pages';
 import { savedItems } from '@/lib/storage/schema';
 
+import type { PageEdit } from './saved-pages';
 import { selectSavedItems, type SourceFilter } from './saved-repository';
 
 const QUERY_NAME = 'saved-items';
 
-/** Removes an item from the displayed list without waiting for every loaded page to refetch. */
-export function removeCachedSavedItem(
+/** Edits the displayed list without waiting for every loaded page to be read again. */
+export function editDisplayedItems(
   client: QueryClient,
-  refId: string,
-  userId: string | null,
+  { items, edit, userId }: { items: SavedItem[]; edit: PageEdit; userId: string | null },
 ): void {
-  client.setQueriesData<InfiniteData<SavedItem[]>>(
-    // Writing to an inactive query would mark it fresh and cancel its refetch.
-    { queryKey: ['local', userId, QUERY_NAME], type: 'active' },
-    (data) =>
-      data && {
-        ...data,
-        pages: data.pages.map((page) => page.filter((item) => item.refId !== refId)),
-      },
-  );
+  const queryKey = ['local', userId, QUERY_NAME];
+  for (const item of items) {
+    for (const source of ['all', item.sourceType]) {
+      client.setQueriesData<InfiniteData<SavedItem[]>>(
+        { queryKey: [...queryKey, source] },
+        (data) => data && { ...data, pages: edit(data.pages, item) },
+      );
+    }
+  }
+  // An edit marks a query fresh, but its page boundaries are right only after a refetch.
+  void client.invalidateQueries({ queryKey });
 }
 
 export function useSavedItems(source: SourceFilter): UseInfiniteQueryResult<SavedItem[]> {

@@ -38,6 +38,41 @@ test('a deleted item leaves the list before the list is read again', async () =>
   await waitFor(() => expect(screen.queryByText('Career')).toBeNull());
 });
 
+test('Undo shows the item before the list is read again', async () => {
+  const { store } = await renderApp('/saved', { records: { saved } });
+  fireEvent.press(await screen.findByRole('button', { name: 'Delete Career' }));
+  await waitFor(() => expect(screen.queryByText('Career')).toBeNull());
+  jest.spyOn(store, 'read').mockReturnValue(new Promise(() => {}));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+
+  expect(await screen.findByText('Career')).toBeVisible();
+});
+
+test('Undo restores an item after a double tap on Delete', async () => {
+  await renderApp('/saved', { records: { saved: [saved[0]] } });
+  const deleteButton = await screen.findByRole('button', { name: 'Delete Career' });
+  fireEvent.press(deleteButton);
+  fireEvent.press(deleteButton);
+  await screen.findByText('Nothing saved here yet');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+
+  expect(await screen.findByText('Career')).toBeVisible();
+});
+
+test('Undo restores every item deleted while its toast was visible', async () => {
+  await renderApp('/saved', { records: { saved } });
+  fireEvent.press(await screen.findByRole('button', { name: 'Delete Career' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Delete A reply' }));
+  await screen.findByText('Nothing saved here yet');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+
+  expect(await screen.findByText('Career')).toBeVisible();
+  expect(screen.getByText('A reply')).toBeVisible();
+});
+
 test('a failed deletion is reported', async () => {
   const { store } = await renderApp('/saved', { records: { saved } });
   const deleteButton = await screen.findByRole('button', { name: 'Delete Career' });
