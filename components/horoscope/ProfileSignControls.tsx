@@ -11,7 +11,7 @@ type SignBasis = Settings['horoscopeBasis'];
 
 const SIGN_BASES: SignBasis[] = ['sun', 'moon'];
 
-interface Props {
+export interface ProfileSignControlsProps {
   hasProfile: boolean;
   isFollowingProfile: boolean;
   basis: SignBasis;
@@ -23,7 +23,7 @@ export function ProfileSignControls({
   isFollowingProfile,
   basis,
   onFollowProfile,
-}: Props): ReactElement {
+}: ProfileSignControlsProps): ReactElement {
   const { t } = useTranslation('horoscope');
   if (!hasProfile) {
     return (
@@ -37,7 +37,7 @@ export function ProfileSignControls({
     );
   }
   return (
-    <View className="flex-row flex-wrap items-center justify-between md:justify-start md:gap-x-4">
+    <View className="flex-row flex-wrap items-center justify-between">
       <Button
         variant="plain"
         icon={isFollowingProfile ? 'checkmark-circle' : 'person-circle-outline'}

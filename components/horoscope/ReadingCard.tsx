@@ -8,44 +8,39 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { buildReadingPath } from '@/lib/horoscope/horoscope-params';
 import { formatReadingDates, formatSavedReading } from '@/lib/horoscope/reading-labels';
-import type { EditorialReading, ReadingRequest } from '@/lib/readings';
+import type { EditorialReading } from '@/lib/readings';
 import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
 
-interface Props {
-  request: ReadingRequest;
+import { ReadingHeader, type ReadingHeaderProps } from './ReadingHeader';
+
+interface Props extends ReadingHeaderProps {
   reading: EditorialReading;
 }
 
-export function ReadingCard({ request, reading }: Props): ReactElement {
+export function ReadingCard({ request, reading, onDateChange }: Props): ReactElement {
   const { t } = useTranslation('horoscope');
   const signName = useAstrologyNames().getSignName(reading.sign);
-  const dates = formatReadingDates(request);
   return (
-    <Card className="pt-2">
-      <View className="border-b border-border pb-3">
-        <View className="-mr-2 flex-row flex-wrap items-center gap-x-2">
-          <Text variant="heading" className="pt-[2px]">
-            {signName}
+    <Card className="gap-0 overflow-hidden p-0">
+      <ReadingHeader request={request} onDateChange={onDateChange} />
+      <View className="gap-3 px-4 pt-3">
+        {reading.text.split('\n\n').map((paragraph) => (
+          <Text key={paragraph} variant="prose" selectable>
+            {paragraph}
           </Text>
-          <SourceBadge source="editorial" />
-          <View className="ml-auto">
-            <SaveToggle
-              item={{
-                sourceType: 'editorial',
-                refId: buildReadingPath(request),
-                title: t('readingTitle', { sign: signName, dates }),
-                text: formatSavedReading(reading),
-              }}
-            />
-          </View>
-        </View>
-        <Text variant="eyebrow">{dates}</Text>
+        ))}
       </View>
-      {reading.text.split('\n\n').map((paragraph) => (
-        <Text key={paragraph} variant="prose" selectable>
-          {paragraph}
-        </Text>
-      ))}
+      <View className="flex-row flex-wrap items-center justify-between py-1 pl-4 pr-2">
+        <SourceBadge source="editorial" />
+        <SaveToggle
+          item={{
+            sourceType: 'editorial',
+            refId: buildReadingPath(request),
+            title: t('readingTitle', { sign: signName, dates: formatReadingDates(request) }),
+            text: formatSavedReading(reading),
+          }}
+        />
+      </View>
     </Card>
   );
 }

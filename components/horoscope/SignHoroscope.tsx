@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import type { ProfileChart } from '@/lib/chart/types';
@@ -11,7 +10,7 @@ import type { Settings } from '@/lib/settings/settings';
 import { updateSettings, useSettings } from '@/lib/settings/settings-store';
 
 import { PeriodReading } from './PeriodReading';
-import { ProfileSignControls } from './ProfileSignControls';
+import { ProfileSignControls, type ProfileSignControlsProps } from './ProfileSignControls';
 import { SignSelector } from './SignSelector';
 import { UncertainSignNotice } from './UncertainSignNotice';
 
@@ -34,24 +33,22 @@ export function SignHoroscope({ params, profileChart }: Props): ReactElement {
   const subtitle = isFollowingProfile
     ? t(`profileSign.${basis}`, { name: profileChart.profile.name })
     : t('generalReading');
+  const profileControlProps: ProfileSignControlsProps = {
+    hasProfile: profileChart !== null,
+    isFollowingProfile,
+    basis,
+    onFollowProfile: (horoscopeBasis) =>
+      updateSignSettings({ horoscopeBasis, horoscopeSign: null }),
+  };
   return (
     <>
-      <View className="gap-1">
-        <ScreenTitle title={t('title')} subtitle={subtitle}>
-          <SignSelector
-            sign={sign}
-            onChange={(horoscopeSign) => updateSignSettings({ horoscopeSign })}
-          />
-        </ScreenTitle>
-        <ProfileSignControls
-          hasProfile={profileChart !== null}
-          isFollowingProfile={isFollowingProfile}
-          basis={basis}
-          onFollowProfile={(horoscopeBasis) =>
-            updateSignSettings({ horoscopeBasis, horoscopeSign: null })
-          }
+      <ScreenTitle title={t('title')} subtitle={subtitle}>
+        <SignSelector
+          sign={sign}
+          profileControlProps={profileControlProps}
+          onChange={(horoscopeSign) => updateSignSettings({ horoscopeSign })}
         />
-      </View>
+      </ScreenTitle>
       {isFollowingProfile && !profileSign.certain && (
         <UncertainSignNotice
           profileChart={profileChart}
@@ -60,7 +57,12 @@ export function SignHoroscope({ params, profileChart }: Props): ReactElement {
           onChange={selectCandidate}
         />
       )}
-      <PeriodReading sign={sign} period={params.period} linkedDate={params.date} />
+      <PeriodReading
+        sign={sign}
+        period={params.period}
+        linkedDate={params.date}
+        signControls={<ProfileSignControls {...profileControlProps} />}
+      />
     </>
   );
 }

@@ -12,15 +12,21 @@ import { SIGN_IDS } from '@/lib/astrology/zodiac';
 import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
 import { mergeClasses } from '@/lib/theme/merge-classes';
 
+import { ProfileSignControls, type ProfileSignControlsProps } from './ProfileSignControls';
+
 /** Three tiles fit in a row, and fewer with enlarged text. */
 const TILE_WIDTH_PERCENT = 30;
 
-interface Props {
+interface SignTilesProps {
   sign: number;
   onChange: (sign: number) => void;
 }
 
-function SignTiles({ sign: selectedSign, onChange }: Props): ReactElement {
+interface Props extends SignTilesProps {
+  profileControlProps: ProfileSignControlsProps;
+}
+
+function SignTiles({ sign: selectedSign, onChange }: SignTilesProps): ReactElement {
   const { t } = useTranslation('horoscope');
   const names = useAstrologyNames();
   const fontScale = useFontScale();
@@ -49,7 +55,7 @@ function SignTiles({ sign: selectedSign, onChange }: Props): ReactElement {
 }
 
 /** A pill with the current sign, which opens a sheet of all twelve. */
-export function SignSelector({ sign, onChange }: Props): ReactElement {
+export function SignSelector({ sign, profileControlProps, onChange }: Props): ReactElement {
   const { t } = useTranslation('horoscope');
   const signName = useAstrologyNames().getSignName(sign);
   const [isOpen, setIsOpen] = useState(false);
@@ -75,6 +81,15 @@ export function SignSelector({ sign, onChange }: Props): ReactElement {
       </Pressable>
       {isOpen && (
         <Sheet title={t('chooseSign')} onClose={() => setIsOpen(false)}>
+          {profileControlProps.hasProfile && (
+            <ProfileSignControls
+              {...profileControlProps}
+              onFollowProfile={(basis) => {
+                setIsOpen(false);
+                profileControlProps.onFollowProfile(basis);
+              }}
+            />
+          )}
           <SignTiles sign={sign} onChange={selectSign} />
           <Text variant="caption">{t('sidereal.note')}</Text>
         </Sheet>

@@ -14,15 +14,16 @@ export type ReadingPeriod = (typeof READING_PERIODS)[number];
 export const MIN_READING_DATE = '1800-01-01';
 const MAX_READING_DATE = '2100-12-31';
 
+function isSupportedDate(date: string): boolean {
+  return date >= MIN_READING_DATE && date <= MAX_READING_DATE;
+}
+
 export const readingRequestSchema = z.object({
   sign: z.int().min(0).max(11),
   period: z.enum(READING_PERIODS),
   date: z.iso
     .date()
-    .refine(
-      (date) => date >= MIN_READING_DATE && date <= MAX_READING_DATE,
-      `date must be from ${MIN_READING_DATE} to ${MAX_READING_DATE}`,
-    ),
+    .refine(isSupportedDate, `date must be from ${MIN_READING_DATE} to ${MAX_READING_DATE}`),
 });
 export type ReadingRequest = z.infer<typeof readingRequestSchema>;
 
@@ -48,4 +49,15 @@ export function getPeriodSpan(period: ReadingPeriod, date: string): PeriodSpan {
   const end: Date = getEnd(start);
   const midpoint = new Date(Math.ceil((start.getTime() + end.getTime()) / 2));
   return { start, midpoint, end, dateKey: lightFormat(start, keyPattern) };
+}
+
+/** A date in the period before or after that of `date`, or null outside the supported range. */
+export function getAdjacentDate(
+  { period, date }: Omit<ReadingRequest, 'sign'>,
+  direction: 'previous' | 'next',
+): string | null {
+  const { start, end } = getPeriodSpan(period, date);
+  const timeMs = direction === 'previous' ? start.getTime() - 1 : end.getTime() + 1;
+  const adjacentDate = lightFormat(new UTCDateMini(timeMs), 'yyyy-MM-dd');
+  return isSupportedDate(adjacentDate) ? adjacentDate : null;
 }

@@ -102,6 +102,26 @@ describe('Horoscope', () => {
     expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
   });
 
+  test('the forward arrow shows the following week', async () => {
+    await renderApp(SAVED_WEEK_URL);
+
+    await pressControl('button', 'Next week’s reading');
+
+    expect(await screen.findByText('29 Apr – 5 May 2024')).toBeVisible();
+  });
+
+  test('after a step back to today the reading follows the clock again', async () => {
+    await renderApp('/horoscope');
+    await pressControl('button', 'Next day’s reading');
+    await screen.findByText('From another date');
+    await pressControl('button', 'Previous day’s reading');
+
+    jest.setSystemTime(new Date(2030, 2, 3, 23, 59, 30));
+    advanceSeconds(60);
+
+    expect(screen.getByText('Monday 4 March 2030')).toBeVisible();
+  });
+
   test('the reading changes at local midnight', async () => {
     await renderApp('/horoscope');
     await screen.findByText('Editorial');
