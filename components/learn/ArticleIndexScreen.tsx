@@ -1,3 +1,4 @@
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
-import type { CategoryId } from '@/lib/learn/ids';
+import { CATEGORY_IDS } from '@/lib/learn/ids';
 import { useArticleLibrary } from '@/lib/learn/use-learn-content';
 
 import { CategoryBrowser } from './CategoryBrowser';
@@ -18,7 +19,15 @@ export function ArticleIndexScreen(): ReactElement {
   const { t } = useTranslation('learn');
   const libraryQuery = useArticleLibrary();
   const [searchText, setSearchText] = useState('');
-  const [category, setCategory] = useState<CategoryId>('basics');
+  const params = useLocalSearchParams();
+  const linkedCategory = CATEGORY_IDS.find((id) => id === params.category);
+  // The state outlives the parameter, which the tab bar removes from the URL.
+  const [category, setCategory] = useState(linkedCategory ?? 'basics');
+  if (linkedCategory && linkedCategory !== category) {
+    setCategory(linkedCategory);
+    setSearchText('');
+  }
+
   return (
     <Screen width="page">
       <ScreenTitle title={t('title')} subtitle={t('subtitle')}>
@@ -33,7 +42,11 @@ export function ArticleIndexScreen(): ReactElement {
       <QueryContent query={libraryQuery} skeletonHeight={420}>
         {(library) =>
           searchText.trim() === '' ? (
-            <CategoryBrowser library={library} category={category} onChange={setCategory} />
+            <CategoryBrowser
+              library={library}
+              category={category}
+              onChange={(id) => router.setParams({ category: id })}
+            />
           ) : (
             <SearchResults
               library={library}

@@ -2,8 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { openRoute } from '@/components/navigation/open-route';
+import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { Article } from '@/lib/learn/articles';
+import { getReadingPosition } from '@/lib/learn/reading-order';
 
 import { ArticleHero } from './ArticleHero';
 import { ArticlePager } from './ArticlePager';
@@ -13,6 +16,7 @@ import { FactTable } from './FactTable';
 
 export function ArticleLayout({ article }: { article: Article }): ReactElement {
   const { t } = useTranslation('learn');
+  const { category } = getReadingPosition(article.id);
   return (
     <View className="gap-5">
       <ArticleHero article={article} />
@@ -30,6 +34,13 @@ export function ArticleLayout({ article }: { article: Article }): ReactElement {
         </View>
       </View>
       <ArticlePager previous={article.previous} next={article.next} />
+      <Button
+        variant="plain"
+        icon="library-outline"
+        className="-mt-2 max-w-full self-center"
+        label={t('article.browse', { category: t(`categories.${category}.name`) })}
+        onPress={() => openRoute(`/learn?category=${category}`)}
+      />
     </View>
   );
 }

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
 import { IconAction } from '@/components/ui/IconAction';
 import { TextField } from '@/components/ui/TextField';
 
@@ -25,7 +27,11 @@ export function SearchField({ label, value, onChange }: Props): ReactElement {
       autoCorrect={false}
       enterKeyHint="search"
       trailing={
-        value !== '' && (
+        value === '' ? (
+          <View className="pointer-events-none w-target items-center">
+            <Icon name="search-outline" color="muted" />
+          </View>
+        ) : (
           <IconAction
             icon="close-circle-outline"
             color="muted"

@@ -30,12 +30,21 @@ export function SearchResults({ library, searchText, onClear }: Props): ReactEle
     return library.createTermSearch(concepts);
   }, [library, names]);
 
-  const articles = searchArticles(searchText).slice(0, MAX_ARTICLE_COUNT);
-  const entries = searchConcepts(searchText).slice(0, MAX_TERM_COUNT);
-  if (articles.length === 0 && entries.length === 0) return <NoMatches onClear={onClear} />;
+  const matchingArticles = searchArticles(searchText);
+  const matchingEntries = searchConcepts(searchText);
+  const matchCount = matchingArticles.length + matchingEntries.length;
+  if (matchCount === 0) return <NoMatches onClear={onClear} />;
 
+  const articles = matchingArticles.slice(0, MAX_ARTICLE_COUNT);
+  const entries = matchingEntries.slice(0, MAX_TERM_COUNT);
+  const shownCount = articles.length + entries.length;
   return (
     <>
+      <Text variant="muted" role="status">
+        {shownCount === matchCount
+          ? t('search.resultCount', { count: matchCount })
+          : t('search.partialResultCount', { shownCount, matchCount })}
+      </Text>
       {articles.length > 0 && (
         <>
           <Text variant="heading">{t('search.articles')}</Text>

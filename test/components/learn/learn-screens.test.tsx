@@ -6,6 +6,7 @@ import { useState } from 'react';
 
 import { GlossaryTerm } from '@/components/glossary/GlossaryTerm';
 import { Sheet } from '@/components/ui/Sheet';
+import { selectAllContents } from '@/test/support/data-transfer';
 import { finishModalDismissal } from '@/test/support/modals';
 import { renderApp } from '@/test/support/render-app';
 
@@ -20,6 +21,23 @@ describe('the Learn list', () => {
     fireEvent.press(await screen.findByRole('radio', { name: 'Planets' }));
 
     expect(await screen.findByText('Time, duty and patience')).toBeVisible();
+  });
+
+  test('the category is kept after a visit to another tab', async () => {
+    await renderApp('/learn?category=planets');
+
+    fireEvent.press(await screen.findByRole('tab', { name: 'Chart' }));
+    fireEvent.press(await screen.findByRole('tab', { name: 'Learn' }));
+
+    expect(await screen.findByRole('radio', { name: 'Planets' })).toBeChecked();
+  });
+
+  test('a search with more matches than it lists says so', async () => {
+    await renderApp('/learn');
+
+    fireEvent.changeText(await screen.findByLabelText('Search Learn'), 's');
+
+    expect(await screen.findByText(/^The best 36 of \d+ results$/)).toBeVisible();
   });
 
   test('a search result opens its article', async () => {
@@ -42,6 +60,23 @@ describe('the Learn list', () => {
 });
 
 describe('an article', () => {
+  test('leads to the list of its category', async () => {
+    await renderApp('/learn/mars');
+
+    await pressButton('More in Planets');
+
+    expect(await screen.findByRole('radio', { name: 'Planets' })).toBeChecked();
+  });
+
+  test('is saved with its path', async () => {
+    const { store } = await renderApp('/learn/mars');
+
+    await pressButton('Save Mars');
+    await screen.findByText('Saved');
+
+    expect((await selectAllContents(store)).saved).toMatchObject([{ refId: '/learn/mars' }]);
+  });
+
   test('is labelled Editorial', async () => {
     await renderApp('/learn/rohini');
 
