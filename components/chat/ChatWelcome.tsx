@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { openRoute } from '@/components/navigation/open-route';
 import { Icon } from '@/components/ui/Icon';
@@ -12,15 +12,21 @@ import { useAttachedProfile } from '@/lib/chat/use-attached-profile';
 import type { QuestionSender } from '@/lib/chat/use-question-sender';
 import { mergeClasses } from '@/lib/theme/merge-classes';
 
+/** In a shorter window the icon would push the suggestions out of view. */
+const MIN_WINDOW_HEIGHT_FOR_ICON = 740;
+
 function SuggestedQuestions({ sender }: { sender: QuestionSender }): ReactElement {
   const { t } = useTranslation('chat');
   const suggestionsKey = useAttachedProfile() ? 'chartSuggestions' : 'generalSuggestions';
+  const hasRoomForIcon = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_ICON;
   return (
     <View className="gap-2">
       <View className="mb-3 items-center gap-2">
-        <View className="h-[56px] w-[56px] items-center justify-center rounded-full bg-actionTint">
-          <Icon name="sparkles-outline" size={26} color="actionText" />
-        </View>
+        {hasRoomForIcon && (
+          <View className="h-[56px] w-[56px] items-center justify-center rounded-full bg-actionTint">
+            <Icon name="sparkles-outline" size={26} color="actionText" />
+          </View>
+        )}
         <Text variant="heading" className="text-center">
           {t('welcome.title')}
         </Text>

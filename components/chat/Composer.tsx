@@ -1,17 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { TextInput, View, type TextInputKeyPressEvent } from 'react-native';
 
 import { Announcement } from '@/components/ui/Announcement';
-import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { IconAction } from '@/components/ui/IconAction';
 import { setDraft, useChat } from '@/lib/chat/chat-store';
-import { stopActiveReply, useSending } from '@/lib/chat/sending-store';
+import { useSending } from '@/lib/chat/sending-store';
 import type { QuestionSender } from '@/lib/chat/use-question-sender';
 import { usePalette } from '@/lib/theme/use-palette';
 
 import { ChartAttachmentButton } from './ChartAttachmentButton';
+import { isSendKey } from './is-send-key';
+import { StopButton } from './StopButton';
 
 interface Props {
   sender: QuestionSender;
@@ -30,6 +31,12 @@ export function Composer({ sender, maxLength }: Props): ReactElement {
   const isTooLong = text.length > maxLength;
   const isSendDisabled = !sender.canSend || text === '' || isTooLong;
 
+  function handleKeyPress(event: TextInputKeyPressEvent): void {
+    if (!isSendKey(event)) return;
+    event.preventDefault();
+    if (!isSendDisabled) sender.submitQuestion({ text });
+  }
+
   return (
     <View className="gap-1 px-gutter pb-2 pt-1">
       <Announcement message={hasReplyEnded ? t('message.finished') : undefined} />
@@ -45,6 +52,7 @@ export function Composer({ sender, maxLength }: Props): ReactElement {
           style={{ color: palette.foreground }}
           value={draft}
           onChangeText={setDraft}
+          onKeyPress={handleKeyPress}
           className="max-h-[116px] min-h-target rounded-card px-2.5 pb-2 pt-3 font-regular text-[1rem] web:outline-none web:[field-sizing:content]"
         />
         <View className="flex-row items-center gap-1">
@@ -52,13 +60,7 @@ export function Composer({ sender, maxLength }: Props): ReactElement {
             <ChartAttachmentButton />
           </View>
           {isReplying ? (
-            <Button
-              variant="secondary"
-              className="rounded-card"
-              icon="stop"
-              label={t('composer.stop')}
-              onPress={stopActiveReply}
-            />
+            <StopButton />
           ) : (
             <>
               <IconAction

@@ -134,3 +134,11 @@ test('the history renames and deletes a conversation', async ({ page }) => {
   await expect(page.getByText('No conversations yet')).toBeVisible();
   await expect(page.getByText(MOCK_REPLY)).toBeHidden();
 });
+
+test('Shift+Enter inserts a line break, and Enter submits the message', async ({ page }) => {
+  const input = page.getByRole('textbox', { name: 'Message' });
+
+  for (const key of ['a', 'Shift+Enter', 'b', 'Enter']) await input.press(key);
+
+  await expect(page.getByRole('dialog').getByText(/^a\nb$/)).toBeVisible();
+});

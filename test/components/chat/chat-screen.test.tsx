@@ -104,6 +104,14 @@ test('acceptance check 9: a stopped reply keeps its text and can be saved', asyn
   expect(await screen.findByText('A lunar')).toBeVisible();
 });
 
+test('Stop is disabled at first, so a double tap on Send cannot stop the reply', async () => {
+  await renderChat();
+  await submitMessage('What is Rahu?');
+  await pressButton('Send');
+
+  expect(await screen.findByRole('button', { name: 'Stop' })).toBeDisabled();
+});
+
 test('Cancel on the review sheet sends nothing and keeps the draft', async () => {
   const { chat } = await renderChat();
   await submitMessage('What is Rahu?');
