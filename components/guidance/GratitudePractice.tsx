@@ -29,34 +29,31 @@ export function GratitudePractice({ prompts, linkedPromptNumber }: Props): React
     setAnswerCount(0);
   }
 
-  if (answerCount === PROMPTS_PER_ROUND) {
-    return (
-      <>
-        <FeaturedPrompt label={t('gratitude.completeTitle')} text={t('gratitude.complete')} />
-        <Button variant="secondary" label={t('gratitude.more')} onPress={startNextRound} />
-      </>
-    );
-  }
-
+  const isComplete = answerCount === PROMPTS_PER_ROUND;
   const prompt = selectInRotation(prompts, firstIndex + answerCount);
+  const progress = t('gratitude.progress', { number: answerCount + 1, total: PROMPTS_PER_ROUND });
   return (
     <>
       <FeaturedPrompt
-        label={t('gratitude.progress', { number: answerCount + 1, total: PROMPTS_PER_ROUND })}
-        text={prompt}
+        label={isComplete ? t('gratitude.completeTitle') : progress}
+        text={isComplete ? t('gratitude.complete') : prompt}
       />
       <View className="flex-row flex-wrap gap-2">
+        {/* One button serves both states, so that it keeps the focus when the round ends. */}
         <Button
-          label={t('gratitude.next')}
+          variant={isComplete ? 'secondary' : 'primary'}
+          label={t(isComplete ? 'gratitude.more' : 'gratitude.next')}
           className="max-w-full grow"
-          onPress={() => setAnswerCount(answerCount + 1)}
+          onPress={isComplete ? startNextRound : () => setAnswerCount(answerCount + 1)}
         />
-        <PromptSaveToggle
-          path="/practice/gratitude"
-          subject={t('practices.gratitude.title')}
-          number={prompts.indexOf(prompt) + 1}
-          text={prompt}
-        />
+        {!isComplete && (
+          <PromptSaveToggle
+            path="/practice/gratitude"
+            subject={t('practices.gratitude.title')}
+            number={prompts.indexOf(prompt) + 1}
+            text={prompt}
+          />
+        )}
       </View>
     </>
   );

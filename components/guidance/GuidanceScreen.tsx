@@ -65,10 +65,12 @@ export function GuidanceScreen(): ReactElement {
       <TwoColumns
         start={<RowGroup title={t('topicsTitle')}>{topicRows}</RowGroup>}
         end={
-          <RowGroup title={t('practicesTitle')}>
-            <PracticesSwitch />
-            {practicesOn && practiceRows}
-          </RowGroup>
+          <>
+            <RowGroup title={t('practicesTitle')}>
+              <PracticesSwitch />
+            </RowGroup>
+            {practicesOn && <RowGroup>{practiceRows}</RowGroup>}
+          </>
         }
       />
     </Screen>

@@ -57,6 +57,9 @@ export function PracticeScreen(): ReactElement {
             {({ PRACTICES }) => (
               <>
                 <PracticeExercise id={id} practices={PRACTICES} linkedPromptNumber={prompt} />
+                <Text variant="eyebrow" role="heading" aria-level={2} className="-mb-1 pt-2">
+                  {t('aboutPractice')}
+                </Text>
                 <IntroductionCard
                   path={`/practice/${id}`}
                   title={title}

@@ -39,14 +39,15 @@ export function SignInForm({ email, onStepChange, hasSessionExpired }: Props): R
       footer={
         <>
           <Button
+            variant="plain"
+            className="-mt-2"
+            label={t('signIn.reset')}
+            onPress={() => openStep('resetRequest')}
+          />
+          <Button
             variant="secondary"
             label={t('signIn.signUp')}
             onPress={() => openStep('signUp')}
-          />
-          <Button
-            variant="plain"
-            label={t('signIn.reset')}
-            onPress={() => openStep('resetRequest')}
           />
           <Text variant="caption" className="text-center">
             {t('signIn.note')}
