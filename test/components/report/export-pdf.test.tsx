@@ -23,11 +23,11 @@ beforeEach(() => {
   });
 });
 
-async function pressExport() {
-  const profile = buildProfile();
+async function pressExport(overrides = {}, settings = {}) {
+  const profile = buildProfile(overrides);
   await renderApp('/chart', {
     records: { profile: [profile] },
-    settings: { activeProfileId: profile.id },
+    settings: { activeProfileId: profile.id, ...settings },
     services: { pdfExporter },
   });
   fireEvent.press(await screen.findByLabelText('Export PDF'));
@@ -47,6 +47,20 @@ test('acceptance check 10: Export PDF shares a file with the details table', asy
     }),
   );
   expect(await readSharedFile()).toMatch(/<table>.*Moon.*Aquarius.*Shatabhisha.*<\/table>/s);
+});
+
+// The Swiss Ephemeris fixtures put Rahu at 269.1443° (mean) and 268.0890° (true) for this birth,
+// and Raman's ayanamsa 1.4463° below Lahiri's.
+test.each([
+  ['lahiri', 'mean', /Rahu Sagittarius 29°08′.*Ayanamsa Lahiri.*Mean node/],
+  ['lahiri', 'true', /Rahu Sagittarius 28°05′.*Ayanamsa Lahiri.*True node/],
+  ['raman', 'mean', /Rahu Capricorn 0°35′.*Ayanamsa Raman.*Mean node/],
+])('the PDF follows the %s ayanamsa and the %s node', async (ayanamsa, node, expectedText) => {
+  await pressExport({ birthDate: '1991-04-29', birthTime: '06:07' }, { ayanamsa, node });
+
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const text = (await readSharedFile()).replace(/(<[^>]+>|\s)+/g, ' ');
+  expect(text).toMatch(expectedText);
 });
 
 test('a failure to print shows a message', async () => {
