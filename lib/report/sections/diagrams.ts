@@ -1,4 +1,4 @@
-import { CHART_POINTS } from '@/lib/astrology';
+import { CHART_POINTS, isExactWindow } from '@/lib/astrology';
 import {
   buildNatalDiagram,
   LABEL_MARKS,
@@ -27,14 +27,15 @@ function renderLegendEntry(symbol: string, meaning: string): SafeHtml {
   return html`<p><strong>${symbol}</strong> ${meaning}</p>`;
 }
 
-function renderLegend({ names }: ReportInput): SafeHtml {
+function renderLegend({ profileChart, names }: ReportInput): SafeHtml {
   const t = i18n.getFixedT(null, 'diagram');
   const entries = [
     ...CHART_POINTS.map((point) =>
       renderLegendEntry(names.getBodyAbbreviation(point), names.getBodyName(point)),
     ),
     renderLegendEntry(LABEL_MARKS.retrograde, t('legend.retrograde')),
-    renderLegendEntry(LABEL_MARKS.uncertain, t('legend.uncertain')),
+    !isExactWindow(profileChart.window) &&
+      renderLegendEntry(LABEL_MARKS.uncertain, t('legend.uncertain')),
     html`<p>${t('legend.signNumbers')}</p>`,
   ];
   return html`<div class="legend muted">${entries}</div>`;

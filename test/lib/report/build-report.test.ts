@@ -62,6 +62,10 @@ describe('an exact time', () => {
     expect(text).toMatch(/Rahu 15 Jun 1990 \d+ \w+ \d+ Running on/);
   });
 
+  test('leaves the uncertainty mark out of the legend', async () => {
+    expect((await renderReport()).text).not.toContain('Depends on the birth time');
+  });
+
   test('has no uncertainty marks', async () => {
     expect((await renderReport()).html).not.toContain('class="badge uncertain"');
   });
