@@ -42,7 +42,7 @@ export function AlmanacPlaceSheet({
   const today = useDeviceDate();
   const placeSchema = useMemo(() => createPlaceSchema(zones), [zones]);
   const resolver = useMemo(() => zodResolver(createPlaceFormSchema(today, zones)), [today, zones]);
-  const { control, handleSubmit, setValue, trigger, formState } = useForm({
+  const { control, handleSubmit, setFocus, setValue, trigger, formState } = useForm({
     values: { place: savedPlace ? createPlaceInput(savedPlace) : EMPTY_PLACE_INPUT },
     resolver,
   });
@@ -79,6 +79,7 @@ export function AlmanacPlaceSheet({
         value={input}
         onChange={changeInput}
         bindings={bindings}
+        onLatitudeNext={() => setFocus('place.longitude')}
         locationNotice={<BirthplaceButton zones={zones} onSelect={onSelect} />}
       />
       <ZoneBorderQuestion

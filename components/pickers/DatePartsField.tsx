@@ -18,10 +18,19 @@ interface Props extends FieldBinding {
   label: string;
   value: DateParts;
   onChange: (value: DateParts) => void;
+  /** Called by the return key of the day or the year. */
+  onSubmit?: () => void;
 }
 
 /** Day, named month and year, so that day and month cannot be swapped. */
-export function DatePartsField({ label, value, onChange, error, ref }: Props): ReactElement {
+export function DatePartsField({
+  label,
+  value,
+  onChange,
+  onSubmit,
+  error,
+  ref,
+}: Props): ReactElement {
   const { t } = useTranslation('pickers');
   const fontScale = useFontScale();
   const isInvalid = Boolean(error);
@@ -59,6 +68,7 @@ export function DatePartsField({ label, value, onChange, error, ref }: Props): R
                 aria-invalid={isInvalid}
                 value={value[part]}
                 onChangeText={(text) => onChange({ ...value, [part]: text })}
+                onSubmitEditing={onSubmit}
                 className={inputClasses}
               />
             )}

@@ -37,6 +37,7 @@ export function DateSheet({ initialDate, onSelect, onClose }: Props): ReactEleme
         label={t('dateBar.fieldLabel')}
         value={parts}
         onChange={setParts}
+        onSubmit={submitDate}
         error={isSubmitted && 'error' in result ? result.error : undefined}
       />
     </Sheet>

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import isEqual from 'fast-deep-equal';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, View, type TextInput } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -22,7 +22,7 @@ import type { Zones } from '@/lib/places/use-zones';
 import { useServices } from '@/lib/services/services-context';
 
 import type { FieldBinding } from './field-binding';
-import { LITERAL_KEYPAD, MIXED_KEYPAD } from './keypads';
+import { createNextKeyProps, LITERAL_KEYPAD, MIXED_KEYPAD } from './keypads';
 import { PlaceSearchField } from './PlaceSearchField';
 import { ZoneField } from './ZoneField';
 
@@ -31,6 +31,9 @@ interface Props {
   value: PlaceInput;
   onChange: (value: PlaceInput) => void;
   bindings: Partial<Record<'label' | 'latitude' | 'longitude' | 'zone', FieldBinding>>;
+  searchRef?: Ref<TextInput>;
+  /** Called by the latitude's return key, to focus the longitude. */
+  onLatitudeNext: () => void;
   /** Replaces the default instruction shown when the device's location is denied or unavailable. */
   manualEntryMessage?: string;
   /** Shown under the location button. */
@@ -43,6 +46,8 @@ export function PlaceFields({
   value,
   onChange,
   bindings,
+  searchRef,
+  onLatitudeNext,
   manualEntryMessage,
   locationNotice,
 }: Props): ReactElement {
@@ -73,7 +78,7 @@ export function PlaceFields({
 
   return (
     <View className="gap-3">
-      <PlaceSearchField onSelect={selectPlace} />
+      <PlaceSearchField ref={searchRef} onSelect={selectPlace} />
       {value.source === 'search' && value.label !== '' && (
         <Notice icon="checkmark-circle-outline" message={value.label} />
       )}
@@ -103,6 +108,7 @@ export function PlaceFields({
           <TextField
             key={axis}
             {...MIXED_KEYPAD}
+            {...(axis === 'latitude' && createNextKeyProps(onLatitudeNext))}
             {...bindings[axis]}
             className={isLargeText ? 'w-full' : 'flex-1'}
             label={t(`coordinates.${axis}.label`)}

@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, View, type TextInput } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { IconAction } from '@/components/ui/IconAction';
@@ -10,7 +10,12 @@ import { MAX_PLACE_QUERY_LENGTH, MIN_PLACE_QUERY_LENGTH, type Place } from '@/li
 import { LITERAL_KEYPAD } from './keypads';
 import { PlaceSuggestions } from './PlaceSuggestions';
 
-export function PlaceSearchField({ onSelect }: { onSelect: (place: Place) => void }): ReactElement {
+interface Props {
+  onSelect: (place: Place) => void;
+  ref?: Ref<TextInput>;
+}
+
+export function PlaceSearchField({ onSelect, ref }: Props): ReactElement {
   const { t } = useTranslation('pickers');
   const [text, setText] = useState('');
   const query = text.trim();
@@ -26,6 +31,7 @@ export function PlaceSearchField({ onSelect }: { onSelect: (place: Place) => voi
     <View className="gap-1.5">
       <TextField
         {...LITERAL_KEYPAD}
+        ref={ref}
         label={t('search.label')}
         hint={isSearching ? undefined : t('search.hint')}
         autoCapitalize="words"

@@ -17,3 +17,8 @@ export const MIXED_KEYPAD = {
 } satisfies TextInputProps;
 
 export const DIGIT_KEYPAD = { ...LITERAL_KEYPAD, inputMode: 'numeric' } satisfies TextInputProps;
+
+/** Turns the return key into Next, which calls `focusNextInput` and keeps the keyboard open. */
+export function createNextKeyProps(focusNextInput: () => void): TextInputProps {
+  return { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: focusNextInput };
+}

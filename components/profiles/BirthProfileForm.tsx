@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, View, type TextInput } from 'react-native';
 
 import { openRoute } from '@/components/navigation/open-route';
 import { DatePartsField } from '@/components/pickers/DatePartsField';
 import { useFieldBinding } from '@/components/pickers/field-binding';
-import { LITERAL_KEYPAD } from '@/components/pickers/keypads';
+import { createNextKeyProps, LITERAL_KEYPAD } from '@/components/pickers/keypads';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
@@ -45,6 +45,7 @@ export function BirthProfileForm({ profile, zones }: Props): ReactElement {
   const form = useBirthForm(initialValues, zones);
   const nameBinding = useFieldBinding(form.control, 'name');
   const dateBinding = useFieldBinding(form.control, 'date');
+  const searchRef = useRef<TextInput>(null);
   const saveProfile = useSaveProfile(profile);
   const savedProfileId = saveProfile.data;
 
@@ -61,24 +62,29 @@ export function BirthProfileForm({ profile, zones }: Props): ReactElement {
 
   return (
     <View className="gap-4">
-      <TextField
-        {...LITERAL_KEYPAD}
-        {...nameBinding}
-        label={t('editor.name')}
-        autoCapitalize="words"
-        value={form.values.name}
-        onChangeText={(name) => form.changeValues({ name })}
-      />
-      <DatePartsField
-        {...dateBinding}
-        label={t('editor.date')}
-        value={form.values.date}
-        onChange={(date) => form.changeValues({ date })}
-      />
-      <BirthTimeFields form={form} />
-      <View className="gap-2 border-t border-border pt-4">
-        <Text variant="heading">{t('editor.place')}</Text>
-        <BirthplaceFields form={form} zones={zones} />
+      <View className="gap-4 md:flex-row md:gap-6">
+        <View className="gap-4 md:flex-1">
+          <TextField
+            {...LITERAL_KEYPAD}
+            {...createNextKeyProps(() => form.setFocus('date'))}
+            {...nameBinding}
+            label={t('editor.name')}
+            autoCapitalize="words"
+            value={form.values.name}
+            onChangeText={(name) => form.changeValues({ name })}
+          />
+          <DatePartsField
+            {...dateBinding}
+            label={t('editor.date')}
+            value={form.values.date}
+            onChange={(date) => form.changeValues({ date })}
+          />
+          <BirthTimeFields form={form} onNext={() => searchRef.current?.focus()} />
+        </View>
+        <View className="gap-2 border-t border-border pt-4 md:flex-1 md:border-l md:border-t-0 md:pl-6 md:pt-0">
+          <Text variant="heading">{t('editor.place')}</Text>
+          <BirthplaceFields form={form} zones={zones} searchRef={searchRef} />
+        </View>
       </View>
       <OffsetFields form={form} />
       <BirthEcho birth={form.birth} />
@@ -93,6 +99,7 @@ export function BirthProfileForm({ profile, zones }: Props): ReactElement {
         disabled={form.values.needsPlaceReview}
         isBusy={saveProfile.isPending || saveProfile.isSuccess}
         onPress={submitForm}
+        className="md:self-end md:px-20"
       />
       <UnsavedChangesGuard isEnabled={form.isChanged && !saveProfile.isSuccess} />
     </View>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { ClockTimeField } from '@/components/pickers/ClockTimeField';
 import { useFieldBinding } from '@/components/pickers/field-binding';
-import { DIGIT_KEYPAD } from '@/components/pickers/keypads';
+import { createNextKeyProps, DIGIT_KEYPAD } from '@/components/pickers/keypads';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
@@ -13,11 +13,18 @@ import { profileSchema } from '@/lib/contract/records';
 import type { BirthTimeInput } from '@/lib/profiles/form-values';
 import type { BirthForm } from '@/lib/profiles/use-birth-form';
 
-export function BirthTimeFields({ form }: { form: BirthForm }): ReactElement {
+interface Props {
+  form: BirthForm;
+  /** Called by the return key of the last input. */
+  onNext: () => void;
+}
+
+export function BirthTimeFields({ form, onNext }: Props): ReactElement {
   const { t } = useTranslation('profiles');
   const clockBinding = useFieldBinding(form.control, 'time.clock');
   const toleranceBinding = useFieldBinding(form.control, 'time.tolerance');
   const { time } = form.values;
+  const isApproximate = time.certainty === 'approximate';
 
   function changeTime(changes: Partial<BirthTimeInput>): void {
     form.changeValues({ time: { ...time, ...changes } });
@@ -40,15 +47,17 @@ export function BirthTimeFields({ form }: { form: BirthForm }): ReactElement {
       </View>
       {time.certainty !== 'unknown' && (
         <ClockTimeField
+          {...createNextKeyProps(isApproximate ? () => form.setFocus('time.tolerance') : onNext)}
           {...clockBinding}
           label={t('editor.time')}
           value={time.clock}
           onChangeText={(clock) => changeTime({ clock })}
         />
       )}
-      {time.certainty === 'approximate' && (
+      {isApproximate && (
         <TextField
           {...DIGIT_KEYPAD}
+          {...createNextKeyProps(onNext)}
           {...toleranceBinding}
           label={t('editor.tolerance')}
           hint={t('editor.toleranceHint', {

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { useFieldBinding } from '@/components/pickers/field-binding';
 import { PlaceFields } from '@/components/pickers/PlaceFields';
@@ -8,7 +9,13 @@ import { Notice } from '@/components/ui/Notice';
 import type { Zones } from '@/lib/places/use-zones';
 import type { BirthForm } from '@/lib/profiles/use-birth-form';
 
-export function BirthplaceFields({ form, zones }: { form: BirthForm; zones: Zones }): ReactElement {
+interface Props {
+  form: BirthForm;
+  zones: Zones;
+  searchRef: Ref<TextInput>;
+}
+
+export function BirthplaceFields({ form, zones, searchRef }: Props): ReactElement {
   const { t } = useTranslation('profiles');
   const bindings = {
     latitude: useFieldBinding(form.control, 'place.latitude'),
@@ -22,6 +29,8 @@ export function BirthplaceFields({ form, zones }: { form: BirthForm; zones: Zone
       value={form.values.place}
       onChange={(place) => form.changeValues({ place })}
       bindings={bindings}
+      searchRef={searchRef}
+      onLatitudeNext={() => form.setFocus('place.longitude')}
       manualEntryMessage={t('editor.enterManually')}
       locationNotice={
         form.values.needsPlaceReview && (

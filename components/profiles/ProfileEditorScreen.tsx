@@ -25,7 +25,7 @@ export function ProfileEditorScreen(): ReactElement {
 
   return (
     <DetailFrame title={t(isNew ? 'editor.newTitle' : 'editor.editTitle')}>
-      <Screen keyboardClearance={KEYBOARD_CLEARANCE}>
+      <Screen width="page" keyboardClearance={KEYBOARD_CLEARANCE}>
         <QueryContent query={profileQuery}>
           {(profile) => (
             <QueryContent query={zonesQuery}>

@@ -4,6 +4,8 @@ import { View } from 'react-native';
 
 import { openRoute } from '@/components/navigation/open-route';
 import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { ChoicePressable } from '@/components/ui/ChoicePressable';
 import { IconAction } from '@/components/ui/IconAction';
 import { Text } from '@/components/ui/Text';
@@ -31,38 +33,50 @@ export const ProfileListItem = memo(function ProfileListItem({
   const isLargeText = useIsLargeText();
   const { id, name, birthTime, timeCertainty } = profile;
   const date = formatCalendarDate(profile.birthDate, 'long');
+
+  function activateProfile(): void {
+    void updateSettings({ activeProfileId: id });
+  }
+
+  function openChart(): void {
+    activateProfile();
+    openRoute('/chart');
+  }
+
   return (
-    <View className="mt-3">
+    <Card className={mergeClasses('grow gap-0 p-0', isActive && 'border-accent')}>
       <ChoicePressable
         role="radio"
         aria-checked={isActive}
-        onPress={() => updateSettings({ activeProfileId: id })}
-        className={mergeClasses(
-          'gap-2 rounded-card border bg-card p-4 pb-3 active:opacity-70',
-          isActive ? 'border-accent' : 'border-border',
-        )}
+        onPress={activateProfile}
+        className="grow flex-row items-start gap-3 p-4 pb-3 active:opacity-70"
       >
-        <View className="flex-row items-start gap-3">
-          {!isLargeText && <ProfileAvatar name={name} />}
-          <View className="flex-1">
-            <Text variant="subheading">{name}</Text>
-            <Text>{birthTime ? t('list.dateAndTime', { date, time: birthTime }) : date}</Text>
-            <Text variant="muted">
-              {profile.placeLabel || formatCoordinates(profile.latitude, profile.longitude)}
-            </Text>
+        {!isLargeText && <ProfileAvatar name={name} />}
+        <View className="flex-1">
+          <Text variant="subheading">{name}</Text>
+          <Text>{birthTime ? t('list.dateAndTime', { date, time: birthTime }) : date}</Text>
+          <Text variant="muted">
+            {profile.placeLabel || formatCoordinates(profile.latitude, profile.longitude)}
+          </Text>
+          <View className="mt-1.5 flex-row flex-wrap gap-1.5">
+            {isActive && <Badge tone="accent" label={t('list.active')} />}
+            <Badge
+              tone={timeCertainty === 'exact' ? 'neutral' : 'action'}
+              label={t(`certainty.${timeCertainty}.badge`, { minutes: profile.timeToleranceMin })}
+            />
+            {profile.syncState === 'pending' && <Badge label={t('list.pending')} />}
           </View>
         </View>
-        <View className="flex-row flex-wrap gap-1.5 pr-[80px]">
-          {isActive && <Badge tone="accent" label={t('list.active')} />}
-          <Badge
-            tone={timeCertainty === 'exact' ? 'neutral' : 'action'}
-            label={t(`certainty.${timeCertainty}.badge`, { minutes: profile.timeToleranceMin })}
-          />
-          {profile.syncState === 'pending' && <Badge label={t('list.pending')} />}
-        </View>
       </ChoicePressable>
-      {/* Siblings of the card, because a screen reader cannot reach a control inside another. */}
-      <View className="absolute bottom-0.5 right-1.5 flex-row">
+      <View className="flex-row items-center border-t border-border pl-2 pr-1">
+        <Button
+          variant="plain"
+          icon={isLargeText ? undefined : 'diamond-outline'}
+          label={t('list.openChart')}
+          aria-label={t('list.openChartOf', { name })}
+          onPress={openChart}
+          className="mr-auto shrink"
+        />
         <IconAction
           icon="create-outline"
           color="accent"
@@ -76,6 +90,6 @@ export const ProfileListItem = memo(function ProfileListItem({
           onPress={() => onDelete(profile)}
         />
       </View>
-    </View>
+    </Card>
   );
 });

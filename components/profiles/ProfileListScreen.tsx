@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import { openRoute } from '@/components/navigation/open-route';
 import { Button } from '@/components/ui/Button';
@@ -12,13 +12,18 @@ import { findNextProfileId } from '@/lib/profiles/next-profile';
 import { useActiveProfile, useBirthProfiles } from '@/lib/profiles/use-birth-profiles';
 import { loadNextPage } from '@/lib/query/use-local-pages';
 import { updateSettings } from '@/lib/settings/settings-store';
+import { MIN_SCREEN_WIDTHS } from '@/lib/theme/tokens';
 
 import { DeleteProfileSheet } from './DeleteProfileSheet';
 import { FirstProfilePrompt } from './FirstProfilePrompt';
 import { ProfileListItem } from './ProfileListItem';
 
+/** Cancels the padding of the outer cells. */
+const GRID_ROW_STYLE = { marginHorizontal: -6 };
+
 export function ProfileListScreen(): ReactElement {
   const { t } = useTranslation('profiles');
+  const columnCount = useWindowDimensions().width >= MIN_SCREEN_WIDTHS.md ? 2 : 1;
   const profilesQuery = useBirthProfiles();
   const profiles = profilesQuery.data ?? [];
   const activeProfileId = useActiveProfile().data?.id;
@@ -34,17 +39,23 @@ export function ProfileListScreen(): ReactElement {
   return (
     <>
       <FlatList
-        contentContainerStyle={useScreenContentStyle()}
+        // FlatList cannot change `numColumns` while mounted.
+        key={columnCount}
+        numColumns={columnCount}
+        columnWrapperStyle={columnCount > 1 ? GRID_ROW_STYLE : undefined}
+        contentContainerStyle={useScreenContentStyle('page')}
         data={profiles}
         initialNumToRender={6}
         windowSize={5}
         onEndReached={() => loadNextPage(profilesQuery)}
         renderItem={({ item: profile }) => (
-          <ProfileListItem
-            profile={profile}
-            isActive={profile.id === activeProfileId}
-            onDelete={setProfileToDelete}
-          />
+          <View className="mt-3 md:w-1/2 md:px-[6px]">
+            <ProfileListItem
+              profile={profile}
+              isActive={profile.id === activeProfileId}
+              onDelete={setProfileToDelete}
+            />
+          </View>
         )}
         ListHeaderComponent={
           profiles.length === 0 ? (

@@ -1,7 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import isEqual from 'fast-deep-equal';
 import { useMemo, useState } from 'react';
-import { useForm, useWatch, type Control, type UseFormHandleSubmit } from 'react-hook-form';
+import {
+  useForm,
+  useWatch,
+  type Control,
+  type UseFormHandleSubmit,
+  type UseFormSetFocus,
+} from 'react-hook-form';
 
 import type { Zones } from '@/lib/places/use-zones';
 
@@ -14,6 +20,7 @@ const FIELD_NAMES = ['name', 'date', 'time', 'place', 'offset', 'needsPlaceRevie
 export interface BirthForm {
   control: Control<BirthFormValues, unknown, ProfileDraft>;
   handleSubmit: UseFormHandleSubmit<BirthFormValues, ProfileDraft>;
+  setFocus: UseFormSetFocus<BirthFormValues>;
   values: BirthFormValues;
   changeValues: (changes: Partial<BirthFormValues>) => void;
   /** Null until the date, time, place and offset are each valid. */
@@ -26,7 +33,7 @@ export interface BirthForm {
 export function useBirthForm(initialValues: BirthFormValues, zones: Zones): BirthForm {
   const resolver = useMemo(() => zodResolver(createFormSchema(zones)), [zones]);
   const birthSchema = useMemo(() => createBirthSchema(zones), [zones]);
-  const { control, handleSubmit, getValues, setValue, trigger, formState } = useForm({
+  const { control, handleSubmit, setFocus, getValues, setValue, trigger, formState } = useForm({
     defaultValues: initialValues,
     resolver,
   });
@@ -52,6 +59,7 @@ export function useBirthForm(initialValues: BirthFormValues, zones: Zones): Birt
   return {
     control,
     handleSubmit,
+    setFocus,
     values,
     changeValues,
     birth: birthSchema.safeParse(values).data ?? null,

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { TextInput } from 'react-native';
 
 import { selectProfiles } from '@/lib/profiles/profile-repository';
 import { BackendError } from '@/lib/services/backend';
@@ -49,6 +50,15 @@ describe('Profiles', () => {
     fireEvent.press(await screen.findByText('Bina'));
 
     expect(await screen.findByLabelText('Switch profile, now Bina')).toBeVisible();
+  });
+
+  test('"Open chart" shows the chart of that profile', async () => {
+    await renderApp('/profiles', { records: { profile: profiles } });
+
+    await pressButton('Open chart of Bina');
+
+    expect(await screen.findByRole('heading', { name: 'Bina' })).toBeVisible();
+    expect(screen).toHavePathname('/chart');
   });
 
   test('deleting the active profile activates the next one', async () => {
@@ -117,6 +127,19 @@ describe('Profile Editor', () => {
       { id: useSettings.getState().activeProfileId, birthDate: '1990-06-15', utcOffsetMin: 330 },
     ]);
     expect(screen).toHavePathname('/chart');
+  });
+
+  test.each([
+    ['Name', 'Day'],
+    ['Birth time', 'Search for a place'],
+    ['Latitude', 'Longitude'],
+  ])('the return key moves from %s to %s', async (label, nextLabel) => {
+    await renderApp('/profile/new');
+    const focus = jest.spyOn(TextInput.prototype, 'focus');
+
+    fireEvent(await screen.findByLabelText(label), 'submitEditing');
+
+    await waitFor(() => expect(focus.mock.contexts.at(-1).props['aria-label']).toBe(nextLabel));
   });
 
   test('a failed write is reported and keeps the typed values', async () => {
