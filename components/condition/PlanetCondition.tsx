@@ -25,7 +25,7 @@ export function PlanetCondition({ profileChart, body }: Props): ReactElement {
     [profileChart, body, names],
   );
   return (
-    <View className="border-t border-border pt-4">
+    <View className="pt-2">
       <Text variant="eyebrow" role="heading" aria-level={3}>
         {t('title')}
       </Text>

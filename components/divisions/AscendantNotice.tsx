@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MissingBirthTimeNotice } from '@/components/profiles/MissingBirthTimeNotice';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { isNearAscendantChange, NEAR_CHANGE_MINUTES, type ResolvedDivision } from '@/lib/astrology';
 import { formatBirthplaceTime } from '@/lib/chart/birth-clock';
@@ -21,8 +21,9 @@ export function AscendantNotice({ profileChart, resolved }: Props): ReactElement
   const { t } = useTranslation('divisions');
   const { profile, window } = profileChart;
   const { hasAscendant, ascendantInterval: interval } = resolved;
-  if (!window.hasBirthTime)
-    return <Notice icon="time-outline" message={t('ascendant.noBirthTime')} />;
+  if (!window.hasBirthTime) {
+    return <MissingBirthTimeNotice profileId={profile.id} message={t('ascendant.noBirthTime')} />;
+  }
 
   const isBorderline =
     profile.timeCertainty === 'exact' &&

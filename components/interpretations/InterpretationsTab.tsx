@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
-import { Notice } from '@/components/ui/Notice';
+import { MissingBirthTimeNotice } from '@/components/profiles/MissingBirthTimeNotice';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Text } from '@/components/ui/Text';
 import { useDeviceNoon } from '@/lib/calendar/use-device-noon';
@@ -25,7 +25,7 @@ export function InterpretationsTab({ profileChart }: { profileChart: ProfileChar
   const { t } = useTranslation('interpretations');
   const passagesQuery = usePassages();
   const now = clampToBirth(useDeviceNoon(), profileChart);
-  const { window, dashas } = profileChart;
+  const { profile, window, dashas } = profileChart;
   const sections: SectionContent[] = [
     { title: t('sections.leading'), placements: resolveLeadingSubjects(window) },
     { title: t('sections.mahadasha'), placements: resolveMahadashaSubjects(window, dashas, now) },
@@ -55,7 +55,9 @@ export function InterpretationsTab({ profileChart }: { profileChart: ProfileChar
               passages={passages}
             />
           ))}
-          {!window.hasBirthTime && <Notice icon="time-outline" message={t('housesHidden')} />}
+          {!window.hasBirthTime && (
+            <MissingBirthTimeNotice profileId={profile.id} message={t('housesHidden')} />
+          )}
           <Text variant="muted">{t('closing')}</Text>
           <GlossaryLinks terms={GLOSSARY_TERMS} />
         </View>

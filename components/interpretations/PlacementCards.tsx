@@ -44,7 +44,7 @@ export function PlacementCards({
 
   const values = mapUncertain(placement, (subject) => formatSubjectValue(subject, names));
   return (
-    <>
+    <View className="w-full gap-3 md:flex-row md:flex-wrap">
       <View className="w-full rounded-card border border-border bg-actionTint">
         <DisclosureButton
           icon="help-circle-outline"
@@ -55,6 +55,6 @@ export function PlacementCards({
         />
       </View>
       {isExpanded && cards}
-    </>
+    </View>
   );
 }

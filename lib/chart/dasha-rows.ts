@@ -1,4 +1,4 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 
 import {
   type Body,
@@ -59,7 +59,9 @@ export function buildDashaRows(
 
 /** In dasha years, twelfths of them, and days. Parts that are zero are left out. */
 function formatDashaLength(from: Date, to: Date, smallestUnit: 'months' | 'days'): string {
-  const dayCount = (to.getTime() - from.getTime()) / millisecondsInDay;
+  // Rounded, because `from` and `to` are truncated and can fall a millisecond short of a whole year.
+  const minuteCount = Math.round((to.getTime() - from.getTime()) / millisecondsInMinute);
+  const dayCount = minuteCount / minutesInDay;
   const daysPerMonth = DAYS_PER_DASHA_YEAR / 12;
   const counts = {
     years: Math.floor(dayCount / DAYS_PER_DASHA_YEAR),
@@ -70,6 +72,16 @@ function formatDashaLength(from: Date, to: Date, smallestUnit: 'months' | 'days'
     .filter((unit) => counts[unit] > 0)
     .map((unit) => i18n.t(`chart:dasha.${unit}`, { count: counts[unit] }));
   return parts.join(' ') || i18n.t(`chart:dasha.${smallestUnit}`, { count: 0 });
+}
+
+/** For example "2 years 1 month 18 days". Null when the birth time changes the length. */
+export function describeDashaLength(
+  { window }: ProfileChart,
+  { start, end }: DashaRange,
+): string | null {
+  const canStartAtBirth = start.earliest <= window.from;
+  if (canStartAtBirth && !isExactWindow(window)) return null;
+  return formatDashaLength(start.earliest, end.earliest, 'days');
 }
 
 /** Why a chart whose `dashas` is null has none. */

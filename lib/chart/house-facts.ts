@@ -1,8 +1,10 @@
 import {
+  type Body,
   type Chart,
   type ChartWindow,
   getPlacement,
   getSignOfHouse,
+  hasAspectOnSign,
   type Planet,
   resolveValue,
   SIGN_IDS,
@@ -31,10 +33,12 @@ export function buildHouseFacts(
   const getSign = (chart: Chart): number => getSignOfHouse(house, chart.ascendant.sign);
   const getRuler = (chart: Chart): Planet => SIGN_RULERS[getSign(chart)];
   const getRulerHouse = (chart: Chart): number => getPlacement(chart, getRuler(chart)).house;
-  const describeOccupants = (chart: Chart): string => {
-    const occupants = chart.bodies.filter((placement) => placement.house === house);
-    return formatList(occupants.map(({ body }) => names.getBodyName(body))) || t('facts.none');
-  };
+  const formatBodies = (placements: { body: Body }[]): string =>
+    formatList(placements.map(({ body }) => names.getBodyName(body))) || t('facts.none');
+  const describeOccupants = (chart: Chart): string =>
+    formatBodies(chart.bodies.filter((placement) => placement.house === house));
+  const describeAspects = (chart: Chart): string =>
+    formatBodies(chart.bodies.filter((placement) => hasAspectOnSign(placement, getSign(chart))));
   return [
     {
       label: t('elements.sign'),
@@ -46,6 +50,11 @@ export function buildHouseFacts(
       label: t('facts.occupants'),
       labelTerm: 'planet',
       uncertain: resolveValue(window, describeOccupants),
+    },
+    {
+      label: t('facts.aspectingBodies'),
+      labelTerm: 'aspect',
+      uncertain: resolveValue(window, describeAspects),
     },
     {
       label: t('facts.ruler'),

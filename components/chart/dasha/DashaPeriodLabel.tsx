@@ -10,7 +10,7 @@ import {
   isExactWindow,
   isPossiblyRunning,
 } from '@/lib/astrology';
-import { DASHA_LEVELS, formatDashaDate } from '@/lib/chart/dasha-rows';
+import { DASHA_LEVELS, describeDashaLength, formatDashaDate } from '@/lib/chart/dasha-rows';
 import { formatTextRange } from '@/lib/chart/format-range';
 import type { ProfileChart } from '@/lib/chart/types';
 import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
@@ -33,6 +33,7 @@ export function DashaPeriodLabel({
   const name = useAstrologyNames().getBodyName(period.lord);
   const start = formatDashaDate(profileChart, period.start);
   const end = formatDashaDate(profileChart, period.end);
+  const length = describeDashaLength(profileChart, period);
   const dateLines = isExactWindow(profileChart.window)
     ? [formatTextRange(start, end)]
     : [t('dasha.starts', { date: start }), t('dasha.ends', { date: end })];
@@ -49,11 +50,20 @@ export function DashaPeriodLabel({
           />
         )}
       </View>
-      {dateLines.map((line) => (
-        <Text key={line} variant="caption">
-          {line}
-        </Text>
-      ))}
+      <View className="justify-between gap-x-3 lg:flex-row lg:flex-wrap lg:items-end">
+        <View className="shrink">
+          {dateLines.map((line) => (
+            <Text key={line} variant="caption">
+              {line}
+            </Text>
+          ))}
+        </View>
+        {length !== null && (
+          <Text variant="caption" className="shrink">
+            {length}
+          </Text>
+        )}
+      </View>
     </View>
   );
 }

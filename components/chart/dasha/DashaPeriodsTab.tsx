@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MethodCaption } from '@/components/chart/MethodCaption';
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
+import { InterpretationLinks } from '@/components/interpretations/InterpretationLinks';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -13,6 +14,7 @@ import { useDeviceNoon } from '@/lib/calendar/use-device-noon';
 import { describeDashaBalance } from '@/lib/chart/dasha-rows';
 import { clampToBirth, listDeepestDashas } from '@/lib/chart/running-periods';
 import type { ProfileChart } from '@/lib/chart/types';
+import { listPossibleSubjects, resolveMahadashaSubjects } from '@/lib/readings/interpretations';
 import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
 
 import { DashaPeriodRow } from './DashaPeriodRow';
@@ -23,12 +25,14 @@ export function DashaPeriodsTab({ profileChart }: { profileChart: ProfileChart }
   const names = useAstrologyNames();
   const now = clampToBirth(useDeviceNoon(), profileChart);
   const dashas = useMemo(() => listDeepestDashas(profileChart), [profileChart]);
+  const subjects = listPossibleSubjects(resolveMahadashaSubjects(profileChart.window, dashas, now));
   return (
     <>
       <TwoColumns
         start={
           <>
             <RunningPeriodsCard profileChart={profileChart} dashas={dashas} now={now} />
+            <InterpretationLinks subjects={subjects} />
             <Card className="gap-1">
               <Text variant="eyebrow" role="heading" aria-level={2}>
                 {t('dasha.balanceTitle')}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { BirthPanchangaPanel } from '@/components/panchanga/BirthPanchangaPanel';
+import { MissingBirthTimeNotice } from '@/components/profiles/MissingBirthTimeNotice';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { ChartPoint } from '@/lib/astrology';
@@ -23,10 +24,12 @@ export function DetailsTab({ profileChart }: { profileChart: ProfileChart }): Re
   const [selectedPoint, setSelectedPoint] = useState<ChartPoint | null>(null);
   const rows = useMemo(() => buildDetailsRows(profileChart, names), [profileChart, names]);
   const ascendantNote = describeNearbyAscendantChange(profileChart, names);
-  const { window, dashas } = profileChart;
+  const { profile, window, dashas } = profileChart;
   return (
     <>
-      {!window.hasBirthTime && <Notice message={t('details.needsBirthTime')} />}
+      {!window.hasBirthTime && (
+        <MissingBirthTimeNotice profileId={profile.id} message={t('details.needsBirthTime')} />
+      )}
       {window.hasBirthTime && !dashas && (
         <Notice message={describeHiddenDasha(profileChart, names)} />
       )}

@@ -85,7 +85,6 @@ export function PlacementsTable({ profileChart, rows, onSelectPoint }: Props): R
         { header: t('elements.degree'), flex: 140, renderCell: renderDegree },
         createColumn('nakshatra', 110),
         createColumn('pada', 44),
-        createColumn('motion', 80),
       ]
     : [
         {
@@ -119,10 +118,11 @@ export function PlacementsTable({ profileChart, rows, onSelectPoint }: Props): R
       renderCell: (row) => renderElement(row, 'house', `pl-1.5 ${sizeClass}`),
     });
   }
+  if (isWide) columns.push(createColumn('motion', 80));
 
   return (
     <Table
-      isDense={!isWide}
+      isDense={!isWide && profileChart.window.hasBirthTime}
       label={t('details.tableLabel')}
       columns={columns}
       rows={rows}

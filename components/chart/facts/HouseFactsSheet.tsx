@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { InterpretationLinks } from '@/components/interpretations/InterpretationLinks';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { ProfileChart } from '@/lib/chart/types';
 import { getHouseId } from '@/lib/learn/ids';
+import { listSubjectsOfHouse } from '@/lib/readings/interpretations';
 import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
 
 import { HouseFactLines } from './HouseFactLines';
@@ -25,6 +27,7 @@ export function HouseFactsSheet({ profileChart, house, onClose }: Props): ReactE
         </Text>
       </TermIntroduction>
       <HouseFactLines profileChart={profileChart} house={house} />
+      <InterpretationLinks subjects={listSubjectsOfHouse(profileChart.window, house)} />
     </Sheet>
   );
 }

@@ -2,10 +2,12 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 
 import { PlanetCondition } from '@/components/condition/PlanetCondition';
 import { BodyGlyph } from '@/components/glyphs/BodyGlyph';
+import { InterpretationLinks } from '@/components/interpretations/InterpretationLinks';
 import { Sheet } from '@/components/ui/Sheet';
 import type { ChartPoint } from '@/lib/astrology';
 import { buildDetailsRow } from '@/lib/chart/details-rows';
 import type { ProfileChart } from '@/lib/chart/types';
+import { listSubjectsOfPoint } from '@/lib/readings/interpretations';
 import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
 
 import { PlacementFacts } from './PlacementFacts';
@@ -30,6 +32,7 @@ export function PointFactsSheet({ profileChart, point, onClose, footer }: Props)
         <BodyGlyph body={point} />
       </TermIntroduction>
       <PlacementFacts profileChart={profileChart} row={row} />
+      <InterpretationLinks subjects={listSubjectsOfPoint(profileChart.window, point)} />
       {point !== 'ascendant' && <PlanetCondition profileChart={profileChart} body={point} />}
     </Sheet>
   );

@@ -1,6 +1,7 @@
 import {
   BODIES,
   getPlacement,
+  listPossibleValues,
   mapUncertain,
   resolvePointSign,
   resolveRunningLords,
@@ -14,6 +15,12 @@ import {
 import type { InterpretationSubject } from './subjects';
 
 export type UncertainSubject = Uncertain<InterpretationSubject>;
+
+export interface PossibleSubject {
+  subject: InterpretationSubject;
+  /** False when the birth time also allows other subjects for the same placement. */
+  isCertain: boolean;
+}
 
 const BODIES_AFTER_LEADING = BODIES.filter((body) => body !== 'sun' && body !== 'moon');
 
@@ -62,4 +69,26 @@ export function resolveMahadashaSubjects(
   const lords = resolveRunningLords(window, dashas, now);
   if (lords.candidates.some(({ value }) => value.length === 0)) return [];
   return [mapUncertain(lords, ([point]) => ({ kind: 'mahadasha', point }))];
+}
+
+export function listPossibleSubjects(placements: UncertainSubject[]): PossibleSubject[] {
+  return placements.flatMap((placement) =>
+    listPossibleValues(placement).map((subject) => ({ subject, isCertain: placement.certain })),
+  );
+}
+
+/** The sign, nakshatra and house of `point`, where each has a passage. */
+export function listSubjectsOfPoint(window: ChartWindow, point: ChartPoint): PossibleSubject[] {
+  return listPossibleSubjects([
+    ...resolveLeadingSubjects(window),
+    ...resolveSignSubjects(window),
+    ...resolveHouseSubjects(window),
+  ]).filter(({ subject }) => subject.point === point);
+}
+
+/** One subject for each body that may occupy `house`. */
+export function listSubjectsOfHouse(window: ChartWindow, house: number): PossibleSubject[] {
+  return listPossibleSubjects(resolveHouseSubjects(window)).filter(
+    ({ subject }) => subject.kind === 'house' && subject.house === house,
+  );
 }

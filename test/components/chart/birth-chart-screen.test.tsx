@@ -26,6 +26,34 @@ test('a house of the diagram opens its facts', async () => {
   expect(screen.getByText('12th house')).toBeOnTheScreen();
 });
 
+test('a house lists the planets that aspect it', async () => {
+  await renderChart('/chart');
+  await pressButton(/^5th house, Libra/);
+  // Libra is the 8th sign from Mars, the 5th from Jupiter, the 7th from Venus, the 10th from Saturn.
+  expect(screen.getByText('Mars, Jupiter, Venus and Saturn')).toBeOnTheScreen();
+});
+
+test('a house links to the interpretation of its occupant', async () => {
+  await renderChart('/chart');
+  await pressButton(/^1st house, Gemini/);
+  await pressButton('Jupiter in the 1st house');
+  expect(screen).toHavePathname('/interpretation/jupiter-in-house-1');
+});
+
+test('a planet links to the interpretation of each sign that it may be in', async () => {
+  // The Sun leaves Taurus at about 07:23.
+  await renderChart('/chart', { timeCertainty: 'approximate', timeToleranceMin: 60 });
+  await pressButton('Sun');
+  expect(screen.getByText('Possibly Sun in Taurus')).toBeOnTheScreen();
+  expect(screen.getByText('Possibly Sun in Gemini')).toBeOnTheScreen();
+});
+
+test('an unknown time links to the Profile Editor', async () => {
+  await renderChart('/chart', { timeCertainty: 'unknown', birthTime: null });
+  fireEvent.press(await screen.findByText('Add a birth time'));
+  expect(await screen.findByDisplayValue('Asha')).toBeOnTheScreen();
+});
+
 test('a planet opens its facts', async () => {
   await renderChart('/chart');
   await pressButton('Moon');

@@ -5,7 +5,7 @@ import { describeCandidates } from '@/lib/chart/birth-clock';
 import { formatBirthLine } from '@/lib/chart/birth-line';
 import { buildCalculationFacts } from '@/lib/chart/calculation-facts';
 import { computeProfileChart } from '@/lib/chart/compute-profile-chart';
-import { buildDashaRows, describeDashaBalance } from '@/lib/chart/dasha-rows';
+import { buildDashaRows, describeDashaBalance, describeDashaLength } from '@/lib/chart/dasha-rows';
 import { buildDetailsRow, buildDetailsRows } from '@/lib/chart/details-rows';
 import { formatDegree } from '@/lib/chart/format-degree';
 import { buildRunningPeriods, listDeepestDashas } from '@/lib/chart/running-periods';
@@ -90,6 +90,29 @@ describe('dasha text', () => {
     // 146 days, give or take 84.
     const profileChart = await computeChart({ ...birth, ...APPROXIMATE_TIME });
     expect(describeDashaBalance(profileChart, names)).toBe('Sun, about 2 months to 7 months');
+  });
+
+  test.each([[{}], [APPROXIMATE_TIME]])(
+    'whole mahadashas have their lords’ years for %j',
+    async (time) => {
+      const profileChart = await computeChart({ ...birth, ...time });
+      const lengths = profileChart.dashas
+        .slice(1, 9)
+        .map((period) => describeDashaLength(profileChart, period));
+      expect(lengths).toEqual([10, 7, 18, 16, 19, 17, 7, 20].map((years) => `${years} years`));
+    },
+  );
+
+  test('an antardasha’s length is in years, months and days', async () => {
+    const profileChart = await computeChart(birth);
+    // Rahu in Rahu lasts 18 × 18 / 120 = 2.7 years.
+    const [antardasha] = profileChart.dashas[3].periods;
+    expect(describeDashaLength(profileChart, antardasha)).toBe('2 years 8 months 12 days');
+  });
+
+  test('the first period has no length for an approximate time', async () => {
+    const profileChart = await computeChart({ ...birth, ...APPROXIMATE_TIME });
+    expect(describeDashaLength(profileChart, profileChart.dashas[0])).toBeNull();
   });
 
   test('an exact time gives dates at the birthplace', async () => {

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BodyGlyph } from '@/components/glyphs/BodyGlyph';
+import { openRoute } from '@/components/navigation/open-route';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { useCloseModalLayers } from '@/components/ui/use-close-modal-layers';
+import { formatSubjectTitle } from '@/lib/interpretations/subject-labels';
+import {
+  getSubjectId,
+  type InterpretationSubject,
+  type PossibleSubject,
+} from '@/lib/readings/interpretations';
+import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+
+/** A row for each subject, which opens its card. Renders nothing when `subjects` is empty. */
+export function InterpretationLinks({
+  subjects,
+}: {
+  subjects: PossibleSubject[];
+}): ReactElement | null {
+  const { t } = useTranslation('interpretations');
+  const names = useAstrologyNames();
+  const closeModalLayers = useCloseModalLayers();
+  if (subjects.length === 0) return null;
+
+  function openInterpretation(subject: InterpretationSubject): void {
+    closeModalLayers();
+    openRoute(`/interpretation/${getSubjectId(subject)}`);
+  }
+
+  return (
+    <RowGroup title={t('linksTitle')}>
+      {subjects.map(({ subject, isCertain }) => {
+        const title = formatSubjectTitle(subject, names);
+        return (
+          <ListRow
+            key={getSubjectId(subject)}
+            leading={<BodyGlyph body={subject.point} size={20} />}
+            label={isCertain ? title : t('uncertain.cardTitle', { title })}
+            onPress={() => openInterpretation(subject)}
+          />
+        );
+      })}
+    </RowGroup>
+  );
+}
