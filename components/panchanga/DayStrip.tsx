@@ -10,7 +10,7 @@ import { TimelineTicks } from '@/components/timeline/TimelineTicks';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { getMiddleInstant, type Limb } from '@/lib/astrology';
+import type { Limb } from '@/lib/astrology';
 import { getLimbName, LIMBS } from '@/lib/panchanga/limb-names';
 import { getDaylightEnd, listLimbPeriods, type PlaceAlmanac } from '@/lib/panchanga/place-almanac';
 import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
@@ -66,7 +66,7 @@ export function DayStrip({ almanac, now }: { almanac: PlaceAlmanac; now: Date })
         {isRunning && <Badge tone="action" label={t('strip.now', { time: formatTime(now) })} />}
       </View>
       <View>
-        <View className="pb-1.5">
+        <View className="gap-1.5 pb-1.5">
           {isRunning && <TimelineCursor range={range} instant={now} />}
           <LabeledTrack
             title={t(rahuKaal ? 'strip.daylightAndRahuKaal' : 'strip.daylight')}
@@ -81,7 +81,7 @@ export function DayStrip({ almanac, now }: { almanac: PlaceAlmanac; now: Date })
         </View>
         <TimelineAxis
           start={formatTime(start)}
-          middle={formatTime(getMiddleInstant(start, end))}
+
           end={formatTime(end)}
         />
       </View>

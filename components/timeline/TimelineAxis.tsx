@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 
 interface Props {
   start: string;
-  middle: string;
+  middle?: string;
   end: string;
 }
 

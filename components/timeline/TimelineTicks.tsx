@@ -5,6 +5,9 @@ import { Text } from '@/components/ui/Text';
 import { mergeClasses } from '@/lib/theme/merge-classes';
 import { getSpanFraction, type TimeSpan } from '@/lib/timeline/time-span';
 
+/** Keeps a label near either end of the track from overhanging it. */
+const MIN_EDGE_FRACTION = 0.05;
+
 interface Props {
   range: TimeSpan;
   ticks: readonly { instant: Date; label: string }[];
@@ -15,7 +18,10 @@ export function TimelineTicks({ range, ticks }: Props): ReactElement {
   return (
     <View aria-hidden className="-mx-4 min-h-2">
       {ticks.map(({ instant, label }, index) => {
-        const fraction = getSpanFraction(range, instant);
+        const fraction = Math.min(
+          Math.max(getSpanFraction(range, instant), MIN_EDGE_FRACTION),
+          1 - MIN_EDGE_FRACTION,
+        );
         return (
           <View
             key={index}
