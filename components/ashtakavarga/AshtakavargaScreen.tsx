@@ -12,7 +12,6 @@ export function AshtakavargaScreen(): ReactElement {
       title={t('title')}
       rule={t('rule')}
       terms={['ashtakavarga', 'sarvashtakavarga', 'bindu']}
-      width="page"
     >
       {(profileChart) => <AshtakavargaContent profileChart={profileChart} />}
     </ChartStudyScreen>

@@ -8,15 +8,24 @@ import { PLANETS, SIGN_IDS, type AshtakavargaPoints, type Uncertain } from '@/li
 import { LABEL_MARKS } from '@/lib/diagram';
 import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
 
-const SIGNS = SIGN_IDS.map((_, sign) => sign);
+/** A sign, or the sum over all signs. */
+type PointsRow = number | 'total';
 
-function PointCount({
-  count,
-  isTotal,
-}: {
-  count: Uncertain<number>;
+const POINTS_ROWS: PointsRow[] = [...SIGN_IDS.map((_, sign) => sign), 'total'];
+
+interface PointCountProps {
+  /** One column, indexed by sign. */
+  counts: readonly Uncertain<number>[];
+  row: PointsRow;
   isTotal?: boolean;
-}): ReactElement {
+}
+
+function PointCount({ counts, row, isTotal }: PointCountProps): ReactElement {
+  // A column's sum is the same for every birth, so it is never uncertain.
+  if (row === 'total') {
+    return <Text variant="label">{counts.reduce((sum, { value }) => sum + value, 0)}</Text>;
+  }
+  const count = counts[row];
   return (
     <Text variant={isTotal ? 'label' : 'body'}>
       {count.value}
@@ -38,22 +47,27 @@ interface Props {
 export function PointsTable({ points, ascendantSign }: Props): ReactElement {
   const { t } = useTranslation('ashtakavarga');
   const names = useAstrologyNames();
-  const columns: ColumnDefinition<number>[] = [
+  const columns: ColumnDefinition<PointsRow>[] = [
     {
       header: t('table.sign'),
       flex: 3.4,
-      renderCell: (sign) => <Text>{names.getSignName(sign)}</Text>,
+      renderCell: (row) =>
+        row === 'total' ? (
+          <Text variant="label">{t('table.total')}</Text>
+        ) : (
+          <Text>{names.getSignName(row)}</Text>
+        ),
     },
-    ...PLANETS.map((planet): ColumnDefinition<number> => ({
+    ...PLANETS.map((planet): ColumnDefinition<PointsRow> => ({
       header: names.getBodyAbbreviation(planet),
       align: 'center',
-      renderCell: (sign) => <PointCount count={points.byBody[planet][sign]} />,
+      renderCell: (row) => <PointCount counts={points.byBody[planet]} row={row} />,
     })),
     {
       header: t('table.total'),
       flex: 1.6,
       align: 'flex-end',
-      renderCell: (sign) => <PointCount count={points.total[sign]} isTotal />,
+      renderCell: (row) => <PointCount counts={points.total} row={row} isTotal />,
     },
   ];
   return (
@@ -62,9 +76,9 @@ export function PointsTable({ points, ascendantSign }: Props): ReactElement {
         isDense
         label={t('table.label')}
         columns={columns}
-        rows={SIGNS}
-        getRowKey={(sign) => sign}
-        isRowHighlighted={(sign) => sign === ascendantSign}
+        rows={POINTS_ROWS}
+        getRowKey={(row) => row}
+        isRowHighlighted={(row) => row === ascendantSign}
       />
       {ascendantSign !== null && (
         <Text variant="caption">

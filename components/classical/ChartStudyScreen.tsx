@@ -5,7 +5,6 @@ import { MethodCaption } from '@/components/chart/MethodCaption';
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
-import type { ScreenWidth } from '@/components/ui/use-screen-content-style';
 import type { ProfileChart } from '@/lib/chart/types';
 import type { TermId } from '@/lib/learn/ids';
 import { useActiveProfile } from '@/lib/profiles/use-birth-profiles';
@@ -16,15 +15,14 @@ interface Props {
   title: string;
   rule: string;
   terms: TermId[];
-  width: ScreenWidth;
   children: (profileChart: ProfileChart) => ReactNode;
 }
 
 /** A screen that applies one classical technique to the active profile's chart. */
-export function ChartStudyScreen({ title, rule, terms, width, children }: Props): ReactElement {
+export function ChartStudyScreen({ title, rule, terms, children }: Props): ReactElement {
   const profile = useActiveProfile().data;
   return (
-    <Screen width={width}>
+    <Screen width="page">
       <ScreenTitle title={title} subtitle={profile?.name} />
       <ActiveChartContent>
         {(profileChart) => (

@@ -15,7 +15,6 @@ export function DivisionsScreen(): ReactElement {
       title={t('title')}
       rule={t('rule')}
       terms={['divisional-chart', 'navamsa', 'vargottama']}
-      width="page"
     >
       {(profileChart) => (
         <>

@@ -7,6 +7,7 @@ import { SourceBadge } from '@/components/saved/SourceBadge';
 import { Card } from '@/components/ui/Card';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
+import { TwoColumns } from '@/components/ui/TwoColumns';
 import { MAX_KOOTA_TOTAL, resolveMatch, type MatchRole } from '@/lib/astrology';
 import type { ProfileChart } from '@/lib/chart/types';
 import { formatPointRange } from '@/lib/matching/koota-text';
@@ -48,17 +49,23 @@ export function MatchResult({ bride, groom }: Record<MatchRole, ProfileChart>): 
         />
         <Text>{t('total.note')}</Text>
       </Card>
-      <View className="flex-row flex-wrap items-center justify-between gap-2 pt-1">
-        <Text variant="heading">{t('kootasTitle')}</Text>
-        <SourceBadge source="editorial" />
-      </View>
-      <RowGroup>
-        {match.kootas.map((koota) => (
-          <KootaRow key={koota.id} {...koota} match={match} charts={charts} />
-        ))}
-      </RowGroup>
-      <RuleNote rule={t('rule')} />
-      <MangalCard charts={[bride, groom]} />
+      <TwoColumns
+        start={
+          <>
+            <View className="flex-row flex-wrap items-center justify-between gap-2 pt-1">
+              <Text variant="heading">{t('kootasTitle')}</Text>
+              <SourceBadge source="editorial" />
+            </View>
+            <RowGroup>
+              {match.kootas.map((koota) => (
+                <KootaRow key={koota.id} {...koota} match={match} charts={charts} />
+              ))}
+            </RowGroup>
+            <RuleNote rule={t('rule')} />
+          </>
+        }
+        end={<MangalCard charts={[bride, groom]} />}
+      />
     </>
   );
 }

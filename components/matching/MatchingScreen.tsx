@@ -12,7 +12,7 @@ import { MatchingContent } from './MatchingContent';
 export function MatchingScreen(): ReactElement {
   const { t } = useTranslation('matching');
   return (
-    <Screen width="column">
+    <Screen width="page">
       <ScreenTitle title={t('title')} subtitle={t('subtitle')} />
       <QueryContent query={useBirthProfiles()}>
         {(profiles) => <MatchingContent profiles={profiles} />}

@@ -15,6 +15,7 @@ import {
 } from '@/lib/astrology';
 import type { ProfileChart } from '@/lib/chart/types';
 import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import { mergeClasses } from '@/lib/theme/merge-classes';
 import { describeYogaPlacement } from '@/lib/yogas/describe-placement';
 
 interface Props {
@@ -34,7 +35,12 @@ export function YogaCard({ yoga: { id, status, placements }, profileChart }: Pro
     list.map((placement) => describeYogaPlacement(placement, names)).join('\n') || t('notFormed');
 
   return (
-    <Card className={status === 'possible' ? 'border-dashed border-line' : undefined}>
+    <Card
+      className={mergeClasses(
+        'md:grow md:basis-2/5',
+        status === 'possible' && 'border-dashed border-line',
+      )}
+    >
       <View className="gap-1">
         <View className="flex-row flex-wrap items-center">
           <Text variant="heading" aria-level={3} className="shrink">

@@ -23,9 +23,11 @@ function YogaCardSection({ title, yogas, profileChart }: CardSectionProps): Reac
       <Text variant="eyebrow" role="heading" aria-level={2}>
         {title}
       </Text>
-      {yogas.map((yoga) => (
-        <YogaCard key={yoga.id} yoga={yoga} profileChart={profileChart} />
-      ))}
+      <View className="gap-3 md:flex-row md:flex-wrap">
+        {yogas.map((yoga) => (
+          <YogaCard key={yoga.id} yoga={yoga} profileChart={profileChart} />
+        ))}
+      </View>
     </View>
   );
 }

@@ -12,7 +12,6 @@ export function YogasScreen(): ReactElement {
       title={t('title')}
       rule={t('rule')}
       terms={['yoga', 'mahapurusha', 'kendra', 'house-ruler']}
-      width="column"
     >
       {(profileChart) => <YogaSections profileChart={profileChart} />}
     </ChartStudyScreen>

@@ -109,6 +109,14 @@ describe('Divisions', () => {
     expect(await screen.findByLabelText('1st house, Aquarius: Ascendant, Moon')).toBeVisible();
   });
 
+  test('shows the birth chart for comparison', async () => {
+    await renderWithProfile('/divisions');
+
+    fireEvent(await screen.findByLabelText('Compare with the birth chart'), 'valueChange', true);
+
+    expect(screen.getByLabelText('1st house, Gemini: Ascendant, Jupiter')).toBeVisible();
+  });
+
   test('marks the Moon and Saturn as vargottama', async () => {
     await renderWithProfile('/divisions');
     const table = await screen.findByLabelText('Placements in the Navamsa');
@@ -180,6 +188,15 @@ describe('Ashtakavarga', () => {
     await pressByRole('radio', source);
 
     expect(sumDiagramPoints()).toBe(expectedPoints);
+  });
+
+  test('the table ends with Parashara’s sum for each planet', async () => {
+    await renderWithProfile('/ashtakavarga');
+
+    expect(await screen.findByLabelText('Points by sign and planet')).toHaveTextContent(
+      ['Total', 48, 49, 39, 54, 56, 52, 39, 337].join(''),
+      { exact: false },
+    );
   });
 
   test('is hidden without a birth time', async () => {
