@@ -68,15 +68,17 @@ export function DayStrip({ almanac, now }: { almanac: PlaceAlmanac; now: Date })
       <View>
         <View className="gap-1.5 pb-1.5">
           {isRunning && <TimelineCursor range={range} instant={now} />}
-          <LabeledTrack
-            title={t(rahuKaal ? 'strip.daylightAndRahuKaal' : 'strip.daylight')}
-            range={range}
-            bands={sunBands}
-          />
-          <TimelineTicks
-            range={range}
-            ticks={sunset ? [{ instant: sunset, label: formatClockTime(sunset) }] : []}
-          />
+          <View>
+            <LabeledTrack
+              title={t(rahuKaal ? 'strip.daylightAndRahuKaal' : 'strip.daylight')}
+              range={range}
+              bands={sunBands}
+            />
+            <TimelineTicks
+              range={range}
+              ticks={sunset ? [{ instant: sunset, label: formatClockTime(sunset) }] : []}
+            />
+          </View>
           {LIMBS.map(renderLimbTrack)}
         </View>
         <TimelineAxis
