@@ -18,6 +18,8 @@ export function MonthInput({ value, onChange, isInvalid }: MonthInputProps): Rea
     <View
       className={mergeClasses(
         'min-h-target justify-center rounded-control border bg-card',
+        // A browser's list is white by default, which hides the dark theme's white text.
+        'web:[&_option]:bg-card',
         isInvalid ? 'border-danger' : 'border-line',
       )}
     >

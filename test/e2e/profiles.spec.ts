@@ -189,3 +189,13 @@ test.describe('a new profile', () => {
     await expect(page).toHaveURL(/\/chart/);
   });
 });
+
+test('the month list has the card’s colour in the dark theme', async ({ page }) => {
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await page.goto('/profile/new');
+
+  await expect(page.getByRole('option', { name: 'June' })).toHaveCSS(
+    'background-color',
+    'rgb(11, 61, 64)',
+  );
+});
