@@ -20,7 +20,7 @@ import { DivisionTable } from './DivisionTable';
 const RASHI = 1;
 
 /** Tells two diagrams apart where they are side by side. */
-function DiagramLabel({ label }: { label: string }): ReactElement {
+function ComparisonCaption({ label }: { label: string }): ReactElement {
   return (
     <View className="hidden items-center md:flex">
       <Text variant="eyebrow">{label}</Text>
@@ -45,7 +45,7 @@ export function DivisionContent({ profileChart, division }: Props): ReactElement
     <TwoColumns
       start={
         <>
-          {hasTwoDiagrams && <DiagramLabel label={getDivisionLabel(division)} />}
+          {hasTwoDiagrams && <ComparisonCaption label={getDivisionLabel(division)} />}
           {diagram && (
             <ChartDiagram title={getDivisionLabel(division)} legend="marks" {...diagram} />
           )}
@@ -61,7 +61,7 @@ export function DivisionContent({ profileChart, division }: Props): ReactElement
         <>
           {hasTwoDiagrams && (
             <>
-              <DiagramLabel label={t('chart:diagram.title')} />
+              <ComparisonCaption label={t('chart:diagram.title')} />
               <ChartDiagram title={t('chart:diagram.title')} legend="marks" {...natalDiagram} />
               <Text variant="eyebrow" role="heading" aria-level={2}>
                 {t('table.label', { name: t(`charts.${division}.name`) })}
