@@ -12,6 +12,7 @@ import { registerHealthRoute } from './health-route';
 import { handleError, handleNotFound } from './http/error-handler';
 import { LOG_SERIALIZERS } from './http/log-serializers';
 import { registerOpenApi } from './http/openapi';
+import { RequestLogController } from './http/request-log';
 import { registerSecurityHeaders } from './http/security-headers';
 import { throttleByAddress } from './http/throttle';
 import { registerWebApp } from './http/web-app';
@@ -27,6 +28,7 @@ export async function buildApp(context: ServerContext): Promise<Api> {
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.TRUSTED_PROXIES,
     logger: { level: config.LOG_LEVEL, serializers: LOG_SERIALIZERS },
+    logController: new RequestLogController(),
     frameworkErrors: handleError,
   }).withTypeProvider<ZodTypeProvider>();
 
