@@ -13,9 +13,13 @@ import { parseRequest } from './stand-in-accounts';
 
 /** Synced records in memory, under the same merge rules as the server. */
 export class StandInRecords {
-  // Memory is empty after each reload. A new epoch makes devices treat that as a restore.
-  private readonly epoch = Date.now() * 1000;
+  private readonly epoch: number;
   private readonly statesByUser = new Map<string, AccountState>();
+
+  /** Memory is empty after each reload. A new `epoch` makes devices treat that as a restore. */
+  constructor(epoch = Date.now() * 1000) {
+    this.epoch = epoch;
+  }
 
   pullRecords(
     userId: string,

@@ -5,7 +5,7 @@ import { chatEventSchema, chatStatusSchema } from '@/lib/contract/chat';
 import { errorReplySchema } from '@/lib/contract/errors';
 import { placeListSchema } from '@/lib/contract/places';
 import { sponsorListSchema } from '@/lib/contract/sponsors';
-import { pullReplySchema, pushReplySchema } from '@/lib/contract/sync';
+import { lenientPullReplySchema, lenientPushReplySchema } from '@/lib/contract/sync';
 
 /** Requests refer to these by name, so that start-up evaluates neither zod nor the contract. */
 export const REPLY_SCHEMAS = {
@@ -15,8 +15,8 @@ export const REPLY_SCHEMAS = {
   empty: z.literal('').transform(() => undefined),
   error: errorReplySchema,
   places: placeListSchema,
-  pull: pullReplySchema,
-  push: pushReplySchema,
+  pull: lenientPullReplySchema,
+  push: lenientPushReplySchema,
   session: sessionSchema,
   sponsors: sponsorListSchema,
   user: userSchema,

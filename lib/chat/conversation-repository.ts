@@ -3,7 +3,7 @@ import { and, desc, eq, sql } from 'drizzle-orm';
 import { deleteConversations } from '@/lib/storage/delete-conversations';
 import type { Database } from '@/lib/storage/local-store';
 import { LIST_PAGE_SIZE } from '@/lib/storage/page-size';
-import { filterVisible, saveRecord } from '@/lib/storage/records';
+import { filterVisible, NEW_MUTATION_ID, saveRecord } from '@/lib/storage/records';
 import { conversations } from '@/lib/storage/schema';
 
 type ConversationRow = typeof conversations.$inferSelect;
@@ -47,7 +47,12 @@ export async function renameConversation(
   userId: string | null,
 ): Promise<void> {
   const conversation = await findConversation(database, id, userId);
-  if (conversation) await saveRecord(database, 'conversation', { ...conversation, title }, userId);
+  if (!conversation || conversation.title === title) return;
+  await saveRecord(database, 'conversation', { ...conversation, title }, userId);
+  await database
+    .update(conversations)
+    .set({ renameId: NEW_MUTATION_ID })
+    .where(eq(conversations.id, id));
 }
 
 export function deleteConversation(database: Database, id: string): Promise<void> {

@@ -1,19 +1,24 @@
 import isEqual from 'fast-deep-equal';
 
 import { describeIssues } from './describe-issues';
-import { MAX_MUTATION_IDS, MAX_RECORDS_PER_ACCOUNT } from './limits';
+import { mergeHistories } from './history';
+import { MAX_RECORDS_PER_ACCOUNT } from './limits';
 import {
   COLLECTION_BY_KIND,
   mutationSchema,
   type Mutation,
   type MutationResult,
-  type RecordKind,
   type ServerRecord,
   type SyncCollection,
 } from './sync';
 import type { SyncPosition } from './sync-cursor';
-import { decideMutation, type StoredRecord } from './sync-decision';
-import { mergeVectors, resolveVector, type VersionVector } from './version-vector';
+import { decideMutation, getFullHistory, preserveRename } from './sync-decision';
+
+export interface StoredRecord {
+  record: ServerRecord;
+  /** Position in the pull order. It exceeds `record.revision` when only the history has changed. */
+  sequence: number;
+}
 
 export interface AccountState extends SyncPosition {
   recordCount: number;
@@ -22,9 +27,9 @@ export interface AccountState extends SyncPosition {
 }
 
 type InvalidResult = Extract<MutationResult, { status: 'invalid' }>;
-type ParsedMutation = Mutation | InvalidResult;
+export type ParsedMutation = Mutation | InvalidResult;
 
-export function getRecordKey({ kind, id }: { kind: RecordKind; id: string }): string {
+export function getRecordKey({ kind, id }: { kind: string; id: string }): string {
   return `${kind}/${id}`;
 }
 
@@ -42,70 +47,63 @@ export function isMutation(parsed: ParsedMutation): parsed is Mutation {
   return 'mutationId' in parsed;
 }
 
-/** Unconfirmed ids are logged too, so that a delayed older request cannot undo this mutation. */
-function appendToLog(
-  log: StoredRecord['mutationLog'],
-  mutation: Mutation,
-  revision: number,
-): StoredRecord['mutationLog'] {
-  const newEntries = [...(mutation.unconfirmedMutationIds ?? []), mutation.mutationId]
-    .filter((mutationId) => !log.some((entry) => entry.mutationId === mutationId))
-    .map((mutationId) => ({ mutationId, revision }));
-  return [...log, ...newEntries].slice(-MAX_MUTATION_IDS);
+/** Every change advances the counter, which is how the server detects a concurrent push. */
+function storeRecord(account: AccountState, record: ServerRecord): ServerRecord {
+  account.counter += 1;
+  account.records.set(getRecordKey(record), { record, sequence: account.counter });
+  return record;
 }
 
-function buildNextVector(
-  { epoch, counter }: SyncPosition,
+function writeVersion(
+  account: AccountState,
   mutation: Mutation,
-  previous: StoredRecord | undefined,
-): VersionVector | undefined {
-  if (epoch === 0) return undefined;
-  return mergeVectors(
-    resolveVector(mutation.baseVector, mutation.baseRevision),
-    previous ? resolveVector(previous.record.versionVector, previous.record.revision) : {},
-    { [epoch]: counter },
-  );
+  storedHistory: string[],
+): ServerRecord {
+  const { kind, id, mutationId, renameId, content } = mutation;
+  const revision = account.counter + 1;
+  const history = mergeHistories(storedHistory, getFullHistory(mutation));
+  const record = { kind, id, revision, mutationId, renameId, history, content } as ServerRecord;
+  return storeRecord(account, record);
+}
+
+/** Keeps the stored content and revision, and adds the mutation's history to them. */
+function acknowledgeMutation(
+  account: AccountState,
+  mutation: Mutation,
+  stored: ServerRecord,
+): ServerRecord {
+  const history = mergeHistories(stored.history, getFullHistory(mutation));
+  if (isEqual(history, stored.history)) return stored;
+  // If this reply is lost, the device's next edit knows the version only by its own id.
+  const { mutationId } = stored.history.includes(mutation.mutationId) ? stored : mutation;
+  return storeRecord(account, { ...stored, mutationId, history });
+}
+
+function createRecord(account: AccountState, mutation: Mutation): MutationResult {
+  if (account.recordCount >= MAX_RECORDS_PER_ACCOUNT) {
+    // A full account can never receive this record, so its deletion needs no tombstone.
+    if (mutation.content === null) return { status: 'applied', revision: 0, latest: null };
+    const message = `An account holds at most ${MAX_RECORDS_PER_ACCOUNT} records`;
+    return { status: 'invalid', reason: 'record_limit', message };
+  }
+  account.recordCount += 1;
+  const { revision } = writeVersion(account, mutation, []);
+  return { status: 'applied', revision, latest: null };
 }
 
 function applyMutation(account: AccountState, mutation: Mutation): MutationResult {
-  const key = getRecordKey(mutation);
-  const previous = account.records.get(key);
-  const decision = decideMutation(previous, mutation);
+  const stored = account.records.get(getRecordKey(mutation))?.record;
+  if (!stored) return createRecord(account, mutation);
 
-  if (decision.action === 'conflict') return { status: 'conflict', latest: decision.stored.record };
+  const decision = decideMutation(stored, mutation);
+  if (decision === 'conflict') return { status: 'conflict', latest: stored };
 
-  if (decision.action === 'acknowledge') {
-    const { stored, revision } = decision;
-    const mutationLog = appendToLog(stored.mutationLog, mutation, revision);
-    account.records.set(key, { ...stored, mutationLog });
-    const { content, versionVector } = stored.record;
-    return isEqual(content, mutation.content)
-      ? { status: 'applied', revision, versionVector, latest: null }
-      : { status: 'applied', revision, latest: stored.record };
-  }
-
-  if (!previous) {
-    if (account.recordCount >= MAX_RECORDS_PER_ACCOUNT) {
-      // A full account can never receive this record, so its deletion needs no tombstone.
-      if (mutation.content === null) return { status: 'applied', revision: 0, latest: null };
-      const message = `An account holds at most ${MAX_RECORDS_PER_ACCOUNT} records`;
-      return { status: 'invalid', reason: 'record_limit', message };
-    }
-    account.recordCount += 1;
-  }
-
-  const { kind, id, content, baseRevision, baseVector } = mutation;
-  account.counter = Math.max(account.counter, account.epoch, baseRevision) + 1;
-  const version =
-    decision.action === 'reinstate'
-      ? { revision: baseRevision, versionVector: baseVector }
-      : { revision: account.counter, versionVector: buildNextVector(account, mutation, previous) };
-  account.records.set(key, {
-    record: { kind, id, ...version, content } as ServerRecord,
-    sequence: account.counter,
-    mutationLog: appendToLog(previous?.mutationLog ?? [], mutation, version.revision),
-  });
-  return { status: 'applied', ...version, latest: null };
+  const record =
+    decision === 'write'
+      ? writeVersion(account, preserveRename(stored, mutation), stored.history)
+      : acknowledgeMutation(account, mutation, stored);
+  const latest = isEqual(record.content, mutation.content) ? null : record;
+  return { status: 'applied', revision: record.revision, latest };
 }
 
 /** Applies a batch in order to a copy of `before`. Records that did not change keep their identity. */

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
-import { MAX_BATCH_SIZE, MAX_MUTATION_IDS, MAX_PAGE_SIZE } from './limits';
+import { MAX_BATCH_SIZE, MAX_HISTORY_LENGTH, MAX_PAGE_SIZE } from './limits';
 import { conversationSchema, messageSchema, profileSchema, savedItemSchema } from './records';
-import { versionVectorSchema } from './version-vector';
 
 export const SYNC_COLLECTIONS = ['profiles', 'conversations', 'saved'] as const;
 export type SyncCollection = (typeof SYNC_COLLECTIONS)[number];
@@ -20,36 +19,50 @@ const finishedMessageSchema = messageSchema.extend({
   status: messageSchema.shape.status.exclude(['sending', 'streaming']),
 });
 
-/** Null content is a tombstone. */
-const envelopeSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('profile'), content: profileSchema.nullable() }),
-  z.object({ kind: z.literal('conversation'), content: conversationSchema.nullable() }),
-  z.object({ kind: z.literal('message'), content: finishedMessageSchema.nullable() }),
-  z.object({ kind: z.literal('saved'), content: savedItemSchema.nullable() }),
+const historySchema = z.array(z.uuid()).max(MAX_HISTORY_LENGTH);
+
+const versionSchema = z.object({
+  id: z.uuid(),
+  /** Identifies the change that produced this version. */
+  mutationId: z.uuid(),
+  /** Identifies the rename that set a conversation's title. */
+  renameId: z.uuid().optional(),
+});
+
+// Null content is a tombstone.
+const profileFields = { kind: z.literal('profile'), content: profileSchema.nullable() };
+const conversationFields = {
+  kind: z.literal('conversation'),
+  content: conversationSchema.nullable(),
+};
+const messageFields = { kind: z.literal('message'), content: finishedMessageSchema.nullable() };
+const savedFields = { kind: z.literal('saved'), content: savedItemSchema.nullable() };
+
+const storedVersionSchema = versionSchema.extend({ revision: z.int(), history: historySchema });
+
+export const serverRecordSchema = z.discriminatedUnion('kind', [
+  storedVersionSchema.extend(profileFields),
+  storedVersionSchema.extend(conversationFields),
+  storedVersionSchema.extend(messageFields),
+  storedVersionSchema.extend(savedFields),
 ]);
-
-// Half of the safe integer range, so that a counter raised to this value can still be incremented.
-const MAX_BASE_REVISION = 2 ** 52;
-
-const serverRecordSchema = z
-  .object({ id: z.uuid(), revision: z.int(), versionVector: versionVectorSchema.optional() })
-  .and(envelopeSchema);
 export type ServerRecord = z.infer<typeof serverRecordSchema>;
 
+const sentVersionSchema = versionSchema.extend({
+  syncState: z.enum(['local', 'pending', 'deleted', 'synced']),
+  /** The server revision that this version derives from; 0 for a new record. */
+  baseRevision: z.int().min(0),
+  /** The history of that revision, then the mutations that the device has sent since. */
+  history: historySchema.optional(),
+});
+
 export const mutationSchema = z
-  .object({
-    id: z.uuid(),
-    /** `synced` marks an unchanged copy that is uploaded again after a `reset`. */
-    syncState: z.enum(['local', 'pending', 'deleted', 'synced']),
-    /** The server revision that this version derives from; 0 for a new record. */
-    baseRevision: z.int().min(0).max(MAX_BASE_REVISION),
-    /** The `versionVector` that came with that revision, if any. */
-    baseVector: versionVectorSchema.optional(),
-    mutationId: z.uuid(),
-    /** Earlier mutations of this record that the device sent without receiving a result. */
-    unconfirmedMutationIds: z.array(z.uuid()).max(MAX_MUTATION_IDS).optional(),
-  })
-  .and(envelopeSchema)
+  .discriminatedUnion('kind', [
+    sentVersionSchema.extend(profileFields),
+    sentVersionSchema.extend(conversationFields),
+    sentVersionSchema.extend(messageFields),
+    sentVersionSchema.extend(savedFields),
+  ])
   .refine(({ id, content }) => content === null || content.id === id, 'content.id must equal id')
   .refine(
     ({ syncState, content }) =>
@@ -65,8 +78,7 @@ const mutationResultSchema = z.discriminatedUnion('status', [
   z.object({
     status: z.literal('applied'),
     revision: z.int(),
-    versionVector: versionVectorSchema.optional(),
-    /** The server's copy, when it has changed again since `revision`. */
+    /** The stored version, when its content differs from that of the mutation. */
     latest: serverRecordSchema.nullable(),
   }),
   z.object({ status: z.literal('conflict'), latest: serverRecordSchema }),
@@ -81,6 +93,17 @@ export type MutationResult = z.infer<typeof mutationResultSchema>;
 /** `results` is in the order of the request's `records`. */
 export const pushReplySchema = z.object({ results: z.array(mutationResultSchema) });
 export type PushReply = z.infer<typeof pushReplySchema>;
+
+/** The app takes a result that it cannot parse as a rejection, so that record stays pending. */
+export const lenientPushReplySchema = z.object({
+  results: z.array(
+    mutationResultSchema.catch({
+      status: 'invalid',
+      reason: 'malformed',
+      message: 'The result does not match the schema of this app version',
+    }),
+  ),
+});
 
 export const pullQuerySchema = z.object({
   cursor: z
@@ -97,4 +120,12 @@ export const pullReplySchema = z.object({
   /** True when the server was restored after it issued the request's cursor. */
   reset: z.boolean(),
 });
-export type PullReply = z.infer<typeof pullReplySchema>;
+
+const unparsedRecordSchema = z.looseObject({ kind: z.string(), id: z.string() });
+export type UnparsedRecord = z.infer<typeof unparsedRecordSchema>;
+
+/** The app parses records one by one, so that one from a newer version cannot block its page. */
+export const lenientPullReplySchema = pullReplySchema.extend({
+  records: z.array(unparsedRecordSchema),
+});
+export type PullReply = z.infer<typeof lenientPullReplySchema>;

@@ -30,10 +30,13 @@ export const RECORD_KINDS: RecordKind[] = ['profile', 'conversation', 'message',
 export const NEW_MUTATION_ID = sql<string>`lower(printf('%s-%s-4%.3s-8%.3s-%s',
   hex(randomblob(4)), hex(randomblob(2)), hex(randomblob(2)), hex(randomblob(2)), hex(randomblob(6))))`;
 
-type SyncColumnName = 'ownerId' | 'syncState' | 'baseRevision' | 'baseVector' | 'mutationId';
+type SyncColumnName =
+  'ownerId' | 'syncState' | 'baseRevision' | 'history' | 'mutationId' | 'renameId';
 
-export function getRecordContent<Row extends RecordRow>(row: Row): Omit<Row, SyncColumnName> {
-  const { ownerId, syncState, baseRevision, baseVector, mutationId, ...content } = row;
+export function getRecordContent<Row extends RecordRow>(
+  row: Row & { renameId?: string | null },
+): Omit<Row, SyncColumnName> {
+  const { ownerId, syncState, baseRevision, history, mutationId, renameId, ...content } = row;
   return content;
 }
 
@@ -57,7 +60,7 @@ export async function saveRecord<Kind extends RecordKind>(
       ...values,
       ownerId,
       baseRevision: 0,
-      baseVector: null,
+      history: [],
       syncState: ownerId ? 'pending' : 'local',
     })
     .onConflictDoUpdate({
@@ -66,7 +69,7 @@ export async function saveRecord<Kind extends RecordKind>(
         ...values,
         ownerId: table.ownerId,
         baseRevision: table.baseRevision,
-        baseVector: table.baseVector,
+        history: table.history,
         syncState: sql`case when ${table.ownerId} is null then 'local' else 'pending' end`,
       },
     });
@@ -105,7 +108,7 @@ export async function deleteRecords(
       ownerId: table.ownerId,
       syncState: sql`'deleted'`.as('sync_state'),
       baseRevision: table.baseRevision,
-      baseVector: table.baseVector,
+      history: table.history,
       mutationId: NEW_MUTATION_ID.as('mutation_id'),
     })
     .from(table)

@@ -1,8 +1,7 @@
 import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { BirthProfile, Message, SavedItem } from '@/lib/contract/records';
-import type { RecordKind, SyncCollection } from '@/lib/contract/sync';
-import type { VersionVector } from '@/lib/contract/version-vector';
+import type { RecordKind, SyncCollection, UnparsedRecord } from '@/lib/contract/sync';
 
 const syncColumns = {
   /** The uid of the owning account, or null for a guest record. */
@@ -10,8 +9,8 @@ const syncColumns = {
   syncState: text({ enum: ['local', 'synced', 'pending', 'deleted'] }).notNull(),
   /** The last server revision that this device has seen; 0 before the first upload. */
   baseRevision: integer().notNull().default(0),
-  /** The version vector of that revision; null until the server has been restored once. */
-  baseVector: text({ mode: 'json' }).$type<VersionVector>(),
+  /** The history of that revision (lib/contract/history.ts), then the mutations sent since. */
+  history: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
   /** Changes with every local write, so that a repeated push is recognised. */
   mutationId: text().notNull(),
 };
@@ -69,6 +68,8 @@ export const conversations = sqliteTable(
     createdAt: text().notNull(),
     updatedAt: text().notNull(),
     ...syncColumns,
+    /** Changes with every rename, so that the server can tell one from a stale title. */
+    renameId: text(),
   },
   (table) => [
     index('conversations_by_profile').on(table.profileId),
@@ -146,16 +147,16 @@ export const syncCursors = sqliteTable(
   (table) => [primaryKey({ columns: [table.ownerId, table.collection] })],
 );
 
-/** Mutations that were sent and have no result yet. `sequence` is the order of sending. */
-export const unconfirmedMutations = sqliteTable(
-  'unconfirmed_mutations',
+/** Pulled records that this app version cannot parse, as they were received. */
+export const unreadableRecords = sqliteTable(
+  'unreadable_records',
   {
-    sequence: integer().primaryKey(),
     ownerId: text().notNull(),
+    collection: text().$type<SyncCollection>().notNull(),
     recordKey: text().notNull(),
-    mutationId: text().notNull().unique('unconfirmed_mutations_by_id'),
+    record: text({ mode: 'json' }).$type<UnparsedRecord>().notNull(),
   },
-  (table) => [index('unconfirmed_mutations_by_record').on(table.recordKey)],
+  (table) => [primaryKey({ columns: [table.ownerId, table.collection, table.recordKey] })],
 );
 
 /** Ids that differ between an account and this device, because two owners use the same id. */

@@ -3,11 +3,11 @@ import isEqual from 'fast-deep-equal';
 
 import { MAX_NAME_LENGTH, type BirthProfile } from '@/lib/contract/records';
 import { i18n } from '@/lib/i18n/i18n';
-import { getRecordContent, insertRecords } from '@/lib/storage/records';
-import { profiles } from '@/lib/storage/schema';
+import { getRecordContent, type RecordRow } from '@/lib/storage/records';
+import { profiles, tombstones } from '@/lib/storage/schema';
 
 import { addConflictNotice } from './conflict-notices';
-import type { AccountScope } from './sync-context';
+import { filterTombstones, type AccountScope } from './sync-context';
 
 /** Shortens `name` by whole code points until the marked name fits. */
 function formatCopyName(name: string): string {
@@ -16,17 +16,36 @@ function formatCopyName(name: string): string {
   return formatCopyName(Array.from(name).slice(0, -1).join(''));
 }
 
-/** Stores `replaced` under a new id with a notice, unless `replacement` has the same details. */
+/**
+ * The id of a copy is that of the first mutation which the server's version lacks. After a restore
+ * several devices can hold that mutation or its successors, and they must all use one copy.
+ */
+export async function chooseCopyId(
+  { database, ownerId, createId }: AccountScope,
+  localHistory: string[],
+  serverHistory: string[],
+): Promise<string> {
+  const id = localHistory.find((mutationId) => !serverHistory.includes(mutationId)) ?? createId();
+  const useCount =
+    (await database.$count(profiles, eq(profiles.id, id))) +
+    (await database.$count(tombstones, filterTombstones(ownerId, 'profile', [{ id }])));
+  return useCount === 0 ? id : createId();
+}
+
+/** Stores `replaced` as `copy` with a notice, unless `replacement` has the same details. */
 export async function addConflictCopy(
   scope: AccountScope,
   replaced: BirthProfile,
   replacement: BirthProfile,
+  copy: Pick<RecordRow, 'id' | 'history' | 'mutationId'>,
 ): Promise<void> {
   if (isEqual(replaced, { ...replacement, id: replaced.id, updatedAt: replaced.updatedAt })) return;
 
-  const { database, ownerId, createId } = scope;
+  const { database, ownerId } = scope;
   const name = replaced.name === replacement.name ? formatCopyName(replaced.name) : replaced.name;
-  await insertRecords(database, 'profile', [{ ...replaced, id: createId(), name }], ownerId);
+  await database
+    .insert(profiles)
+    .values({ ...replaced, ...copy, name, ownerId, syncState: 'pending' });
   await addConflictNotice(scope, 'keptBoth', replacement);
 }
 
@@ -42,5 +61,6 @@ export async function preserveUnseenVersion(
     { database, createId, ownerId: row.ownerId },
     getRecordContent(row),
     edited,
+    { id: createId(), history: [], mutationId: createId() },
   );
 }

@@ -3,8 +3,8 @@ import { and, eq, type SQL } from 'drizzle-orm';
 import type { PullReply, SyncCollection } from '@/lib/contract/sync';
 import { syncCursors } from '@/lib/storage/schema';
 
-import { storeServerRecords } from './store-server-records';
 import type { AccountScope, SyncContext } from './sync-context';
+import { deleteUnreadableRecords, storePulledRecords } from './unreadable-records';
 
 function filterCursor(ownerId: string, collection: SyncCollection): SQL | undefined {
   return and(eq(syncCursors.ownerId, ownerId), eq(syncCursors.collection, collection));
@@ -18,11 +18,9 @@ export async function findCursor(
   return row?.cursor ?? null;
 }
 
-async function deleteCursor(
-  { database, ownerId }: AccountScope,
-  collection: SyncCollection,
-): Promise<void> {
-  await database.delete(syncCursors).where(filterCursor(ownerId, collection));
+async function resetPull(scope: AccountScope, collection: SyncCollection): Promise<void> {
+  await scope.database.delete(syncCursors).where(filterCursor(scope.ownerId, collection));
+  await deleteUnreadableRecords(scope, collection);
 }
 
 async function storePage(
@@ -30,14 +28,14 @@ async function storePage(
   collection: SyncCollection,
   { records, cursor }: PullReply,
 ): Promise<void> {
-  await storeServerRecords(scope, records);
+  await storePulledRecords(scope, collection, records);
   await scope.database
     .insert(syncCursors)
     .values({ ownerId: scope.ownerId, collection, cursor })
     .onConflictDoUpdate({ target: [syncCursors.ownerId, syncCursors.collection], set: { cursor } });
 }
 
-/** Stores each page together with its cursor. After a server restore it only deletes the cursor. */
+/** Stores each page together with its cursor. After a server restore it deletes the cursor. */
 export async function pullCollection(
   { backend, token, runTransaction }: SyncContext,
   collection: SyncCollection,
@@ -47,7 +45,7 @@ export async function pullCollection(
   while (true) {
     const page = await backend.pullRecords(token, collection, { cursor });
     if (page.reset) {
-      await runTransaction((scope) => deleteCursor(scope, collection));
+      await runTransaction((scope) => resetPull(scope, collection));
       return 'reset';
     }
     await runTransaction((scope) => storePage(scope, collection, page));

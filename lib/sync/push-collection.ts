@@ -11,12 +11,9 @@ import { applyResults } from './apply-results';
 import { convertToRemoteIds } from './id-aliases';
 import { selectMutations, type MutationSource } from './select-mutations';
 import type { AccountScope, SyncContext } from './sync-context';
-import { addUnconfirmedIds, attachUnconfirmedIds } from './unconfirmed-mutations';
+import { markPending, markSent } from './sync-states';
 
 export type RejectionReason = Extract<MutationResult, { status: 'invalid' }>['reason'];
-
-/** `changes` sends pending edits and deletions; `reupload` sends what is already synced. */
-type PushMode = 'changes' | 'reupload';
 
 interface Batch {
   mutations: Mutation[];
@@ -45,36 +42,34 @@ async function prepareBatch(
   const localMutations = await selectMutations(scope, source, afterId);
   if (localMutations.length === 0) return null;
 
-  const remoteMutations = await convertToRemoteIds(scope, localMutations);
-  const mutations = limitToBodySize(await attachUnconfirmedIds(scope, remoteMutations));
-  await addUnconfirmedIds(scope, mutations);
+  const mutations = limitToBodySize(await convertToRemoteIds(scope, localMutations));
+  await markSent(scope, source, localMutations.slice(0, mutations.length));
   return { mutations, lastLocalId: localMutations[mutations.length - 1].id };
 }
 
 /** Deletions go first, children before parents; then records, parents before children. */
-function listSources(collection: SyncCollection, mode: PushMode): MutationSource[] {
+function listSources(collection: SyncCollection): MutationSource[] {
   const kinds = RECORD_KINDS.filter((kind) => COLLECTION_BY_KIND[kind] === collection);
-  const deletions = kinds.map((kind): MutationSource => ({
-    kind,
-    table: 'tombstones',
-    syncState: mode === 'changes' ? 'deleted' : 'synced',
-  }));
-  const records = kinds.map((kind): MutationSource => ({
-    kind,
-    table: 'records',
-    syncState: mode === 'changes' ? 'pending' : 'synced',
-  }));
+  const deletions = kinds.map((kind): MutationSource => ({ kind, table: 'tombstones' }));
+  const records = kinds.map((kind): MutationSource => ({ kind, table: 'records' }));
   return [...deletions.reverse(), ...records];
+}
+
+/** Makes the next push send the collection's synced records and tombstones again. */
+export async function queueReupload(
+  scope: AccountScope,
+  collection: SyncCollection,
+): Promise<void> {
+  for (const source of listSources(collection)) await markPending(scope, source);
 }
 
 /** Returns the reason for the last record that the server rejected, or null. It stays pending. */
 export async function pushCollection(
   { backend, token, runTransaction }: SyncContext,
   collection: SyncCollection,
-  mode: PushMode,
 ): Promise<RejectionReason | null> {
   let rejection: RejectionReason | null = null;
-  for (const source of listSources(collection, mode)) {
+  for (const source of listSources(collection)) {
     let batch = await runTransaction((scope) => prepareBatch(scope, source, ''));
     while (batch) {
       const { mutations, lastLocalId }: Batch = batch;

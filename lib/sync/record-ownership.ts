@@ -11,7 +11,7 @@ import {
   syncConflicts,
   syncCursors,
   tombstones,
-  unconfirmedMutations,
+  unreadableRecords,
 } from '@/lib/storage/schema';
 
 import { reassignChildren } from './id-collisions';
@@ -21,7 +21,7 @@ const BOOKKEEPING_TABLES = [
   syncAccounts,
   syncCursors,
   syncConflicts,
-  unconfirmedMutations,
+  unreadableRecords,
   idAliases,
 ];
 
@@ -32,8 +32,9 @@ const UNCOMPARED_COLUMNS = [
   'ownerId',
   'syncState',
   'baseRevision',
-  'baseVector',
+  'history',
   'mutationId',
+  'renameId',
 ];
 
 /** Deletes each guest record that the account already has, with the same remote id and content. */
@@ -86,7 +87,7 @@ export async function releaseAccountRecords(database: Database, ownerId: string)
   for (const table of Object.values(RECORD_TABLES)) {
     await database
       .update(table)
-      .set({ ownerId: null, syncState: 'local', baseRevision: 0, baseVector: null })
+      .set({ ownerId: null, syncState: 'local', baseRevision: 0, history: [] })
       .where(eq(table.ownerId, ownerId));
   }
   for (const table of BOOKKEEPING_TABLES) {

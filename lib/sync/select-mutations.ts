@@ -1,6 +1,6 @@
 import { and, eq, gt, inArray, type SQL } from 'drizzle-orm';
 
-import { MAX_BATCH_SIZE } from '@/lib/contract/limits';
+import { MAX_BATCH_SIZE, MAX_HISTORY_LENGTH } from '@/lib/contract/limits';
 import type { Mutation, RecordKind } from '@/lib/contract/sync';
 import { getRecordContent, RECORD_TABLES, type RecordRow } from '@/lib/storage/records';
 import { messages, tombstones } from '@/lib/storage/schema';
@@ -13,7 +13,6 @@ type SyncState = RecordRow['syncState'];
 export interface MutationSource {
   kind: RecordKind;
   table: 'records' | 'tombstones';
-  syncState: SyncState;
 }
 
 /** A message that is unfinished or failed stays on its device. */
@@ -48,16 +47,17 @@ function buildMutation(
   content: object | null,
 ): Mutation {
   const { id, syncState, baseRevision, mutationId } = row;
-  const baseVector = row.baseVector ?? undefined;
-  return { kind, id, syncState, baseRevision, baseVector, mutationId, content } as Mutation;
+  const history = row.history.slice(-MAX_HISTORY_LENGTH);
+  const renameId = 'renameId' in row && row.renameId ? row.renameId : undefined;
+  return { kind, id, syncState, baseRevision, history, mutationId, renameId, content } as Mutation;
 }
 
 async function selectDeletions(
   { database, ownerId }: AccountScope,
-  { kind, syncState }: MutationSource,
+  kind: RecordKind,
   afterId: string,
 ): Promise<Mutation[]> {
-  if (kind === 'conversation' && syncState === 'deleted') {
+  if (kind === 'conversation') {
     // Other devices would recover a conversation whose tombstone overtook those of its messages.
     const isMessageDeletion = filterTombstonesByState(ownerId, 'message', 'deleted');
     if ((await database.$count(tombstones, isMessageDeletion)) > 0) return [];
@@ -65,7 +65,7 @@ async function selectDeletions(
   const rows = await database
     .select()
     .from(tombstones)
-    .where(and(filterTombstonesByState(ownerId, kind, syncState), gt(tombstones.id, afterId)))
+    .where(and(filterTombstonesByState(ownerId, kind, 'deleted'), gt(tombstones.id, afterId)))
     .orderBy(tombstones.id)
     .limit(MAX_BATCH_SIZE);
   return rows.map((row) => buildMutation(kind, row, null));
@@ -77,14 +77,14 @@ export async function selectMutations(
   source: MutationSource,
   afterId: string,
 ): Promise<Mutation[]> {
-  if (source.table === 'tombstones') return selectDeletions(scope, source, afterId);
+  const { kind } = source;
+  if (source.table === 'tombstones') return selectDeletions(scope, kind, afterId);
 
-  const { kind, syncState } = source;
   const table = RECORD_TABLES[kind];
   const rows = await scope.database
     .select()
     .from(table)
-    .where(and(filterSendableRecords(scope.ownerId, kind, syncState), gt(table.id, afterId)))
+    .where(and(filterSendableRecords(scope.ownerId, kind, 'pending'), gt(table.id, afterId)))
     .orderBy(table.id)
     .limit(MAX_BATCH_SIZE);
   return rows.map((row) => buildMutation(kind, row, getRecordContent(row)));

@@ -5,7 +5,6 @@ import isEqual from 'fast-deep-equal';
 import type { RecordKind, ServerRecord } from '@/lib/contract/sync';
 import {
   getRecordContent,
-  NEW_MUTATION_ID,
   RECORD_KINDS,
   RECORD_TABLES,
   type RecordRow,
@@ -17,17 +16,14 @@ import { convertToLocalIds } from './id-aliases';
 import { resolveIdCollisions } from './id-collisions';
 import { filterRecords, filterTombstones, type AccountScope } from './sync-context';
 
-export type BaseVersion = Pick<RecordRow, 'baseRevision' | 'baseVector'>;
-type SyncedColumns = BaseVersion & { ownerId: string; syncState: 'synced'; mutationId: SQL };
-
-export function getBaseVersion(
-  version: Pick<ServerRecord, 'revision' | 'versionVector'>,
-): BaseVersion {
-  return { baseRevision: version.revision, baseVector: version.versionVector ?? null };
-}
+type SyncedColumns = Pick<RecordRow, 'baseRevision' | 'history' | 'mutationId'> & {
+  ownerId: string;
+  syncState: 'synced';
+};
 
 function buildSyncedColumns(ownerId: string, record: ServerRecord): SyncedColumns {
-  return { ...getBaseVersion(record), ownerId, syncState: 'synced', mutationId: NEW_MUTATION_ID };
+  const { revision, history, mutationId } = record;
+  return { ownerId, syncState: 'synced', baseRevision: revision, history, mutationId };
 }
 
 /** The SET clause of an upsert that takes each column but the id from the inserted row. */
@@ -78,9 +74,13 @@ async function listAlreadyStored(
     .from(RECORD_TABLES[kind])
     .where(filterRecords(ownerId, kind, records));
   const rowsById = new Map(rows.map((row) => [row.id, row]));
-  return records.filter(({ id, revision, content }) => {
+  return records.filter(({ id, revision, history, content }) => {
     const row = rowsById.get(id);
-    return row?.baseRevision === revision && isEqual(getRecordContent(row), content);
+    return (
+      row?.baseRevision === revision &&
+      isEqual(row.history, history) &&
+      isEqual(getRecordContent(row), content)
+    );
   });
 }
 
@@ -101,7 +101,9 @@ async function storeLiveRecords(
 
   const table: RecordTable = RECORD_TABLES[kind];
   const rows = (await resolveIdCollisions(scope, kind, remaining)).flatMap((record) =>
-    record.content ? [{ ...record.content, ...buildSyncedColumns(ownerId, record) }] : [],
+    record.content
+      ? [{ ...record.content, renameId: record.renameId, ...buildSyncedColumns(ownerId, record) }]
+      : [],
   );
   await database
     .insert(table)

@@ -5,9 +5,10 @@ import type { Services } from '@/lib/services/services';
 import { syncAccounts } from '@/lib/storage/schema';
 
 import { findCursor, pullCollection } from './pull-collection';
-import { pushCollection, type RejectionReason } from './push-collection';
+import { pushCollection, queueReupload, type RejectionReason } from './push-collection';
 import { recoverConversations } from './recover-conversations';
 import type { AccountScope, SyncContext } from './sync-context';
+import { retryUnreadableRecords } from './unreadable-records';
 
 interface SyncRequest {
   ownerId: string;
@@ -22,11 +23,12 @@ async function syncCollection(
 ): Promise<RejectionReason | null> {
   const cursor = await context.runTransaction((scope) => findCursor(scope, collection));
   // Without a cursor, a restore may have removed records that this device regards as synced.
-  const reuploadRejection = cursor ? null : await pushCollection(context, collection, 'reupload');
-  const changeRejection = await pushCollection(context, collection, 'changes');
+  if (!cursor) await context.runTransaction((scope) => queueReupload(scope, collection));
+  const rejection = await pushCollection(context, collection);
   const outcome = await pullCollection(context, collection, cursor);
   if (outcome === 'reset') return syncCollection(context, collection);
-  return changeRejection ?? reuploadRejection;
+  const unreadableCount = await retryUnreadableRecords(context, collection);
+  return unreadableCount > 0 ? 'malformed' : rejection;
 }
 
 async function finishSync(scope: AccountScope): Promise<void> {

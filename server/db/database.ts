@@ -5,7 +5,7 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 const QUERY_TIMEOUT_MS = 15_000;
 const ADVISORY_LOCK_IDS = { migrations: 7_262_001, places: 7_262_002 };
 
-type Connection = Pool | PoolClient | Client;
+export type Connection = Pool | PoolClient | Client;
 export type Database = NodePgDatabase & { $client: Connection };
 
 /**

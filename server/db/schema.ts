@@ -5,7 +5,6 @@ import {
   doublePrecision,
   index,
   integer,
-  json,
   pgTable,
   primaryKey,
   real,
@@ -55,7 +54,7 @@ export const attempts = pgTable(
 );
 export type AttemptRow = typeof attempts.$inferSelect;
 
-/** One StoredRecord (lib/contract/sync-decision.ts) in each row. */
+/** One StoredRecord (lib/contract/sync-rules.ts) in each row. */
 export const syncRecords = pgTable(
   'sync_records',
   {
@@ -65,7 +64,6 @@ export const syncRecords = pgTable(
     key: text().notNull(),
     collection: text().notNull(),
     sequence: bigint({ mode: 'number' }).notNull(),
-    mutationLog: json().notNull(),
     /** Text, because jsonb rejects NUL and unpaired surrogates. */
     recordJson: text().notNull(),
   },

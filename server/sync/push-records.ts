@@ -1,61 +1,55 @@
+import { eq } from 'drizzle-orm';
 import type { Pool } from 'pg';
 
 import type { MutationResult, SyncCollection } from '@/lib/contract/sync';
-import type { StoredRecord } from '@/lib/contract/sync-decision';
 import {
   applyMutations,
   getRecordKey,
   isMutation,
   parseMutation,
   type AccountState,
+  type ParsedMutation,
+  type StoredRecord,
 } from '@/lib/contract/sync-rules';
 
 import { createUnauthorizedError } from '../auth/sessions';
-import { runTransaction, type Database } from '../db/database';
-
-// The row lock is held until commit, so an account's sequence numbers become visible in order
-// and a paging reader cannot skip one.
-const LOCK_ACCOUNT = `
-  SELECT sync_epoch, sync_counter, record_count FROM users WHERE id = $1 FOR NO KEY UPDATE`;
+import { runTransaction, type Connection } from '../db/database';
+import { users, type UserRow } from '../db/schema';
 
 const SELECT_RECORDS = `
-  SELECT key, sequence, mutation_log, record_json
-  FROM sync_records WHERE user_id = $1 AND key = ANY($2)`;
+  SELECT key, sequence, record_json FROM sync_records WHERE user_id = $1 AND key = ANY($2)`;
 
+// Writes and returns no row unless the counter is still $2. The update locks the user's row until
+// commit, so sequence numbers become visible in order and a paging reader cannot skip one.
 const SAVE_CHANGES = `
-  WITH account AS (UPDATE users SET sync_counter = $3, record_count = $4 WHERE id = $1)
-  INSERT INTO sync_records
-    (user_id, collection, key, sequence, mutation_log, record_json)
-  SELECT $1, $2, key, sequence, mutation_log, record_json
-  FROM json_populate_recordset(NULL::sync_records, $5)
-  ON CONFLICT (user_id, key) DO UPDATE SET
-    sequence = excluded.sequence,
-    mutation_log = excluded.mutation_log,
-    record_json = excluded.record_json`;
+  WITH account AS (
+    UPDATE users SET sync_counter = $3, record_count = $4
+    WHERE id = $1 AND sync_counter = $2
+    RETURNING id
+  ), changes AS (
+    INSERT INTO sync_records (user_id, collection, key, sequence, record_json)
+    SELECT account.id, $5, key, sequence, record_json
+    FROM account, json_populate_recordset(NULL::sync_records, $6)
+    ON CONFLICT (user_id, key) DO UPDATE
+    SET sequence = excluded.sequence, record_json = excluded.record_json
+  )
+  SELECT FROM account`;
 
-async function lockAccountState(
-  { $client }: Database,
-  userId: string,
+async function readAccountState(
+  connection: Connection,
+  user: UserRow,
   recordKeys: string[],
 ): Promise<AccountState> {
-  const accounts = await $client.query({ name: 'lock_account', text: LOCK_ACCOUNT }, [userId]);
-  const [account] = accounts.rows;
-  if (!account) throw createUnauthorizedError();
-
   // Not prepared: a plan cached while the table was small would keep scanning all of it.
-  const { rows } = await $client.query(SELECT_RECORDS, [userId, recordKeys]);
+  const { rows } = await connection.query(SELECT_RECORDS, [user.id, recordKeys]);
   const entries = rows.map((row): [string, StoredRecord] => [
     row.key,
-    {
-      record: JSON.parse(row.record_json),
-      sequence: Number(row.sequence),
-      mutationLog: row.mutation_log,
-    },
+    { record: JSON.parse(row.record_json), sequence: Number(row.sequence) },
   ]);
   return {
-    epoch: Number(account.sync_epoch),
-    counter: Number(account.sync_counter),
-    recordCount: account.record_count,
+    epoch: user.syncEpoch,
+    counter: user.syncCounter,
+    recordCount: user.recordCount,
     records: new Map(entries),
   };
 }
@@ -63,32 +57,47 @@ async function lockAccountState(
 function listChangedRows(before: AccountState, after: AccountState): object[] {
   return [...after.records]
     .filter(([key, stored]) => stored !== before.records.get(key))
-    .map(([key, stored]) => ({
-      key,
-      sequence: stored.sequence,
-      mutation_log: stored.mutationLog,
-      record_json: JSON.stringify(stored.record),
-    }));
+    .map(([key, { sequence, record }]) => ({ key, sequence, record_json: JSON.stringify(record) }));
 }
 
-export function pushRecords(
+/** Returns null, and writes nothing, if another push has committed since `user` was read. */
+async function applyBatch(
+  connection: Connection,
+  user: UserRow,
+  collection: SyncCollection,
+  batch: ParsedMutation[],
+): Promise<MutationResult[] | null> {
+  const recordKeys = batch.filter(isMutation).map(getRecordKey);
+  const before = await readAccountState(connection, user, recordKeys);
+  const { account, results } = applyMutations(before, batch);
+  const rowsJson = JSON.stringify(listChangedRows(before, account));
+  const { rowCount } = await connection.query({
+    name: 'save_changes',
+    text: SAVE_CHANGES,
+    values: [user.id, before.counter, account.counter, account.recordCount, collection, rowsJson],
+  });
+  return rowCount === 1 ? results : null;
+}
+
+export async function pushRecords(
   pool: Pool,
-  userId: string,
+  user: UserRow,
   collection: SyncCollection,
   records: unknown[],
 ): Promise<MutationResult[]> {
   const batch = records.map((record) => parseMutation(collection, record));
-  const recordKeys = batch.filter(isMutation).map(getRecordKey);
+  const optimisticResults = await applyBatch(pool, user, collection, batch);
+  if (optimisticResults) return optimisticResults;
 
-  return runTransaction(pool, async (transaction) => {
-    const before = await lockAccountState(transaction, userId, recordKeys);
-    const { account, results } = applyMutations(before, batch);
-    const rowsJson = JSON.stringify(listChangedRows(before, account));
-    await transaction.$client.query({
-      name: 'save_changes',
-      text: SAVE_CHANGES,
-      values: [userId, collection, account.counter, account.recordCount, rowsJson],
-    });
-    return results;
+  // The retry locks the counter first, so that concurrent pushes never need a third attempt.
+  const results = await runTransaction(pool, async (transaction) => {
+    const [lockedUser] = await transaction
+      .select()
+      .from(users)
+      .where(eq(users.id, user.id))
+      .for('no key update');
+    return lockedUser ? applyBatch(transaction.$client, lockedUser, collection, batch) : null;
   });
+  if (!results) throw createUnauthorizedError();
+  return results;
 }

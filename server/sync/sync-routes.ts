@@ -40,7 +40,7 @@ export function registerSyncRoutes(app: Api, { pool, authenticator }: ServerCont
 
     app.put(`/${collection}`, { schema: PUSH_SCHEMA }, async (request) => {
       const user = await authenticator.requireUser(request);
-      return { results: await pushRecords(pool, user.id, collection, request.body.records) };
+      return { results: await pushRecords(pool, user, collection, request.body.records) };
     });
   }
 }

@@ -3,12 +3,15 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 
 import { createStandInBackend } from '@/dev/backend/stand-in-backend';
+import { StandInRecords } from '@/dev/backend/stand-in-records';
 import { deleteRecords, RECORD_TABLES, saveRecord } from '@/lib/storage/records';
 import { registerAccount } from '@/lib/sync/record-ownership';
 import { syncAccount } from '@/lib/sync/sync-account';
 
 import { generateEmail, TEST_PASSWORD } from './api-client';
 import { createMemoryStore } from './memory-store';
+
+const RESTORED_EPOCH = 2 ** 52;
 
 /** The stand-in backend, with access to the codes that it sends. */
 export function createTestCloud() {
@@ -57,10 +60,26 @@ export function createSyncDevice(backend, session, store = createMemoryStore()) 
         return reply;
       };
     },
+    /** Runs a sync that ends when the reply to its first push is lost. */
+    async syncWithLostReply() {
+      device.interceptNextPush(() => Promise.reject(new Error('Reply lost')));
+      await expect(device.runSync()).rejects.toThrow('Reply lost');
+    },
   };
   return device;
 }
 
 export async function syncInOrder(...devices) {
   for (const device of devices) await device.runSync();
+}
+
+/** Connects `devices` to a server that was restored from a backup without any of their records. */
+export function restoreEmptyBackup(...devices) {
+  const records = new StandInRecords(RESTORED_EPOCH);
+  for (const { backend, session } of devices) {
+    backend.pullRecords = async (_, ...request) =>
+      records.pullRecords(session.user.uid, ...request);
+    backend.pushRecords = async (_, ...request) =>
+      records.pushRecords(session.user.uid, ...request);
+  }
 }

@@ -39,7 +39,6 @@ CREATE TABLE "sync_records" (
 	"key" text NOT NULL,
 	"collection" text NOT NULL,
 	"sequence" bigint NOT NULL,
-	"mutation_log" json NOT NULL,
 	"record_json" text NOT NULL,
 	CONSTRAINT "sync_records_user_id_key_pk" PRIMARY KEY("user_id","key")
 );

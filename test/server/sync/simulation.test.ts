@@ -19,6 +19,9 @@ function findViolations(model, records) {
   return {
     lostEdits: model.listRequiredMarkers().filter((marker) => !markers.includes(marker)),
     obsoleteVersions: model.listForbiddenMarkers().filter((marker) => markers.includes(marker)),
+    duplicates: model
+      .listUniqueMarkers()
+      .filter((marker) => markers.indexOf(marker) !== markers.lastIndexOf(marker)),
     orphanedMessages: records.filter(
       ({ kind, content }) => kind === 'message' && !ids.includes(content.conversationId),
     ),
@@ -36,6 +39,7 @@ test.each(SEEDS)('three devices converge and lose nothing with seed %i', async (
   expect(findViolations(history.model, serverRecords)).toEqual({
     lostEdits: [],
     obsoleteVersions: [],
+    duplicates: [],
     orphanedMessages: [],
   });
 });

@@ -20,8 +20,6 @@ class InjectedFailure extends Error {}
 export class SimulatedDevice {
   driver = createMemoryDriver();
   statementsBeforeCrash = Infinity;
-  /** Mutations sent since the last complete sync. */
-  unconfirmedMutations = [];
 
   constructor(history) {
     this.history = history;
@@ -48,16 +46,14 @@ export class SimulatedDevice {
 
   async runSync(backendOverrides = {}) {
     const { backend, random, ownerId, token } = this.history;
-    const pushRecords = (...request) => this.sendPush(request);
     const services = {
       store: this.store,
       createId: random.createId,
-      backend: { ...backend, pushRecords, ...backendOverrides },
+      backend: { ...backend, ...backendOverrides },
     };
     try {
       const { rejection } = await syncAccount(services, { ownerId, token });
       expect(rejection).toBeNull();
-      this.unconfirmedMutations = [];
     } catch (error) {
       // Drizzle wraps the error of a failed statement.
       if (!((error.cause ?? error) instanceof InjectedFailure)) throw error;
@@ -78,9 +74,8 @@ export class SimulatedDevice {
     this.restartApp();
   }
 
-  sendPush([token, collection, mutations]) {
-    this.unconfirmedMutations.push(...mutations.filter(({ syncState }) => syncState !== 'synced'));
-    return this.history.backend.pushRecords(token, collection, mutations);
+  sendPush(request) {
+    return this.history.backend.pushRecords(...request);
   }
 
   async sendUnreliablePush(request) {

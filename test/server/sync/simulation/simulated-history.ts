@@ -59,7 +59,7 @@ export class SimulatedHistory {
     if (this.remainingRestores === 0) return;
     this.remainingRestores -= 1;
     await restoreBackup(this.pool, this.random.pickItem(this.backups));
-    this.model.recordRestore(this.devices.flatMap((device) => device.unconfirmedMutations));
+    this.model.recordRestore();
     // The restore has revoked every token, including those of delayed requests.
     this.delayedPushes = [];
     const session = await this.backend.signIn({ email: this.email, password: TEST_PASSWORD });

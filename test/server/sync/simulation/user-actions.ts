@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 
-import { deleteConversation } from '@/lib/chat/conversation-repository';
+import { deleteConversation, renameConversation } from '@/lib/chat/conversation-repository';
 import { deleteBirthProfile } from '@/lib/profiles/profile-repository';
 import {
   deleteRecords,
@@ -43,13 +43,17 @@ export async function listRecords(database) {
 }
 
 /** The device's clock is arbitrarily wrong at each write. */
+function drawTimestamp(random) {
+  return new Date(random.drawInteger(MAX_CLOCK_MS)).toISOString();
+}
+
 function saveVersion(
   { database, ownerId, random, model },
   { kind, content, marker: parentMarker },
 ) {
   const changes = {
     [MARKER_FIELDS[kind]]: model.addVersion(kind, content.id, parentMarker),
-    [CLOCK_FIELDS[kind]]: new Date(random.drawInteger(MAX_CLOCK_MS)).toISOString(),
+    [CLOCK_FIELDS[kind]]: drawTimestamp(random),
   };
   return saveRecord(database, kind, { ...content, ...changes }, ownerId);
 }
@@ -68,7 +72,13 @@ function createRecord(context) {
 
 function editRecord(context) {
   const record = pickRecord(context, ['profile', 'conversation']);
-  return record ? saveVersion(context, record) : createRecord(context);
+  if (!record) return createRecord(context);
+  if (record.kind === 'profile') return saveVersion(context, record);
+
+  const { database, ownerId, model } = context;
+  const { id } = record.content;
+  const title = model.addVersion('conversation', id, record.marker);
+  return renameConversation(database, { id, title }, ownerId);
 }
 
 async function addMessage(context) {
@@ -79,6 +89,13 @@ async function addMessage(context) {
     conversationId: conversation.content.id,
   });
   await saveVersion(context, { kind: 'message', content });
+
+  // A question updates its conversation, and a reply does not.
+  const { database, ownerId, random, model } = context;
+  if (random.drawInteger(2) === 0) return;
+  model.recordQuestion(conversation.content.id, conversation.marker);
+  const updatedAt = drawTimestamp(random);
+  await saveRecord(database, 'conversation', { ...conversation.content, updatedAt }, ownerId);
 }
 
 async function deleteRecord(context) {

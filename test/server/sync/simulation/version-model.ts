@@ -13,7 +13,9 @@ export class VersionModel {
 
   /** Returns the marker of a new version of record `id`. `parentMarker` is absent for a new record. */
   addVersion(kind, id, parentMarker) {
-    const lineage = parentMarker ? this.recordChange(id, parentMarker, 'edit') : { kind };
+    const lineage = parentMarker
+      ? this.recordChange(id, parentMarker, 'edit')
+      : { kind, restoreCount: 0 };
     const marker = `${kind}-${this.versions.size}`;
     this.versions.set(marker, { marker, lineage, changes: [] });
     this.lineagesById.set(id, lineage);
@@ -25,9 +27,10 @@ export class VersionModel {
     const lineage = this.findLineage(id, marker);
     this.lineagesById.set(id, lineage);
     version?.changes.push(change);
+    lineage.hasDeletion ||= change === 'delete';
+    lineage.hasConcurrentEdits ||= version?.changes.filter((other) => other === 'edit').length > 1;
     // A recovered conversation has a title that no user wrote, so it has no version here.
-    lineage.isForked ||=
-      !version || (version.changes.length > 1 && version.changes.includes('edit'));
+    lineage.wasRecovered ||= !version;
     return lineage;
   }
 
@@ -35,30 +38,54 @@ export class VersionModel {
     return this.versions.get(marker)?.lineage ?? this.lineagesById.get(id);
   }
 
-  /** The restore erases the ids of `unconfirmedMutations`, so their repeats count as new edits. */
-  recordRestore(unconfirmedMutations) {
-    for (const lineage of this.lineagesById.values()) lineage.spansRestore = true;
-    for (const { kind, id, content } of unconfirmedMutations) {
-      if (content) this.findLineage(id, content[MARKER_FIELDS[kind]]).isForked = true;
-    }
+  recordQuestion(id, marker) {
+    this.findLineage(id, marker).hasQuestion = true;
   }
 
-  /** Versions that nobody changed. Of concurrent conversation titles only the last must survive. */
+  recordRestore() {
+    for (const lineage of new Set(this.lineagesById.values())) lineage.restoreCount += 1;
+  }
+
+  /** Versions that nobody changed. */
   listRequiredMarkers() {
-    return [...this.versions.values()]
-      .filter(({ changes, lineage }) => changes.length === 0 && !hasConcurrentTitles(lineage))
-      .map(({ marker }) => marker);
+    return this.listMarkers(
+      ({ changes, lineage }) => changes.length === 0 && !hasAmbiguousTitle(lineage),
+    );
   }
 
-  /** Deleted or replaced versions. One that forked across a restore can survive as a conflict copy. */
+  /** Deleted or replaced versions. */
   listForbiddenMarkers() {
-    return [...this.versions.values()]
-      .filter(({ changes, lineage }) => changes.length > 0 && !hasConcurrentTitles(lineage))
-      .filter(({ lineage }) => !(lineage.isForked && lineage.spansRestore))
-      .map(({ marker }) => marker);
+    return this.listMarkers(
+      ({ changes, lineage }) =>
+        changes.length > 0 && !hasAmbiguousTitle(lineage) && !allowsExtraCopy(lineage),
+    );
+  }
+
+  /** Versions that must not exist twice. */
+  listUniqueMarkers() {
+    return this.listMarkers(({ lineage }) => !allowsExtraCopy(lineage));
+  }
+
+  listMarkers(predicate) {
+    return [...this.versions.values()].filter(predicate).map(({ marker }) => marker);
   }
 }
 
-function hasConcurrentTitles({ kind, isForked }) {
-  return kind === 'conversation' && isForked;
+/** The order of arrival decides between two renames, and a question can undo a deletion. */
+function hasAmbiguousTitle({ kind, hasConcurrentEdits, wasRecovered, hasQuestion, hasDeletion }) {
+  return (
+    kind === 'conversation' && (hasConcurrentEdits || wasRecovered || (hasQuestion && hasDeletion))
+  );
+}
+
+/**
+ * After a restore, one of two conflicting versions moves to a copy. A device that still has it under
+ * the original id restores it there, if a deletion or another restore has removed the other version.
+ */
+function allowsExtraCopy({ kind, hasConcurrentEdits, hasDeletion, restoreCount }) {
+  return (
+    kind === 'profile' &&
+    hasConcurrentEdits &&
+    (restoreCount > 1 || (restoreCount === 1 && hasDeletion))
+  );
 }

@@ -17,8 +17,9 @@ CREATE TABLE `conversations` (
 	`owner_id` text,
 	`sync_state` text NOT NULL,
 	`base_revision` integer DEFAULT 0 NOT NULL,
-	`base_vector` text,
-	`mutation_id` text NOT NULL
+	`history` text DEFAULT '[]' NOT NULL,
+	`mutation_id` text NOT NULL,
+	`rename_id` text
 );
 --> statement-breakpoint
 CREATE INDEX `conversations_by_profile` ON `conversations` (`profile_id`);--> statement-breakpoint
@@ -49,7 +50,7 @@ CREATE TABLE `messages` (
 	`owner_id` text,
 	`sync_state` text NOT NULL,
 	`base_revision` integer DEFAULT 0 NOT NULL,
-	`base_vector` text,
+	`history` text DEFAULT '[]' NOT NULL,
 	`mutation_id` text NOT NULL
 );
 --> statement-breakpoint
@@ -75,7 +76,7 @@ CREATE TABLE `profiles` (
 	`owner_id` text,
 	`sync_state` text NOT NULL,
 	`base_revision` integer DEFAULT 0 NOT NULL,
-	`base_vector` text,
+	`history` text DEFAULT '[]' NOT NULL,
 	`mutation_id` text NOT NULL
 );
 --> statement-breakpoint
@@ -90,7 +91,7 @@ CREATE TABLE `saved_items` (
 	`owner_id` text,
 	`sync_state` text NOT NULL,
 	`base_revision` integer DEFAULT 0 NOT NULL,
-	`base_vector` text,
+	`history` text DEFAULT '[]' NOT NULL,
 	`mutation_id` text NOT NULL
 );
 --> statement-breakpoint
@@ -123,18 +124,16 @@ CREATE TABLE `tombstones` (
 	`owner_id` text NOT NULL,
 	`sync_state` text NOT NULL,
 	`base_revision` integer DEFAULT 0 NOT NULL,
-	`base_vector` text,
+	`history` text DEFAULT '[]' NOT NULL,
 	`mutation_id` text NOT NULL,
 	PRIMARY KEY(`owner_id`, `kind`, `id`)
 );
 --> statement-breakpoint
 CREATE INDEX `tombstones_by_sync_state` ON `tombstones` (`sync_state`,`owner_id`,`kind`,`id`);--> statement-breakpoint
-CREATE TABLE `unconfirmed_mutations` (
-	`sequence` integer PRIMARY KEY NOT NULL,
+CREATE TABLE `unreadable_records` (
 	`owner_id` text NOT NULL,
+	`collection` text NOT NULL,
 	`record_key` text NOT NULL,
-	`mutation_id` text NOT NULL
+	`record` text NOT NULL,
+	PRIMARY KEY(`owner_id`, `collection`, `record_key`)
 );
---> statement-breakpoint
-CREATE UNIQUE INDEX `unconfirmed_mutations_by_id` ON `unconfirmed_mutations` (`mutation_id`);--> statement-breakpoint
-CREATE INDEX `unconfirmed_mutations_by_record` ON `unconfirmed_mutations` (`record_key`);
