@@ -25,11 +25,18 @@ const configSchema = z
   .object({
     DATABASE_URL: z
       .string({ error: 'Required: the address of a PostgreSQL database' })
-      .regex(/^postgres(ql)?:\/\//, 'Expected a postgresql:// URL'),
+      .regex(/^postgres(ql)?:\/\//, 'Expected a postgresql:// URL')
+      // Unlike `URL`, the driver accepts a user without a host, for a Unix socket.
+      .refine(
+        (url) => URL.canParse(url.replace('@/', '@localhost/')),
+        'Expected a valid URL: percent-encode the password',
+      ),
     DATABASE_POOL_SIZE: countSchema.default(10),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-    SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+    SMTP_URL: z
+      .url({ protocol: /^smtps?$/, error: 'Expected an smtp:// or smtps:// URL' })
+      .optional(),
     MAIL_FROM: z.string().includes('@').optional(),
     TRUSTED_PROXIES: createListSchema(proxySchema),
     ALLOWED_ORIGINS: createListSchema(originSchema),

@@ -1,10 +1,12 @@
+import { spawnSync } from 'node:child_process';
+
 import { readConfig } from '@/server/config';
 import { runMigrations } from '@/server/db/run-migrations';
 import { callApi, createAccount, generateEmail } from '@/test/support/api-client';
 import { startDatabaseProxy } from '@/test/support/database-proxy';
 import { buildEdit } from '@/test/support/mutations';
 import { buildProfile } from '@/test/support/records';
-import { createTemporaryDatabase } from '@/test/support/test-database';
+import { createTemporaryDatabase, createTestDatabase } from '@/test/support/test-database';
 import { startTestMailbox } from '@/test/support/test-mailbox';
 import { startServerProcess, startTestServer } from '@/test/support/test-server';
 
@@ -37,6 +39,7 @@ function pushProfile(instance) {
 describe('start-up', () => {
   test.each([
     [{ DATABASE_URL: '' }, 'DATABASE_URL'],
+    [{ DATABASE_URL: 'postgresql://taravali:p#ss/word@localhost/taravali' }, 'DATABASE_URL'],
     [{ PORT: 'http' }, 'PORT'],
     [{ TRUSTED_PROXIES: 'true' }, 'TRUSTED_PROXIES'],
     [{ ALLOWED_ORIGINS: '*' }, 'ALLOWED_ORIGINS'],
@@ -45,6 +48,11 @@ describe('start-up', () => {
     expect(() => readConfig({ DATABASE_URL: 'postgresql:///taravali', ...variables })).toThrow(
       expectedName,
     );
+  });
+
+  test('a socket URL with a user and no host is accepted', () => {
+    const DATABASE_URL = 'postgresql://taravali@/taravali?host=/var/run/postgresql';
+    expect(readConfig({ DATABASE_URL })).toMatchObject({ DATABASE_URL });
   });
 
   test('an invalid sponsors file stops the server with the cause', async () => {
@@ -65,6 +73,34 @@ describe('start-up', () => {
     cleanups.push(() => server.pool.query('INSERT INTO places TABLE places_copy'));
     expect((await callApi(server, 'GET /health')).status).toBe(503);
     expect((await callApi(server, 'GET /places?q=Delhi')).status).toBe(503);
+  });
+});
+
+describe('the after-restore command', () => {
+  function runAfterRestore(DATABASE_URL) {
+    const nodeArguments = ['--require', 'tsx/cjs', 'server/commands/after-restore.ts'];
+    return spawnSync(process.execPath, nodeArguments, { env: { DATABASE_URL }, encoding: 'utf8' });
+  }
+
+  test('refuses a database into which nothing was restored', async () => {
+    const database = await createTemporaryDatabase();
+    cleanups.push(database.drop);
+    expect(runAfterRestore(database.url)).toMatchObject({
+      status: 1,
+      stderr: expect.stringContaining('Restore the backup first'),
+    });
+  });
+
+  test('reports the number of accounts', async () => {
+    const database = await createTestDatabase();
+    cleanups.push(database.drop);
+    await database.pool.query(
+      `INSERT INTO users (email, password_hash) VALUES ('a@example.com', '')`,
+    );
+    expect(runAfterRestore(database.url)).toMatchObject({
+      status: 0,
+      stdout: expect.stringContaining('Accounts: 1.'),
+    });
   });
 });
 
