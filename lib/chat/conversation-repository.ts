@@ -1,5 +1,6 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
 
+import { mergeHistories } from '@/lib/contract/history';
 import { deleteConversations } from '@/lib/storage/delete-conversations';
 import type { Database } from '@/lib/storage/local-store';
 import { LIST_PAGE_SIZE } from '@/lib/storage/page-size';
@@ -49,9 +50,15 @@ export async function renameConversation(
   const conversation = await findConversation(database, id, userId);
   if (!conversation || conversation.title === title) return;
   await saveRecord(database, 'conversation', { ...conversation, title }, userId);
+
+  // The replaced rename joins the history, which lacks it if its reply was lost.
+  const { history, renameId } = conversation;
   await database
     .update(conversations)
-    .set({ renameId: NEW_MUTATION_ID })
+    .set({
+      renameId: NEW_MUTATION_ID,
+      history: mergeHistories(history, renameId ? [renameId] : []),
+    })
     .where(eq(conversations.id, id));
 }
 

@@ -108,3 +108,15 @@ test('a question from before a restore does not undo a rename made after it', as
 
   await expectOnBothDevices({ title: 'Renamed' });
 });
+
+test('after a restore, a rename whose reply was lost does not undo its successor', async () => {
+  await setTitle(phone, 'Earlier');
+  await phone.syncWithLostReply();
+  await tablet.runSync();
+  await setTitle(phone, 'Later');
+  await askQuestion(tablet);
+  restoreEmptyBackup(phone, tablet);
+  await syncInOrder(phone, tablet, phone);
+
+  await expectOnBothDevices({ title: 'Later' });
+});
