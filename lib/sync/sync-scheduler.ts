@@ -40,11 +40,8 @@ export class SyncScheduler {
 
   /** Syncs shortly if there is something to push. A scheduled retry keeps its delay. */
   notifyChange(): void {
-    if (this.timer !== undefined) return;
-    this.startTimer(CHANGE_DELAY_MS, async () => {
-      // If the check fails, the run meets the same error and reports it.
-      if (await this.tasks.hasPendingChanges().catch(() => true)) void this.syncNow();
-    });
+    // A run writes to the synced tables itself, so its outcome is awaited first.
+    void this.queueTail.then(() => this.scheduleChangeCheck());
   }
 
   stop(): void {
@@ -59,6 +56,14 @@ export class SyncScheduler {
     if (signal.aborted) throw new Error('The sync scheduler is stopped');
     await this.tasks.runSync(signal);
     this.failureCount = 0;
+  }
+
+  private scheduleChangeCheck(): void {
+    if (this.timer !== undefined) return;
+    this.startTimer(CHANGE_DELAY_MS, async () => {
+      // If the check fails, the run meets the same error and reports it.
+      if (await this.tasks.hasPendingChanges().catch(() => true)) void this.syncNow();
+    });
   }
 
   private scheduleRetry(error: unknown): void {

@@ -35,12 +35,13 @@ export async function markSent(
   source: MutationSource,
   mutations: Mutation[],
 ): Promise<void> {
+  const firstSends = mutations.filter(({ history, mutationId }) => !history?.includes(mutationId));
+  if (firstSends.length === 0) return;
   const table = getTable(source);
-  const isFirstSend = sql`instr(${table.history}, ${table.mutationId}) = 0`;
   await database
     .update(table)
     .set({ history: sql`json_insert(${table.history}, '$[#]', ${table.mutationId})` })
-    .where(and(filterUnchanged(ownerId, source, mutations), isFirstSend));
+    .where(filterUnchanged(ownerId, source, firstSends));
 }
 
 export async function markSynced(

@@ -58,6 +58,16 @@ test('a malformed record stays pending and does not block the others', async () 
   ]);
 });
 
+test('resending a rejected record is no local change, which would start another run', async () => {
+  await phone.saveRecord('profile', buildProfile({ latitude: 95 }));
+  await phone.runSync();
+  const changedTableNames = [];
+  phone.store.subscribe((tableNames) => changedTableNames.push(...tableNames));
+  await phone.runSync();
+
+  expect(changedTableNames).not.toContain('profiles');
+});
+
 test('a full batch takes as many statements as a single record', async () => {
   await phone.runSync();
   const queryRows = jest.spyOn(connection, 'queryRows');

@@ -63,6 +63,19 @@ test("a retry waits for the server's Retry-After, also after a change", async ()
   expect(startSeconds).toEqual([0, 90]);
 });
 
+test('a change during a run that times out does not shorten the retry delay', async () => {
+  const startSeconds = [];
+  runSync.mockImplementation(async () => {
+    startSeconds.push(Date.now() / 1000);
+    scheduler.notifyChange();
+    await new Promise((resolve) => setTimeout(resolve, 30_000));
+    throw new BackendError('unreachable');
+  });
+  scheduler.syncNow();
+  await jest.advanceTimersByTimeAsync(40_000);
+  expect(startSeconds).toEqual([0, 34]);
+});
+
 test('stop cancels a scheduled retry', async () => {
   failEveryRun();
   await expect(scheduler.syncNow()).rejects.toThrow();
