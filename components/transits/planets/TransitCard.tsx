@@ -15,8 +15,8 @@ import { mergeClasses } from '@/lib/theme/merge-classes';
 import type { TimeSpan } from '@/lib/timeline/time-span';
 
 import { SignStayLine } from './SignStayLine';
-import { TransitDegree } from './TransitDegree';
 import { TransitHouses } from './TransitHouses';
+import { TransitDegree, TransitNakshatra } from './TransitPosition';
 
 interface Props {
   body: Body;
@@ -38,13 +38,14 @@ export const TransitCard = memo(function TransitCard({
   const names = useAstrologyNames();
   const title = t('bodyInSign', { body: names.getBodyName(body), sign: names.getSignName(sign) });
   return (
-    <Card role="listitem" className="gap-2 py-3">
+    <Card role="listitem" className="gap-2 pb-3 pt-1.5">
       <View className="flex-row flex-wrap items-center gap-x-2">
         <GlyphTile>
           <BodyGlyph body={body} />
         </GlyphTile>
         <View className={mergeClasses('flex-1 items-start pl-1', isLargeText && 'min-w-[75%]')}>
-          <GlossaryTerm term={body} label={title} variant="subheading" />
+          <GlossaryTerm term={body} label={title} variant="subheading" className="py-2.5" />
+          <TransitNakshatra body={body} />
         </View>
         <View className={isLargeText ? 'items-start' : 'items-end'}>
           <TransitDegree body={body} />

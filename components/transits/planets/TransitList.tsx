@@ -10,7 +10,7 @@ import { useCalculationOptions } from '@/lib/settings/settings-store';
 import { useSignStays } from '@/lib/transits/use-sign-stays';
 
 import { TransitCard } from './TransitCard';
-import { TransitPositionsContext } from './TransitDegree';
+import { TransitPositionsContext } from './TransitPosition';
 
 const ListHeading = memo(function ListHeading({ hasNotes }: { hasNotes: boolean }): ReactElement {
   const { t } = useTranslation('transits');

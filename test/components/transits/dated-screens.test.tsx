@@ -37,6 +37,12 @@ describe('Transits', () => {
     await expectText('1st from the Moon');
   });
 
+  test('a planet shows its nakshatra', async () => {
+    await renderScreen('/transits');
+    // By events.json the Sun is 17 days into Aquarius, at 317°. Shatabhisha spans 306°40′ to 320°.
+    await expectText('Shatabhisha nakshatra');
+  });
+
   test('transits are drawn over the birth chart', async () => {
     await renderScreen('/transits');
     expect(
@@ -203,7 +209,7 @@ describe('Panchanga', () => {
 
 test('Details shows the birth’s panchanga', async () => {
   const profile = { birthDate: '2024-03-05', birthTime: '03:00' };
-  await renderScreen('/chart?tab=details', { profile });
+  await renderScreen('/?tab=details', { profile });
   fireEvent.press(await screen.findByText('Panchanga at birth'));
   await expectText('Somavara (Monday)');
 });

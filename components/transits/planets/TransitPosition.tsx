@@ -1,0 +1,41 @@
+import { createContext, memo, use, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Text } from '@/components/ui/Text';
+import { BODIES, type Body, type BodyPosition } from '@/lib/astrology';
+import { formatDegree } from '@/lib/chart/format-degree';
+import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+
+/** In the order of `BODIES`. Positions change on every day step, and bypass the memoised cards. */
+export const TransitPositionsContext = createContext<readonly BodyPosition[]>([]);
+
+function useTransitPosition(body: Body): BodyPosition {
+  return use(TransitPositionsContext)[BODIES.indexOf(body)];
+}
+
+export function TransitDegree({ body }: { body: Body }): ReactElement {
+  const { degree } = useTransitPosition(body);
+  return (
+    <Text variant="mono" className="min-w-14 text-right">
+      {formatDegree(degree)}
+    </Text>
+  );
+}
+
+const NakshatraLine = memo(function NakshatraLine({
+  nakshatra,
+}: {
+  nakshatra: number;
+}): ReactElement {
+  const { t } = useTranslation('transits');
+  const name = useAstrologyNames().getNakshatraName(nakshatra);
+  return (
+    <Text variant="caption" className="-mt-2.5 pb-1.5" style={{ pointerEvents: 'none' }}>
+      {t('planets.nakshatra', { name })}
+    </Text>
+  );
+});
+
+export function TransitNakshatra({ body }: { body: Body }): ReactElement {
+  return <NakshatraLine nakshatra={useTransitPosition(body).nakshatra} />;
+}
