@@ -1,9 +1,10 @@
 // The routes up to the first screen stay in the first bundle, where they load without suspending.
 import './app/_layout';
 import './app/(main)/_layout';
-import './app/(main)/chart';
-import './app/index';
+import './app/(main)/index';
 import './app/onboarding';
+
+import { runAfterFirstScreen } from '@/lib/startup/first-screen';
 
 /** In production each other route is a script of its own. See `asyncRoutes` in app.config.ts. */
 export function getRoutes(): ReturnType<typeof require.context> {
@@ -19,6 +20,4 @@ function preloadRoutes(): void {
   void Promise.allSettled(routes.keys().map((key) => routes(key)));
 }
 
-new PerformanceObserver((paints) => {
-  if (paints.getEntriesByName('first-contentful-paint').length > 0) preloadRoutes();
-}).observe({ type: 'paint' });
+runAfterFirstScreen(preloadRoutes);

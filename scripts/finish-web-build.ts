@@ -16,6 +16,12 @@ const STARTUP_LINKS = [
   { pattern: /\.wasm$|\bworker-\w+\.js$/, attributes: 'rel="prefetch"' },
 ];
 
+/** The phone app's splash screen, which shows until the first screen covers it. */
+const SPLASH_STYLE = `<style>
+  body { background: url(/icon-192.png) center / 96px no-repeat ${PALETTES.light.page} }
+  @media (prefers-color-scheme: dark) { body { background-color: ${PALETTES.dark.page} } }
+</style>`;
+
 async function writeManifest(): Promise<void> {
   const manifest = {
     name: strings.app.name,
@@ -33,16 +39,19 @@ async function writeManifest(): Promise<void> {
 }
 
 /** Without these links the browser finds the fonts and SQLite only after the app's script has run. */
-async function addStartupLinks(): Promise<void> {
+async function listStartupLinks(): Promise<string[]> {
   const fileNames = await readdir(OUTPUT_DIRECTORY, { recursive: true });
-  const links = STARTUP_LINKS.flatMap(({ pattern, attributes }) =>
+  return STARTUP_LINKS.flatMap(({ pattern, attributes }) =>
     fileNames
       .filter((name) => pattern.test(name))
       .map((name) => `<link ${attributes} href="/${name.replaceAll(path.sep, '/')}">`),
   );
+}
+
+async function appendToPageHead(elements: string[]): Promise<void> {
   const pagePath = path.join(OUTPUT_DIRECTORY, 'index.html');
   const page = await readFile(pagePath, 'utf8');
-  await writeFile(pagePath, page.replace('</head>', `${links.join('')}</head>`));
+  await writeFile(pagePath, page.replace('</head>', `${elements.join('')}</head>`));
 }
 
 /** The worker precaches the build and has no runtime caching, so it never stores an API reply. */
@@ -65,7 +74,7 @@ async function writeServiceWorker(): Promise<void> {
 
 async function finishWebBuild(): Promise<void> {
   await writeManifest();
-  await addStartupLinks();
+  await appendToPageHead([SPLASH_STYLE, ...(await listStartupLinks())]);
   await writeServiceWorker();
   await writeCompressedCopies(OUTPUT_DIRECTORY);
 }

@@ -4,10 +4,10 @@ import { openRoute } from '@/components/navigation/open-route';
 import { useSyncStatus } from '@/lib/account/use-sync-summary';
 import { useActiveProfile } from '@/lib/profiles/use-birth-profiles';
 
-function useDestination(): '/chart' | '/profiles' | null {
+function useDestination(): '/' | '/profiles' | null {
   const { isSyncing } = useSyncStatus();
   const { data: profile, isFetching } = useActiveProfile();
-  if (profile) return '/chart';
+  if (profile) return '/';
   return isSyncing || isFetching ? null : '/profiles';
 }
 

@@ -35,8 +35,8 @@ export function TabPill({
         className="flex-row rounded-bar border border-border bg-card p-[4px]"
         style={{ boxShadow: `0 6px 16px ${palette.shadow}` }}
       >
-        {TAB_DESTINATIONS.map(({ name, icon }) => {
-          const isActive = pathname === `/${name}`;
+        {TAB_DESTINATIONS.map(({ name, path, icon }) => {
+          const isActive = pathname === path;
           return (
             <ChoicePressable
               key={name}
@@ -45,7 +45,7 @@ export function TabPill({
               aria-selected={isActive}
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={t(`navigation.${name}`)}
-              onPress={() => openRoute(`/${name}`)}
+              onPress={() => openRoute(path)}
               className={mergeClasses(
                 'min-h-[52px] min-w-target grow items-center justify-center gap-[2px] rounded-[20px] border px-px active:opacity-60',
                 isActive ? 'border-action bg-actionTint' : 'border-card bg-card',

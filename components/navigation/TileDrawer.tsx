@@ -41,21 +41,19 @@ export function TileDrawer({ onClose }: { onClose: () => void }): ReactElement {
           <ScrollView contentContainerClassName="grow gap-3 p-gutter">
             <Text variant="eyebrow">{t('navigation.explore')}</Text>
             <View className="flex-row flex-wrap gap-[8px]">
-              {DRAWER_DESTINATIONS.map(({ name, icon }) => (
+              {DRAWER_DESTINATIONS.map(({ name, path, icon }) => (
                 <Pressable
                   key={name}
                   role="button"
                   aria-label={t(`navigation.${name}`)}
-                  aria-current={pathname === `/${name}` ? 'page' : undefined}
+                  aria-current={pathname === path ? 'page' : undefined}
                   onPress={() => {
                     onClose();
-                    openRoute(`/${name}`);
+                    openRoute(path);
                   }}
                   className={mergeClasses(
                     'min-h-[91px] min-w-[91px] grow items-center justify-center gap-2 rounded-card border px-[2px] py-2 active:opacity-60',
-                    pathname === `/${name}`
-                      ? 'border-accent bg-accentTint'
-                      : 'border-border bg-card',
+                    pathname === path ? 'border-accent bg-accentTint' : 'border-border bg-card',
                   )}
                 >
                   <Icon name={icon} size={26} />

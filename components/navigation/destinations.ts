@@ -1,28 +1,31 @@
+import type { Href } from 'expo-router';
+
 import type { IconGlyph } from '@/components/ui/Icon';
 import type { ENGLISH_STRINGS } from '@/content/en/strings';
 
-export interface Destination {
-  /** Both the route name under app/(main) and the key of the label. */
+interface Destination {
+  /** The key of the label. */
   name: keyof typeof ENGLISH_STRINGS.common.navigation;
+  path: Href;
   icon: IconGlyph;
 }
 
 export const TAB_DESTINATIONS = [
-  { name: 'chart', icon: 'diamond-outline' },
-  { name: 'horoscope', icon: 'sunny-outline' },
-  { name: 'transits', icon: 'planet-outline' },
-  { name: 'learn', icon: 'book-outline' },
-  { name: 'chat', icon: 'chatbubble-ellipses-outline' },
+  { name: 'chart', path: '/', icon: 'diamond-outline' },
+  { name: 'horoscope', path: '/horoscope', icon: 'sunny-outline' },
+  { name: 'transits', path: '/transits', icon: 'planet-outline' },
+  { name: 'learn', path: '/learn', icon: 'book-outline' },
+  { name: 'chat', path: '/chat', icon: 'chatbubble-ellipses-outline' },
 ] as const satisfies Destination[];
 
 export const DRAWER_DESTINATIONS = [
-  { name: 'profiles', icon: 'people-outline' },
-  { name: 'guidance', icon: 'compass-outline' },
-  { name: 'saved', icon: 'bookmark-outline' },
-  { name: 'divisions', icon: 'layers-outline' },
-  { name: 'yogas', icon: 'sparkles-outline' },
-  { name: 'ashtakavarga', icon: 'grid-outline' },
-  { name: 'panchanga', icon: 'calendar-outline' },
-  { name: 'matching', icon: 'heart-outline' },
-  { name: 'settings', icon: 'settings-outline' },
+  { name: 'profiles', path: '/profiles', icon: 'people-outline' },
+  { name: 'guidance', path: '/guidance', icon: 'compass-outline' },
+  { name: 'saved', path: '/saved', icon: 'bookmark-outline' },
+  { name: 'divisions', path: '/divisions', icon: 'layers-outline' },
+  { name: 'yogas', path: '/yogas', icon: 'sparkles-outline' },
+  { name: 'ashtakavarga', path: '/ashtakavarga', icon: 'grid-outline' },
+  { name: 'panchanga', path: '/panchanga', icon: 'calendar-outline' },
+  { name: 'matching', path: '/matching', icon: 'heart-outline' },
+  { name: 'settings', path: '/settings', icon: 'settings-outline' },
 ] as const satisfies Destination[];

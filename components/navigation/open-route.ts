@@ -3,7 +3,9 @@ import { Keyboard } from 'react-native';
 
 import { DRAWER_DESTINATIONS, TAB_DESTINATIONS } from './destinations';
 
-const TOP_LEVEL_PATHS = [...TAB_DESTINATIONS, ...DRAWER_DESTINATIONS].map(({ name }) => `/${name}`);
+const TOP_LEVEL_PATHS: string[] = [...TAB_DESTINATIONS, ...DRAWER_DESTINATIONS].map(
+  ({ path }) => path,
+);
 
 /** Opens any route. For a top-level route it first dismisses the detail screens above the tabs. */
 export function openRoute(href: Href): void {

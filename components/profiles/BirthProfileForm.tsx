@@ -33,8 +33,8 @@ interface Props {
 function openProfileChart(profileId: string): void {
   void updateSettings({ activeProfileId: profileId, hasOnboarded: true });
   // After a deep link the editor is the only screen, and must not stay under the chart.
-  if (router.canDismiss()) openRoute('/chart');
-  else router.replace('/chart');
+  if (router.canDismiss()) openRoute('/');
+  else router.replace('/');
 }
 
 export function BirthProfileForm({ profile, zones }: Props): ReactElement {

@@ -40,7 +40,7 @@ export const ProfileListItem = memo(function ProfileListItem({
 
   function openChart(): void {
     activateProfile();
-    openRoute('/chart');
+    openRoute('/');
   }
 
   return (

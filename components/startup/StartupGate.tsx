@@ -4,9 +4,10 @@ import { NotoSansDevanagari_600SemiBold } from '@expo-google-fonts/noto-sans-dev
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type PropsWithChildren, type ReactNode } from 'react';
 
 import { StorageErrorScreen } from '@/components/errors/StorageErrorScreen';
+import { reportFirstScreenMounted } from '@/lib/startup/first-screen';
 import { useStartupState } from '@/lib/startup/use-startup-state';
 import { FONT_FAMILIES } from '@/lib/theme/tokens';
 
@@ -29,6 +30,12 @@ export function StartupGate({ children }: PropsWithChildren): ReactNode {
   useEffect(() => {
     if (isSettled) hide();
   }, [isSettled]);
+
+  // Turns true in the same low-priority render as the first screen's deferred parts.
+  const isFullyMounted = useDeferredValue(isSettled);
+  useEffect(() => {
+    if (isFullyMounted) reportFirstScreenMounted();
+  }, [isFullyMounted]);
 
   if (!isSettled) return null;
   if (startup.status === 'failed') return <StorageErrorScreen error={startup.error} />;

@@ -17,7 +17,12 @@ export function QueryContent<Data>({ query, children, skeletonHeight }: Props<Da
   if (query.isError) {
     return (
       <Notice tone="danger" message={t('errors.loadFailed')}>
-        <Button variant="secondary" label={t('actions.retry')} onPress={() => query.refetch()} />
+        <Button
+          variant="secondary"
+          className="md:self-start"
+          label={t('actions.retry')}
+          onPress={() => query.refetch()}
+        />
       </Notice>
     );
   }

@@ -7,7 +7,7 @@ const TRANSITS_SCRIPT = /\/transits-\w+\.js$/;
 test('a route is loaded before it is opened', async ({ page }) => {
   const [response] = await Promise.all([
     page.waitForResponse(TRANSITS_SCRIPT),
-    page.goto('/chart'),
+    page.goto('/saved'),
   ]);
   await response.finished();
   await page.context().setOffline(true);

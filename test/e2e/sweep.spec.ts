@@ -1,8 +1,7 @@
-import { readdirSync } from 'node:fs';
-
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
+import { listAppRoutes } from '../support/app-routes';
 import { setSystemColorScheme } from './support/color-scheme';
 import { FLOWS } from './sweep/flows';
 import { findSmallTargets, findTextOverflows } from './sweep/layout-checks';
@@ -34,11 +33,7 @@ function matchRoute(route) {
 }
 
 test('the flows cover every route', () => {
-  const routes = readdirSync('app', { recursive: true, encoding: 'utf8' })
-    .filter((filePath) => /(?<!_layout|index)\.tsx$/.test(filePath))
-    .map((filePath) => `/${filePath.replace(/\(\w+\)\/|\.tsx$/g, '')}`);
-
-  expect(FLOWS.flatMap((flow) => flow.routes).sort()).toEqual(routes.sort());
+  expect(FLOWS.flatMap((flow) => flow.routes).sort()).toEqual(listAppRoutes());
 });
 
 for (const { name, routes, visitScreens } of FLOWS) {

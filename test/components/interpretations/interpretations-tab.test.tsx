@@ -6,7 +6,7 @@ import { renderApp } from '@/test/support/render-app';
 
 async function renderInterpretations(overrides) {
   const profile = buildProfile(overrides);
-  await renderApp('/chart?tab=interpretations', {
+  await renderApp('/?tab=interpretations', {
     records: { profile: [profile] },
     settings: { activeProfileId: profile.id },
   });

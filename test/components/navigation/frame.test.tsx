@@ -40,7 +40,7 @@ test('after a deep link to a detail screen, switching tabs keeps the tabs mounte
 
   fireEvent.press(await screen.findByRole('tab', { name: 'Chart' }));
 
-  expect(screen).toHavePathname('/chart');
+  expect(screen).toHavePathname('/');
   expect(getTabsKey()).toBe(initialKey);
 });
 
@@ -55,7 +55,7 @@ test('the crash screen leads to the start, not to the screen that crashed', asyn
 
   fireEvent.press(await screen.findByRole('button', { name: 'Go to the start' }));
 
-  expect(await screen.findByRole('heading', { name: 'Profiles' })).toBeVisible();
+  expect(await screen.findByRole('heading', { name: 'Chart' })).toBeVisible();
 });
 
 test('a tap beside a sheet hides the keyboard and keeps the sheet open', async () => {

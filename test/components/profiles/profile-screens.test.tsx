@@ -58,7 +58,7 @@ describe('Profiles', () => {
     await pressButton('Open chart of Bina');
 
     expect(await screen.findByRole('heading', { name: 'Bina' })).toBeVisible();
-    expect(screen).toHavePathname('/chart');
+    expect(screen).toHavePathname('/');
   });
 
   test('deleting the active profile activates the next one', async () => {
@@ -126,7 +126,7 @@ describe('Profile Editor', () => {
     expect(await waitForSavedProfiles(store)).toMatchObject([
       { id: useSettings.getState().activeProfileId, birthDate: '1990-06-15', utcOffsetMin: 330 },
     ]);
-    expect(screen).toHavePathname('/chart');
+    expect(screen).toHavePathname('/');
   });
 
   test.each([

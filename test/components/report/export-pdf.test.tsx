@@ -25,7 +25,7 @@ beforeEach(() => {
 
 async function pressExport(overrides = {}, settings = {}) {
   const profile = buildProfile(overrides);
-  await renderApp('/chart', {
+  await renderApp('/', {
     records: { profile: [profile] },
     settings: { activeProfileId: profile.id, ...settings },
     services: { pdfExporter },

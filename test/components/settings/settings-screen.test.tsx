@@ -226,7 +226,7 @@ describe('Delete all local data', () => {
 
   test('leaves no personal data in any store', async () => {
     const panchangaPlace = { placeLabel: MARKER, latitude: 0, longitude: 0, timeZoneId: 'UTC' };
-    const { store, tokenStorage, files, reminders } = await renderApp('/chart', {
+    const { store, tokenStorage, files, reminders } = await renderApp('/', {
       records,
       settings: { panchangaPlace, remindersOn: true },
       user: { uid: 'user-1', email: `${MARKER}@example.com`, createdAt: conversation.createdAt },

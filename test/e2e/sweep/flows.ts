@@ -9,7 +9,7 @@ export const FLOWS = [
     visitScreens: visitFirstLaunch,
     routes: ['/+not-found', '/onboarding', '/profile/[id]'],
   },
-  { name: 'charts', visitScreens: visitCharts, routes: ['/chart', '/explorer'] },
+  { name: 'charts', visitScreens: visitCharts, routes: ['/', '/explorer'] },
   {
     name: 'studies',
     visitScreens: visitStudies,

@@ -1,0 +1,51 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { listAppRoutes } from '@/test/support/app-routes';
+import { buildProfile } from '@/test/support/records';
+import { renderApp } from '@/test/support/render-app';
+
+/** A text that only the loaded screen shows, and a value for the route's dynamic segment. */
+const ROUTE_CASES = {
+  '/': { text: 'At a glance' },
+  '/+not-found': { text: 'This page does not exist' },
+  '/about': { text: /GeoNames/ },
+  '/account': { text: 'Sign in' },
+  '/ashtakavarga': { text: 'Ashtakavarga' },
+  '/chat': { text: /AI/ },
+  '/divisions': { text: /Navamsa/ },
+  '/explorer': { text: /06:30/ },
+  '/glossary': { text: 'Glossary' },
+  '/guidance': { text: 'Career' },
+  '/guidance/[topic]': { text: 'Career', segment: 'career' },
+  '/horoscope': { text: 'Lucky Guide' },
+  '/interpretation/[id]': { text: 'Editorial', segment: 'moon-in-shatabhisha' },
+  '/learn': { text: 'Nakshatras' },
+  '/learn/[id]': { text: 'Aries', segment: 'aries' },
+  '/matching': { text: 'Matching' },
+  '/onboarding': { text: 'Continue as guest' },
+  '/panchanga': { text: 'Panchanga' },
+  '/practice/[id]': { text: 'Gratitude', segment: 'gratitude' },
+  '/privacy': { text: 'Privacy' },
+  '/profile/[id]': { text: 'Use current location', segment: 'new' },
+  '/profiles': { text: 'Asha' },
+  '/saved': { text: 'Saved' },
+  '/settings': { text: 'Delete all local data' },
+  '/transits': { text: 'Positions and notes' },
+  '/yogas': { text: 'Yogas' },
+};
+
+test.each(listAppRoutes())('a link to %s opens its screen', async (route) => {
+  const { text, segment } = ROUTE_CASES[route];
+  const profile = buildProfile({
+    name: 'Asha',
+    timeCertainty: 'approximate',
+    timeToleranceMin: 60,
+  });
+
+  await renderApp(route.replace(/\[\w+\]/, segment), { records: { profile: [profile] } });
+
+  await waitFor(() => {
+    expect(screen.queryAllByRole('progressbar', { name: 'Loading' })).toHaveLength(0);
+    expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
+  });
+});
