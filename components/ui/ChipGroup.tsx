@@ -49,7 +49,7 @@ export function ChipGroup<Value extends string | number>({
             aria-checked={isTabList ? undefined : isSelected}
             onPress={() => onChange(option.value)}
             className={mergeClasses(
-              'min-h-target min-w-target max-w-full justify-center py-1 active:opacity-70',
+              'min-h-target min-w-target max-w-full justify-center rounded-full py-1 active:opacity-70 web:outline-offset-0',
               isTabList && 'grow',
             )}
           >

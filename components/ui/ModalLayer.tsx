@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { Keyboard, Modal, Platform, View } from 'react-native';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { ThemeScope } from './ThemeScope';
 import { CloseModalLayersContext, useCloseModalLayers } from './use-close-modal-layers';
 import { useRouteChange } from './use-route-change';
@@ -79,6 +80,7 @@ export function ModalLayer({ label, onClose, children }: Props): ReactElement {
         <CloseModalLayersContext value={closeAllLayers}>
           <SetIsCoveredContext value={setIsCovered}>{children}</SetIsCoveredContext>
         </CloseModalLayersContext>
+        <DoubleTapGuard />
       </ThemeScope>
     </Modal>
   );

@@ -47,7 +47,7 @@ const darkColors: Palette = {
   onAccent: '#1a1410',
   accentTint: '#193b33',
   danger: '#e68383',
-  dangerTint: '#2b2b2f',
+  dangerTint: '#3d2729',
   heroStart: '#10595d',
   heroEnd: '#0a3538',
   onHero: '#ffffff',

@@ -80,7 +80,7 @@ test('a profile made offline reaches a second browser after reconnecting', async
   await secondPage.goto('/');
   await clickButton(secondPage, 'Sign in');
   await submitCredentials(secondPage, 'Sign in', email);
-  await secondPage.waitForURL(/\/chart/);
+  await secondPage.waitForURL('/');
   await expect(secondPage.getByRole('heading', { name: 'Meera' })).toBeVisible();
   await secondPage.close();
 });

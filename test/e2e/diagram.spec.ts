@@ -92,7 +92,11 @@ test('crowded labels in the real font do not collide in any house of either styl
 });
 
 test.describe('on the Chart screen', () => {
-  test.beforeEach(({ page }) => createProfile(page));
+  test.beforeEach(async ({ page }) => {
+    await createProfile(page);
+    // The touch targets mount after the artwork.
+    await page.getByRole('button', { name: /^1st house/ }).waitFor();
+  });
 
   test('a click near a corner opens the house on that side of the diagonal', async ({ page }) => {
     await page.getByTestId('chart-diagram').click({ position: { x: 12, y: 24 } });

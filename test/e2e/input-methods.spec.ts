@@ -15,6 +15,19 @@ function clickTwice(locator) {
   });
 }
 
+/** The second click goes to whatever lies at the same point after the first one has rendered. */
+function clickPointTwice(locator) {
+  return locator.evaluate(async (element) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    element.click();
+    await new Promise((resolve) => setTimeout(resolve));
+    const target = document.elementFromPoint(x + width / 2, y + height / 2);
+    for (const type of ['mousedown', 'mouseup', 'click']) {
+      target.dispatchEvent(new MouseEvent(type, { bubbles: true }));
+    }
+  });
+}
+
 test.describe('keyboard', () => {
   test.beforeEach(({ page }) => page.goto('/saved'));
 
@@ -59,6 +72,25 @@ test.describe('a double tap', () => {
 
     await openDrawerTile(page, 'Profiles');
     await expect(page.getByRole('radio', { name: 'Asha' })).toHaveCount(1);
+  });
+
+  test('on a sheet’s opener leaves the sheet open', async ({ page }) => {
+    await page.goto('/saved');
+
+    await clickPointTwice(getButton(page, 'Switch profile'));
+
+    await expect(page.getByRole('dialog')).toBeVisible();
+  });
+
+  test('on a sheet’s button does not reach the tab beneath it', async ({ page }) => {
+    await page.goto('/settings');
+    await getButton(page, /^Delete all local data/).click();
+    await getButton(page, 'Cancel').click({ trial: true });
+
+    await clickPointTwice(getButton(page, 'Cancel'));
+    await getTab(page, 'Chat').click({ trial: true });
+
+    await expect(page).toHaveURL('/settings');
   });
 
   test('on a related article adds one step to Back', async ({ page }) => {

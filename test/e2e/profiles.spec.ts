@@ -23,7 +23,7 @@ test('an edit appears in the list and in the reopened editor', async ({ page }) 
   await page.getByRole('button', { name: 'Edit Asha' }).click();
   await getEditorField(page, 'Name').fill('Asha Rao');
   await getSaveButton(page).click();
-  await expect(page).toHaveURL(/\/chart/);
+  await expect(page).toHaveURL('/');
 
   await openDrawerTile(page, 'Profiles');
   await expect(
@@ -83,7 +83,7 @@ test.describe('a new profile', () => {
     await expect(getSaveButton(page)).toBeDisabled();
     await page.getByRole('button', { name: 'Confirm birthplace' }).click();
     await getSaveButton(page).click();
-    await expect(page).toHaveURL(/\/chart/);
+    await expect(page).toHaveURL('/');
   });
 
   test('the echo states the historical offset and why it is unusual', async ({ page }) => {
@@ -139,7 +139,7 @@ test.describe('a new profile', () => {
 
     await expect(page.getByText(/2:30 in the morning, UTC\+01:00/)).toBeVisible();
     await getSaveButton(page).click();
-    await expect(page).toHaveURL(/\/chart/);
+    await expect(page).toHaveURL('/');
   });
 
   test('the offset chosen for a skipped time is dropped when the date changes', async ({
@@ -186,7 +186,7 @@ test.describe('a new profile', () => {
 
     await expect(page.getByText('Needs a connection')).toBeVisible();
     await getSaveButton(page).click();
-    await expect(page).toHaveURL(/\/chart/);
+    await expect(page).toHaveURL('/');
   });
 });
 

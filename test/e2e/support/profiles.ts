@@ -41,5 +41,5 @@ export async function createProfile(page, overrides = {}) {
   await page.goto('/profile/new');
   await fillProfileForm(page, overrides);
   await getSaveButton(page).click();
-  await page.waitForURL(/\/chart/);
+  await page.waitForURL('/');
 }

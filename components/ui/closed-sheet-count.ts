@@ -1,0 +1,7 @@
+import { create } from 'zustand';
+
+export const useClosedSheetCount = create(() => 0);
+
+export function countClosedSheet(): void {
+  useClosedSheetCount.setState((count) => count + 1);
+}
