@@ -5,8 +5,8 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { AppProviders } from '@/components/startup/AppProviders';
 import type { Services } from '@/lib/services/services';
-import { ServicesContext } from '@/lib/services/services-context';
 
 import { getRoutes } from './app-routes';
 
@@ -17,9 +17,9 @@ export function registerApp(services: Services): void {
 
   function App(): ReactElement {
     return (
-      <ServicesContext value={services}>
+      <AppProviders services={services}>
         <ExpoRoot context={getRoutes()} />
-      </ServicesContext>
+      </AppProviders>
     );
   }
   registerRootComponent(App);

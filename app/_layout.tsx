@@ -3,8 +3,6 @@ import type { ReactElement } from 'react';
 import { BackgroundSync } from '@/components/account/BackgroundSync';
 import { RootNavigator } from '@/components/navigation/RootNavigator';
 import { ReminderObserver } from '@/components/settings/reminders/ReminderObserver';
-import { QueryProvider } from '@/components/startup/QueryProvider';
-import { StartupGate } from '@/components/startup/StartupGate';
 import { KeyboardProvider } from '@/components/ui/keyboard';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { ToastHost } from '@/components/ui/ToastHost';
@@ -14,16 +12,12 @@ export { CrashScreen as ErrorBoundary } from '@/components/errors/CrashScreen';
 export default function AppLayout(): ReactElement {
   return (
     <KeyboardProvider>
-      <QueryProvider>
-        <StartupGate>
-          <ThemeScope>
-            <RootNavigator />
-            <ReminderObserver />
-            <ToastHost />
-            <BackgroundSync />
-          </ThemeScope>
-        </StartupGate>
-      </QueryProvider>
+      <ThemeScope>
+        <RootNavigator />
+        <ReminderObserver />
+        <ToastHost />
+        <BackgroundSync />
+      </ThemeScope>
     </KeyboardProvider>
   );
 }

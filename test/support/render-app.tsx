@@ -1,7 +1,7 @@
 import { renderRouter } from 'expo-router/testing-library';
 
+import { AppProviders } from '@/components/startup/AppProviders';
 import { SIGNED_OUT_SESSION, useSession } from '@/lib/account/session-store';
-import { ServicesContext } from '@/lib/services/services-context';
 import { INITIAL_SETTINGS } from '@/lib/settings/settings';
 import { useSettings } from '@/lib/settings/settings-store';
 import { saveRecord } from '@/lib/storage/records';
@@ -30,7 +30,7 @@ export async function renderApp(
 
   renderRouter('./app', {
     initialUrl: url,
-    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+    wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
   });
   return services;
 }
