@@ -12,7 +12,7 @@ import { getRoutes } from './app-routes';
 
 /** Starts the app on `services`. The production and development entries differ only in those. */
 export function registerApp(services: Services): void {
-  // The database opens while the router renders. `useStartupState` reports a failure.
+  // The database opens while the fonts and settings load. `useStartupState` reports a failure.
   services.store.open().catch(() => undefined);
 
   function App(): ReactElement {

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -9,6 +10,7 @@ import { ThemeScope } from '@/components/ui/ThemeScope';
 /** Depends on no provider, so that it also renders when start-up has failed. */
 export function FullScreenMessage(props: EmptyStateProps): ReactElement {
   const { t } = useTranslation();
+  useEffect(() => hideSplashScreen(), []);
   return (
     <ThemeScope>
       <ScrollView

@@ -1,4 +1,5 @@
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -19,6 +20,7 @@ export function RootNavigator(): ReactElement {
   );
 
   useEffect(() => applySystemTheme(theme, background), [theme, background]);
+  useEffect(() => hideSplashScreen(), []);
 
   return (
     <ThemeProvider value={navigationTheme}>

@@ -3,7 +3,7 @@ import { NotoSansDevanagari_400Regular } from '@expo-google-fonts/noto-sans-deva
 import { NotoSansDevanagari_600SemiBold } from '@expo-google-fonts/noto-sans-devanagari/600SemiBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
-import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { useDeferredValue, useEffect, type PropsWithChildren, type ReactNode } from 'react';
 
 import { StorageErrorScreen } from '@/components/errors/StorageErrorScreen';
@@ -18,18 +18,15 @@ const FONT_ASSETS = {
   ...Ionicons.font,
 };
 
+// On a phone the router renders nothing at first, so the first screen hides the splash screen.
 void preventAutoHideAsync();
 
-/** Keeps the splash screen up until fonts, settings and the database are ready. */
+/** Renders nothing until fonts, settings and the database are ready. */
 export function StartupGate({ children }: PropsWithChildren): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const startup = useStartupState();
   // A font failure is not fatal: the system font takes over.
   const isSettled = startup.status !== 'pending' && (areFontsLoaded || fontError !== null);
-
-  useEffect(() => {
-    if (isSettled) hide();
-  }, [isSettled]);
 
   // Turns true in the same low-priority render as the first screen's deferred parts.
   const isFullyMounted = useDeferredValue(isSettled);
