@@ -23,9 +23,19 @@ export function ArticleIndexScreen(): ReactElement {
   const linkedCategory = CATEGORY_IDS.find((id) => id === params.category);
   // The state outlives the parameter, which the tab bar removes from the URL.
   const [category, setCategory] = useState(linkedCategory ?? 'basics');
-  if (linkedCategory && linkedCategory !== category) {
-    setCategory(linkedCategory);
-    setSearchText('');
+  const [previousLinkedCategory, setPreviousLinkedCategory] = useState(linkedCategory);
+  if (linkedCategory !== previousLinkedCategory) {
+    setPreviousLinkedCategory(linkedCategory);
+    if (linkedCategory) {
+      setCategory(linkedCategory);
+      setSearchText('');
+    }
+  }
+
+  function changeSearchText(text: string): void {
+    setSearchText(text);
+    // Without the parameter, a later link to the same category is a change and ends the search.
+    if (linkedCategory) router.setParams({ category: undefined });
   }
 
   return (
@@ -38,7 +48,7 @@ export function ArticleIndexScreen(): ReactElement {
           onPress={() => openRoute('/glossary')}
         />
       </ScreenTitle>
-      <SearchField label={t('search.label')} value={searchText} onChange={setSearchText} />
+      <SearchField label={t('search.label')} value={searchText} onChange={changeSearchText} />
       <QueryContent query={libraryQuery} skeletonHeight={420}>
         {(library) =>
           searchText.trim() === '' ? (

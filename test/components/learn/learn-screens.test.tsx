@@ -68,6 +68,16 @@ describe('an article', () => {
     expect(await screen.findByRole('radio', { name: 'Planets' })).toBeChecked();
   });
 
+  test('leads to the list of its category when a search found it', async () => {
+    await renderApp('/learn?category=signs');
+    fireEvent.changeText(await screen.findByLabelText('Search Learn'), 'वृश्चिक');
+    await pressButton(/Scorpio/);
+
+    await pressButton('More in Signs');
+
+    expect(await screen.findByRole('radio', { name: 'Signs' })).toBeChecked();
+  });
+
   test('is saved with its path', async () => {
     const { store } = await renderApp('/learn/mars');
 
