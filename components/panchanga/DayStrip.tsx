@@ -81,11 +81,7 @@ export function DayStrip({ almanac, now }: { almanac: PlaceAlmanac; now: Date })
           </View>
           {LIMBS.map(renderLimbTrack)}
         </View>
-        <TimelineAxis
-          start={formatTime(start)}
-
-          end={formatTime(end)}
-        />
+        <TimelineAxis start={formatTime(start)} end={formatTime(end)} />
       </View>
       <Text variant="caption" className="border-t border-border pt-2">
         {almanac.clockDescription}
