@@ -14,9 +14,9 @@ const BAND_TONES = {
   daylight: { background: 'bg-onHeroAccent', text: 'text-onAction' },
 };
 
-/** Points at a font scale of 1. The character width is a generous average for a caption. */
+/** Points at a font scale of 1. The character width is the mean in the widest caption. */
 const TRACK_HEIGHT = 28;
-const CHARACTER_WIDTH = 6.6;
+const CHARACTER_WIDTH = 7.3;
 const LABEL_PADDING = 8;
 
 export interface Band extends TimeSpan {
