@@ -4,13 +4,19 @@ import { LocalStore } from '@/lib/storage/local-store';
 
 const sqlJs = initSqlJs();
 
-/** A SqlDriver on an in-memory SQLite database, optionally loaded from a database file's bytes. */
-export function createMemoryDriver(fileBytes = undefined) {
+/**
+ * A SqlDriver on an in-memory SQLite database, optionally loaded from a database file's bytes.
+ * `sqlFunctions` replace SQLite's built-in functions of the same names.
+ */
+export function createMemoryDriver(fileBytes = undefined, sqlFunctions = {}) {
   let database;
   return {
     async openConnection() {
       const { Database } = await sqlJs;
       database ??= new Database(fileBytes);
+      for (const [name, sqlFunction] of Object.entries(sqlFunctions)) {
+        database.create_function(name, sqlFunction);
+      }
       return {
         executeScript: async (sql) => void database.exec(sql),
         queryRows: async (sql, parameters) => database.exec(sql, parameters)[0]?.values ?? [],

@@ -8,6 +8,7 @@ export function createSeededRandom(seed) {
 
   return {
     drawInteger,
+    drawBytes: (length) => Uint8Array.from({ length }, () => drawInteger(256)),
     pickItem,
     /** Picks a key of `weights` with a probability proportional to its integer value. */
     pickWeighted: (weights) =>

@@ -18,11 +18,12 @@ class InjectedFailure extends Error {}
 
 /** The real store and sync code, over a network and a process that fail at random. */
 export class SimulatedDevice {
-  driver = createMemoryDriver();
   statementsBeforeCrash = Infinity;
 
   constructor(history) {
     this.history = history;
+    // SQLite generates mutation ids, which become the ids of conflict copies and so order records.
+    this.driver = createMemoryDriver(undefined, { randomblob: history.random.drawBytes });
     this.restartApp();
   }
 
