@@ -127,6 +127,19 @@ describe('account deletion', () => {
     expect((await signIn(account.email, TEST_PASSWORD)).status).toBe(403);
   });
 
+  test('refuses a push that is in flight', async () => {
+    const lock = await lockAccount(server.pool, account.user.uid);
+    const body = { records: [buildEdit(buildProfile())] };
+    const push = callApi(server, 'PUT /profiles', { token: account.token, body });
+    await lock.waitForBlockedQuery();
+
+    await lock.client.query('DELETE FROM users WHERE id = $1', [account.user.uid]);
+    await lock.client.query('COMMIT');
+    lock.release();
+
+    expect((await push).status).toBe(401);
+  });
+
   test('leaves no row of the user in any table', async () => {
     const { token, email, user } = account;
     const profile = buildProfile();
