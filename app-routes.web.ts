@@ -4,7 +4,7 @@ import './app/(main)/_layout';
 import './app/(main)/index';
 import './app/onboarding';
 
-import { runAfterFirstScreen } from '@/lib/startup/first-screen';
+import { runAfterFirstScreen } from '@/lib/features/startup/first-screen';
 
 /** In production each other route is a script of its own. See `asyncRoutes` in app.config.ts. */
 export function getRoutes(): ReturnType<typeof require.context> {

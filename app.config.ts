@@ -3,7 +3,7 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import { withEntitlementsPlist } from 'expo/config-plugins';
 
-import { PALETTES } from './lib/theme/tokens';
+import { PALETTES } from './lib/platform/theme/tokens';
 import { version } from './package.json';
 
 const APPLICATION_ID = 'app.taravali.mobile';

@@ -22,7 +22,7 @@ const importZones = [
     except: toRelativePaths(PURE_DIRECTORIES),
   },
   {
-    target: ['./lib/services', './lib/storage'],
+    target: ['./lib/platform/services', './lib/platform/storage'],
     from: './lib',
     except: toRelativePaths([...PURE_DIRECTORIES, 'services', 'storage']),
   },

@@ -1,8 +1,8 @@
 import { SponsorSlot } from '@/components/ads/SponsorSlot';
-import { createRemoteServices } from '@/lib/backend/remote-services';
-import { getServerUrl } from '@/lib/backend/server-url';
-import { createDeviceServices } from '@/lib/device/device-services';
-import { registerServiceWorker } from '@/lib/device/service-worker';
+import { createRemoteServices } from '@/lib/platform/api-client/remote-services';
+import { getServerUrl } from '@/lib/platform/api-client/server-url';
+import { createDeviceServices } from '@/lib/platform/device/device-services';
+import { registerServiceWorker } from '@/lib/platform/device/service-worker';
 
 import { registerApp } from './register-app';
 

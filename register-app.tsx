@@ -6,7 +6,7 @@ import { ExpoRoot } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AppProviders } from '@/components/startup/AppProviders';
-import type { Services } from '@/lib/services/services';
+import type { Services } from '@/lib/platform/services/services';
 
 import { getRoutes } from './app-routes';
 

@@ -1,6 +1,6 @@
 const defaultTheme = require('tailwindcss/defaultTheme');
 
-const tokens = require('./lib/theme/tokens');
+const tokens = require('./lib/platform/theme/tokens');
 
 function mapValues(object, mapValue) {
   return Object.fromEntries(

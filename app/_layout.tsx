@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { BackgroundSync } from '@/components/account/BackgroundSync';
+import { BackgroundSync } from '@/components/sync/BackgroundSync';
 import { RootNavigator } from '@/components/navigation/RootNavigator';
-import { ReminderObserver } from '@/components/settings/reminders/ReminderObserver';
+import { ReminderObserver } from '@/components/reminders/ReminderObserver';
 import { KeyboardProvider } from '@/components/ui/keyboard';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { ToastHost } from '@/components/ui/ToastHost';

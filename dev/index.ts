@@ -1,5 +1,5 @@
-import { createRemoteServices } from '@/lib/backend/remote-services';
-import { createDeviceServices } from '@/lib/device/device-services';
+import { createRemoteServices } from '@/lib/platform/api-client/remote-services';
+import { createDeviceServices } from '@/lib/platform/device/device-services';
 import { registerApp } from '@/register-app';
 
 import { PlaceholderAdSlot } from './ads/PlaceholderAdSlot';

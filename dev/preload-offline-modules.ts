@@ -6,13 +6,13 @@ export function preloadOfflineModules(): void {
   void Promise.allSettled([
     import('@/content/en/information/credits.json'),
     import('@/content/en/information/privacy.json'),
-    import('@/lib/guidance/guidance-content'),
-    import('@/lib/learn/glossary'),
-    import('@/lib/learn/library'),
-    import('@/lib/readings'),
-    import('@/lib/readings/interpretations/passages'),
-    import('@/lib/readings/interpretations/transit-notes'),
-    import('@/lib/report/build-report'),
-    import('@/lib/zones'),
+    import('@/lib/features/guidance/guidance-content'),
+    import('@/lib/features/learn/glossary'),
+    import('@/lib/features/learn/library'),
+    import('@/lib/domain/readings'),
+    import('@/lib/domain/readings/interpretations/passages'),
+    import('@/lib/domain/readings/interpretations/transit-notes'),
+    import('@/lib/features/report/build-report'),
+    import('@/lib/domain/zones'),
   ]);
 }

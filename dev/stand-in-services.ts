@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
-import type { RemoteServices } from '@/lib/services/services';
+import type { RemoteServices } from '@/lib/platform/services/services';
 
 import { createStandInBackend, faultSchema } from './backend/stand-in-backend';
 import { createStandInChatService } from './chat/stand-in-chat-service';

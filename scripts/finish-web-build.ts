@@ -4,7 +4,7 @@ import path from 'node:path';
 import { generateSW } from 'workbox-build';
 
 import strings from '@/content/en/strings/common.json';
-import { PALETTES } from '@/lib/theme/tokens';
+import { PALETTES } from '@/lib/platform/theme/tokens';
 
 import { writeCompressedCopies } from './compressed-copies';
 

@@ -1,6 +1,6 @@
 import { chromium } from '@playwright/test';
 
-import { renderMarkSvg } from '@/lib/theme/mark-svg';
+import { renderMarkSvg } from '@/lib/platform/theme/mark-svg';
 
 import { getChromiumLaunchOptions } from './chromium';
 

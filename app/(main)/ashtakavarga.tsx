@@ -1,1 +1,1 @@
-export { AshtakavargaScreen as default } from '@/components/ashtakavarga/AshtakavargaScreen';
+export { AshtakavargaScreen as default } from '@/components/analysis/ashtakavarga/AshtakavargaScreen';

@@ -1,1 +1,1 @@
-export { DivisionsScreen as default } from '@/components/divisions/DivisionsScreen';
+export { DivisionsScreen as default } from '@/components/analysis/divisions/DivisionsScreen';

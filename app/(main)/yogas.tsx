@@ -1,1 +1,1 @@
-export { YogasScreen as default } from '@/components/yogas/YogasScreen';
+export { YogasScreen as default } from '@/components/analysis/yogas/YogasScreen';

@@ -5,8 +5,8 @@ import { DetailFrame } from '@/components/navigation/DetailFrame';
 import { navigateBack } from '@/components/navigation/open-route';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { useSession } from '@/lib/account/session-store';
-import { useServices } from '@/lib/services/services-context';
+import { useServices } from '@/lib/platform/services/services-context';
+import { useSession } from '@/lib/platform/session/session-store';
 
 import { SignedInPanel } from './SignedInPanel';
 import { SignedOutPanel } from './SignedOutPanel';

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { describeRecordCounts } from '@/lib/account/account-text';
-import { setUploadOffer } from '@/lib/account/session-store';
-import type { RecordCounts } from '@/lib/sync/record-counts';
+import { describeRecordCounts } from '@/lib/features/account/account-text';
+import type { RecordCounts } from '@/lib/features/sync/record-counts';
+import { setUploadOffer } from '@/lib/platform/session/session-store';
 
 export function GuestRecordsRow({ counts }: { counts: RecordCounts }): ReactElement {
   const { t } = useTranslation('account');

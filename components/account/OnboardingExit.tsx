@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
 import { openRoute } from '@/components/navigation/open-route';
-import { useSyncStatus } from '@/lib/account/use-sync-summary';
-import { useActiveProfile } from '@/lib/profiles/use-birth-profiles';
+import { useSyncStatus } from '@/lib/features/account/use-sync-summary';
+import { useActiveProfile } from '@/lib/features/profiles/use-birth-profiles';
 
 function useDestination(): '/' | '/profiles' | null {
   const { isSyncing } = useSyncStatus();

@@ -4,20 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ProfileAvatar } from '@/components/profiles/ProfileAvatar';
+import { ConflictNotices } from '@/components/sync/ConflictNotices';
+import { SyncCard } from '@/components/sync/SyncCard';
 import { Card } from '@/components/ui/Card';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Text } from '@/components/ui/Text';
-import { useSession } from '@/lib/account/session-store';
-import { useSyncSummary } from '@/lib/account/use-sync-summary';
 import type { User } from '@/lib/contract/auth';
-import { formatDeviceTime } from '@/lib/i18n/format-date';
+import { useSyncSummary } from '@/lib/features/account/use-sync-summary';
+import { formatDeviceTime } from '@/lib/platform/i18n/format-date';
+import { useSession } from '@/lib/platform/session/session-store';
 
 import { AccountActions } from './AccountActions';
-import { ConflictNotices } from './ConflictNotices';
 import { GuestRecordsRow } from './GuestRecordsRow';
 import { OnboardingExit } from './OnboardingExit';
 import { UploadSheet } from './sheets/UploadSheet';
-import { SyncCard } from './SyncCard';
 
 const SYNC_CARD_HEIGHT = 204;
 

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { useSession } from '@/lib/account/session-store';
+import { useSession } from '@/lib/platform/session/session-store';
 
 import type { AuthStep } from './forms/auth-step';
 import { ResetCodeForm } from './forms/ResetCodeForm';

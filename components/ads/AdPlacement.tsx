@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useServices } from '@/lib/services/services-context';
+import { useServices } from '@/lib/platform/services/services-context';
 
 import { CollapseOnError } from './CollapseOnError';
 

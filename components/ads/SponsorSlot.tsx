@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { ExternalLinkRow } from '@/components/links/ExternalLinkRow';
 import { Badge } from '@/components/ui/Badge';
-import { useSponsor } from '@/lib/ads/use-sponsor';
+import { useSponsor } from '@/lib/features/ads/use-sponsor';
 
 /** The production AdSlot: one of the operator's own sponsor banners. */
 export function SponsorSlot(): ReactElement | null {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Path, Rect } from 'react-native-svg';
 
-import { MARK_ARTWORK } from '@/lib/theme/mark-svg';
+import { MARK_ARTWORK } from '@/lib/platform/theme/mark-svg';
 
 export function TaravaliMark({ size }: { size: number }): ReactElement {
   const { background, diamond, stars } = MARK_ARTWORK;

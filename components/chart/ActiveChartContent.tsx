@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { FirstProfilePrompt } from '@/components/profiles/FirstProfilePrompt';
 import { QueryContent } from '@/components/ui/QueryContent';
-import type { ProfileChart } from '@/lib/chart/types';
-import { useActiveChart } from '@/lib/chart/use-profile-chart';
+import type { ProfileChart } from '@/lib/features/chart/types';
+import { useActiveChart } from '@/lib/features/chart/use-profile-chart';
 
 const SKELETON_HEIGHT = 360;
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
-import { useActiveProfile } from '@/lib/profiles/use-birth-profiles';
+import { useActiveProfile } from '@/lib/features/profiles/use-birth-profiles';
 
 import { ActiveChartContent } from './ActiveChartContent';
 import { BirthChartTabs } from './BirthChartTabs';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { InterpretationsTab } from '@/components/interpretations/InterpretationsTab';
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import { listChartTabs } from '@/lib/chart/chart-tabs';
-import type { ProfileChart } from '@/lib/chart/types';
+import { listChartTabs } from '@/lib/features/chart/chart-tabs';
+import type { ProfileChart } from '@/lib/features/chart/types';
 
 import { DashaPeriodsTab } from './dasha/DashaPeriodsTab';
 import { DetailsTab } from './details/DetailsTab';

@@ -5,8 +5,8 @@ import { ExportPdfButton } from '@/components/report/ExportPdfButton';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
-import { formatBirthLine } from '@/lib/chart/birth-line';
-import type { ProfileChart } from '@/lib/chart/types';
+import { formatBirthLine } from '@/lib/features/chart/birth-line';
+import type { ProfileChart } from '@/lib/features/chart/types';
 
 const MAX_NAME_LENGTH_BESIDE_BUTTON = 20;
 

@@ -1,7 +1,7 @@
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { Pressable } from 'react-native';
 
-import { mergeClasses } from '@/lib/theme/merge-classes';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 import { CandidatesSheet, type UncertainValueProps } from './CandidatesSheet';
 

@@ -6,9 +6,9 @@ import { Badge } from '@/components/ui/Badge';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import type { Uncertain } from '@/lib/astrology';
-import { describeTimeSpan, formatBirthplaceTime } from '@/lib/chart/birth-clock';
-import type { ProfileChart } from '@/lib/chart/types';
+import type { Uncertain } from '@/lib/domain/astrology';
+import { describeTimeSpan, formatBirthplaceTime } from '@/lib/features/chart/birth-clock';
+import type { ProfileChart } from '@/lib/features/chart/types';
 
 export interface UncertainValueProps {
   profileChart: ProfileChart;

@@ -9,9 +9,9 @@ import {
   NAKSHATRA_IDS,
   resolveValue,
   SIGN_IDS,
-} from '@/lib/astrology';
-import type { ProfileChart } from '@/lib/chart/types';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+} from '@/lib/domain/astrology';
+import type { ProfileChart } from '@/lib/features/chart/types';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 import { ChartFactLine } from './facts/ChartFactLine';
 

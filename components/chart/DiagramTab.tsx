@@ -6,10 +6,10 @@ import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { Button } from '@/components/ui/Button';
 import { DeferredMount } from '@/components/ui/DeferredMount';
 import { TwoColumns } from '@/components/ui/TwoColumns';
-import type { Body } from '@/lib/astrology';
-import type { ProfileChart } from '@/lib/chart/types';
-import { buildNatalDiagram } from '@/lib/diagram';
-import { useSettings } from '@/lib/settings/settings-store';
+import type { Body } from '@/lib/domain/astrology';
+import { buildNatalDiagram } from '@/lib/domain/diagram';
+import type { ProfileChart } from '@/lib/features/chart/types';
+import { useSettings } from '@/lib/platform/settings/settings-store';
 
 import { ChartSummary } from './ChartSummary';
 import { ExplorerLink } from './ExplorerLink';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { openRoute } from '@/components/navigation/open-route';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { type ChartWindow, isExactWindow } from '@/lib/astrology';
+import { type ChartWindow, isExactWindow } from '@/lib/domain/astrology';
 
 /** Renders nothing for an exact birth time. */
 export function ExplorerLink({ window }: { window: ChartWindow }): ReactElement | null {

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { GlossaryTerm } from '@/components/glossary/GlossaryTerm';
 import { Text, type TextVariant } from '@/components/ui/Text';
-import type { TermId } from '@/lib/learn/ids';
-import { mergeClasses } from '@/lib/theme/merge-classes';
+import type { TermId } from '@/lib/features/glossary/term-ids';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 import type { UncertainValueProps } from './CandidatesSheet';
 import { UncertaintyChip } from './UncertaintyChip';

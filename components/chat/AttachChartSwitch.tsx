@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { updateSettings, useSettings } from '@/lib/settings/settings-store';
+import { updateSettings, useSettings } from '@/lib/platform/settings/settings-store';
 
 export function AttachChartSwitch(): ReactElement {
   const { t } = useTranslation('chat');

@@ -9,11 +9,11 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
-import { useActiveChart } from '@/lib/chart/use-profile-chart';
-import { buildChartSummary } from '@/lib/chat/chart-summary';
-import { useAttachedProfile } from '@/lib/chat/use-attached-profile';
-import { useSettings } from '@/lib/settings/settings-store';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import { useActiveChart } from '@/lib/features/chart/use-profile-chart';
+import { buildChartSummary } from '@/lib/features/chat/chart-summary';
+import { useAttachedProfile } from '@/lib/features/chat/use-attached-profile';
+import { useSettings } from '@/lib/platform/settings/settings-store';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 import { AttachChartSwitch } from './AttachChartSwitch';
 import { OutgoingSection } from './OutgoingSection';

@@ -6,9 +6,9 @@ import { Badge } from '@/components/ui/Badge';
 import { IconAction } from '@/components/ui/IconAction';
 import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
-import { openConversation } from '@/lib/chat/chat-store';
-import type { ChatAvailability } from '@/lib/chat/use-chat-availability';
-import { mergeClasses } from '@/lib/theme/merge-classes';
+import { openConversation } from '@/lib/features/chat/chat-store';
+import type { ChatAvailability } from '@/lib/features/chat/use-chat-availability';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 import { HistorySheet } from './HistorySheet';
 import { UnavailableNotice } from './UnavailableNotice';

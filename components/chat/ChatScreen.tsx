@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { KeyboardAvoidingView } from '@/components/ui/keyboard';
 import { useBottomInset } from '@/components/ui/use-bottom-inset';
-import { useChat } from '@/lib/chat/chat-store';
-import { useChatAvailability } from '@/lib/chat/use-chat-availability';
-import { useChatLink } from '@/lib/chat/use-chat-link';
-import { useOpenConversation } from '@/lib/chat/use-conversations';
-import { useQuestionSender } from '@/lib/chat/use-question-sender';
 import { DEFAULT_MAX_LENGTHS } from '@/lib/contract/chat';
+import { useChat } from '@/lib/features/chat/chat-store';
+import { useChatAvailability } from '@/lib/features/chat/use-chat-availability';
+import { useChatLink } from '@/lib/features/chat/use-chat-link';
+import { useOpenConversation } from '@/lib/features/chat/use-conversations';
+import { useQuestionSender } from '@/lib/features/chat/use-question-sender';
 
 import { ChatHeader } from './ChatHeader';
 import { ChatWelcome } from './ChatWelcome';

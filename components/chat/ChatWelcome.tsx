@@ -8,9 +8,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
-import { useAttachedProfile } from '@/lib/chat/use-attached-profile';
-import type { QuestionSender } from '@/lib/chat/use-question-sender';
-import { mergeClasses } from '@/lib/theme/merge-classes';
+import { useAttachedProfile } from '@/lib/features/chat/use-attached-profile';
+import type { QuestionSender } from '@/lib/features/chat/use-question-sender';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 /** In a shorter window the icon would push the suggestions out of view. */
 const MIN_WINDOW_HEIGHT_FOR_ICON = 740;

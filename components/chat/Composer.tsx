@@ -5,10 +5,10 @@ import { TextInput, View, type TextInputKeyPressEvent } from 'react-native';
 import { Announcement } from '@/components/ui/Announcement';
 import { FieldError } from '@/components/ui/FieldError';
 import { IconAction } from '@/components/ui/IconAction';
-import { setDraft, useChat } from '@/lib/chat/chat-store';
-import { useSending } from '@/lib/chat/sending-store';
-import type { QuestionSender } from '@/lib/chat/use-question-sender';
-import { usePalette } from '@/lib/theme/use-palette';
+import { setDraft, useChat } from '@/lib/features/chat/chat-store';
+import { useSending } from '@/lib/features/chat/sending-store';
+import type { QuestionSender } from '@/lib/features/chat/use-question-sender';
+import { usePalette } from '@/lib/platform/theme/use-palette';
 
 import { ChartAttachmentButton } from './ChartAttachmentButton';
 import { isSendKey } from './is-send-key';

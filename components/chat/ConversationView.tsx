@@ -4,12 +4,12 @@ import { ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { IconAction } from '@/components/ui/IconAction';
-import { openConversation } from '@/lib/chat/chat-store';
-import type { MessageRange } from '@/lib/chat/message-repository';
-import { useSending } from '@/lib/chat/sending-store';
-import { useInitialRange, useMessagePage } from '@/lib/chat/use-message-page';
-import type { QuestionSender } from '@/lib/chat/use-question-sender';
 import type { Conversation } from '@/lib/contract/records';
+import { openConversation } from '@/lib/features/chat/chat-store';
+import type { MessageRange } from '@/lib/features/chat/message-repository';
+import { useSending } from '@/lib/features/chat/sending-store';
+import { useInitialRange, useMessagePage } from '@/lib/features/chat/use-message-page';
+import type { QuestionSender } from '@/lib/features/chat/use-question-sender';
 
 import { PendingQuery } from './PendingQuery';
 import { QuestionBubble } from './QuestionBubble';

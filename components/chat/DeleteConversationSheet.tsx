@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { deleteConversation } from '@/lib/chat/conversation-repository';
 import type { Conversation } from '@/lib/contract/records';
-import { useLocalMutation } from '@/lib/query/use-local-mutation';
+import { deleteConversation } from '@/lib/features/chat/conversation-repository';
+import { useLocalMutation } from '@/lib/platform/query/use-local-mutation';
 
 interface Props {
   conversation: Conversation;

@@ -5,10 +5,10 @@ import { Pressable } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { IconAction } from '@/components/ui/IconAction';
 import { ROW_CLASSES, RowContent } from '@/components/ui/RowContent';
-import { useChat } from '@/lib/chat/chat-store';
 import type { Conversation } from '@/lib/contract/records';
-import { formatDeviceTime } from '@/lib/i18n/format-date';
-import { mergeClasses } from '@/lib/theme/merge-classes';
+import { useChat } from '@/lib/features/chat/chat-store';
+import { formatDeviceTime } from '@/lib/platform/i18n/format-date';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 interface Props {
   conversation: Conversation;

@@ -5,10 +5,10 @@ import { FlatList } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Sheet } from '@/components/ui/Sheet';
-import { openConversation } from '@/lib/chat/chat-store';
-import { useConversations } from '@/lib/chat/use-conversations';
 import type { Conversation } from '@/lib/contract/records';
-import { loadNextPage } from '@/lib/query/use-local-pages';
+import { openConversation } from '@/lib/features/chat/chat-store';
+import { useConversations } from '@/lib/features/chat/use-conversations';
+import { loadNextPage } from '@/lib/platform/query/use-local-pages';
 
 import { DeleteConversationSheet } from './DeleteConversationSheet';
 import { HistoryRow } from './HistoryRow';

@@ -3,8 +3,8 @@ import { memo, type ReactElement } from 'react';
 import { Text as NativeText, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { parseMarkdown, type SpanStyle, type TextBlock } from '@/lib/chat/parse-markdown';
-import { mergeClasses } from '@/lib/theme/merge-classes';
+import { parseMarkdown, type SpanStyle, type TextBlock } from '@/lib/features/chat/parse-markdown';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 const BLOCK_VARIANTS = { paragraph: 'prose', heading: 'subheading', code: 'mono' } as const;
 const SPAN_CLASSES: Record<SpanStyle, string> = {

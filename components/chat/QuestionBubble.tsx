@@ -6,10 +6,10 @@ import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { useSending } from '@/lib/chat/sending-store';
-import type { QuestionSender } from '@/lib/chat/use-question-sender';
 import type { Message } from '@/lib/contract/records';
-import { usePalette } from '@/lib/theme/use-palette';
+import { useSending } from '@/lib/features/chat/sending-store';
+import type { QuestionSender } from '@/lib/features/chat/use-question-sender';
+import { usePalette } from '@/lib/platform/theme/use-palette';
 
 interface Props {
   message: Message;

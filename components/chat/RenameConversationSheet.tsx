@@ -6,10 +6,10 @@ import { Platform } from 'react-native';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { renameConversation } from '@/lib/chat/conversation-repository';
-import { titleFormSchema } from '@/lib/chat/title-form-schema';
 import type { Conversation } from '@/lib/contract/records';
-import { useLocalMutation } from '@/lib/query/use-local-mutation';
+import { renameConversation } from '@/lib/features/chat/conversation-repository';
+import { titleFormSchema } from '@/lib/features/chat/title-form-schema';
+import { useLocalMutation } from '@/lib/platform/query/use-local-mutation';
 
 interface Props {
   conversation: Conversation;

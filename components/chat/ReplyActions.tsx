@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { SaveToggle } from '@/components/saved/SaveToggle';
 import { Button } from '@/components/ui/Button';
 import { useAnnouncement } from '@/components/ui/use-announcement';
-import { convertToPlainText } from '@/lib/chat/parse-markdown';
 import { MAX_TEXT_LENGTH, type Conversation, type Message } from '@/lib/contract/records';
-import { useServices } from '@/lib/services/services-context';
-import { showToast } from '@/lib/toast/toast-store';
+import { convertToPlainText } from '@/lib/features/chat/parse-markdown';
+import { useServices } from '@/lib/platform/services/services-context';
+import { showToast } from '@/lib/platform/toast/toast-store';
 
 import { ReportButton } from './ReportButton';
 

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { SourceBadge } from '@/components/saved/SourceBadge';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
-import { useSending } from '@/lib/chat/sending-store';
 import type { Conversation, Message } from '@/lib/contract/records';
+import { useSending } from '@/lib/features/chat/sending-store';
 
 import { MarkdownText } from './MarkdownText';
 import { ReplyActions } from './ReplyActions';

@@ -8,8 +8,8 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { ReplyReport } from '@/lib/contract/chat';
-import type { BackendError } from '@/lib/services/backend';
-import { useServices } from '@/lib/services/services-context';
+import type { BackendError } from '@/lib/platform/services/backend';
+import { useServices } from '@/lib/platform/services/services-context';
 
 import { OutgoingSection } from './OutgoingSection';
 

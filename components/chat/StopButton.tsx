@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { useHasElapsed } from '@/components/ui/use-has-elapsed';
-import { stopActiveReply } from '@/lib/chat/sending-store';
+import { stopActiveReply } from '@/lib/features/chat/sending-store';
 
 /** Stop replaces Send, so the second tap of a double tap would otherwise stop the reply. */
 const ENABLE_DELAY_MS = 500;

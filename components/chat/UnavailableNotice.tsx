@@ -4,8 +4,11 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { DAILY_MESSAGE_LIMIT } from '@/lib/chat/daily-limit';
-import type { ChatAvailability, UnavailableReason } from '@/lib/chat/use-chat-availability';
+import { DAILY_MESSAGE_LIMIT } from '@/lib/features/chat/daily-limit';
+import type {
+  ChatAvailability,
+  UnavailableReason,
+} from '@/lib/features/chat/use-chat-availability';
 
 /** The device notices by itself when any other reason ends. */
 const SERVER_REASONS: UnavailableReason[] = ['unreachable', 'no_provider', 'server_limit'];

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { IconAction } from '@/components/ui/IconAction';
 import { Text } from '@/components/ui/Text';
-import type { Body } from '@/lib/astrology/zodiac';
-import { formatList } from '@/lib/i18n/format-list';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import type { Body } from '@/lib/domain/astrology/zodiac';
+import { formatList } from '@/lib/platform/i18n/format-list';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 interface Props {
   body: Body;

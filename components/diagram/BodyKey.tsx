@@ -3,9 +3,9 @@ import { Pressable, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
-import { BODIES, type Body } from '@/lib/astrology/zodiac';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
-import { mergeClasses } from '@/lib/theme/merge-classes';
+import { BODIES, type Body } from '@/lib/domain/astrology/zodiac';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 interface Props {
   selectedBody?: Body | null;

@@ -1,8 +1,13 @@
 import isEqual from 'fast-deep-equal';
 import { memo, type ReactNode } from 'react';
 
-import type { Body } from '@/lib/astrology/zodiac';
-import { getHouseGeometry, placeLabels, type DiagramHouse, type DiagramStyle } from '@/lib/diagram';
+import type { Body } from '@/lib/domain/astrology/zodiac';
+import {
+  getHouseGeometry,
+  placeLabels,
+  type DiagramHouse,
+  type DiagramStyle,
+} from '@/lib/domain/diagram';
 
 import { createBoxStyle } from './box-style';
 import { PointerTarget } from './PointerTarget';

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { DeferredMount } from '@/components/ui/DeferredMount';
-import { getAspectedHouses } from '@/lib/astrology/classical/aspects';
-import { getHouse, type Body } from '@/lib/astrology/zodiac';
-import { groupIntoHouses, type DiagramContent, type DiagramStyle } from '@/lib/diagram';
-import { useSettings } from '@/lib/settings/settings-store';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import { getAspectedHouses } from '@/lib/domain/astrology/classical/aspects';
+import { getHouse, type Body } from '@/lib/domain/astrology/zodiac';
+import { groupIntoHouses, type DiagramContent, type DiagramStyle } from '@/lib/domain/diagram';
+import { useSettings } from '@/lib/platform/settings/settings-store';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 import { AspectCaption } from './AspectCaption';
 import { BodyKey } from './BodyKey';

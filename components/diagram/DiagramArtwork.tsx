@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
 
-import type { Body } from '@/lib/astrology/zodiac';
+import type { Body } from '@/lib/domain/astrology/zodiac';
 import {
   DIAGRAM_VIEW_BOX,
   drawGrid,
@@ -12,9 +12,9 @@ import {
   type DiagramStyle,
   type GridOptions,
   type Shape,
-} from '@/lib/diagram';
-import { FONT_FAMILIES } from '@/lib/theme/tokens';
-import { usePalette } from '@/lib/theme/use-palette';
+} from '@/lib/domain/diagram';
+import { FONT_FAMILIES } from '@/lib/platform/theme/tokens';
+import { usePalette } from '@/lib/platform/theme/use-palette';
 
 function ShapeList({ shapes }: { shapes: Shape[] }): ReactElement[] {
   const palette = usePalette();

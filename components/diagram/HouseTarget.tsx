@@ -8,9 +8,9 @@ import {
   GRID_SIZE,
   type DiagramHouse,
   type DiagramStyle,
-} from '@/lib/diagram';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
-import { usePalette } from '@/lib/theme/use-palette';
+} from '@/lib/domain/diagram';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { usePalette } from '@/lib/platform/theme/use-palette';
 
 import { createBoxStyle } from './box-style';
 import { describeHouse } from './describe-house';

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { LABEL_MARKS } from '@/lib/diagram';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
-import { mergeClasses } from '@/lib/theme/merge-classes';
+import { LABEL_MARKS } from '@/lib/domain/diagram';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 interface EntryProps {
   mark: string;

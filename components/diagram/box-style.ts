@@ -1,6 +1,6 @@
 import type { ViewStyle } from 'react-native';
 
-import { FRAME_MARGIN, FRAME_SIZE, GRID_SIZE, type Box } from '@/lib/diagram';
+import { FRAME_MARGIN, FRAME_SIZE, GRID_SIZE, type Box } from '@/lib/domain/diagram';
 
 /** Percentages keep a view aligned with the artwork at any size, with no measuring pass. */
 export function createBoxStyle({ x, y, width, height }: Box, parentSize = GRID_SIZE): ViewStyle {

@@ -1,6 +1,6 @@
-import type { DiagramHouse, HouseLabel } from '@/lib/diagram';
-import type { AstrologyNames } from '@/lib/i18n/astrology-names';
-import { i18n } from '@/lib/i18n/i18n';
+import type { DiagramHouse, HouseLabel } from '@/lib/domain/diagram';
+import type { AstrologyNames } from '@/lib/platform/i18n/astrology-names';
+import { i18n } from '@/lib/platform/i18n/i18n';
 
 const t = i18n.getFixedT(null, 'diagram');
 

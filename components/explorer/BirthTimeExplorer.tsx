@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { Notice } from '@/components/ui/Notice';
 import { TwoColumns } from '@/components/ui/TwoColumns';
-import type { ProfileChart } from '@/lib/chart/types';
-import { buildExplorerContent } from '@/lib/explorer/explorer-elements';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import type { ProfileChart } from '@/lib/features/chart/types';
+import { buildExplorerContent } from '@/lib/features/explorer/explorer-elements';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 import { FindingList } from './FindingList';
 import { WindowScrubber } from './WindowScrubber';

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 
 import { LabeledTrack } from '@/components/timeline/LabeledTrack';
-import type { ChartElement } from '@/lib/explorer/explorer-elements';
-import type { TimeSpan } from '@/lib/timeline/time-span';
+import type { TimeSpan } from '@/lib/domain/time/time-span';
+import type { ChartElement } from '@/lib/features/explorer/explorer-elements';
 
 interface Props {
   range: TimeSpan;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ChartDiagram } from '@/components/diagram/ChartDiagram';
-import { getPlacement, type Chart, type ChartWindow } from '@/lib/astrology';
+import { getPlacement, type Chart, type ChartWindow } from '@/lib/domain/astrology';
 
 import { PlacementTile } from './PlacementTile';
 

@@ -6,8 +6,8 @@ import { DetailFrame } from '@/components/navigation/DetailFrame';
 import { openRoute } from '@/components/navigation/open-route';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { isExactWindow } from '@/lib/astrology';
-import type { ProfileChart } from '@/lib/chart/types';
+import { isExactWindow } from '@/lib/domain/astrology';
+import type { ProfileChart } from '@/lib/features/chart/types';
 
 import { BirthTimeExplorer } from './BirthTimeExplorer';
 

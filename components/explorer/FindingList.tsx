@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { BodyGlyph } from '@/components/glyphs/BodyGlyph';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
-import type { ExplorerFinding } from '@/lib/explorer/explorer-elements';
-import type { ColorToken } from '@/lib/theme/tokens';
+import type { ExplorerFinding } from '@/lib/features/explorer/explorer-elements';
+import type { ColorToken } from '@/lib/platform/theme/tokens';
 
 interface Props {
   title: string;

@@ -3,8 +3,8 @@ import type { KeyboardEvent, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View, type AccessibilityActionEvent } from 'react-native';
 
-import { SPACING } from '@/lib/theme/tokens';
-import { usePalette } from '@/lib/theme/use-palette';
+import { SPACING } from '@/lib/platform/theme/tokens';
+import { usePalette } from '@/lib/platform/theme/use-palette';
 
 const THUMB_DIAMETER = 20;
 const PAGE_STEP_MINUTES = 10;

@@ -6,8 +6,12 @@ import type { IconGlyph } from '@/components/ui/Icon';
 import { IconAction } from '@/components/ui/IconAction';
 import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
-import { applyMinuteStep, type MinuteScale, type MinuteStep } from '@/lib/explorer/minute-scale';
-import { mergeClasses } from '@/lib/theme/merge-classes';
+import {
+  applyMinuteStep,
+  type MinuteScale,
+  type MinuteStep,
+} from '@/lib/features/explorer/minute-scale';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 const STEP_ICONS: Record<MinuteStep, IconGlyph> = {
   previousChange: 'play-skip-back-outline',

@@ -5,9 +5,9 @@ import { BodyGlyph } from '@/components/glyphs/BodyGlyph';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useFontScale } from '@/components/ui/use-font-scale';
-import type { Body } from '@/lib/astrology';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
-import { mergeClasses } from '@/lib/theme/merge-classes';
+import type { Body } from '@/lib/domain/astrology';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 const MIN_TILE_WIDTH = 88;
 /** Fits a two-line nakshatra, so that the slider below does not move during a drag. */

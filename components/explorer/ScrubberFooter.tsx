@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { TimelineAxis } from '@/components/timeline/TimelineAxis';
 import { Button } from '@/components/ui/Button';
-import { getMiddleInstant } from '@/lib/astrology';
-import { formatBirthplaceTime } from '@/lib/chart/birth-clock';
-import type { ProfileChart } from '@/lib/chart/types';
+import { getMiddleInstant } from '@/lib/domain/astrology';
+import { formatBirthplaceTime } from '@/lib/features/chart/birth-clock';
+import type { ProfileChart } from '@/lib/features/chart/types';
 
 import { SLIDER_TRACK_INSET } from './MinuteSlider';
 

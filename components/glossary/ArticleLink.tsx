@@ -4,7 +4,7 @@ import { Pressable } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useCloseModalLayers } from '@/components/ui/use-close-modal-layers';
-import type { ArticleId } from '@/lib/learn/ids';
+import type { ArticleId } from '@/lib/features/glossary/term-ids';
 
 import { openArticle } from './open-article';
 

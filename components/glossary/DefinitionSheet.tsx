@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import type { TermId } from '@/lib/learn/ids';
-import { getTermName } from '@/lib/learn/term-names';
-import { useGlossary } from '@/lib/learn/use-learn-content';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import type { TermId } from '@/lib/features/glossary/term-ids';
+import { getTermName } from '@/lib/features/learn/term-names';
+import { useGlossary } from '@/lib/features/learn/use-learn-content';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 import { ArticleLink } from './ArticleLink';
 

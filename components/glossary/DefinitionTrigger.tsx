@@ -2,7 +2,7 @@ import { useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
-import type { TermId } from '@/lib/learn/ids';
+import type { TermId } from '@/lib/features/glossary/term-ids';
 
 import { DefinitionSheet } from './DefinitionSheet';
 

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import type { TermId } from '@/lib/learn/ids';
-import { getTermName } from '@/lib/learn/term-names';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import type { TermId } from '@/lib/features/glossary/term-ids';
+import { getTermName } from '@/lib/features/learn/term-names';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 import { DefinitionTrigger } from './DefinitionTrigger';
 

@@ -1,10 +1,10 @@
 import type { ComponentProps, ReactElement } from 'react';
 
 import { Text } from '@/components/ui/Text';
-import type { TermId } from '@/lib/learn/ids';
-import { getTermName } from '@/lib/learn/term-names';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
-import { usePalette } from '@/lib/theme/use-palette';
+import type { TermId } from '@/lib/features/glossary/term-ids';
+import { getTermName } from '@/lib/features/learn/term-names';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { usePalette } from '@/lib/platform/theme/use-palette';
 
 import { DefinitionTrigger } from './DefinitionTrigger';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Body } from '@/lib/astrology/zodiac';
+import type { Body } from '@/lib/domain/astrology/zodiac';
 
 import { BODY_OUTLINES } from './glyph-outlines';
 import { LineGlyph, type GlyphAppearance } from './LineGlyph';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
-import type { ColorToken } from '@/lib/theme/tokens';
-import { usePalette } from '@/lib/theme/use-palette';
+import type { ColorToken } from '@/lib/platform/theme/tokens';
+import { usePalette } from '@/lib/platform/theme/use-palette';
 
 import { GLYPH_GRID_SIZE } from './glyph-outlines';
 

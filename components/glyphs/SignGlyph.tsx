@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { SIGN_IDS } from '@/lib/astrology/zodiac';
+import { SIGN_IDS } from '@/lib/domain/astrology/zodiac';
 
 import { SIGN_OUTLINES } from './glyph-outlines';
 import { LineGlyph, type GlyphAppearance } from './LineGlyph';

@@ -1,4 +1,4 @@
-import type { Body, SignId } from '@/lib/astrology/zodiac';
+import type { Body, SignId } from '@/lib/domain/astrology/zodiac';
 
 /** SVG path data on a square grid of this size. Outlines are stroked, never filled. */
 export const GLYPH_GRID_SIZE = 24;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { usePalette } from '@/lib/theme/use-palette';
+import { usePalette } from '@/lib/platform/theme/use-palette';
 
 const RING_RADIUS = 45;
 /** The share of the ring's circumference that beads cover; the rest is gaps. */

@@ -5,7 +5,7 @@ import { Animated, Easing, Platform, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useReducedMotion } from '@/components/ui/use-reduced-motion';
-import { BREATH_PHASE_SECONDS, type BreathState } from '@/lib/guidance/breathing-pace';
+import { BREATH_PHASE_SECONDS, type BreathState } from '@/lib/features/guidance/breathing-pace';
 
 const PHASE_END_SCALES = { inhale: 1, exhale: 0.45 };
 

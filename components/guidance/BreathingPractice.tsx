@@ -8,8 +8,8 @@ import { Card } from '@/components/ui/Card';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
-import { countBreaths } from '@/lib/guidance/breathing-pace';
-import { useBreathingSession } from '@/lib/guidance/use-breathing-session';
+import { countBreaths } from '@/lib/features/guidance/breathing-pace';
+import { useBreathingSession } from '@/lib/features/guidance/use-breathing-session';
 
 import { BreathingCircle } from './BreathingCircle';
 

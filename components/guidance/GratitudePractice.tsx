@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { useDeviceDate } from '@/lib/calendar/use-device-date';
-import { getFirstPromptIndex, PROMPTS_PER_ROUND } from '@/lib/guidance/gratitude-round';
-import { selectInRotation } from '@/lib/readings/rotation';
+import { selectInRotation } from '@/lib/domain/readings/rotation';
+import { getFirstPromptIndex, PROMPTS_PER_ROUND } from '@/lib/features/guidance/gratitude-round';
+import { useDeviceDate } from '@/lib/platform/clock/use-device-date';
 
 import { FeaturedPrompt } from './FeaturedPrompt';
 import { PromptSaveToggle } from './PromptSaveToggle';

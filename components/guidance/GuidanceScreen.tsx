@@ -14,8 +14,8 @@ import {
   PRACTICE_IDS,
   type GuidanceTopicId,
   type PracticeId,
-} from '@/lib/guidance/guidance-params';
-import { useSettings } from '@/lib/settings/settings-store';
+} from '@/lib/features/guidance/guidance-params';
+import { useSettings } from '@/lib/platform/settings/settings-store';
 
 import { PracticesSwitch } from './PracticesSwitch';
 

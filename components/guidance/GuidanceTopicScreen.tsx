@@ -9,9 +9,9 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import type { GuidanceTopic } from '@/lib/guidance/guidance-content';
-import { topicParamsSchema } from '@/lib/guidance/guidance-params';
-import { useGuidanceContent } from '@/lib/guidance/use-guidance-content';
+import type { GuidanceTopic } from '@/lib/features/guidance/guidance-content';
+import { topicParamsSchema } from '@/lib/features/guidance/guidance-params';
+import { useGuidanceContent } from '@/lib/features/guidance/use-guidance-content';
 
 import { FeaturedPrompt } from './FeaturedPrompt';
 import { IntroductionCard } from './IntroductionCard';

@@ -10,12 +10,12 @@ import { Disclosure } from '@/components/ui/Disclosure';
 import { Notice } from '@/components/ui/Notice';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Text } from '@/components/ui/Text';
-import type { ProfileChart } from '@/lib/chart/types';
-import { useActiveChart } from '@/lib/chart/use-profile-chart';
-import type { LinkedHouse } from '@/lib/guidance/guidance-content';
-import { formatList } from '@/lib/i18n/format-list';
-import { getHouseId } from '@/lib/learn/ids';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import type { ProfileChart } from '@/lib/features/chart/types';
+import { useActiveChart } from '@/lib/features/chart/use-profile-chart';
+import { getHouseId } from '@/lib/features/glossary/term-ids';
+import type { LinkedHouse } from '@/lib/features/guidance/guidance-content';
+import { formatList } from '@/lib/platform/i18n/format-list';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 function ProfileNote({ profileChart }: { profileChart: ProfileChart | null }): ReactElement {
   const { t } = useTranslation(['guidance', 'common']);

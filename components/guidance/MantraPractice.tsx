@@ -9,8 +9,8 @@ import { GradientCard } from '@/components/ui/GradientCard';
 import { MAX_LABEL_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
-import type { Practices } from '@/lib/guidance/guidance-content';
-import { mergeClasses } from '@/lib/theme/merge-classes';
+import type { Practices } from '@/lib/features/guidance/guidance-content';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 import { BeadRing } from './BeadRing';
 

@@ -8,10 +8,10 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import type { Practices } from '@/lib/guidance/guidance-content';
-import { practiceParamsSchema, type PracticeId } from '@/lib/guidance/guidance-params';
-import { useGuidanceContent } from '@/lib/guidance/use-guidance-content';
-import { useSettings } from '@/lib/settings/settings-store';
+import type { Practices } from '@/lib/features/guidance/guidance-content';
+import { practiceParamsSchema, type PracticeId } from '@/lib/features/guidance/guidance-params';
+import { useGuidanceContent } from '@/lib/features/guidance/use-guidance-content';
+import { useSettings } from '@/lib/platform/settings/settings-store';
 
 import { BreathingPractice } from './BreathingPractice';
 import { GratitudePractice } from './GratitudePractice';

@@ -9,8 +9,8 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Text } from '@/components/ui/Text';
-import { useActiveChart } from '@/lib/chart/use-profile-chart';
-import { horoscopeParamsSchema } from '@/lib/horoscope/horoscope-params';
+import { useActiveChart } from '@/lib/features/chart/use-profile-chart';
+import { horoscopeParamsSchema } from '@/lib/features/horoscope/horoscope-params';
 
 import { SignHoroscope } from './SignHoroscope';
 

@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { GradientCard } from '@/components/ui/GradientCard';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import type { EditorialReading } from '@/lib/readings';
-
-import { GradientCard } from '@/components/ui/GradientCard';
+import type { EditorialReading } from '@/lib/domain/readings';
 
 export function LuckyGuideCard({ reading }: { reading: EditorialReading }): ReactElement {
   const { t } = useTranslation('horoscope', { keyPrefix: 'luckyGuide' });

@@ -9,9 +9,13 @@ import { ChipGroup } from '@/components/ui/ChipGroup';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Text } from '@/components/ui/Text';
 import { TwoColumns } from '@/components/ui/TwoColumns';
-import { useDeviceDate } from '@/lib/calendar/use-device-date';
-import { useLazyModule } from '@/lib/query/use-lazy-module';
-import { getPeriodSpan, READING_PERIODS, type ReadingPeriod } from '@/lib/readings/reading-request';
+import {
+  getPeriodSpan,
+  READING_PERIODS,
+  type ReadingPeriod,
+} from '@/lib/domain/readings/reading-request';
+import { useDeviceDate } from '@/lib/platform/clock/use-device-date';
+import { useLazyModule } from '@/lib/platform/query/use-lazy-module';
 
 import { LuckyGuideCard } from './LuckyGuideCard';
 import { ReadingCard } from './ReadingCard';
@@ -51,7 +55,7 @@ export function PeriodReading({ sign, period, linkedDate, signControls }: Props)
     data: readings,
     isError,
     refetch,
-  } = useLazyModule('readings', () => import('@/lib/readings'));
+  } = useLazyModule('readings', () => import('@/lib/domain/readings'));
   const data = useMemo(
     () => readings?.composeReading({ sign, period, date }),
     [readings, sign, period, date],

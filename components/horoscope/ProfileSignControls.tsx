@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { openRoute } from '@/components/navigation/open-route';
 import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import type { Settings } from '@/lib/settings/settings';
+import type { Settings } from '@/lib/platform/settings/settings';
 
 type SignBasis = Settings['horoscopeBasis'];
 

@@ -6,10 +6,10 @@ import { SaveToggle } from '@/components/saved/SaveToggle';
 import { SourceBadge } from '@/components/saved/SourceBadge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { buildReadingPath } from '@/lib/horoscope/horoscope-params';
-import { formatReadingDates, formatSavedReading } from '@/lib/horoscope/reading-labels';
-import type { EditorialReading } from '@/lib/readings';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import type { EditorialReading } from '@/lib/domain/readings';
+import { buildReadingPath } from '@/lib/features/horoscope/horoscope-params';
+import { formatReadingDates, formatSavedReading } from '@/lib/features/horoscope/reading-labels';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 import { ReadingHeader, type ReadingHeaderProps } from './ReadingHeader';
 

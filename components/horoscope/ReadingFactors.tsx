@@ -6,11 +6,11 @@ import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { BodyGlyph } from '@/components/glyphs/BodyGlyph';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { Text } from '@/components/ui/Text';
-import type { Body } from '@/lib/astrology/zodiac';
-import { describeFactor, listFactorTerms } from '@/lib/horoscope/reading-labels';
-import type { TermId } from '@/lib/learn/ids';
-import type { EditorialReading } from '@/lib/readings';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import type { Body } from '@/lib/domain/astrology/zodiac';
+import type { EditorialReading } from '@/lib/domain/readings';
+import type { TermId } from '@/lib/features/glossary/term-ids';
+import { describeFactor, listFactorTerms } from '@/lib/features/horoscope/reading-labels';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 const SCREEN_TERMS: TermId[] = ['sun-sign', 'moon-sign', 'sidereal', 'lucky-guide', 'editorial'];
 

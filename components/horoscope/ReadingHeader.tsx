@@ -7,9 +7,9 @@ import { IconAction } from '@/components/ui/IconAction';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
-import { formatReadingDates } from '@/lib/horoscope/reading-labels';
-import { getAdjacentDate, type ReadingRequest } from '@/lib/readings/reading-request';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import { getAdjacentDate, type ReadingRequest } from '@/lib/domain/readings/reading-request';
+import { formatReadingDates } from '@/lib/features/horoscope/reading-labels';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 const STEP_ICONS = { previous: 'chevron-back-outline', next: 'chevron-forward-outline' } as const;
 

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
-import type { ProfileChart } from '@/lib/chart/types';
-import type { HoroscopeParams } from '@/lib/horoscope/horoscope-params';
-import { useHoroscopeSign } from '@/lib/horoscope/use-horoscope-sign';
-import type { Settings } from '@/lib/settings/settings';
-import { updateSettings, useSettings } from '@/lib/settings/settings-store';
+import type { ProfileChart } from '@/lib/features/chart/types';
+import type { HoroscopeParams } from '@/lib/features/horoscope/horoscope-params';
+import { useHoroscopeSign } from '@/lib/features/horoscope/use-horoscope-sign';
+import type { Settings } from '@/lib/platform/settings/settings';
+import { updateSettings, useSettings } from '@/lib/platform/settings/settings-store';
 
 import { PeriodReading } from './PeriodReading';
 import { ProfileSignControls, type ProfileSignControlsProps } from './ProfileSignControls';

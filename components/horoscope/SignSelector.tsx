@@ -8,9 +8,9 @@ import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useFontScale } from '@/components/ui/use-font-scale';
-import { SIGN_IDS } from '@/lib/astrology/zodiac';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
-import { mergeClasses } from '@/lib/theme/merge-classes';
+import { SIGN_IDS } from '@/lib/domain/astrology/zodiac';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 import { ProfileSignControls, type ProfileSignControlsProps } from './ProfileSignControls';
 

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Text } from '@/components/ui/Text';
-import { listPossibleValues, mapUncertain, type Uncertain } from '@/lib/astrology';
-import { describeCandidates } from '@/lib/chart/birth-clock';
-import type { ProfileChart } from '@/lib/chart/types';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import { listPossibleValues, mapUncertain, type Uncertain } from '@/lib/domain/astrology';
+import { describeCandidates } from '@/lib/features/chart/birth-clock';
+import type { ProfileChart } from '@/lib/features/chart/types';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 interface Props {
   profileChart: ProfileChart;

@@ -12,12 +12,12 @@ import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { formatSubjectTitle } from '@/lib/interpretations/subject-labels';
-import { getSubjectTerm } from '@/lib/interpretations/subject-term';
-import type { PassagesModule } from '@/lib/interpretations/use-passages';
-import { getSubjectId, type InterpretationSubject } from '@/lib/readings/interpretations';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
-import { mergeClasses } from '@/lib/theme/merge-classes';
+import { getSubjectId, type InterpretationSubject } from '@/lib/domain/readings/interpretations';
+import { formatSubjectTitle } from '@/lib/features/interpretations/subject-labels';
+import { getSubjectTerm } from '@/lib/features/interpretations/subject-term';
+import type { PassagesModule } from '@/lib/features/interpretations/use-passages';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 interface Props {
   subject: InterpretationSubject;

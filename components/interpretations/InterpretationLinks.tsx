@@ -6,13 +6,13 @@ import { openRoute } from '@/components/navigation/open-route';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useCloseModalLayers } from '@/components/ui/use-close-modal-layers';
-import { formatSubjectTitle } from '@/lib/interpretations/subject-labels';
 import {
   getSubjectId,
   type InterpretationSubject,
   type PossibleSubject,
-} from '@/lib/readings/interpretations';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+} from '@/lib/domain/readings/interpretations';
+import { formatSubjectTitle } from '@/lib/features/interpretations/subject-labels';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 /** A row for each subject, which opens its card. Renders nothing when `subjects` is empty. */
 export function InterpretationLinks({

@@ -7,9 +7,9 @@ import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { DetailFrame } from '@/components/navigation/DetailFrame';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
-import { getSubjectTerm } from '@/lib/interpretations/subject-term';
-import { usePassages } from '@/lib/interpretations/use-passages';
-import { findSubject } from '@/lib/readings/interpretations';
+import { findSubject } from '@/lib/domain/readings/interpretations';
+import { getSubjectTerm } from '@/lib/features/interpretations/subject-term';
+import { usePassages } from '@/lib/features/interpretations/use-passages';
 
 import { InterpretationCard } from './InterpretationCard';
 

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import type { ProfileChart } from '@/lib/chart/types';
-import type { PassagesModule } from '@/lib/interpretations/use-passages';
-import { getSubjectId, type UncertainSubject } from '@/lib/readings/interpretations';
+import { getSubjectId, type UncertainSubject } from '@/lib/domain/readings/interpretations';
+import type { ProfileChart } from '@/lib/features/chart/types';
+import type { PassagesModule } from '@/lib/features/interpretations/use-passages';
 
 import { PlacementCards } from './PlacementCards';
 

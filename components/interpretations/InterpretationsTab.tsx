@@ -6,16 +6,16 @@ import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { MissingBirthTimeNotice } from '@/components/profiles/MissingBirthTimeNotice';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Text } from '@/components/ui/Text';
-import { useDeviceNoon } from '@/lib/calendar/use-device-noon';
-import { clampToBirth } from '@/lib/chart/running-periods';
-import type { ProfileChart } from '@/lib/chart/types';
-import { usePassages } from '@/lib/interpretations/use-passages';
 import {
   resolveHouseSubjects,
   resolveLeadingSubjects,
   resolveMahadashaSubjects,
   resolveSignSubjects,
-} from '@/lib/readings/interpretations';
+} from '@/lib/domain/readings/interpretations';
+import { clampToBirth } from '@/lib/features/chart/running-periods';
+import type { ProfileChart } from '@/lib/features/chart/types';
+import { usePassages } from '@/lib/features/interpretations/use-passages';
+import { useDeviceNoon } from '@/lib/platform/clock/use-device-noon';
 
 import { InterpretationSection, type SectionContent } from './InterpretationSection';
 

@@ -3,13 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DisclosureButton } from '@/components/ui/DisclosureButton';
-import { listPossibleValues, mapUncertain } from '@/lib/astrology';
-import { describeCandidates } from '@/lib/chart/birth-clock';
-import type { ProfileChart } from '@/lib/chart/types';
-import { formatSubjectElement, formatSubjectValue } from '@/lib/interpretations/subject-labels';
-import type { PassagesModule } from '@/lib/interpretations/use-passages';
-import { getSubjectId, type UncertainSubject } from '@/lib/readings/interpretations';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import { listPossibleValues, mapUncertain } from '@/lib/domain/astrology';
+import { getSubjectId, type UncertainSubject } from '@/lib/domain/readings/interpretations';
+import { describeCandidates } from '@/lib/features/chart/birth-clock';
+import type { ProfileChart } from '@/lib/features/chart/types';
+import {
+  formatSubjectElement,
+  formatSubjectValue,
+} from '@/lib/features/interpretations/subject-labels';
+import type { PassagesModule } from '@/lib/features/interpretations/use-passages';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 import { InterpretationCard } from './InterpretationCard';
 

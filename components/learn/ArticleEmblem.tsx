@@ -6,9 +6,9 @@ import { LineGlyph, type GlyphAppearance } from '@/components/glyphs/LineGlyph';
 import { SignGlyph } from '@/components/glyphs/SignGlyph';
 import { Icon, type IconGlyph } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { isSubjectId, type ArticleId } from '@/lib/learn/ids';
-import { getSubject } from '@/lib/learn/subjects';
-import { usePalette } from '@/lib/theme/use-palette';
+import { isSubjectId, type ArticleId } from '@/lib/features/glossary/term-ids';
+import { getSubject } from '@/lib/features/learn/subjects';
+import { usePalette } from '@/lib/platform/theme/use-palette';
 
 const GUIDE_ICONS = {
   'what-is-jyotisha': 'sparkles-outline',

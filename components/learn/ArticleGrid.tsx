@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import type { ArticlePreview } from '@/lib/learn/articles';
+import type { ArticlePreview } from '@/lib/features/learn/articles';
 
 import { ArticleRow } from './ArticleRow';
 

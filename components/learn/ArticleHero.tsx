@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { GradientCard } from '@/components/ui/GradientCard';
 import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
-import type { Article } from '@/lib/learn/articles';
-import { getReadingPosition } from '@/lib/learn/reading-order';
+import type { Article } from '@/lib/features/learn/articles';
+import { getReadingPosition } from '@/lib/features/learn/reading-order';
 
 import { ArticleEmblem } from './ArticleEmblem';
 

@@ -8,8 +8,8 @@ import { Button } from '@/components/ui/Button';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
-import { CATEGORY_IDS } from '@/lib/learn/ids';
-import { useArticleLibrary } from '@/lib/learn/use-learn-content';
+import { CATEGORY_IDS } from '@/lib/features/glossary/term-ids';
+import { useArticleLibrary } from '@/lib/features/learn/use-learn-content';
 
 import { CategoryBrowser } from './CategoryBrowser';
 import { SearchField } from './SearchField';

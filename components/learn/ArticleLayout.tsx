@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { openRoute } from '@/components/navigation/open-route';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/RowGroup';
-import type { Article } from '@/lib/learn/articles';
-import { getReadingPosition } from '@/lib/learn/reading-order';
+import type { Article } from '@/lib/features/learn/articles';
+import { getReadingPosition } from '@/lib/features/learn/reading-order';
 
 import { ArticleHero } from './ArticleHero';
 import { ArticlePager } from './ArticlePager';

@@ -7,8 +7,8 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
-import type { Article, ArticlePreview } from '@/lib/learn/articles';
-import { mergeClasses } from '@/lib/theme/merge-classes';
+import type { Article, ArticlePreview } from '@/lib/features/learn/articles';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 const DIRECTION_STYLES = {
   previous: { icon: 'chevron-back-outline', row: 'flex-row', text: 'text-left' },

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { openArticle } from '@/components/glossary/open-article';
 import { GlyphTile } from '@/components/glyphs/GlyphTile';
 import { ListRow } from '@/components/ui/ListRow';
-import type { ArticlePreview } from '@/lib/learn/articles';
+import type { ArticlePreview } from '@/lib/features/learn/articles';
 
 import { ArticleEmblem } from './ArticleEmblem';
 

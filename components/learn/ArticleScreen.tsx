@@ -6,9 +6,9 @@ import { UnknownRouteScreen } from '@/components/errors/UnknownRouteScreen';
 import { DetailFrame } from '@/components/navigation/DetailFrame';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
-import { isArticleId } from '@/lib/learn/ids';
-import { useArticleLibrary } from '@/lib/learn/use-learn-content';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import { isArticleId } from '@/lib/features/glossary/term-ids';
+import { useArticleLibrary } from '@/lib/features/learn/use-learn-content';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 import { ArticleLayout } from './ArticleLayout';
 

@@ -6,7 +6,7 @@ import { SaveToggle } from '@/components/saved/SaveToggle';
 import { SourceBadge } from '@/components/saved/SourceBadge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import type { Article } from '@/lib/learn/articles';
+import type { Article } from '@/lib/features/learn/articles';
 
 import { ArticleFigure } from './figures/ArticleFigure';
 

@@ -3,9 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Text } from '@/components/ui/Text';
-import { ARTICLE_IDS_BY_CATEGORY, CATEGORY_IDS, type CategoryId } from '@/lib/learn/ids';
-import type { ArticleLibrary } from '@/lib/learn/use-learn-content';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import {
+  ARTICLE_IDS_BY_CATEGORY,
+  CATEGORY_IDS,
+  type CategoryId,
+} from '@/lib/features/glossary/term-ids';
+import type { ArticleLibrary } from '@/lib/features/learn/use-learn-content';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 import { ArticleGrid } from './ArticleGrid';
 

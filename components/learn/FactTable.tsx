@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { GlossaryTerm } from '@/components/glossary/GlossaryTerm';
 import { Table } from '@/components/ui/Table';
 import { Text } from '@/components/ui/Text';
-import type { ArticleFact } from '@/lib/learn/facts/fact';
+import type { ArticleFact } from '@/lib/features/learn/facts/fact';
 
 /** The negative margin lets the touch target take up the row's padding. */
 function renderLabel({ label, term }: ArticleFact): ReactElement {

@@ -6,7 +6,7 @@ import { openArticle } from '@/components/glossary/open-article';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import type { GlossaryEntry } from '@/lib/learn/glossary';
+import type { GlossaryEntry } from '@/lib/features/learn/glossary';
 
 export function GlossaryEntryCard({ entry }: { entry: GlossaryEntry }): ReactElement {
   const { t } = useTranslation('learn');

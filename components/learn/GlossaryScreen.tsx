@@ -6,8 +6,8 @@ import { DetailFrame } from '@/components/navigation/DetailFrame';
 import { KeyboardAwareScrollView } from '@/components/ui/keyboard';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { useScreenContentStyle } from '@/components/ui/use-screen-content-style';
-import { useArticleLibrary } from '@/lib/learn/use-learn-content';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import { useArticleLibrary } from '@/lib/features/learn/use-learn-content';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 import { GlossaryEntryCard } from './GlossaryEntryCard';
 import { NoMatches } from './NoMatches';

@@ -2,9 +2,9 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui/Text';
-import { isSubjectId } from '@/lib/learn/ids';
-import type { ArticleLibrary } from '@/lib/learn/use-learn-content';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import { isSubjectId } from '@/lib/features/glossary/term-ids';
+import type { ArticleLibrary } from '@/lib/features/learn/use-learn-content';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 import { ArticleGrid } from './ArticleGrid';
 import { GlossaryEntryCard } from './GlossaryEntryCard';

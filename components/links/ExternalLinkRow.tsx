@@ -4,7 +4,7 @@ import { Linking, Pressable } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { ROW_CLASSES, RowContent, type RowContentProps } from '@/components/ui/RowContent';
-import { showToast } from '@/lib/toast/toast-store';
+import { showToast } from '@/lib/platform/toast/toast-store';
 
 interface Props extends RowContentProps {
   url: string;

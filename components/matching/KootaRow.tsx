@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { RuleNote } from '@/components/classical/RuleNote';
+import { RuleNote } from '@/components/analysis/RuleNote';
 import { GlossaryTerm } from '@/components/glossary/GlossaryTerm';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
@@ -14,10 +14,14 @@ import {
   type MatchRole,
   type PointRange,
   type ResolvedMatch,
-} from '@/lib/astrology';
-import type { ProfileChart } from '@/lib/chart/types';
-import { describeKootaInput, formatPointRange, listKootaWorkings } from '@/lib/matching/koota-text';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+} from '@/lib/domain/astrology';
+import type { ProfileChart } from '@/lib/features/chart/types';
+import {
+  describeKootaInput,
+  formatPointRange,
+  listKootaWorkings,
+} from '@/lib/features/matching/koota-text';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 import { MoonComparison } from './MoonComparison';
 

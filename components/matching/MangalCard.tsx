@@ -2,13 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { RuleNote } from '@/components/analysis/RuleNote';
 import { UncertainText } from '@/components/chart/UncertainText';
-import { RuleNote } from '@/components/classical/RuleNote';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { MANGAL_ORIGINS, mapUncertain, resolveMangal, type MangalOrigin } from '@/lib/astrology';
-import type { ProfileChart } from '@/lib/chart/types';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import {
+  MANGAL_ORIGINS,
+  mapUncertain,
+  resolveMangal,
+  type MangalOrigin,
+} from '@/lib/domain/astrology';
+import type { ProfileChart } from '@/lib/features/chart/types';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 interface MangalValueProps {
   profileChart: ProfileChart;

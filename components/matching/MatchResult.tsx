@@ -2,16 +2,16 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { RuleNote } from '@/components/classical/RuleNote';
+import { RuleNote } from '@/components/analysis/RuleNote';
 import { SourceBadge } from '@/components/saved/SourceBadge';
 import { Card } from '@/components/ui/Card';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
 import { TwoColumns } from '@/components/ui/TwoColumns';
-import { MAX_KOOTA_TOTAL, resolveMatch, type MatchRole } from '@/lib/astrology';
-import type { ProfileChart } from '@/lib/chart/types';
-import { formatPointRange } from '@/lib/matching/koota-text';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import { MAX_KOOTA_TOTAL, resolveMatch, type MatchRole } from '@/lib/domain/astrology';
+import type { ProfileChart } from '@/lib/features/chart/types';
+import { formatPointRange } from '@/lib/features/matching/koota-text';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 import { KootaRow } from './KootaRow';
 import { MangalCard } from './MangalCard';

@@ -9,9 +9,9 @@ import { IconAction } from '@/components/ui/IconAction';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
-import type { MatchRole } from '@/lib/astrology';
-import { useProfileChart } from '@/lib/chart/use-profile-chart';
 import type { BirthProfile } from '@/lib/contract/records';
+import type { MatchRole } from '@/lib/domain/astrology';
+import { useProfileChart } from '@/lib/features/chart/use-profile-chart';
 
 import { MatchResult } from './MatchResult';
 import { RolePicker } from './RolePicker';

@@ -5,7 +5,7 @@ import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
-import { useBirthProfiles } from '@/lib/profiles/use-birth-profiles';
+import { useBirthProfiles } from '@/lib/features/profiles/use-birth-profiles';
 
 import { MatchingContent } from './MatchingContent';
 

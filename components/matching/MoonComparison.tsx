@@ -10,8 +10,8 @@ import {
   type MatchRole,
   type MoonTraits,
   type ResolvedMatch,
-} from '@/lib/astrology';
-import type { ProfileChart } from '@/lib/chart/types';
+} from '@/lib/domain/astrology';
+import type { ProfileChart } from '@/lib/features/chart/types';
 
 interface Props {
   charts: Record<MatchRole, ProfileChart>;

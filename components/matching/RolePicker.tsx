@@ -7,9 +7,9 @@ import { ProfileRadioList } from '@/components/profiles/ProfileRadioList';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
-import type { MatchRole } from '@/lib/astrology';
 import type { BirthProfile } from '@/lib/contract/records';
-import { mergeClasses } from '@/lib/theme/merge-classes';
+import type { MatchRole } from '@/lib/domain/astrology';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 interface Props {
   matchRole: MatchRole;

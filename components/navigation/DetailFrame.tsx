@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { IconAction } from '@/components/ui/IconAction';
 import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
-import { mergeClasses } from '@/lib/theme/merge-classes';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 import { HeaderBar } from './HeaderBar';
 import { navigateBack } from './open-route';

@@ -5,7 +5,7 @@ import { Platform, View } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 import { TabBarHeightContext } from '@/components/ui/use-bottom-inset';
-import { usePalette } from '@/lib/theme/use-palette';
+import { usePalette } from '@/lib/platform/theme/use-palette';
 
 import { MainHeader } from './MainHeader';
 import { TabPill } from './TabPill';

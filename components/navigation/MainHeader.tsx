@@ -2,11 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
+import { Wordmark } from '@/components/branding/Wordmark';
 import { ProfileAvatar } from '@/components/profiles/ProfileAvatar';
 import { IconAction } from '@/components/ui/IconAction';
-import { useActiveProfile } from '@/lib/profiles/use-birth-profiles';
-
-import { Wordmark } from '@/components/branding/Wordmark';
+import { useActiveProfile } from '@/lib/features/profiles/use-birth-profiles';
 
 import { HeaderBar } from './HeaderBar';
 import { ProfileSwitcherSheet } from './ProfileSwitcherSheet';

@@ -1,8 +1,8 @@
 import { Redirect, usePathname } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 
-import { useActiveProfile } from '@/lib/profiles/use-birth-profiles';
-import { useSettings } from '@/lib/settings/settings-store';
+import { useActiveProfile } from '@/lib/features/profiles/use-birth-profiles';
+import { useSettings } from '@/lib/platform/settings/settings-store';
 
 /** Sends a new user from the start route to Onboarding. A link to any other screen opens it. */
 export function OnboardingGate({ children }: PropsWithChildren): ReactNode {

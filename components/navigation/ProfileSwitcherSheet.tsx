@@ -7,8 +7,8 @@ import { FirstProfilePrompt } from '@/components/profiles/FirstProfilePrompt';
 import { ProfileRadioList } from '@/components/profiles/ProfileRadioList';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { useActiveProfile } from '@/lib/profiles/use-birth-profiles';
-import { updateSettings } from '@/lib/settings/settings-store';
+import { useActiveProfile } from '@/lib/features/profiles/use-birth-profiles';
+import { updateSettings } from '@/lib/platform/settings/settings-store';
 
 import { openRoute } from './open-route';
 

@@ -5,9 +5,9 @@ import { useEffect, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useSettings } from '@/lib/settings/settings-store';
-import { applySystemTheme } from '@/lib/theme/apply-system-theme';
-import { usePalette, useResolvedColorScheme } from '@/lib/theme/use-palette';
+import { useSettings } from '@/lib/platform/settings/settings-store';
+import { applySystemTheme } from '@/lib/platform/theme/apply-system-theme';
+import { usePalette, useResolvedColorScheme } from '@/lib/platform/theme/use-palette';
 
 export function RootNavigator(): ReactElement {
   const theme = useSettings((settings) => settings.theme);

@@ -9,8 +9,8 @@ import { useClosedSheetCount } from '@/components/ui/closed-sheet-count';
 import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { mergeClasses } from '@/lib/theme/merge-classes';
-import { usePalette } from '@/lib/theme/use-palette';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
+import { usePalette } from '@/lib/platform/theme/use-palette';
 
 import { TAB_DESTINATIONS } from './destinations';
 import { openRoute } from './open-route';

@@ -11,8 +11,8 @@ import { IconAction } from '@/components/ui/IconAction';
 import { ModalLayer } from '@/components/ui/ModalLayer';
 import { SlideIn } from '@/components/ui/SlideIn';
 import { Text } from '@/components/ui/Text';
-import { mergeClasses } from '@/lib/theme/merge-classes';
-import { MAX_WIDTHS } from '@/lib/theme/tokens';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
+import { MAX_WIDTHS } from '@/lib/platform/theme/tokens';
 
 import { DRAWER_DESTINATIONS } from './destinations';
 import { openRoute } from './open-route';

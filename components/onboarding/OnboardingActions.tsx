@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { updateSettings } from '@/lib/settings/settings-store';
+import { updateSettings } from '@/lib/platform/settings/settings-store';
 
 function continueAsGuest(): void {
   void updateSettings({ hasOnboarded: true });

@@ -5,9 +5,9 @@ import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Line, Path } from 'react-native-svg';
 
 import { Text } from '@/components/ui/Text';
-import { MARK_ARTWORK } from '@/lib/theme/mark-svg';
-import { CORNER_RADII } from '@/lib/theme/tokens';
-import { usePalette } from '@/lib/theme/use-palette';
+import { MARK_ARTWORK } from '@/lib/platform/theme/mark-svg';
+import { CORNER_RADII } from '@/lib/platform/theme/tokens';
+import { usePalette } from '@/lib/platform/theme/use-palette';
 
 const MAX_ARTWORK_SIZE = 220;
 const ARTWORK_HEIGHT_RATIO = 0.19;

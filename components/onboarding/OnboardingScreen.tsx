@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useFontScale } from '@/components/ui/use-font-scale';
 import { useScreenContentStyle } from '@/components/ui/use-screen-content-style';
-import { MIN_SCREEN_WIDTHS, SPACING } from '@/lib/theme/tokens';
+import { MIN_SCREEN_WIDTHS, SPACING } from '@/lib/platform/theme/tokens';
 
 import { OnboardingActions } from './OnboardingActions';
 import { OnboardingHero } from './OnboardingHero';

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
 import { TwoColumns } from '@/components/ui/TwoColumns';
-import { getVaraAt } from '@/lib/astrology';
-import { getLimbName } from '@/lib/panchanga/limb-names';
-import { computePlaceAlmanac, getPlaceDate } from '@/lib/panchanga/place-almanac';
-import type { StoredPlace } from '@/lib/places/place-input';
-import type { Zones } from '@/lib/places/use-zones';
-import { useCalculationOptions } from '@/lib/settings/settings-store';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import { getVaraAt } from '@/lib/domain/astrology';
+import { getLimbName } from '@/lib/features/panchanga/limb-names';
+import { computePlaceAlmanac, getPlaceDate } from '@/lib/features/panchanga/place-almanac';
+import type { StoredPlace } from '@/lib/features/pickers/place-input';
+import type { Zones } from '@/lib/features/pickers/use-zones';
+import { useCalculationOptions } from '@/lib/platform/settings/settings-store';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 import { AlmanacSummary } from './AlmanacSummary';
 import { DayStrip } from './DayStrip';

@@ -9,16 +9,16 @@ import { ZoneBorderQuestion } from '@/components/pickers/ZoneBorderQuestion';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { Sheet } from '@/components/ui/Sheet';
-import { useDeviceDate } from '@/lib/calendar/use-device-date';
-import { createPlaceFormSchema, listZoneChoices } from '@/lib/panchanga/place-form';
+import { createPlaceFormSchema, listZoneChoices } from '@/lib/features/panchanga/place-form';
 import {
   createPlaceInput,
   EMPTY_PLACE_INPUT,
   type PlaceInput,
   type StoredPlace,
-} from '@/lib/places/place-input';
-import { createPlaceSchema } from '@/lib/places/place-schema';
-import type { Zones } from '@/lib/places/use-zones';
+} from '@/lib/features/pickers/place-input';
+import { createPlaceSchema } from '@/lib/features/pickers/place-schema';
+import type { Zones } from '@/lib/features/pickers/use-zones';
+import { useDeviceDate } from '@/lib/platform/clock/use-device-date';
 
 import { BirthplaceButton } from './BirthplaceButton';
 

@@ -5,10 +5,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
-import { saveAlmanacPlace } from '@/lib/panchanga/save-place';
-import type { StoredPlace } from '@/lib/places/place-input';
-import { useZones } from '@/lib/places/use-zones';
-import { useSettings } from '@/lib/settings/settings-store';
+import { saveAlmanacPlace } from '@/lib/features/panchanga/save-place';
+import type { StoredPlace } from '@/lib/features/pickers/place-input';
+import { useZones } from '@/lib/features/pickers/use-zones';
+import { useSettings } from '@/lib/platform/settings/settings-store';
 
 import { AlmanacPlaceSheet } from './AlmanacPlaceSheet';
 import { BirthplaceButton } from './BirthplaceButton';

@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { GradientCard } from '@/components/ui/GradientCard';
 import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
-import { formatTextRange } from '@/lib/chart/format-range';
-import { getLimbName } from '@/lib/panchanga/limb-names';
-import type { PlaceAlmanac } from '@/lib/panchanga/place-almanac';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import { getLimbName } from '@/lib/features/panchanga/limb-names';
+import type { PlaceAlmanac } from '@/lib/features/panchanga/place-almanac';
+import { formatTextRange } from '@/lib/platform/i18n/format-range';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 import { TithiMoon } from './TithiMoon';
 

@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { ChartFactLine } from '@/components/chart/facts/ChartFactLine';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { Text } from '@/components/ui/Text';
-import { mapUncertain } from '@/lib/astrology';
-import type { ProfileChart } from '@/lib/chart/types';
-import { resolveBirthPanchanga } from '@/lib/panchanga/birth-panchanga';
-import { getLimbName, LIMB_TERMS } from '@/lib/panchanga/limb-names';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import { mapUncertain } from '@/lib/domain/astrology';
+import { resolveBirthPanchanga } from '@/lib/domain/astrology/birth-panchanga';
+import type { ProfileChart } from '@/lib/features/chart/types';
+import { getLimbName, LIMB_TERMS } from '@/lib/features/panchanga/limb-names';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 interface Props {
   profileChart: ProfileChart;
@@ -19,7 +19,11 @@ interface Props {
 function BirthLimbs({ profileChart }: Props): ReactElement {
   const { t } = useTranslation('panchanga');
   const names = useAstrologyNames();
-  const { limbs, hasSunrise } = useMemo(() => resolveBirthPanchanga(profileChart), [profileChart]);
+  const { window, profile, clock } = profileChart;
+  const { limbs, hasSunrise } = useMemo(
+    () => resolveBirthPanchanga(window, profile.birthDate, clock.offset.seconds),
+    [window, profile, clock],
+  );
   return (
     <>
       <View>

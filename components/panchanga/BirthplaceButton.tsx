@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { getPlaceName } from '@/lib/panchanga/place-almanac';
-import type { StoredPlace } from '@/lib/places/place-input';
-import type { Zones } from '@/lib/places/use-zones';
-import { useActiveProfile } from '@/lib/profiles/use-birth-profiles';
+import { getPlaceName } from '@/lib/features/panchanga/place-almanac';
+import type { StoredPlace } from '@/lib/features/pickers/place-input';
+import type { Zones } from '@/lib/features/pickers/use-zones';
+import { useActiveProfile } from '@/lib/features/profiles/use-birth-profiles';
 
 interface Props {
   zones: Zones;

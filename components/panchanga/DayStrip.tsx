@@ -10,11 +10,12 @@ import { TimelineTicks } from '@/components/timeline/TimelineTicks';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import type { Limb } from '@/lib/astrology';
-import { getLimbName, LIMBS } from '@/lib/panchanga/limb-names';
-import { getDaylightEnd, listLimbPeriods, type PlaceAlmanac } from '@/lib/panchanga/place-almanac';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
-import { containsInstant, findSpanIndex } from '@/lib/timeline/time-span';
+import type { Limb } from '@/lib/domain/astrology';
+import { getDaylightEnd, LIMBS, listLimbPeriods } from '@/lib/domain/astrology';
+import { containsInstant, findSpanIndex } from '@/lib/domain/time/time-span';
+import { getLimbName } from '@/lib/features/panchanga/limb-names';
+import type { PlaceAlmanac } from '@/lib/features/panchanga/place-almanac';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 /** Highlights the limbs that run now, or on another day the ones at sunrise. */
 export function DayStrip({ almanac, now }: { almanac: PlaceAlmanac; now: Date }): ReactElement {

@@ -5,9 +5,10 @@ import { View } from 'react-native';
 import { GlossaryTerm } from '@/components/glossary/GlossaryTerm';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
-import { getLimbName, LIMB_TERMS, LIMBS } from '@/lib/panchanga/limb-names';
-import { listLimbPeriods, type PlaceAlmanac } from '@/lib/panchanga/place-almanac';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import { LIMBS, listLimbPeriods } from '@/lib/domain/astrology';
+import { getLimbName, LIMB_TERMS } from '@/lib/features/panchanga/limb-names';
+import type { PlaceAlmanac } from '@/lib/features/panchanga/place-almanac';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 /** Every tithi, nakshatra, yoga and karana of the day, each with its end time. */
 export function LimbPeriodList({ almanac }: { almanac: PlaceAlmanac }): ReactElement {

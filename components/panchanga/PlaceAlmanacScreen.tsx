@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RuleNote } from '@/components/classical/RuleNote';
+import { RuleNote } from '@/components/analysis/RuleNote';
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
-import { DatedScreen } from '@/components/pickers/DatedScreen';
+import { DatedScreen } from '@/components/transits/DatedScreen';
 import { Button } from '@/components/ui/Button';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
-import { useCurrentMinute } from '@/lib/calendar/use-current-minute';
-import { getPlaceDate, getPlaceName } from '@/lib/panchanga/place-almanac';
-import type { StoredPlace } from '@/lib/places/place-input';
-import type { Zones } from '@/lib/places/use-zones';
-import { useCalculationOptions } from '@/lib/settings/settings-store';
+import { getPlaceDate, getPlaceName } from '@/lib/features/panchanga/place-almanac';
+import type { StoredPlace } from '@/lib/features/pickers/place-input';
+import type { Zones } from '@/lib/features/pickers/use-zones';
+import { useCurrentMinute } from '@/lib/platform/clock/use-current-minute';
+import { useCalculationOptions } from '@/lib/platform/settings/settings-store';
 
 import { AlmanacDay } from './AlmanacDay';
 

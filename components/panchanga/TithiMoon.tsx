@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { usePalette } from '@/lib/theme/use-palette';
+import { usePalette } from '@/lib/platform/theme/use-palette';
 
 const DISC_RADIUS = 28;
 const DISC_DIAMETER = DISC_RADIUS * 2;

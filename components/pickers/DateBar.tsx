@@ -8,9 +8,9 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconAction } from '@/components/ui/IconAction';
 import { Text } from '@/components/ui/Text';
-import type { DateSelection } from '@/lib/calendar/use-date-selection';
-import { formatCalendarDate } from '@/lib/i18n/format-date';
-import { FIRST_SELECTABLE_DATE, LAST_SELECTABLE_DATE } from '@/lib/input/selectable-date';
+import { FIRST_SELECTABLE_DATE, LAST_SELECTABLE_DATE } from '@/lib/domain/input/selectable-date';
+import type { DateSelection } from '@/lib/features/pickers/use-date-selection';
+import { formatCalendarDate } from '@/lib/platform/i18n/format-date';
 
 import { DateSheet } from './DateSheet';
 

@@ -5,8 +5,8 @@ import { TextInput, View, type ViewStyle } from 'react-native';
 import { FieldError } from '@/components/ui/FieldError';
 import { Text } from '@/components/ui/Text';
 import { useFontScale } from '@/components/ui/use-font-scale';
-import type { DateParts } from '@/lib/input/date-input';
-import { mergeClasses } from '@/lib/theme/merge-classes';
+import type { DateParts } from '@/lib/domain/input/date-input';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 import type { FieldBinding } from './field-binding';
 import { DIGIT_KEYPAD } from './keypads';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { splitDate } from '@/lib/input/date-input';
-import { parseSelectableDate } from '@/lib/input/selectable-date';
+import { splitDate } from '@/lib/domain/input/date-input';
+import { parseSelectableDate } from '@/lib/domain/input/selectable-date';
 
 import { DatePartsField } from './DatePartsField';
 

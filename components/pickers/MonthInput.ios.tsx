@@ -6,9 +6,9 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { listMonthOptions } from '@/lib/input/date-input';
-import { mergeClasses } from '@/lib/theme/merge-classes';
-import { usePalette } from '@/lib/theme/use-palette';
+import { listMonthOptions } from '@/lib/domain/input/date-input';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
+import { usePalette } from '@/lib/platform/theme/use-palette';
 
 import { MonthPicker, type MonthInputProps } from './MonthPicker';
 

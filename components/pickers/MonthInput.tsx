@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { useFontScale } from '@/components/ui/use-font-scale';
-import { mergeClasses } from '@/lib/theme/merge-classes';
-import { CORNER_RADII, FONT_FAMILIES, FONT_SIZES, SPACING } from '@/lib/theme/tokens';
-import { usePalette } from '@/lib/theme/use-palette';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
+import { CORNER_RADII, FONT_FAMILIES, FONT_SIZES, SPACING } from '@/lib/platform/theme/tokens';
+import { usePalette } from '@/lib/platform/theme/use-palette';
 
 import { MonthPicker, type MonthInputProps } from './MonthPicker';
 

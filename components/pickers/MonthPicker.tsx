@@ -2,7 +2,7 @@ import { Picker, type PickerProps } from '@react-native-picker/picker';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { listMonthOptions } from '@/lib/input/date-input';
+import { listMonthOptions } from '@/lib/domain/input/date-input';
 
 export interface MonthInputProps {
   /** "1" to "12", or empty. */

@@ -17,9 +17,9 @@ import {
   createPlaceInput,
   distributeCoordinatePair,
   type PlaceInput,
-} from '@/lib/places/place-input';
-import type { Zones } from '@/lib/places/use-zones';
-import { useServices } from '@/lib/services/services-context';
+} from '@/lib/features/pickers/place-input';
+import type { Zones } from '@/lib/features/pickers/use-zones';
+import { useServices } from '@/lib/platform/services/services-context';
 
 import type { FieldBinding } from './field-binding';
 import { createNextKeyProps, LITERAL_KEYPAD, MIXED_KEYPAD } from './keypads';

@@ -10,9 +10,9 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import type { Place } from '@/lib/contract/places';
-import { formatCoordinates } from '@/lib/places/format-place';
-import { usePlaceSearch } from '@/lib/places/use-place-search';
-import { BackendError } from '@/lib/services/backend';
+import { usePlaceSearch } from '@/lib/features/pickers/use-place-search';
+import { formatCoordinates } from '@/lib/platform/i18n/format-place';
+import { BackendError } from '@/lib/platform/services/backend';
 
 const ROW_HEIGHT = 58;
 

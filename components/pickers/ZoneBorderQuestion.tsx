@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { describeUtcOffset } from '@/lib/places/format-place';
-import type { PlaceInput } from '@/lib/places/place-input';
-import type { BorderZone } from '@/lib/zones';
+import type { BorderZone } from '@/lib/domain/zones';
+import type { PlaceInput } from '@/lib/features/pickers/place-input';
+import { describeUtcOffset } from '@/lib/platform/i18n/format-place';
 
 import { RadioQuestion } from './RadioQuestion';
 

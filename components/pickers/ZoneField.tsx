@@ -6,10 +6,14 @@ import { Button } from '@/components/ui/Button';
 import { IconAction } from '@/components/ui/IconAction';
 import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
-import { getParsedValue } from '@/lib/input/parse-result';
-import { AUTOMATIC_ZONE, listNearbyZones, type PlaceInput } from '@/lib/places/place-input';
-import { parseZoneInput } from '@/lib/places/place-schema';
-import type { Zones } from '@/lib/places/use-zones';
+import { getParsedValue } from '@/lib/domain/input/parse-result';
+import {
+  AUTOMATIC_ZONE,
+  listNearbyZones,
+  type PlaceInput,
+} from '@/lib/features/pickers/place-input';
+import { parseZoneInput } from '@/lib/features/pickers/place-schema';
+import type { Zones } from '@/lib/features/pickers/use-zones';
 
 import type { FieldBinding } from './field-binding';
 import { LITERAL_KEYPAD } from './keypads';

@@ -5,7 +5,7 @@ import { FlatList, View } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
-import type { Zones } from '@/lib/places/use-zones';
+import type { Zones } from '@/lib/features/pickers/use-zones';
 
 import { LITERAL_KEYPAD } from './keypads';
 import { RadioRow } from './RadioRow';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import type { ParsedBirth } from '@/lib/profiles/birth-schema';
-import { describeBirthInWords } from '@/lib/profiles/describe-birth';
+import type { ParsedBirth } from '@/lib/features/profiles/birth-schema';
+import { describeBirthInWords } from '@/lib/features/profiles/describe-birth';
 
 /** The birth in words, so that a wrong am or pm, month or sign is noticed before saving. */
 export function BirthEcho({ birth }: { birth: ParsedBirth | null }): ReactElement {

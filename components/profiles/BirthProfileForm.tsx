@@ -12,11 +12,11 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import type { BirthProfile } from '@/lib/contract/records';
-import type { Zones } from '@/lib/places/use-zones';
-import { createFormValues, EMPTY_FORM_VALUES } from '@/lib/profiles/form-values';
-import { useBirthForm } from '@/lib/profiles/use-birth-form';
-import { useSaveProfile } from '@/lib/profiles/use-save-profile';
-import { updateSettings } from '@/lib/settings/settings-store';
+import type { Zones } from '@/lib/features/pickers/use-zones';
+import { createFormValues, EMPTY_FORM_VALUES } from '@/lib/features/profiles/form-values';
+import { useBirthForm } from '@/lib/features/profiles/use-birth-form';
+import { useSaveProfile } from '@/lib/features/profiles/use-save-profile';
+import { updateSettings } from '@/lib/platform/settings/settings-store';
 
 import { BirthEcho } from './BirthEcho';
 import { BirthplaceFields } from './BirthplaceFields';

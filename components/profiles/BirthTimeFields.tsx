@@ -10,8 +10,8 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { MAX_TOLERANCE_MINUTES, MIN_TOLERANCE_MINUTES } from '@/lib/contract/limits';
 import { profileSchema } from '@/lib/contract/records';
-import type { BirthTimeInput } from '@/lib/profiles/form-values';
-import type { BirthForm } from '@/lib/profiles/use-birth-form';
+import type { BirthTimeInput } from '@/lib/features/profiles/form-values';
+import type { BirthForm } from '@/lib/features/profiles/use-birth-form';
 
 interface Props {
   form: BirthForm;

@@ -6,8 +6,8 @@ import { useFieldBinding } from '@/components/pickers/field-binding';
 import { PlaceFields } from '@/components/pickers/PlaceFields';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import type { Zones } from '@/lib/places/use-zones';
-import type { BirthForm } from '@/lib/profiles/use-birth-form';
+import type { Zones } from '@/lib/features/pickers/use-zones';
+import type { BirthForm } from '@/lib/features/profiles/use-birth-form';
 
 interface Props {
   form: BirthForm;

@@ -5,9 +5,9 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Text } from '@/components/ui/Text';
 import type { BirthProfile } from '@/lib/contract/records';
-import { deleteBirthProfile } from '@/lib/profiles/profile-repository';
-import { useProfileConversationCount } from '@/lib/profiles/use-birth-profiles';
-import { useLocalMutation } from '@/lib/query/use-local-mutation';
+import { deleteBirthProfile } from '@/lib/features/profiles/profile-repository';
+import { useProfileConversationCount } from '@/lib/features/profiles/use-birth-profiles';
+import { useLocalMutation } from '@/lib/platform/query/use-local-mutation';
 
 interface Props {
   profile: BirthProfile;

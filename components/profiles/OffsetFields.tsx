@@ -7,8 +7,8 @@ import { ZoneBorderQuestion } from '@/components/pickers/ZoneBorderQuestion';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
-import { formatUtcOffset } from '@/lib/places/format-place';
-import type { BirthForm } from '@/lib/profiles/use-birth-form';
+import type { BirthForm } from '@/lib/features/profiles/use-birth-form';
+import { formatUtcOffset } from '@/lib/platform/i18n/format-place';
 
 import { OffsetQuestion } from './OffsetQuestion';
 

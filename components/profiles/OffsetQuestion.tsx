@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RadioQuestion } from '@/components/pickers/RadioQuestion';
-import { describeUtcOffset } from '@/lib/places/format-place';
-import type { ParsedBirth } from '@/lib/profiles/birth-schema';
-import { UNKNOWN_BIRTH_TIME } from '@/lib/zones/local-time';
+import { UNKNOWN_BIRTH_TIME } from '@/lib/domain/time/local-time';
+import type { ParsedBirth } from '@/lib/features/profiles/birth-schema';
+import { describeUtcOffset } from '@/lib/platform/i18n/format-place';
 
 interface Props {
   birth: ParsedBirth;

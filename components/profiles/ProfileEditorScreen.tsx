@@ -6,8 +6,8 @@ import { UnknownRouteScreen } from '@/components/errors/UnknownRouteScreen';
 import { DetailFrame } from '@/components/navigation/DetailFrame';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
-import { useZones } from '@/lib/places/use-zones';
-import { useProfileSnapshot } from '@/lib/profiles/use-birth-profiles';
+import { useZones } from '@/lib/features/pickers/use-zones';
+import { useProfileSnapshot } from '@/lib/features/profiles/use-birth-profiles';
 
 import { BirthProfileForm } from './BirthProfileForm';
 

@@ -10,11 +10,11 @@ import { ChoicePressable } from '@/components/ui/ChoicePressable';
 import { IconAction } from '@/components/ui/IconAction';
 import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
-import { formatCalendarDate } from '@/lib/i18n/format-date';
-import { formatCoordinates } from '@/lib/places/format-place';
-import type { ProfileRow } from '@/lib/profiles/profile-repository';
-import { updateSettings } from '@/lib/settings/settings-store';
-import { mergeClasses } from '@/lib/theme/merge-classes';
+import type { ProfileRow } from '@/lib/features/profiles/profile-repository';
+import { formatCalendarDate } from '@/lib/platform/i18n/format-date';
+import { formatCoordinates } from '@/lib/platform/i18n/format-place';
+import { updateSettings } from '@/lib/platform/settings/settings-store';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 import { ProfileAvatar } from './ProfileAvatar';
 

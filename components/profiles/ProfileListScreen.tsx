@@ -8,11 +8,11 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { useScreenContentStyle } from '@/components/ui/use-screen-content-style';
 import type { BirthProfile } from '@/lib/contract/records';
-import { findNextProfileId } from '@/lib/profiles/next-profile';
-import { useActiveProfile, useBirthProfiles } from '@/lib/profiles/use-birth-profiles';
-import { loadNextPage } from '@/lib/query/use-local-pages';
-import { updateSettings } from '@/lib/settings/settings-store';
-import { MIN_SCREEN_WIDTHS } from '@/lib/theme/tokens';
+import { findNextProfileId } from '@/lib/features/profiles/next-profile';
+import { useActiveProfile, useBirthProfiles } from '@/lib/features/profiles/use-birth-profiles';
+import { loadNextPage } from '@/lib/platform/query/use-local-pages';
+import { updateSettings } from '@/lib/platform/settings/settings-store';
+import { MIN_SCREEN_WIDTHS } from '@/lib/platform/theme/tokens';
 
 import { DeleteProfileSheet } from './DeleteProfileSheet';
 import { FirstProfilePrompt } from './FirstProfilePrompt';

@@ -6,9 +6,9 @@ import { Icon } from '@/components/ui/Icon';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ROW_CLASSES, RowContent } from '@/components/ui/RowContent';
 import type { BirthProfile } from '@/lib/contract/records';
-import { formatCalendarDate } from '@/lib/i18n/format-date';
-import { useBirthProfiles } from '@/lib/profiles/use-birth-profiles';
-import { loadNextPage } from '@/lib/query/use-local-pages';
+import { useBirthProfiles } from '@/lib/features/profiles/use-birth-profiles';
+import { formatCalendarDate } from '@/lib/platform/i18n/format-date';
+import { loadNextPage } from '@/lib/platform/query/use-local-pages';
 
 import { ProfileAvatar } from './ProfileAvatar';
 

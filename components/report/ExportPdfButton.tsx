@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import type { ProfileChart } from '@/lib/chart/types';
-import { useExportPdf } from '@/lib/report/use-export-pdf';
+import type { ProfileChart } from '@/lib/features/chart/types';
+import { useExportPdf } from '@/lib/features/report/use-export-pdf';
 
 export function ExportPdfButton({ profileChart }: { profileChart: ProfileChart }): ReactElement {
   const { t } = useTranslation('report');

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import type { SavedItem } from '@/lib/contract/records';
-import { useLocalMutation } from '@/lib/query/use-local-mutation';
-import { useLocalQuery } from '@/lib/query/use-local-query';
-import { addSavedItem, isItemSaved } from '@/lib/saved/saved-repository';
-import { useDeleteSavedItem } from '@/lib/saved/use-delete-saved-item';
-import { useServices } from '@/lib/services/services-context';
-import { savedItems } from '@/lib/storage/schema';
+import { addSavedItem, isItemSaved } from '@/lib/features/saved/saved-repository';
+import { useDeleteSavedItem } from '@/lib/features/saved/use-delete-saved-item';
+import { useLocalMutation } from '@/lib/platform/query/use-local-mutation';
+import { useLocalQuery } from '@/lib/platform/query/use-local-query';
+import { useServices } from '@/lib/platform/services/services-context';
+import { savedItems } from '@/lib/platform/storage/schema';
 
 /** Adds an item to Saved, or removes it when it is already there. */
 export function SaveToggle({ item }: { item: Omit<SavedItem, 'id' | 'savedAt'> }): ReactElement {

@@ -9,7 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { IconAction } from '@/components/ui/IconAction';
 import { Text } from '@/components/ui/Text';
 import type { SavedItem } from '@/lib/contract/records';
-import { formatDeviceTime } from '@/lib/i18n/format-date';
+import { formatDeviceTime } from '@/lib/platform/i18n/format-date';
 
 import { SavedText } from './SavedText';
 import { SourceBadge } from './SourceBadge';

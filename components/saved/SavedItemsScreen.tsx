@@ -9,10 +9,10 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { useScreenContentStyle } from '@/components/ui/use-screen-content-style';
 import { savedItemSchema } from '@/lib/contract/records';
-import { loadNextPage } from '@/lib/query/use-local-pages';
-import type { SourceFilter } from '@/lib/saved/saved-repository';
-import { useDeleteSavedItem } from '@/lib/saved/use-delete-saved-item';
-import { useSavedItems } from '@/lib/saved/use-saved-items';
+import type { SourceFilter } from '@/lib/features/saved/saved-repository';
+import { useDeleteSavedItem } from '@/lib/features/saved/use-delete-saved-item';
+import { useSavedItems } from '@/lib/features/saved/use-saved-items';
+import { loadNextPage } from '@/lib/platform/query/use-local-pages';
 
 import { SavedItemCard } from './SavedItemCard';
 

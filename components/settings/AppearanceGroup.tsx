@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { NAME_STYLE_CHOICES } from '@/lib/settings/settings';
-import { updateSettings, useSettings } from '@/lib/settings/settings-store';
+import { NAME_STYLE_CHOICES } from '@/lib/platform/settings/settings';
+import { updateSettings, useSettings } from '@/lib/platform/settings/settings-store';
 
 import { ChartStylePicker } from './ChartStylePicker';
 import { StaticRow } from './StaticRow';

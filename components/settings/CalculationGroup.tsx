@@ -6,8 +6,8 @@ import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
-import { AYANAMSA_IDS, NODE_TYPES } from '@/lib/astrology/calculation-options';
-import { updateSettings, useCalculationOptions } from '@/lib/settings/settings-store';
+import { AYANAMSA_IDS, NODE_TYPES } from '@/lib/domain/astrology/calculation-options';
+import { updateSettings, useCalculationOptions } from '@/lib/platform/settings/settings-store';
 
 import { StaticRow } from './StaticRow';
 

@@ -6,10 +6,10 @@ import Svg, { Path } from 'react-native-svg';
 import { ChoicePressable } from '@/components/ui/ChoicePressable';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { CHART_STYLE_CHOICES } from '@/lib/settings/settings';
-import { updateSettings, useSettings } from '@/lib/settings/settings-store';
-import { mergeClasses } from '@/lib/theme/merge-classes';
-import { usePalette } from '@/lib/theme/use-palette';
+import { CHART_STYLE_CHOICES } from '@/lib/platform/settings/settings';
+import { updateSettings, useSettings } from '@/lib/platform/settings/settings-store';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
+import { usePalette } from '@/lib/platform/theme/use-palette';
 
 const THUMBNAIL_PATHS = {
   north: 'M0 0H48V48H0Z M0 0L48 48 M48 0L0 48 M24 0L48 24L24 48L0 24Z',

@@ -3,24 +3,24 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AttachChartSwitch } from '@/components/chat/AttachChartSwitch';
+import { DeleteLocalDataRow } from '@/components/data-transfer/DeleteLocalDataRow';
+import { ExportRow } from '@/components/data-transfer/ExportRow';
+import { ImportRow } from '@/components/data-transfer/ImportRow';
 import { PracticesSwitch } from '@/components/guidance/PracticesSwitch';
 import { openRoute } from '@/components/navigation/open-route';
+import { ReminderSwitch } from '@/components/reminders/ReminderSwitch';
+import { ReminderTimeRow } from '@/components/reminders/ReminderTimeRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { TwoColumns } from '@/components/ui/TwoColumns';
-import { useSession } from '@/lib/account/session-store';
-import { useSettings } from '@/lib/settings/settings-store';
+import { useSession } from '@/lib/platform/session/session-store';
+import { useSettings } from '@/lib/platform/settings/settings-store';
 
 import { AppearanceGroup } from './AppearanceGroup';
 import { CalculationGroup } from './CalculationGroup';
-import { DeleteLocalDataRow } from './data/DeleteLocalDataRow';
-import { ExportRow } from './data/ExportRow';
-import { ImportRow } from './data/ImportRow';
 import { InformationGroup } from './InformationGroup';
-import { ReminderSwitch } from './reminders/ReminderSwitch';
-import { ReminderTimeRow } from './reminders/ReminderTimeRow';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'common', 'data']);

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import { THEME_CHOICES } from '@/lib/settings/settings';
-import { updateSettings, useSettings } from '@/lib/settings/settings-store';
+import { THEME_CHOICES } from '@/lib/platform/settings/settings';
+import { updateSettings, useSettings } from '@/lib/platform/settings/settings-store';
 
 export function ThemeChips(): ReactElement {
   const { t } = useTranslation();

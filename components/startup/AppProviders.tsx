@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
-import type { Services } from '@/lib/services/services';
-import { ServicesContext } from '@/lib/services/services-context';
+import type { Services } from '@/lib/platform/services/services';
+import { ServicesContext } from '@/lib/platform/services/services-context';
 
 import { QueryProvider } from './QueryProvider';
 import { StartupGate } from './StartupGate';

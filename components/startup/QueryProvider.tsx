@@ -6,8 +6,8 @@ import {
 } from '@tanstack/react-query-persist-client';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
 
-import { createQueryClient } from '@/lib/query/create-query-client';
-import { useQuerySubscriptions } from '@/lib/query/use-query-subscriptions';
+import { createQueryClient } from '@/lib/platform/query/create-query-client';
+import { useQuerySubscriptions } from '@/lib/platform/query/use-query-subscriptions';
 
 const PERSIST_OPTIONS: PersistQueryClientProviderProps['persistOptions'] = {
   persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'taravali.query-cache' }),

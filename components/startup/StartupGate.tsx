@@ -7,9 +7,9 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { useDeferredValue, useEffect, type PropsWithChildren, type ReactNode } from 'react';
 
 import { StorageErrorScreen } from '@/components/errors/StorageErrorScreen';
-import { reportFirstScreenMounted } from '@/lib/startup/first-screen';
-import { useStartupState } from '@/lib/startup/use-startup-state';
-import { FONT_FAMILIES } from '@/lib/theme/tokens';
+import { reportFirstScreenMounted } from '@/lib/features/startup/first-screen';
+import { useStartupState } from '@/lib/features/startup/use-startup-state';
+import { FONT_FAMILIES } from '@/lib/platform/theme/tokens';
 
 const FONT_ASSETS = {
   [FONT_FAMILIES.regular]: NotoSansDevanagari_400Regular,

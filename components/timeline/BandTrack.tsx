@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { useFontScale } from '@/components/ui/use-font-scale';
-import { mergeClasses } from '@/lib/theme/merge-classes';
-import { getSpanFraction, type TimeSpan } from '@/lib/timeline/time-span';
+import { getSpanFraction, type TimeSpan } from '@/lib/domain/time/time-span';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 const BAND_TONES = {
   quiet: { background: 'bg-border', text: 'text-foreground' },

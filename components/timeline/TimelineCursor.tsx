@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { getSpanFraction, type TimeSpan } from '@/lib/timeline/time-span';
+import { getSpanFraction, type TimeSpan } from '@/lib/domain/time/time-span';
 
 interface Props {
   range: TimeSpan;

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { mergeClasses } from '@/lib/theme/merge-classes';
-import { getSpanFraction, type TimeSpan } from '@/lib/timeline/time-span';
+import { getSpanFraction, type TimeSpan } from '@/lib/domain/time/time-span';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 /** Keeps a label near either end of the track from overhanging it. */
 const MIN_EDGE_FRACTION = 0.05;

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { UncertainText } from '@/components/chart/UncertainText';
 import type { TextVariant } from '@/components/ui/Text';
-import { mapUncertain, type Body } from '@/lib/astrology';
-import type { ProfileChart } from '@/lib/chart/types';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
-import { resolveTransitHouse, type HouseOrigin } from '@/lib/transits/transit-houses';
+import { mapUncertain, type Body } from '@/lib/domain/astrology';
+import type { ProfileChart } from '@/lib/features/chart/types';
+import { resolveTransitHouse, type HouseOrigin } from '@/lib/features/transits/transit-houses';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 interface Props {
   profileChart: ProfileChart;

@@ -3,16 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
-import { DatedScreen } from '@/components/pickers/DatedScreen';
 import { FirstProfilePrompt } from '@/components/profiles/FirstProfilePrompt';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
-import { useDeviceDate } from '@/lib/calendar/use-device-date';
-import type { ProfileChart } from '@/lib/chart/types';
-import { useActiveChart } from '@/lib/chart/use-profile-chart';
-import type { TermId } from '@/lib/learn/ids';
+import type { ProfileChart } from '@/lib/features/chart/types';
+import { useActiveChart } from '@/lib/features/chart/use-profile-chart';
+import type { TermId } from '@/lib/features/glossary/term-ids';
+import { useDeviceDate } from '@/lib/platform/clock/use-device-date';
 
+import { DatedScreen } from './DatedScreen';
 import { PlanetsTab } from './planets/PlanetsTab';
 import { SadeSatiTab } from './sade-sati/SadeSatiTab';
 import { UpcomingTab } from './upcoming/UpcomingTab';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, type PressableProps } from 'react-native';
 
-import { mergeClasses } from '@/lib/theme/merge-classes';
-import type { ColorToken } from '@/lib/theme/tokens';
-import { usePalette } from '@/lib/theme/use-palette';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
+import type { ColorToken } from '@/lib/platform/theme/tokens';
+import { usePalette } from '@/lib/platform/theme/use-palette';
 
 import { Icon, type IconGlyph } from './Icon';
 import { MAX_LABEL_FONT_SCALE, Text } from './Text';

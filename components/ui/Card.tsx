@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { mergeClasses } from '@/lib/theme/merge-classes';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 export function Card({ className, ...props }: ViewProps): ReactElement {
   return (

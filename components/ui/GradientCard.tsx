@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { usePalette } from '@/lib/theme/use-palette';
+import { usePalette } from '@/lib/platform/theme/use-palette';
 
 /** Its text must use the `onHero` and `onHeroAccent` colours. */
 export function GradientCard({ children }: PropsWithChildren): ReactElement {

@@ -1,8 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
 
-import type { ColorToken } from '@/lib/theme/tokens';
-import { usePalette } from '@/lib/theme/use-palette';
+import type { ColorToken } from '@/lib/platform/theme/tokens';
+import { usePalette } from '@/lib/platform/theme/use-palette';
 
 export type IconGlyph = keyof typeof Ionicons.glyphMap;
 

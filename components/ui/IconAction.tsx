@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable, type PressableProps } from 'react-native';
 
-import { mergeClasses } from '@/lib/theme/merge-classes';
-import type { ColorToken } from '@/lib/theme/tokens';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
+import type { ColorToken } from '@/lib/platform/theme/tokens';
 
 import { Icon, type IconGlyph } from './Icon';
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { mergeClasses } from '@/lib/theme/merge-classes';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 import { Text } from './Text';
 import { useIsLargeText } from './use-is-large-text';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { mergeClasses } from '@/lib/theme/merge-classes';
-import { MAX_WIDTHS, MIN_SCREEN_WIDTHS, SPACING } from '@/lib/theme/tokens';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
+import { MAX_WIDTHS, MIN_SCREEN_WIDTHS, SPACING } from '@/lib/platform/theme/tokens';
 
 import { countClosedSheet } from './closed-sheet-count';
 import { IconAction } from './IconAction';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Platform, Pressable, Switch, View } from 'react-native';
 
-import { usePalette } from '@/lib/theme/use-palette';
+import { usePalette } from '@/lib/platform/theme/use-palette';
 
 import { ROW_CLASSES, RowContent, type RowContentProps } from './RowContent';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { mergeClasses } from '@/lib/theme/merge-classes';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 import { StackedTable } from './StackedTable';
 import type { TableDefinition } from './table-types';

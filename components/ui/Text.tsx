@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { mergeClasses } from '@/lib/theme/merge-classes';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 const VARIANT_CLASSES = {
   display: 'font-strong text-display text-foreground',

@@ -1,8 +1,8 @@
 import { useId, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { mergeClasses } from '@/lib/theme/merge-classes';
-import { usePalette } from '@/lib/theme/use-palette';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
+import { usePalette } from '@/lib/platform/theme/use-palette';
 
 import { FieldError } from './FieldError';
 import { Text } from './Text';

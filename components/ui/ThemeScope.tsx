@@ -2,8 +2,8 @@ import { vars } from 'nativewind';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { PALETTES, type Palette } from '@/lib/theme/tokens';
-import { useResolvedColorScheme } from '@/lib/theme/use-palette';
+import { PALETTES, type Palette } from '@/lib/platform/theme/tokens';
+import { useResolvedColorScheme } from '@/lib/platform/theme/use-palette';
 
 function createColorVariables(palette: Palette): ReturnType<typeof vars> {
   return vars(

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { dismissToast, useToast } from '@/lib/toast/toast-store';
+import { dismissToast, useToast } from '@/lib/platform/toast/toast-store';
 
 import { Button } from './Button';
 import { IconAction } from './IconAction';

@@ -1,6 +1,6 @@
 import type { ViewStyle } from 'react-native';
 
-import { MAX_WIDTHS, SPACING } from '@/lib/theme/tokens';
+import { MAX_WIDTHS, SPACING } from '@/lib/platform/theme/tokens';
 
 import { useBottomInset } from './use-bottom-inset';
 

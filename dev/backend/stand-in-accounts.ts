@@ -16,7 +16,7 @@ import {
   type VerifyRequest,
 } from '@/lib/contract/auth';
 import type { ErrorCode } from '@/lib/contract/errors';
-import { BackendError, type Backend } from '@/lib/services/backend';
+import { BackendError, type Backend } from '@/lib/platform/services/backend';
 
 import { TEST_LOGIN } from './test-login';
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { REQUEST_TIMEOUT_MS } from '@/lib/contract/limits';
-import { BackendError, type Backend } from '@/lib/services/backend';
+import { BackendError, type Backend } from '@/lib/platform/services/backend';
 
 import { createAccountEndpoints, type AccountOptions } from './stand-in-accounts';
 import { searchStandInPlaces } from './stand-in-places';

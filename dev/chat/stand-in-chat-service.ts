@@ -1,5 +1,5 @@
 import { DEFAULT_MAX_LENGTHS } from '@/lib/contract/chat';
-import { ChatError, type ChatService } from '@/lib/services/chat';
+import { ChatError, type ChatService } from '@/lib/platform/services/chat';
 
 import { STAND_IN_CONNECTION, streamStandInReply } from './stand-in-stream';
 

@@ -1,7 +1,7 @@
-import { BODIES } from '@/lib/astrology';
-import { findSubject, getSubjectId, listAllSubjects } from '@/lib/readings/interpretations';
-import { getPassage, splitPassage } from '@/lib/readings/interpretations/passages';
-import { getTransitNote } from '@/lib/readings/interpretations/transit-notes';
+import { BODIES } from '@/lib/domain/astrology';
+import { findSubject, getSubjectId, listAllSubjects } from '@/lib/domain/readings/interpretations';
+import { getPassage, splitPassage } from '@/lib/domain/readings/interpretations/passages';
+import { getTransitNote } from '@/lib/domain/readings/interpretations/transit-notes';
 
 import { splitWords } from './support/near-copies';
 

@@ -1,8 +1,8 @@
 import { expect, test } from '@playwright/test';
 
 import names from '@/content/en/strings/names.json';
-import { renderDiagramSvg } from '@/lib/diagram';
-import { FONT_FAMILIES, PALETTES } from '@/lib/theme/tokens';
+import { renderDiagramSvg } from '@/lib/domain/diagram';
+import { FONT_FAMILIES, PALETTES } from '@/lib/platform/theme/tokens';
 import { ALL_HOUSES, buildStellium, findCollisions } from '@/test/support/diagram-collisions';
 
 import { createProfile } from './support/profiles';

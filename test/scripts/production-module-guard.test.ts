@@ -15,7 +15,7 @@ test.each(['dev/ads/PlaceholderAdSlot.tsx', 'test/fixtures/sponsors.json', 'benc
   },
 );
 
-test.each(['index.ts', 'lib/device/files.ts', 'node_modules/expo/src/dev/index.ts'])(
+test.each(['index.ts', 'lib/platform/device/files.ts', 'node_modules/expo/src/dev/index.ts'])(
   'a production build keeps %s',
   (filePath) => {
     expect(filterModule(filePath)).toBe(true);

@@ -1,4 +1,4 @@
-import { createHttpBackend } from '@/lib/backend/http-backend';
+import { createHttpBackend } from '@/lib/platform/api-client/http-backend';
 import { generateEmail, TEST_PASSWORD } from '@/test/support/api-client';
 import { buildDeletion, buildEdit } from '@/test/support/mutations';
 import { buildProfile } from '@/test/support/records';

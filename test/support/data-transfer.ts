@@ -1,8 +1,8 @@
-import { buildExportFile } from '@/lib/data-transfer/export-data';
-import { applyImport } from '@/lib/data-transfer/import-data';
-import { parseExportFile } from '@/lib/data-transfer/parse-export';
-import { INITIAL_SETTINGS } from '@/lib/settings/settings';
-import { getRecordContent, insertRecords, RECORD_TABLES } from '@/lib/storage/records';
+import { buildExportFile } from '@/lib/features/data-transfer/export-data';
+import { applyImport } from '@/lib/features/data-transfer/import-data';
+import { parseExportFile } from '@/lib/features/data-transfer/parse-export';
+import { INITIAL_SETTINGS } from '@/lib/platform/settings/settings';
+import { getRecordContent, insertRecords, RECORD_TABLES } from '@/lib/platform/storage/records';
 
 import { createMemoryStore } from './memory-store';
 

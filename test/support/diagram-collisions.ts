@@ -1,5 +1,5 @@
-import { BODIES } from '@/lib/astrology/zodiac';
-import { getHouseGeometry } from '@/lib/diagram';
+import { BODIES } from '@/lib/domain/astrology/zodiac';
+import { getHouseGeometry } from '@/lib/domain/diagram';
 
 export const ALL_HOUSES = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 

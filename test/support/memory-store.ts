@@ -1,6 +1,6 @@
 import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
-import { LocalStore } from '@/lib/storage/local-store';
+import { LocalStore } from '@/lib/platform/storage/local-store';
 
 const sqlJs = initSqlJs();
 

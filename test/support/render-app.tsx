@@ -1,11 +1,11 @@
 import { renderRouter } from 'expo-router/testing-library';
 
 import { AppProviders } from '@/components/startup/AppProviders';
-import { SIGNED_OUT_SESSION, useSession } from '@/lib/account/session-store';
-import { INITIAL_SETTINGS } from '@/lib/settings/settings';
-import { useSettings } from '@/lib/settings/settings-store';
-import { saveRecord } from '@/lib/storage/records';
-import { dismissToast } from '@/lib/toast/toast-store';
+import { SIGNED_OUT_SESSION, useSession } from '@/lib/platform/session/session-store';
+import { INITIAL_SETTINGS } from '@/lib/platform/settings/settings';
+import { useSettings } from '@/lib/platform/settings/settings-store';
+import { saveRecord } from '@/lib/platform/storage/records';
+import { dismissToast } from '@/lib/platform/toast/toast-store';
 
 import { createTestServices } from './test-services';
 

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { computeProfileChart } from '@/lib/chart/compute-profile-chart';
+import { computeProfileChart } from '@/lib/features/chart/compute-profile-chart';
 
 import { buildProfile } from './records';
 

@@ -1,5 +1,5 @@
 import { DEFAULT_MAX_LENGTHS } from '@/lib/contract/chat';
-import { ChatError } from '@/lib/services/chat';
+import { ChatError } from '@/lib/platform/services/chat';
 
 export const TEST_CONNECTION = {
   available: true,

@@ -4,9 +4,9 @@ import { eq } from 'drizzle-orm';
 
 import { createStandInBackend } from '@/dev/backend/stand-in-backend';
 import { StandInRecords } from '@/dev/backend/stand-in-records';
-import { deleteRecords, RECORD_TABLES, saveRecord } from '@/lib/storage/records';
-import { registerAccount } from '@/lib/sync/record-ownership';
-import { syncAccount } from '@/lib/sync/sync-account';
+import { registerAccount } from '@/lib/features/sync/record-ownership';
+import { syncAccount } from '@/lib/features/sync/sync-account';
+import { deleteRecords, RECORD_TABLES, saveRecord } from '@/lib/platform/storage/records';
 
 import { generateEmail, TEST_PASSWORD } from './api-client';
 import { createMemoryStore } from './memory-store';

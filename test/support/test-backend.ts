@@ -1,4 +1,4 @@
-import { BackendError } from '@/lib/services/backend';
+import { BackendError } from '@/lib/platform/services/backend';
 
 const METHOD_NAMES = [
   'signUp',

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { AccountForm } from '@/lib/account/use-account-form';
+import type { AccountForm } from '@/lib/features/account/use-account-form';
 
 import { EmailField } from './EmailField';
 import { buildNextKeyProps } from './field-props';

@@ -8,8 +8,8 @@ import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
-import type { FormSubmission } from '@/lib/account/use-account-form';
-import { useIsOnline } from '@/lib/query/use-is-online';
+import type { FormSubmission } from '@/lib/features/account/use-account-form';
+import { useIsOnline } from '@/lib/platform/query/use-is-online';
 
 interface Props extends PropsWithChildren {
   title: string;

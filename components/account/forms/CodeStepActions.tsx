@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { describeAccountError } from '@/lib/account/account-text';
-import { useServices } from '@/lib/services/services-context';
+import { describeAccountError } from '@/lib/features/account/account-text';
+import { useServices } from '@/lib/platform/services/services-context';
 
 interface Props {
   attemptId: string;

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { useAccountForm } from '@/lib/account/use-account-form';
 import { resetRequestSchema } from '@/lib/contract/auth';
-import { useServices } from '@/lib/services/services-context';
+import { useAccountForm } from '@/lib/features/account/use-account-form';
+import { useServices } from '@/lib/platform/services/services-context';
 
 import { EmailField } from '../fields/EmailField';
 import type { AuthStepProps } from './auth-step';

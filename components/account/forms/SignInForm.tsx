@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { beginSession } from '@/lib/account/session';
-import { useAccountForm } from '@/lib/account/use-account-form';
 import { signInRequestSchema } from '@/lib/contract/auth';
-import { useServices } from '@/lib/services/services-context';
+import { beginSession } from '@/lib/features/account/session';
+import { useAccountForm } from '@/lib/features/account/use-account-form';
+import { useServices } from '@/lib/platform/services/services-context';
 
 import { CredentialFields } from '../fields/CredentialFields';
 import type { AuthStepProps } from './auth-step';

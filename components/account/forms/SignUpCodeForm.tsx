@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { signUpCodeFormSchema } from '@/lib/account/form-rules';
-import { beginSession } from '@/lib/account/session';
-import { useAccountForm } from '@/lib/account/use-account-form';
-import { useServices } from '@/lib/services/services-context';
+import { signUpCodeFormSchema } from '@/lib/features/account/form-rules';
+import { beginSession } from '@/lib/features/account/session';
+import { useAccountForm } from '@/lib/features/account/use-account-form';
+import { useServices } from '@/lib/platform/services/services-context';
 
 import { CodeField } from '../fields/CodeField';
 import type { CodeStepProps } from './auth-step';

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { openRoute } from '@/components/navigation/open-route';
 import { Button } from '@/components/ui/Button';
-import { useAccountForm } from '@/lib/account/use-account-form';
 import { signUpRequestSchema } from '@/lib/contract/auth';
-import { useServices } from '@/lib/services/services-context';
+import { useAccountForm } from '@/lib/features/account/use-account-form';
+import { useServices } from '@/lib/platform/services/services-context';
 
 import { CredentialFields } from '../fields/CredentialFields';
 import type { AuthStepProps } from './auth-step';

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Text } from '@/components/ui/Text';
-import { changePassword } from '@/lib/account/session';
-import { useAccountForm } from '@/lib/account/use-account-form';
 import { changePasswordRequestSchema } from '@/lib/contract/auth';
-import { useServices } from '@/lib/services/services-context';
-import { showToast } from '@/lib/toast/toast-store';
+import { changePassword } from '@/lib/features/account/session';
+import { useAccountForm } from '@/lib/features/account/use-account-form';
+import { useServices } from '@/lib/platform/services/services-context';
+import { showToast } from '@/lib/platform/toast/toast-store';
 
 import { buildNextKeyProps } from '../fields/field-props';
 import { PasswordField } from '../fields/PasswordField';

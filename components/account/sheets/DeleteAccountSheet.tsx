@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { describeAccountError } from '@/lib/account/account-text';
-import { isDeletionConfirmed } from '@/lib/account/form-rules';
-import { deleteAccount } from '@/lib/account/session';
 import type { User } from '@/lib/contract/auth';
 import { DELETE_CONFIRMATION } from '@/lib/contract/delete-confirmation';
-import { useServices } from '@/lib/services/services-context';
-import { showToast } from '@/lib/toast/toast-store';
+import { describeAccountError } from '@/lib/features/account/account-text';
+import { isDeletionConfirmed } from '@/lib/features/account/form-rules';
+import { deleteAccount } from '@/lib/features/account/session';
+import { useServices } from '@/lib/platform/services/services-context';
+import { showToast } from '@/lib/platform/toast/toast-store';
 
 interface Props {
   user: User;

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
-import { describeRecordCounts } from '@/lib/account/account-text';
-import { signOut } from '@/lib/account/session';
-import { useServices } from '@/lib/services/services-context';
-import type { RecordCounts } from '@/lib/sync/record-counts';
+import { describeRecordCounts } from '@/lib/features/account/account-text';
+import { signOut } from '@/lib/features/account/session';
+import type { RecordCounts } from '@/lib/features/sync/record-counts';
+import { useServices } from '@/lib/platform/services/services-context';
 
 interface Props {
   pendingCounts: RecordCounts;

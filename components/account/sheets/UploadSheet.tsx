@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Text } from '@/components/ui/Text';
-import { describeAccountError, describeRecordCounts } from '@/lib/account/account-text';
-import { uploadGuestRecords } from '@/lib/account/session';
-import { setUploadOffer } from '@/lib/account/session-store';
 import type { User } from '@/lib/contract/auth';
-import { useServices } from '@/lib/services/services-context';
-import type { RecordCounts } from '@/lib/sync/record-counts';
+import { describeAccountError, describeRecordCounts } from '@/lib/features/account/account-text';
+import { uploadGuestRecords } from '@/lib/features/account/session';
+import type { RecordCounts } from '@/lib/features/sync/record-counts';
+import { useServices } from '@/lib/platform/services/services-context';
+import { setUploadOffer } from '@/lib/platform/session/session-store';
 
 export function UploadSheet({ user, counts }: { user: User; counts: RecordCounts }): ReactElement {
   const { t } = useTranslation('account');

@@ -9,11 +9,15 @@ import {
   isCertainlyRunning,
   isExactWindow,
   isPossiblyRunning,
-} from '@/lib/astrology';
-import { DASHA_LEVELS, describeDashaLength, formatDashaDate } from '@/lib/chart/dasha-rows';
-import { formatTextRange } from '@/lib/chart/format-range';
-import type { ProfileChart } from '@/lib/chart/types';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+} from '@/lib/domain/astrology';
+import {
+  DASHA_LEVELS,
+  describeDashaLength,
+  formatDashaDate,
+} from '@/lib/features/chart/dasha-rows';
+import type { ProfileChart } from '@/lib/features/chart/types';
+import { formatTextRange } from '@/lib/platform/i18n/format-range';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 export interface DashaPeriodProps {
   profileChart: ProfileChart;

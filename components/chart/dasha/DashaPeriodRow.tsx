@@ -5,7 +5,7 @@ import { BodyGlyph } from '@/components/glyphs/BodyGlyph';
 import { GlyphTile } from '@/components/glyphs/GlyphTile';
 import { Icon } from '@/components/ui/Icon';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
-import { mergeClasses } from '@/lib/theme/merge-classes';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 import { DashaPeriodLabel, type DashaPeriodProps } from './DashaPeriodLabel';
 

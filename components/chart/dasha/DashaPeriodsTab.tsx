@@ -9,13 +9,16 @@ import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
 import { TwoColumns } from '@/components/ui/TwoColumns';
-import { isExactWindow } from '@/lib/astrology';
-import { useDeviceNoon } from '@/lib/calendar/use-device-noon';
-import { describeDashaBalance } from '@/lib/chart/dasha-rows';
-import { clampToBirth, listDeepestDashas } from '@/lib/chart/running-periods';
-import type { ProfileChart } from '@/lib/chart/types';
-import { listPossibleSubjects, resolveMahadashaSubjects } from '@/lib/readings/interpretations';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import { isExactWindow } from '@/lib/domain/astrology';
+import {
+  listPossibleSubjects,
+  resolveMahadashaSubjects,
+} from '@/lib/domain/readings/interpretations';
+import { describeDashaBalance } from '@/lib/features/chart/dasha-rows';
+import { clampToBirth, listDeepestDashas } from '@/lib/features/chart/running-periods';
+import type { ProfileChart } from '@/lib/features/chart/types';
+import { useDeviceNoon } from '@/lib/platform/clock/use-device-noon';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 import { DashaPeriodRow } from './DashaPeriodRow';
 import { RunningPeriodsCard } from './RunningPeriodsCard';

@@ -6,12 +6,12 @@ import { GlossaryTerm } from '@/components/glossary/GlossaryTerm';
 import { Card } from '@/components/ui/Card';
 import { ProgressMeter } from '@/components/ui/ProgressMeter';
 import { Text } from '@/components/ui/Text';
-import type { DashaRange } from '@/lib/astrology';
-import { formatDashaDate } from '@/lib/chart/dasha-rows';
-import { buildRunningPeriods } from '@/lib/chart/running-periods';
-import type { ProfileChart } from '@/lib/chart/types';
-import { getDashaId } from '@/lib/learn/ids';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import type { DashaRange } from '@/lib/domain/astrology';
+import { formatDashaDate } from '@/lib/features/chart/dasha-rows';
+import { buildRunningPeriods } from '@/lib/features/chart/running-periods';
+import type { ProfileChart } from '@/lib/features/chart/types';
+import { getDashaId } from '@/lib/features/glossary/term-ids';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 import { UncertainText } from '../UncertainText';
 

@@ -7,9 +7,12 @@ import { openRoute } from '@/components/navigation/open-route';
 import { Button } from '@/components/ui/Button';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { LabeledValue } from '@/components/ui/LabeledValue';
-import { buildCalculationFacts, type CalculationFact } from '@/lib/chart/calculation-facts';
-import type { ProfileChart } from '@/lib/chart/types';
-import type { TermId } from '@/lib/learn/ids';
+import {
+  buildCalculationFacts,
+  type CalculationFact,
+} from '@/lib/features/chart/calculation-facts';
+import type { ProfileChart } from '@/lib/features/chart/types';
+import type { TermId } from '@/lib/features/glossary/term-ids';
 
 const FACT_TERMS: Partial<Record<CalculationFact['id'], TermId>> = {
   offset: 'utc-offset',

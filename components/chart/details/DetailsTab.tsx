@@ -6,12 +6,12 @@ import { BirthPanchangaPanel } from '@/components/panchanga/BirthPanchangaPanel'
 import { MissingBirthTimeNotice } from '@/components/profiles/MissingBirthTimeNotice';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import type { ChartPoint } from '@/lib/astrology';
-import { describeNearbyAscendantChange } from '@/lib/chart/ascendant-note';
-import { describeHiddenDasha } from '@/lib/chart/dasha-rows';
-import { buildDetailsRows } from '@/lib/chart/details-rows';
-import type { ProfileChart } from '@/lib/chart/types';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import type { ChartPoint } from '@/lib/domain/astrology';
+import { describeNearbyAscendantChange } from '@/lib/features/chart/ascendant-note';
+import { describeHiddenDasha } from '@/lib/features/chart/dasha-rows';
+import { buildDetailsRows } from '@/lib/features/chart/details-rows';
+import type { ProfileChart } from '@/lib/features/chart/types';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 import { ExplorerLink } from '../ExplorerLink';
 import { PointFactsSheet } from '../facts/PointFactsSheet';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui/Text';
-import type { DetailsRow } from '@/lib/chart/details-rows';
-import type { ProfileChart } from '@/lib/chart/types';
+import type { DetailsRow } from '@/lib/features/chart/details-rows';
+import type { ProfileChart } from '@/lib/features/chart/types';
 
 import { CandidatesButton } from '../CandidatesButton';
 import { ElementValue } from '../facts/ElementValue';

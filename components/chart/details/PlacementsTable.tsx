@@ -7,10 +7,10 @@ import { Table } from '@/components/ui/Table';
 import type { ColumnDefinition } from '@/components/ui/table-types';
 import { Text } from '@/components/ui/Text';
 import { useFontScale } from '@/components/ui/use-font-scale';
-import { type ChartPoint, isExactWindow } from '@/lib/astrology';
-import type { DetailsRow } from '@/lib/chart/details-rows';
-import type { ProfileChart } from '@/lib/chart/types';
-import { MIN_SCREEN_WIDTHS } from '@/lib/theme/tokens';
+import { type ChartPoint, isExactWindow } from '@/lib/domain/astrology';
+import type { DetailsRow } from '@/lib/features/chart/details-rows';
+import type { ProfileChart } from '@/lib/features/chart/types';
+import { MIN_SCREEN_WIDTHS } from '@/lib/platform/theme/tokens';
 
 import { ElementValue, type PlacementElement } from '../facts/ElementValue';
 import { PlacementFacts } from '../facts/PlacementFacts';

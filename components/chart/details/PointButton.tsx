@@ -3,7 +3,7 @@ import { Pressable } from 'react-native';
 
 import { BodyGlyph } from '@/components/glyphs/BodyGlyph';
 import { Text } from '@/components/ui/Text';
-import type { DetailsRow } from '@/lib/chart/details-rows';
+import type { DetailsRow } from '@/lib/features/chart/details-rows';
 
 interface Props {
   row: DetailsRow;

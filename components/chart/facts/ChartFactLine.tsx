@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 
 import { GlossaryTerm } from '@/components/glossary/GlossaryTerm';
 import { LabeledValue } from '@/components/ui/LabeledValue';
-import type { TermId } from '@/lib/learn/ids';
+import type { TermId } from '@/lib/features/glossary/term-ids';
 
 import { UncertainText } from '../UncertainText';
 

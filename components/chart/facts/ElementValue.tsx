@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getHouse, getPointPosition, NAKSHATRA_IDS, SIGN_IDS } from '@/lib/astrology';
-import type { DetailsRow } from '@/lib/chart/details-rows';
-import type { ProfileChart } from '@/lib/chart/types';
-import { getHouseId, type TermId } from '@/lib/learn/ids';
+import { getHouse, getPointPosition, NAKSHATRA_IDS, SIGN_IDS } from '@/lib/domain/astrology';
+import type { DetailsRow } from '@/lib/features/chart/details-rows';
+import type { ProfileChart } from '@/lib/features/chart/types';
+import { getHouseId, type TermId } from '@/lib/features/glossary/term-ids';
 
 import { UncertainText } from '../UncertainText';
 

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { buildHouseFacts } from '@/lib/chart/house-facts';
-import type { ProfileChart } from '@/lib/chart/types';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import { buildHouseFacts } from '@/lib/features/chart/house-facts';
+import type { ProfileChart } from '@/lib/features/chart/types';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 import { ChartFactLine } from './ChartFactLine';
 

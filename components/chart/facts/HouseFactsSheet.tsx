@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { InterpretationLinks } from '@/components/interpretations/InterpretationLinks';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import type { ProfileChart } from '@/lib/chart/types';
-import { getHouseId } from '@/lib/learn/ids';
-import { listSubjectsOfHouse } from '@/lib/readings/interpretations';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import { listSubjectsOfHouse } from '@/lib/domain/readings/interpretations';
+import type { ProfileChart } from '@/lib/features/chart/types';
+import { getHouseId } from '@/lib/features/glossary/term-ids';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 import { HouseFactLines } from './HouseFactLines';
 import { TermIntroduction } from './TermIntroduction';

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { GlossaryTerm } from '@/components/glossary/GlossaryTerm';
 import { LabeledValue } from '@/components/ui/LabeledValue';
 import { Text } from '@/components/ui/Text';
-import { isExactWindow } from '@/lib/astrology';
-import type { DetailsRow } from '@/lib/chart/details-rows';
-import type { ProfileChart } from '@/lib/chart/types';
+import { isExactWindow } from '@/lib/domain/astrology';
+import type { DetailsRow } from '@/lib/features/chart/details-rows';
+import type { ProfileChart } from '@/lib/features/chart/types';
 
 import { ElementValue } from './ElementValue';
 

@@ -1,14 +1,14 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 
-import { PlanetCondition } from '@/components/condition/PlanetCondition';
+import { PlanetCondition } from '@/components/analysis/condition/PlanetCondition';
 import { BodyGlyph } from '@/components/glyphs/BodyGlyph';
 import { InterpretationLinks } from '@/components/interpretations/InterpretationLinks';
 import { Sheet } from '@/components/ui/Sheet';
-import type { ChartPoint } from '@/lib/astrology';
-import { buildDetailsRow } from '@/lib/chart/details-rows';
-import type { ProfileChart } from '@/lib/chart/types';
-import { listSubjectsOfPoint } from '@/lib/readings/interpretations';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import type { ChartPoint } from '@/lib/domain/astrology';
+import { listSubjectsOfPoint } from '@/lib/domain/readings/interpretations';
+import { buildDetailsRow } from '@/lib/features/chart/details-rows';
+import type { ProfileChart } from '@/lib/features/chart/types';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 import { PlacementFacts } from './PlacementFacts';
 import { TermIntroduction } from './TermIntroduction';

@@ -6,9 +6,9 @@ import { ArticleLink } from '@/components/glossary/ArticleLink';
 import { GlyphTile } from '@/components/glyphs/GlyphTile';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Text } from '@/components/ui/Text';
-import type { TermId } from '@/lib/learn/ids';
-import { useGlossary } from '@/lib/learn/use-learn-content';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import type { TermId } from '@/lib/features/glossary/term-ids';
+import { useGlossary } from '@/lib/features/learn/use-learn-content';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 /** A term's definition and article link, beside the glyph given as `children`. */
 export function TermIntroduction({

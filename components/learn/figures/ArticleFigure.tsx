@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { ArticleId } from '@/lib/learn/ids';
+import type { ArticleId } from '@/lib/features/glossary/term-ids';
 
 import { BirthWindowFigure } from './BirthWindowFigure';
 import { ExampleChartFigure } from './ExampleChartFigure';

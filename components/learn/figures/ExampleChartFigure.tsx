@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { ChartDiagram } from '@/components/diagram/ChartDiagram';
 import { DefinitionSheet } from '@/components/glossary/DefinitionSheet';
 import { Text } from '@/components/ui/Text';
-import { SIGN_IDS } from '@/lib/astrology/zodiac';
-import type { DiagramContent, DiagramStyle } from '@/lib/diagram';
-import { getHouseId } from '@/lib/learn/ids';
+import { SIGN_IDS } from '@/lib/domain/astrology/zodiac';
+import type { DiagramContent, DiagramStyle } from '@/lib/domain/diagram';
+import { getHouseId } from '@/lib/features/glossary/term-ids';
 
 /** The articles on both chart styles describe this ascendant, Sun, Mercury and Moon. */
 const EXAMPLE_CHART: DiagramContent = {

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { SignGlyph } from '@/components/glyphs/SignGlyph';
 import { Text } from '@/components/ui/Text';
-import { SIGN_IDS, type SignId } from '@/lib/astrology/zodiac';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
-import { mergeClasses } from '@/lib/theme/merge-classes';
+import { SIGN_IDS, type SignId } from '@/lib/domain/astrology/zodiac';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 /** A segment with a smaller share of the strip has no room for a label. */
 const MIN_LABELED_SHARE = 0.2;

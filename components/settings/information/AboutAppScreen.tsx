@@ -11,7 +11,7 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useLazyModule } from '@/lib/query/use-lazy-module';
+import { useLazyModule } from '@/lib/platform/query/use-lazy-module';
 
 export function AboutAppScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);

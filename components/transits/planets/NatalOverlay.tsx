@@ -6,8 +6,8 @@ import { ChartDiagram } from '@/components/diagram/ChartDiagram';
 import { openRoute } from '@/components/navigation/open-route';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import type { ChartWindow } from '@/lib/astrology';
-import { buildNatalDiagram, type DiagramBody } from '@/lib/diagram';
+import type { ChartWindow } from '@/lib/domain/astrology';
+import { buildNatalDiagram, type DiagramBody } from '@/lib/domain/diagram';
 
 interface Props {
   /** Undefined when no profile exists. */

@@ -3,14 +3,14 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { TwoColumns } from '@/components/ui/TwoColumns';
-import { computeBodyPositions } from '@/lib/astrology';
-import type { ProfileChart } from '@/lib/chart/types';
-import { useCalculationOptions } from '@/lib/settings/settings-store';
+import { computeBodyPositions } from '@/lib/domain/astrology';
+import type { ProfileChart } from '@/lib/features/chart/types';
 import {
   describeTransitBasis,
   getTransitInstant,
   getTransitOffsetSeconds,
-} from '@/lib/transits/transit-instant';
+} from '@/lib/features/transits/transit-instant';
+import { useCalculationOptions } from '@/lib/platform/settings/settings-store';
 
 import { NatalOverlay } from './NatalOverlay';
 import { TransitList } from './TransitList';

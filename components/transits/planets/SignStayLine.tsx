@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { formatDeviceTime } from '@/lib/i18n/format-date';
-import type { TimeSpan } from '@/lib/timeline/time-span';
+import type { TimeSpan } from '@/lib/domain/time/time-span';
+import { formatDeviceTime } from '@/lib/platform/i18n/format-date';
 
 interface Props {
   /** Null while the search runs. The line keeps its height, so the list does not shift. */

@@ -8,11 +8,11 @@ import { GlyphTile } from '@/components/glyphs/GlyphTile';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
-import type { Body } from '@/lib/astrology';
-import type { ProfileChart } from '@/lib/chart/types';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
-import { mergeClasses } from '@/lib/theme/merge-classes';
-import type { TimeSpan } from '@/lib/timeline/time-span';
+import type { Body } from '@/lib/domain/astrology';
+import type { TimeSpan } from '@/lib/domain/time/time-span';
+import type { ProfileChart } from '@/lib/features/chart/types';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 import { SignStayLine } from './SignStayLine';
 import { TransitHouses } from './TransitHouses';

@@ -4,11 +4,11 @@ import { View } from 'react-native';
 
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Text } from '@/components/ui/Text';
-import type { Body } from '@/lib/astrology';
-import type { ProfileChart } from '@/lib/chart/types';
-import { useLazyModule } from '@/lib/query/use-lazy-module';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
-import { listHouseOrigins, resolveTransitHouse } from '@/lib/transits/transit-houses';
+import type { Body } from '@/lib/domain/astrology';
+import type { ProfileChart } from '@/lib/features/chart/types';
+import { listHouseOrigins, resolveTransitHouse } from '@/lib/features/transits/transit-houses';
+import { useLazyModule } from '@/lib/platform/query/use-lazy-module';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 import { NatalHouseText } from '../NatalHouseText';
 
@@ -24,7 +24,7 @@ export const TransitHouses = memo(function TransitHouses(props: Props): ReactEle
   const names = useAstrologyNames();
   const notesQuery = useLazyModule(
     'transit-notes',
-    () => import('@/lib/readings/interpretations/transit-notes'),
+    () => import('@/lib/domain/readings/interpretations/transit-notes'),
   );
   const { profileChart, body, sign } = props;
   const origins = listHouseOrigins(profileChart.window);

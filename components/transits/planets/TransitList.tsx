@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import { SourceBadge } from '@/components/saved/SourceBadge';
 import { Text } from '@/components/ui/Text';
-import type { BodyPosition } from '@/lib/astrology';
-import type { ProfileChart } from '@/lib/chart/types';
-import { useCalculationOptions } from '@/lib/settings/settings-store';
-import { useSignStays } from '@/lib/transits/use-sign-stays';
+import type { BodyPosition } from '@/lib/domain/astrology';
+import type { ProfileChart } from '@/lib/features/chart/types';
+import { useSignStays } from '@/lib/features/transits/use-sign-stays';
+import { useCalculationOptions } from '@/lib/platform/settings/settings-store';
 
 import { TransitCard } from './TransitCard';
 import { TransitPositionsContext } from './TransitPosition';

@@ -2,9 +2,9 @@ import { createContext, memo, use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui/Text';
-import { BODIES, type Body, type BodyPosition } from '@/lib/astrology';
-import { formatDegree } from '@/lib/chart/format-degree';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
+import { BODIES, type Body, type BodyPosition } from '@/lib/domain/astrology';
+import { formatDegree } from '@/lib/platform/i18n/format-degree';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 /** In the order of `BODIES`. Positions change on every day step, and bypass the memoised cards. */
 export const TransitPositionsContext = createContext<readonly BodyPosition[]>([]);

@@ -8,12 +8,12 @@ import { TimelineCursor } from '@/components/timeline/TimelineCursor';
 import { Badge } from '@/components/ui/Badge';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { Text } from '@/components/ui/Text';
-import { formatTextRange } from '@/lib/chart/format-range';
-import { formatDeviceTime, type DateStyle } from '@/lib/i18n/format-date';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
-import { containsInstant, type TimeSpan } from '@/lib/timeline/time-span';
-import type { SadeSatiCycle } from '@/lib/transits/sade-sati';
-import { describeCycleAges } from '@/lib/transits/sade-sati-text';
+import type { SadeSatiCycle } from '@/lib/domain/astrology/sade-sati';
+import { containsInstant, type TimeSpan } from '@/lib/domain/time/time-span';
+import { describeCycleAges } from '@/lib/features/transits/sade-sati-text';
+import { formatDeviceTime, type DateStyle } from '@/lib/platform/i18n/format-date';
+import { formatTextRange } from '@/lib/platform/i18n/format-range';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 function formatSpan({ from, to }: TimeSpan, style: DateStyle): string {
   return formatTextRange(formatDeviceTime(from, style), formatDeviceTime(to, style));

@@ -2,12 +2,12 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { RuleNote } from '@/components/classical/RuleNote';
+import { RuleNote } from '@/components/analysis/RuleNote';
 import { SourceBadge } from '@/components/saved/SourceBadge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { useCalculationOptions } from '@/lib/settings/settings-store';
-import { SADE_SATI_PHASES } from '@/lib/transits/sade-sati';
+import { SADE_SATI_PHASES } from '@/lib/domain/astrology/sade-sati';
+import { useCalculationOptions } from '@/lib/platform/settings/settings-store';
 
 export const SadeSatiGuide = memo(function SadeSatiGuide(): ReactElement {
   const { t } = useTranslation(['transits', 'chart']);

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { TwoColumns } from '@/components/ui/TwoColumns';
-import { listPossibleValues, mapUncertain, resolvePlacement } from '@/lib/astrology';
-import { describeCandidates } from '@/lib/chart/birth-clock';
-import type { ProfileChart } from '@/lib/chart/types';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
-import { getLifetime, getSaturnSearchRange } from '@/lib/transits/sade-sati';
-import { useSaturnIngresses } from '@/lib/transits/use-saturn-ingresses';
+import { listPossibleValues, mapUncertain, resolvePlacement } from '@/lib/domain/astrology';
+import { getLifetime, getSaturnSearchRange } from '@/lib/domain/astrology/sade-sati';
+import { describeCandidates } from '@/lib/features/chart/birth-clock';
+import type { ProfileChart } from '@/lib/features/chart/types';
+import { useSaturnIngresses } from '@/lib/features/transits/use-saturn-ingresses';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 import { SadeSatiGuide } from './SadeSatiGuide';
 import { SadeSatiTimeline } from './SadeSatiTimeline';

@@ -7,12 +7,12 @@ import { TimelineAxis } from '@/components/timeline/TimelineAxis';
 import { TimelineCursor } from '@/components/timeline/TimelineCursor';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import type { IngressEvent } from '@/lib/astrology';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
-import { containsInstant } from '@/lib/timeline/time-span';
-import { getLifetime, LIFETIME_YEARS, listSadeSatiCycles } from '@/lib/transits/sade-sati';
-import { describeSadeSatiStatus } from '@/lib/transits/sade-sati-text';
-import { getTransitInstant } from '@/lib/transits/transit-instant';
+import type { IngressEvent } from '@/lib/domain/astrology';
+import { getLifetime, LIFETIME_YEARS, listSadeSatiCycles } from '@/lib/domain/astrology/sade-sati';
+import { containsInstant } from '@/lib/domain/time/time-span';
+import { describeSadeSatiStatus } from '@/lib/features/transits/sade-sati-text';
+import { getTransitInstant } from '@/lib/features/transits/transit-instant';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 import { SadeSatiCycleCard } from './SadeSatiCycleCard';
 

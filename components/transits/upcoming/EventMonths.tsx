@@ -2,12 +2,12 @@ import { memo, type ReactElement } from 'react';
 
 import { QueryContent } from '@/components/ui/QueryContent';
 import { RowGroup } from '@/components/ui/RowGroup';
-import type { SkyEvent } from '@/lib/astrology';
-import type { ProfileChart } from '@/lib/chart/types';
-import { formatDeviceTime } from '@/lib/i18n/format-date';
-import { containsInstant, type TimeSpan } from '@/lib/timeline/time-span';
-import { getCalendarMonth } from '@/lib/transits/upcoming-events';
-import { useMonthEvents } from '@/lib/transits/use-month-events';
+import type { SkyEvent } from '@/lib/domain/astrology';
+import { containsInstant, type TimeSpan } from '@/lib/domain/time/time-span';
+import type { ProfileChart } from '@/lib/features/chart/types';
+import { getCalendarMonth } from '@/lib/features/transits/upcoming-events';
+import { useMonthEvents } from '@/lib/features/transits/use-month-events';
+import { formatDeviceTime } from '@/lib/platform/i18n/format-date';
 
 import { SkyEventRow } from './SkyEventRow';
 

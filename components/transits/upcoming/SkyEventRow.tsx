@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { BodyGlyph } from '@/components/glyphs/BodyGlyph';
 import { Text } from '@/components/ui/Text';
-import type { SkyEvent } from '@/lib/astrology';
-import type { ProfileChart } from '@/lib/chart/types';
-import { formatDeviceTime } from '@/lib/i18n/format-date';
-import { useAstrologyNames } from '@/lib/settings/use-astrology-names';
-import { listHouseOrigins } from '@/lib/transits/transit-houses';
-import { describeSkyEvent, getEventSign } from '@/lib/transits/upcoming-events';
+import type { SkyEvent } from '@/lib/domain/astrology';
+import type { ProfileChart } from '@/lib/features/chart/types';
+import { listHouseOrigins } from '@/lib/features/transits/transit-houses';
+import { describeSkyEvent, getEventSign } from '@/lib/features/transits/upcoming-events';
+import { formatDeviceTime } from '@/lib/platform/i18n/format-date';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
 
 import { NatalHouseText } from '../NatalHouseText';
 

@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
-import { describeMethod } from '@/lib/chart/describe-method';
-import type { ProfileChart } from '@/lib/chart/types';
-import { useCalculationOptions } from '@/lib/settings/settings-store';
-import { getUpcomingRange } from '@/lib/transits/upcoming-events';
+import { describeMethod } from '@/lib/features/chart/describe-method';
+import type { ProfileChart } from '@/lib/features/chart/types';
+import { getUpcomingRange } from '@/lib/features/transits/upcoming-events';
+import { useCalculationOptions } from '@/lib/platform/settings/settings-store';
 
 import { EventMonths } from './EventMonths';
 

@@ -3,9 +3,9 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
 import { TEST_LOGIN } from '@/dev/backend/test-login';
-import { createHttpBackend } from '@/lib/backend/http-backend';
-import { saveRecord } from '@/lib/storage/records';
-import { profiles } from '@/lib/storage/schema';
+import { createHttpBackend } from '@/lib/platform/api-client/http-backend';
+import { saveRecord } from '@/lib/platform/storage/records';
+import { profiles } from '@/lib/platform/storage/schema';
 import { buildEdit } from '@/test/support/mutations';
 import { buildProfile } from '@/test/support/records';
 import { renderApp } from '@/test/support/render-app';

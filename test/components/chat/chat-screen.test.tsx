@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { resetChat } from '@/lib/chat/reset-chat';
-import { BackendError } from '@/lib/services/backend';
+import { resetChat } from '@/lib/features/chat/reset-chat';
+import { BackendError } from '@/lib/platform/services/backend';
 import { buildConversation, buildMessage, buildProfile } from '@/test/support/records';
 import { renderApp } from '@/test/support/render-app';
 import { createScriptedChat } from '@/test/support/scripted-chat';

@@ -2,9 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Animated } from 'react-native';
 
 import { openRoute } from '@/components/navigation/open-route';
-import { GUIDANCE_TOPICS } from '@/lib/guidance/guidance-content';
-import { composeReading } from '@/lib/readings';
-import { useSettings } from '@/lib/settings/settings-store';
+import { composeReading } from '@/lib/domain/readings';
+import { GUIDANCE_TOPICS } from '@/lib/features/guidance/guidance-content';
+import { useSettings } from '@/lib/platform/settings/settings-store';
 import { buildProfile } from '@/test/support/records';
 import { renderApp } from '@/test/support/render-app';
 

@@ -5,7 +5,7 @@ import { openRoute } from '@/components/navigation/open-route';
 import { Button } from '@/components/ui/Button';
 import { ModalLayer } from '@/components/ui/ModalLayer';
 import { useCloseModalLayers } from '@/components/ui/use-close-modal-layers';
-import * as savedItems from '@/lib/saved/use-saved-items';
+import * as savedItems from '@/lib/features/saved/use-saved-items';
 import { createMemoryStore } from '@/test/support/memory-store';
 import { finishModalDismissal } from '@/test/support/modals';
 import { buildProfile } from '@/test/support/records';

@@ -2,11 +2,11 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { TextInput } from 'react-native';
 
-import { selectProfiles } from '@/lib/profiles/profile-repository';
-import { BackendError } from '@/lib/services/backend';
-import { useSettings } from '@/lib/settings/settings-store';
-import { saveRecord } from '@/lib/storage/records';
-import { conversations } from '@/lib/storage/schema';
+import { selectProfiles } from '@/lib/features/profiles/profile-repository';
+import { BackendError } from '@/lib/platform/services/backend';
+import { useSettings } from '@/lib/platform/settings/settings-store';
+import { saveRecord } from '@/lib/platform/storage/records';
+import { conversations } from '@/lib/platform/storage/schema';
 import { enterNameAndBirthTime, enterText, pressButton } from '@/test/support/profile-editor';
 import { buildConversation, buildProfile } from '@/test/support/records';
 import { renderApp } from '@/test/support/render-app';

@@ -4,7 +4,7 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import { pdfExporter } from '@/lib/device/pdf-exporter';
+import { pdfExporter } from '@/lib/platform/device/pdf-exporter';
 import { buildProfile } from '@/test/support/records';
 import { renderApp } from '@/test/support/render-app';
 

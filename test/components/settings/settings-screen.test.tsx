@@ -3,8 +3,8 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { setDraft } from '@/lib/chat/chat-store';
-import { useSettings } from '@/lib/settings/settings-store';
+import { setDraft } from '@/lib/features/chat/chat-store';
+import { useSettings } from '@/lib/platform/settings/settings-store';
 import { buildExportText, createPickedFile, selectAllContents } from '@/test/support/data-transfer';
 import { buildConversation, buildMessage, buildProfile } from '@/test/support/records';
 import { renderApp } from '@/test/support/render-app';

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { useSettings } from '@/lib/settings/settings-store';
-import { profiles } from '@/lib/storage/schema';
+import { useSettings } from '@/lib/platform/settings/settings-store';
+import { profiles } from '@/lib/platform/storage/schema';
 import { buildProfile } from '@/test/support/records';
 import { renderApp } from '@/test/support/render-app';
 

@@ -1,5 +1,5 @@
 import { createStandInChatService } from '@/dev/chat/stand-in-chat-service';
-import { receiveReply } from '@/lib/chat/receive-reply';
+import { receiveReply } from '@/lib/features/chat/receive-reply';
 
 jest.useFakeTimers();
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { createHttpChatService } from '@/lib/backend/http-chat-service';
+import { createHttpChatService } from '@/lib/platform/api-client/http-chat-service';
 import {
   listProviderRequests,
   MOCK_API_KEY,

@@ -1,4 +1,4 @@
-import { createHttpBackend } from '@/lib/backend/http-backend';
+import { createHttpBackend } from '@/lib/platform/api-client/http-backend';
 import { cases } from '@/test/fixtures/reference/places.json';
 import { startTestServer } from '@/test/support/test-server';
 

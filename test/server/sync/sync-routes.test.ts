@@ -1,5 +1,5 @@
 import { MAX_RECORDS_PER_ACCOUNT } from '@/lib/contract/limits';
-import { createHttpBackend } from '@/lib/backend/http-backend';
+import { createHttpBackend } from '@/lib/platform/api-client/http-backend';
 import { startNewEpoch } from '@/server/sync/start-new-epoch';
 import { createAccount, TEST_PASSWORD } from '@/test/support/api-client';
 import { buildDeletion, buildEdit } from '@/test/support/mutations';

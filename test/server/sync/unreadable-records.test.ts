@@ -1,6 +1,6 @@
-import { createHttpBackend } from '@/lib/backend/http-backend';
 import { serverRecordSchema } from '@/lib/contract/sync';
-import { profiles, savedItems } from '@/lib/storage/schema';
+import { createHttpBackend } from '@/lib/platform/api-client/http-backend';
+import { profiles, savedItems } from '@/lib/platform/storage/schema';
 import { createAccount } from '@/test/support/api-client';
 import { buildProfile, buildSavedItem } from '@/test/support/records';
 import { createSyncDevice, syncInOrder } from '@/test/support/sync-device';

@@ -1,5 +1,5 @@
-import { LocalStore } from '@/lib/storage/local-store';
-import { syncAccount } from '@/lib/sync/sync-account';
+import { syncAccount } from '@/lib/features/sync/sync-account';
+import { LocalStore } from '@/lib/platform/storage/local-store';
 import { createMemoryDriver } from '@/test/support/memory-store';
 
 import { performUserAction } from './user-actions';

@@ -1,5 +1,5 @@
-import { createHttpBackend } from '@/lib/backend/http-backend';
-import { countPendingChanges } from '@/lib/sync/record-counts';
+import { countPendingChanges } from '@/lib/features/sync/record-counts';
+import { createHttpBackend } from '@/lib/platform/api-client/http-backend';
 import { TEST_PASSWORD } from '@/test/support/api-client';
 
 import { createBackup, restoreBackup } from './account-backup';

@@ -1,14 +1,17 @@
 import { eq } from 'drizzle-orm';
 
-import { deleteConversation, renameConversation } from '@/lib/chat/conversation-repository';
-import { deleteBirthProfile } from '@/lib/profiles/profile-repository';
+import {
+  deleteConversation,
+  renameConversation,
+} from '@/lib/features/chat/conversation-repository';
+import { deleteBirthProfile } from '@/lib/features/profiles/profile-repository';
 import {
   deleteRecords,
   getRecordContent,
   RECORD_KINDS,
   RECORD_TABLES,
   saveRecord,
-} from '@/lib/storage/records';
+} from '@/lib/platform/storage/records';
 import {
   buildConversation,
   buildMessage,

@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { UncertainText } from '@/components/chart/UncertainText';
+import { BodyGlyph } from '@/components/glyphs/BodyGlyph';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
+import {
+  ASHTAKAVARGA_CONTRIBUTORS,
+  mapUncertain,
+  PLANETS,
+  type AshtakavargaPoints,
+  type Uncertain,
+} from '@/lib/domain/astrology';
+import type { ProfileChart } from '@/lib/features/chart/types';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
+
+function PointDots({ count }: { count: number }): ReactElement {
+  return (
+    <View aria-hidden className="flex-row gap-1">
+      {ASHTAKAVARGA_CONTRIBUTORS.map((_, index) => (
+        <View
+          key={index}
+          className={mergeClasses(
+            'h-[10px] w-[10px] rounded-full border',
+            index < count ? 'border-accent bg-accent' : 'border-line',
+          )}
+        />
+      ))}
+    </View>
+  );
+}
+
+interface Props {
+  profileChart: ProfileChart;
+  points: AshtakavargaPoints<Uncertain<number>>;
+  sign: number;
+  onClose: () => void;
+}
+
+export function SignPointsSheet({ profileChart, points, sign, onClose }: Props): ReactElement {
+  const { t } = useTranslation('ashtakavarga');
+  const isLargeText = useIsLargeText();
+  const { getBodyName, getSignName } = useAstrologyNames();
+  return (
+    <Sheet title={t('sheetTitle', { sign: getSignName(sign) })} onClose={onClose}>
+      <View>
+        {PLANETS.map((planet) => (
+          <View key={planet} className="min-h-target flex-row items-center gap-2">
+            <BodyGlyph body={planet} size={20} />
+            <Text className="flex-1">{getBodyName(planet)}</Text>
+            {!isLargeText && <PointDots count={points.byBody[planet][sign].value} />}
+            <View className="ml-3 min-w-target">
+              <UncertainText
+                profileChart={profileChart}
+                subject={t('planetTitle', { name: getBodyName(planet) })}
+                uncertain={mapUncertain(points.byBody[planet][sign], String)}
+                variant="label"
+              />
+            </View>
+          </View>
+        ))}
+      </View>
+      <View className="flex-row items-center justify-between border-t border-border pt-3">
+        <Text variant="subheading">{t('table.total')}</Text>
+        <View className="ml-3 min-w-target">
+          <UncertainText
+            profileChart={profileChart}
+            subject={t('totalTitle')}
+            uncertain={mapUncertain(points.total[sign], String)}
+            variant="subheading"
+          />
+        </View>
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { MissingBirthTimeNotice } from '@/components/profiles/MissingBirthTimeNotice';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import {
+  isNearAscendantChange,
+  NEAR_CHANGE_MINUTES,
+  type ResolvedDivision,
+} from '@/lib/domain/astrology';
+import { describeAscendantInterval } from '@/lib/features/analysis/divisions/division-text';
+import { formatBirthplaceTime } from '@/lib/features/chart/birth-clock';
+import type { ProfileChart } from '@/lib/features/chart/types';
+
+interface Props {
+  profileChart: ProfileChart;
+  resolved: ResolvedDivision;
+}
+
+/** Says for how long the division's ascendant holds, and what that means for this birth time. */
+export function AscendantNotice({ profileChart, resolved }: Props): ReactElement {
+  const { t } = useTranslation('divisions');
+  const { profile, window } = profileChart;
+  const { hasAscendant, ascendantInterval: interval } = resolved;
+  if (!window.hasBirthTime) {
+    return <MissingBirthTimeNotice profileId={profile.id} message={t('ascendant.noBirthTime')} />;
+  }
+
+  const isBorderline =
+    profile.timeCertainty === 'exact' &&
+    interval &&
+    isNearAscendantChange(interval, window.instant);
+  return (
+    <Card className="flex-row gap-2 bg-accentTint p-3">
+      <Icon name="time-outline" />
+      <View className="flex-1 gap-1">
+        <Text variant="label">{describeAscendantInterval(interval)}</Text>
+        {interval && (
+          <Text variant="muted">
+            {t('ascendant.interval', {
+              from: formatBirthplaceTime(profileChart, interval.from),
+              to: formatBirthplaceTime(profileChart, interval.to),
+            })}
+          </Text>
+        )}
+        {isBorderline && <Text>{t('ascendant.nearChange', { minutes: NEAR_CHANGE_MINUTES })}</Text>}
+        {!hasAscendant && (
+          <Text>{t('ascendant.tooVague', { minutes: profile.timeToleranceMin })}</Text>
+        )}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,27 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChartStudyScreen } from '@/components/analysis/ChartStudyScreen';
+import { NAVAMSA, type Division } from '@/lib/domain/astrology';
+
+import { DivisionContent } from './DivisionContent';
+import { DivisionPicker } from './DivisionPicker';
+
+export function DivisionsScreen(): ReactElement {
+  const { t } = useTranslation('divisions');
+  const [division, setDivision] = useState<Division>(NAVAMSA);
+  return (
+    <ChartStudyScreen
+      title={t('title')}
+      rule={t('rule')}
+      terms={['divisional-chart', 'navamsa', 'vargottama']}
+    >
+      {(profileChart) => (
+        <>
+          <DivisionPicker window={profileChart.window} value={division} onChange={setDivision} />
+          <DivisionContent profileChart={profileChart} division={division} />
+        </>
+      )}
+    </ChartStudyScreen>
+  );
+}

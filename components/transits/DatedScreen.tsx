@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { DateBar } from '@/components/pickers/DateBar';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
+import { useScreenContentStyle, type ScreenWidth } from '@/components/ui/use-screen-content-style';
+import { useDateSelection } from '@/lib/features/pickers/use-date-selection';
+
+const STICKY_CHILD_INDICES = [1];
+
+interface Props {
+  /** `YYYY-MM-DD`. The screen follows it until the user selects another date. */
+  today: string;
+  width: ScreenWidth;
+  title: ReactElement;
+  tabs?: ReactNode;
+  footer: ReactNode;
+  children: (date: string) => ReactNode;
+}
+
+/** A screen under a sticky date bar. A change of date re-renders only the bar and `children`. */
+export function DatedScreen({ today, width, title, tabs, footer, children }: Props): ReactElement {
+  const isLargeText = useIsLargeText();
+  const contentStyle = useScreenContentStyle(width);
+  const selection = useDateSelection(today);
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      // With large text a sticky bar would cover a third of the screen.
+      stickyHeaderIndices={isLargeText ? undefined : STICKY_CHILD_INDICES}
+      contentContainerStyle={contentStyle}
+    >
+      {title}
+      <View className="bg-page py-2">
+        <DateBar {...selection} />
+      </View>
+      <View className="gap-3">
+        {tabs}
+        {children(selection.date)}
+        {footer}
+      </View>
+    </ScrollView>
+  );
+}

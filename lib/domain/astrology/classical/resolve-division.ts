@@ -1,0 +1,118 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+
+import { getSectorIndex } from '../angles';
+import { createLongitudeBoundary } from '../boundaries';
+import { getPointPosition, type Chart } from '../cast-chart';
+import { refineWindow, type ChartWindow } from '../chart-window';
+import { findCrossings } from '../search/find-crossings';
+import { createWindowTrack } from '../search/point-tracks';
+import { scanTrack } from '../search/track';
+import { resolveValue, type Uncertain } from '../uncertainty';
+import { BODIES, getHouse } from '../zodiac';
+import { CHART_POINTS, type ChartPoint } from '../zodiac-position';
+import {
+  getDivisionalSign,
+  isVargottama,
+  listDivisionEdges,
+  NAVAMSA,
+  type Division,
+} from './divisions';
+
+/** The time around the stated birth time in which a division's ascendant keeps its sign. */
+export interface AscendantInterval {
+  from: Date;
+  to: Date;
+}
+
+export interface DivisionPlacement {
+  point: ChartPoint;
+  sign: Uncertain<number>;
+  /** Null when the division has no ascendant. */
+  house: Uncertain<number> | null;
+  /** Null in divisions other than the two that define it, D1 and D9. */
+  vargottama: Uncertain<boolean> | null;
+}
+
+export interface ResolvedDivision {
+  /** False when the birth time is unknown, or too vague for this division. */
+  hasAscendant: boolean;
+  ascendantInterval: AscendantInterval | null;
+  /** The ascendant, if there is one, and then the nine bodies. */
+  placements: DivisionPlacement[];
+}
+
+export const ASCENDANT_SEARCH_HOURS = 12;
+/** Even a time recorded as exact can be off by this much. */
+export const NEAR_CHANGE_MINUTES = 2;
+/** A division's ascendant is shown only if it holds for this share of the birth window. */
+const MIN_WINDOW_SHARE = 1 / 3;
+
+/** Null when an end is more than `ASCENDANT_SEARCH_HOURS` away, which happens near the poles. */
+export function findAscendantInterval(
+  window: ChartWindow,
+  division: Division,
+): AscendantInterval | null {
+  const edges = listDivisionEdges(division);
+  const sector = getSectorIndex(window.chart.ascendant.longitude, edges);
+  const sectorEdges = [edges[sector], edges[(sector + 1) % edges.length]].sort(
+    (left, right) => left - right,
+  );
+  const track = createWindowTrack('ascendant', window, window.options);
+  const getAngle = (timestamp: number): number => track.getMotion(timestamp).angle;
+  const findChanges = (start: number, end: number): Date[] =>
+    findCrossings(getAngle, scanTrack(track, new Date(start), new Date(end)), sectorEdges).map(
+      (crossing) => crossing.instant,
+    );
+
+  const birth = window.instant.getTime();
+  const searchLength = ASCENDANT_SEARCH_HOURS * millisecondsInHour;
+  const from = findChanges(birth - searchLength, birth).pop();
+  const to = findChanges(birth, birth + searchLength).shift();
+  return from && to ? { from, to } : null;
+}
+
+export function isNearAscendantChange({ from, to }: AscendantInterval, instant: Date): boolean {
+  const margin = Math.min(instant.getTime() - from.getTime(), to.getTime() - instant.getTime());
+  return margin < NEAR_CHANGE_MINUTES * millisecondsInMinute;
+}
+
+function hasEnoughOverlap({ from, to }: AscendantInterval, window: ChartWindow): boolean {
+  const [windowStart, windowEnd] = [window.from.getTime(), window.to.getTime()];
+  const overlap = Math.min(to.getTime(), windowEnd) - Math.max(from.getTime(), windowStart);
+  return overlap >= MIN_WINDOW_SHARE * (windowEnd - windowStart);
+}
+
+export function resolveVargottama(window: ChartWindow, point: ChartPoint): Uncertain<boolean> {
+  return resolveValue(
+    refineWindow(window, [createLongitudeBoundary(point, listDivisionEdges(NAVAMSA))]),
+    (chart) => isVargottama(getPointPosition(chart, point).longitude),
+  );
+}
+
+export function resolveDivision(window: ChartWindow, division: Division): ResolvedDivision {
+  const ascendantInterval = window.hasBirthTime ? findAscendantInterval(window, division) : null;
+  // D1 is the birth chart, which is drawn for every approximate time.
+  const hasAscendant =
+    window.hasBirthTime &&
+    (division === 1 || hasEnoughOverlap(ascendantInterval ?? window, window));
+  const points = hasAscendant ? CHART_POINTS : BODIES;
+  const edges = listDivisionEdges(division);
+  const refinedWindow = refineWindow(
+    window,
+    points.map((point) => createLongitudeBoundary(point, edges)),
+  );
+  const getSign = (chart: Chart, point: ChartPoint): number =>
+    getDivisionalSign(getPointPosition(chart, point).longitude, division);
+
+  const placements = points.map((point) => ({
+    point,
+    sign: resolveValue(refinedWindow, (chart) => getSign(chart, point)),
+    house: hasAscendant
+      ? resolveValue(refinedWindow, (chart) =>
+          getHouse(getSign(chart, point), getSign(chart, 'ascendant')),
+        )
+      : null,
+    vargottama: division === 1 || division === NAVAMSA ? resolveVargottama(window, point) : null,
+  }));
+  return { hasAscendant, ascendantInterval, placements };
+}

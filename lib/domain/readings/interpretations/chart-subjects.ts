@@ -1,0 +1,94 @@
+import {
+  BODIES,
+  getPlacement,
+  listPossibleValues,
+  mapUncertain,
+  resolvePointSign,
+  resolveRunningLords,
+  resolveValue,
+  type ChartPoint,
+  type ChartWindow,
+  type DashaRange,
+  type Uncertain,
+} from '@/lib/domain/astrology';
+
+import type { InterpretationSubject } from './subjects';
+
+export type UncertainSubject = Uncertain<InterpretationSubject>;
+
+export interface PossibleSubject {
+  subject: InterpretationSubject;
+  /** False when the birth time also allows other subjects for the same placement. */
+  isCertain: boolean;
+}
+
+const BODIES_AFTER_LEADING = BODIES.filter((body) => body !== 'sun' && body !== 'moon');
+
+function resolveSignSubject(window: ChartWindow, point: ChartPoint): UncertainSubject {
+  return mapUncertain(resolvePointSign(window, point), (sign) => ({ kind: 'sign', point, sign }));
+}
+
+/** The ascendant (given a birth time), the Moon's sign and nakshatra, and the Sun's sign. */
+export function resolveLeadingSubjects(window: ChartWindow): UncertainSubject[] {
+  return [
+    ...(window.hasBirthTime ? [resolveSignSubject(window, 'ascendant')] : []),
+    resolveSignSubject(window, 'moon'),
+    resolveValue(window, (chart) => ({
+      kind: 'nakshatra',
+      point: 'moon',
+      nakshatra: getPlacement(chart, 'moon').nakshatra,
+    })),
+    resolveSignSubject(window, 'sun'),
+  ];
+}
+
+/** The signs of the bodies that `resolveLeadingSubjects` does not cover. */
+export function resolveSignSubjects(window: ChartWindow): UncertainSubject[] {
+  return BODIES_AFTER_LEADING.map((body) => resolveSignSubject(window, body));
+}
+
+/** Empty without a birth time. */
+export function resolveHouseSubjects(window: ChartWindow): UncertainSubject[] {
+  if (!window.hasBirthTime) return [];
+  return BODIES.map((point) =>
+    resolveValue(window, (chart) => ({
+      kind: 'house',
+      point,
+      house: getPlacement(chart, point).house,
+    })),
+  );
+}
+
+/** The mahadasha running at `now`. Empty when dashas are hidden or their cycle may have ended. */
+export function resolveMahadashaSubjects(
+  window: ChartWindow,
+  dashas: readonly DashaRange[] | null,
+  now: Date,
+): UncertainSubject[] {
+  if (!dashas) return [];
+  const lords = resolveRunningLords(window, dashas, now);
+  if (lords.candidates.some(({ value }) => value.length === 0)) return [];
+  return [mapUncertain(lords, ([point]) => ({ kind: 'mahadasha', point }))];
+}
+
+export function listPossibleSubjects(placements: UncertainSubject[]): PossibleSubject[] {
+  return placements.flatMap((placement) =>
+    listPossibleValues(placement).map((subject) => ({ subject, isCertain: placement.certain })),
+  );
+}
+
+/** The sign, nakshatra and house of `point`, where each has a passage. */
+export function listSubjectsOfPoint(window: ChartWindow, point: ChartPoint): PossibleSubject[] {
+  return listPossibleSubjects([
+    ...resolveLeadingSubjects(window),
+    ...resolveSignSubjects(window),
+    ...resolveHouseSubjects(window),
+  ]).filter(({ subject }) => subject.point === point);
+}
+
+/** One subject for each body that may occupy `house`. */
+export function listSubjectsOfHouse(window: ChartWindow, house: number): PossibleSubject[] {
+  return listPossibleSubjects(resolveHouseSubjects(window)).filter(
+    ({ subject }) => subject.kind === 'house' && subject.house === house,
+  );
+}

@@ -1,0 +1,12 @@
+// This module evaluates about 1 MB of zone data. App code reaches it only through `import()`.
+export {
+  listOffsetChoices,
+  resolveBirthOffset,
+  selectOffset,
+  type OffsetChoices,
+} from './birth-offset';
+export { listBorderZones, findNearbyZones, type BorderZone } from './nearby-zones';
+export type { LocalTimeAtPlace, OffsetKind, UtcOffset, ZonedPlace } from './types';
+export { getLocalDayBounds, getOffsetAt, listUtcOffsets } from './utc-offsets';
+export { findZoneId } from './zone-names';
+export { getZoneCountry, searchZones } from './zone-search';

@@ -1,0 +1,27 @@
+import { addMinutes } from 'date-fns/addMinutes';
+
+import { findPointCrossings, isExactWindow, NEAR_CHANGE_MINUTES } from '@/lib/domain/astrology';
+import type { AstrologyNames } from '@/lib/platform/i18n/astrology-names';
+import { i18n } from '@/lib/platform/i18n/i18n';
+
+import { formatBirthplaceTime } from './birth-clock';
+import type { ProfileChart } from './types';
+
+/** A note for an exact birth time close to a change of the ascendant's sign; otherwise null. */
+export function describeNearbyAscendantChange(
+  profileChart: ProfileChart,
+  names: AstrologyNames,
+): string | null {
+  const { window } = profileChart;
+  if (!isExactWindow(window)) return null;
+  const from = addMinutes(window.instant, -NEAR_CHANGE_MINUTES);
+  const to = addMinutes(window.instant, NEAR_CHANGE_MINUTES);
+  const [crossing] = findPointCrossings('ascendant', { ...window, from, to }, window.options);
+  if (!crossing) return null;
+  return i18n.t('chart:details.nearAscendantChange', {
+    from: names.getSignName(crossing.from),
+    to: names.getSignName(crossing.to),
+    time: formatBirthplaceTime(profileChart, crossing.instant),
+    minutes: NEAR_CHANGE_MINUTES,
+  });
+}

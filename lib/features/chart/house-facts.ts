@@ -1,0 +1,72 @@
+import {
+  type Body,
+  type Chart,
+  type ChartWindow,
+  getPlacement,
+  getSignOfHouse,
+  hasAspectOnSign,
+  type Planet,
+  resolveValue,
+  SIGN_IDS,
+  SIGN_RULERS,
+  type Uncertain,
+} from '@/lib/domain/astrology';
+import { getHouseId, type TermId } from '@/lib/features/glossary/term-ids';
+import type { AstrologyNames } from '@/lib/platform/i18n/astrology-names';
+import { formatList } from '@/lib/platform/i18n/format-list';
+import { i18n } from '@/lib/platform/i18n/i18n';
+
+export interface HouseFact {
+  label: string;
+  labelTerm: TermId;
+  uncertain: Uncertain<string>;
+  /** The glossary term of the value for the stated birth time. */
+  term?: TermId;
+}
+
+export function buildHouseFacts(
+  window: ChartWindow,
+  house: number,
+  names: AstrologyNames,
+): HouseFact[] {
+  const t = i18n.getFixedT(null, 'chart');
+  const getSign = (chart: Chart): number => getSignOfHouse(house, chart.ascendant.sign);
+  const getRuler = (chart: Chart): Planet => SIGN_RULERS[getSign(chart)];
+  const getRulerHouse = (chart: Chart): number => getPlacement(chart, getRuler(chart)).house;
+  const formatBodies = (placements: { body: Body }[]): string =>
+    formatList(placements.map(({ body }) => names.getBodyName(body))) || t('facts.none');
+  const describeOccupants = (chart: Chart): string =>
+    formatBodies(chart.bodies.filter((placement) => placement.house === house));
+  const describeAspects = (chart: Chart): string =>
+    formatBodies(chart.bodies.filter((placement) => hasAspectOnSign(placement, getSign(chart))));
+  return [
+    {
+      label: t('elements.sign'),
+      labelTerm: 'sign',
+      uncertain: resolveValue(window, (chart) => names.getSignName(getSign(chart))),
+      term: SIGN_IDS[getSign(window.chart)],
+    },
+    {
+      label: t('facts.occupants'),
+      labelTerm: 'planet',
+      uncertain: resolveValue(window, describeOccupants),
+    },
+    {
+      label: t('facts.aspectingBodies'),
+      labelTerm: 'aspect',
+      uncertain: resolveValue(window, describeAspects),
+    },
+    {
+      label: t('facts.ruler'),
+      labelTerm: 'house-ruler',
+      uncertain: resolveValue(window, (chart) => names.getBodyName(getRuler(chart))),
+      term: getRuler(window.chart),
+    },
+    {
+      label: t('facts.rulerHouse'),
+      labelTerm: 'house-ruler',
+      uncertain: resolveValue(window, (chart) => names.getHouseName(getRulerHouse(chart))),
+      term: getHouseId(getRulerHouse(window.chart)),
+    },
+  ];
+}

@@ -1,0 +1,79 @@
+import {
+  type Body,
+  type DashaRange,
+  isExactWindow,
+  mapUncertain,
+  resolveDashas,
+  resolveRunningLords,
+  type Uncertain,
+} from '@/lib/domain/astrology';
+import type { AstrologyNames } from '@/lib/platform/i18n/astrology-names';
+import { formatTextRange } from '@/lib/platform/i18n/format-range';
+import { i18n } from '@/lib/platform/i18n/i18n';
+
+import { DASHA_LEVELS } from './dasha-rows';
+import type { ProfileChart } from './types';
+
+export interface RunningPeriod {
+  level: (typeof DASHA_LEVELS)[number];
+  lordName: Uncertain<string>;
+  /** The period that runs for the stated birth time. */
+  period: DashaRange;
+  /** From 0 to 1, for the stated birth time. */
+  fraction: number;
+  /** For example "42% elapsed", or "38 – 47% elapsed" for an approximate birth time. */
+  progress: string;
+}
+
+/** Adds pratyantardashas for an exact birth time; a tolerance can exceed their length. */
+export function listDeepestDashas({ window, dashas }: ProfileChart): DashaRange[] {
+  return (isExactWindow(window) ? resolveDashas(window, DASHA_LEVELS.length) : dashas) ?? [];
+}
+
+/** Noon stands for today, and precedes a birth later that day. No period runs before birth. */
+export function clampToBirth(now: Date, { window }: ProfileChart): Date {
+  return now < window.to ? window.to : now;
+}
+
+function getElapsedFraction(
+  { start, end }: DashaRange,
+  bound: keyof DashaRange['start'],
+  now: Date,
+): number {
+  if (now >= end[bound]) return 1;
+  if (now <= start[bound]) return 0;
+  return (now.getTime() - start[bound].getTime()) / (end[bound].getTime() - start[bound].getTime());
+}
+
+function describeProgress(period: DashaRange, now: Date): string {
+  const formatPercent = (bound: 'earliest' | 'latest'): string =>
+    String(Math.floor(getElapsedFraction(period, bound, now) * 100));
+  const percent = formatTextRange(formatPercent('latest'), formatPercent('earliest'));
+  return i18n.t('chart:dasha.elapsed', { percent });
+}
+
+function listNominalPeriods(dashas: readonly DashaRange[], now: Date): DashaRange[] {
+  const running = dashas.find(({ end }) => now < end.nominal);
+  return running ? [running, ...listNominalPeriods(running.periods, now)] : [];
+}
+
+/** One entry for each level of `dashas`, mahadasha first; none once the cycle has ended. */
+export function buildRunningPeriods(
+  dashas: readonly DashaRange[],
+  { window }: ProfileChart,
+  names: AstrologyNames,
+  now: Date,
+): RunningPeriod[] {
+  const periods = listNominalPeriods(dashas, now);
+  if (periods.length === 0) return [];
+  const lords = resolveRunningLords(window, dashas, now, periods.length);
+  const getLordName = (lord: Body | undefined): string =>
+    lord ? names.getBodyName(lord) : i18n.t('chart:facts.none');
+  return periods.map((period, depth) => ({
+    level: DASHA_LEVELS[depth],
+    lordName: mapUncertain(lords, (path) => getLordName(path[depth])),
+    period,
+    fraction: getElapsedFraction(period, 'nominal', now),
+    progress: describeProgress(period, now),
+  }));
+}

@@ -1,0 +1,19 @@
+import type { BirthProfile } from '@/lib/contract/records';
+import type { ChartWindow, DashaRange } from '@/lib/domain/astrology';
+import type { UtcOffset } from '@/lib/domain/zones';
+
+/** The birthplace's clock during a birth window. With it, showing a time needs no zone data. */
+export interface BirthClock {
+  /** The offset that turned the stated birth time into an instant. */
+  offset: UtcOffset;
+  /** A clock change inside the window. `timestamp` is in Unix milliseconds. */
+  transition: { timestamp: number; secondsBefore: number; secondsAfter: number } | null;
+}
+
+export interface ProfileChart {
+  profile: BirthProfile;
+  window: ChartWindow;
+  clock: BirthClock;
+  /** Mahadashas with their antardashas, or null when the birth time cannot support them. */
+  dashas: DashaRange[] | null;
+}

@@ -1,0 +1,51 @@
+import type { ChatConnection, ChatRequest, HistoryMessage } from '@/lib/contract/chat';
+import type { Message } from '@/lib/contract/records';
+import type { ChartWindow } from '@/lib/domain/astrology';
+import { createAstrologyNames } from '@/lib/platform/i18n/astrology-names';
+import type { Settings } from '@/lib/platform/settings/settings';
+
+import { buildChartSummary } from './chart-summary';
+
+/**
+ * The newest answered questions that fit in `maxLength` characters, oldest first. They are taken
+ * in pairs because some models refuse a history whose roles do not alternate.
+ */
+function buildHistory(messages: Message[], maxLength: number): HistoryMessage[] {
+  const history: Message[] = [];
+  let totalLength = 0;
+  for (let index = messages.length - 1; index > 0; index--) {
+    const question = messages[index - 1];
+    const reply = messages[index];
+    if (question.role !== 'user' || reply.role !== 'assistant') continue;
+    // An imported message can be empty, and the server refuses a history that has one.
+    if (question.text === '' || reply.text === '') continue;
+    totalLength += question.text.length + reply.text.length;
+    if (totalLength > maxLength) break;
+    history.unshift(question, reply);
+  }
+  return history.map(({ role, text }) => ({ role, text }));
+}
+
+interface RequestInput {
+  conversationId: string;
+  text: string;
+  connection: ChatConnection;
+  /** Oldest first. */
+  recentMessages: Message[];
+  /** Null when no chart is attached. */
+  chartWindow: ChartWindow | null;
+  nameStyle: Settings['nameStyle'];
+}
+
+/** The one object that the review sheet renders and the chat service sends. */
+export function buildChatRequest(input: RequestInput): ChatRequest {
+  const { conversationId, text, connection, recentMessages, chartWindow, nameStyle } = input;
+  const { provider, model, maxLengths } = connection;
+  const request: ChatRequest = { conversationId, text: text.trim(), provider, model };
+  if (chartWindow) {
+    request.chartContext = buildChartSummary(chartWindow, createAstrologyNames(nameStyle));
+  }
+  const history = buildHistory(recentMessages, maxLengths.history);
+  if (history.length > 0) request.history = history;
+  return request;
+}

@@ -1,0 +1,119 @@
+import { eq, inArray } from 'drizzle-orm';
+
+import type { ChatRequest } from '@/lib/contract/chat';
+import type { Conversation, Message } from '@/lib/contract/records';
+import type { Database } from '@/lib/platform/storage/local-store';
+import { deleteRecords, saveRecord } from '@/lib/platform/storage/records';
+import { messages } from '@/lib/platform/storage/schema';
+
+import { findConversation } from './conversation-repository';
+import { deriveTitle } from './conversation-title';
+import { findMessage, selectRecentMessages, type MessageRow } from './message-repository';
+
+/** One question and its reply. A retry keeps the `questionId` of the failed message. */
+export interface Exchange {
+  request: ChatRequest;
+  questionId: string;
+  replyId: string;
+  /** The profile whose chart is attached, or null. */
+  profileId: string | null;
+  userId: string | null;
+}
+
+export interface ReplyContent {
+  status: 'streaming' | 'complete' | 'stopped';
+  text: string;
+  truncated: boolean;
+}
+
+function saveStatus(
+  database: Database,
+  message: MessageRow,
+  status: Message['status'],
+): Promise<void> {
+  return saveRecord(database, 'message', { ...message, status }, message.ownerId);
+}
+
+/** Messages sort by `createdAt`, and the newest may come from a device whose clock is ahead. */
+async function getNextTimestamp(database: Database, conversationId: string): Promise<string> {
+  const [newest] = await selectRecentMessages(database, conversationId, 1);
+  const earliestTime = newest ? Date.parse(newest.createdAt) + 1 : 0;
+  return new Date(Math.max(Date.now(), earliestTime)).toISOString();
+}
+
+/** Stores the question as the newest message, creating its conversation if necessary. */
+export async function saveQuestion(database: Database, exchange: Exchange): Promise<void> {
+  const { conversationId, text, provider, model, chartContext } = exchange.request;
+  const existing = await findConversation(database, conversationId, exchange.userId);
+  const ownerId = existing ? existing.ownerId : exchange.userId;
+  const timestamp = await getNextTimestamp(database, conversationId);
+  const conversation: Conversation = {
+    id: conversationId,
+    profileId: existing?.profileId ?? exchange.profileId,
+    title: existing?.title ?? deriveTitle(text),
+    provider,
+    model,
+    createdAt: existing?.createdAt ?? timestamp,
+    updatedAt: timestamp,
+  };
+  const question: Message = {
+    id: exchange.questionId,
+    conversationId,
+    role: 'user',
+    text,
+    status: 'sending',
+    attachedContext: chartContext ?? null,
+    truncated: false,
+    createdAt: timestamp,
+  };
+  await saveRecord(database, 'conversation', conversation, ownerId);
+  await saveRecord(database, 'message', question, ownerId);
+}
+
+/** Stores nothing when the question was deleted in mid-reply. */
+export async function saveReply(
+  database: Database,
+  { questionId, replyId }: Exchange,
+  content: ReplyContent,
+): Promise<void> {
+  const question = await findMessage(database, questionId);
+  if (!question) return;
+  const reply: Message = {
+    ...content,
+    id: replyId,
+    conversationId: question.conversationId,
+    role: 'assistant',
+    attachedContext: null,
+    // Adjacent timestamps keep the pair together when another device's messages are merged in.
+    createdAt: new Date(Date.parse(question.createdAt) + 1).toISOString(),
+  };
+  await saveRecord(database, 'message', reply, question.ownerId);
+  if (content.status !== 'streaming') await saveStatus(database, question, 'complete');
+}
+
+/** Ends an exchange without a reply. Partial text that was already stored is deleted. */
+export async function discardReply(
+  database: Database,
+  { questionId, replyId }: Exchange,
+  questionStatus: 'failed' | 'stopped',
+): Promise<void> {
+  await deleteRecords(database, 'message', eq(messages.id, replyId));
+  const question = await findMessage(database, questionId);
+  if (question) await saveStatus(database, question, questionStatus);
+}
+
+/** Marks partial replies as stopped and unanswered questions as failed. Returns those replies. */
+export async function closeInterruptedExchanges(database: Database): Promise<Message[]> {
+  const unfinished = await database
+    .select()
+    .from(messages)
+    .where(inArray(messages.status, ['sending', 'streaming']));
+  const replies = unfinished.filter((message) => message.role === 'assistant');
+  const questions = unfinished.filter((message) => message.role === 'user');
+  for (const reply of replies) await saveStatus(database, reply, 'stopped');
+  for (const question of questions) {
+    const isAnswered = replies.some((reply) => reply.conversationId === question.conversationId);
+    await saveStatus(database, question, isAnswered ? 'complete' : 'failed');
+  }
+  return replies;
+}

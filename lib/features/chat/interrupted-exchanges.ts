@@ -1,0 +1,20 @@
+import { getDeviceDate } from '@/lib/domain/time/calendar-date';
+import { i18n } from '@/lib/platform/i18n/i18n';
+import type { LocalStore } from '@/lib/platform/storage/local-store';
+import { showToast } from '@/lib/platform/toast/toast-store';
+
+import { countSentMessage } from './daily-limit';
+import { closeInterruptedExchanges } from './exchange-repository';
+
+/** Ends every exchange that is stored as unfinished. No reply may be running. */
+export async function recoverInterruptedExchanges(store: LocalStore): Promise<void> {
+  try {
+    const today = getDeviceDate(new Date());
+    for (const reply of await store.write(closeInterruptedExchanges)) {
+      if (getDeviceDate(new Date(reply.createdAt)) === today) await countSentMessage();
+    }
+  } catch {
+    // A full disk must not prevent start-up. The next start repeats the write.
+    showToast({ message: i18n.t('errors.saveFailed') });
+  }
+}

@@ -1,0 +1,54 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+
+import type { BirthWindow } from '@/lib/domain/astrology';
+
+import type { ChartElement } from './explorer-elements';
+
+/** The slider's values, in whole minutes from the start of the birth window. */
+export interface MinuteScale {
+  lastMinute: number;
+  /** The stated birth time, or noon. */
+  statedMinute: number;
+  /** The first minute of each new value of any element, ascending. */
+  changeMinutes: number[];
+}
+
+export type MinuteStep = 'previousChange' | 'earlier' | 'later' | 'nextChange';
+
+export function getMinuteInstant(window: BirthWindow, minute: number): Date {
+  return addMinutes(window.from, minute);
+}
+
+export function buildMinuteScale(window: BirthWindow, elements: ChartElement[]): MinuteScale {
+  const getMinute = (instant: Date): number =>
+    differenceInMinutes(instant, window.from, { roundingMethod: 'ceil' });
+
+  // A whole day's window ends at midnight, which belongs to the next date.
+  const lastMinute = getMinute(window.to) - (window.hasBirthTime ? 0 : 1);
+  const changeMinutes = elements
+    .flatMap(({ values }) => values.candidates.slice(1))
+    .map(({ from }) => Math.min(getMinute(from), lastMinute));
+  return {
+    lastMinute,
+    statedMinute: getMinute(window.instant),
+    changeMinutes: [...new Set(changeMinutes)].sort((left, right) => left - right),
+  };
+}
+
+/** Returns `minute` itself when there is nowhere to move. */
+export function applyMinuteStep(scale: MinuteScale, minute: number, step: MinuteStep): number {
+  switch (step) {
+    case 'earlier':
+      return Math.max(minute - 1, 0);
+    case 'later':
+      return Math.min(minute + 1, scale.lastMinute);
+    case 'nextChange':
+      return scale.changeMinutes.find((change) => change > minute) ?? minute;
+    case 'previousChange': {
+      // The minute before the latest change is the nearest one that shows a different value.
+      const latestChange = scale.changeMinutes.filter((change) => change <= minute).pop();
+      return latestChange === undefined ? minute : latestChange - 1;
+    }
+  }
+}

@@ -1,0 +1,41 @@
+import { ARTICLE_IDS, TERM_IDS } from '@/lib/features/glossary/term-ids';
+import type { AstrologyNames } from '@/lib/platform/i18n/astrology-names';
+import { i18n } from '@/lib/platform/i18n/i18n';
+
+import { getArticlePreview, getEditorialFacts, type ArticlePreview } from '../articles';
+import { getGlossaryEntry, type GlossaryEntry } from '../glossary';
+import { getReadingPosition } from '../reading-order';
+import { createSearchIndex } from './search-index';
+
+function listAllNames({ name, otherNames, aliases }: GlossaryEntry): string[] {
+  return [name, ...otherNames, ...aliases];
+}
+
+/** An article is found by its title, and by the names of every term that links to it. */
+export function createArticleSearch(names: AstrologyNames): (text: string) => ArticlePreview[] {
+  const entries = TERM_IDS.map((id) => getGlossaryEntry(id, names));
+  return createSearchIndex(
+    ARTICLE_IDS.map((id) => {
+      const preview = getArticlePreview(id, names);
+      const linkedEntries = entries.filter((entry) => entry.articleId === id);
+      const factValues = getEditorialFacts(id).map((fact) => fact.value);
+      return {
+        item: preview,
+        names: [preview.title, ...linkedEntries.flatMap(listAllNames)],
+        keywords: [i18n.t(`learn:categories.${getReadingPosition(id).category}.keywords`)],
+        description: [preview.summary, ...factValues].join(' '),
+      };
+    }),
+  );
+}
+
+export function createTermSearch(entries: GlossaryEntry[]): (text: string) => GlossaryEntry[] {
+  return createSearchIndex(
+    entries.map((entry) => ({
+      item: entry,
+      names: listAllNames(entry),
+      keywords: [],
+      description: entry.definition,
+    })),
+  );
+}

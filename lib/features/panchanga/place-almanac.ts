@@ -1,0 +1,73 @@
+import {
+  computeDayAlmanac,
+  type Almanac,
+  type CalculationOptions,
+  type Limb,
+} from '@/lib/domain/astrology';
+import { convertToLocal } from '@/lib/domain/time/local-time';
+import type { UtcOffset } from '@/lib/domain/zones';
+import type { StoredPlace } from '@/lib/features/pickers/place-input';
+import type { Zones } from '@/lib/features/pickers/use-zones';
+import { formatTimeAtOffset } from '@/lib/platform/i18n/format-date';
+import { describeUtcOffset, formatCoordinates } from '@/lib/platform/i18n/format-place';
+import { i18n } from '@/lib/platform/i18n/i18n';
+
+/** One date's almanac, with the clock of its place. */
+export interface PlaceAlmanac extends Almanac {
+  formatClockTime: (instant: Date) => string;
+  /** The clock time, followed by its date when that is not the almanac's. */
+  formatTime: (instant: Date) => string;
+  /** The zone and its offset, or both offsets when the clocks change. */
+  clockDescription: string;
+}
+
+function getPlaceOffset(instant: Date, place: StoredPlace, zones: Zones): UtcOffset {
+  return zones.getOffsetAt(instant, { ...place, zone: place.timeZoneId });
+}
+
+/** The date at `place` at `instant`, as `YYYY-MM-DD`. */
+export function getPlaceDate(instant: Date, place: StoredPlace, zones: Zones): string {
+  return convertToLocal(instant, getPlaceOffset(instant, place, zones).seconds).slice(0, 10);
+}
+
+export function getPlaceName({ placeLabel, latitude, longitude }: StoredPlace): string {
+  return placeLabel || formatCoordinates(latitude, longitude);
+}
+
+/** Null for a date that the place skipped when it moved across the date line. */
+export function computePlaceAlmanac(
+  date: string,
+  place: StoredPlace,
+  zones: Zones,
+  options?: CalculationOptions,
+): PlaceAlmanac | null {
+  const { latitude, longitude, timeZoneId: zone } = place;
+  const { start, end } = zones.getLocalDayBounds(date, { latitude, longitude, zone });
+  if (start >= end) return null;
+
+  const weekday = new Date(date).getUTCDay();
+  const almanac = computeDayAlmanac(
+    { dayStart: start, dayEnd: end, weekday, latitude, longitude },
+    options,
+  );
+
+  function formatClockTime(instant: Date): string {
+    return formatTimeAtOffset(instant, getPlaceOffset(instant, place, zones).seconds, 'time');
+  }
+
+  function formatTime(instant: Date): string {
+    const { seconds } = getPlaceOffset(instant, place, zones);
+    const time = formatClockTime(instant);
+    if (convertToLocal(instant, seconds).startsWith(date)) return time;
+    const otherDate = formatTimeAtOffset(instant, seconds, 'dayMonth');
+    return i18n.t('chart:uncertainty.timeOnDate', { time, date: otherDate });
+  }
+
+  const offset = describeUtcOffset(getPlaceOffset(almanac.start, place, zones));
+  const nextOffset = describeUtcOffset(getPlaceOffset(almanac.end, place, zones));
+  const clockDescription =
+    offset === nextOffset
+      ? i18n.t('panchanga:clock.fixed', { zone, offset })
+      : i18n.t('panchanga:clock.changing', { zone, offset, nextOffset });
+  return { ...almanac, formatClockTime, formatTime, clockDescription };
+}

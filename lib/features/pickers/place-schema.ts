@@ -1,0 +1,55 @@
+import { z } from 'zod';
+
+import { MAX_LABEL_LENGTH, profileSchema } from '@/lib/contract/records';
+import { parseCoordinateInput } from '@/lib/domain/input/coordinate-input';
+import { normalizeLabelText, normalizeNumericText } from '@/lib/domain/input/normalize-input';
+import { createParserSchema, type ParseResult } from '@/lib/domain/input/parse-result';
+import { i18n } from '@/lib/platform/i18n/i18n';
+
+import { distributeCoordinatePair, type PlaceInput, type StoredPlace } from './place-input';
+import type { Zones } from './use-zones';
+
+export interface ParsedPlace extends StoredPlace {
+  placeSource: PlaceInput['source'];
+  zoneSource: PlaceInput['zoneSource'];
+}
+
+/** IST, EST and the like. tzdb knows a few as names, but its EST is Panama, not New York. */
+const ABBREVIATION_PATTERN = /^(?!gmt)[a-z]{2,3}t$/i;
+const OFFSET_PREFIX_PATTERN = /^(utc|gmt)? ?[+-]? ?\d/;
+
+/** Parses a zone name to its current id. Empty text gives null. */
+export function parseZoneInput(input: string, zones: Zones): ParseResult<string | null> {
+  const name = input.trim();
+  if (name === '') return { value: null };
+  if (ABBREVIATION_PATTERN.test(name)) {
+    return { error: i18n.t('pickers:zone.errors.abbreviation', { name: name.toUpperCase() }) };
+  }
+  const zoneId = zones.findZoneId(name);
+  if (zoneId) return { value: zoneId };
+  const isOffset = OFFSET_PREFIX_PATTERN.test(normalizeNumericText(name));
+  return { error: i18n.t(isOffset ? 'pickers:zone.errors.offset' : 'pickers:zone.errors.unknown') };
+}
+
+export function createPlaceSchema(zones: Zones): z.ZodType<ParsedPlace, PlaceInput> {
+  const labelMessage = i18n.t('pickers:place.labelTooLong', { maxLength: MAX_LABEL_LENGTH });
+  const fieldsSchema = z.object({
+    label: z.string().overwrite(normalizeLabelText).max(MAX_LABEL_LENGTH, labelMessage),
+    latitude: createParserSchema((text: string) => parseCoordinateInput(text, 'latitude')),
+    longitude: createParserSchema((text: string) => parseCoordinateInput(text, 'longitude')),
+    zone: createParserSchema((text: string) => parseZoneInput(text, zones)),
+    zoneSource: z.custom<PlaceInput['zoneSource']>(),
+    source: profileSchema.shape.placeSource,
+  });
+  return z
+    .transform(distributeCoordinatePair)
+    .pipe(fieldsSchema)
+    .transform(({ label, latitude, longitude, zone, zoneSource, source }) => ({
+      placeLabel: label,
+      latitude,
+      longitude,
+      timeZoneId: zone ?? zones.findNearbyZones(latitude, longitude)[0],
+      zoneSource: zone === null ? 'automatic' : zoneSource,
+      placeSource: source,
+    }));
+}

@@ -1,0 +1,22 @@
+import { useCallback, useState } from 'react';
+
+import { addCalendarDays } from '@/lib/domain/time/calendar-date';
+
+/** Dates are `YYYY-MM-DD`. The functions keep their identity while `date` changes. */
+export interface DateSelection {
+  date: string;
+  isToday: boolean;
+  /** Null returns to today, and follows it past midnight. */
+  selectDate: (date: string | null) => void;
+  shiftDate: (dayCount: number) => void;
+}
+
+export function useDateSelection(today: string): DateSelection {
+  const [selectedDate, selectDate] = useState<string | null>(null);
+  const shiftDate = useCallback(
+    (dayCount: number) => selectDate((previous) => addCalendarDays(previous ?? today, dayCount)),
+    [today],
+  );
+  const date = selectedDate ?? today;
+  return { date, isToday: date === today, selectDate, shiftDate };
+}

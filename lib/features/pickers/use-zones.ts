@@ -1,0 +1,10 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { useLazyModule } from '@/lib/platform/query/use-lazy-module';
+
+export type Zones = typeof import('@/lib/domain/zones');
+
+/** Loads the zone data on first use. */
+export function useZones(): UseQueryResult<Zones> {
+  return useLazyModule('zones', () => import('@/lib/domain/zones'));
+}

@@ -1,0 +1,53 @@
+import { listPossibleValues } from '@/lib/domain/astrology';
+import {
+  resolveLeadingSubjects,
+  type UncertainSubject,
+} from '@/lib/domain/readings/interpretations';
+import { formatSubjectTitle } from '@/lib/features/interpretations/subject-labels';
+import { i18n } from '@/lib/platform/i18n/i18n';
+
+import { html, type SafeHtml } from '../html';
+import type { ReportInput } from '../report-input';
+
+const CARDS_PER_ROW = 2;
+
+function renderPlacementCards(
+  placement: UncertainSubject,
+  { names, passages }: ReportInput,
+): SafeHtml[] {
+  const isCandidate = !placement.certain;
+  const candidateLabel = i18n.t('interpretations:uncertain.badge');
+  return listPossibleValues(placement).map((subject) => {
+    const passage = passages.getPassage(subject);
+    const { description, question } = passages.splitPassage(passage);
+    return html`<article class="frame ${isCandidate && 'candidate'}">
+      <header>
+        <h3>${formatSubjectTitle(subject, names)}</h3>
+        ${isCandidate && html`<span class="badge uncertain">${candidateLabel}</span>`}
+        <span class="badge">${i18n.t('sourceLabels.editorial')}</span>
+      </header>
+      <p class="muted">${passage.headline}</p>
+      <p>${description}</p>
+      <p class="question">${question}</p>
+    </article>`;
+  });
+}
+
+export function renderInterpretations(input: ReportInput): SafeHtml {
+  const placements = resolveLeadingSubjects(input.profileChart.window);
+  const hasCandidates = placements.some((placement) => !placement.certain);
+  const cards = placements.flatMap((placement) => renderPlacementCards(placement, input));
+  // Each row is a block of its own, so that page breaks fall between rows and never inside a grid.
+  const rows: SafeHtml[] = [];
+  for (let index = 0; index < cards.length; index += CARDS_PER_ROW) {
+    const rowCards = cards.slice(index, index + CARDS_PER_ROW);
+    rows.push(html`<div class="columns readings">${rowCards}</div>`);
+  }
+  const [firstRow, ...otherRows] = rows;
+  return html`<section>
+      <h2>${i18n.t('interpretations:sections.leading')}</h2>
+      ${hasCandidates && html`<p class="muted">${i18n.t('report:candidatesExplanation')}</p>`}
+      ${firstRow}
+    </section>
+    ${otherRows}`;
+}

@@ -1,0 +1,29 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import type { ProfileChart } from '@/lib/features/chart/types';
+import { importPassages } from '@/lib/features/interpretations/use-passages';
+import { useDeviceNoon } from '@/lib/platform/clock/use-device-noon';
+import { useServices } from '@/lib/platform/services/services-context';
+import { useSettings } from '@/lib/platform/settings/settings-store';
+import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { showToast } from '@/lib/platform/toast/toast-store';
+
+/** Builds a chart's report and opens the share sheet. Shows a toast if either step fails. */
+export function useExportPdf(): UseMutationResult<void, Error, ProfileChart> {
+  const { t } = useTranslation('report');
+  const { pdfExporter } = useServices();
+  const names = useAstrologyNames();
+  const chartStyle = useSettings((settings) => settings.chartStyle);
+  const now = useDeviceNoon();
+  return useMutation({
+    mutationFn: async (profileChart: ProfileChart) => {
+      const [{ buildReport }, passages] = await Promise.all([
+        import('./build-report'),
+        importPassages(),
+      ]);
+      await pdfExporter.sharePdf(buildReport({ profileChart, names, chartStyle, passages, now }));
+    },
+    onError: () => showToast({ message: t('exportFailed') }),
+  });
+}

@@ -1,0 +1,30 @@
+import { parseISO } from 'date-fns/parseISO';
+
+import type { CalculationOptions } from '@/lib/domain/astrology';
+import { convertToInstant } from '@/lib/domain/time/local-time';
+import { describeMethod } from '@/lib/features/chart/describe-method';
+import { formatUtcOffset } from '@/lib/platform/i18n/format-place';
+import { i18n } from '@/lib/platform/i18n/i18n';
+
+const TRANSIT_TIME = '12:00';
+
+/** Noon on the device's clock on `date` (`YYYY-MM-DD`). */
+export function getTransitInstant(date: string): Date {
+  return parseISO(`${date}T${TRANSIT_TIME}`);
+}
+
+/** The device clock's offset at the transit instant of `date`, in seconds east of UTC. */
+export function getTransitOffsetSeconds(date: string): number {
+  // `getTimezoneOffset` drops the seconds of a local mean time, so the offset is derived instead.
+  const clockTime = convertToInstant(`${date}T${TRANSIT_TIME}`, 0);
+  return (clockTime.getTime() - getTransitInstant(date).getTime()) / 1000;
+}
+
+/** States the instant, the ayanamsa and the node behind a day's positions. */
+export function describeTransitBasis(offsetSeconds: number, options: CalculationOptions): string {
+  return i18n.t('transits:planets.basis', {
+    time: TRANSIT_TIME,
+    offset: formatUtcOffset(offsetSeconds),
+    method: describeMethod(options),
+  });
+}

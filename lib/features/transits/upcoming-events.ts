@@ -1,0 +1,38 @@
+import { addMonths } from 'date-fns/addMonths';
+import { addYears } from 'date-fns/addYears';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfMonth } from 'date-fns/startOfMonth';
+
+import { getHouse, isLunarNode, type SkyEvent } from '@/lib/domain/astrology';
+import type { TimeSpan } from '@/lib/domain/time/time-span';
+import type { AstrologyNames } from '@/lib/platform/i18n/astrology-names';
+import { i18n } from '@/lib/platform/i18n/i18n';
+
+/** The twelve months from the start of `date` (`YYYY-MM-DD`), on the device's clock. */
+export function getUpcomingRange(date: string): TimeSpan {
+  const from = parseISO(date);
+  return { from, to: addYears(from, 1) };
+}
+
+/** The device's calendar month that contains `instant`. */
+export function getCalendarMonth(instant: Date): TimeSpan {
+  const from = startOfMonth(instant);
+  return { from, to: startOfMonth(addMonths(from, 1)) };
+}
+
+/** The sign that the body enters, or in which it turns. */
+export function getEventSign(event: SkyEvent): number {
+  return event.kind === 'ingress' ? event.to : event.sign;
+}
+
+export function describeSkyEvent(event: SkyEvent, names: AstrologyNames): string {
+  const values = {
+    body: names.getBodyName(event.body),
+    sign: names.getSignName(getEventSign(event)),
+  };
+  if (event.kind === 'station') return i18n.t(`transits:events.${event.turns}`, values);
+
+  // Backward motion is the nodes' normal direction.
+  const isReturn = getHouse(event.to, event.from) === 12 && !isLunarNode(event.body);
+  return i18n.t(isReturn ? 'transits:events.return' : 'transits:events.ingress', values);
+}

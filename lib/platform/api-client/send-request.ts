@@ -1,0 +1,55 @@
+import type { AxiosRequestConfig } from 'axios';
+
+import type { ErrorReply } from '@/lib/contract/errors';
+import { REQUEST_TIMEOUT_MS } from '@/lib/contract/limits';
+import { BackendError } from '@/lib/platform/services/backend';
+
+import type { Reply, ReplyName } from './reply-schemas';
+
+export interface BackendRequest extends Pick<
+  AxiosRequestConfig,
+  'method' | 'url' | 'params' | 'data' | 'signal'
+> {
+  token?: string;
+}
+
+/** The cause is dropped because an axios error holds the request's token and password. */
+function throwUnreachableError(): never {
+  throw new BackendError('unreachable');
+}
+
+function createReplyError(status: number, reply: ErrorReply | undefined): BackendError {
+  if (status === 401) return new BackendError('unauthorized', reply);
+  const isServerFault = !reply || reply.code === 'unavailable' || reply.code === 'internal_error';
+  return new BackendError(isServerFault ? 'unreachable' : 'refused', reply);
+}
+
+export async function sendRequest<Name extends ReplyName>(
+  serverUrl: string | null,
+  replyName: Name,
+  { token, ...request }: BackendRequest,
+): Promise<Reply<Name>> {
+  if (!serverUrl) throw new BackendError('unconfigured');
+
+  // Loaded by the first request, because the first screen makes none.
+  const [{ default: axios }, { REPLY_SCHEMAS }] = await Promise.all([
+    import('axios'),
+    import('./reply-schemas'),
+  ]).catch(throwUnreachableError);
+
+  const { status, data } = await axios
+    .request({
+      ...request,
+      baseURL: serverUrl,
+      timeout: REQUEST_TIMEOUT_MS,
+      headers: token ? { Authorization: `Bearer ${token}` } : {},
+      validateStatus: null,
+    })
+    .catch(throwUnreachableError);
+  if (status >= 300) throw createReplyError(status, REPLY_SCHEMAS.error.safeParse(data).data);
+
+  // A captive portal answers 200 with its own page.
+  const reply = REPLY_SCHEMAS[replyName].safeParse(data);
+  if (!reply.success) throw new BackendError('unreachable');
+  return reply.data as Reply<Name>;
+}

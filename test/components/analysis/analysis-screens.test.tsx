@@ -1,0 +1,262 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+
+import { PlanetCondition } from '@/components/analysis/condition/PlanetCondition';
+import { ChartDiagram } from '@/components/diagram/ChartDiagram';
+import * as labelLayout from '@/lib/domain/diagram/label-layout';
+import { computeProfileChart } from '@/lib/features/chart/compute-profile-chart';
+import { buildProfile } from '@/test/support/records';
+import { renderApp } from '@/test/support/render-app';
+
+/** The Sun leaves Taurus, and so Mercury, at about 07:23. */
+const APPROXIMATE_TIME = { timeCertainty: 'approximate', timeToleranceMin: 60 };
+const UNKNOWN_TIME = { timeCertainty: 'unknown', birthTime: null };
+
+function renderWithProfile(url, overrides) {
+  return renderApp(url, { records: { profile: [buildProfile(overrides)] } });
+}
+
+async function pressByRole(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+describe('ChartDiagram', () => {
+  const saturn = { body: 'saturn', sign: 8, retrograde: true, uncertain: true };
+  const props = { title: 'Birth chart', ascendant: { sign: 2 }, bodies: [saturn] };
+
+  test.each(['north', 'south'])('a screen reader hears twelve %s houses in order', (style) => {
+    render(<ChartDiagram {...props} fixedStyle={style} transits={[{ body: 'mars', sign: 8 }]} />);
+
+    const houses = screen.getAllByRole('img');
+
+    expect(houses).toHaveLength(12);
+    expect(houses[0]).toHaveAccessibleName('1st house, Gemini: Ascendant');
+    expect(houses[1]).toHaveAccessibleName('2nd house, Cancer: empty');
+    expect(houses[6]).toHaveAccessibleName(
+      '7th house, Sagittarius: Saturn (retrograde, uncertain), transiting Mars',
+    );
+  });
+
+  test('pressing a house reports its number', async () => {
+    const onPressHouse = jest.fn();
+    render(<ChartDiagram {...props} onPressHouse={onPressHouse} />);
+
+    await pressByRole('button', /^7th house/);
+
+    expect(onPressHouse).toHaveBeenCalledWith(7);
+  });
+
+  test('the selected planet’s aspects are stated in words', () => {
+    render(
+      <ChartDiagram {...props} bodies={[{ ...saturn, uncertain: false }]} selectedBody="saturn" />,
+    );
+
+    expect(screen.getByText('Saturn aspects the 1st, 4th and 9th houses')).toBeVisible();
+  });
+
+  test('a new render lays out only the houses that changed', () => {
+    render(<ChartDiagram {...props} transits={[{ body: 'moon', sign: 4 }]} />);
+    const placeLabels = jest.spyOn(labelLayout, 'placeLabels');
+
+    screen.rerender(
+      <ChartDiagram {...props} bodies={[{ ...saturn }]} transits={[{ body: 'moon', sign: 5 }]} />,
+    );
+
+    expect(placeLabels).toHaveBeenCalledTimes(2);
+  });
+});
+
+describe('PlanetCondition', () => {
+  async function renderCondition(body, overrides) {
+    const profileChart = await computeProfileChart(buildProfile(overrides));
+    render(<PlanetCondition profileChart={profileChart} body={body} />);
+  }
+
+  test('Jupiter in a Gemini ascendant shows its dignity, houses and aspects', async () => {
+    await renderCondition('jupiter');
+
+    expect(screen.getByText('Enemy’s sign')).toBeVisible();
+    expect(screen.getByText('7th and 10th')).toBeVisible();
+    expect(screen.getByText('5th, 7th and 9th')).toBeVisible();
+  });
+
+  test('the rule names the planet’s own orbs', async () => {
+    await renderCondition('venus');
+
+    expect(
+      screen.getByText(/^Parashara’s dignities.* 10° from the Sun, or 8° when retrograde/),
+    ).toBeVisible();
+  });
+
+  test('a dignity that changes in the window has a "?" chip', async () => {
+    await renderCondition('sun', APPROXIMATE_TIME);
+
+    expect(screen.getByRole('button', { name: /Sun: Dignity/ })).toBeVisible();
+  });
+
+  test('without a birth time, signs replace houses', async () => {
+    await renderCondition('jupiter', UNKNOWN_TIME);
+
+    expect(screen.getByText('Libra, Sagittarius and Aquarius')).toBeVisible();
+    expect(screen.queryByText(/houses/i)).toBeNull();
+  });
+});
+
+describe('Divisions', () => {
+  test('opens on the Navamsa', async () => {
+    await renderWithProfile('/divisions');
+
+    // Gemini 14°20′ and Aquarius 15°32′ are both fifth navamsas counted from Libra.
+    expect(await screen.findByLabelText('1st house, Aquarius: Ascendant, Moon')).toBeVisible();
+  });
+
+  test('shows the birth chart for comparison', async () => {
+    await renderWithProfile('/divisions');
+
+    fireEvent(await screen.findByLabelText('Compare with the birth chart'), 'valueChange', true);
+
+    expect(screen.getByLabelText('1st house, Gemini: Ascendant, Jupiter')).toBeVisible();
+  });
+
+  test('marks the Moon and Saturn as vargottama', async () => {
+    await renderWithProfile('/divisions');
+    const table = await screen.findByLabelText('Placements in the Navamsa');
+
+    expect(table).toHaveTextContent(/MoonAquariusVargottama.*SaturnCapricornVargottama/);
+  });
+
+  test('warns that the D60 ascendant is fragile even for an exact time', async () => {
+    await renderWithProfile('/divisions');
+
+    await pressByRole('button', /^Choose a division/);
+    await pressByRole('radio', /Shashtiamsha/);
+
+    expect(await screen.findByText(/changes within 2 minutes of the birth time/)).toBeVisible();
+  });
+
+  test.each([
+    ['an hour’s tolerance', APPROXIMATE_TIME, /±60 minutes cannot settle/],
+    ['an unknown time', UNKNOWN_TIME, /needs a birth time/],
+  ])('hides the Navamsa diagram for %s', async (_name, overrides, reason) => {
+    await renderWithProfile('/divisions', overrides);
+
+    expect(await screen.findByText(reason)).toBeVisible();
+    expect(screen.queryByTestId('chart-diagram')).toBeNull();
+  });
+});
+
+describe('Yogas', () => {
+  test('shows a yoga’s rule and the placements that meet it', async () => {
+    await renderWithProfile('/yogas');
+
+    expect(await screen.findByText('The Sun and Mercury in the same sign.')).toBeVisible();
+    expect(screen.getByText('Mercury in Taurus')).toBeVisible();
+  });
+
+  test('the "?" of a possible yoga says when it stops being formed', async () => {
+    await renderWithProfile('/yogas', APPROXIMATE_TIME);
+
+    await pressByRole('button', /Budha-Aditya yoga/);
+
+    expect(await screen.findByText('Not formed')).toBeOnTheScreen();
+    expect(screen.getByText(/from 07:2\d/)).toBeOnTheScreen();
+  });
+
+  test('sets aside the yogas of the ascendant without a birth time', async () => {
+    await renderWithProfile('/yogas', UNKNOWN_TIME);
+
+    await pressByRole('button', /Needs a birth time/);
+
+    expect(screen.getByText('Ruchaka')).toBeVisible();
+  });
+});
+
+describe('Ashtakavarga', () => {
+  function sumDiagramPoints() {
+    const houses = screen.getAllByRole('button', { name: /house,/ });
+    return houses.reduce(
+      (sum, house) => sum + Number(house.props.accessibilityLabel.match(/(\d+) point/)[1]),
+      0,
+    );
+  }
+
+  test.each([
+    ['All planets', 337],
+    ['Jupiter', 56],
+  ])('the diagram for %s holds %d points', async (source, expectedPoints) => {
+    await renderWithProfile('/ashtakavarga');
+
+    await pressByRole('radio', source);
+
+    expect(sumDiagramPoints()).toBe(expectedPoints);
+  });
+
+  test('the table ends with Parashara’s sum for each planet', async () => {
+    await renderWithProfile('/ashtakavarga');
+
+    expect(await screen.findByLabelText('Points by sign and planet')).toHaveTextContent(
+      ['Total', 48, 49, 39, 54, 56, 52, 39, 337].join(''),
+      { exact: false },
+    );
+  });
+
+  test('is hidden without a birth time', async () => {
+    await renderWithProfile('/ashtakavarga', UNKNOWN_TIME);
+
+    expect(await screen.findByText('Ashtakavarga needs a birth time')).toBeVisible();
+  });
+});
+
+describe('Matching', () => {
+  /** Asha's Moon is in Shatabhisha. Dev's is in Swati until 18:33, then in Vishakha. */
+  async function renderMatch(overrides) {
+    const dev = buildProfile({
+      name: 'Dev',
+      birthDate: '2000-01-01',
+      birthTime: '18:30',
+      ...overrides,
+    });
+    await renderApp('/matching', { records: { profile: [buildProfile(), dev] } });
+    await pressByRole('button', /Bride’s role/);
+    await pressByRole('radio', /Asha/);
+    await pressByRole('button', /Groom’s role/);
+    await pressByRole('radio', /Dev/);
+  }
+
+  test('exact times give one total', async () => {
+    await renderMatch();
+
+    // 1 + 2 + 3 + 0 + 5 + 1 + 0 + 8
+    expect(await screen.findByText('20')).toBeVisible();
+  });
+
+  test('an uncertain Moon gives a range', async () => {
+    await renderMatch(APPROXIMATE_TIME);
+
+    // Vishakha adds 1 for Yoni and 5 for Gana.
+    expect(await screen.findByText('20–26')).toBeVisible();
+  });
+
+  test('choosing the other role’s profile swaps the roles', async () => {
+    await renderMatch();
+
+    await pressByRole('button', /Bride’s role/);
+    await pressByRole('radio', /Dev/);
+
+    // A Rakshasa groom and a Deva bride lose the Gana point.
+    expect(await screen.findByText('19')).toBeVisible();
+  });
+
+  test('a koota opens to its working', async () => {
+    await renderMatch();
+
+    await pressByRole('button', /Bhakoot/);
+
+    expect(screen.getByText('Aquarius and Libra are 5th and 9th from each other.')).toBeVisible();
+  });
+
+  test('asks for a second profile when there is one', async () => {
+    await renderWithProfile('/matching');
+
+    expect(await screen.findByText('Matching needs two profiles')).toBeVisible();
+  });
+});

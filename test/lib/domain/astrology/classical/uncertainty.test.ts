@@ -1,0 +1,172 @@
+import fc from 'fast-check';
+
+import {
+  BODIES,
+  castChartWindow,
+  DIVISIONS,
+  MANGAL_ORIGINS,
+  resolveAshtakavarga,
+  resolveCondition,
+  resolveDivision,
+  resolveMangal,
+  resolveMatch,
+  resolveYogas,
+} from '@/lib/domain/astrology';
+import { buildNatalDiagram } from '@/lib/domain/diagram';
+import { getNavamsaDiagram } from '@/lib/features/analysis/divisions/divisional-chart';
+
+const birthArbitrary = fc.noBias(
+  fc.record({
+    timestamp: fc.integer({ min: Date.parse('1800-01-02'), max: Date.parse('2026-12-31') }),
+    toleranceMinutes: fc.oneof(fc.integer({ min: 5, max: 20 }), fc.integer({ min: 5, max: 180 })),
+    latitude: fc.integer({ min: -80, max: 80 }),
+    longitude: fc.integer({ min: -180, max: 180 }),
+    node: fc.constantFrom('mean', 'true'),
+    samplePermilles: fc.array(fc.integer({ min: -1000, max: 1000 }), {
+      minLength: 4,
+      maxLength: 4,
+    }),
+  }),
+);
+
+/** An approximate birth's window, and exact births at both of its ends and at instants inside it. */
+function castSampledWindow({
+  timestamp,
+  toleranceMinutes,
+  latitude,
+  longitude,
+  node = 'mean',
+  samplePermilles = [],
+}) {
+  const castWindow = (center, halfWidth) =>
+    castChartWindow(
+      {
+        from: new Date(center - halfWidth),
+        instant: new Date(center),
+        to: new Date(center + halfWidth),
+        latitude,
+        longitude,
+        hasBirthTime: true,
+      },
+      { ayanamsa: 'lahiri', node },
+    );
+  const tolerance = toleranceMinutes * 60_000;
+  return {
+    window: castWindow(timestamp, tolerance),
+    exactWindows: [-1000, 1000, ...samplePermilles].map((permille) =>
+      castWindow(timestamp + (permille * tolerance) / 1000, 0),
+    ),
+  };
+}
+
+/** Every Uncertain inside `result`, as [path, uncertain]. */
+function listUncertainValues(result, path = '') {
+  if (typeof result !== 'object' || result === null) return [];
+  if ('candidates' in result) return [[path, result]];
+  return Object.entries(result).flatMap(([key, child]) =>
+    listUncertainValues(child, `${path}/${key}`),
+  );
+}
+
+/** A certain value must hold at every sampled instant, and an uncertain one must name the right candidate. */
+function expectAgreementAcrossWindow(resolveFeature, birth) {
+  const { window, exactWindows } = castSampledWindow(birth);
+  const shownValues = listUncertainValues(resolveFeature(window));
+  expect(shownValues).not.toHaveLength(0);
+  for (const exactWindow of exactWindows) {
+    const exactValues = new Map(listUncertainValues(resolveFeature(exactWindow)));
+    const getShownValue = ({ certain, value, candidates }) =>
+      certain ? value : candidates.find(({ to }) => exactWindow.instant <= to).value;
+    expect(shownValues.map(([path, uncertain]) => [path, getShownValue(uncertain)])).toEqual(
+      shownValues.map(([path]) => [path, exactValues.get(path).value]),
+    );
+  }
+}
+
+function indexDivisionPlacements(window, division) {
+  const { placements } = resolveDivision(window, division);
+  return Object.fromEntries(placements.map((placement) => [placement.point, placement]));
+}
+
+const OPTIONS = { seed: 108, numRuns: 60 };
+
+test.each([
+  ['planet conditions', (window) => BODIES.map((body) => resolveCondition(window, body))],
+  ['yogas', resolveYogas],
+  ['Ashtakavarga points', resolveAshtakavarga],
+  ['Mangal results', (window) => MANGAL_ORIGINS.map((origin) => resolveMangal(window, origin))],
+])('%s shown without "?" hold across a random window', (_name, resolveFeature) => {
+  fc.assert(
+    fc.property(birthArbitrary, (birth) => expectAgreementAcrossWindow(resolveFeature, birth)),
+    OPTIONS,
+  );
+});
+
+test.each(DIVISIONS)('D%d placements shown without "?" hold across a random window', (division) => {
+  fc.assert(
+    fc.property(birthArbitrary, (birth) =>
+      expectAgreementAcrossWindow((window) => indexDivisionPlacements(window, division), birth),
+    ),
+    { seed: division, numRuns: 12 },
+  );
+});
+
+test.each([
+  ['natal', buildNatalDiagram],
+  ['Navamsa', (window) => getNavamsaDiagram({ window })],
+])('%s diagram labels drawn without "?" hold across a random window', (_name, buildDiagram) => {
+  const listLabels = ({ ascendant, bodies }) => [ascendant, ...bodies];
+  fc.assert(
+    fc.property(birthArbitrary, (birth) => {
+      const { window, exactWindows } = castSampledWindow(birth);
+      const diagram = buildDiagram(window);
+      fc.pre(diagram !== null);
+      const certainLabels = listLabels(diagram).filter((label) => !label.uncertain);
+      for (const exactWindow of exactWindows) {
+        expect(listLabels(buildDiagram(exactWindow))).toEqual(
+          expect.arrayContaining(certainLabels),
+        );
+      }
+    }),
+    OPTIONS,
+  );
+});
+
+test('matching ranges contain the points for random instants of both windows', () => {
+  const listRanges = ({ total, kootas }) => [total, ...kootas.map(({ points }) => points)];
+  fc.assert(
+    fc.property(birthArbitrary, birthArbitrary, (...births) => {
+      const [bride, groom] = births.map(castSampledWindow);
+      const ranges = listRanges(resolveMatch({ bride: bride.window, groom: groom.window }));
+      bride.exactWindows.forEach((brideWindow, sampleIndex) => {
+        const exactMatch = resolveMatch({
+          bride: brideWindow,
+          groom: groom.exactWindows[sampleIndex],
+        });
+        listRanges(exactMatch).forEach(({ min: points }, rangeIndex) => {
+          expect(points).toBeGreaterThanOrEqual(ranges[rangeIndex].min);
+          expect(points).toBeLessThanOrEqual(ranges[rangeIndex].max);
+        });
+      });
+    }),
+    OPTIONS,
+  );
+});
+
+// Random windows rarely meet these edges: Taurus 3°, 12° from the Sun, and 15° of Sagittarius and Capricorn.
+test('the Moon’s condition and matching traits hold in each six-hour window of a whole month', () => {
+  const resolveMoon = (window) => [
+    resolveCondition(window, 'moon'),
+    resolveMatch({ bride: window, groom: window }).moons,
+  ];
+  for (let windowIndex = 0; windowIndex < 120; windowIndex++) {
+    const timestamp = Date.parse('2000-01-01') + windowIndex * 6 * 3_600_000;
+    expectAgreementAcrossWindow(resolveMoon, {
+      timestamp,
+      toleranceMinutes: 180,
+      latitude: 28.61,
+      longitude: 77.21,
+      samplePermilles: [-600, -200, 200, 600],
+    });
+  }
+});

@@ -1,0 +1,123 @@
+import fc from 'fast-check';
+
+import { BODIES } from '@/lib/domain/astrology/zodiac';
+import { createSquare, getHouseGeometry, groupIntoHouses, placeLabels } from '@/lib/domain/diagram';
+import { createAstrologyNames } from '@/lib/platform/i18n/astrology-names';
+import { ALL_HOUSES, buildStellium, findCollisions } from '@/test/support/diagram-collisions';
+
+const ALL_MARKS = { retrograde: true, uncertain: true };
+
+/** Lays out the labels of the first house of `content` in the shape of `house`. */
+function layOutInHouse(content, { house, style, nameStyle = 'english' }) {
+  const [{ labels }] = groupIntoHouses(
+    content,
+    createAstrologyNames(nameStyle).getBodyAbbreviation,
+  );
+  const geometry = getHouseGeometry({ house, sign: house - 1 }, style);
+  const placedLabels = placeLabels(labels, geometry);
+  const boxes = [
+    { text: 'sign number', ...createSquare(geometry.signNumberCenter, 11.5) },
+    ...placedLabels.map(({ label, box }) => ({ text: label.text, ...box })),
+  ];
+  return { collisions: findCollisions(boxes, style), fontSize: placedLabels[0].fontSize };
+}
+
+const CROWDED_HOUSES = [
+  {
+    name: 'the ascendant and eight bodies',
+    content: { ascendant: { sign: 0 }, bodies: buildStellium(0) },
+    minFontSize: 11,
+  },
+  {
+    name: 'the ascendant and eight bodies with every mark',
+    content: { ascendant: { sign: 0, uncertain: true }, bodies: buildStellium(0, ALL_MARKS) },
+    minFontSize: 9,
+  },
+  {
+    name: 'the ascendant, eight bodies and eight transits',
+    content: { ascendant: { sign: 0 }, bodies: buildStellium(0), transits: buildStellium(0) },
+    minFontSize: 9,
+  },
+  {
+    name: 'the ascendant, eight bodies and eight transits with every mark',
+    content: {
+      ascendant: { sign: 0, uncertain: true },
+      bodies: buildStellium(0, ALL_MARKS),
+      transits: buildStellium(0, ALL_MARKS),
+    },
+    minFontSize: 7,
+  },
+  {
+    name: 'the ascendant and nine bodies with every mark, as in the Hora,',
+    content: {
+      ascendant: { sign: 0, uncertain: true },
+      bodies: BODIES.map((body) => ({ body, sign: 0, ...ALL_MARKS })),
+    },
+    minFontSize: 9,
+  },
+  {
+    name: 'the ascendant, eight bodies and nine transits',
+    content: {
+      ascendant: { sign: 0 },
+      bodies: buildStellium(0),
+      transits: BODIES.map((body) => ({ body, sign: 0 })),
+    },
+    minFontSize: 8,
+  },
+];
+
+describe.each(['north', 'south'])('the %s style', (style) => {
+  describe.each(CROWDED_HOUSES)('$name', ({ content, minFontSize }) => {
+    const layouts = ['english', 'sanskrit'].flatMap((nameStyle) =>
+      ALL_HOUSES.map((house) => layOutInHouse(content, { house, style, nameStyle })),
+    );
+
+    test('fit each house with no overlap or line crossing', () => {
+      expect(layouts.flatMap((layout) => layout.collisions)).toEqual([]);
+    });
+
+    test(`are at least ${minFontSize} points on a 320-point screen`, () => {
+      expect(Math.min(...layouts.map((layout) => layout.fontSize))).toBeGreaterThanOrEqual(
+        minFontSize,
+      );
+    });
+  });
+
+  test('any mix of bodies, transits and marks fits any house', () => {
+    const marks = fc.record({ retrograde: fc.boolean(), uncertain: fc.boolean() });
+    const placements = fc
+      .subarray(buildStellium(0))
+      .chain((bodies) =>
+        fc.tuple(...bodies.map((body) => marks.map((mark) => ({ ...body, ...mark })))),
+      );
+    fc.assert(
+      fc.property(
+        placements,
+        placements,
+        fc.constantFrom(...ALL_HOUSES),
+        (bodies, transits, house) => {
+          const layout = layOutInHouse(
+            { ascendant: { sign: 0 }, bodies, transits },
+            { house, style },
+          );
+          expect(layout.collisions).toEqual([]);
+        },
+      ),
+      { seed: 1962, numRuns: 500 },
+    );
+  });
+
+  test('an uncertain two-digit value fits each house beside the ascendant', () => {
+    const content = {
+      ascendant: { sign: 0, uncertain: true },
+      bodies: [],
+      signValues: [{ text: '38', uncertain: true }],
+    };
+
+    const collisions = ALL_HOUSES.flatMap(
+      (house) => layOutInHouse(content, { house, style }).collisions,
+    );
+
+    expect(collisions).toEqual([]);
+  });
+});

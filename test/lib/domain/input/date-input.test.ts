@@ -1,0 +1,18 @@
+import { parseDateParts } from '@/lib/domain/input/date-input';
+
+test.each([
+  ['5', '6', '1990', '1990-06-05'],
+  ['१५', '6', '१९९०', '1990-06-15'],
+  ['29', '2', '2000', '2000-02-29'],
+])('parses day %s, month %s, year %s', (day, month, year, value) => {
+  expect(parseDateParts({ day, month, year })).toEqual({ value });
+});
+
+test.each([
+  ['15', '', '1990', /day, month and year/],
+  ['0', '6', '1990', /1 to 31/],
+  ['15', '6', '90', /four digits/],
+  ['29', '2', '1900', /February 1900 has only 28 days/],
+])('rejects day %j, month %j, year %j', (day, month, year, expectedMessage) => {
+  expect(parseDateParts({ day, month, year }).error).toMatch(expectedMessage);
+});

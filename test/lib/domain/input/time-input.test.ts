@@ -1,0 +1,39 @@
+import { parseTimeInput } from '@/lib/domain/input/time-input';
+
+test.each([
+  ['6:30', '06:30'],
+  ['0630', '06:30'],
+  ['630pm', '18:30'],
+  ['6.30 pm', '18:30'],
+  ['6 P.M.', '18:00'],
+  ['12:05 AM', '00:05'],
+  ['12:05 PM', '12:05'],
+  ['18:30 pm', '18:30'],
+  ['18h30', '18:30'],
+  ['0630 hrs', '06:30'],
+  ['18.30 Hrs.', '18:30'],
+  ['6-30 p.m.', '18:30'],
+  ['06:30:00', '06:30'],
+  ['6:30\u202fPM', '18:30'],
+  [' ०६:३० ', '06:30'],
+  ['Noon', '12:00'],
+])('parses %j as %s', (text, value) => {
+  expect(parseTimeInput(text)).toEqual({ value });
+});
+
+test.each([
+  ['', /Enter a time/],
+  ['6', /Add the minutes/],
+  ['6:3', /two digits/],
+  ['24:00', /between two dates/],
+  ['2400 hrs', /between two dates/],
+  ['12 midnight', /between two dates/],
+  ['25:00', /0 to 23/],
+  ['6:60', /0 to 59/],
+  ['6:30:15', /seconds/],
+  ['13:00 am', /13 does not go with am/],
+  ['0:30 pm', /0 does not go with pm/],
+  ['dawn', /Write the time like/],
+])('rejects %j and names the cause', (text, expectedMessage) => {
+  expect(parseTimeInput(text).error).toMatch(expectedMessage);
+});

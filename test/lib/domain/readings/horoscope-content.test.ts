@@ -1,0 +1,86 @@
+import backgrounds from '@/content/en/horoscope/backgrounds.json';
+import colors from '@/content/en/horoscope/colors.json';
+import dayClosings from '@/content/en/horoscope/day-closings.json';
+import dayNakshatras from '@/content/en/horoscope/day-nakshatras.json';
+import dayOpenings from '@/content/en/horoscope/day-openings.json';
+import events from '@/content/en/horoscope/events.json';
+import monthThemes from '@/content/en/horoscope/month-themes.json';
+import weekThemes from '@/content/en/horoscope/week-themes.json';
+import { BODIES, NAKSHATRA_IDS } from '@/lib/domain/astrology';
+
+const HOUSES = Array.from({ length: 12 }, (_, index) => index + 1);
+const FAST_BODIES = ['sun', 'mercury', 'venus', 'mars'];
+const TRANSITING_BODIES = [...FAST_BODIES, 'jupiter', 'saturn', 'rahu'];
+
+const statement = expect.stringMatching(/^[^{}]+[.”]$/);
+const datedStatement = expect.stringMatching(/^[^{}]+\{when\}[^{}]+\.$/);
+const eventStatement = expect.stringMatching(/^(?=.*\{when\})([^{}]|\{when\}|\{house\})+\.$/);
+const luckyGuide = { intention: statement, prompt: expect.stringMatching(/\?$/) };
+const repeatMatcher = (matcher, count) => Array(count).fill(matcher);
+
+function expectVariants(variants, matcher) {
+  expect(variants.length).toBeGreaterThan(0);
+  expect(variants).toEqual(repeatMatcher(matcher, variants.length));
+}
+
+// The daily list lengths (8, 5, 2 and 4) are those that docs/horoscopes.md shows to prevent repeats.
+describe.each(HOUSES)('house %i', (house) => {
+  test('has eight daily openings', () => {
+    expect(dayOpenings[house]).toEqual(repeatMatcher({ text: statement, ...luckyGuide }, 8));
+  });
+
+  test('has daily closings for every lunar phase', () => {
+    expect(dayClosings[house]).toEqual({
+      new: repeatMatcher(statement, 2),
+      waxing: repeatMatcher(statement, 5),
+      full: repeatMatcher(statement, 2),
+      waning: repeatMatcher(statement, 5),
+    });
+  });
+
+  test('has a weekly theme for every fast body', () => {
+    const theme = { opening: statement, closing: statement, ...luckyGuide };
+    for (const body of FAST_BODIES) expectVariants(weekThemes[body][house], theme);
+  });
+
+  test('has a name for event passages', () => {
+    expect(events.houseNames[house]).toMatch(/^your /);
+  });
+
+  test('has a monthly theme', () => {
+    expectVariants(monthThemes[house], {
+      opening: datedStatement,
+      closing: statement,
+      ...luckyGuide,
+    });
+  });
+
+  test('has a background for every transiting body', () => {
+    for (const body of TRANSITING_BODIES) expectVariants(backgrounds[body][house], statement);
+  });
+
+  test('has an ingress for every transiting body', () => {
+    for (const body of TRANSITING_BODIES)
+      expect(events.ingresses[body][house]).toEqual(datedStatement);
+  });
+});
+
+test.each(NAKSHATRA_IDS)('%s has four daily passages', (nakshatra) => {
+  expect(dayNakshatras[nakshatra]).toEqual(repeatMatcher(statement, 4));
+});
+
+test.each(['mercury', 'venus', 'mars', 'jupiter', 'saturn'])(
+  '%s has passages for its retrograde loop',
+  (body) => {
+    for (const kind of ['retrograde', 'direct', 'reentry']) {
+      expectVariants(events.retrogradeLoops[body][kind], eventStatement);
+    }
+  },
+);
+
+test.each(BODIES)('%s has named colours', (body) => {
+  expectVariants(colors[body], {
+    name: expect.any(String),
+    hex: expect.stringMatching(/^#[0-9a-f]{6}$/),
+  });
+});

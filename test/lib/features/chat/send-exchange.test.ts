@@ -1,0 +1,270 @@
+import { randomUUID } from 'node:crypto';
+
+import { setDraft, useChat } from '@/lib/features/chat/chat-store';
+import { deleteConversation } from '@/lib/features/chat/conversation-repository';
+import { recoverInterruptedExchanges } from '@/lib/features/chat/interrupted-exchanges';
+import { selectRecentMessages } from '@/lib/features/chat/message-repository';
+import { resetChat } from '@/lib/features/chat/reset-chat';
+import { sendExchange } from '@/lib/features/chat/send-exchange';
+import { isReviewRequired, stopActiveReply, useSending } from '@/lib/features/chat/sending-store';
+import { INITIAL_SETTINGS } from '@/lib/platform/settings/settings';
+import { useSettings } from '@/lib/platform/settings/settings-store';
+import { saveRecord } from '@/lib/platform/storage/records';
+import { useToast } from '@/lib/platform/toast/toast-store';
+import { buildConversation, buildMessage } from '@/test/support/records';
+import { createScriptedChat } from '@/test/support/scripted-chat';
+import { createTestServices } from '@/test/support/test-services';
+
+const conversationId = randomUUID();
+const request = { conversationId, text: 'Question', provider: 'Provider', model: 'model' };
+let services;
+
+beforeEach(async () => {
+  services = createTestServices({ chat: createScriptedChat() });
+  await services.store.open();
+  await useSettings.setState(INITIAL_SETTINGS);
+  jest.useFakeTimers({ now: new Date(2027, 0, 8, 23, 50) });
+});
+
+afterEach(async () => {
+  await resetChat();
+  jest.useRealTimers();
+});
+
+async function startExchange(overrides = {}) {
+  const ids = { questionId: randomUUID(), replyId: randomUUID(), profileId: null, userId: null };
+  const exchange = { request, ...ids, ...overrides };
+  const completion = sendExchange(services, exchange);
+  await jest.advanceTimersByTimeAsync(0);
+  return { exchange, completion, stream: services.chat.streams.at(-1) };
+}
+
+async function completeExchange(overrides = {}) {
+  const { stream, completion } = await startExchange(overrides);
+  stream.emitText('Answer');
+  stream.finishReply();
+  await completion;
+}
+
+const selectMessages = () =>
+  services.store.read((database) => selectRecentMessages(database, conversationId, 100));
+const describeMessages = async () =>
+  (await selectMessages()).map(({ text, status }) => `${text}: ${status}`);
+const storeRecord = (kind, content, ownerId = null) =>
+  services.store.write((database) => saveRecord(database, kind, content, ownerId));
+
+describe('outcomes', () => {
+  test('a finished reply completes both messages', async () => {
+    await completeExchange();
+
+    expect(await describeMessages()).toEqual(['Question: complete', 'Answer: complete']);
+  });
+
+  test('Stop keeps all text received so far', async () => {
+    const { stream } = await startExchange();
+    stream.emitText('Half an');
+    stream.emitText(' answer');
+
+    await stopActiveReply();
+
+    expect(await describeMessages()).toEqual(['Question: complete', 'Half an answer: stopped']);
+  });
+
+  test('Stop before any text creates no reply', async () => {
+    await startExchange();
+
+    await stopActiveReply();
+
+    expect(await describeMessages()).toEqual(['Question: stopped']);
+  });
+
+  test('a failure in mid-reply deletes the partial text', async () => {
+    const { stream, completion } = await startExchange();
+    stream.emitText('Half');
+
+    stream.failReply('provider_error');
+    await completion;
+
+    expect(await describeMessages()).toEqual(['Question: failed']);
+  });
+
+  test('a retry does not duplicate the question', async () => {
+    const { exchange, stream, completion } = await startExchange();
+    stream.failReply('provider_error');
+    await completion;
+
+    await completeExchange({ questionId: exchange.questionId });
+
+    expect(await describeMessages()).toEqual(['Question: complete', 'Answer: complete']);
+  });
+
+  test('30 seconds without text fail the question as a timeout', async () => {
+    const { exchange } = await startExchange();
+
+    await jest.advanceTimersByTimeAsync(30_000);
+
+    expect(await describeMessages()).toEqual(['Question: failed']);
+    expect(useSending.getState().failureReasons[exchange.questionId]).toBe('timeout');
+  });
+
+  test('each chunk restarts the timeout', async () => {
+    const { stream } = await startExchange();
+    await jest.advanceTimersByTimeAsync(29_000);
+    stream.emitText('Half');
+
+    await jest.advanceTimersByTimeAsync(29_000);
+    expect(stream.signal.aborted).toBe(false);
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(stream.signal.aborted).toBe(true);
+  });
+
+  test('a second send during a reply is ignored', async () => {
+    await startExchange();
+    await startExchange();
+
+    expect(await describeMessages()).toEqual(['Question: sending']);
+  });
+
+  test('a question that cannot be stored stays in the draft and is not sent', async () => {
+    setDraft('Question');
+    jest.spyOn(services.store, 'write').mockRejectedValue(new Error('SQLITE_FULL'));
+
+    await startExchange();
+
+    expect(useChat.getState().draft).toBe('Question');
+    expect(services.chat.streams).toEqual([]);
+    expect(useToast.getState().toast.message).toMatch(/could not be saved/);
+  });
+});
+
+describe('interruptions', () => {
+  test('a restart in mid-reply stops the reply at its last checkpoint', async () => {
+    const { stream } = await startExchange();
+    stream.emitText('Half an');
+    stream.emitText(' answer');
+    await jest.advanceTimersByTimeAsync(500);
+
+    await recoverInterruptedExchanges(services.store);
+
+    expect(await describeMessages()).toEqual(['Question: complete', 'Half an answer: stopped']);
+    expect(useSettings.getState().aiDailyCount).toBe(1);
+  });
+
+  test('a reply whose final write fails is stopped at its last checkpoint', async () => {
+    const { stream, completion } = await startExchange();
+    stream.emitText('Half');
+    jest.spyOn(services.store, 'write').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+
+    stream.finishReply();
+    await completion;
+
+    expect(await describeMessages()).toEqual(['Question: complete', 'Half: stopped']);
+  });
+
+  test('a restart before any text fails the question', async () => {
+    await startExchange();
+
+    await recoverInterruptedExchanges(services.store);
+
+    expect(await describeMessages()).toEqual(['Question: failed']);
+  });
+
+  test('deleting the conversation aborts its reply and leaves no message', async () => {
+    const { stream, completion } = await startExchange();
+    stream.emitText('Half');
+
+    await services.store.write((database) => deleteConversation(database, conversationId));
+    await completion;
+
+    expect(stream.signal.aborted).toBe(true);
+    expect(await describeMessages()).toEqual([]);
+  });
+
+  test('resetChat aborts the reply', async () => {
+    const { stream } = await startExchange();
+
+    await resetChat();
+
+    expect(stream.signal.aborted).toBe(true);
+  });
+
+  test('resetChat clears the draft and the open conversation', async () => {
+    await completeExchange();
+    setDraft('Next question');
+
+    await resetChat();
+
+    expect(useChat.getState()).toMatchObject({ draft: '', conversationId: null });
+  });
+
+  test('the first request after resetChat needs a review', async () => {
+    await completeExchange();
+
+    await resetChat();
+
+    expect(isReviewRequired(request)).toBe(true);
+  });
+});
+
+describe('daily limit', () => {
+  test('the 21st message of a day is not sent', async () => {
+    for (let index = 0; index < 20; index++) await completeExchange();
+
+    await startExchange();
+
+    expect(services.chat.streams).toHaveLength(20);
+  });
+
+  test('the count resets at local midnight', async () => {
+    await useSettings.setState({ aiDailyCount: 20, aiCountDate: '2027-01-08' });
+    jest.setSystemTime(new Date(2027, 0, 9, 0, 0));
+
+    await completeExchange();
+
+    expect(useSettings.getState()).toMatchObject({ aiDailyCount: 1, aiCountDate: '2027-01-09' });
+  });
+
+  test.each([
+    ['stopped', 1, () => stopActiveReply()],
+    ['failed', 0, (stream) => stream.failReply('refused')],
+  ])('a %s send adds %i to the count', async (_status, expectedCount, endStream) => {
+    const { stream, completion } = await startExchange();
+
+    endStream(stream);
+    await completion;
+
+    expect(useSettings.getState().aiDailyCount).toBe(expectedCount);
+  });
+});
+
+test.each([
+  [{ text: 'Another question' }, false],
+  [{ provider: 'Other' }, true],
+  [{ model: 'other' }, true],
+  [{ chartContext: 'Sun: Leo' }, true],
+])('after one send, a request with %j needs a review: %s', async (change, expected) => {
+  await completeExchange();
+
+  expect(isReviewRequired({ ...request, ...change })).toBe(expected);
+});
+
+test('new messages sort after one from a device whose clock is ahead', async () => {
+  const createdAt = '2030-01-01T00:00:00.000Z';
+  await storeRecord('message', buildMessage({ conversationId, text: 'Earlier', createdAt }));
+
+  await completeExchange();
+
+  expect((await selectMessages()).map(({ text }) => text)).toEqual([
+    'Earlier',
+    'Question',
+    'Answer',
+  ]);
+});
+
+test('messages sent while signed out belong to the owner of their conversation', async () => {
+  await storeRecord('conversation', buildConversation({ id: conversationId }), 'owner');
+
+  await completeExchange({ userId: null });
+
+  expect((await selectMessages()).map(({ ownerId }) => ownerId)).toEqual(['owner', 'owner']);
+});

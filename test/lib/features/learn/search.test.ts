@@ -1,0 +1,97 @@
+import { ARTICLE_IDS } from '@/lib/features/glossary/term-ids';
+import {
+  createArticleSearch,
+  createTermSearch,
+  getArticlePreview,
+  listGlossaryEntries,
+} from '@/lib/features/learn/library';
+import { createAstrologyNames } from '@/lib/platform/i18n/astrology-names';
+
+const names = createAstrologyNames('english');
+const searchArticles = createArticleSearch(names);
+const searchTerms = createTermSearch(listGlossaryEntries(names));
+
+describe.each(
+  Object.entries({
+    'English names': { saturn: 'saturn', '  LEO ': 'leo', saggitarius: 'sagittarius' },
+    'Sanskrit names': { shani: 'saturn', brihaspati: 'jupiter', vrishchika: 'scorpio' },
+    'Hindi and Nepali forms': {
+      mesh: 'aries',
+      mangal: 'mars',
+      bishakha: 'vishakha',
+      'uttar falguni': 'uttara-phalguni',
+    },
+    'other spellings': {
+      aswini: 'ashwini',
+      moola: 'mula',
+      swathi: 'swati',
+      kritika: 'krittika',
+      poorvashada: 'purva-ashadha',
+      'sadhe saati': 'sade-sati',
+      sadesati: 'sade-sati',
+      ayanamsha: 'ayanamsas-and-nodes',
+    },
+    'southern names': { thiruvonam: 'shravana', tiruvathirai: 'ardra', kettai: 'jyeshtha' },
+    diacritics: { Śani: 'saturn', Kṛttikā: 'krittika', Vṛścika: 'scorpio', Candra: 'moon' },
+    Devanagari: {
+      शनि: 'saturn',
+      चंद्र: 'moon',
+      मङ्गल: 'mars',
+      राहू: 'rahu',
+      पंचांग: 'panchanga',
+      पूर्वाषाढा: 'purva-ashadha',
+    },
+    'a name with its category': {
+      'mesha rasi': 'aries',
+      'shani dasha': 'saturn-dasha',
+      'rohini nakshatra': 'rohini',
+    },
+    houses: {
+      '7th house': 'house-7',
+      'house 7': 'house-7',
+      'house 1': 'house-1',
+      '11th': 'house-11',
+      tenth: 'house-10',
+    },
+    'terms inside an article': {
+      manglik: 'matching',
+      d9: 'divisional-charts',
+      lagna: 'why-birth-time-matters',
+      'rahu kalam': 'panchanga',
+    },
+    'half-typed names': { mo: 'moon', sat: 'saturn', ve: 'venus' },
+    'symbols and deities': { vishnu: 'shravana', lotus: 'anuradha' },
+  }),
+)('searching by %s', (_kind, expectedIds) => {
+  test.each(Object.entries(expectedIds))('"%s" finds %s first', (text, expectedId) => {
+    expect(searchArticles(text)[0]?.id).toBe(expectedId);
+  });
+});
+
+test.each(['english', 'sanskrit'])(
+  'every article is the first result for its %s title',
+  (style) => {
+    const styledNames = createAstrologyNames(style);
+    const search = createArticleSearch(styledNames);
+
+    const missedIds = ARTICLE_IDS.filter(
+      (id) => search(getArticlePreview(id, styledNames).title)[0]?.id !== id,
+    );
+
+    expect(missedIds).toEqual([]);
+  },
+);
+
+test.each(['', '   ', '.*', '(', '🙂', 'zzzz'])('"%s" finds no article', (text) => {
+  expect(searchArticles(text)).toEqual([]);
+});
+
+test.each([
+  ['vakri', 'retrograde'],
+  ['bhukti', 'antardasha'],
+  ['लग्न', 'ascendant'],
+  ['neech', 'debilitated'],
+  ['thithi', 'tithi'],
+])('"%s" finds the term %s first', (text, expectedId) => {
+  expect(searchTerms(text)[0]?.id).toBe(expectedId);
+});

@@ -1,0 +1,21 @@
+import { describeBirthInWords } from '@/lib/features/profiles/describe-birth';
+import { buildProfile } from '@/test/support/records';
+
+const STANDARD_OFFSET = { seconds: 19_800, kind: 'standard' };
+
+test('states the weekday, time of day, offset and coordinates', () => {
+  expect(describeBirthInWords(buildProfile(), STANDARD_OFFSET)).toBe(
+    'Friday 15 June 1990, 6:30 in the morning, UTC+05:30 · 28°37′N 77°13′E',
+  );
+});
+
+test.each([
+  [{ birthTime: '00:05' }, '12:05 just after midnight'],
+  [{ birthTime: '12:00' }, '12:00 noon'],
+  [{ birthTime: '12:05' }, '12:05 in the afternoon'],
+  [{ birthTime: '18:30' }, '6:30 in the evening'],
+  [{ birthTime: '23:00', timeToleranceMin: 30 }, '11:00 at night ±30 minutes'],
+  [{ birthTime: null }, 'time unknown'],
+])('describes %j as "%s"', (overrides, expectedText) => {
+  expect(describeBirthInWords(buildProfile(overrides), STANDARD_OFFSET)).toContain(expectedText);
+});

@@ -1,0 +1,137 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import { reminders } from '@/lib/platform/device/reminders';
+
+// The real module cannot load: jest-expo has no mock of its Android channel manager.
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { NONE: 2, DEFAULT: 5 },
+  IosAuthorizationStatus: { PROVISIONAL: 3 },
+  SchedulableTriggerInputTypes: { DAILY: 'daily' },
+  addNotificationResponseReceivedListener: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
+
+const [[foregroundHandler]] = Notifications.setNotificationHandler.mock.calls;
+const REMINDER = { hour: 6, minute: 5, title: 'Title', body: 'Body', channelName: 'Channel' };
+
+const listScheduledRequests = () => Notifications.scheduleNotificationAsync.mock.calls.flat();
+
+beforeEach(() => {
+  for (const mock of Object.values(Notifications).filter(jest.isMockFunction)) mock.mockReset();
+  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'granted', granted: true });
+});
+
+test('schedules a daily trigger at the given time', async () => {
+  await reminders.scheduleReminder(REMINDER);
+
+  expect(listScheduledRequests()).toMatchObject([
+    { trigger: { type: 'daily', hour: 6, minute: 5 } },
+  ]);
+});
+
+test('reuses one identifier, so that a new time replaces the old one', async () => {
+  await reminders.scheduleReminder(REMINDER);
+  await reminders.scheduleReminder({ ...REMINDER, hour: 21 });
+
+  const identifiers = new Set(listScheduledRequests().map(({ identifier }) => identifier));
+  expect([...identifiers]).toEqual([expect.any(String)]);
+});
+
+test('cancels the identifier that it scheduled', async () => {
+  await reminders.scheduleReminder(REMINDER);
+  await reminders.cancelReminder();
+
+  const [{ identifier }] = listScheduledRequests();
+  expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith(identifier);
+});
+
+test('checks permission without prompting', async () => {
+  expect(await reminders.hasPermission()).toBe(true);
+  expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('reports a denied request', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', granted: false });
+
+  expect(await reminders.requestPermission('Channel')).toBe(false);
+});
+
+test('shows a reminder that fires in the foreground', async () => {
+  expect(await foregroundHandler.handleNotification()).toMatchObject({
+    shouldShowBanner: true,
+    shouldShowList: true,
+  });
+});
+
+test('reports and clears the tap that launched the app', () => {
+  Notifications.getLastNotificationResponse.mockReturnValue({ notification: {} });
+  const listener = jest.fn();
+
+  reminders.subscribeToTaps(listener);
+
+  expect(listener).toHaveBeenCalledTimes(1);
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
+});
+
+test('reports a tap while the app is running', () => {
+  const listener = jest.fn();
+  reminders.subscribeToTaps(listener);
+  const [emitResponse] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+
+  emitResponse({ notification: {} });
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+if (Platform.OS === 'ios') {
+  test('accepts provisional permission', async () => {
+    const ios = { status: Notifications.IosAuthorizationStatus.PROVISIONAL };
+    Notifications.getPermissionsAsync.mockResolvedValue({
+      status: 'undetermined',
+      granted: false,
+      ios,
+    });
+
+    expect(await reminders.hasPermission()).toBe(true);
+  });
+}
+
+if (Platform.OS === 'android') {
+  test('creates the channel before prompting', async () => {
+    await reminders.requestPermission('Channel');
+
+    expect(Notifications.setNotificationChannelAsync.mock.invocationCallOrder[0]).toBeLessThan(
+      Notifications.requestPermissionsAsync.mock.invocationCallOrder[0],
+    );
+  });
+
+  test('schedules on the channel that it created', async () => {
+    await reminders.scheduleReminder(REMINDER);
+
+    const [channelId] = Notifications.setNotificationChannelAsync.mock.lastCall;
+    expect(listScheduledRequests()).toMatchObject([{ trigger: { channelId } }]);
+  });
+
+  test('has no permission when the channel is blocked', async () => {
+    const importance = Notifications.AndroidImportance.NONE;
+    Notifications.getNotificationChannelAsync.mockResolvedValue({ importance });
+
+    expect(await reminders.hasPermission()).toBe(false);
+  });
+
+  test('has no permission when the app’s notifications are disabled', async () => {
+    Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', granted: true });
+
+    expect(await reminders.hasPermission()).toBe(false);
+  });
+}
