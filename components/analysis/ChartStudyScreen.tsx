@@ -28,7 +28,7 @@ export function ChartStudyScreen({ title, rule, terms, children }: Props): React
         {(profileChart) => (
           <>
             {children(profileChart)}
-            <MethodCaption options={profileChart.window.options} />
+            <MethodCaption options={profileChart.chartWindow.options} />
           </>
         )}
       </ActiveChartContent>

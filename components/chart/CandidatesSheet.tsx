@@ -28,7 +28,7 @@ export function CandidatesSheet({
   onClose,
 }: Props): ReactElement {
   const { t } = useTranslation('chart');
-  const { instant } = profileChart.window;
+  const { instant } = profileChart.chartWindow;
   const time = formatBirthplaceTime(profileChart, instant);
   return (
     <Sheet title={subject} onClose={onClose}>

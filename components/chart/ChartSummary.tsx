@@ -37,7 +37,7 @@ export function ChartSummary({ profileChart }: { profileChart: ProfileChart }): 
       {SUMMARY_LINES.map(({ labelTerm, point, element }) => {
         const { ids, getName } = vocabularies[element];
         const index = resolveValue(
-          profileChart.window,
+          profileChart.chartWindow,
           (chart) => getPointPosition(chart, point)[element],
         );
         const label = t(`summary.${labelTerm}`);

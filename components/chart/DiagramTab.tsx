@@ -22,7 +22,10 @@ type SheetSubject = { house: number } | { body: Body };
 export function DiagramTab({ profileChart }: { profileChart: ProfileChart }): ReactElement | null {
   const { t } = useTranslation('chart');
   const chartStyle = useSettings((settings) => settings.chartStyle);
-  const diagram = useMemo(() => buildNatalDiagram(profileChart.window), [profileChart.window]);
+  const diagram = useMemo(
+    () => buildNatalDiagram(profileChart.chartWindow),
+    [profileChart.chartWindow],
+  );
   const [subject, setSubject] = useState<SheetSubject | null>(null);
   // The selection outlives the sheet, which covers the diagram and the aspects drawn on it.
   const [selectedBody, setSelectedBody] = useState<Body | null>(null);
@@ -51,9 +54,9 @@ export function DiagramTab({ profileChart }: { profileChart: ProfileChart }): Re
         }
         end={
           <DeferredMount>
-            <ExplorerLink window={profileChart.window} />
+            <ExplorerLink chartWindow={profileChart.chartWindow} />
             <ChartSummary profileChart={profileChart} />
-            <MethodCaption options={profileChart.window.options} />
+            <MethodCaption options={profileChart.chartWindow.options} />
             <GlossaryLinks
               terms={[`${chartStyle}-indian`, 'house', 'retrograde', 'aspect', 'sidereal']}
             />

@@ -7,9 +7,9 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { type ChartWindow, isExactWindow } from '@/lib/domain/astrology';
 
 /** Renders nothing for an exact birth time. */
-export function ExplorerLink({ window }: { window: ChartWindow }): ReactElement | null {
+export function ExplorerLink({ chartWindow }: { chartWindow: ChartWindow }): ReactElement | null {
   const { t } = useTranslation('chart');
-  if (isExactWindow(window)) return null;
+  if (isExactWindow(chartWindow)) return null;
   return (
     <RowGroup>
       <ListRow

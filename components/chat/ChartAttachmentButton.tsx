@@ -26,7 +26,7 @@ function SummaryPreview(): ReactElement {
       {(chart) =>
         chart ? (
           <OutgoingSection title={t('attach.summaryOf', { name: chart.profile.name })}>
-            <Text>{buildChartSummary(chart.window, names)}</Text>
+            <Text>{buildChartSummary(chart.chartWindow, names)}</Text>
           </OutgoingSection>
         ) : (
           <Notice message={t('attach.noProfile')} />

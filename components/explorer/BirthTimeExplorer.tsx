@@ -18,12 +18,12 @@ export function BirthTimeExplorer({ profileChart }: { profileChart: ProfileChart
     () => buildExplorerContent(profileChart, names),
     [profileChart, names],
   );
-  const { profile, window } = profileChart;
+  const { profile, chartWindow } = profileChart;
   return (
     <>
       <WindowScrubber profileChart={profileChart} tracks={tracks} />
       <Notice icon="lock-closed-outline" message={t('profileUnchanged', { name: profile.name })} />
-      {!window.hasBirthTime && <Notice message={t('needsBirthTime')} />}
+      {!chartWindow.hasBirthTime && <Notice message={t('needsBirthTime')} />}
       <TwoColumns
         start={
           changingFindings.length > 0 ? (

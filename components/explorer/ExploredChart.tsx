@@ -8,14 +8,17 @@ import { getPlacement, type Chart, type ChartWindow } from '@/lib/domain/astrolo
 import { PlacementTile } from './PlacementTile';
 
 interface Props {
-  window: ChartWindow;
+  chartWindow: ChartWindow;
   chart: Chart;
 }
 
 /** The diagram at the explored minute, or the planets alone without a birth time. */
-export const ExploredChart = memo(function ExploredChart({ window, chart }: Props): ReactElement {
+export const ExploredChart = memo(function ExploredChart({
+  chartWindow,
+  chart,
+}: Props): ReactElement {
   const { t } = useTranslation('explorer');
-  if (window.hasBirthTime) {
+  if (chartWindow.hasBirthTime) {
     return (
       <ChartDiagram
         title={t('diagramTitle')}
@@ -28,7 +31,7 @@ export const ExploredChart = memo(function ExploredChart({ window, chart }: Prop
   return (
     <View role="list" className="flex-row flex-wrap gap-1.5">
       {chart.bodies.map(({ body, sign, nakshatra }) => {
-        const atNoon = getPlacement(window.chart, body);
+        const atNoon = getPlacement(chartWindow.chart, body);
         return (
           <PlacementTile
             key={body}

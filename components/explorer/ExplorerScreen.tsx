@@ -16,7 +16,7 @@ export function ExplorerScreen(): ReactElement {
 
   function renderContent(profileChart: ProfileChart): ReactElement {
     const { id, updatedAt } = profileChart.profile;
-    if (!isExactWindow(profileChart.window)) {
+    if (!isExactWindow(profileChart.chartWindow)) {
       // The key resets the slider when the birth window changes.
       return <BirthTimeExplorer key={`${id}-${updatedAt}`} profileChart={profileChart} />;
     }

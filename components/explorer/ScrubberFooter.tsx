@@ -25,7 +25,7 @@ export const ScrubberFooter = memo(function ScrubberFooter({
   onChange,
 }: Props): ReactElement {
   const { t } = useTranslation('explorer');
-  const { from, to, instant } = profileChart.window;
+  const { from, to, instant } = profileChart.chartWindow;
   return (
     <View style={{ marginHorizontal: SLIDER_TRACK_INSET }}>
       <TimelineAxis

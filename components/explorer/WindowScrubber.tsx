@@ -29,15 +29,15 @@ interface Props {
 export function WindowScrubber({ profileChart, tracks }: Props): ReactElement {
   const isLargeText = useIsLargeText();
   const names = useAstrologyNames();
-  const { window } = profileChart;
-  const scale = useMemo(() => buildMinuteScale(window, tracks), [window, tracks]);
+  const { chartWindow } = profileChart;
+  const scale = useMemo(() => buildMinuteScale(chartWindow, tracks), [chartWindow, tracks]);
   const [minute, setMinute] = useState(scale.statedMinute);
-  const instant = getMinuteInstant(window, minute);
+  const instant = getMinuteInstant(chartWindow, minute);
   const time = formatBirthplaceTime(profileChart, instant);
-  const description = describeExploredInstant(window, instant, names);
-  const { chart } = window.segments[findSpanIndex(window.segments, instant)];
+  const description = describeExploredInstant(chartWindow, instant, names);
+  const { chart } = chartWindow.segments[findSpanIndex(chartWindow.segments, instant)];
 
-  const exploredChart = <ExploredChart window={window} chart={chart} />;
+  const exploredChart = <ExploredChart chartWindow={chartWindow} chart={chart} />;
   const controls = (
     <Card className="gap-0 px-1.5 py-1.5">
       <MinuteStepper scale={scale} minute={minute} time={time} setMinute={setMinute} />
@@ -54,11 +54,11 @@ export function WindowScrubber({ profileChart, tracks }: Props): ReactElement {
         className="-mt-3 gap-2 pb-3 pt-3.5"
         style={{ marginHorizontal: SLIDER_TRACK_INSET, pointerEvents: 'none' }}
       >
-        <TimelineCursor range={window} instant={instant} />
+        <TimelineCursor range={chartWindow} instant={instant} />
         {tracks.map((element) => (
           <ElementTrack
             key={element.subject}
-            range={window}
+            range={chartWindow}
             element={element}
             selectedIndex={findSpanIndex(element.values.candidates, instant)}
           />
@@ -74,7 +74,7 @@ export function WindowScrubber({ profileChart, tracks }: Props): ReactElement {
   );
 
   // With large text the nine planet tiles would push the slider several screens down.
-  if (isLargeText && !window.hasBirthTime)
+  if (isLargeText && !chartWindow.hasBirthTime)
     return <TwoColumns start={controls} end={exploredChart} />;
   return <TwoColumns start={exploredChart} end={controls} />;
 }

@@ -31,7 +31,7 @@ function ProfileNote({ profileChart }: { profileChart: ProfileChart | null }): R
     );
   }
   const { name } = profileChart.profile;
-  if (!profileChart.window.hasBirthTime) {
+  if (!profileChart.chartWindow.hasBirthTime) {
     return <Notice message={t('houses.needsBirthTime', { name })} />;
   }
   return <Text variant="muted">{t('houses.profile', { name })}</Text>;
@@ -56,7 +56,7 @@ export function LinkedHouses({ houses }: { houses: LinkedHouse[] }): ReactElemen
               <View key={house} className="items-start rounded-control bg-stripe px-3 pb-3">
                 <GlossaryTerm term={getHouseId(house)} variant="subheading" />
                 <Text variant="muted">{meaning}</Text>
-                {profileChart?.window.hasBirthTime && (
+                {profileChart?.chartWindow.hasBirthTime && (
                   <HouseFactLines profileChart={profileChart} house={house} />
                 )}
               </View>

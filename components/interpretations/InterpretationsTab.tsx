@@ -25,19 +25,22 @@ export function InterpretationsTab({ profileChart }: { profileChart: ProfileChar
   const { t } = useTranslation('interpretations');
   const passagesQuery = usePassages();
   const now = clampToBirth(useDeviceNoon(), profileChart);
-  const { profile, window, dashas } = profileChart;
+  const { profile, chartWindow, dashas } = profileChart;
   const sections: SectionContent[] = [
-    { title: t('sections.leading'), placements: resolveLeadingSubjects(window) },
-    { title: t('sections.mahadasha'), placements: resolveMahadashaSubjects(window, dashas, now) },
+    { title: t('sections.leading'), placements: resolveLeadingSubjects(chartWindow) },
+    {
+      title: t('sections.mahadasha'),
+      placements: resolveMahadashaSubjects(chartWindow, dashas, now),
+    },
     {
       title: t('sections.signs'),
       introduction: t('introductions.signs'),
-      placements: resolveSignSubjects(window),
+      placements: resolveSignSubjects(chartWindow),
     },
     {
       title: t('sections.houses'),
       introduction: t('introductions.houses'),
-      placements: resolveHouseSubjects(window),
+      placements: resolveHouseSubjects(chartWindow),
       // An uncertain ascendant gives each of the nine bodies two or more candidate houses.
       areCandidatesCollapsed: true,
     },
@@ -55,7 +58,7 @@ export function InterpretationsTab({ profileChart }: { profileChart: ProfileChar
               passages={passages}
             />
           ))}
-          {!window.hasBirthTime && (
+          {!chartWindow.hasBirthTime && (
             <MissingBirthTimeNotice profileId={profile.id} message={t('housesHidden')} />
           )}
           <Text variant="muted">{t('closing')}</Text>

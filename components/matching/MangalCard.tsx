@@ -23,7 +23,7 @@ interface MangalValueProps {
 function MangalValue({ profileChart, origin }: MangalValueProps): ReactElement {
   const { t } = useTranslation('matching');
   const { getOrdinal } = useAstrologyNames();
-  const mangal = resolveMangal(profileChart.window, origin);
+  const mangal = resolveMangal(profileChart.chartWindow, origin);
   if (!mangal) return <Text variant="muted">{t('mangal.needsBirthTime')}</Text>;
   return (
     <UncertainText

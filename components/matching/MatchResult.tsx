@@ -21,7 +21,7 @@ export function MatchResult({ bride, groom }: Record<MatchRole, ProfileChart>): 
   const { t } = useTranslation('matching');
   const { getNakshatraName, getSignName } = useAstrologyNames();
   const match = useMemo(
-    () => resolveMatch({ bride: bride.window, groom: groom.window }),
+    () => resolveMatch({ bride: bride.chartWindow, groom: groom.chartWindow }),
     [bride, groom],
   );
   const charts = { bride, groom };

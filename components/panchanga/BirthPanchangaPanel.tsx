@@ -19,10 +19,10 @@ interface Props {
 function BirthLimbs({ profileChart }: Props): ReactElement {
   const { t } = useTranslation('panchanga');
   const names = useAstrologyNames();
-  const { window, profile, clock } = profileChart;
+  const { chartWindow, profile, clock } = profileChart;
   const { limbs, hasSunrise } = useMemo(
-    () => resolveBirthPanchanga(window, profile.birthDate, clock.offset.seconds),
-    [window, profile, clock],
+    () => resolveBirthPanchanga(chartWindow, profile.birthDate, clock.offset.seconds),
+    [chartWindow, profile, clock],
   );
   return (
     <>

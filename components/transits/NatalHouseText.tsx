@@ -21,7 +21,7 @@ interface Props {
 export function NatalHouseText({ body, sign, origin, ...props }: Props): ReactElement {
   const { t } = useTranslation('transits');
   const names = useAstrologyNames();
-  const house = resolveTransitHouse(props.profileChart.window, sign, origin);
+  const house = resolveTransitHouse(props.profileChart.chartWindow, sign, origin);
   return (
     <UncertainText
       {...props}

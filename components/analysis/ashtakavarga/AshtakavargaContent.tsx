@@ -25,9 +25,9 @@ export function AshtakavargaContent({
   const { getBodyName } = useAstrologyNames();
   const [source, setSource] = useState<Planet | 'total'>('total');
   const [openSign, setOpenSign] = useState<number | null>(null);
-  const { profile, window } = profileChart;
-  const points = useMemo(() => resolveAshtakavarga(window), [window]);
-  const ascendant = buildNatalDiagram(window)?.ascendant;
+  const { profile, chartWindow } = profileChart;
+  const points = useMemo(() => resolveAshtakavarga(chartWindow), [chartWindow]);
+  const ascendant = buildNatalDiagram(chartWindow)?.ascendant;
 
   if (!points || !ascendant) {
     return (

@@ -19,7 +19,7 @@ export function UncertainSignsNotice({
   const { getBodyName, getSignName } = useAstrologyNames();
   const uncertainSigns = ASHTAKAVARGA_CONTRIBUTORS.map((point) => ({
     name: getBodyName(point),
-    sign: mapUncertain(resolvePointSign(profileChart.window, point), getSignName),
+    sign: mapUncertain(resolvePointSign(profileChart.chartWindow, point), getSignName),
   })).filter(({ sign }) => !sign.certain);
   if (uncertainSigns.length === 0) return null;
 

@@ -24,7 +24,7 @@ export function PlanetCondition({ profileChart, body }: Props): ReactElement {
   const { t } = useTranslation('condition');
   const names = useAstrologyNames();
   const rows = useMemo(
-    () => buildConditionRows(profileChart.window, body, names),
+    () => buildConditionRows(profileChart.chartWindow, body, names),
     [profileChart, body, names],
   );
   return (

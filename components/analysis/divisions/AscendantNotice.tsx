@@ -23,16 +23,16 @@ interface Props {
 /** Says for how long the division's ascendant holds, and what that means for this birth time. */
 export function AscendantNotice({ profileChart, resolved }: Props): ReactElement {
   const { t } = useTranslation('divisions');
-  const { profile, window } = profileChart;
+  const { profile, chartWindow } = profileChart;
   const { hasAscendant, ascendantInterval: interval } = resolved;
-  if (!window.hasBirthTime) {
+  if (!chartWindow.hasBirthTime) {
     return <MissingBirthTimeNotice profileId={profile.id} message={t('ascendant.noBirthTime')} />;
   }
 
   const isBorderline =
     profile.timeCertainty === 'exact' &&
     interval &&
-    isNearAscendantChange(interval, window.instant);
+    isNearAscendantChange(interval, chartWindow.instant);
   return (
     <Card className="flex-row gap-2 bg-accentTint p-3">
       <Icon name="time-outline" />

@@ -36,10 +36,10 @@ interface Props {
 export function DivisionContent({ profileChart, division }: Props): ReactElement {
   const { t } = useTranslation(['divisions', 'chart']);
   const [isComparing, setIsComparing] = useState(false);
-  const { window } = profileChart;
-  const resolved = useMemo(() => resolveDivision(window, division), [window, division]);
-  const diagram = buildDivisionDiagram(window, resolved);
-  const natalDiagram = diagram && division !== RASHI ? buildNatalDiagram(window) : null;
+  const { chartWindow } = profileChart;
+  const resolved = useMemo(() => resolveDivision(chartWindow, division), [chartWindow, division]);
+  const diagram = buildDivisionDiagram(chartWindow, resolved);
+  const natalDiagram = diagram && division !== RASHI ? buildNatalDiagram(chartWindow) : null;
   const hasTwoDiagrams = isComparing && natalDiagram !== null;
   return (
     <TwoColumns

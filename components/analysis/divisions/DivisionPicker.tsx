@@ -12,7 +12,11 @@ import { getDivisionLabel } from '@/lib/features/analysis/divisions/division-tex
 
 import { DivisionRadioList, type DivisionChoiceProps } from './DivisionRadioList';
 
-export function DivisionPicker({ window, value, onChange }: DivisionChoiceProps): ReactElement {
+export function DivisionPicker({
+  chartWindow,
+  value,
+  onChange,
+}: DivisionChoiceProps): ReactElement {
   const { t } = useTranslation('divisions');
   const [isListOpen, setIsListOpen] = useState(false);
   const label = getDivisionLabel(value);
@@ -54,7 +58,7 @@ export function DivisionPicker({ window, value, onChange }: DivisionChoiceProps)
       {isListOpen && (
         <Sheet title={t('choose')} isScrollable={false} onClose={() => setIsListOpen(false)}>
           <DivisionRadioList
-            window={window}
+            chartWindow={chartWindow}
             value={value}
             onChange={(division) => {
               onChange(division);

@@ -25,12 +25,16 @@ const LISTED_DIVISIONS: Division[] = [
 ];
 
 export interface DivisionChoiceProps {
-  window: ChartWindow;
+  chartWindow: ChartWindow;
   value: Division;
   onChange: (division: Division) => void;
 }
 
-export function DivisionRadioList({ window, value, onChange }: DivisionChoiceProps): ReactElement {
+export function DivisionRadioList({
+  chartWindow,
+  value,
+  onChange,
+}: DivisionChoiceProps): ReactElement {
   const { t } = useTranslation('divisions');
   return (
     <ScrollView role="radiogroup" aria-label={t('title')}>
@@ -45,9 +49,9 @@ export function DivisionRadioList({ window, value, onChange }: DivisionChoicePro
           <View className="flex-1">
             <Text variant="label">{getDivisionLabel(division)}</Text>
             <Text>{t(`charts.${division}.topic`)}</Text>
-            {window.hasBirthTime && (
+            {chartWindow.hasBirthTime && (
               <Text variant="caption">
-                {describeAscendantInterval(findAscendantInterval(window, division))}
+                {describeAscendantInterval(findAscendantInterval(chartWindow, division))}
               </Text>
             )}
           </View>

@@ -18,7 +18,11 @@ export function DivisionsScreen(): ReactElement {
     >
       {(profileChart) => (
         <>
-          <DivisionPicker window={profileChart.window} value={division} onChange={setDivision} />
+          <DivisionPicker
+            chartWindow={profileChart.chartWindow}
+            value={division}
+            onChange={setDivision}
+          />
           <DivisionContent profileChart={profileChart} division={division} />
         </>
       )}

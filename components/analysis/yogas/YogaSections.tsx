@@ -49,7 +49,7 @@ function YogaRuleSection({ title, ids }: { title: string; ids: YogaId[] }): Reac
 
 export function YogaSections({ profileChart }: { profileChart: ProfileChart }): ReactElement {
   const { t } = useTranslation('yogas');
-  const yogas = resolveYogas(profileChart.window);
+  const yogas = resolveYogas(profileChart.chartWindow);
   const filterYogas = (status: ResolvedYoga['status']): ResolvedYoga[] =>
     yogas.filter((yoga) => yoga.status === status);
   const absentIds = filterYogas('absent').map((yoga) => yoga.id);

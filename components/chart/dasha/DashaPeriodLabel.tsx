@@ -38,7 +38,7 @@ export function DashaPeriodLabel({
   const start = formatDashaDate(profileChart, period.start);
   const end = formatDashaDate(profileChart, period.end);
   const length = describeDashaLength(profileChart, period);
-  const dateLines = isExactWindow(profileChart.window)
+  const dateLines = isExactWindow(profileChart.chartWindow)
     ? [formatTextRange(start, end)]
     : [t('dasha.starts', { date: start }), t('dasha.ends', { date: end })];
   return (

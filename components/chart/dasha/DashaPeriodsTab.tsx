@@ -28,7 +28,9 @@ export function DashaPeriodsTab({ profileChart }: { profileChart: ProfileChart }
   const names = useAstrologyNames();
   const now = clampToBirth(useDeviceNoon(), profileChart);
   const dashas = useMemo(() => listDeepestDashas(profileChart), [profileChart]);
-  const subjects = listPossibleSubjects(resolveMahadashaSubjects(profileChart.window, dashas, now));
+  const subjects = listPossibleSubjects(
+    resolveMahadashaSubjects(profileChart.chartWindow, dashas, now),
+  );
   return (
     <>
       <TwoColumns
@@ -42,7 +44,7 @@ export function DashaPeriodsTab({ profileChart }: { profileChart: ProfileChart }
               </Text>
               <Text>{describeDashaBalance(profileChart, names)}</Text>
             </Card>
-            {!isExactWindow(profileChart.window) && <Notice message={t('dasha.rangesNote')} />}
+            {!isExactWindow(profileChart.chartWindow) && <Notice message={t('dasha.rangesNote')} />}
           </>
         }
         end={
@@ -59,7 +61,7 @@ export function DashaPeriodsTab({ profileChart }: { profileChart: ProfileChart }
           </RowGroup>
         }
       />
-      <MethodCaption options={profileChart.window.options} />
+      <MethodCaption options={profileChart.chartWindow.options} />
       <GlossaryLinks terms={['dasha', 'vimshottari', 'dasha-balance', 'dasha-year']} />
     </>
   );

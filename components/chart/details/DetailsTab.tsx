@@ -24,18 +24,18 @@ export function DetailsTab({ profileChart }: { profileChart: ProfileChart }): Re
   const [selectedPoint, setSelectedPoint] = useState<ChartPoint | null>(null);
   const rows = useMemo(() => buildDetailsRows(profileChart, names), [profileChart, names]);
   const ascendantNote = describeNearbyAscendantChange(profileChart, names);
-  const { profile, window, dashas } = profileChart;
+  const { profile, chartWindow, dashas } = profileChart;
   return (
     <>
-      {!window.hasBirthTime && (
+      {!chartWindow.hasBirthTime && (
         <MissingBirthTimeNotice profileId={profile.id} message={t('details.needsBirthTime')} />
       )}
-      {window.hasBirthTime && !dashas && (
+      {chartWindow.hasBirthTime && !dashas && (
         <Notice message={describeHiddenDasha(profileChart, names)} />
       )}
       {ascendantNote !== null && <Text variant="caption">{ascendantNote}</Text>}
       <PlacementsTable profileChart={profileChart} rows={rows} onSelectPoint={setSelectedPoint} />
-      <ExplorerLink window={window} />
+      <ExplorerLink chartWindow={chartWindow} />
       <BirthPanchangaPanel profileChart={profileChart} />
       <CalculationPanel profileChart={profileChart} />
       <GlossaryLinks terms={['planet', 'sign', 'degree', 'nakshatra', 'pada', 'retrograde']} />

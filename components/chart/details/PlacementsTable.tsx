@@ -57,7 +57,7 @@ export function PlacementsTable({ profileChart, rows, onSelectPoint }: Props): R
   const renderDegree = (row: DetailsRow): ReactElement => (
     <Text
       variant={isWide ? 'body' : 'caption'}
-      className={isExactWindow(profileChart.window) ? 'font-mono' : undefined}
+      className={isExactWindow(profileChart.chartWindow) ? 'font-mono' : undefined}
     >
       {row.degree}
     </Text>
@@ -112,7 +112,7 @@ export function PlacementsTable({ profileChart, rows, onSelectPoint }: Props): R
           ),
         },
       ];
-  if (profileChart.window.hasBirthTime) {
+  if (profileChart.chartWindow.hasBirthTime) {
     columns.push({
       ...createColumn('house', 38),
       renderCell: (row) => renderElement(row, 'house', `pl-1.5 ${sizeClass}`),
@@ -122,7 +122,7 @@ export function PlacementsTable({ profileChart, rows, onSelectPoint }: Props): R
 
   return (
     <Table
-      isDense={!isWide && profileChart.window.hasBirthTime}
+      isDense={!isWide && profileChart.chartWindow.hasBirthTime}
       label={t('details.tableLabel')}
       columns={columns}
       rows={rows}

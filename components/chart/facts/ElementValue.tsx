@@ -28,7 +28,7 @@ export function ElementValue({
   const uncertain = row[element];
   if (!uncertain) return null;
 
-  const { chart } = profileChart.window;
+  const { chart } = profileChart.chartWindow;
   const { sign, nakshatra } = getPointPosition(chart, row.point);
   const terms: Partial<Record<PlacementElement, TermId>> = {
     sign: SIGN_IDS[sign],

@@ -19,7 +19,7 @@ export function HouseFactLines({ profileChart, house }: Props): ReactElement {
   const names = useAstrologyNames();
   return (
     <View className="self-stretch">
-      {buildHouseFacts(profileChart.window, house, names).map((fact) => (
+      {buildHouseFacts(profileChart.chartWindow, house, names).map((fact) => (
         <ChartFactLine
           key={fact.label}
           {...fact}

@@ -27,7 +27,7 @@ export function HouseFactsSheet({ profileChart, house, onClose }: Props): ReactE
         </Text>
       </TermIntroduction>
       <HouseFactLines profileChart={profileChart} house={house} />
-      <InterpretationLinks subjects={listSubjectsOfHouse(profileChart.window, house)} />
+      <InterpretationLinks subjects={listSubjectsOfHouse(profileChart.chartWindow, house)} />
     </Sheet>
   );
 }

@@ -34,7 +34,7 @@ export function PlacementFacts({ profileChart, row }: Props): ReactElement {
           }
           value={
             element === 'degree' ? (
-              <Text variant={isExactWindow(profileChart.window) ? 'mono' : 'body'}>
+              <Text variant={isExactWindow(profileChart.chartWindow) ? 'mono' : 'body'}>
                 {row.degree}
               </Text>
             ) : (

@@ -32,7 +32,7 @@ export function PointFactsSheet({ profileChart, point, onClose, footer }: Props)
         <BodyGlyph body={point} />
       </TermIntroduction>
       <PlacementFacts profileChart={profileChart} row={row} />
-      <InterpretationLinks subjects={listSubjectsOfPoint(profileChart.window, point)} />
+      <InterpretationLinks subjects={listSubjectsOfPoint(profileChart.chartWindow, point)} />
       {point !== 'ascendant' && <PlanetCondition profileChart={profileChart} body={point} />}
     </Sheet>
   );

@@ -11,15 +11,18 @@ import { buildNatalDiagram, type DiagramBody } from '@/lib/domain/diagram';
 
 interface Props {
   /** Undefined when no profile exists. */
-  window: ChartWindow | undefined;
+  chartWindow: ChartWindow | undefined;
   transits: DiagramBody[];
 }
 
 /** The transits over the birth chart, or the reason why there is no chart to draw. */
-export const NatalOverlay = memo(function NatalOverlay({ window, transits }: Props): ReactElement {
+export const NatalOverlay = memo(function NatalOverlay({
+  chartWindow,
+  transits,
+}: Props): ReactElement {
   const { t } = useTranslation(['transits', 'common']);
-  const natalDiagram = useMemo(() => window && buildNatalDiagram(window), [window]);
-  if (!window) {
+  const natalDiagram = useMemo(() => chartWindow && buildNatalDiagram(chartWindow), [chartWindow]);
+  if (!chartWindow) {
     return (
       <Notice message={t('planets.needsProfile')}>
         <Button

@@ -43,14 +43,14 @@ export function PlanetsTab({ date, profileChart }: Props): ReactElement {
     <>
       <BasisLine offsetSeconds={getTransitOffsetSeconds(date)} />
       <NatalOverlay
-        window={profileChart?.window}
+        chartWindow={profileChart?.chartWindow}
         transits={drawnPositions.map(({ body, sign, retrograde }) => ({ body, sign, retrograde }))}
       />
     </>
   );
   const list = <TransitList instant={instant} positions={positions} profileChart={profileChart} />;
 
-  if (profileChart?.window.hasBirthTime) return <TwoColumns start={overview} end={list} />;
+  if (profileChart?.chartWindow.hasBirthTime) return <TwoColumns start={overview} end={list} />;
   return (
     <View className="w-full max-w-column gap-3 self-center">
       {overview}

@@ -27,8 +27,8 @@ export const TransitHouses = memo(function TransitHouses(props: Props): ReactEle
     () => import('@/lib/domain/readings/interpretations/transit-notes'),
   );
   const { profileChart, body, sign } = props;
-  const origins = listHouseOrigins(profileChart.window);
-  const house = resolveTransitHouse(profileChart.window, sign, origins[0]);
+  const origins = listHouseOrigins(profileChart.chartWindow);
+  const house = resolveTransitHouse(profileChart.chartWindow, sign, origins[0]);
 
   function qualifyNote(note: string): string {
     if (house.certain) return note;

@@ -25,7 +25,7 @@ export function SadeSatiTab({ date, profileChart }: Props): ReactElement {
   const deferredDate = useDeferredValue(date);
   const { birthDate } = profileChart.profile;
   const ingressesQuery = useSaturnIngresses(getSaturnSearchRange(getLifetime(birthDate)));
-  const moonSign = resolvePlacement(profileChart.window, 'moon').sign;
+  const moonSign = resolvePlacement(profileChart.chartWindow, 'moon').sign;
   const candidates = describeCandidates(profileChart, mapUncertain(moonSign, names.getSignName));
   return (
     <TwoColumns

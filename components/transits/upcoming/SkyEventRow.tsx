@@ -33,7 +33,7 @@ export const SkyEventRow = memo(function SkyEventRow({ event, profileChart }: Pr
                 profileChart={profileChart}
                 body={event.body}
                 sign={getEventSign(event)}
-                origin={listHouseOrigins(profileChart.window)[0]}
+                origin={listHouseOrigins(profileChart.chartWindow)[0]}
                 variant="caption"
                 className="font-strong text-accent"
               />

@@ -12,18 +12,21 @@ export interface BirthPanchanga {
 
 /** `birthDate` is the `YYYY-MM-DD` date on a clock `offsetSeconds` east of UTC. */
 export function resolveBirthPanchanga(
-  window: ChartWindow,
+  chartWindow: ChartWindow,
   birthDate: string,
   offsetSeconds: number,
 ): BirthPanchanga {
-  const { latitude, longitude } = window;
+  const { latitude, longitude } = chartWindow;
   const dayStart = convertToInstant(`${birthDate}T00:00`, offsetSeconds);
   const weekday = new Date(birthDate).getUTCDay();
-  const almanac = computeDayAlmanac({ dayStart, weekday, latitude, longitude }, window.options);
+  const almanac = computeDayAlmanac(
+    { dayStart, weekday, latitude, longitude },
+    chartWindow.options,
+  );
 
-  const varaWindow = splitWindow(window, [almanac.start, almanac.end]);
+  const varaWindow = splitWindow(chartWindow, [almanac.start, almanac.end]);
   const vara = resolveValue(varaWindow, (_chart, instant) => getVaraAt(instant, almanac));
-  const indexes = resolveValue(refineWindow(window, PANCHANGA_BOUNDARIES), getPanchangaLimbs);
+  const indexes = resolveValue(refineWindow(chartWindow, PANCHANGA_BOUNDARIES), getPanchangaLimbs);
   return {
     limbs: [
       { limb: 'vara', index: vara },

@@ -40,7 +40,11 @@ export function getMiddleInstant(from: Date, to: Date): Date {
   return new Date((from.getTime() + to.getTime()) / 2);
 }
 
-function splitSegment(window: ChartWindow, segment: WindowSegment, cuts: Date[]): WindowSegment[] {
+function splitSegment(
+  chartWindow: ChartWindow,
+  segment: WindowSegment,
+  cuts: Date[],
+): WindowSegment[] {
   const starts = [segment.from];
   for (const cut of cuts) {
     // Crossings of one edge, such as a sign's and its first pada's, make a single cut.
@@ -50,7 +54,7 @@ function splitSegment(window: ChartWindow, segment: WindowSegment, cuts: Date[])
   }
   if (starts.length === 1) return [segment];
 
-  const { latitude, longitude, options } = window;
+  const { latitude, longitude, options } = chartWindow;
   return starts.map((from, index) => {
     const to = starts[index + 1] ?? segment.to;
     const instant = getMiddleInstant(from, to);
@@ -59,10 +63,12 @@ function splitSegment(window: ChartWindow, segment: WindowSegment, cuts: Date[])
 }
 
 /** The window with its segments also split at `instants`. Those outside it are ignored. */
-export function splitWindow(window: ChartWindow, instants: readonly Date[]): ChartWindow {
+export function splitWindow(chartWindow: ChartWindow, instants: readonly Date[]): ChartWindow {
   const cuts = [...instants].sort((left, right) => left.getTime() - right.getTime());
-  const segments = window.segments.flatMap((segment) => splitSegment(window, segment, cuts));
-  return { ...window, segments };
+  const segments = chartWindow.segments.flatMap((segment) =>
+    splitSegment(chartWindow, segment, cuts),
+  );
+  return { ...chartWindow, segments };
 }
 
 /** Splits a birth window wherever a sign, house, nakshatra, pada or direction changes. */
@@ -73,21 +79,21 @@ export function castChartWindow(
   const { instant, from, to } = birth;
   assertInRange('instant', instant.getTime(), from.getTime(), to.getTime());
   const chart = castChart(birth, options);
-  const window = { ...birth, options, chart, segments: [{ from, to, chart }] };
-  if (isExactWindow(birth)) return window;
+  const chartWindow = { ...birth, options, chart, segments: [{ from, to, chart }] };
+  if (isExactWindow(birth)) return chartWindow;
   const crossingInstants = findBoundaryCrossings(birth, options).map(
     (crossing) => crossing.instant,
   );
-  return splitWindow(window, [...crossingInstants, ...findStationInstants(birth, options)]);
+  return splitWindow(chartWindow, [...crossingInstants, ...findStationInstants(birth, options)]);
 }
 
-function findBoundaryInstants(window: ChartWindow, boundary: Boundary): Date[] {
+function findBoundaryInstants(chartWindow: ChartWindow, boundary: Boundary): Date[] {
   const getAngle = (timestamp: number): number => {
-    const sky = new SiderealSky(timestamp, window.options);
-    return boundary.getAngle((point) => sky.getPointMotion(point, window).angle);
+    const sky = new SiderealSky(timestamp, chartWindow.options);
+    return boundary.getAngle((point) => sky.getPointMotion(point, chartWindow).angle);
   };
   // Segments end at every station and polar jump, so each longitude is monotonic inside one.
-  return window.segments.flatMap(({ from, to }) => {
+  return chartWindow.segments.flatMap(({ from, to }) => {
     const start = from.getTime() + ROOT_MARGIN_MS;
     const end = to.getTime() - ROOT_MARGIN_MS;
     if (start >= end) return [];
@@ -97,9 +103,12 @@ function findBoundaryInstants(window: ChartWindow, boundary: Boundary): Date[] {
 }
 
 /** The window with its segments also split wherever one of `boundaries` is crossed. */
-export function refineWindow(window: ChartWindow, boundaries: readonly Boundary[]): ChartWindow {
+export function refineWindow(
+  chartWindow: ChartWindow,
+  boundaries: readonly Boundary[],
+): ChartWindow {
   return splitWindow(
-    window,
-    boundaries.flatMap((boundary) => findBoundaryInstants(window, boundary)),
+    chartWindow,
+    boundaries.flatMap((boundary) => findBoundaryInstants(chartWindow, boundary)),
   );
 }

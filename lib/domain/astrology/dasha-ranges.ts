@@ -25,29 +25,29 @@ export interface DashaRange {
 }
 
 /** The cycle for a birth at any instant of the window. */
-export function locateCycleAt(birth: Date, window: ChartWindow): DashaCycle {
-  const moon = new SiderealSky(birth.getTime(), window.options).getBodyMotion('moon');
+export function locateCycleAt(birth: Date, chartWindow: ChartWindow): DashaCycle {
+  const moon = new SiderealSky(birth.getTime(), chartWindow.options).getBodyMotion('moon');
   return locateDashaCycle(moon.angle, birth);
 }
 
 /** Null when the birth time is unknown, or the Moon changes nakshatra within the window. */
-export function resolveDashas(window: ChartWindow, depth = 2): DashaRange[] | null {
-  const nakshatra = resolveValue(window, (chart) => getPlacement(chart, 'moon').nakshatra);
-  if (!window.hasBirthTime || !nakshatra.certain) return null;
+export function resolveDashas(chartWindow: ChartWindow, depth = 2): DashaRange[] | null {
+  const nakshatra = resolveValue(chartWindow, (chart) => getPlacement(chart, 'moon').nakshatra);
+  if (!chartWindow.hasBirthTime || !nakshatra.certain) return null;
 
   // A later birth has used more of the first period, which moves the whole cycle earlier.
-  const cycle = locateCycleAt(window.instant, window);
-  const earliestShift = locateCycleAt(window.to, window).start - cycle.start;
-  const latestShift = locateCycleAt(window.from, window).start - cycle.start;
+  const cycle = locateCycleAt(chartWindow.instant, chartWindow);
+  const earliestShift = locateCycleAt(chartWindow.to, chartWindow).start - cycle.start;
+  const latestShift = locateCycleAt(chartWindow.from, chartWindow).start - cycle.start;
 
   const createRange = (instant: Date): InstantRange => ({
-    nominal: new Date(Math.max(instant.getTime(), window.instant.getTime())),
-    earliest: new Date(Math.max(instant.getTime() + earliestShift, window.from.getTime())),
-    latest: new Date(Math.max(instant.getTime() + latestShift, window.to.getTime())),
+    nominal: new Date(Math.max(instant.getTime(), chartWindow.instant.getTime())),
+    earliest: new Date(Math.max(instant.getTime() + earliestShift, chartWindow.from.getTime())),
+    latest: new Date(Math.max(instant.getTime() + latestShift, chartWindow.to.getTime())),
   });
   const convertSpans = (spans: DashaSpan[]): DashaRange[] =>
     spans
-      .filter((span) => span.end.getTime() + latestShift > window.from.getTime())
+      .filter((span) => span.end.getTime() + latestShift > chartWindow.from.getTime())
       .map(({ lord, start, end, periods }) => ({
         lord,
         start: createRange(start),

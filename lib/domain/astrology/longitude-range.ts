@@ -13,9 +13,9 @@ export interface LongitudeRange {
 }
 
 /** An arc that holds every longitude of `point` in the window, turning points included. */
-export function resolveLongitudeRange(window: ChartWindow, point: ChartPoint): LongitudeRange {
-  const track = createWindowTrack(point, window, window.options);
-  const samples = scanTrack(track, window.from, window.to);
+export function resolveLongitudeRange(chartWindow: ChartWindow, point: ChartPoint): LongitudeRange {
+  const track = createWindowTrack(point, chartWindow, chartWindow.options);
+  const samples = scanTrack(track, chartWindow.from, chartWindow.to);
   const unwrappedAngles = [samples[0].angle];
   for (let index = 1; index < samples.length; index++) {
     // Measuring from 90° ahead counts a polar jump of 180° in the direction of travel.

@@ -20,11 +20,11 @@ function listUndecidedEnds(dashas: readonly DashaRange[], now: Date): InstantRan
 }
 
 /** The birth time for which a period would end exactly at `now`. */
-function findBirthForEnd(window: ChartWindow, end: InstantRange, now: Date): Date {
-  const offsetInCycle = end.latest.getTime() - locateCycleAt(window.from, window).start;
+function findBirthForEnd(chartWindow: ChartWindow, end: InstantRange, now: Date): Date {
+  const offsetInCycle = end.latest.getTime() - locateCycleAt(chartWindow.from, chartWindow).start;
   const getTimeLeft = (birth: number): number =>
-    locateCycleAt(new Date(birth), window).start + offsetInCycle - now.getTime();
-  const [first, last] = [window.from.getTime(), window.to.getTime()].map((timestamp) => ({
+    locateCycleAt(new Date(birth), chartWindow).start + offsetInCycle - now.getTime();
+  const [first, last] = [chartWindow.from.getTime(), chartWindow.to.getTime()].map((timestamp) => ({
     timestamp,
     value: getTimeLeft(timestamp),
   }));
@@ -38,16 +38,18 @@ function listRunningLords(spans: DashaSpan[], now: Date): Body[] {
 
 /**
  * The lords that run at `now`, mahadasha first; empty once the cycle has ended.
- * `dashas` is the result of `resolveDashas(window, depth)`.
+ * `dashas` is the result of `resolveDashas(chartWindow, depth)`.
  */
 export function resolveRunningLords(
-  window: ChartWindow,
+  chartWindow: ChartWindow,
   dashas: readonly DashaRange[],
   now: Date,
   depth = 2,
 ): Uncertain<Body[]> {
-  const births = listUndecidedEnds(dashas, now).map((end) => findBirthForEnd(window, end, now));
-  return resolveValue(splitWindow(window, births), (chart, birth) =>
+  const births = listUndecidedEnds(dashas, now).map((end) =>
+    findBirthForEnd(chartWindow, end, now),
+  );
+  return resolveValue(splitWindow(chartWindow, births), (chart, birth) =>
     listRunningLords(computeDashaPeriods(getPlacement(chart, 'moon').longitude, birth, depth), now),
   );
 }

@@ -51,15 +51,15 @@ function mergeCandidates<Value>(value: Value, spans: Candidate<Value>[]): Uncert
  * first add its boundaries with `refineWindow`, or its instants with `splitWindow`.
  */
 export function resolveValue<Value>(
-  window: ChartWindow,
+  chartWindow: ChartWindow,
   select: (chart: Chart, instant: Date) => Value,
 ): Uncertain<Value> {
-  const spans = window.segments.map(({ from, to, chart }) => ({
+  const spans = chartWindow.segments.map(({ from, to, chart }) => ({
     value: select(chart, getMiddleInstant(from, to)),
     from,
     to,
   }));
-  return mergeCandidates(select(window.chart, window.instant), spans);
+  return mergeCandidates(select(chartWindow.chart, chartWindow.instant), spans);
 }
 
 export function mapUncertain<Value, Result>(
@@ -78,13 +78,14 @@ export function listPossibleValues<Value>({ candidates }: Uncertain<Value>): Val
   );
 }
 
-export function resolvePointSign(window: ChartWindow, point: ChartPoint): Uncertain<number> {
-  return resolveValue(window, (chart) => getPointPosition(chart, point).sign);
+export function resolvePointSign(chartWindow: ChartWindow, point: ChartPoint): Uncertain<number> {
+  return resolveValue(chartWindow, (chart) => getPointPosition(chart, point).sign);
 }
 
 /** Each element of one point's placement, resolved on its own. */
-export function resolvePlacement(window: ChartWindow, point: ChartPoint): UncertainPlacement {
-  const padaWindow = point === 'ascendant' ? refineWindow(window, [ASCENDANT_PADAS]) : window;
+export function resolvePlacement(chartWindow: ChartWindow, point: ChartPoint): UncertainPlacement {
+  const padaWindow =
+    point === 'ascendant' ? refineWindow(chartWindow, [ASCENDANT_PADAS]) : chartWindow;
   const nakshatraPada = resolveValue(padaWindow, (chart) => {
     const { nakshatra, pada } = getPointPosition(chart, point);
     return { nakshatra, pada };
@@ -92,14 +93,14 @@ export function resolvePlacement(window: ChartWindow, point: ChartPoint): Uncert
   const selectHouse = (chart: Chart): number =>
     getHouse(getPointPosition(chart, point).sign, chart.ascendant.sign);
   return {
-    sign: resolvePointSign(window, point),
+    sign: resolvePointSign(chartWindow, point),
     nakshatra: mapUncertain(nakshatraPada, ({ nakshatra }) => nakshatra),
     pada: mapUncertain(nakshatraPada, ({ pada }) => pada),
     nakshatraPada,
     retrograde: resolveValue(
-      window,
+      chartWindow,
       (chart) => point !== 'ascendant' && getPlacement(chart, point).retrograde,
     ),
-    house: window.hasBirthTime ? resolveValue(window, selectHouse) : null,
+    house: chartWindow.hasBirthTime ? resolveValue(chartWindow, selectHouse) : null,
   };
 }

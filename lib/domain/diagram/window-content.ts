@@ -6,9 +6,9 @@ import type { ChartPoint } from '@/lib/domain/astrology/zodiac-position';
 
 import { hasRetrogradeMark, type DiagramContent } from './houses';
 
-/** A label gets a "?" when its sign or its retrograde mark changes within `window`. */
+/** A label gets a "?" when its sign or its retrograde mark changes within `chartWindow`. */
 export function buildDiagramContent(
-  window: ChartWindow,
+  chartWindow: ChartWindow,
   getSign: (point: ChartPoint) => Uncertain<number>,
 ): DiagramContent {
   const ascendantSign = getSign('ascendant');
@@ -16,7 +16,7 @@ export function buildDiagramContent(
     ascendant: { sign: ascendantSign.value, uncertain: !ascendantSign.certain },
     bodies: BODIES.map((body) => {
       const sign = getSign(body);
-      const retrograde = resolveValue(window, (chart) =>
+      const retrograde = resolveValue(chartWindow, (chart) =>
         hasRetrogradeMark(getPlacement(chart, body)),
       );
       return {
@@ -30,7 +30,7 @@ export function buildDiagramContent(
 }
 
 /** Null without a birth time. */
-export function buildNatalDiagram(window: ChartWindow): DiagramContent | null {
-  if (!window.hasBirthTime) return null;
-  return buildDiagramContent(window, (point) => resolvePointSign(window, point));
+export function buildNatalDiagram(chartWindow: ChartWindow): DiagramContent | null {
+  if (!chartWindow.hasBirthTime) return null;
+  return buildDiagramContent(chartWindow, (point) => resolvePointSign(chartWindow, point));
 }

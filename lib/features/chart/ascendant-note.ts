@@ -12,11 +12,15 @@ export function describeNearbyAscendantChange(
   profileChart: ProfileChart,
   names: AstrologyNames,
 ): string | null {
-  const { window } = profileChart;
-  if (!isExactWindow(window)) return null;
-  const from = addMinutes(window.instant, -NEAR_CHANGE_MINUTES);
-  const to = addMinutes(window.instant, NEAR_CHANGE_MINUTES);
-  const [crossing] = findPointCrossings('ascendant', { ...window, from, to }, window.options);
+  const { chartWindow } = profileChart;
+  if (!isExactWindow(chartWindow)) return null;
+  const from = addMinutes(chartWindow.instant, -NEAR_CHANGE_MINUTES);
+  const to = addMinutes(chartWindow.instant, NEAR_CHANGE_MINUTES);
+  const [crossing] = findPointCrossings(
+    'ascendant',
+    { ...chartWindow, from, to },
+    chartWindow.options,
+  );
   if (!crossing) return null;
   return i18n.t('chart:details.nearAscendantChange', {
     from: names.getSignName(crossing.from),

@@ -54,7 +54,7 @@ export function describeTimeSpan(
 ): string {
   const from = formatBirthplaceTime(profileChart, span.from);
   const to = formatBirthplaceTime(profileChart, span.to);
-  if (span.from <= profileChart.window.from) return i18n.t('chart:uncertainty.until', { to });
-  if (span.to >= profileChart.window.to) return i18n.t('chart:uncertainty.from', { from });
+  if (span.from <= profileChart.chartWindow.from) return i18n.t('chart:uncertainty.until', { to });
+  if (span.to >= profileChart.chartWindow.to) return i18n.t('chart:uncertainty.from', { from });
   return i18n.t('chart:uncertainty.between', { from, to });
 }

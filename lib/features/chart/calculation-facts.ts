@@ -28,29 +28,33 @@ export interface CalculationFact {
 }
 
 /** Every input and convention that can make another program's chart differ from this one. */
-export function buildCalculationFacts({ profile, window, clock }: ProfileChart): CalculationFact[] {
+export function buildCalculationFacts({
+  profile,
+  chartWindow,
+  clock,
+}: ProfileChart): CalculationFact[] {
   const t = i18n.getFixedT(null, 'chart');
   const values: Record<CalculationFact['id'], string> = {
-    time: window.hasBirthTime ? formatBirthDateTime(profile) : t('calculation.noon'),
+    time: chartWindow.hasBirthTime ? formatBirthDateTime(profile) : t('calculation.noon'),
     zone: profile.timeZoneId,
     offset: describeUtcOffset(clock.offset),
     universalTime: t('calculation.universalTime', {
-      time: formatTimeAtOffset(window.instant, 0, 'dateTime'),
-      seconds: padTwoDigits(window.instant.getUTCSeconds()),
+      time: formatTimeAtOffset(chartWindow.instant, 0, 'dateTime'),
+      seconds: padTwoDigits(chartWindow.instant.getUTCSeconds()),
     }),
     coordinates: formatCoordinates(profile.latitude, profile.longitude),
     zodiac: t('calculation.zodiac'),
     ayanamsa: t('calculation.ayanamsa', {
-      name: t(`ayanamsas.${window.options.ayanamsa}`),
-      value: formatDegree(window.chart.ayanamsa, 'second'),
+      name: t(`ayanamsas.${chartWindow.options.ayanamsa}`),
+      value: formatDegree(chartWindow.chart.ayanamsa, 'second'),
     }),
     houses: t('calculation.houses'),
-    node: t(`nodes.${window.options.node}`),
+    node: t(`nodes.${chartWindow.options.node}`),
     dashaYear: t('calculation.dashaYear', { days: DAYS_PER_DASHA_YEAR }),
   };
   const needsBirthTime = (id: CalculationFact['id']): boolean =>
     id === 'houses' || id === 'dashaYear';
-  return FACT_IDS.filter((id) => window.hasBirthTime || !needsBirthTime(id)).map((id) => ({
+  return FACT_IDS.filter((id) => chartWindow.hasBirthTime || !needsBirthTime(id)).map((id) => ({
     id,
     label: t(`calculation.labels.${id}`),
     value: values[id],

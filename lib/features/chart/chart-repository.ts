@@ -15,7 +15,7 @@ import {
 import type { ProfileChart } from './types';
 
 /** Increment it when the calculation, the zone data or the stored shape changes. */
-const METHOD_VERSION = 1;
+const METHOD_VERSION = 2;
 
 function createFingerprint(profile: BirthProfile, options: CalculationOptions): string {
   return JSON.stringify([
@@ -45,10 +45,10 @@ async function selectChart(
     .leftJoin(dashas, eq(dashas.profileId, charts.profileId))
     .where(and(eq(charts.profileId, profile.id), eq(charts.fingerprint, fingerprint)));
   if (!row) return null;
-  const { window, clock } = row.result as StoredChart;
+  const { chartWindow, clock } = row.result as StoredChart;
   return {
     profile,
-    window: deserializeWindow(window),
+    chartWindow: deserializeWindow(chartWindow),
     clock,
     dashas: row.periods ? deserializeDashas(row.periods as StoredDashas) : null,
   };
@@ -56,7 +56,7 @@ async function selectChart(
 
 async function replaceChart(
   database: Database,
-  { profile, window, clock, dashas: periods }: ProfileChart,
+  { profile, chartWindow, clock, dashas: periods }: ProfileChart,
   fingerprint: string,
 ): Promise<void> {
   const profileId = profile.id;
@@ -65,7 +65,7 @@ async function replaceChart(
   await database.delete(charts).where(eq(charts.profileId, profileId));
   await database
     .insert(charts)
-    .values({ profileId, fingerprint, computedAt, result: { window, clock } });
+    .values({ profileId, fingerprint, computedAt, result: { chartWindow, clock } });
   if (periods) await database.insert(dashas).values({ profileId, periods });
 }
 

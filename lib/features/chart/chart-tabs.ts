@@ -4,9 +4,9 @@ const CHART_TABS = ['diagram', 'details', 'interpretations', 'dasha'] as const;
 export type ChartTab = (typeof CHART_TABS)[number];
 
 /** The tabs that the birth time can support, in display order. */
-export function listChartTabs({ window, dashas }: ProfileChart): ChartTab[] {
+export function listChartTabs({ chartWindow, dashas }: ProfileChart): ChartTab[] {
   const availability: Record<ChartTab, boolean> = {
-    diagram: window.hasBirthTime,
+    diagram: chartWindow.hasBirthTime,
     details: true,
     interpretations: true,
     dasha: dashas !== null,

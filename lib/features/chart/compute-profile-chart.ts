@@ -10,6 +10,6 @@ export async function computeProfileChart(
   options?: CalculationOptions,
 ): Promise<ProfileChart> {
   const { birth, clock } = await resolveBirthWindow(profile);
-  const window = castChartWindow(birth, options);
-  return { profile, window, clock, dashas: resolveDashas(window) };
+  const chartWindow = castChartWindow(birth, options);
+  return { profile, chartWindow, clock, dashas: resolveDashas(chartWindow) };
 }

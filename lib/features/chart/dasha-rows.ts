@@ -76,18 +76,18 @@ function formatDashaLength(from: Date, to: Date, smallestUnit: 'months' | 'days'
 
 /** For example "2 years 1 month 18 days". Null when the birth time changes the length. */
 export function describeDashaLength(
-  { window }: ProfileChart,
+  { chartWindow }: ProfileChart,
   { start, end }: DashaRange,
 ): string | null {
-  const canStartAtBirth = start.earliest <= window.from;
-  if (canStartAtBirth && !isExactWindow(window)) return null;
+  const canStartAtBirth = start.earliest <= chartWindow.from;
+  if (canStartAtBirth && !isExactWindow(chartWindow)) return null;
   return formatDashaLength(start.earliest, end.earliest, 'days');
 }
 
 /** Why a chart whose `dashas` is null has none. */
 export function describeHiddenDasha(profileChart: ProfileChart, names: AstrologyNames): string {
-  if (!profileChart.window.hasBirthTime) return i18n.t('chart:dasha.needsBirthTime');
-  const { nakshatra } = resolvePlacement(profileChart.window, 'moon');
+  if (!profileChart.chartWindow.hasBirthTime) return i18n.t('chart:dasha.needsBirthTime');
+  const { nakshatra } = resolvePlacement(profileChart.chartWindow, 'moon');
   return i18n.t('chart:dasha.needsNakshatra', {
     candidates: describeCandidates(profileChart, mapUncertain(nakshatra, names.getNakshatraName)),
   });
@@ -95,12 +95,14 @@ export function describeHiddenDasha(profileChart: ProfileChart, names: Astrology
 
 /** For example "Rahu, 6 years 4 days". */
 export function describeDashaBalance(profileChart: ProfileChart, names: AstrologyNames): string {
-  const { window, dashas } = profileChart;
+  const { chartWindow, dashas } = profileChart;
   if (!dashas) return describeHiddenDasha(profileChart, names);
   const [{ lord, end }] = dashas;
   const smallestUnit = isWideRange(end) ? 'months' : 'days';
-  const min = formatDashaLength(window.to, end.earliest, smallestUnit);
-  const max = formatDashaLength(window.from, end.latest, smallestUnit);
-  const duration = isExactWindow(window) ? min : i18n.t('chart:dasha.durationRange', { min, max });
+  const min = formatDashaLength(chartWindow.to, end.earliest, smallestUnit);
+  const max = formatDashaLength(chartWindow.from, end.latest, smallestUnit);
+  const duration = isExactWindow(chartWindow)
+    ? min
+    : i18n.t('chart:dasha.durationRange', { min, max });
   return i18n.t('chart:dasha.balance', { name: names.getBodyName(lord), duration });
 }

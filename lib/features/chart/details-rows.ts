@@ -34,11 +34,15 @@ export interface DetailsRow {
   motion: Uncertain<string> | null;
 }
 
-function describeDegree(window: ChartWindow, point: ChartPoint, names: AstrologyNames): string {
-  if (isExactWindow(window)) {
-    return formatDegree(getPointPosition(window.chart, point).degree, 'second');
+function describeDegree(
+  chartWindow: ChartWindow,
+  point: ChartPoint,
+  names: AstrologyNames,
+): string {
+  if (isExactWindow(chartWindow)) {
+    return formatDegree(getPointPosition(chartWindow.chart, point).degree, 'second');
   }
-  const { start, end, length } = resolveLongitudeRange(window, point);
+  const { start, end, length } = resolveLongitudeRange(chartWindow, point);
   if (length >= 360) return i18n.t('chart:details.anyDegree');
 
   if (start.degree + length < 30) {
@@ -58,19 +62,19 @@ function describeMotion(isRetrograde: boolean): string {
 }
 
 export function buildDetailsRow(
-  { window }: ProfileChart,
+  { chartWindow }: ProfileChart,
   point: ChartPoint,
   names: AstrologyNames,
 ): DetailsRow {
   const { sign, nakshatra, pada, nakshatraPada, house, retrograde } = resolvePlacement(
-    window,
+    chartWindow,
     point,
   );
   const isAlwaysDirect = retrograde.certain && !retrograde.value;
   return {
     point,
     name: names.getBodyName(point),
-    degree: describeDegree(window, point, names),
+    degree: describeDegree(chartWindow, point, names),
     sign: mapUncertain(sign, names.getSignName),
     nakshatra: mapUncertain(nakshatra, names.getNakshatraName),
     pada: mapUncertain(pada, String),
@@ -87,6 +91,6 @@ export function buildDetailsRow(
 
 /** The ascendant, where there is a birth time, and then the nine bodies. */
 export function buildDetailsRows(profileChart: ProfileChart, names: AstrologyNames): DetailsRow[] {
-  const points = profileChart.window.hasBirthTime ? CHART_POINTS : BODIES;
+  const points = profileChart.chartWindow.hasBirthTime ? CHART_POINTS : BODIES;
   return points.map((point) => buildDetailsRow(profileChart, point, names));
 }

@@ -25,7 +25,7 @@ export interface HouseFact {
 }
 
 export function buildHouseFacts(
-  window: ChartWindow,
+  chartWindow: ChartWindow,
   house: number,
   names: AstrologyNames,
 ): HouseFact[] {
@@ -43,30 +43,30 @@ export function buildHouseFacts(
     {
       label: t('elements.sign'),
       labelTerm: 'sign',
-      uncertain: resolveValue(window, (chart) => names.getSignName(getSign(chart))),
-      term: SIGN_IDS[getSign(window.chart)],
+      uncertain: resolveValue(chartWindow, (chart) => names.getSignName(getSign(chart))),
+      term: SIGN_IDS[getSign(chartWindow.chart)],
     },
     {
       label: t('facts.occupants'),
       labelTerm: 'planet',
-      uncertain: resolveValue(window, describeOccupants),
+      uncertain: resolveValue(chartWindow, describeOccupants),
     },
     {
       label: t('facts.aspectingBodies'),
       labelTerm: 'aspect',
-      uncertain: resolveValue(window, describeAspects),
+      uncertain: resolveValue(chartWindow, describeAspects),
     },
     {
       label: t('facts.ruler'),
       labelTerm: 'house-ruler',
-      uncertain: resolveValue(window, (chart) => names.getBodyName(getRuler(chart))),
-      term: getRuler(window.chart),
+      uncertain: resolveValue(chartWindow, (chart) => names.getBodyName(getRuler(chart))),
+      term: getRuler(chartWindow.chart),
     },
     {
       label: t('facts.rulerHouse'),
       labelTerm: 'house-ruler',
-      uncertain: resolveValue(window, (chart) => names.getHouseName(getRulerHouse(chart))),
-      term: getHouseId(getRulerHouse(window.chart)),
+      uncertain: resolveValue(chartWindow, (chart) => names.getHouseName(getRulerHouse(chart))),
+      term: getHouseId(getRulerHouse(chartWindow.chart)),
     },
   ];
 }

@@ -26,13 +26,15 @@ export interface RunningPeriod {
 }
 
 /** Adds pratyantardashas for an exact birth time; a tolerance can exceed their length. */
-export function listDeepestDashas({ window, dashas }: ProfileChart): DashaRange[] {
-  return (isExactWindow(window) ? resolveDashas(window, DASHA_LEVELS.length) : dashas) ?? [];
+export function listDeepestDashas({ chartWindow, dashas }: ProfileChart): DashaRange[] {
+  return (
+    (isExactWindow(chartWindow) ? resolveDashas(chartWindow, DASHA_LEVELS.length) : dashas) ?? []
+  );
 }
 
 /** Noon stands for today, and precedes a birth later that day. No period runs before birth. */
-export function clampToBirth(now: Date, { window }: ProfileChart): Date {
-  return now < window.to ? window.to : now;
+export function clampToBirth(now: Date, { chartWindow }: ProfileChart): Date {
+  return now < chartWindow.to ? chartWindow.to : now;
 }
 
 function getElapsedFraction(
@@ -60,13 +62,13 @@ function listNominalPeriods(dashas: readonly DashaRange[], now: Date): DashaRang
 /** One entry for each level of `dashas`, mahadasha first; none once the cycle has ended. */
 export function buildRunningPeriods(
   dashas: readonly DashaRange[],
-  { window }: ProfileChart,
+  { chartWindow }: ProfileChart,
   names: AstrologyNames,
   now: Date,
 ): RunningPeriod[] {
   const periods = listNominalPeriods(dashas, now);
   if (periods.length === 0) return [];
-  const lords = resolveRunningLords(window, dashas, now, periods.length);
+  const lords = resolveRunningLords(chartWindow, dashas, now, periods.length);
   const getLordName = (lord: Body | undefined): string =>
     lord ? names.getBodyName(lord) : i18n.t('chart:facts.none');
   return periods.map((period, depth) => ({

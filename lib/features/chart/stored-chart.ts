@@ -7,16 +7,16 @@ type Serialized<Value> = Value extends Date
   ? string
   : { [Key in keyof Value]: Serialized<Value[Key]> };
 
-export type StoredChart = Serialized<Pick<ProfileChart, 'window' | 'clock'>>;
+export type StoredChart = Serialized<Pick<ProfileChart, 'chartWindow' | 'clock'>>;
 export type StoredDashas = Serialized<DashaRange>[];
 
-export function deserializeWindow(window: Serialized<ChartWindow>): ChartWindow {
+export function deserializeWindow(chartWindow: Serialized<ChartWindow>): ChartWindow {
   return {
-    ...window,
-    instant: new Date(window.instant),
-    from: new Date(window.from),
-    to: new Date(window.to),
-    segments: window.segments.map(({ from, to, chart }) => ({
+    ...chartWindow,
+    instant: new Date(chartWindow.instant),
+    from: new Date(chartWindow.from),
+    to: new Date(chartWindow.to),
+    segments: chartWindow.segments.map(({ from, to, chart }) => ({
       from: new Date(from),
       to: new Date(to),
       chart,

@@ -12,7 +12,7 @@ export interface BirthClock {
 
 export interface ProfileChart {
   profile: BirthProfile;
-  window: ChartWindow;
+  chartWindow: ChartWindow;
   clock: BirthClock;
   /** Mahadashas with their antardashas, or null when the birth time cannot support them. */
   dashas: DashaRange[] | null;

@@ -20,8 +20,8 @@ function describeValue(
   return i18n.t(`chat:summary.uncertain.${element}`, { candidates });
 }
 
-function describePoint(window: ChartWindow, point: ChartPoint, names: AstrologyNames): string {
-  const { sign, house, nakshatra } = resolvePlacement(window, point);
+function describePoint(chartWindow: ChartWindow, point: ChartPoint, names: AstrologyNames): string {
+  const { sign, house, nakshatra } = resolvePlacement(chartWindow, point);
   const facts = [describeValue('sign', sign, names.getSignName)];
   if (house && point !== 'ascendant') facts.push(describeValue('house', house, names.getHouseName));
   facts.push(describeValue('nakshatra', nakshatra, names.getNakshatraName));
@@ -29,11 +29,11 @@ function describePoint(window: ChartWindow, point: ChartPoint, names: AstrologyN
 }
 
 /** Everything that an AI provider is told about a chart: signs, houses and nakshatras. */
-export function buildChartSummary(window: ChartWindow, names: AstrologyNames): string {
+export function buildChartSummary(chartWindow: ChartWindow, names: AstrologyNames): string {
   const lines = CHART_POINTS.map((point) =>
-    point === 'ascendant' && !window.hasBirthTime
+    point === 'ascendant' && !chartWindow.hasBirthTime
       ? i18n.t('chat:summary.noBirthTime')
-      : describePoint(window, point, names),
+      : describePoint(chartWindow, point, names),
   );
   return lines.join('\n');
 }

@@ -46,7 +46,7 @@ export async function prepareExchange(
       text: question.text,
       connection,
       recentMessages,
-      chartWindow: chart?.window ?? null,
+      chartWindow: chart?.chartWindow ?? null,
       nameStyle: settings.nameStyle,
     }),
     questionId: question.id ?? createId(),

@@ -10,21 +10,21 @@ import { i18n } from '@/lib/platform/i18n/i18n';
  * for example "12 min later · Ascendant 16°58′ Gemini".
  */
 export function describeExploredInstant(
-  window: ChartWindow,
+  chartWindow: ChartWindow,
   instant: Date,
   names: AstrologyNames,
 ): string {
-  const point = window.hasBirthTime ? 'ascendant' : 'moon';
-  const chart = castChart({ ...window, instant }, window.options);
+  const point = chartWindow.hasBirthTime ? 'ascendant' : 'moon';
+  const chart = castChart({ ...chartWindow, instant }, chartWindow.options);
   const { sign, degree } = getPointPosition(chart, point);
   const position = i18n.t('explorer:readout.position', {
     name: names.getBodyName(point),
     degree: formatDegree(degree),
     sign: names.getSignName(sign),
   });
-  if (!window.hasBirthTime) return position;
+  if (!chartWindow.hasBirthTime) return position;
 
-  const shift = differenceInMinutes(instant, window.instant);
+  const shift = differenceInMinutes(instant, chartWindow.instant);
   if (shift === 0) return i18n.t('explorer:readout.stated', { position });
   const direction = shift < 0 ? 'earlier' : 'later';
   return i18n.t(`explorer:readout.${direction}`, { minutes: Math.abs(shift), position });

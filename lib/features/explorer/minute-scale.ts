@@ -16,22 +16,22 @@ export interface MinuteScale {
 
 export type MinuteStep = 'previousChange' | 'earlier' | 'later' | 'nextChange';
 
-export function getMinuteInstant(window: BirthWindow, minute: number): Date {
-  return addMinutes(window.from, minute);
+export function getMinuteInstant(chartWindow: BirthWindow, minute: number): Date {
+  return addMinutes(chartWindow.from, minute);
 }
 
-export function buildMinuteScale(window: BirthWindow, elements: ChartElement[]): MinuteScale {
+export function buildMinuteScale(chartWindow: BirthWindow, elements: ChartElement[]): MinuteScale {
   const getMinute = (instant: Date): number =>
-    differenceInMinutes(instant, window.from, { roundingMethod: 'ceil' });
+    differenceInMinutes(instant, chartWindow.from, { roundingMethod: 'ceil' });
 
   // A whole day's window ends at midnight, which belongs to the next date.
-  const lastMinute = getMinute(window.to) - (window.hasBirthTime ? 0 : 1);
+  const lastMinute = getMinute(chartWindow.to) - (chartWindow.hasBirthTime ? 0 : 1);
   const changeMinutes = elements
     .flatMap(({ values }) => values.candidates.slice(1))
     .map(({ from }) => Math.min(getMinute(from), lastMinute));
   return {
     lastMinute,
-    statedMinute: getMinute(window.instant),
+    statedMinute: getMinute(chartWindow.instant),
     changeMinutes: [...new Set(changeMinutes)].sort((left, right) => left - right),
   };
 }

@@ -27,7 +27,7 @@ export function useHoroscopeSign(
   if (fixedSign !== null || !profileChart) {
     return { sign: fixedSign ?? DEFAULT_SIGN, profileSign: null, selectCandidate };
   }
-  const profileSign = resolvePlacement(profileChart.window, basis).sign;
+  const profileSign = resolvePlacement(profileChart.chartWindow, basis).sign;
   const selectedSign = listPossibleValues(profileSign).find((sign) => sign === candidate);
   return { sign: selectedSign ?? profileSign.value, profileSign, selectCandidate };
 }

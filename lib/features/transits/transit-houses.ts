@@ -16,9 +16,9 @@ export function listHouseOrigins({ hasBirthTime }: ChartWindow): HouseOrigin[] {
 
 /** The natal house that a planet in `sign` passes through. */
 export function resolveTransitHouse(
-  window: ChartWindow,
+  chartWindow: ChartWindow,
   sign: number,
   origin: HouseOrigin,
 ): Uncertain<number> {
-  return resolveValue(window, (chart) => getHouse(sign, getPointPosition(chart, origin).sign));
+  return resolveValue(chartWindow, (chart) => getHouse(sign, getPointPosition(chart, origin).sign));
 }

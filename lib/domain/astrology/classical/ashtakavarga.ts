@@ -37,10 +37,10 @@ export function computeAshtakavargaPoints(signs: ChartSigns): AshtakavargaPoints
 
 /** Each count resolved on its own. Null without a birth time, because the ascendant contributes. */
 export function resolveAshtakavarga(
-  window: ChartWindow,
+  chartWindow: ChartWindow,
 ): AshtakavargaPoints<Uncertain<number>> | null {
-  if (!window.hasBirthTime) return null;
-  const points = mapUncertain(resolveValue(window, getChartSigns), computeAshtakavargaPoints);
+  if (!chartWindow.hasBirthTime) return null;
+  const points = mapUncertain(resolveValue(chartWindow, getChartSigns), computeAshtakavargaPoints);
   const splitBySign = (
     selectCounts: (value: AshtakavargaPoints) => number[],
   ): Uncertain<number>[] =>

@@ -20,11 +20,11 @@ export function checkMangal(marsSign: number, originSign: number): MangalResult 
 
 /** Null when `origin` is the ascendant and there is no birth time. */
 export function resolveMangal(
-  window: ChartWindow,
+  chartWindow: ChartWindow,
   origin: MangalOrigin,
 ): Uncertain<MangalResult> | null {
-  if (origin === 'ascendant' && !window.hasBirthTime) return null;
-  return resolveValue(window, (chart) =>
+  if (origin === 'ascendant' && !chartWindow.hasBirthTime) return null;
+  return resolveValue(chartWindow, (chart) =>
     checkMangal(getPlacement(chart, 'mars').sign, getPointPosition(chart, origin).sign),
   );
 }

@@ -22,19 +22,19 @@ export interface ResolvedCondition {
   vargottama: Uncertain<boolean>;
 }
 
-function resolveDignity(window: ChartWindow, planet: Planet): Uncertain<Dignity> {
+function resolveDignity(chartWindow: ChartWindow, planet: Planet): Uncertain<Dignity> {
   const { sign, from, to } = MOOLATRIKONA_RANGES[planet];
   const boundary = createLongitudeBoundary(planet, [30 * sign + from, 30 * sign + to]);
-  return resolveValue(refineWindow(window, [boundary]), (chart) =>
+  return resolveValue(refineWindow(chartWindow, [boundary]), (chart) =>
     getDignity(planet, getPlacement(chart, planet).longitude),
   );
 }
 
-function resolveCombustion(window: ChartWindow, body: Body): Uncertain<boolean> | null {
+function resolveCombustion(chartWindow: ChartWindow, body: Body): Uncertain<boolean> | null {
   const orbs = COMBUSTION_ORBS[body];
   if (!orbs) return null;
   const boundary = createSeparationBoundary(body, 'sun', [orbs.direct, orbs.retrograde]);
-  return resolveValue(refineWindow(window, [boundary]), (chart) =>
+  return resolveValue(refineWindow(chartWindow, [boundary]), (chart) =>
     isWithinCombustionOrb(getPlacement(chart, body), getPlacement(chart, 'sun').longitude),
   );
 }
@@ -53,27 +53,29 @@ function listAspectingBodies(chart: Chart, body: Body): Body[] {
     .map((source) => source.body);
 }
 
-export function resolveCondition(window: ChartWindow, body: Body): ResolvedCondition {
+export function resolveCondition(chartWindow: ChartWindow, body: Body): ResolvedCondition {
   return {
-    dignity: isLunarNode(body) ? null : resolveDignity(window, body),
-    combust: resolveCombustion(window, body),
+    dignity: isLunarNode(body) ? null : resolveDignity(chartWindow, body),
+    combust: resolveCombustion(chartWindow, body),
     ruledHouses:
-      window.hasBirthTime && !isLunarNode(body)
-        ? resolveValue(window, (chart) => getRuledHouses(body, chart.ascendant.sign))
+      chartWindow.hasBirthTime && !isLunarNode(body)
+        ? resolveValue(chartWindow, (chart) => getRuledHouses(body, chart.ascendant.sign))
         : null,
-    aspectedHouses: window.hasBirthTime
-      ? resolveValue(window, (chart) => getAspectedHouses(body, getPlacement(chart, body).house))
+    aspectedHouses: chartWindow.hasBirthTime
+      ? resolveValue(chartWindow, (chart) =>
+          getAspectedHouses(body, getPlacement(chart, body).house),
+        )
       : null,
-    aspectedSigns: resolveValue(window, (chart) =>
+    aspectedSigns: resolveValue(chartWindow, (chart) =>
       getAspectDistances(body).map((distance) =>
         getSignOfHouse(distance, getPlacement(chart, body).sign),
       ),
     ),
-    aspectedBodies: resolveValue(window, (chart) => listAspectedBodies(chart, body)),
-    aspectingBodies: resolveValue(window, (chart) => listAspectingBodies(chart, body)),
-    nakshatraRuler: resolveValue(window, (chart) =>
+    aspectedBodies: resolveValue(chartWindow, (chart) => listAspectedBodies(chart, body)),
+    aspectingBodies: resolveValue(chartWindow, (chart) => listAspectingBodies(chart, body)),
+    nakshatraRuler: resolveValue(chartWindow, (chart) =>
       getNakshatraRuler(getPlacement(chart, body).nakshatra),
     ),
-    vargottama: resolveVargottama(window, body),
+    vargottama: resolveVargottama(chartWindow, body),
   };
 }

@@ -49,22 +49,22 @@ const MIN_WINDOW_SHARE = 1 / 3;
 
 /** Null when an end is more than `ASCENDANT_SEARCH_HOURS` away, which happens near the poles. */
 export function findAscendantInterval(
-  window: ChartWindow,
+  chartWindow: ChartWindow,
   division: Division,
 ): AscendantInterval | null {
   const edges = listDivisionEdges(division);
-  const sector = getSectorIndex(window.chart.ascendant.longitude, edges);
+  const sector = getSectorIndex(chartWindow.chart.ascendant.longitude, edges);
   const sectorEdges = [edges[sector], edges[(sector + 1) % edges.length]].sort(
     (left, right) => left - right,
   );
-  const track = createWindowTrack('ascendant', window, window.options);
+  const track = createWindowTrack('ascendant', chartWindow, chartWindow.options);
   const getAngle = (timestamp: number): number => track.getMotion(timestamp).angle;
   const findChanges = (start: number, end: number): Date[] =>
     findCrossings(getAngle, scanTrack(track, new Date(start), new Date(end)), sectorEdges).map(
       (crossing) => crossing.instant,
     );
 
-  const birth = window.instant.getTime();
+  const birth = chartWindow.instant.getTime();
   const searchLength = ASCENDANT_SEARCH_HOURS * millisecondsInHour;
   const from = findChanges(birth - searchLength, birth).pop();
   const to = findChanges(birth, birth + searchLength).shift();
@@ -76,29 +76,31 @@ export function isNearAscendantChange({ from, to }: AscendantInterval, instant: 
   return margin < NEAR_CHANGE_MINUTES * millisecondsInMinute;
 }
 
-function hasEnoughOverlap({ from, to }: AscendantInterval, window: ChartWindow): boolean {
-  const [windowStart, windowEnd] = [window.from.getTime(), window.to.getTime()];
+function hasEnoughOverlap({ from, to }: AscendantInterval, chartWindow: ChartWindow): boolean {
+  const [windowStart, windowEnd] = [chartWindow.from.getTime(), chartWindow.to.getTime()];
   const overlap = Math.min(to.getTime(), windowEnd) - Math.max(from.getTime(), windowStart);
   return overlap >= MIN_WINDOW_SHARE * (windowEnd - windowStart);
 }
 
-export function resolveVargottama(window: ChartWindow, point: ChartPoint): Uncertain<boolean> {
+export function resolveVargottama(chartWindow: ChartWindow, point: ChartPoint): Uncertain<boolean> {
   return resolveValue(
-    refineWindow(window, [createLongitudeBoundary(point, listDivisionEdges(NAVAMSA))]),
+    refineWindow(chartWindow, [createLongitudeBoundary(point, listDivisionEdges(NAVAMSA))]),
     (chart) => isVargottama(getPointPosition(chart, point).longitude),
   );
 }
 
-export function resolveDivision(window: ChartWindow, division: Division): ResolvedDivision {
-  const ascendantInterval = window.hasBirthTime ? findAscendantInterval(window, division) : null;
+export function resolveDivision(chartWindow: ChartWindow, division: Division): ResolvedDivision {
+  const ascendantInterval = chartWindow.hasBirthTime
+    ? findAscendantInterval(chartWindow, division)
+    : null;
   // D1 is the birth chart, which is drawn for every approximate time.
   const hasAscendant =
-    window.hasBirthTime &&
-    (division === 1 || hasEnoughOverlap(ascendantInterval ?? window, window));
+    chartWindow.hasBirthTime &&
+    (division === 1 || hasEnoughOverlap(ascendantInterval ?? chartWindow, chartWindow));
   const points = hasAscendant ? CHART_POINTS : BODIES;
   const edges = listDivisionEdges(division);
   const refinedWindow = refineWindow(
-    window,
+    chartWindow,
     points.map((point) => createLongitudeBoundary(point, edges)),
   );
   const getSign = (chart: Chart, point: ChartPoint): number =>
@@ -112,7 +114,8 @@ export function resolveDivision(window: ChartWindow, division: Division): Resolv
           getHouse(getSign(chart, point), getSign(chart, 'ascendant')),
         )
       : null,
-    vargottama: division === 1 || division === NAVAMSA ? resolveVargottama(window, point) : null,
+    vargottama:
+      division === 1 || division === NAVAMSA ? resolveVargottama(chartWindow, point) : null,
   }));
   return { hasAscendant, ascendantInterval, placements };
 }

@@ -29,9 +29,9 @@ export interface ResolvedMatch {
   total: PointRange;
 }
 
-function resolveMoonTraits(window: ChartWindow): Uncertain<MoonTraits> {
+function resolveMoonTraits(chartWindow: ChartWindow): Uncertain<MoonTraits> {
   const halfSigns = createLongitudeBoundary('moon', divideCircle(24));
-  return resolveValue(refineWindow(window, [halfSigns]), (chart) =>
+  return resolveValue(refineWindow(chartWindow, [halfSigns]), (chart) =>
     getMoonTraits(getPlacement(chart, 'moon').longitude),
   );
 }

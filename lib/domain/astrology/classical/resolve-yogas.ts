@@ -12,9 +12,9 @@ export interface ResolvedYoga {
 }
 
 /** Without a birth time, the yogas that need the ascendant are left out. */
-export function resolveYogas(window: ChartWindow): ResolvedYoga[] {
-  const signs = resolveValue(window, getChartSigns);
-  return YOGA_IDS.filter((id) => window.hasBirthTime || !YOGA_RULES[id].needsAscendant).map(
+export function resolveYogas(chartWindow: ChartWindow): ResolvedYoga[] {
+  const signs = resolveValue(chartWindow, getChartSigns);
+  return YOGA_IDS.filter((id) => chartWindow.hasBirthTime || !YOGA_RULES[id].needsAscendant).map(
     (id) => {
       const placements = mapUncertain(signs, YOGA_RULES[id].findPlacements);
       const isFormed = mapUncertain(placements, (list) => list.length > 0);

@@ -24,34 +24,38 @@ export interface PossibleSubject {
 
 const BODIES_AFTER_LEADING = BODIES.filter((body) => body !== 'sun' && body !== 'moon');
 
-function resolveSignSubject(window: ChartWindow, point: ChartPoint): UncertainSubject {
-  return mapUncertain(resolvePointSign(window, point), (sign) => ({ kind: 'sign', point, sign }));
+function resolveSignSubject(chartWindow: ChartWindow, point: ChartPoint): UncertainSubject {
+  return mapUncertain(resolvePointSign(chartWindow, point), (sign) => ({
+    kind: 'sign',
+    point,
+    sign,
+  }));
 }
 
 /** The ascendant (given a birth time), the Moon's sign and nakshatra, and the Sun's sign. */
-export function resolveLeadingSubjects(window: ChartWindow): UncertainSubject[] {
+export function resolveLeadingSubjects(chartWindow: ChartWindow): UncertainSubject[] {
   return [
-    ...(window.hasBirthTime ? [resolveSignSubject(window, 'ascendant')] : []),
-    resolveSignSubject(window, 'moon'),
-    resolveValue(window, (chart) => ({
+    ...(chartWindow.hasBirthTime ? [resolveSignSubject(chartWindow, 'ascendant')] : []),
+    resolveSignSubject(chartWindow, 'moon'),
+    resolveValue(chartWindow, (chart) => ({
       kind: 'nakshatra',
       point: 'moon',
       nakshatra: getPlacement(chart, 'moon').nakshatra,
     })),
-    resolveSignSubject(window, 'sun'),
+    resolveSignSubject(chartWindow, 'sun'),
   ];
 }
 
 /** The signs of the bodies that `resolveLeadingSubjects` does not cover. */
-export function resolveSignSubjects(window: ChartWindow): UncertainSubject[] {
-  return BODIES_AFTER_LEADING.map((body) => resolveSignSubject(window, body));
+export function resolveSignSubjects(chartWindow: ChartWindow): UncertainSubject[] {
+  return BODIES_AFTER_LEADING.map((body) => resolveSignSubject(chartWindow, body));
 }
 
 /** Empty without a birth time. */
-export function resolveHouseSubjects(window: ChartWindow): UncertainSubject[] {
-  if (!window.hasBirthTime) return [];
+export function resolveHouseSubjects(chartWindow: ChartWindow): UncertainSubject[] {
+  if (!chartWindow.hasBirthTime) return [];
   return BODIES.map((point) =>
-    resolveValue(window, (chart) => ({
+    resolveValue(chartWindow, (chart) => ({
       kind: 'house',
       point,
       house: getPlacement(chart, point).house,
@@ -61,12 +65,12 @@ export function resolveHouseSubjects(window: ChartWindow): UncertainSubject[] {
 
 /** The mahadasha running at `now`. Empty when dashas are hidden or their cycle may have ended. */
 export function resolveMahadashaSubjects(
-  window: ChartWindow,
+  chartWindow: ChartWindow,
   dashas: readonly DashaRange[] | null,
   now: Date,
 ): UncertainSubject[] {
   if (!dashas) return [];
-  const lords = resolveRunningLords(window, dashas, now);
+  const lords = resolveRunningLords(chartWindow, dashas, now);
   if (lords.candidates.some(({ value }) => value.length === 0)) return [];
   return [mapUncertain(lords, ([point]) => ({ kind: 'mahadasha', point }))];
 }
@@ -78,17 +82,20 @@ export function listPossibleSubjects(placements: UncertainSubject[]): PossibleSu
 }
 
 /** The sign, nakshatra and house of `point`, where each has a passage. */
-export function listSubjectsOfPoint(window: ChartWindow, point: ChartPoint): PossibleSubject[] {
+export function listSubjectsOfPoint(
+  chartWindow: ChartWindow,
+  point: ChartPoint,
+): PossibleSubject[] {
   return listPossibleSubjects([
-    ...resolveLeadingSubjects(window),
-    ...resolveSignSubjects(window),
-    ...resolveHouseSubjects(window),
+    ...resolveLeadingSubjects(chartWindow),
+    ...resolveSignSubjects(chartWindow),
+    ...resolveHouseSubjects(chartWindow),
   ]).filter(({ subject }) => subject.point === point);
 }
 
 /** One subject for each body that may occupy `house`. */
-export function listSubjectsOfHouse(window: ChartWindow, house: number): PossibleSubject[] {
-  return listPossibleSubjects(resolveHouseSubjects(window)).filter(
+export function listSubjectsOfHouse(chartWindow: ChartWindow, house: number): PossibleSubject[] {
+  return listPossibleSubjects(resolveHouseSubjects(chartWindow)).filter(
     ({ subject }) => subject.kind === 'house' && subject.house === house,
   );
 }

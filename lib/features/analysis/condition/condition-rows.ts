@@ -33,11 +33,11 @@ function createRow<Value>(
 
 /** Leaves out the rows that do not apply to `body`, or that need a missing birth time. */
 export function buildConditionRows(
-  window: ChartWindow,
+  chartWindow: ChartWindow,
   body: Body,
   names: AstrologyNames,
 ): ConditionRow[] {
-  const condition = resolveCondition(window, body);
+  const condition = resolveCondition(chartWindow, body);
   const formatHouses = (houses: number[]): string => formatList(houses.map(names.getOrdinal));
   const formatSigns = (signs: number[]): string => formatList(signs.map(names.getSignName));
   const formatBodies = (bodies: Body[]): string =>

@@ -9,14 +9,18 @@ import { buildDiagramContent, type DiagramContent } from '@/lib/domain/diagram';
 
 /** Null when the birth time cannot support the division's ascendant. */
 export function buildDivisionDiagram(
-  window: ChartWindow,
+  chartWindow: ChartWindow,
   { hasAscendant, placements }: ResolvedDivision,
 ): DiagramContent | null {
   if (!hasAscendant) return null;
-  return buildDiagramContent(window, (point) => placements[CHART_POINTS.indexOf(point)].sign);
+  return buildDiagramContent(chartWindow, (point) => placements[CHART_POINTS.indexOf(point)].sign);
 }
 
 /** The Navamsa as the Divisions screen draws it, or null where that screen hides it. */
-export function getNavamsaDiagram({ window }: { window: ChartWindow }): DiagramContent | null {
-  return buildDivisionDiagram(window, resolveDivision(window, NAVAMSA));
+export function getNavamsaDiagram({
+  chartWindow,
+}: {
+  chartWindow: ChartWindow;
+}): DiagramContent | null {
+  return buildDivisionDiagram(chartWindow, resolveDivision(chartWindow, NAVAMSA));
 }

@@ -36,9 +36,9 @@ function renderAntardashas({ name, periods }: DashaRow): SafeHtml {
 }
 
 export function renderDashas({ profileChart, names, now }: ReportInput): SafeHtml | null {
-  const { dashas, window } = profileChart;
+  const { dashas, chartWindow } = profileChart;
   // The note that replaces the diagrams already says that dashas need a birth time.
-  if (!window.hasBirthTime) return null;
+  if (!chartWindow.hasBirthTime) return null;
   if (!dashas)
     return html`<section class="note">${describeHiddenDasha(profileChart, names)}</section>`;
 
@@ -59,7 +59,7 @@ export function renderDashas({ profileChart, names, now }: ReportInput): SafeHtm
       };
     }),
   );
-  const isApproximate = !isExactWindow(window);
+  const isApproximate = !isExactWindow(chartWindow);
   return html`<section>
       <h2>${t('dasha.listTitle')}</h2>
       <p>

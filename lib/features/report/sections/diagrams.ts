@@ -34,7 +34,7 @@ function renderLegend({ profileChart, names }: ReportInput): SafeHtml {
       renderLegendEntry(names.getBodyAbbreviation(point), names.getBodyName(point)),
     ),
     renderLegendEntry(LABEL_MARKS.retrograde, t('legend.retrograde')),
-    !isExactWindow(profileChart.window) &&
+    !isExactWindow(profileChart.chartWindow) &&
       renderLegendEntry(LABEL_MARKS.uncertain, t('legend.uncertain')),
     html`<p>${t('legend.signNumbers')}</p>`,
   ];
@@ -42,7 +42,7 @@ function renderLegend({ profileChart, names }: ReportInput): SafeHtml {
 }
 
 export function renderDiagrams(input: ReportInput): SafeHtml {
-  const natal = buildNatalDiagram(input.profileChart.window);
+  const natal = buildNatalDiagram(input.profileChart.chartWindow);
   if (!natal)
     return html`<section class="note">${i18n.t('chart:details.needsBirthTime')}</section>`;
 

@@ -34,7 +34,7 @@ function renderPlacementCards(
 }
 
 export function renderInterpretations(input: ReportInput): SafeHtml {
-  const placements = resolveLeadingSubjects(input.profileChart.window);
+  const placements = resolveLeadingSubjects(input.profileChart.chartWindow);
   const hasCandidates = placements.some((placement) => !placement.certain);
   const cards = placements.flatMap((placement) => renderPlacementCards(placement, input));
   // Each row is a block of its own, so that page breaks fall between rows and never inside a grid.

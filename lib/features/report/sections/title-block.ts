@@ -23,7 +23,7 @@ function renderBirthFacts(profile: BirthProfile, hasBirthTime: boolean): SafeHtm
 }
 
 export function renderTitleBlock({ profileChart, now }: ReportInput): SafeHtml {
-  const { profile, window } = profileChart;
+  const { profile, chartWindow } = profileChart;
   return html`<header>
     <div class="masthead">
       ${trustMarkup(renderMarkSvg({ background: 'none' }))}
@@ -34,6 +34,6 @@ export function renderTitleBlock({ profileChart, now }: ReportInput): SafeHtml {
       <p>${i18n.t('report:preparedOn', { date: formatDeviceTime(now, 'long') })}</p>
     </div>
     <h1>${profile.name}</h1>
-    ${renderBirthFacts(profile, window.hasBirthTime)}
+    ${renderBirthFacts(profile, chartWindow.hasBirthTime)}
   </header>`;
 }

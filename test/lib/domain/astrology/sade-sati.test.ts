@@ -111,7 +111,11 @@ describe('a birth on 1990-06-15 with the Moon in Aquarius', () => {
 
 test('a timeline is shown for the Moon sign of every instant of an approximate birth', () =>
   assertForSampledBirths((approximateChart, exactCharts) => {
-    const shownSigns = listPossibleValues(resolvePlacement(approximateChart.window, 'moon').sign);
-    const exactSigns = exactCharts.map(({ window }) => getPlacement(window.chart, 'moon').sign);
+    const shownSigns = listPossibleValues(
+      resolvePlacement(approximateChart.chartWindow, 'moon').sign,
+    );
+    const exactSigns = exactCharts.map(
+      ({ chartWindow }) => getPlacement(chartWindow.chart, 'moon').sign,
+    );
     expect(new Set(shownSigns)).toEqual(new Set(exactSigns));
   }, 60));

@@ -67,12 +67,14 @@ function assertForRandomWindows(check) {
   const fractions = fc.array(generateNumbers(0.001, 0.999), { minLength: 15, maxLength: 15 });
   fc.assert(
     fc.property(RANDOM_BIRTHS, fractions, (birth, windowFractions) => {
-      const window = castWindow(birth);
+      const chartWindow = castWindow(birth);
       const samples = windowFractions.map((fraction) => {
-        const instant = new Date(window.from.getTime() + fraction * (window.to - window.from));
-        return { instant, chart: castChart({ ...window, instant }, window.options) };
+        const instant = new Date(
+          chartWindow.from.getTime() + fraction * (chartWindow.to - chartWindow.from),
+        );
+        return { instant, chart: castChart({ ...chartWindow, instant }, chartWindow.options) };
       });
-      check(window, samples);
+      check(chartWindow, samples);
     }),
     { seed: 4, numRuns: 80 },
   );
@@ -82,8 +84,8 @@ function getValueAt({ candidates }, instant) {
   return candidates.find(({ to }) => instant < to).value;
 }
 
-function expectCandidatesToHold(window, samples, select) {
-  const uncertain = resolveValue(window, select);
+function expectCandidatesToHold(chartWindow, samples, select) {
+  const uncertain = resolveValue(chartWindow, select);
   expect(samples.map(({ instant }) => getValueAt(uncertain, instant))).toEqual(
     samples.map(({ chart }) => select(chart)),
   );
@@ -91,8 +93,8 @@ function expectCandidatesToHold(window, samples, select) {
 
 describe('at random instants of random windows, polar ones included', () => {
   test('each sign, nakshatra, pada, house and direction is the candidate for that instant', () => {
-    assertForRandomWindows((window, samples) =>
-      expectCandidatesToHold(window, samples, (chart) =>
+    assertForRandomWindows((chartWindow, samples) =>
+      expectCandidatesToHold(chartWindow, samples, (chart) =>
         chart.bodies
           .map(({ sign, nakshatra, pada, house, retrograde }) => [
             sign,
@@ -108,8 +110,8 @@ describe('at random instants of random windows, polar ones included', () => {
 
   test('a window refined at longitudes resolves the ascendant’s half-sign', () => {
     const boundary = createLongitudeBoundary('ascendant', divideCircle(24));
-    assertForRandomWindows((window, samples) =>
-      expectCandidatesToHold(refineWindow(window, [boundary]), samples, (chart) =>
+    assertForRandomWindows((chartWindow, samples) =>
+      expectCandidatesToHold(refineWindow(chartWindow, [boundary]), samples, (chart) =>
         Math.floor(chart.ascendant.longitude / 15),
       ),
     );
@@ -119,15 +121,15 @@ describe('at random instants of random windows, polar ones included', () => {
     const boundary = createSeparationBoundary('moon', 'sun', divideCircle(180).slice(0, 90));
     const selectDistanceStep = ({ bodies: [sun, moon] }) =>
       Math.floor(Math.abs(subtractDegrees(moon.longitude, sun.longitude)) / 2);
-    assertForRandomWindows((window, samples) =>
-      expectCandidatesToHold(refineWindow(window, [boundary]), samples, selectDistanceStep),
+    assertForRandomWindows((chartWindow, samples) =>
+      expectCandidatesToHold(refineWindow(chartWindow, [boundary]), samples, selectDistanceStep),
     );
   });
 
   test('a window refined for the panchanga resolves its limbs', () => {
-    assertForRandomWindows((window, samples) =>
+    assertForRandomWindows((chartWindow, samples) =>
       expectCandidatesToHold(
-        refineWindow(window, PANCHANGA_BOUNDARIES),
+        refineWindow(chartWindow, PANCHANGA_BOUNDARIES),
         samples,
         getPanchangaLimbs,
       ),
@@ -135,9 +137,9 @@ describe('at random instants of random windows, polar ones included', () => {
   });
 
   test('each longitude lies in its range', () => {
-    assertForRandomWindows((window, samples) => {
+    assertForRandomWindows((chartWindow, samples) => {
       for (const point of CHART_POINTS) {
-        const { start, length } = resolveLongitudeRange(window, point);
+        const { start, length } = resolveLongitudeRange(chartWindow, point);
         const offsets = samples.map(({ chart }) =>
           normalizeDegrees(getPointPosition(chart, point).longitude - start.longitude),
         );
@@ -147,8 +149,8 @@ describe('at random instants of random windows, polar ones included', () => {
   });
 
   test('each mahadasha ends within its range', () => {
-    assertForRandomWindows((window, samples) => {
-      const ranges = resolveDashas(window);
+    assertForRandomWindows((chartWindow, samples) => {
+      const ranges = resolveDashas(chartWindow);
       fc.pre(ranges !== null);
       for (const { chart, instant } of samples) {
         const outliers = computeDashaPeriods(
@@ -164,12 +166,12 @@ describe('at random instants of random windows, polar ones included', () => {
   });
 
   test('the running lords are the candidate for that instant', () => {
-    assertForRandomWindows((window, samples) => {
-      const ranges = resolveDashas(window);
+    assertForRandomWindows((chartWindow, samples) => {
+      const ranges = resolveDashas(chartWindow);
       fc.pre(ranges !== null);
       const now = addMinutes(ranges[2].end.nominal, 10_000);
       const isRunning = ({ start, end }) => start <= now && now < end;
-      const lords = resolveRunningLords(window, ranges, now);
+      const lords = resolveRunningLords(chartWindow, ranges, now);
       for (const { chart, instant } of samples) {
         const mahadasha = computeDashaPeriods(getPlacement(chart, 'moon').longitude, instant).find(
           isRunning,
@@ -200,17 +202,17 @@ test('a station inside the window makes the direction uncertain', () => {
 
 describe('with the Moon leaving Swati in Libra', () => {
   const birth = { utc: '2000-01-01T18:30+05:30', toleranceMin: 60 };
-  const window = castWindow(birth);
+  const chartWindow = castWindow(birth);
 
   test('each element is flagged on its own', () => {
-    expect(resolvePlacement(window, 'moon')).toMatchObject({
+    expect(resolvePlacement(chartWindow, 'moon')).toMatchObject({
       sign: { value: 6, certain: true },
       nakshatra: { value: 14, certain: false, candidates: [{ value: 14 }, { value: 15 }] },
     });
   });
 
   test('there are no dashas', () => {
-    expect(resolveDashas(window)).toBeNull();
+    expect(resolveDashas(chartWindow)).toBeNull();
   });
 
   test('an exact time makes the nakshatra certain', () => {
@@ -220,18 +222,18 @@ describe('with the Moon leaving Swati in Libra', () => {
   });
 
   test('candidates that map to one value merge into a certain one', () => {
-    const { nakshatra } = resolvePlacement(window, 'moon');
+    const { nakshatra } = resolvePlacement(chartWindow, 'moon');
     expect(mapUncertain(nakshatra, (index) => index > 10)).toEqual({
       value: true,
       certain: true,
-      candidates: [{ value: true, from: window.from, to: window.to }],
+      candidates: [{ value: true, from: chartWindow.from, to: chartWindow.to }],
     });
   });
 
   test('splitWindow lets a selector depend on the instant', () => {
-    const cut = addMinutes(window.instant, 20);
+    const cut = addMinutes(chartWindow.instant, 20);
     const { candidates } = resolveValue(
-      splitWindow(window, [cut]),
+      splitWindow(chartWindow, [cut]),
       (_chart, instant) => instant < cut,
     );
     expect(candidates).toMatchObject([

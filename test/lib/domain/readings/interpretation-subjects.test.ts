@@ -27,8 +27,8 @@ function listCandidateIds(placement) {
   return listPossibleValues(placement).map(getSubjectId);
 }
 
-function listMahadashaIds(window, date) {
-  return resolveMahadashaSubjects(window, resolveDashas(window), new Date(date)).flatMap(
+function listMahadashaIds(chartWindow, date) {
+  return resolveMahadashaSubjects(chartWindow, resolveDashas(chartWindow), new Date(date)).flatMap(
     listCandidateIds,
   );
 }

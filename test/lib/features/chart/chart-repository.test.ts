@@ -68,5 +68,5 @@ test('deleting the profile deletes its chart and dashas', async () => {
 
 test('the chart is returned when it cannot be stored', async () => {
   jest.spyOn(store, 'write').mockRejectedValue(new Error('database or disk is full'));
-  expect((await loadChart({ birthTime: '06:31' })).window.chart.ascendant.sign).toBe(2);
+  expect((await loadChart({ birthTime: '06:31' })).chartWindow.chart.ascendant.sign).toBe(2);
 });

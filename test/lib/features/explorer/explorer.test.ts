@@ -10,7 +10,7 @@ const UNKNOWN_TIME = { timeCertainty: 'unknown', birthTime: null };
 
 async function buildExplorer(overrides) {
   const profileChart = await computeProfileChart(buildProfile(overrides));
-  return { window: profileChart.window, ...buildExplorerContent(profileChart, NAMES) };
+  return { chartWindow: profileChart.chartWindow, ...buildExplorerContent(profileChart, NAMES) };
 }
 
 // In windows.json the ascendant enters Leo at 04:02:34, and the Moon Uttara Phalguni at 04:54:07.
@@ -54,7 +54,7 @@ describe('Delhi on 2023-09-15 at 04:39 ±60 minutes', () => {
   });
 
   test('a change is at the first whole minute that shows the new value', () => {
-    expect(buildMinuteScale(explorer.window, explorer.tracks.slice(0, 2))).toEqual({
+    expect(buildMinuteScale(explorer.chartWindow, explorer.tracks.slice(0, 2))).toEqual({
       lastMinute: 120,
       statedMinute: 60,
       changeMinutes: [24, 76],
@@ -88,8 +88,8 @@ test.each([
   ['2024-11-03', 25],
 ])('an unknown time in Los Angeles on %s spans %d hours', async (birthDate, hourCount) => {
   const place = { latitude: 34.05, longitude: -118.24, timeZoneId: 'America/Los_Angeles' };
-  const { window, tracks } = await buildExplorer({ ...UNKNOWN_TIME, ...place, birthDate });
-  expect(buildMinuteScale(window, tracks).lastMinute).toBe(hourCount * 60 - 1);
+  const { chartWindow, tracks } = await buildExplorer({ ...UNKNOWN_TIME, ...place, birthDate });
+  expect(buildMinuteScale(chartWindow, tracks).lastMinute).toBe(hourCount * 60 - 1);
 });
 
 test('whatever is listed as the same throughout holds at every sampled minute', () =>

@@ -100,8 +100,8 @@ test.each([
 });
 
 describe('resolveBirthPanchanga', () => {
-  function resolveProfilePanchanga({ window, profile, clock }) {
-    return resolveBirthPanchanga(window, profile.birthDate, clock.offset.seconds);
+  function resolveProfilePanchanga({ chartWindow, profile, clock }) {
+    return resolveBirthPanchanga(chartWindow, profile.birthDate, clock.offset.seconds);
   }
 
   async function resolveVara(overrides) {
@@ -138,7 +138,9 @@ describe('resolveBirthPanchanga', () => {
       const { limbs } = resolveProfilePanchanga(approximateChart);
       for (const exactChart of exactCharts) {
         const shownIndexes = limbs.map(({ index: { certain, value, candidates } }) =>
-          certain ? value : candidates[findSpanIndex(candidates, exactChart.window.instant)].value,
+          certain
+            ? value
+            : candidates[findSpanIndex(candidates, exactChart.chartWindow.instant)].value,
         );
         const exactLimbs = resolveProfilePanchanga(exactChart).limbs;
         expect(shownIndexes).toEqual(exactLimbs.map(({ index }) => index.value));

@@ -72,12 +72,12 @@ test.each(['ascendant', 'moon'])(
   'a house from the %s without a "?" is constant across the window',
   (origin) =>
     assertForSampledBirths((approximateChart, exactCharts) => {
-      const house = resolveTransitHouse(approximateChart.window, 0, origin);
+      const house = resolveTransitHouse(approximateChart.chartWindow, 0, origin);
       const shownHouses = house.certain
         ? [house.value]
         : house.candidates.map(({ value }) => value);
-      for (const { window } of exactCharts) {
-        expect(shownHouses).toContain(resolveTransitHouse(window, 0, origin).value);
+      for (const { chartWindow } of exactCharts) {
+        expect(shownHouses).toContain(resolveTransitHouse(chartWindow, 0, origin).value);
       }
     }, 40),
 );

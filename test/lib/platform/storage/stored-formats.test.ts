@@ -46,13 +46,13 @@ describe('a version 1 database', () => {
   test('gives the chart of a profile that has a stored one', async () => {
     const options = { ayanamsa: 'lahiri', node: 'mean' };
 
-    const { window } = await loadProfileChart(
+    const { chartWindow } = await loadProfileChart(
       openDatabaseFixture(),
       exportJson.profiles[0],
       options,
     );
 
-    expect(window.chart.ascendant.sign).toBe(GEMINI);
+    expect(chartWindow.chart.ascendant.sign).toBe(GEMINI);
   });
 });
 

@@ -74,9 +74,9 @@ test('the ascendant keeps its divisional sign inside its interval and loses it a
       longitudes,
       fc.constantFrom(...DIVISIONS),
       (latitude, longitude, division) => {
-        const window = castDelhiWindow(0, { latitude, longitude });
-        const { from, to } = findAscendantInterval(window, division);
-        const birthSign = getDivisionalSign(window.chart.ascendant.longitude, division);
+        const chartWindow = castDelhiWindow(0, { latitude, longitude });
+        const { from, to } = findAscendantInterval(chartWindow, division);
+        const birthSign = getDivisionalSign(chartWindow.chart.ascendant.longitude, division);
         const hasBirthSign = (timestamp) => {
           const { ascendant } = castChart({ instant: new Date(timestamp), latitude, longitude });
           return getDivisionalSign(ascendant.longitude, division) === birthSign;

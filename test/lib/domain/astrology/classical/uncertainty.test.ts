@@ -52,7 +52,7 @@ function castSampledWindow({
     );
   const tolerance = toleranceMinutes * 60_000;
   return {
-    window: castWindow(timestamp, tolerance),
+    chartWindow: castWindow(timestamp, tolerance),
     exactWindows: [-1000, 1000, ...samplePermilles].map((permille) =>
       castWindow(timestamp + (permille * tolerance) / 1000, 0),
     ),
@@ -70,8 +70,8 @@ function listUncertainValues(result, path = '') {
 
 /** A certain value must hold at every sampled instant, and an uncertain one must name the right candidate. */
 function expectAgreementAcrossWindow(resolveFeature, birth) {
-  const { window, exactWindows } = castSampledWindow(birth);
-  const shownValues = listUncertainValues(resolveFeature(window));
+  const { chartWindow, exactWindows } = castSampledWindow(birth);
+  const shownValues = listUncertainValues(resolveFeature(chartWindow));
   expect(shownValues).not.toHaveLength(0);
   for (const exactWindow of exactWindows) {
     const exactValues = new Map(listUncertainValues(resolveFeature(exactWindow)));
@@ -83,18 +83,21 @@ function expectAgreementAcrossWindow(resolveFeature, birth) {
   }
 }
 
-function indexDivisionPlacements(window, division) {
-  const { placements } = resolveDivision(window, division);
+function indexDivisionPlacements(chartWindow, division) {
+  const { placements } = resolveDivision(chartWindow, division);
   return Object.fromEntries(placements.map((placement) => [placement.point, placement]));
 }
 
 const OPTIONS = { seed: 108, numRuns: 60 };
 
 test.each([
-  ['planet conditions', (window) => BODIES.map((body) => resolveCondition(window, body))],
+  ['planet conditions', (chartWindow) => BODIES.map((body) => resolveCondition(chartWindow, body))],
   ['yogas', resolveYogas],
   ['Ashtakavarga points', resolveAshtakavarga],
-  ['Mangal results', (window) => MANGAL_ORIGINS.map((origin) => resolveMangal(window, origin))],
+  [
+    'Mangal results',
+    (chartWindow) => MANGAL_ORIGINS.map((origin) => resolveMangal(chartWindow, origin)),
+  ],
 ])('%s shown without "?" hold across a random window', (_name, resolveFeature) => {
   fc.assert(
     fc.property(birthArbitrary, (birth) => expectAgreementAcrossWindow(resolveFeature, birth)),
@@ -105,7 +108,10 @@ test.each([
 test.each(DIVISIONS)('D%d placements shown without "?" hold across a random window', (division) => {
   fc.assert(
     fc.property(birthArbitrary, (birth) =>
-      expectAgreementAcrossWindow((window) => indexDivisionPlacements(window, division), birth),
+      expectAgreementAcrossWindow(
+        (chartWindow) => indexDivisionPlacements(chartWindow, division),
+        birth,
+      ),
     ),
     { seed: division, numRuns: 12 },
   );
@@ -113,13 +119,13 @@ test.each(DIVISIONS)('D%d placements shown without "?" hold across a random wind
 
 test.each([
   ['natal', buildNatalDiagram],
-  ['Navamsa', (window) => getNavamsaDiagram({ window })],
+  ['Navamsa', (chartWindow) => getNavamsaDiagram({ chartWindow })],
 ])('%s diagram labels drawn without "?" hold across a random window', (_name, buildDiagram) => {
   const listLabels = ({ ascendant, bodies }) => [ascendant, ...bodies];
   fc.assert(
     fc.property(birthArbitrary, (birth) => {
-      const { window, exactWindows } = castSampledWindow(birth);
-      const diagram = buildDiagram(window);
+      const { chartWindow, exactWindows } = castSampledWindow(birth);
+      const diagram = buildDiagram(chartWindow);
       fc.pre(diagram !== null);
       const certainLabels = listLabels(diagram).filter((label) => !label.uncertain);
       for (const exactWindow of exactWindows) {
@@ -137,7 +143,9 @@ test('matching ranges contain the points for random instants of both windows', (
   fc.assert(
     fc.property(birthArbitrary, birthArbitrary, (...births) => {
       const [bride, groom] = births.map(castSampledWindow);
-      const ranges = listRanges(resolveMatch({ bride: bride.window, groom: groom.window }));
+      const ranges = listRanges(
+        resolveMatch({ bride: bride.chartWindow, groom: groom.chartWindow }),
+      );
       bride.exactWindows.forEach((brideWindow, sampleIndex) => {
         const exactMatch = resolveMatch({
           bride: brideWindow,
@@ -155,9 +163,9 @@ test('matching ranges contain the points for random instants of both windows', (
 
 // Random windows rarely meet these edges: Taurus 3°, 12° from the Sun, and 15° of Sagittarius and Capricorn.
 test('the Moon’s condition and matching traits hold in each six-hour window of a whole month', () => {
-  const resolveMoon = (window) => [
-    resolveCondition(window, 'moon'),
-    resolveMatch({ bride: window, groom: window }).moons,
+  const resolveMoon = (chartWindow) => [
+    resolveCondition(chartWindow, 'moon'),
+    resolveMatch({ bride: chartWindow, groom: chartWindow }).moons,
   ];
   for (let windowIndex = 0; windowIndex < 120; windowIndex++) {
     const timestamp = Date.parse('2000-01-01') + windowIndex * 6 * 3_600_000;
