@@ -2,8 +2,8 @@ const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
-const PURE_DIRECTORIES = ['astrology', 'zones', 'readings', 'contract', 'diagram'];
-const toRelativePaths = (directories) => directories.map((directory) => `./${directory}`);
+// A layer of lib/ imports only from itself and the layers before it.
+const LAYERS = ['./lib/contract', './lib/domain', './lib/platform', './lib/features'];
 
 // Each zone forbids files in `target` from importing files in `from`. See docs/architecture.md.
 const importZones = [
@@ -16,16 +16,8 @@ const importZones = [
   { target: ['./content', './lib', './server'], from: './components' },
   { target: './server', from: './content' },
   { target: './server', from: './lib', except: ['./contract'] },
-  {
-    target: ['./content', ...PURE_DIRECTORIES.map((directory) => `./lib/${directory}`)],
-    from: './lib',
-    except: toRelativePaths(PURE_DIRECTORIES),
-  },
-  {
-    target: ['./lib/platform/services', './lib/platform/storage'],
-    from: './lib',
-    except: toRelativePaths([...PURE_DIRECTORIES, 'services', 'storage']),
-  },
+  { target: './content', from: './lib' },
+  ...LAYERS.slice(0, -1).map((target, index) => ({ target, from: LAYERS.slice(index + 1) })),
 ];
 
 module.exports = defineConfig([
@@ -39,7 +31,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: PURE_DIRECTORIES.map((directory) => `lib/${directory}/**`),
+    files: ['lib/contract/**', 'lib/domain/**'],
     rules: {
       'no-restricted-imports': [
         'error',
@@ -48,6 +40,15 @@ module.exports = defineConfig([
             { regex: '^(react|expo|i18next|zustand)', message: 'Pure modules run in plain Node.' },
           ],
         },
+      ],
+    },
+  },
+  {
+    files: ['app/**', 'components/**', 'lib/features/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: 'i18n/i18n$', message: 'Take a Locale, or call useLocale().' }] },
       ],
     },
   },

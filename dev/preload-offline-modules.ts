@@ -1,11 +1,15 @@
+import { LANGUAGES } from '@/content/languages';
+
 /**
  * In development Metro serves each `import()` target on first use, which fails in airplane mode.
  * A release has them in its bundle or its service worker.
  */
 export function preloadOfflineModules(): void {
+  const contentLoaders = Object.values(LANGUAGES).flatMap((pack) =>
+    Object.values(pack.contentLoaders),
+  );
   void Promise.allSettled([
-    import('@/content/en/information/credits.json'),
-    import('@/content/en/information/privacy.json'),
+    ...contentLoaders.map((loadContent) => loadContent()),
     import('@/lib/features/guidance/guidance-content'),
     import('@/lib/features/learn/glossary'),
     import('@/lib/features/learn/library'),

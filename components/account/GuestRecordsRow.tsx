@@ -6,15 +6,17 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { describeRecordCounts } from '@/lib/features/account/account-text';
 import type { RecordCounts } from '@/lib/features/sync/record-counts';
 import { setUploadOffer } from '@/lib/platform/session/session-store';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 export function GuestRecordsRow({ counts }: { counts: RecordCounts }): ReactElement {
   const { t } = useTranslation('account');
+  const locale = useLocale();
   return (
     <RowGroup>
       <ListRow
         icon="phone-portrait-outline"
         label={t('upload.row')}
-        description={t('upload.rowDescription', { records: describeRecordCounts(counts) })}
+        description={t('upload.rowDescription', { records: describeRecordCounts(counts, locale) })}
         onPress={() => setUploadOffer(true)}
       />
     </RowGroup>

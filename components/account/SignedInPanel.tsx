@@ -11,8 +11,8 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { Text } from '@/components/ui/Text';
 import type { User } from '@/lib/contract/auth';
 import { useSyncSummary } from '@/lib/features/account/use-sync-summary';
-import { formatDeviceTime } from '@/lib/platform/i18n/format-date';
 import { useSession } from '@/lib/platform/session/session-store';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { AccountActions } from './AccountActions';
 import { GuestRecordsRow } from './GuestRecordsRow';
@@ -23,6 +23,7 @@ const SYNC_CARD_HEIGHT = 204;
 
 export function SignedInPanel({ user }: { user: User }): ReactElement {
   const { t } = useTranslation('account');
+  const { formatDeviceTime } = useLocale();
   const { from } = useLocalSearchParams<{ from?: string }>();
   const shouldOfferUpload = useSession((session) => session.shouldOfferUpload);
   const summaryQuery = useSyncSummary(user.uid);

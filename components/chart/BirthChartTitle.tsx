@@ -7,10 +7,12 @@ import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { formatBirthLine } from '@/lib/features/chart/birth-line';
 import type { ProfileChart } from '@/lib/features/chart/types';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 const MAX_NAME_LENGTH_BESIDE_BUTTON = 20;
 
 export function BirthChartTitle({ profileChart }: { profileChart: ProfileChart }): ReactElement {
+  const locale = useLocale();
   const isLargeText = useIsLargeText();
   const { profile } = profileChart;
   const isNameFullWidth = isLargeText || profile.name.length > MAX_NAME_LENGTH_BESIDE_BUTTON;
@@ -20,7 +22,7 @@ export function BirthChartTitle({ profileChart }: { profileChart: ProfileChart }
       <ScreenTitle title={profile.name}>{!isNameFullWidth && exportButton}</ScreenTitle>
       <View className={isLargeText ? 'items-start' : 'flex-row items-center justify-between gap-2'}>
         <Text variant="muted" className="shrink">
-          {formatBirthLine(profile)}
+          {formatBirthLine(profile, locale)}
         </Text>
         {isNameFullWidth && exportButton}
       </View>

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import type { Uncertain } from '@/lib/domain/astrology';
 import { describeTimeSpan, formatBirthplaceTime } from '@/lib/features/chart/birth-clock';
 import type { ProfileChart } from '@/lib/features/chart/types';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 export interface UncertainValueProps {
   profileChart: ProfileChart;
@@ -28,8 +29,9 @@ export function CandidatesSheet({
   onClose,
 }: Props): ReactElement {
   const { t } = useTranslation('chart');
+  const locale = useLocale();
   const { instant } = profileChart.chartWindow;
-  const time = formatBirthplaceTime(profileChart, instant);
+  const time = formatBirthplaceTime(profileChart, instant, locale);
   return (
     <Sheet title={subject} onClose={onClose}>
       <Text variant="muted">{t('uncertainty.explanation')}</Text>
@@ -42,7 +44,7 @@ export function CandidatesSheet({
           >
             <View className="shrink">
               <Text variant="label">{candidate.value}</Text>
-              <Text variant="muted">{describeTimeSpan(profileChart, candidate)}</Text>
+              <Text variant="muted">{describeTimeSpan(profileChart, candidate, locale)}</Text>
             </View>
             {candidate.from <= instant && instant < candidate.to && (
               <Badge tone="action" label={t('uncertainty.atStatedTime', { time })} />

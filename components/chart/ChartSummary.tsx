@@ -11,7 +11,7 @@ import {
   SIGN_IDS,
 } from '@/lib/domain/astrology';
 import type { ProfileChart } from '@/lib/features/chart/types';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { ChartFactLine } from './facts/ChartFactLine';
 
@@ -24,7 +24,7 @@ const SUMMARY_LINES = [
 
 export function ChartSummary({ profileChart }: { profileChart: ProfileChart }): ReactElement {
   const { t } = useTranslation('chart');
-  const names = useAstrologyNames();
+  const { names } = useLocale();
   const vocabularies = {
     sign: { ids: SIGN_IDS, getName: names.getSignName },
     nakshatra: { ids: NAKSHATRA_IDS, getName: names.getNakshatraName },

@@ -13,20 +13,20 @@ import { useActiveChart } from '@/lib/features/chart/use-profile-chart';
 import { buildChartSummary } from '@/lib/features/chat/chart-summary';
 import { useAttachedProfile } from '@/lib/features/chat/use-attached-profile';
 import { useSettings } from '@/lib/platform/settings/settings-store';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { AttachChartSwitch } from './AttachChartSwitch';
 import { OutgoingSection } from './OutgoingSection';
 
 function SummaryPreview(): ReactElement {
   const { t } = useTranslation('chat');
-  const names = useAstrologyNames();
+  const locale = useLocale();
   return (
     <QueryContent query={useActiveChart()}>
       {(chart) =>
         chart ? (
           <OutgoingSection title={t('attach.summaryOf', { name: chart.profile.name })}>
-            <Text>{buildChartSummary(chart.chartWindow, names)}</Text>
+            <Text>{buildChartSummary(chart.chartWindow, locale)}</Text>
           </OutgoingSection>
         ) : (
           <Notice message={t('attach.noProfile')} />

@@ -7,7 +7,7 @@ import { IconAction } from '@/components/ui/IconAction';
 import { ROW_CLASSES, RowContent } from '@/components/ui/RowContent';
 import type { Conversation } from '@/lib/contract/records';
 import { useChat } from '@/lib/features/chat/chat-store';
-import { formatDeviceTime } from '@/lib/platform/i18n/format-date';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 interface Props {
@@ -19,6 +19,7 @@ interface Props {
 
 export function HistoryRow({ conversation, onOpen, onRename, onDelete }: Props): ReactElement {
   const { t } = useTranslation('chat');
+  const { formatDeviceTime } = useLocale();
   const { id, title, updatedAt } = conversation;
   const isOpen = useChat((state) => state.conversationId === id);
   const time = formatDeviceTime(new Date(updatedAt), 'dateTime');

@@ -8,8 +8,9 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import type { Conversation } from '@/lib/contract/records';
 import { renameConversation } from '@/lib/features/chat/conversation-repository';
-import { titleFormSchema } from '@/lib/features/chat/title-form-schema';
+import { createTitleFormSchema } from '@/lib/features/chat/title-form-schema';
 import { useLocalMutation } from '@/lib/platform/query/use-local-mutation';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 interface Props {
   conversation: Conversation;
@@ -18,9 +19,10 @@ interface Props {
 
 export function RenameConversationSheet({ conversation, onClose }: Props): ReactElement {
   const { t } = useTranslation(['chat', 'common']);
+  const locale = useLocale();
   const renaming = useLocalMutation(renameConversation);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(titleFormSchema),
+    resolver: zodResolver(createTitleFormSchema(locale)),
     defaultValues: { title: conversation.title },
   });
   const submitTitle = handleSubmit(({ title }) =>

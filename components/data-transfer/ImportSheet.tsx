@@ -11,8 +11,8 @@ import { Text } from '@/components/ui/Text';
 import type { ImportChanges } from '@/lib/features/data-transfer/import-data';
 import { summarizeRecordCounts } from '@/lib/features/data-transfer/record-counts';
 import { useDataImport, type ImportPreview } from '@/lib/features/data-transfer/use-data-transfer';
-import { formatDeviceTime } from '@/lib/platform/i18n/format-date';
-import { formatList } from '@/lib/platform/i18n/format-list';
+import type { Locale } from '@/lib/platform/i18n/locale';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 import { showToast } from '@/lib/platform/toast/toast-store';
 
 import { TaskProgress } from './TaskProgress';
@@ -22,16 +22,17 @@ interface Props {
   onClose: () => void;
 }
 
-function describeAdditions({ records }: ImportChanges): string {
-  return summarizeRecordCounts((kind) => records.additions[kind].length).text;
+function describeAdditions({ records }: ImportChanges, locale: Locale): string {
+  return summarizeRecordCounts((kind) => records.additions[kind].length, locale).text;
 }
 
 export function ImportSheet({ preview: { content, changes }, onClose }: Props): ReactElement {
   const { t } = useTranslation(['data', 'common']);
+  const locale = useLocale();
   const dataImport = useDataImport(content);
   const [includesSettings, setIncludesSettings] = useState(true);
   const { copyCount, skippedCount } = changes.records;
-  const additions = describeAdditions(changes);
+  const additions = describeAdditions(changes, locale);
   const hasAdditions = additions !== '';
   const settingNames = changes.settings.changedKeys.map((key) => t(`settingNames.${key}`));
   const withheldNotices = changes.settings.withheldKeys.map((key) => (
@@ -39,7 +40,7 @@ export function ImportSheet({ preview: { content, changes }, onClose }: Props): 
   ));
 
   function reportSuccess(appliedChanges: ImportChanges): void {
-    const records = describeAdditions(appliedChanges);
+    const records = describeAdditions(appliedChanges, locale);
     showToast({ message: records ? t('import.done', { records }) : t('import.settingsDone') });
     onClose();
   }
@@ -81,7 +82,9 @@ export function ImportSheet({ preview: { content, changes }, onClose }: Props): 
             <RowGroup>
               <SwitchRow
                 label={t('import.useSettings')}
-                description={t('import.changedSettings', { settings: formatList(settingNames) })}
+                description={t('import.changedSettings', {
+                  settings: locale.formatList(settingNames),
+                })}
                 value={includesSettings}
                 onChange={setIncludesSettings}
               />
@@ -90,7 +93,7 @@ export function ImportSheet({ preview: { content, changes }, onClose }: Props): 
           {includesSettings && withheldNotices}
           <Text variant="caption">
             {t('import.exportedAt', {
-              date: formatDeviceTime(new Date(content.exportedAt), 'dateTime'),
+              date: locale.formatDeviceTime(new Date(content.exportedAt), 'dateTime'),
             })}
           </Text>
         </>

@@ -7,10 +7,12 @@ import {
   summarizeRecordCounts,
   type UnsyncedCounts,
 } from '@/lib/features/data-transfer/record-counts';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 export function UnsyncedRecordsNotice({ counts }: { counts: UnsyncedCounts }): ReactElement {
   const { t } = useTranslation('data');
-  const { count, text } = summarizeRecordCounts((kind) => counts[kind]);
+  const locale = useLocale();
+  const { count, text } = summarizeRecordCounts((kind) => counts[kind], locale);
   if (count === 0 && counts.unverified === 0)
     return <Notice message={t('deletion.noneUnsynced')} />;
   return (

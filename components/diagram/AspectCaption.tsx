@@ -5,8 +5,7 @@ import { View } from 'react-native';
 import { IconAction } from '@/components/ui/IconAction';
 import { Text } from '@/components/ui/Text';
 import type { Body } from '@/lib/domain/astrology/zodiac';
-import { formatList } from '@/lib/platform/i18n/format-list';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 interface Props {
   body: Body;
@@ -17,7 +16,7 @@ interface Props {
 
 export function AspectCaption({ body, houses, isUncertain, onClear }: Props): ReactElement {
   const { t } = useTranslation('diagram');
-  const names = useAstrologyNames();
+  const { names, formatList } = useLocale();
   return (
     <View className="min-h-target flex-row items-center gap-3 rounded-control bg-accentTint pl-4">
       <View className="h-3 w-3 rotate-45 border-2 border-accent" />

@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { BODIES, type Body } from '@/lib/domain/astrology/zodiac';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 interface Props {
@@ -15,7 +15,7 @@ interface Props {
 /** The key to the abbreviations. With `onPress`, each entry is a button. */
 export const BodyKey = memo(function BodyKey({ selectedBody, onPress }: Props): ReactElement {
   const isLargeText = useIsLargeText();
-  const { getBodyAbbreviation, getBodyName } = useAstrologyNames();
+  const { getBodyAbbreviation, getBodyName } = useLocale().names;
 
   if (!onPress) {
     return (

@@ -6,7 +6,7 @@ import { getAspectedHouses } from '@/lib/domain/astrology/classical/aspects';
 import { getHouse, type Body } from '@/lib/domain/astrology/zodiac';
 import { groupIntoHouses, type DiagramContent, type DiagramStyle } from '@/lib/domain/diagram';
 import { useSettings } from '@/lib/platform/settings/settings-store';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { AspectCaption } from './AspectCaption';
 import { BodyKey } from './BodyKey';
@@ -45,7 +45,7 @@ export function ChartDiagram({
   ...content
 }: Props): ReactElement {
   const chartStyle = useSettings((settings) => fixedStyle ?? settings.chartStyle);
-  const houses = groupIntoHouses(content, useAstrologyNames().getBodyAbbreviation);
+  const houses = groupIntoHouses(content, useLocale().names.getBodyAbbreviation);
   const labels = houses.flatMap((house) => house.labels);
   const selection = content.bodies.find(({ body }) => body === selectedBody);
   const aspectedHouses = selection

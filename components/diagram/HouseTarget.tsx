@@ -9,7 +9,7 @@ import {
   type DiagramHouse,
   type DiagramStyle,
 } from '@/lib/domain/diagram';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 import { usePalette } from '@/lib/platform/theme/use-palette';
 
 import { createBoxStyle } from './box-style';
@@ -33,7 +33,7 @@ export const HouseTarget = memo(function HouseTarget({
 }: Props): ReactElement {
   const palette = usePalette();
   const [isPressed, setIsPressed] = useState(false);
-  const description = describeHouse(house, useAstrologyNames());
+  const description = describeHouse(house, useLocale());
   const { center, coveringSquare } = getHouseGeometry(house, chartStyle);
   const focusStyle = createBoxStyle(createSquare(center, GRID_SIZE / 6));
   if (!onPress) return <View accessible role="img" aria-label={description} style={focusStyle} />;

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { LABEL_MARKS } from '@/lib/domain/diagram';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 interface EntryProps {
@@ -41,7 +41,7 @@ export const MarkLegend = memo(function MarkLegend({
   hasTransits,
 }: Props): ReactElement {
   const { t } = useTranslation('diagram');
-  const names = useAstrologyNames();
+  const { names } = useLocale();
   return (
     <View className="flex-row flex-wrap items-baseline justify-center gap-x-3 gap-y-1">
       <MarkEntry

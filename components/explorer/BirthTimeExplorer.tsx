@@ -6,17 +6,17 @@ import { Notice } from '@/components/ui/Notice';
 import { TwoColumns } from '@/components/ui/TwoColumns';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { buildExplorerContent } from '@/lib/features/explorer/explorer-elements';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { FindingList } from './FindingList';
 import { WindowScrubber } from './WindowScrubber';
 
 export function BirthTimeExplorer({ profileChart }: { profileChart: ProfileChart }): ReactElement {
   const { t } = useTranslation('explorer');
-  const names = useAstrologyNames();
+  const locale = useLocale();
   const { tracks, constantFindings, changingFindings } = useMemo(
-    () => buildExplorerContent(profileChart, names),
-    [profileChart, names],
+    () => buildExplorerContent(profileChart, locale),
+    [profileChart, locale],
   );
   const { profile, chartWindow } = profileChart;
   return (

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useFontScale } from '@/components/ui/use-font-scale';
 import type { Body } from '@/lib/domain/astrology';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 const MIN_TILE_WIDTH = 88;
@@ -26,7 +26,7 @@ export const PlacementTile = memo(function PlacementTile({
   nakshatra,
   isHighlighted,
 }: Props): ReactElement {
-  const names = useAstrologyNames();
+  const { names } = useLocale();
   const fontScale = useFontScale();
   return (
     <Card

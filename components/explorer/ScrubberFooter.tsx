@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { getMiddleInstant } from '@/lib/domain/astrology';
 import { formatBirthplaceTime } from '@/lib/features/chart/birth-clock';
 import type { ProfileChart } from '@/lib/features/chart/types';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { SLIDER_TRACK_INSET } from './MinuteSlider';
 
@@ -25,18 +26,19 @@ export const ScrubberFooter = memo(function ScrubberFooter({
   onChange,
 }: Props): ReactElement {
   const { t } = useTranslation('explorer');
+  const locale = useLocale();
   const { from, to, instant } = profileChart.chartWindow;
   return (
     <View style={{ marginHorizontal: SLIDER_TRACK_INSET }}>
       <TimelineAxis
-        start={formatBirthplaceTime(profileChart, from)}
-        middle={formatBirthplaceTime(profileChart, getMiddleInstant(from, to))}
-        end={formatBirthplaceTime(profileChart, to)}
+        start={formatBirthplaceTime(profileChart, from, locale)}
+        middle={formatBirthplaceTime(profileChart, getMiddleInstant(from, to), locale)}
+        end={formatBirthplaceTime(profileChart, to, locale)}
       />
       <Button
         variant="plain"
         icon="refresh-outline"
-        label={t('controls.reset', { time: formatBirthplaceTime(profileChart, instant) })}
+        label={t('controls.reset', { time: formatBirthplaceTime(profileChart, instant, locale) })}
         disabled={isAtStatedTime}
         onPress={() => onChange(statedMinute)}
       />

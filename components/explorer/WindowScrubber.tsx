@@ -12,7 +12,7 @@ import type { ProfileChart } from '@/lib/features/chart/types';
 import { describeExploredInstant } from '@/lib/features/explorer/describe-instant';
 import type { ChartElement } from '@/lib/features/explorer/explorer-elements';
 import { buildMinuteScale, getMinuteInstant } from '@/lib/features/explorer/minute-scale';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { ElementTrack } from './ElementTrack';
 import { ExploredChart } from './ExploredChart';
@@ -28,13 +28,13 @@ interface Props {
 /** Holds the explored minute. The chart and the tracks re-render only when it crosses a change. */
 export function WindowScrubber({ profileChart, tracks }: Props): ReactElement {
   const isLargeText = useIsLargeText();
-  const names = useAstrologyNames();
+  const locale = useLocale();
   const { chartWindow } = profileChart;
   const scale = useMemo(() => buildMinuteScale(chartWindow, tracks), [chartWindow, tracks]);
   const [minute, setMinute] = useState(scale.statedMinute);
   const instant = getMinuteInstant(chartWindow, minute);
-  const time = formatBirthplaceTime(profileChart, instant);
-  const description = describeExploredInstant(chartWindow, instant, names);
+  const time = formatBirthplaceTime(profileChart, instant, locale);
+  const description = describeExploredInstant(chartWindow, instant, locale);
   const { chart } = chartWindow.segments[findSpanIndex(chartWindow.segments, instant)];
 
   const exploredChart = <ExploredChart chartWindow={chartWindow} chart={chart} />;

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import type { TermId } from '@/lib/features/glossary/term-ids';
 import { getTermName } from '@/lib/features/learn/term-names';
 import { useGlossary } from '@/lib/features/learn/use-learn-content';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { ArticleLink } from './ArticleLink';
 
@@ -18,13 +18,13 @@ interface Props {
 
 export function DefinitionSheet({ term, onClose }: Props): ReactElement {
   const { t } = useTranslation('learn');
-  const names = useAstrologyNames();
+  const locale = useLocale();
   const glossaryQuery = useGlossary();
   return (
-    <Sheet title={getTermName(term, names)} onClose={onClose}>
+    <Sheet title={getTermName(term, locale)} onClose={onClose}>
       <QueryContent query={glossaryQuery} skeletonHeight={140}>
         {({ getGlossaryEntry }) => {
-          const { otherNames, definition, articleId } = getGlossaryEntry(term, names);
+          const { otherNames, definition, articleId } = getGlossaryEntry(term, locale);
           return (
             <>
               {otherNames.length > 0 && <Text variant="muted">{otherNames.join(' · ')}</Text>}

@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { TermId } from '@/lib/features/glossary/term-ids';
 import { getTermName } from '@/lib/features/learn/term-names';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { DefinitionTrigger } from './DefinitionTrigger';
 
@@ -18,7 +18,7 @@ interface Props {
 /** A wrapping row of terms, each of which opens its definition. */
 export function GlossaryLinks({ terms, title }: Props): ReactElement {
   const { t } = useTranslation('learn');
-  const names = useAstrologyNames();
+  const locale = useLocale();
   return (
     <View className="gap-1">
       <Text variant="eyebrow">{title ?? t('glossary.linksTitle')}</Text>
@@ -27,7 +27,7 @@ export function GlossaryLinks({ terms, title }: Props): ReactElement {
           <DefinitionTrigger key={term} term={term}>
             <View className="my-1 flex-row items-center gap-1.5 rounded-full border border-border bg-accentTint px-3 py-1.5">
               <Icon name="book-outline" size={14} />
-              <Text className="shrink pt-[2px] text-accent">{getTermName(term, names)}</Text>
+              <Text className="shrink pt-[2px] text-accent">{getTermName(term, locale)}</Text>
             </View>
           </DefinitionTrigger>
         ))}

@@ -3,7 +3,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { Text } from '@/components/ui/Text';
 import type { TermId } from '@/lib/features/glossary/term-ids';
 import { getTermName } from '@/lib/features/learn/term-names';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 import { usePalette } from '@/lib/platform/theme/use-palette';
 
 import { DefinitionTrigger } from './DefinitionTrigger';
@@ -16,7 +16,7 @@ interface Props extends Pick<ComponentProps<typeof Text>, 'variant' | 'className
 
 /** Underlined text that opens a definition. It renders a View, so it cannot be nested in Text. */
 export function GlossaryTerm({ term, label, ...textProps }: Props): ReactElement {
-  const names = useAstrologyNames();
+  const locale = useLocale();
   const palette = usePalette();
   return (
     <DefinitionTrigger term={term}>
@@ -28,7 +28,7 @@ export function GlossaryTerm({ term, label, ...textProps }: Props): ReactElement
           textDecorationColor: palette.line,
         }}
       >
-        {label ?? getTermName(term, names)}
+        {label ?? getTermName(term, locale)}
       </Text>
     </DefinitionTrigger>
   );

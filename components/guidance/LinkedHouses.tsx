@@ -14,8 +14,7 @@ import type { ProfileChart } from '@/lib/features/chart/types';
 import { useActiveChart } from '@/lib/features/chart/use-profile-chart';
 import { getHouseId } from '@/lib/features/glossary/term-ids';
 import type { LinkedHouse } from '@/lib/features/guidance/guidance-content';
-import { formatList } from '@/lib/platform/i18n/format-list';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 function ProfileNote({ profileChart }: { profileChart: ProfileChart | null }): ReactElement {
   const { t } = useTranslation(['guidance', 'common']);
@@ -39,7 +38,7 @@ function ProfileNote({ profileChart }: { profileChart: ProfileChart | null }): R
 
 export function LinkedHouses({ houses }: { houses: LinkedHouse[] }): ReactElement {
   const { t } = useTranslation('guidance');
-  const names = useAstrologyNames();
+  const { names, formatList } = useLocale();
   const activeChart = useActiveChart();
   const ordinals = formatList(houses.map(({ house }) => names.getOrdinal(house)));
   return (

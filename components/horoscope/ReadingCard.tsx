@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import type { EditorialReading } from '@/lib/domain/readings';
 import { buildReadingPath } from '@/lib/features/horoscope/horoscope-params';
 import { formatReadingDates, formatSavedReading } from '@/lib/features/horoscope/reading-labels';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { ReadingHeader, type ReadingHeaderProps } from './ReadingHeader';
 
@@ -19,7 +19,8 @@ interface Props extends ReadingHeaderProps {
 
 export function ReadingCard({ request, reading, onDateChange }: Props): ReactElement {
   const { t } = useTranslation('horoscope');
-  const signName = useAstrologyNames().getSignName(reading.sign);
+  const locale = useLocale();
+  const signName = useLocale().names.getSignName(reading.sign);
   return (
     <Card className="gap-0 overflow-hidden p-0">
       <ReadingHeader request={request} onDateChange={onDateChange} />
@@ -36,8 +37,11 @@ export function ReadingCard({ request, reading, onDateChange }: Props): ReactEle
           item={{
             sourceType: 'editorial',
             refId: buildReadingPath(request),
-            title: t('readingTitle', { sign: signName, dates: formatReadingDates(request) }),
-            text: formatSavedReading(reading),
+            title: t('readingTitle', {
+              sign: signName,
+              dates: formatReadingDates(request, locale),
+            }),
+            text: formatSavedReading(reading, locale),
           }}
         />
       </View>

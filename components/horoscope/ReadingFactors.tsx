@@ -10,7 +10,7 @@ import type { Body } from '@/lib/domain/astrology/zodiac';
 import type { EditorialReading } from '@/lib/domain/readings';
 import type { TermId } from '@/lib/features/glossary/term-ids';
 import { describeFactor, listFactorTerms } from '@/lib/features/horoscope/reading-labels';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 const SCREEN_TERMS: TermId[] = ['sun-sign', 'moon-sign', 'sidereal', 'lucky-guide', 'editorial'];
 
@@ -25,7 +25,7 @@ function FactorLine({ body, description }: { body: Body; description: string }):
 
 export function ReadingFactors({ reading }: { reading: EditorialReading }): ReactElement {
   const { t } = useTranslation('horoscope', { keyPrefix: 'factors' });
-  const names = useAstrologyNames();
+  const locale = useLocale();
   const { factors, colorRuler, luckyColor, period, sign } = reading;
   return (
     <Disclosure icon="telescope-outline" label={t('title')}>
@@ -33,17 +33,19 @@ export function ReadingFactors({ reading }: { reading: EditorialReading }): Reac
         <FactorLine
           key={`${factor.body}-${factor.kind}`}
           body={factor.body}
-          description={describeFactor(factor, names)}
+          description={describeFactor(factor, locale)}
         />
       ))}
       <FactorLine
         body={colorRuler}
         description={t(`color.${period}`, {
           color: luckyColor,
-          body: names.getBodyName(colorRuler),
+          body: locale.names.getBodyName(colorRuler),
         })}
       />
-      <Text variant="caption">{t(`method.${period}`, { sign: names.getSignName(sign) })}</Text>
+      <Text variant="caption">
+        {t(`method.${period}`, { sign: locale.names.getSignName(sign) })}
+      </Text>
       <GlossaryLinks terms={[...listFactorTerms(factors), ...SCREEN_TERMS]} />
     </Disclosure>
   );

@@ -9,7 +9,7 @@ import { useAnnouncement } from '@/components/ui/use-announcement';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { getAdjacentDate, type ReadingRequest } from '@/lib/domain/readings/reading-request';
 import { formatReadingDates } from '@/lib/features/horoscope/reading-labels';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 const STEP_ICONS = { previous: 'chevron-back-outline', next: 'chevron-forward-outline' } as const;
 
@@ -37,10 +37,11 @@ function StepButton({
 }
 
 export function ReadingHeader(props: ReadingHeaderProps): ReactElement {
+  const locale = useLocale();
   const { request } = props;
   const isLargeText = useIsLargeText();
-  const signName = useAstrologyNames().getSignName(request.sign);
-  const dates = formatReadingDates(request);
+  const signName = useLocale().names.getSignName(request.sign);
+  const dates = formatReadingDates(request, locale);
   useAnnouncement(dates);
   return (
     <View className="flex-row flex-wrap items-center justify-end border-b border-border bg-accentTint py-1.5 pl-4 pr-1">

@@ -9,7 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useFontScale } from '@/components/ui/use-font-scale';
 import { SIGN_IDS } from '@/lib/domain/astrology/zodiac';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 import { ProfileSignControls, type ProfileSignControlsProps } from './ProfileSignControls';
@@ -28,7 +28,7 @@ interface Props extends SignTilesProps {
 
 function SignTiles({ sign: selectedSign, onChange }: SignTilesProps): ReactElement {
   const { t } = useTranslation('horoscope');
-  const names = useAstrologyNames();
+  const { names } = useLocale();
   const fontScale = useFontScale();
   return (
     <View role="radiogroup" aria-label={t('chooseSign')} className="flex-row flex-wrap gap-2">
@@ -57,7 +57,7 @@ function SignTiles({ sign: selectedSign, onChange }: SignTilesProps): ReactEleme
 /** A pill with the current sign, which opens a sheet of all twelve. */
 export function SignSelector({ sign, profileControlProps, onChange }: Props): ReactElement {
   const { t } = useTranslation('horoscope');
-  const signName = useAstrologyNames().getSignName(sign);
+  const signName = useLocale().names.getSignName(sign);
   const [isOpen, setIsOpen] = useState(false);
 
   function selectSign(selectedSign: number): void {

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { listPossibleValues, mapUncertain, type Uncertain } from '@/lib/domain/astrology';
 import { describeCandidates } from '@/lib/features/chart/birth-clock';
 import type { ProfileChart } from '@/lib/features/chart/types';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 interface Props {
   profileChart: ProfileChart;
@@ -23,8 +23,13 @@ export function UncertainSignNotice({
   onChange,
 }: Props): ReactElement {
   const { t } = useTranslation('horoscope');
-  const { getSignName } = useAstrologyNames();
-  const candidates = describeCandidates(profileChart, mapUncertain(profileSign, getSignName));
+  const locale = useLocale();
+  const { getSignName } = useLocale().names;
+  const candidates = describeCandidates(
+    profileChart,
+    mapUncertain(profileSign, getSignName),
+    locale,
+  );
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 rounded-card bg-accentTint px-3 py-2">
       <Text variant="caption" className="min-w-32 flex-1 text-foreground">

@@ -16,7 +16,7 @@ import { getSubjectId, type InterpretationSubject } from '@/lib/domain/readings/
 import { formatSubjectTitle } from '@/lib/features/interpretations/subject-labels';
 import { getSubjectTerm } from '@/lib/features/interpretations/subject-term';
 import type { PassagesModule } from '@/lib/features/interpretations/use-passages';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 interface Props {
@@ -36,7 +36,7 @@ export function InterpretationCard({
   className,
 }: Props): ReactElement {
   const { t } = useTranslation('interpretations');
-  const title = formatSubjectTitle(subject, useAstrologyNames());
+  const title = formatSubjectTitle(subject, useLocale());
   const passage = passages.getPassage(subject);
   const { description, question } = passages.splitPassage(passage);
   const refId = `/interpretation/${getSubjectId(subject)}`;

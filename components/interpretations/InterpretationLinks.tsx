@@ -12,7 +12,7 @@ import {
   type PossibleSubject,
 } from '@/lib/domain/readings/interpretations';
 import { formatSubjectTitle } from '@/lib/features/interpretations/subject-labels';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 /** A row for each subject, which opens its card. Renders nothing when `subjects` is empty. */
 export function InterpretationLinks({
@@ -21,7 +21,7 @@ export function InterpretationLinks({
   subjects: PossibleSubject[];
 }): ReactElement | null {
   const { t } = useTranslation('interpretations');
-  const names = useAstrologyNames();
+  const locale = useLocale();
   const closeModalLayers = useCloseModalLayers();
   if (subjects.length === 0) return null;
 
@@ -33,7 +33,7 @@ export function InterpretationLinks({
   return (
     <RowGroup title={t('linksTitle')}>
       {subjects.map(({ subject, isCertain }) => {
-        const title = formatSubjectTitle(subject, names);
+        const title = formatSubjectTitle(subject, locale);
         return (
           <ListRow
             key={getSubjectId(subject)}

@@ -12,7 +12,7 @@ import {
   formatSubjectValue,
 } from '@/lib/features/interpretations/subject-labels';
 import type { PassagesModule } from '@/lib/features/interpretations/use-passages';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { InterpretationCard } from './InterpretationCard';
 
@@ -32,7 +32,7 @@ export function PlacementCards({
   isInitiallyExpanded,
 }: Props): ReactElement {
   const { t } = useTranslation('interpretations');
-  const names = useAstrologyNames();
+  const locale = useLocale();
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const cards = listPossibleValues(placement).map((subject) => (
     <InterpretationCard
@@ -45,14 +45,14 @@ export function PlacementCards({
   ));
   if (placement.certain) return <>{cards}</>;
 
-  const values = mapUncertain(placement, (subject) => formatSubjectValue(subject, names));
+  const values = mapUncertain(placement, (subject) => formatSubjectValue(subject, locale));
   return (
     <View className="w-full gap-3 md:flex-row md:flex-wrap">
       <View className="w-full rounded-card border border-border bg-actionTint">
         <DisclosureButton
           icon="help-circle-outline"
-          label={t('uncertain.title', { element: formatSubjectElement(placement.value, names) })}
-          description={describeCandidates(profileChart, values)}
+          label={t('uncertain.title', { element: formatSubjectElement(placement.value, locale) })}
+          description={describeCandidates(profileChart, values, locale)}
           isExpanded={isExpanded}
           onChange={setIsExpanded}
         />

@@ -8,22 +8,22 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { isArticleId } from '@/lib/features/glossary/term-ids';
 import { useArticleLibrary } from '@/lib/features/learn/use-learn-content';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { ArticleLayout } from './ArticleLayout';
 
 export function ArticleScreen(): ReactElement {
   const { t } = useTranslation('learn');
   const { id } = useLocalSearchParams();
-  const names = useAstrologyNames();
+  const locale = useLocale();
   const libraryQuery = useArticleLibrary();
   if (!isArticleId(id)) return <UnknownRouteScreen />;
 
   return (
-    <DetailFrame title={libraryQuery.data?.getArticlePreview(id, names).title ?? t('title')}>
+    <DetailFrame title={libraryQuery.data?.getArticlePreview(id, locale).title ?? t('title')}>
       <Screen width="page">
         <QueryContent query={libraryQuery} skeletonHeight={420}>
-          {(library) => <ArticleLayout article={library.getArticle(id, names)} />}
+          {(library) => <ArticleLayout article={library.getArticle(id, locale)} />}
         </QueryContent>
       </Screen>
     </DetailFrame>

@@ -9,7 +9,7 @@ import {
   type CategoryId,
 } from '@/lib/features/glossary/term-ids';
 import type { ArticleLibrary } from '@/lib/features/learn/use-learn-content';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { ArticleGrid } from './ArticleGrid';
 
@@ -21,10 +21,10 @@ interface Props {
 
 export function CategoryBrowser({ library, category, onChange }: Props): ReactElement {
   const { t } = useTranslation('learn');
-  const names = useAstrologyNames();
+  const locale = useLocale();
   const options = CATEGORY_IDS.map((value) => ({ value, label: t(`categories.${value}.name`) }));
   const articles = ARTICLE_IDS_BY_CATEGORY[category].map((id) =>
-    library.getArticlePreview(id, names),
+    library.getArticlePreview(id, locale),
   );
   return (
     <>

@@ -7,7 +7,7 @@ import { KeyboardAwareScrollView } from '@/components/ui/keyboard';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { useScreenContentStyle } from '@/components/ui/use-screen-content-style';
 import { useArticleLibrary } from '@/lib/features/learn/use-learn-content';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { GlossaryEntryCard } from './GlossaryEntryCard';
 import { NoMatches } from './NoMatches';
@@ -15,13 +15,13 @@ import { SearchField } from './SearchField';
 
 export function GlossaryScreen(): ReactElement {
   const { t } = useTranslation('learn');
-  const names = useAstrologyNames();
+  const locale = useLocale();
   const contentStyle = useScreenContentStyle();
   const libraryQuery = useArticleLibrary();
   const [searchText, setSearchText] = useState('');
 
   const library = libraryQuery.data;
-  const entries = useMemo(() => library?.listGlossaryEntries(names) ?? [], [library, names]);
+  const entries = useMemo(() => library?.listGlossaryEntries(locale) ?? [], [library, locale]);
   const searchTerms = useMemo(() => library?.createTermSearch(entries), [library, entries]);
 
   return (

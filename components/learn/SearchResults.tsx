@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/Text';
 import { isSubjectId } from '@/lib/features/glossary/term-ids';
 import type { ArticleLibrary } from '@/lib/features/learn/use-learn-content';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { ArticleGrid } from './ArticleGrid';
 import { GlossaryEntryCard } from './GlossaryEntryCard';
@@ -22,13 +22,13 @@ interface Props {
 
 export function SearchResults({ library, searchText, onClear }: Props): ReactElement {
   const { t } = useTranslation('learn');
-  const names = useAstrologyNames();
-  const searchArticles = useMemo(() => library.createArticleSearch(names), [library, names]);
+  const locale = useLocale();
+  const searchArticles = useMemo(() => library.createArticleSearch(locale), [library, locale]);
   const searchConcepts = useMemo(() => {
     // A subject is already listed as an article.
-    const concepts = library.listGlossaryEntries(names).filter(({ id }) => !isSubjectId(id));
+    const concepts = library.listGlossaryEntries(locale).filter(({ id }) => !isSubjectId(id));
     return library.createTermSearch(concepts);
-  }, [library, names]);
+  }, [library, locale]);
 
   const matchingArticles = searchArticles(searchText);
   const matchingEntries = searchConcepts(searchText);

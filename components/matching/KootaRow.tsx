@@ -21,7 +21,7 @@ import {
   formatPointRange,
   listKootaWorkings,
 } from '@/lib/features/matching/koota-text';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { MoonComparison } from './MoonComparison';
 
@@ -33,9 +33,9 @@ interface DetailsProps {
 
 function KootaDetails({ id, match, charts }: DetailsProps): ReactElement {
   const { t } = useTranslation('matching');
-  const names = useAstrologyNames();
+  const locale = useLocale();
   const name = t(`kootas.${id}.name`);
-  const workings = listKootaWorkings(id, match.pairs, names);
+  const workings = listKootaWorkings(id, match.pairs, locale);
   return (
     <View className="gap-3 px-4 pb-1">
       <Text>{t(`kootas.${id}.meaning`)}</Text>
@@ -43,7 +43,7 @@ function KootaDetails({ id, match, charts }: DetailsProps): ReactElement {
         charts={charts}
         moons={match.moons}
         title={t(`kootas.${id}.input`)}
-        describeMoon={(moon) => describeKootaInput(id, moon, names)}
+        describeMoon={(moon) => describeKootaInput(id, moon, locale)}
       />
       {workings.length > 1 && <Text className="text-actionText">{t('working.alternatives')}</Text>}
       {workings.map((working) => (
@@ -63,6 +63,7 @@ export function KootaRow({
   ...details
 }: DetailsProps & { points: PointRange }): ReactElement {
   const { t } = useTranslation('matching');
+  const locale = useLocale();
   const [isExpanded, setIsExpanded] = useState(false);
   const { id } = details;
   return (
@@ -79,7 +80,7 @@ export function KootaRow({
             <Text variant="caption">{t(`kootas.${id}.topic`)}</Text>
           </View>
           <Text variant="label" className="text-accent">
-            {t('score', { points: formatPointRange(points), max: KOOTA_MAX_POINTS[id] })}
+            {t('score', { points: formatPointRange(points, locale), max: KOOTA_MAX_POINTS[id] })}
           </Text>
         </View>
         <Icon

@@ -13,7 +13,7 @@ import {
   type MangalOrigin,
 } from '@/lib/domain/astrology';
 import type { ProfileChart } from '@/lib/features/chart/types';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 interface MangalValueProps {
   profileChart: ProfileChart;
@@ -22,7 +22,7 @@ interface MangalValueProps {
 
 function MangalValue({ profileChart, origin }: MangalValueProps): ReactElement {
   const { t } = useTranslation('matching');
-  const { getOrdinal } = useAstrologyNames();
+  const { getOrdinal } = useLocale().names;
   const mangal = resolveMangal(profileChart.chartWindow, origin);
   if (!mangal) return <Text variant="muted">{t('mangal.needsBirthTime')}</Text>;
   return (

@@ -11,7 +11,7 @@ import { TwoColumns } from '@/components/ui/TwoColumns';
 import { MAX_KOOTA_TOTAL, resolveMatch, type MatchRole } from '@/lib/domain/astrology';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { formatPointRange } from '@/lib/features/matching/koota-text';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { KootaRow } from './KootaRow';
 import { MangalCard } from './MangalCard';
@@ -19,7 +19,8 @@ import { MoonComparison } from './MoonComparison';
 
 export function MatchResult({ bride, groom }: Record<MatchRole, ProfileChart>): ReactElement {
   const { t } = useTranslation('matching');
-  const { getNakshatraName, getSignName } = useAstrologyNames();
+  const locale = useLocale();
+  const { getNakshatraName, getSignName } = useLocale().names;
   const match = useMemo(
     () => resolveMatch({ bride: bride.chartWindow, groom: groom.chartWindow }),
     [bride, groom],
@@ -30,7 +31,7 @@ export function MatchResult({ bride, groom }: Record<MatchRole, ProfileChart>): 
       <Card>
         <View accessible className="flex-row flex-wrap items-baseline gap-x-2">
           <Text variant="display" className="text-accent">
-            {formatPointRange(match.total)}
+            {formatPointRange(match.total, locale)}
           </Text>
           <Text variant="prose" className="text-muted">
             {t('total.outOf', { max: MAX_KOOTA_TOTAL })}

@@ -1,11 +1,11 @@
 import type { Href } from 'expo-router';
 
 import type { IconGlyph } from '@/components/ui/Icon';
-import type { ENGLISH_STRINGS } from '@/content/en/strings';
+import type { Strings } from '@/content/languages';
 
 interface Destination {
   /** The key of the label. */
-  name: keyof typeof ENGLISH_STRINGS.common.navigation;
+  name: keyof Strings['common']['navigation'];
   path: Href;
   icon: IconGlyph;
 }

@@ -9,7 +9,7 @@ import { computePlaceAlmanac, getPlaceDate } from '@/lib/features/panchanga/plac
 import type { StoredPlace } from '@/lib/features/pickers/place-input';
 import type { Zones } from '@/lib/features/pickers/use-zones';
 import { useCalculationOptions } from '@/lib/platform/settings/settings-store';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { AlmanacSummary } from './AlmanacSummary';
 import { DayStrip } from './DayStrip';
@@ -24,16 +24,16 @@ interface Props {
 
 export function AlmanacDay({ date, now, place, zones }: Props): ReactElement {
   const { t } = useTranslation('panchanga');
-  const names = useAstrologyNames();
+  const locale = useLocale();
   const options = useCalculationOptions();
   const almanac = useMemo(
-    () => computePlaceAlmanac(date, place, zones, options),
-    [date, place, zones, options],
+    () => computePlaceAlmanac(date, place, zones, locale, options),
+    [date, place, zones, options, locale],
   );
   if (!almanac) return <Notice message={t('skippedDate')} />;
 
   const isPreviousVaraRunning = date === getPlaceDate(now, place, zones) && now < almanac.start;
-  const runningVara = getLimbName('vara', getVaraAt(now, almanac), names);
+  const runningVara = getLimbName('vara', getVaraAt(now, almanac), locale);
   return (
     <TwoColumns
       start={

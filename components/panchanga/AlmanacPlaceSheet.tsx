@@ -19,6 +19,7 @@ import {
 import { createPlaceSchema } from '@/lib/features/pickers/place-schema';
 import type { Zones } from '@/lib/features/pickers/use-zones';
 import { useDeviceDate } from '@/lib/platform/clock/use-device-date';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { BirthplaceButton } from './BirthplaceButton';
 
@@ -39,9 +40,13 @@ export function AlmanacPlaceSheet({
   onClose,
 }: Props): ReactElement | null {
   const { t } = useTranslation('panchanga');
+  const locale = useLocale();
   const today = useDeviceDate();
-  const placeSchema = useMemo(() => createPlaceSchema(zones), [zones]);
-  const resolver = useMemo(() => zodResolver(createPlaceFormSchema(today, zones)), [today, zones]);
+  const placeSchema = useMemo(() => createPlaceSchema(zones, locale), [zones, locale]);
+  const resolver = useMemo(
+    () => zodResolver(createPlaceFormSchema(today, zones, locale)),
+    [today, zones, locale],
+  );
   const { control, handleSubmit, setFocus, setValue, trigger, formState } = useForm({
     values: { place: savedPlace ? createPlaceInput(savedPlace) : EMPTY_PLACE_INPUT },
     resolver,

@@ -8,14 +8,14 @@ import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { getLimbName } from '@/lib/features/panchanga/limb-names';
 import type { PlaceAlmanac } from '@/lib/features/panchanga/place-almanac';
 import { formatTextRange } from '@/lib/platform/i18n/format-range';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { TithiMoon } from './TithiMoon';
 
 export function AlmanacSummary({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
   const { t } = useTranslation('panchanga');
   const isLargeText = useIsLargeText();
-  const names = useAstrologyNames();
+  const locale = useLocale();
   const { sunrise, sunset, rahuKaal, formatTime } = almanac;
   const [tithi] = almanac.tithis;
   const times = [
@@ -23,7 +23,8 @@ export function AlmanacSummary({ almanac }: { almanac: PlaceAlmanac }): ReactEle
     { label: t('sunset'), value: sunset && formatTime(sunset) },
     {
       label: t('rahuKaal'),
-      value: rahuKaal && formatTextRange(formatTime(rahuKaal.start), formatTime(rahuKaal.end)),
+      value:
+        rahuKaal && formatTextRange(formatTime(rahuKaal.start), formatTime(rahuKaal.end), locale),
     },
   ];
   return (
@@ -31,10 +32,10 @@ export function AlmanacSummary({ almanac }: { almanac: PlaceAlmanac }): ReactEle
       <View className="flex-row items-center gap-3">
         <View accessible className="flex-1">
           <Text variant="label" className="text-onHeroAccent">
-            {getLimbName('vara', almanac.vara, names)}
+            {getLimbName('vara', almanac.vara, locale)}
           </Text>
           <Text variant="heading" className="text-title text-onHero">
-            {getLimbName('tithi', tithi.index, names)}
+            {getLimbName('tithi', tithi.index, locale)}
           </Text>
           <Text className="text-onHero">{t('until', { time: formatTime(tithi.end) })}</Text>
         </View>

@@ -9,7 +9,7 @@ import { mapUncertain } from '@/lib/domain/astrology';
 import { resolveBirthPanchanga } from '@/lib/domain/astrology/birth-panchanga';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { getLimbName, LIMB_TERMS } from '@/lib/features/panchanga/limb-names';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 interface Props {
   profileChart: ProfileChart;
@@ -18,7 +18,7 @@ interface Props {
 /** A separate component, so that its searches run only once the panel is expanded. */
 function BirthLimbs({ profileChart }: Props): ReactElement {
   const { t } = useTranslation('panchanga');
-  const names = useAstrologyNames();
+  const locale = useLocale();
   const { chartWindow, profile, clock } = profileChart;
   const { limbs, hasSunrise } = useMemo(
     () => resolveBirthPanchanga(chartWindow, profile.birthDate, clock.offset.seconds),
@@ -34,7 +34,7 @@ function BirthLimbs({ profileChart }: Props): ReactElement {
             label={t(`limbs.${limb}`)}
             labelTerm={LIMB_TERMS[limb]}
             subject={t('birth.subject', { limb: t(`limbs.${limb}`) })}
-            uncertain={mapUncertain(index, (value) => getLimbName(limb, value, names))}
+            uncertain={mapUncertain(index, (value) => getLimbName(limb, value, locale))}
           />
         ))}
       </View>

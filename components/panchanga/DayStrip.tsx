@@ -15,12 +15,12 @@ import { getDaylightEnd, LIMBS, listLimbPeriods } from '@/lib/domain/astrology';
 import { containsInstant, findSpanIndex } from '@/lib/domain/time/time-span';
 import { getLimbName } from '@/lib/features/panchanga/limb-names';
 import type { PlaceAlmanac } from '@/lib/features/panchanga/place-almanac';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 /** Highlights the limbs that run now, or on another day the ones at sunrise. */
 export function DayStrip({ almanac, now }: { almanac: PlaceAlmanac; now: Date }): ReactElement {
   const { t } = useTranslation('panchanga');
-  const names = useAstrologyNames();
+  const locale = useLocale();
   const { start, end, sunset, rahuKaal, formatTime, formatClockTime } = almanac;
   const range = { from: start, to: end };
   const isRunning = containsInstant(range, now);
@@ -45,11 +45,11 @@ export function DayStrip({ almanac, now }: { almanac: PlaceAlmanac; now: Date })
       <View key={limb}>
         <LabeledTrack
           title={t(`limbs.${limb}`)}
-          value={getLimbName(limb, selected.index, names)}
+          value={getLimbName(limb, selected.index, locale)}
           range={range}
           bands={periods.map((period) => ({
             ...period,
-            label: getLimbName(limb, period.index, names),
+            label: getLimbName(limb, period.index, locale),
             tone: period === selected ? 'selected' : 'quiet',
           }))}
         />

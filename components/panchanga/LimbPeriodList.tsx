@@ -8,12 +8,12 @@ import { Text } from '@/components/ui/Text';
 import { LIMBS, listLimbPeriods } from '@/lib/domain/astrology';
 import { getLimbName, LIMB_TERMS } from '@/lib/features/panchanga/limb-names';
 import type { PlaceAlmanac } from '@/lib/features/panchanga/place-almanac';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 /** Every tithi, nakshatra, yoga and karana of the day, each with its end time. */
 export function LimbPeriodList({ almanac }: { almanac: PlaceAlmanac }): ReactElement {
   const { t } = useTranslation('panchanga');
-  const names = useAstrologyNames();
+  const locale = useLocale();
   return (
     <RowGroup>
       {LIMBS.map((limb) => (
@@ -27,7 +27,7 @@ export function LimbPeriodList({ almanac }: { almanac: PlaceAlmanac }): ReactEle
                 role="listitem"
                 className="flex-row flex-wrap justify-between gap-x-3"
               >
-                <Text variant="label">{getLimbName(limb, index, names)}</Text>
+                <Text variant="label">{getLimbName(limb, index, locale)}</Text>
                 <Text variant="muted">{t('until', { time: almanac.formatTime(to) })}</Text>
               </View>
             ))}

@@ -11,6 +11,7 @@ import type { StoredPlace } from '@/lib/features/pickers/place-input';
 import type { Zones } from '@/lib/features/pickers/use-zones';
 import { useCurrentMinute } from '@/lib/platform/clock/use-current-minute';
 import { useCalculationOptions } from '@/lib/platform/settings/settings-store';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { AlmanacDay } from './AlmanacDay';
 
@@ -22,6 +23,7 @@ interface Props {
 
 export function PlaceAlmanacScreen({ place, zones, onChangePlace }: Props): ReactElement {
   const { t } = useTranslation(['panchanga', 'chart']);
+  const locale = useLocale();
   const { ayanamsa } = useCalculationOptions();
   const now = useCurrentMinute();
   return (
@@ -29,7 +31,7 @@ export function PlaceAlmanacScreen({ place, zones, onChangePlace }: Props): Reac
       today={getPlaceDate(now, place, zones)}
       width="page"
       title={
-        <ScreenTitle title={t('title')} subtitle={getPlaceName(place)}>
+        <ScreenTitle title={t('title')} subtitle={getPlaceName(place, locale)}>
           <Button
             variant="plain"
             icon="location-outline"

@@ -10,7 +10,7 @@ import { IconAction } from '@/components/ui/IconAction';
 import { Text } from '@/components/ui/Text';
 import { FIRST_SELECTABLE_DATE, LAST_SELECTABLE_DATE } from '@/lib/domain/input/selectable-date';
 import type { DateSelection } from '@/lib/features/pickers/use-date-selection';
-import { formatCalendarDate } from '@/lib/platform/i18n/format-date';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { DateSheet } from './DateSheet';
 
@@ -53,6 +53,7 @@ const DayButtons = memo(function DayButtons({
 
 export function DateBar({ date, ...controls }: DateSelection): ReactElement {
   const { t } = useTranslation('pickers');
+  const { formatCalendarDate } = useLocale();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const fullDate = formatCalendarDate(date, 'full');
   return (

@@ -5,6 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { splitDate } from '@/lib/domain/input/date-input';
 import { parseSelectableDate } from '@/lib/domain/input/selectable-date';
+import { describeInputError } from '@/lib/features/pickers/input-errors';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { DatePartsField } from './DatePartsField';
 
@@ -16,6 +18,7 @@ interface Props {
 
 export function DateSheet({ initialDate, onSelect, onClose }: Props): ReactElement {
   const { t } = useTranslation('pickers');
+  const locale = useLocale();
   const [parts, setParts] = useState(() => splitDate(initialDate));
   const [isSubmitted, setIsSubmitted] = useState(false);
   const result = parseSelectableDate(parts);
@@ -38,7 +41,9 @@ export function DateSheet({ initialDate, onSelect, onClose }: Props): ReactEleme
         value={parts}
         onChange={setParts}
         onSubmit={submitDate}
-        error={isSubmitted && 'error' in result ? result.error : undefined}
+        error={
+          isSubmitted && 'error' in result ? describeInputError(result.error, locale) : undefined
+        }
       />
     </Sheet>
   );

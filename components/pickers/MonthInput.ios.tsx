@@ -6,7 +6,8 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { listMonthOptions } from '@/lib/domain/input/date-input';
+import { listMonthOptions } from '@/lib/features/pickers/month-options';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 import { usePalette } from '@/lib/platform/theme/use-palette';
 
@@ -15,9 +16,10 @@ import { MonthPicker, type MonthInputProps } from './MonthPicker';
 /** On iOS the picker is a wheel, so the field opens it in a sheet. */
 export function MonthInput({ value, onChange, isInvalid }: MonthInputProps): ReactElement {
   const { t } = useTranslation(['pickers', 'common']);
+  const locale = useLocale();
   const palette = usePalette();
   const [isOpen, setIsOpen] = useState(false);
-  const monthName = listMonthOptions().find((option) => option.value === value)?.label;
+  const monthName = listMonthOptions(locale).find((option) => option.value === value)?.label;
   const closeSheet = (): void => setIsOpen(false);
 
   function openSheet(): void {

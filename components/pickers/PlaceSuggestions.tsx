@@ -13,6 +13,7 @@ import type { Place } from '@/lib/contract/places';
 import { usePlaceSearch } from '@/lib/features/pickers/use-place-search';
 import { formatCoordinates } from '@/lib/platform/i18n/format-place';
 import { BackendError } from '@/lib/platform/services/backend';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 const ROW_HEIGHT = 58;
 
@@ -23,6 +24,7 @@ interface Props {
 
 export function PlaceSuggestions({ query, onSelect }: Props): ReactElement {
   const { t } = useTranslation(['pickers', 'common']);
+  const locale = useLocale();
   const { data: places, error, isPlaceholderData, refetch } = usePlaceSearch(query);
   const status =
     places && !isPlaceholderData ? t('search.resultCount', { count: places.length }) : undefined;
@@ -59,7 +61,7 @@ export function PlaceSuggestions({ query, onSelect }: Props): ReactElement {
             key={`${place.label} ${place.latitude} ${place.longitude}`}
             icon="location-outline"
             label={place.label}
-            description={`${formatCoordinates(place.latitude, place.longitude)} · ${place.timeZoneId}`}
+            description={`${formatCoordinates(place.latitude, place.longitude, locale)} · ${place.timeZoneId}`}
             onPress={() => onSelect(place)}
           />
         ))}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { BorderZone } from '@/lib/domain/zones';
 import type { PlaceInput } from '@/lib/features/pickers/place-input';
 import { describeUtcOffset } from '@/lib/platform/i18n/format-place';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { RadioQuestion } from './RadioQuestion';
 
@@ -22,6 +23,7 @@ export function ZoneBorderQuestion({
   error,
 }: Props): ReactElement | null {
   const { t } = useTranslation('pickers');
+  const locale = useLocale();
   if (borderZones.length === 0) return null;
   return (
     <RadioQuestion
@@ -30,7 +32,9 @@ export function ZoneBorderQuestion({
       error={error}
       options={borderZones.map(({ zone, country, offsets }, index) => ({
         label: index === 0 ? t('zone.likeliest', { zone }) : zone,
-        description: [country, ...offsets.map(describeUtcOffset)].join(' · '),
+        description: [country, ...offsets.map((offset) => describeUtcOffset(offset, locale))].join(
+          ' · ',
+        ),
         isChecked: zone === value.zone,
         onPress: () => onChange({ ...value, zone, zoneSource: 'border' }),
       }))}

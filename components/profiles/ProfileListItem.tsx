@@ -11,9 +11,9 @@ import { IconAction } from '@/components/ui/IconAction';
 import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import type { ProfileRow } from '@/lib/features/profiles/profile-repository';
-import { formatCalendarDate } from '@/lib/platform/i18n/format-date';
 import { formatCoordinates } from '@/lib/platform/i18n/format-place';
 import { updateSettings } from '@/lib/platform/settings/settings-store';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 import { ProfileAvatar } from './ProfileAvatar';
@@ -30,9 +30,10 @@ export const ProfileListItem = memo(function ProfileListItem({
   onDelete,
 }: Props): ReactElement {
   const { t } = useTranslation('profiles');
+  const locale = useLocale();
   const isLargeText = useIsLargeText();
   const { id, name, birthTime, timeCertainty } = profile;
-  const date = formatCalendarDate(profile.birthDate, 'long');
+  const date = locale.formatCalendarDate(profile.birthDate, 'long');
 
   function activateProfile(): void {
     void updateSettings({ activeProfileId: id });
@@ -56,7 +57,7 @@ export const ProfileListItem = memo(function ProfileListItem({
           <Text variant="subheading">{name}</Text>
           <Text>{birthTime ? t('list.dateAndTime', { date, time: birthTime }) : date}</Text>
           <Text variant="muted">
-            {profile.placeLabel || formatCoordinates(profile.latitude, profile.longitude)}
+            {profile.placeLabel || formatCoordinates(profile.latitude, profile.longitude, locale)}
           </Text>
           <View className="mt-1.5 flex-row flex-wrap gap-1.5">
             {isActive && <Badge tone="accent" label={t('list.active')} />}

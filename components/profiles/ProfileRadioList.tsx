@@ -7,8 +7,8 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { ROW_CLASSES, RowContent } from '@/components/ui/RowContent';
 import type { BirthProfile } from '@/lib/contract/records';
 import { useBirthProfiles } from '@/lib/features/profiles/use-birth-profiles';
-import { formatCalendarDate } from '@/lib/platform/i18n/format-date';
 import { loadNextPage } from '@/lib/platform/query/use-local-pages';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { ProfileAvatar } from './ProfileAvatar';
 
@@ -19,6 +19,7 @@ interface Props {
 }
 
 export function ProfileRadioList({ label, selectedId, onSelect }: Props): ReactElement {
+  const { formatCalendarDate } = useLocale();
   const profilesQuery = useBirthProfiles();
   return (
     <QueryContent query={profilesQuery}>

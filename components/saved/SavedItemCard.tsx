@@ -9,7 +9,7 @@ import { Card } from '@/components/ui/Card';
 import { IconAction } from '@/components/ui/IconAction';
 import { Text } from '@/components/ui/Text';
 import type { SavedItem } from '@/lib/contract/records';
-import { formatDeviceTime } from '@/lib/platform/i18n/format-date';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { SavedText } from './SavedText';
 import { SourceBadge } from './SourceBadge';
@@ -21,6 +21,7 @@ interface Props {
 
 export const SavedItemCard = memo(function SavedItemCard({ item, onDelete }: Props): ReactElement {
   const { t } = useTranslation('saved');
+  const { formatDeviceTime } = useLocale();
   return (
     <Card className="mt-3 gap-2 pb-1">
       <View className="flex-row flex-wrap items-center justify-between gap-2">

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { NAME_STYLE_CHOICES } from '@/lib/platform/settings/settings';
+import { NAME_STYLES } from '@/lib/platform/i18n/astrology-names';
 import { updateSettings, useSettings } from '@/lib/platform/settings/settings-store';
 
 import { ChartStylePicker } from './ChartStylePicker';
@@ -25,7 +25,7 @@ export function AppearanceGroup(): ReactElement {
       >
         <ChipGroup
           label={t('appearance.names.label')}
-          options={NAME_STYLE_CHOICES.map((value) => ({
+          options={NAME_STYLES.map((value) => ({
             value,
             label: t(`appearance.names.${value}`),
           }))}

@@ -10,6 +10,7 @@ import { selectConflictNotices } from '@/lib/features/sync/conflict-notices';
 import { requestSync, stopSync } from '@/lib/features/sync/sync-runner';
 import { useServices } from '@/lib/platform/services/services-context';
 import { useUserId } from '@/lib/platform/session/session-store';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 import { syncConflicts } from '@/lib/platform/storage/schema';
 import { showToast } from '@/lib/platform/toast/toast-store';
 
@@ -20,6 +21,7 @@ function requestSyncIf(condition: boolean): void {
 /** Runs sync while the app is mounted, on resume and on reconnection, and announces conflicts. */
 export function BackgroundSync(): null {
   const { t } = useTranslation('account');
+  const locale = useLocale();
   const services = useServices();
   const { store } = services;
   const userId = useUserId();
@@ -39,11 +41,11 @@ export function BackgroundSync(): null {
       const [newest] = await store.read((database) => selectConflictNotices(database, userId));
       if (!newest) return;
       showToast({
-        message: describeConflict(newest),
+        message: describeConflict(newest, locale),
         action: { label: t('conflicts.review'), onPress: () => openRoute('/account') },
       });
     });
-  }, [store, userId, t]);
+  }, [store, userId, t, locale]);
 
   return null;
 }

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { describeConflict } from '@/lib/features/account/account-text';
 import { deleteConflictNotices, type ConflictNotice } from '@/lib/features/sync/conflict-notices';
 import { useLocalMutation } from '@/lib/platform/query/use-local-mutation';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 const MAX_LISTED_CONFLICTS = 10;
 
@@ -19,12 +20,13 @@ interface Props {
 
 export function ConflictNotices({ userId, conflicts }: Props): ReactElement {
   const { t } = useTranslation('account');
+  const locale = useLocale();
   const dismissal = useLocalMutation((database) => deleteConflictNotices(database, userId));
   const unlistedCount = conflicts.length - MAX_LISTED_CONFLICTS;
   return (
     <Notice icon="git-compare-outline" message={t('conflicts.introduction')}>
       {conflicts.slice(0, MAX_LISTED_CONFLICTS).map((conflict) => (
-        <Text key={conflict.id}>{describeConflict(conflict)}</Text>
+        <Text key={conflict.id}>{describeConflict(conflict, locale)}</Text>
       ))}
       {unlistedCount > 0 && (
         <Text variant="muted">{t('conflicts.more', { count: unlistedCount })}</Text>

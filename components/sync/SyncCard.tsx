@@ -11,8 +11,8 @@ import { useAnnouncement } from '@/components/ui/use-announcement';
 import { describeRecordCounts } from '@/lib/features/account/account-text';
 import { useSyncStatus, type SyncSummary } from '@/lib/features/account/use-sync-summary';
 import { requestSync, type SyncStatus } from '@/lib/features/sync/sync-runner';
-import { formatDeviceTime } from '@/lib/platform/i18n/format-date';
 import { useIsOnline } from '@/lib/platform/query/use-is-online';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 const SYNC_STATES = {
@@ -37,6 +37,7 @@ function getSyncState(
 
 export function SyncCard({ summary }: { summary: SyncSummary }): ReactElement {
   const { t } = useTranslation('account');
+  const locale = useLocale();
   const { lastSyncedAt, pendingCounts } = summary;
   const hasPendingChanges = pendingCounts.length > 0;
   const status = useSyncStatus();
@@ -65,12 +66,18 @@ export function SyncCard({ summary }: { summary: SyncSummary }): ReactElement {
         <LabeledValue
           label={t('sync.lastSync')}
           value={
-            lastSyncedAt ? formatDeviceTime(new Date(lastSyncedAt), 'dateTime') : t('sync.never')
+            lastSyncedAt
+              ? locale.formatDeviceTime(new Date(lastSyncedAt), 'dateTime')
+              : t('sync.never')
           }
         />
         <LabeledValue
           label={t('sync.pending')}
-          value={hasPendingChanges ? describeRecordCounts(pendingCounts) : t('sync.nothingPending')}
+          value={
+            hasPendingChanges
+              ? describeRecordCounts(pendingCounts, locale)
+              : t('sync.nothingPending')
+          }
         />
       </View>
       <Button

@@ -6,7 +6,7 @@ import type { TextVariant } from '@/components/ui/Text';
 import { mapUncertain, type Body } from '@/lib/domain/astrology';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { resolveTransitHouse, type HouseOrigin } from '@/lib/features/transits/transit-houses';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 interface Props {
   profileChart: ProfileChart;
@@ -20,7 +20,7 @@ interface Props {
 /** The natal house of a transit, with a "?" when the sign of `origin` is uncertain. */
 export function NatalHouseText({ body, sign, origin, ...props }: Props): ReactElement {
   const { t } = useTranslation('transits');
-  const names = useAstrologyNames();
+  const { names } = useLocale();
   const house = resolveTransitHouse(props.profileChart.chartWindow, sign, origin);
   return (
     <UncertainText

@@ -1,37 +1,8 @@
-// Latin letters that Unicode does not decompose into a base letter and an accent.
-const LETTER_REPLACEMENTS: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ð: 'd',
-  þ: 'th',
-  ħ: 'h',
-  ı: 'i',
-};
+import { splitSearchWords } from '@/lib/contract/search-text';
 
-/** Removes the combining diacritics U+0300 to U+036F. Indic vowel signs are outside that block. */
-export function stripAccents(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .normalize('NFC');
-}
-
-/** The form in which names are indexed and queried: lower-case words separated by one space. */
+/** The search words of `name`, separated by one space, with "St" written out. */
 export function normalizePlaceName(name: string): string {
-  return (
-    stripAccents(name)
-      .toLowerCase()
-      .replace(/[^a-z ]/gu, (character) => LETTER_REPLACEMENTS[character] ?? character)
-      // Apostrophes, zero-width joiners and the optional Devanagari nukta do not split a word.
-      .replace(/['‘’ʻʼ`\p{Cf}]|\u093c/gu, '')
-      // "U.P." is one word.
-      .replace(/\b([a-z])\.(?=[a-z]\b)/g, '$1')
-      .replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ')
-      .replace(/\bst (?=\S)/g, 'saint ')
-      .trim()
-  );
+  return splitSearchWords(name)
+    .join(' ')
+    .replace(/\bst (?=\S)/g, 'saint ');
 }

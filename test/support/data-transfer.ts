@@ -3,6 +3,7 @@ import { applyImport } from '@/lib/features/data-transfer/import-data';
 import { parseExportFile } from '@/lib/features/data-transfer/parse-export';
 import { INITIAL_SETTINGS } from '@/lib/platform/settings/settings';
 import { getRecordContent, insertRecords, RECORD_TABLES } from '@/lib/platform/storage/records';
+import { locale } from '@/test/support/locale';
 
 import { createMemoryStore } from './memory-store';
 
@@ -52,7 +53,7 @@ export async function buildExportText(records, settings = {}) {
 }
 
 export async function importText(services, text, options = {}) {
-  const content = await parseExportFile(createPickedFile(text));
+  const content = await parseExportFile(createPickedFile(text), locale);
   const defaults = { userId: null, includesSettings: true, onProgress: ignoreProgress };
   return applyImport(services, { content, ...defaults, ...options });
 }

@@ -23,6 +23,7 @@ function getTemplateName() {
     ...listFiles('db/migrations', '.sql'),
     ...listFiles('places/gazetteer', '.ts'),
     'places/normalize-name.ts',
+    '../lib/contract/search-text.ts',
     'package.json',
   ]) {
     hash.update(readFileSync(path.join(SERVER_DIRECTORY, file)));

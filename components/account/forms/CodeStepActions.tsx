@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { describeAccountError } from '@/lib/features/account/account-text';
 import { useServices } from '@/lib/platform/services/services-context';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 interface Props {
   attemptId: string;
@@ -14,12 +15,15 @@ interface Props {
 
 export function CodeStepActions({ attemptId, onRestart }: Props): ReactElement {
   const { t } = useTranslation('account');
+  const locale = useLocale();
   const { backend } = useServices();
   const resend = useMutation({ mutationFn: () => backend.resendCode({ attemptId }) });
   return (
     <>
       {resend.isSuccess && <Notice tone="warning" icon="mail-outline" message={t('code.resent')} />}
-      {resend.isError && <Notice tone="danger" message={describeAccountError(resend.error)} />}
+      {resend.isError && (
+        <Notice tone="danger" message={describeAccountError(resend.error, locale)} />
+      )}
       <Button
         variant="secondary"
         label={t('code.resend')}

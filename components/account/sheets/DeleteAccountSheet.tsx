@@ -11,6 +11,7 @@ import { describeAccountError } from '@/lib/features/account/account-text';
 import { isDeletionConfirmed } from '@/lib/features/account/form-rules';
 import { deleteAccount } from '@/lib/features/account/session';
 import { useServices } from '@/lib/platform/services/services-context';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 import { showToast } from '@/lib/platform/toast/toast-store';
 
 interface Props {
@@ -20,6 +21,7 @@ interface Props {
 
 export function DeleteAccountSheet({ user, onClose }: Props): ReactElement {
   const { t } = useTranslation('account');
+  const locale = useLocale();
   const services = useServices();
   const [confirmation, setConfirmation] = useState('');
   const deletion = useMutation({
@@ -35,7 +37,7 @@ export function DeleteAccountSheet({ user, onClose }: Props): ReactElement {
       confirmLabel={t('deletion.action')}
       isConfirmDisabled={!isDeletionConfirmed(confirmation)}
       isBusy={deletion.isPending}
-      error={deletion.isError ? describeAccountError(deletion.error) : undefined}
+      error={deletion.isError ? describeAccountError(deletion.error, locale) : undefined}
       onConfirm={() => deletion.mutate()}
       onCancel={onClose}
     >

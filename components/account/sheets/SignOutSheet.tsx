@@ -8,6 +8,7 @@ import { describeRecordCounts } from '@/lib/features/account/account-text';
 import { signOut } from '@/lib/features/account/session';
 import type { RecordCounts } from '@/lib/features/sync/record-counts';
 import { useServices } from '@/lib/platform/services/services-context';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 interface Props {
   pendingCounts: RecordCounts;
@@ -16,6 +17,7 @@ interface Props {
 
 export function SignOutSheet({ pendingCounts, onClose }: Props): ReactElement {
   const { t } = useTranslation('account');
+  const locale = useLocale();
   const services = useServices();
   const request = useMutation({ mutationFn: () => signOut(services) });
   return (
@@ -30,7 +32,7 @@ export function SignOutSheet({ pendingCounts, onClose }: Props): ReactElement {
       {pendingCounts.length > 0 && (
         <Notice
           tone="warning"
-          message={t('signOut.pending', { records: describeRecordCounts(pendingCounts) })}
+          message={t('signOut.pending', { records: describeRecordCounts(pendingCounts, locale) })}
         />
       )}
     </ConfirmSheet>

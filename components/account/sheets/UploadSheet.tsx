@@ -10,19 +10,21 @@ import { uploadGuestRecords } from '@/lib/features/account/session';
 import type { RecordCounts } from '@/lib/features/sync/record-counts';
 import { useServices } from '@/lib/platform/services/services-context';
 import { setUploadOffer } from '@/lib/platform/session/session-store';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 export function UploadSheet({ user, counts }: { user: User; counts: RecordCounts }): ReactElement {
   const { t } = useTranslation('account');
+  const locale = useLocale();
   const services = useServices();
   const upload = useMutation({ mutationFn: () => uploadGuestRecords(services, user.uid) });
   return (
     <ConfirmSheet
       title={t('upload.title')}
-      message={t('upload.message', { records: describeRecordCounts(counts) })}
+      message={t('upload.message', { records: describeRecordCounts(counts, locale) })}
       confirmLabel={t('upload.confirm')}
       cancelLabel={t('upload.decline')}
       isBusy={upload.isPending}
-      error={upload.isError ? describeAccountError(upload.error) : undefined}
+      error={upload.isError ? describeAccountError(upload.error, locale) : undefined}
       onConfirm={() => upload.mutate()}
       onCancel={() => setUploadOffer(false)}
     >

@@ -10,7 +10,7 @@ import { TwoColumns } from '@/components/ui/TwoColumns';
 import { getSignOfHouse, PLANETS, resolveAshtakavarga, type Planet } from '@/lib/domain/astrology';
 import { buildNatalDiagram } from '@/lib/domain/diagram';
 import type { ProfileChart } from '@/lib/features/chart/types';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { PointsTable } from './PointsTable';
 import { SignPointsSheet } from './SignPointsSheet';
@@ -22,7 +22,7 @@ export function AshtakavargaContent({
   profileChart: ProfileChart;
 }): ReactElement {
   const { t } = useTranslation('ashtakavarga');
-  const { getBodyName } = useAstrologyNames();
+  const { getBodyName } = useLocale().names;
   const [source, setSource] = useState<Planet | 'total'>('total');
   const [openSign, setOpenSign] = useState<number | null>(null);
   const { profile, chartWindow } = profileChart;

@@ -6,7 +6,7 @@ import type { ColumnDefinition } from '@/components/ui/table-types';
 import { Text } from '@/components/ui/Text';
 import { PLANETS, SIGN_IDS, type AshtakavargaPoints, type Uncertain } from '@/lib/domain/astrology';
 import { LABEL_MARKS } from '@/lib/domain/diagram';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 /** A sign, or the sum over all signs. */
 type PointsRow = number | 'total';
@@ -46,7 +46,7 @@ interface Props {
 
 export function PointsTable({ points, ascendantSign }: Props): ReactElement {
   const { t } = useTranslation('ashtakavarga');
-  const names = useAstrologyNames();
+  const { names } = useLocale();
   const columns: ColumnDefinition<PointsRow>[] = [
     {
       header: t('table.sign'),

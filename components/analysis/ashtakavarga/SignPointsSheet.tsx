@@ -15,7 +15,7 @@ import {
   type Uncertain,
 } from '@/lib/domain/astrology';
 import type { ProfileChart } from '@/lib/features/chart/types';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 function PointDots({ count }: { count: number }): ReactElement {
@@ -44,7 +44,7 @@ interface Props {
 export function SignPointsSheet({ profileChart, points, sign, onClose }: Props): ReactElement {
   const { t } = useTranslation('ashtakavarga');
   const isLargeText = useIsLargeText();
-  const { getBodyName, getSignName } = useAstrologyNames();
+  const { getBodyName, getSignName } = useLocale().names;
   return (
     <Sheet title={t('sheetTitle', { sign: getSignName(sign) })} onClose={onClose}>
       <View>

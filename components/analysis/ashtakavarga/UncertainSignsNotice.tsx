@@ -7,7 +7,7 @@ import { LabeledValue } from '@/components/ui/LabeledValue';
 import { Notice } from '@/components/ui/Notice';
 import { ASHTAKAVARGA_CONTRIBUTORS, mapUncertain, resolvePointSign } from '@/lib/domain/astrology';
 import type { ProfileChart } from '@/lib/features/chart/types';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 /** Names the changes of sign behind the table's "?" marks; nothing when there are none. */
 export function UncertainSignsNotice({
@@ -16,7 +16,7 @@ export function UncertainSignsNotice({
   profileChart: ProfileChart;
 }): ReactElement | null {
   const { t } = useTranslation('ashtakavarga');
-  const { getBodyName, getSignName } = useAstrologyNames();
+  const { getBodyName, getSignName } = useLocale().names;
   const uncertainSigns = ASHTAKAVARGA_CONTRIBUTORS.map((point) => ({
     name: getBodyName(point),
     sign: mapUncertain(resolvePointSign(profileChart.chartWindow, point), getSignName),

@@ -13,7 +13,7 @@ import {
   describeConditionRule,
 } from '@/lib/features/analysis/condition/condition-rows';
 import type { ProfileChart } from '@/lib/features/chart/types';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 interface Props {
   profileChart: ProfileChart;
@@ -22,10 +22,10 @@ interface Props {
 
 export function PlanetCondition({ profileChart, body }: Props): ReactElement {
   const { t } = useTranslation('condition');
-  const names = useAstrologyNames();
+  const locale = useLocale();
   const rows = useMemo(
-    () => buildConditionRows(profileChart.chartWindow, body, names),
-    [profileChart, body, names],
+    () => buildConditionRows(profileChart.chartWindow, body, locale),
+    [profileChart, body, locale],
   );
   return (
     <View className="pt-2">
@@ -39,13 +39,13 @@ export function PlanetCondition({ profileChart, body }: Props): ReactElement {
           value={
             <UncertainText
               profileChart={profileChart}
-              subject={t('subject', { name: names.getBodyName(body), label })}
+              subject={t('subject', { name: locale.names.getBodyName(body), label })}
               uncertain={text}
             />
           }
         />
       ))}
-      <RuleNote rule={describeConditionRule(body)} />
+      <RuleNote rule={describeConditionRule(body, locale)} />
     </View>
   );
 }

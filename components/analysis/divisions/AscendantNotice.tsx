@@ -14,6 +14,7 @@ import {
 import { describeAscendantInterval } from '@/lib/features/analysis/divisions/division-text';
 import { formatBirthplaceTime } from '@/lib/features/chart/birth-clock';
 import type { ProfileChart } from '@/lib/features/chart/types';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 interface Props {
   profileChart: ProfileChart;
@@ -23,6 +24,7 @@ interface Props {
 /** Says for how long the division's ascendant holds, and what that means for this birth time. */
 export function AscendantNotice({ profileChart, resolved }: Props): ReactElement {
   const { t } = useTranslation('divisions');
+  const locale = useLocale();
   const { profile, chartWindow } = profileChart;
   const { hasAscendant, ascendantInterval: interval } = resolved;
   if (!chartWindow.hasBirthTime) {
@@ -37,12 +39,12 @@ export function AscendantNotice({ profileChart, resolved }: Props): ReactElement
     <Card className="flex-row gap-2 bg-accentTint p-3">
       <Icon name="time-outline" />
       <View className="flex-1 gap-1">
-        <Text variant="label">{describeAscendantInterval(interval)}</Text>
+        <Text variant="label">{describeAscendantInterval(interval, locale)}</Text>
         {interval && (
           <Text variant="muted">
             {t('ascendant.interval', {
-              from: formatBirthplaceTime(profileChart, interval.from),
-              to: formatBirthplaceTime(profileChart, interval.to),
+              from: formatBirthplaceTime(profileChart, interval.from, locale),
+              to: formatBirthplaceTime(profileChart, interval.to, locale),
             })}
           </Text>
         )}

@@ -12,6 +12,7 @@ import { buildNatalDiagram } from '@/lib/domain/diagram';
 import { getDivisionLabel } from '@/lib/features/analysis/divisions/division-text';
 import { buildDivisionDiagram } from '@/lib/features/analysis/divisions/divisional-chart';
 import type { ProfileChart } from '@/lib/features/chart/types';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { AscendantNotice } from './AscendantNotice';
 import { DivisionTable } from './DivisionTable';
@@ -35,6 +36,7 @@ interface Props {
 
 export function DivisionContent({ profileChart, division }: Props): ReactElement {
   const { t } = useTranslation(['divisions', 'chart']);
+  const locale = useLocale();
   const [isComparing, setIsComparing] = useState(false);
   const { chartWindow } = profileChart;
   const resolved = useMemo(() => resolveDivision(chartWindow, division), [chartWindow, division]);
@@ -45,9 +47,9 @@ export function DivisionContent({ profileChart, division }: Props): ReactElement
     <TwoColumns
       start={
         <>
-          {hasTwoDiagrams && <ComparisonCaption label={getDivisionLabel(division)} />}
+          {hasTwoDiagrams && <ComparisonCaption label={getDivisionLabel(division, locale)} />}
           {diagram && (
-            <ChartDiagram title={getDivisionLabel(division)} legend="marks" {...diagram} />
+            <ChartDiagram title={getDivisionLabel(division, locale)} legend="marks" {...diagram} />
           )}
           <AscendantNotice profileChart={profileChart} resolved={resolved} />
           {natalDiagram && (

@@ -9,6 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { DIVISIONS } from '@/lib/domain/astrology';
 import { getDivisionLabel } from '@/lib/features/analysis/divisions/division-text';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { DivisionRadioList, type DivisionChoiceProps } from './DivisionRadioList';
 
@@ -18,8 +19,9 @@ export function DivisionPicker({
   onChange,
 }: DivisionChoiceProps): ReactElement {
   const { t } = useTranslation('divisions');
+  const locale = useLocale();
   const [isListOpen, setIsListOpen] = useState(false);
-  const label = getDivisionLabel(value);
+  const label = getDivisionLabel(value, locale);
 
   function stepDivision(step: 1 | -1): void {
     onChange(DIVISIONS[(DIVISIONS.indexOf(value) + step + DIVISIONS.length) % DIVISIONS.length]);

@@ -17,6 +17,7 @@ import {
   describeAscendantInterval,
   getDivisionLabel,
 } from '@/lib/features/analysis/divisions/division-text';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 const LISTED_DIVISIONS: Division[] = [
@@ -36,6 +37,7 @@ export function DivisionRadioList({
   onChange,
 }: DivisionChoiceProps): ReactElement {
   const { t } = useTranslation('divisions');
+  const locale = useLocale();
   return (
     <ScrollView role="radiogroup" aria-label={t('title')}>
       {LISTED_DIVISIONS.map((division) => (
@@ -47,11 +49,11 @@ export function DivisionRadioList({
           className={mergeClasses(ROW_CLASSES, 'border-b border-border')}
         >
           <View className="flex-1">
-            <Text variant="label">{getDivisionLabel(division)}</Text>
+            <Text variant="label">{getDivisionLabel(division, locale)}</Text>
             <Text>{t(`charts.${division}.topic`)}</Text>
             {chartWindow.hasBirthTime && (
               <Text variant="caption">
-                {describeAscendantInterval(findAscendantInterval(chartWindow, division))}
+                {describeAscendantInterval(findAscendantInterval(chartWindow, division), locale)}
               </Text>
             )}
           </View>

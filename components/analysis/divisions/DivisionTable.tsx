@@ -15,7 +15,7 @@ import {
   type ResolvedDivision,
 } from '@/lib/domain/astrology';
 import type { ProfileChart } from '@/lib/features/chart/types';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 interface Props {
   profileChart: ProfileChart;
@@ -25,7 +25,7 @@ interface Props {
 
 export function DivisionTable({ profileChart, division, resolved }: Props): ReactElement {
   const { t } = useTranslation('divisions');
-  const { getBodyName, getSignName } = useAstrologyNames();
+  const { getBodyName, getSignName } = useLocale().names;
 
   const planetColumn: ColumnDefinition<DivisionPlacement> = {
     header: t('table.planet'),

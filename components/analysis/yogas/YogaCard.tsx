@@ -15,7 +15,7 @@ import {
 } from '@/lib/domain/astrology';
 import { describeYogaPlacement } from '@/lib/features/analysis/yogas/describe-placement';
 import type { ProfileChart } from '@/lib/features/chart/types';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 interface Props {
@@ -25,14 +25,14 @@ interface Props {
 
 export function YogaCard({ yoga: { id, status, placements }, profileChart }: Props): ReactElement {
   const { t } = useTranslation('yogas');
-  const names = useAstrologyNames();
+  const locale = useLocale();
   const name = t(`definitions.${id}.name`);
   // A possible yoga may be formed only at other times than the stated one.
   const shownPlacements = [placements.value, ...listPossibleValues(placements)].find(
     (list) => list.length > 0,
   );
   const describeCandidate = (list: YogaPlacement[]): string =>
-    list.map((placement) => describeYogaPlacement(placement, names)).join('\n') || t('notFormed');
+    list.map((placement) => describeYogaPlacement(placement, locale)).join('\n') || t('notFormed');
 
   return (
     <Card
@@ -65,7 +65,7 @@ export function YogaCard({ yoga: { id, status, placements }, profileChart }: Pro
           <View key={placement.planet} className="flex-row gap-2">
             <BodyGlyph body={placement.planet} size={18} />
             <Text variant="label" className="flex-1">
-              {describeYogaPlacement(placement, names)}
+              {describeYogaPlacement(placement, locale)}
             </Text>
           </View>
         ))}

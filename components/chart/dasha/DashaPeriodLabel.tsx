@@ -17,7 +17,7 @@ import {
 } from '@/lib/features/chart/dasha-rows';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { formatTextRange } from '@/lib/platform/i18n/format-range';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 export interface DashaPeriodProps {
   profileChart: ProfileChart;
@@ -34,12 +34,13 @@ export function DashaPeriodLabel({
   now,
 }: DashaPeriodProps): ReactElement {
   const { t } = useTranslation('chart');
-  const name = useAstrologyNames().getBodyName(period.lord);
-  const start = formatDashaDate(profileChart, period.start);
-  const end = formatDashaDate(profileChart, period.end);
-  const length = describeDashaLength(profileChart, period);
+  const locale = useLocale();
+  const name = useLocale().names.getBodyName(period.lord);
+  const start = formatDashaDate(profileChart, period.start, locale);
+  const end = formatDashaDate(profileChart, period.end, locale);
+  const length = describeDashaLength(profileChart, period, locale);
   const dateLines = isExactWindow(profileChart.chartWindow)
-    ? [formatTextRange(start, end)]
+    ? [formatTextRange(start, end, locale)]
     : [t('dasha.starts', { date: start }), t('dasha.ends', { date: end })];
   return (
     <View className="flex-1">

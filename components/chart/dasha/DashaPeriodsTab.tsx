@@ -18,14 +18,14 @@ import { describeDashaBalance } from '@/lib/features/chart/dasha-rows';
 import { clampToBirth, listDeepestDashas } from '@/lib/features/chart/running-periods';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { useDeviceNoon } from '@/lib/platform/clock/use-device-noon';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { DashaPeriodRow } from './DashaPeriodRow';
 import { RunningPeriodsCard } from './RunningPeriodsCard';
 
 export function DashaPeriodsTab({ profileChart }: { profileChart: ProfileChart }): ReactElement {
   const { t } = useTranslation('chart');
-  const names = useAstrologyNames();
+  const locale = useLocale();
   const now = clampToBirth(useDeviceNoon(), profileChart);
   const dashas = useMemo(() => listDeepestDashas(profileChart), [profileChart]);
   const subjects = listPossibleSubjects(
@@ -42,7 +42,7 @@ export function DashaPeriodsTab({ profileChart }: { profileChart: ProfileChart }
               <Text variant="eyebrow" role="heading" aria-level={2}>
                 {t('dasha.balanceTitle')}
               </Text>
-              <Text>{describeDashaBalance(profileChart, names)}</Text>
+              <Text>{describeDashaBalance(profileChart, locale)}</Text>
             </Card>
             {!isExactWindow(profileChart.chartWindow) && <Notice message={t('dasha.rangesNote')} />}
           </>

@@ -11,7 +11,7 @@ import { formatDashaDate } from '@/lib/features/chart/dasha-rows';
 import { buildRunningPeriods } from '@/lib/features/chart/running-periods';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { getDashaId } from '@/lib/features/glossary/term-ids';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { UncertainText } from '../UncertainText';
 
@@ -25,10 +25,10 @@ interface Props {
 
 export function RunningPeriodsCard({ profileChart, dashas, now }: Props): ReactElement {
   const { t } = useTranslation('chart');
-  const names = useAstrologyNames();
+  const locale = useLocale();
   const runningPeriods = useMemo(
-    () => buildRunningPeriods(dashas, profileChart, names, now),
-    [dashas, profileChart, names, now],
+    () => buildRunningPeriods(dashas, profileChart, locale, now),
+    [dashas, profileChart, locale, now],
   );
   return (
     <Card className="gap-1">
@@ -57,7 +57,7 @@ export function RunningPeriodsCard({ profileChart, dashas, now }: Props): ReactE
           <View className={`${LINE_CLASSES} pt-1.5`}>
             <Text variant="caption">{lordName.certain ? progress : t('dasha.possiblyNow')}</Text>
             <Text variant="caption" className="shrink">
-              {t('dasha.ends', { date: formatDashaDate(profileChart, period.end) })}
+              {t('dasha.ends', { date: formatDashaDate(profileChart, period.end, locale) })}
             </Text>
           </View>
         </View>

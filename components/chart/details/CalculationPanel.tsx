@@ -13,6 +13,7 @@ import {
 } from '@/lib/features/chart/calculation-facts';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import type { TermId } from '@/lib/features/glossary/term-ids';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 const FACT_TERMS: Partial<Record<CalculationFact['id'], TermId>> = {
   offset: 'utc-offset',
@@ -25,6 +26,7 @@ const FACT_TERMS: Partial<Record<CalculationFact['id'], TermId>> = {
 
 export function CalculationPanel({ profileChart }: { profileChart: ProfileChart }): ReactElement {
   const { t } = useTranslation('chart');
+  const locale = useLocale();
   return (
     <Disclosure
       icon="calculator-outline"
@@ -32,7 +34,7 @@ export function CalculationPanel({ profileChart }: { profileChart: ProfileChart 
       description={t('calculation.description')}
     >
       <View>
-        {buildCalculationFacts(profileChart).map(({ id, label, value }) => {
+        {buildCalculationFacts(profileChart, locale).map(({ id, label, value }) => {
           const term = FACT_TERMS[id];
           return (
             <View key={id} className="min-h-target justify-center">

@@ -11,7 +11,7 @@ import { describeNearbyAscendantChange } from '@/lib/features/chart/ascendant-no
 import { describeHiddenDasha } from '@/lib/features/chart/dasha-rows';
 import { buildDetailsRows } from '@/lib/features/chart/details-rows';
 import type { ProfileChart } from '@/lib/features/chart/types';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { ExplorerLink } from '../ExplorerLink';
 import { PointFactsSheet } from '../facts/PointFactsSheet';
@@ -20,10 +20,10 @@ import { PlacementsTable } from './PlacementsTable';
 
 export function DetailsTab({ profileChart }: { profileChart: ProfileChart }): ReactElement {
   const { t } = useTranslation('chart');
-  const names = useAstrologyNames();
+  const locale = useLocale();
   const [selectedPoint, setSelectedPoint] = useState<ChartPoint | null>(null);
-  const rows = useMemo(() => buildDetailsRows(profileChart, names), [profileChart, names]);
-  const ascendantNote = describeNearbyAscendantChange(profileChart, names);
+  const rows = useMemo(() => buildDetailsRows(profileChart, locale), [profileChart, locale]);
+  const ascendantNote = describeNearbyAscendantChange(profileChart, locale);
   const { profile, chartWindow, dashas } = profileChart;
   return (
     <>
@@ -31,7 +31,7 @@ export function DetailsTab({ profileChart }: { profileChart: ProfileChart }): Re
         <MissingBirthTimeNotice profileId={profile.id} message={t('details.needsBirthTime')} />
       )}
       {chartWindow.hasBirthTime && !dashas && (
-        <Notice message={describeHiddenDasha(profileChart, names)} />
+        <Notice message={describeHiddenDasha(profileChart, locale)} />
       )}
       {ascendantNote !== null && <Text variant="caption">{ascendantNote}</Text>}
       <PlacementsTable profileChart={profileChart} rows={rows} onSelectPoint={setSelectedPoint} />

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { buildHouseFacts } from '@/lib/features/chart/house-facts';
 import type { ProfileChart } from '@/lib/features/chart/types';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { ChartFactLine } from './ChartFactLine';
 
@@ -16,15 +16,18 @@ interface Props {
 /** The sign, occupants and ruler of a natal house. `profileChart` must have a birth time. */
 export function HouseFactLines({ profileChart, house }: Props): ReactElement {
   const { t } = useTranslation('chart');
-  const names = useAstrologyNames();
+  const locale = useLocale();
   return (
     <View className="self-stretch">
-      {buildHouseFacts(profileChart.chartWindow, house, names).map((fact) => (
+      {buildHouseFacts(profileChart.chartWindow, house, locale).map((fact) => (
         <ChartFactLine
           key={fact.label}
           {...fact}
           profileChart={profileChart}
-          subject={t('facts.houseSubject', { house: names.getHouseName(house), fact: fact.label })}
+          subject={t('facts.houseSubject', {
+            house: locale.names.getHouseName(house),
+            fact: fact.label,
+          })}
         />
       ))}
     </View>

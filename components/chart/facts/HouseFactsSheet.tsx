@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { listSubjectsOfHouse } from '@/lib/domain/readings/interpretations';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { getHouseId } from '@/lib/features/glossary/term-ids';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { HouseFactLines } from './HouseFactLines';
 import { TermIntroduction } from './TermIntroduction';
@@ -18,7 +18,7 @@ interface Props {
 }
 
 export function HouseFactsSheet({ profileChart, house, onClose }: Props): ReactElement {
-  const names = useAstrologyNames();
+  const { names } = useLocale();
   return (
     <Sheet title={names.getHouseName(house)} onClose={onClose}>
       <TermIntroduction term={getHouseId(house)}>

@@ -8,7 +8,7 @@ import type { ChartPoint } from '@/lib/domain/astrology';
 import { listSubjectsOfPoint } from '@/lib/domain/readings/interpretations';
 import { buildDetailsRow } from '@/lib/features/chart/details-rows';
 import type { ProfileChart } from '@/lib/features/chart/types';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { PlacementFacts } from './PlacementFacts';
 import { TermIntroduction } from './TermIntroduction';
@@ -21,10 +21,10 @@ interface Props {
 }
 
 export function PointFactsSheet({ profileChart, point, onClose, footer }: Props): ReactElement {
-  const names = useAstrologyNames();
+  const locale = useLocale();
   const row = useMemo(
-    () => buildDetailsRow(profileChart, point, names),
-    [profileChart, point, names],
+    () => buildDetailsRow(profileChart, point, locale),
+    [profileChart, point, locale],
   );
   return (
     <Sheet title={row.name} onClose={onClose} footer={footer}>

@@ -8,7 +8,7 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { Text } from '@/components/ui/Text';
 import type { TermId } from '@/lib/features/glossary/term-ids';
 import { useGlossary } from '@/lib/features/learn/use-learn-content';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 /** A term's definition and article link, beside the glyph given as `children`. */
 export function TermIntroduction({
@@ -16,14 +16,14 @@ export function TermIntroduction({
   children,
 }: PropsWithChildren<{ term: TermId }>): ReactElement {
   const { t } = useTranslation('learn');
-  const names = useAstrologyNames();
+  const locale = useLocale();
   return (
     <View className="flex-row items-start gap-3 border-b border-border pb-1">
       <GlyphTile>{children}</GlyphTile>
       <View className="flex-1">
         <QueryContent query={useGlossary()} skeletonHeight={84}>
           {({ getGlossaryEntry }) => {
-            const { definition, articleId } = getGlossaryEntry(term, names);
+            const { definition, articleId } = getGlossaryEntry(term, locale);
             return (
               <>
                 <Text>{definition}</Text>

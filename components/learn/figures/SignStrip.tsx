@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { SignGlyph } from '@/components/glyphs/SignGlyph';
 import { Text } from '@/components/ui/Text';
 import { SIGN_IDS, type SignId } from '@/lib/domain/astrology/zodiac';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 /** A segment with a smaller share of the strip has no room for a label. */
@@ -23,7 +23,7 @@ interface Props {
 
 /** A stretch of the zodiac drawn as a horizontal band. */
 export function SignStrip({ segments, highlightedSignIds }: Props): ReactElement {
-  const names = useAstrologyNames();
+  const { names } = useLocale();
   const totalLength = segments.reduce((total, { length }) => total + length, 0);
   return (
     <View className="flex-row overflow-hidden rounded-control border border-line">

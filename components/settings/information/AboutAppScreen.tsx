@@ -11,11 +11,11 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useLazyModule } from '@/lib/platform/query/use-lazy-module';
+import { useContent } from '@/lib/platform/query/use-content';
 
 export function AboutAppScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
-  const credits = useLazyModule('credits', () => import('@/content/en/information/credits.json'));
+  const credits = useContent('credits');
   return (
     <DetailFrame title={t('about.title')}>
       <Screen>

@@ -9,7 +9,7 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useLazyModule } from '@/lib/platform/query/use-lazy-module';
+import { useContent } from '@/lib/platform/query/use-content';
 
 interface TopicProps {
   icon: string;
@@ -35,7 +35,7 @@ function PrivacyTopic({ icon, title, paragraphs }: TopicProps): ReactElement {
 
 export function PrivacyNoticeScreen(): ReactElement {
   const { t } = useTranslation('settings');
-  const notice = useLazyModule('privacy', () => import('@/content/en/information/privacy.json'));
+  const notice = useContent('privacy');
   return (
     <DetailFrame title={t('privacy.title')}>
       <Screen>

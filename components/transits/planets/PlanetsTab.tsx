@@ -11,6 +11,7 @@ import {
   getTransitOffsetSeconds,
 } from '@/lib/features/transits/transit-instant';
 import { useCalculationOptions } from '@/lib/platform/settings/settings-store';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { NatalOverlay } from './NatalOverlay';
 import { TransitList } from './TransitList';
@@ -20,10 +21,11 @@ const BasisLine = memo(function BasisLine({
 }: {
   offsetSeconds: number;
 }): ReactElement {
+  const locale = useLocale();
   const options = useCalculationOptions();
   return (
     <Text variant="caption" className="text-center">
-      {describeTransitBasis(offsetSeconds, options)}
+      {describeTransitBasis(offsetSeconds, options, locale)}
     </Text>
   );
 });

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import type { TimeSpan } from '@/lib/domain/time/time-span';
-import { formatDeviceTime } from '@/lib/platform/i18n/format-date';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 interface Props {
   /** Null while the search runs. The line keeps its height, so the list does not shift. */
@@ -13,6 +13,7 @@ interface Props {
 
 export const SignStayLine = memo(function SignStayLine({ stay }: Props): ReactElement {
   const { t } = useTranslation('transits');
+  const { formatDeviceTime } = useLocale();
   return (
     <View className="flex-row gap-2 border-t border-border pt-2">
       {(['from', 'to'] as const).map((bound) => (

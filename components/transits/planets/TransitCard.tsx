@@ -11,7 +11,7 @@ import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import type { Body } from '@/lib/domain/astrology';
 import type { TimeSpan } from '@/lib/domain/time/time-span';
 import type { ProfileChart } from '@/lib/features/chart/types';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 import { SignStayLine } from './SignStayLine';
@@ -35,7 +35,7 @@ export const TransitCard = memo(function TransitCard({
 }: Props): ReactElement {
   const { t } = useTranslation(['transits', 'chart']);
   const isLargeText = useIsLargeText();
-  const names = useAstrologyNames();
+  const { names } = useLocale();
   const title = t('bodyInSign', { body: names.getBodyName(body), sign: names.getSignName(sign) });
   return (
     <Card role="listitem" className="gap-2 pb-3 pt-1.5">

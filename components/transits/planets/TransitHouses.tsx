@@ -8,7 +8,7 @@ import type { Body } from '@/lib/domain/astrology';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { listHouseOrigins, resolveTransitHouse } from '@/lib/features/transits/transit-houses';
 import { useLazyModule } from '@/lib/platform/query/use-lazy-module';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { NatalHouseText } from '../NatalHouseText';
 
@@ -21,7 +21,7 @@ interface Props {
 /** A transit's natal houses, and the editorial note for the primary one. */
 export const TransitHouses = memo(function TransitHouses(props: Props): ReactElement {
   const { t } = useTranslation('transits');
-  const names = useAstrologyNames();
+  const { names } = useLocale();
   const notesQuery = useLazyModule(
     'transit-notes',
     () => import('@/lib/domain/readings/interpretations/transit-notes'),

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/Text';
 import { BODIES, type Body, type BodyPosition } from '@/lib/domain/astrology';
 import { formatDegree } from '@/lib/platform/i18n/format-degree';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 /** In the order of `BODIES`. Positions change on every day step, and bypass the memoised cards. */
 export const TransitPositionsContext = createContext<readonly BodyPosition[]>([]);
@@ -28,7 +28,7 @@ const NakshatraLine = memo(function NakshatraLine({
   nakshatra: number;
 }): ReactElement {
   const { t } = useTranslation('transits');
-  const name = useAstrologyNames().getNakshatraName(nakshatra);
+  const name = useLocale().names.getNakshatraName(nakshatra);
   return (
     <Text variant="caption" className="-mt-2.5 pb-1.5" style={{ pointerEvents: 'none' }}>
       {t('planets.nakshatra', { name })}

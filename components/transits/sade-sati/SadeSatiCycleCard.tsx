@@ -11,12 +11,17 @@ import { Text } from '@/components/ui/Text';
 import type { SadeSatiCycle } from '@/lib/domain/astrology/sade-sati';
 import { containsInstant, type TimeSpan } from '@/lib/domain/time/time-span';
 import { describeCycleAges } from '@/lib/features/transits/sade-sati-text';
-import { formatDeviceTime, type DateStyle } from '@/lib/platform/i18n/format-date';
+import type { DateStyle } from '@/lib/platform/i18n/format-date';
 import { formatTextRange } from '@/lib/platform/i18n/format-range';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import type { Locale } from '@/lib/platform/i18n/locale';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
-function formatSpan({ from, to }: TimeSpan, style: DateStyle): string {
-  return formatTextRange(formatDeviceTime(from, style), formatDeviceTime(to, style));
+function formatSpan({ from, to }: TimeSpan, style: DateStyle, locale: Locale): string {
+  return formatTextRange(
+    locale.formatDeviceTime(from, style),
+    locale.formatDeviceTime(to, style),
+    locale,
+  );
 }
 
 interface Props {
@@ -27,7 +32,7 @@ interface Props {
 
 export function SadeSatiCycleCard({ cycle, lifetime, instant }: Props): ReactElement {
   const { t } = useTranslation('transits');
-  const names = useAstrologyNames();
+  const locale = useLocale();
   const isRunning = containsInstant(cycle, instant);
   const bands = cycle.stays.map(({ from, to, phase }): Band => ({
     from,
@@ -37,8 +42,8 @@ export function SadeSatiCycleCard({ cycle, lifetime, instant }: Props): ReactEle
   }));
   return (
     <Disclosure
-      label={formatSpan(cycle, 'shortMonthYear')}
-      description={describeCycleAges(cycle, lifetime)}
+      label={formatSpan(cycle, 'shortMonthYear', locale)}
+      description={describeCycleAges(cycle, lifetime, locale)}
       isInitiallyExpanded={isRunning}
     >
       <View className="pb-3 pt-1.5">
@@ -53,10 +58,10 @@ export function SadeSatiCycleCard({ cycle, lifetime, instant }: Props): ReactEle
               <Text variant="label">
                 {t('sadeSati.stay', {
                   phase: t(`sadeSati.phases.${stay.phase}.name`),
-                  sign: names.getSignName(stay.sign),
+                  sign: locale.names.getSignName(stay.sign),
                 })}
               </Text>
-              <Text variant="caption">{formatSpan(stay, 'medium')}</Text>
+              <Text variant="caption">{formatSpan(stay, 'medium', locale)}</Text>
             </View>
             {stay.isReentry && <Badge label={t('sadeSati.reentry')} />}
           </View>

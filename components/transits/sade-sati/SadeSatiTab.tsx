@@ -9,7 +9,7 @@ import { getLifetime, getSaturnSearchRange } from '@/lib/domain/astrology/sade-s
 import { describeCandidates } from '@/lib/features/chart/birth-clock';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { useSaturnIngresses } from '@/lib/features/transits/use-saturn-ingresses';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { SadeSatiGuide } from './SadeSatiGuide';
 import { SadeSatiTimeline } from './SadeSatiTimeline';
@@ -21,12 +21,16 @@ interface Props {
 
 export function SadeSatiTab({ date, profileChart }: Props): ReactElement {
   const { t } = useTranslation('transits');
-  const names = useAstrologyNames();
+  const locale = useLocale();
   const deferredDate = useDeferredValue(date);
   const { birthDate } = profileChart.profile;
   const ingressesQuery = useSaturnIngresses(getSaturnSearchRange(getLifetime(birthDate)));
   const moonSign = resolvePlacement(profileChart.chartWindow, 'moon').sign;
-  const candidates = describeCandidates(profileChart, mapUncertain(moonSign, names.getSignName));
+  const candidates = describeCandidates(
+    profileChart,
+    mapUncertain(moonSign, locale.names.getSignName),
+    locale,
+  );
   return (
     <TwoColumns
       start={

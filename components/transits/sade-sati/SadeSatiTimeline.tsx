@@ -12,7 +12,7 @@ import { getLifetime, LIFETIME_YEARS, listSadeSatiCycles } from '@/lib/domain/as
 import { containsInstant } from '@/lib/domain/time/time-span';
 import { describeSadeSatiStatus } from '@/lib/features/transits/sade-sati-text';
 import { getTransitInstant } from '@/lib/features/transits/transit-instant';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { SadeSatiCycleCard } from './SadeSatiCycleCard';
 
@@ -33,11 +33,12 @@ export const SadeSatiTimeline = memo(function SadeSatiTimeline({
   ingresses,
 }: Props): ReactElement {
   const { t } = useTranslation('transits');
-  const sign = useAstrologyNames().getSignName(moonSign);
+  const locale = useLocale();
+  const sign = useLocale().names.getSignName(moonSign);
   const instant = getTransitInstant(date);
   const lifetime = getLifetime(birthDate);
   const cycles = listSadeSatiCycles(ingresses, moonSign, lifetime);
-  const status = describeSadeSatiStatus(cycles, lifetime, instant);
+  const status = describeSadeSatiStatus(cycles, lifetime, instant, locale);
   const cycleBands = cycles.map(({ from, to }): Band => ({ from, to, tone: 'selected' }));
   return (
     <View className="gap-2">

@@ -7,7 +7,7 @@ import { containsInstant, type TimeSpan } from '@/lib/domain/time/time-span';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { getCalendarMonth } from '@/lib/features/transits/upcoming-events';
 import { useMonthEvents } from '@/lib/features/transits/use-month-events';
-import { formatDeviceTime } from '@/lib/platform/i18n/format-date';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { SkyEventRow } from './SkyEventRow';
 
@@ -22,6 +22,7 @@ interface Props {
  * loaded. So one task never searches or renders more than a month of new events.
  */
 export const EventMonths = memo(function EventMonths(props: Props): ReactElement {
+  const { formatDeviceTime } = useLocale();
   const { range, includesMoon, profileChart } = props;
   const month = getCalendarMonth(range.from);
   const eventsQuery = useMonthEvents(month, includesMoon);

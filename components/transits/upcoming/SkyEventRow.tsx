@@ -7,8 +7,7 @@ import type { SkyEvent } from '@/lib/domain/astrology';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { listHouseOrigins } from '@/lib/features/transits/transit-houses';
 import { describeSkyEvent, getEventSign } from '@/lib/features/transits/upcoming-events';
-import { formatDeviceTime } from '@/lib/platform/i18n/format-date';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { NatalHouseText } from '../NatalHouseText';
 
@@ -18,14 +17,14 @@ interface Props {
 }
 
 export const SkyEventRow = memo(function SkyEventRow({ event, profileChart }: Props): ReactElement {
-  const names = useAstrologyNames();
+  const locale = useLocale();
   return (
     <View className="flex-row items-center gap-3 p-3">
       <BodyGlyph body={event.body} color={event.kind === 'station' ? 'actionText' : 'accent'} />
       <View className="flex-1">
-        <Text variant="label">{describeSkyEvent(event, names)}</Text>
+        <Text variant="label">{describeSkyEvent(event, locale)}</Text>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text variant="caption">{formatDeviceTime(event.instant, 'dateTime')}</Text>
+          <Text variant="caption">{locale.formatDeviceTime(event.instant, 'dateTime')}</Text>
           {profileChart && (
             // The negative margin keeps the 44-point target of a "?" from stretching the row.
             <View className="-my-3 min-h-target justify-center">

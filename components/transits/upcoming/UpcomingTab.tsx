@@ -9,6 +9,7 @@ import { describeMethod } from '@/lib/features/chart/describe-method';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { getUpcomingRange } from '@/lib/features/transits/upcoming-events';
 import { useCalculationOptions } from '@/lib/platform/settings/settings-store';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { EventMonths } from './EventMonths';
 
@@ -19,6 +20,7 @@ interface Props {
 
 export function UpcomingTab({ date, profileChart }: Props): ReactElement {
   const { t } = useTranslation('transits');
+  const locale = useLocale();
   const options = useCalculationOptions();
   const [includesMoon, setIncludesMoon] = useState(false);
   // The date bar paints first, and the year's list follows in an interruptible render.
@@ -27,7 +29,7 @@ export function UpcomingTab({ date, profileChart }: Props): ReactElement {
   return (
     <View className="w-full max-w-column gap-3 self-center">
       <Text variant="caption" className="text-center">
-        {t('upcoming.basis', { method: describeMethod(options) })}
+        {t('upcoming.basis', { method: describeMethod(options, locale) })}
       </Text>
       <RowGroup>
         <SwitchRow

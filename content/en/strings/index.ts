@@ -11,6 +11,7 @@ import divisions from './divisions.json';
 import explorer from './explorer.json';
 import guidance from './guidance.json';
 import horoscope from './horoscope.json';
+import input from './input.json';
 import interpretations from './interpretations.json';
 import learn from './learn.json';
 import matching from './matching.json';
@@ -39,6 +40,7 @@ export const ENGLISH_STRINGS = {
   explorer,
   guidance,
   horoscope,
+  input,
   interpretations,
   learn,
   matching,

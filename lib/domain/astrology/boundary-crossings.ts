@@ -1,5 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
+import type { TimeSpan } from '@/lib/domain/time/time-span';
+
 import { divideCircle } from './angles';
 import { type CalculationOptions, DEFAULT_CALCULATION_OPTIONS } from './calculation-options';
 import { assertGeoPosition, assertInRange, assertInterval, type GeoPosition } from './input-ranges';
@@ -9,10 +11,7 @@ import { listStations, scanTrack } from './search/track';
 import { BODIES } from './zodiac';
 import { CHART_POINTS, type ChartPoint } from './zodiac-position';
 
-export interface CrossingsInput extends GeoPosition {
-  from: Date;
-  to: Date;
-}
+export type CrossingsInput = GeoPosition & TimeSpan;
 
 /** `from` and `to` are a sign, a nakshatra or a pada, according to `kind`. */
 export interface BoundaryCrossing {

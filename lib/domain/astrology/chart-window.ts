@@ -1,3 +1,5 @@
+import type { TimeSpan } from '@/lib/domain/time/time-span';
+
 import type { Boundary } from './boundaries';
 import { findBoundaryCrossings, findStationInstants } from './boundary-crossings';
 import { type CalculationOptions, DEFAULT_CALCULATION_OPTIONS } from './calculation-options';
@@ -8,19 +10,15 @@ import { findCrossings } from './search/find-crossings';
 import { ROOT_MARGIN_MS } from './search/track';
 
 /** The instants at which a birth may have happened. All three are equal for an exact time. */
-export interface BirthWindow extends GeoPosition {
+export interface BirthWindow extends GeoPosition, TimeSpan {
   /** The stated birth time, or local noon when there is none. */
   instant: Date;
-  from: Date;
-  to: Date;
   /** When false, the ascendant, houses and dashas must not be shown. */
   hasBirthTime: boolean;
 }
 
 /** A part of a window with no boundary crossing inside it. `chart` is cast at its middle. */
-export interface WindowSegment {
-  from: Date;
-  to: Date;
+export interface WindowSegment extends TimeSpan {
   chart: Chart;
 }
 

@@ -1,8 +1,10 @@
 import { addYears } from 'date-fns/addYears';
 import { parseISO } from 'date-fns/parseISO';
 
-import { getHouse, type IngressEvent } from '@/lib/domain/astrology';
 import type { TimeSpan } from '@/lib/domain/time/time-span';
+
+import type { IngressEvent } from './sky-events';
+import { getHouse } from './zodiac';
 
 export const LIFETIME_YEARS = 100;
 

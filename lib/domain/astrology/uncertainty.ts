@@ -1,5 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
+import type { TimeSpan } from '@/lib/domain/time/time-span';
+
 import { divideCircle } from './angles';
 import { createLongitudeBoundary } from './boundaries';
 import { type Chart, getPlacement, getPointPosition } from './cast-chart';
@@ -8,10 +10,8 @@ import { getHouse } from './zodiac';
 import type { ChartPoint } from './zodiac-position';
 
 /** The value that holds for a birth between `from` and `to`. */
-export interface Candidate<Value> {
+export interface Candidate<Value> extends TimeSpan {
   value: Value;
-  from: Date;
-  to: Date;
 }
 
 export interface Uncertain<Value> {

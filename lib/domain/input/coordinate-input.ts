@@ -1,5 +1,3 @@
-import { i18n } from '@/lib/platform/i18n/i18n';
-
 import { normalizeNumericText, parseWholeNumber } from './normalize-input';
 import type { ParseResult } from './parse-result';
 
@@ -45,21 +43,21 @@ export function roundCoordinate(degrees: number): number {
 
 /** Parses "28.61", "28,61", "28°37′N", "28N37" or "0 30 W" to degrees north or east. */
 export function parseCoordinateInput(input: string, axis: Axis): ParseResult<number> {
-  if (input.trim() === '') return { error: i18n.t(`pickers:coordinates.${axis}.empty`) };
+  if (input.trim() === '') return { error: { code: `${axis}.empty` } };
   const angle = readAngle(input);
-  if (!angle) return { error: i18n.t(`pickers:coordinates.${axis}.unreadable`) };
+  if (!angle) return { error: { code: `${axis}.unreadable` } };
 
   const { sign, hemisphere } = angle;
   const [degrees, minutes = 0, seconds = 0] = angle.numbers;
   const { maxDegrees, hemispheres } = AXIS_RULES[axis];
   if (hemisphere && !hemispheres.includes(hemisphere)) {
-    return { error: i18n.t(`pickers:coordinates.${axis}.wrongAxis`) };
+    return { error: { code: `${axis}.wrongAxis` } };
   }
-  if (hemisphere && sign) return { error: i18n.t('pickers:coordinates.signAndLetter') };
-  if (minutes >= 60 || seconds >= 60) return { error: i18n.t('pickers:coordinates.minutesRange') };
+  if (hemisphere && sign) return { error: { code: 'coordinates.signAndLetter' } };
+  if (minutes >= 60 || seconds >= 60) return { error: { code: 'coordinates.minutesRange' } };
 
   const magnitude = degrees + minutes / 60 + seconds / 3600;
-  if (magnitude > maxDegrees) return { error: i18n.t(`pickers:coordinates.${axis}.range`) };
+  if (magnitude > maxDegrees) return { error: { code: `${axis}.range` } };
   const isNegative = sign === '-' || hemisphere === 's' || hemisphere === 'w';
   return { value: roundCoordinate(isNegative ? -magnitude : magnitude) };
 }

@@ -1,7 +1,5 @@
 import { secondsInHour, secondsInMinute } from 'date-fns/constants';
 
-import { i18n } from '@/lib/platform/i18n/i18n';
-
 import { normalizeNumericText } from './normalize-input';
 import type { ParseResult } from './parse-result';
 
@@ -13,20 +11,20 @@ const OFFSET_PATTERN = /^([+-]?)(\d{1,2})(?::?([0-5]\d)(?::([0-5]\d))?)?$/;
 export function parseOffsetInput(input: string): ParseResult<number | null> {
   const text = normalizeNumericText(input);
   if (text === '') return { value: null };
-  if (/\d[.,]\d/.test(text)) return { error: i18n.t('pickers:offset.errors.decimal') };
+  if (/\d[.,]\d/.test(text)) return { error: { code: 'offset.decimal' } };
 
   const offsetText = text.replace(/^(utc|gmt)| /g, '') || '0';
   const match = OFFSET_PATTERN.exec(offsetText);
-  if (!match) return { error: i18n.t('pickers:offset.errors.unreadable') };
+  if (!match) return { error: { code: 'offset.unreadable' } };
 
   const [, sign, hours, minutes = '0', seconds = '0'] = match;
   const magnitude =
     Number(hours) * secondsInHour + Number(minutes) * secondsInMinute + Number(seconds);
   if (magnitude === 0) return { value: 0 };
   // Some astrology programs count west as positive, so an unsigned offset is ambiguous.
-  if (sign === '') return { error: i18n.t('pickers:offset.errors.sign') };
+  if (sign === '') return { error: { code: 'offset.sign' } };
   if (magnitude > MAX_OFFSET_HOURS * secondsInHour) {
-    return { error: i18n.t('pickers:offset.errors.range', { maxHours: MAX_OFFSET_HOURS }) };
+    return { error: { code: 'offset.range', values: { maxHours: MAX_OFFSET_HOURS } } };
   }
   return { value: sign === '-' ? -magnitude : magnitude };
 }

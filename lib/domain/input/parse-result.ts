@@ -1,20 +1,21 @@
-import { z } from 'zod';
+export type InputErrorCode =
+  | `date.${'incomplete' | 'day' | 'year' | 'monthLength' | 'outOfRange' | 'tooEarly' | 'future'}`
+  | `time.${'empty' | 'unreadable' | 'hourOnly' | 'shortMinutes' | 'seconds' | 'midnight' | 'range' | 'meridiem'}`
+  | 'tolerance'
+  | `coordinates.${'signAndLetter' | 'minutesRange'}`
+  | `${'latitude' | 'longitude'}.${'empty' | 'unreadable' | 'wrongAxis' | 'range'}`
+  | `zone.${'abbreviation' | 'unknown' | 'offset'}`
+  | `offset.${'unreadable' | 'sign' | 'decimal' | 'range'}`;
 
-/** `error` is a translated message for the user. */
-export type ParseResult<Value> = { value: Value } | { error: string };
+export interface InputError {
+  code: InputErrorCode;
+  values?: Record<string, string | number>;
+  /** The `YYYY-MM-DD` date that the error refers to. */
+  date?: string;
+}
+
+export type ParseResult<Value> = { value: Value } | { error: InputError };
 
 export function getParsedValue<Value>(result: ParseResult<Value>): Value | null {
   return 'value' in result ? result.value : null;
-}
-
-/** A zod schema that outputs the value of `parse`, or reports its error as an issue. */
-export function createParserSchema<Input, Value>(
-  parse: (input: Input) => ParseResult<Value>,
-): z.ZodType<Value, Input> {
-  return z.transform((input: Input, context) => {
-    const result = parse(input);
-    if ('value' in result) return result.value;
-    context.issues.push({ code: 'custom', message: result.error, input });
-    return z.NEVER;
-  });
 }

@@ -1,5 +1,3 @@
-import { i18n } from '@/lib/platform/i18n/i18n';
-
 import { parseDateParts, type DateParts } from './date-input';
 import type { ParseResult } from './parse-result';
 
@@ -14,7 +12,7 @@ export function parseSelectableDate(parts: DateParts): ParseResult<string> {
   const result = parseDateParts(parts);
   if ('error' in result) return result;
   if (result.value < FIRST_SELECTABLE_DATE || result.value > LAST_SELECTABLE_DATE) {
-    return { error: i18n.t('pickers:dateBar.outOfRange', { min: MIN_YEAR, max: MAX_YEAR }) };
+    return { error: { code: 'date.outOfRange', values: { min: MIN_YEAR, max: MAX_YEAR } } };
   }
   return result;
 }

@@ -1,5 +1,3 @@
-import { i18n } from '@/lib/platform/i18n/i18n';
-
 import { normalizeNumericText, padTwoDigits } from './normalize-input';
 import type { ParseResult } from './parse-result';
 
@@ -13,25 +11,25 @@ const SEPARATED_PATTERN = /^(\d{1,2})(?: ?[:.,h -] ?(\d{1,2})(?:[:.](\d{2}))?)?$
 
 /** Parses a typed time to `HH:mm`. Without am or pm it is read on the 24-hour clock. */
 export function parseTimeInput(input: string): ParseResult<string> {
-  if (input.trim() === '') return { error: i18n.t('pickers:time.errors.empty') };
+  if (input.trim() === '') return { error: { code: 'time.empty' } };
   const text = normalizeNumericText(input).replace(HOURS_SUFFIX_PATTERN, '');
   if (/^(12(:00)? ?)?noon$/.test(text)) return { value: '12:00' };
-  if (/midnight|^24[:.]?00$/.test(text)) return { error: i18n.t('pickers:time.errors.midnight') };
+  if (/midnight|^24[:.]?00$/.test(text)) return { error: { code: 'time.midnight' } };
 
   const meridiem = MERIDIEM_PATTERN.exec(text)?.[1];
   const digits = text.replace(MERIDIEM_PATTERN, '');
   const match = COMPACT_PATTERN.exec(digits) ?? SEPARATED_PATTERN.exec(digits);
-  if (!match) return { error: i18n.t('pickers:time.errors.unreadable') };
+  if (!match) return { error: { code: 'time.unreadable' } };
 
   const [, hourText, minuteText = '', secondText = '00'] = match;
   const hour = Number(hourText);
   const minute = Number(minuteText);
-  if (hour > 23 || minute > 59) return { error: i18n.t('pickers:time.errors.range') };
-  if (minuteText === '' && !meridiem) return { error: i18n.t('pickers:time.errors.hourOnly') };
-  if (minuteText.length === 1) return { error: i18n.t('pickers:time.errors.shortMinutes') };
-  if (secondText !== '00') return { error: i18n.t('pickers:time.errors.seconds') };
+  if (hour > 23 || minute > 59) return { error: { code: 'time.range' } };
+  if (minuteText === '' && !meridiem) return { error: { code: 'time.hourOnly' } };
+  if (minuteText.length === 1) return { error: { code: 'time.shortMinutes' } };
+  if (secondText !== '00') return { error: { code: 'time.seconds' } };
   if ((meridiem === 'a' && hour > 12) || (meridiem === 'p' && hour === 0)) {
-    return { error: i18n.t('pickers:time.errors.meridiem', { hour, meridiem: `${meridiem}m` }) };
+    return { error: { code: 'time.meridiem', values: { hour, meridiem: `${meridiem}m` } } };
   }
 
   const hourOfDay = meridiem ? (hour % 12) + (meridiem === 'p' ? 12 : 0) : hour;

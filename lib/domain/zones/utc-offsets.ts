@@ -2,6 +2,7 @@ import { millisecondsInDay, secondsInDay } from 'date-fns/constants';
 
 import { assertGeoPosition } from '@/lib/domain/astrology/input-ranges';
 import { convertToInstant } from '@/lib/domain/time/local-time';
+import type { TimeSpan } from '@/lib/domain/time/time-span';
 
 import type { LocalTimeAtPlace, UtcOffset, ZonedPlace } from './types';
 import { getZoneHistory, type OffsetPeriod } from './zone-history';
@@ -73,10 +74,10 @@ function findFirstInstant(clockTime: number, place: ZonedPlace): Date {
  * The instants at which the local day `date` (`YYYY-MM-DD`) and the next one start. They are equal
  * for a day that was skipped at the date line.
  */
-export function getLocalDayBounds(date: string, place: ZonedPlace): { start: Date; end: Date } {
+export function getLocalDayBounds(date: string, place: ZonedPlace): TimeSpan {
   const midnight = convertToInstant(`${date}T00:00`, 0).getTime();
   return {
-    start: findFirstInstant(midnight, place),
-    end: findFirstInstant(midnight + millisecondsInDay, place),
+    from: findFirstInstant(midnight, place),
+    to: findFirstInstant(midnight + millisecondsInDay, place),
   };
 }

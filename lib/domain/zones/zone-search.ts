@@ -1,6 +1,8 @@
 import { tz } from 'moment-timezone';
 import metadata from 'moment-timezone/data/meta/latest.json';
 
+import { splitSearchWords } from '@/lib/contract/search-text';
+
 import { CURRENT_ZONE_IDS, getCurrentZoneId } from './zone-names';
 
 const ZONES: Partial<Record<string, { countries: string[] }>> = metadata.zones;
@@ -12,23 +14,15 @@ export function getZoneCountry(zoneId: string): string | undefined {
   return countryCode && COUNTRIES[countryCode].name;
 }
 
-function splitWords(text: string): string[] {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .split(/[\s/_(),.-]+/)
-    .filter(Boolean);
-}
-
 function buildSearchIndex(): Map<string, string[]> {
   const wordsByZone = new Map(
     [...CURRENT_ZONE_IDS, 'UTC'].map((zoneId) => [
       zoneId,
-      splitWords(getZoneCountry(zoneId) ?? ''),
+      splitSearchWords(getZoneCountry(zoneId) ?? ''),
     ]),
   );
-  for (const name of tz.names()) wordsByZone.get(getCurrentZoneId(name))?.push(...splitWords(name));
+  for (const name of tz.names())
+    wordsByZone.get(getCurrentZoneId(name))?.push(...splitSearchWords(name));
   return wordsByZone;
 }
 
@@ -37,7 +31,7 @@ let searchIndex: Map<string, string[]> | undefined;
 /** Zone ids for which each word of `query` starts a word of the name, a former name or the country. */
 export function searchZones(query: string): string[] {
   searchIndex ??= buildSearchIndex();
-  const prefixes = splitWords(query);
+  const prefixes = splitSearchWords(query);
   return [...searchIndex]
     .filter(([, words]) =>
       prefixes.every((prefix) => words.some((word) => word.startsWith(prefix))),

@@ -9,7 +9,7 @@ import {
 } from '@/lib/contract/auth';
 import { DELETE_CONFIRMATION } from '@/lib/contract/delete-confirmation';
 import { normalizeNumericText } from '@/lib/domain/input/normalize-input';
-import { i18n } from '@/lib/platform/i18n/i18n';
+import type { Locale } from '@/lib/platform/i18n/locale';
 
 /** Accepts a pasted code with spaces, and Devanagari digits. */
 const typedCodeSchema = z
@@ -25,15 +25,15 @@ export function isDeletionConfirmed(text: string): boolean {
 }
 
 /** Translates a violation of the contract's rules, which the forms share with the server. */
-export function describeFieldIssue(issue: z.core.$ZodRawIssue): string {
+export function describeFieldIssue(issue: z.core.$ZodRawIssue, { t }: Locale): string {
   const fieldName = issue.path?.[0];
-  if (fieldName === 'email') return i18n.t('account:errors.email');
-  if (fieldName === 'code') return i18n.t('account:errors.codeFormat', { length: CODE_LENGTH });
+  if (fieldName === 'email') return t('account:errors.email');
+  if (fieldName === 'code') return t('account:errors.codeFormat', { length: CODE_LENGTH });
   if (issue.code === 'too_big') {
-    return i18n.t('account:errors.passwordTooLong', { length: MAX_PASSWORD_LENGTH });
+    return t('account:errors.passwordTooLong', { length: MAX_PASSWORD_LENGTH });
   }
   if (issue.code === 'too_small' && issue.minimum === MIN_PASSWORD_LENGTH) {
-    return i18n.t('account:errors.passwordTooShort', { length: MIN_PASSWORD_LENGTH });
+    return t('account:errors.passwordTooShort', { length: MIN_PASSWORD_LENGTH });
   }
-  return i18n.t('account:errors.passwordRequired');
+  return t('account:errors.passwordRequired');
 }

@@ -13,7 +13,6 @@ import {
   waitForSync,
   type AccountServices,
 } from '@/lib/features/sync/sync-runner';
-import { i18n } from '@/lib/platform/i18n/i18n';
 import { isUnauthorizedError } from '@/lib/platform/services/backend';
 import type { TokenStorage } from '@/lib/platform/services/device';
 import {
@@ -22,6 +21,7 @@ import {
   SIGNED_OUT_SESSION,
   useSession,
 } from '@/lib/platform/session/session-store';
+import { getLocale } from '@/lib/platform/settings/use-locale';
 import { showToast } from '@/lib/platform/toast/toast-store';
 
 /** A failure is ignored, because every signed-out launch repeats the deletion. */
@@ -42,7 +42,7 @@ async function clearSession(services: AccountServices, expiredEmail: string | nu
 
 async function expireSession(services: AccountServices): Promise<void> {
   await clearSession(services, useSession.getState().user?.email ?? null);
-  showToast({ message: i18n.t('account:expired.toast') });
+  showToast({ message: getLocale().t('account:expired.toast') });
 }
 
 /** Loads the stored session. The iOS keychain outlives a reinstall, so a token can be left over. */

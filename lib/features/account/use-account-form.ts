@@ -8,8 +8,8 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { i18n } from '@/lib/platform/i18n/i18n';
 import { BackendError } from '@/lib/platform/services/backend';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { describeAccountError } from './account-text';
 import { describeFieldIssue } from './form-rules';
@@ -44,12 +44,13 @@ export function useAccountForm<Values extends FieldValues>({
   onSubmit,
   fieldsByErrorCode = {},
 }: Options<Values>): AccountForm<Values> {
+  const locale = useLocale();
   const { control, getValues, setFocus, setError, handleSubmit, formState } = useForm<
     Values,
     unknown,
     Values
   >({
-    resolver: zodResolver(schema, { error: describeFieldIssue }),
+    resolver: zodResolver(schema, { error: (issue) => describeFieldIssue(issue, locale) }),
     defaultValues,
   });
   const { isSubmitting, errors } = formState;
@@ -61,8 +62,8 @@ export function useAccountForm<Values extends FieldValues>({
       const code = findFieldErrorCode(error);
       const fieldName = code && fieldsByErrorCode[code];
       if (code && fieldName)
-        setError(fieldName, { message: i18n.t(`account:fieldRefusals.${code}`) });
-      else setError('root', { message: describeAccountError(error) });
+        setError(fieldName, { message: locale.t(`account:fieldRefusals.${code}`) });
+      else setError('root', { message: describeAccountError(error, locale) });
     }
   }
 

@@ -1,8 +1,7 @@
 import { addMinutes } from 'date-fns/addMinutes';
 
 import { findPointCrossings, isExactWindow, NEAR_CHANGE_MINUTES } from '@/lib/domain/astrology';
-import type { AstrologyNames } from '@/lib/platform/i18n/astrology-names';
-import { i18n } from '@/lib/platform/i18n/i18n';
+import type { Locale } from '@/lib/platform/i18n/locale';
 
 import { formatBirthplaceTime } from './birth-clock';
 import type { ProfileChart } from './types';
@@ -10,8 +9,9 @@ import type { ProfileChart } from './types';
 /** A note for an exact birth time close to a change of the ascendant's sign; otherwise null. */
 export function describeNearbyAscendantChange(
   profileChart: ProfileChart,
-  names: AstrologyNames,
+  locale: Locale,
 ): string | null {
+  const { t, names } = locale;
   const { chartWindow } = profileChart;
   if (!isExactWindow(chartWindow)) return null;
   const from = addMinutes(chartWindow.instant, -NEAR_CHANGE_MINUTES);
@@ -22,10 +22,10 @@ export function describeNearbyAscendantChange(
     chartWindow.options,
   );
   if (!crossing) return null;
-  return i18n.t('chart:details.nearAscendantChange', {
+  return t('chart:details.nearAscendantChange', {
     from: names.getSignName(crossing.from),
     to: names.getSignName(crossing.to),
-    time: formatBirthplaceTime(profileChart, crossing.instant),
+    time: formatBirthplaceTime(profileChart, crossing.instant, locale),
     minutes: NEAR_CHANGE_MINUTES,
   });
 }

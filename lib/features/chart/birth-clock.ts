@@ -1,8 +1,8 @@
 import type { Uncertain } from '@/lib/domain/astrology';
 import { convertToLocal } from '@/lib/domain/time/local-time';
-import { formatTimeAtOffset } from '@/lib/platform/i18n/format-date';
+import type { TimeSpan } from '@/lib/domain/time/time-span';
 import { formatUtcOffset } from '@/lib/platform/i18n/format-place';
-import { i18n } from '@/lib/platform/i18n/i18n';
+import type { Locale } from '@/lib/platform/i18n/locale';
 
 import type { BirthClock, ProfileChart } from './types';
 
@@ -17,15 +17,19 @@ function getClockOffset({ offset, transition }: BirthClock, instant: Date): numb
  * The birthplace's clock time at an instant of the birth window. It adds the date when that is not
  * the birth date, and the offset when the clocks changed during the window.
  */
-export function formatBirthplaceTime({ profile, clock }: ProfileChart, instant: Date): string {
+export function formatBirthplaceTime(
+  { profile, clock }: ProfileChart,
+  instant: Date,
+  { t, formatTimeAtOffset }: Locale,
+): string {
   const offsetSeconds = getClockOffset(clock, instant);
   let time = formatTimeAtOffset(instant, offsetSeconds, 'time');
   if (!convertToLocal(instant, offsetSeconds).startsWith(profile.birthDate)) {
     const date = formatTimeAtOffset(instant, offsetSeconds, 'dayMonth');
-    time = i18n.t('chart:uncertainty.timeOnDate', { time, date });
+    time = t('chart:uncertainty.timeOnDate', { time, date });
   }
   if (!clock.transition) return time;
-  return i18n.t('chart:uncertainty.timeWithOffset', {
+  return t('chart:uncertainty.timeWithOffset', {
     time,
     offset: formatUtcOffset(offsetSeconds),
   });
@@ -35,26 +39,29 @@ export function formatBirthplaceTime({ profile, clock }: ProfileChart, instant: 
 export function describeCandidates(
   profileChart: ProfileChart,
   { candidates }: Uncertain<string>,
+  locale: Locale,
 ): string {
   const phrases = candidates.map(({ value, to }, index) =>
     index === candidates.length - 1
       ? value
-      : i18n.t('chart:uncertainty.valueUntil', {
+      : locale.t('chart:uncertainty.valueUntil', {
           value,
-          time: formatBirthplaceTime(profileChart, to),
+          time: formatBirthplaceTime(profileChart, to, locale),
         }),
   );
-  return phrases.join(i18n.t('chart:uncertainty.separator'));
+  return phrases.join(locale.t('chart:uncertainty.separator'));
 }
 
 /** For example "until 18:33", "18:33 to 19:02" or "from 19:02". */
 export function describeTimeSpan(
   profileChart: ProfileChart,
-  span: { from: Date; to: Date },
+  span: TimeSpan,
+  locale: Locale,
 ): string {
-  const from = formatBirthplaceTime(profileChart, span.from);
-  const to = formatBirthplaceTime(profileChart, span.to);
-  if (span.from <= profileChart.chartWindow.from) return i18n.t('chart:uncertainty.until', { to });
-  if (span.to >= profileChart.chartWindow.to) return i18n.t('chart:uncertainty.from', { from });
-  return i18n.t('chart:uncertainty.between', { from, to });
+  const { t } = locale;
+  const from = formatBirthplaceTime(profileChart, span.from, locale);
+  const to = formatBirthplaceTime(profileChart, span.to, locale);
+  if (span.from <= profileChart.chartWindow.from) return t('chart:uncertainty.until', { to });
+  if (span.to >= profileChart.chartWindow.to) return t('chart:uncertainty.from', { from });
+  return t('chart:uncertainty.between', { from, to });
 }

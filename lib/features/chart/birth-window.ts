@@ -5,26 +5,22 @@ import { max } from 'date-fns/max';
 import type { BirthProfile } from '@/lib/contract/records';
 import type { BirthWindow } from '@/lib/domain/astrology';
 import { convertToInstant, getBirthLocalTime } from '@/lib/domain/time/local-time';
+import type { TimeSpan } from '@/lib/domain/time/time-span';
 import { reconcileBirthTime } from '@/lib/features/profiles/birth-time';
 
 import type { BirthClock } from './types';
 
-interface Interval {
-  start: Date;
-  end: Date;
-}
-
 /** Locates a clock change to the minute. */
 function findTransition(
   getOffsetSeconds: (instant: Date) => number,
-  { start, end }: Interval,
+  { from, to }: TimeSpan,
 ): BirthClock['transition'] {
-  const secondsBefore = getOffsetSeconds(start);
-  // `end` is exclusive: a change at the following midnight is not part of the birth date.
-  const secondsAfter = getOffsetSeconds(max([start, addMinutes(end, -1)]));
+  const secondsBefore = getOffsetSeconds(from);
+  // `to` is exclusive: a change at the following midnight is not part of the birth date.
+  const secondsAfter = getOffsetSeconds(max([from, addMinutes(to, -1)]));
   if (secondsBefore === secondsAfter) return null;
-  let instant = start;
-  while (instant < end && getOffsetSeconds(instant) === secondsBefore) {
+  let instant = from;
+  while (instant < to && getOffsetSeconds(instant) === secondsBefore) {
     instant = addMinutes(instant, 1);
   }
   return { timestamp: instant.getTime(), secondsBefore, secondsAfter };
@@ -47,18 +43,18 @@ export async function resolveBirthWindow(
   const getOffsetSeconds = (moment: Date): number =>
     isZoneClock ? zones.getOffsetAt(moment, place).seconds : offset.seconds;
 
-  function getInterval(): Interval {
+  function getSpan(): TimeSpan {
     if (birthTime !== null) {
       const tolerance = timeToleranceMin ?? 0;
-      return { start: addMinutes(instant, -tolerance), end: addMinutes(instant, tolerance) };
+      return { from: addMinutes(instant, -tolerance), to: addMinutes(instant, tolerance) };
     }
     if (isZoneClock) return zones.getLocalDayBounds(birthDate, place);
-    return { start: addHours(instant, -12), end: addHours(instant, 12) };
+    return { from: addHours(instant, -12), to: addHours(instant, 12) };
   }
 
-  const { start, end } = getInterval();
+  const { from, to } = getSpan();
   return {
-    birth: { instant, from: start, to: end, latitude, longitude, hasBirthTime: birthTime !== null },
-    clock: { offset, transition: findTransition(getOffsetSeconds, { start, end }) },
+    birth: { instant, from, to, latitude, longitude, hasBirthTime: birthTime !== null },
+    clock: { offset, transition: findTransition(getOffsetSeconds, { from, to }) },
   };
 }

@@ -1,9 +1,8 @@
 import { DAYS_PER_DASHA_YEAR } from '@/lib/domain/astrology';
 import { padTwoDigits } from '@/lib/domain/input/normalize-input';
-import { formatTimeAtOffset } from '@/lib/platform/i18n/format-date';
 import { formatDegree } from '@/lib/platform/i18n/format-degree';
 import { describeUtcOffset, formatCoordinates } from '@/lib/platform/i18n/format-place';
-import { i18n } from '@/lib/platform/i18n/i18n';
+import type { Locale } from '@/lib/platform/i18n/locale';
 
 import { formatBirthDateTime } from './birth-line';
 import type { ProfileChart } from './types';
@@ -28,35 +27,36 @@ export interface CalculationFact {
 }
 
 /** Every input and convention that can make another program's chart differ from this one. */
-export function buildCalculationFacts({
-  profile,
-  chartWindow,
-  clock,
-}: ProfileChart): CalculationFact[] {
-  const t = i18n.getFixedT(null, 'chart');
+export function buildCalculationFacts(
+  { profile, chartWindow, clock }: ProfileChart,
+  locale: Locale,
+): CalculationFact[] {
+  const { t } = locale;
   const values: Record<CalculationFact['id'], string> = {
-    time: chartWindow.hasBirthTime ? formatBirthDateTime(profile) : t('calculation.noon'),
+    time: chartWindow.hasBirthTime
+      ? formatBirthDateTime(profile, locale)
+      : t('chart:calculation.noon'),
     zone: profile.timeZoneId,
-    offset: describeUtcOffset(clock.offset),
-    universalTime: t('calculation.universalTime', {
-      time: formatTimeAtOffset(chartWindow.instant, 0, 'dateTime'),
+    offset: describeUtcOffset(clock.offset, locale),
+    universalTime: t('chart:calculation.universalTime', {
+      time: locale.formatTimeAtOffset(chartWindow.instant, 0, 'dateTime'),
       seconds: padTwoDigits(chartWindow.instant.getUTCSeconds()),
     }),
-    coordinates: formatCoordinates(profile.latitude, profile.longitude),
-    zodiac: t('calculation.zodiac'),
-    ayanamsa: t('calculation.ayanamsa', {
-      name: t(`ayanamsas.${chartWindow.options.ayanamsa}`),
+    coordinates: formatCoordinates(profile.latitude, profile.longitude, locale),
+    zodiac: t('chart:calculation.zodiac'),
+    ayanamsa: t('chart:calculation.ayanamsa', {
+      name: t(`chart:ayanamsas.${chartWindow.options.ayanamsa}`),
       value: formatDegree(chartWindow.chart.ayanamsa, 'second'),
     }),
-    houses: t('calculation.houses'),
-    node: t(`nodes.${chartWindow.options.node}`),
-    dashaYear: t('calculation.dashaYear', { days: DAYS_PER_DASHA_YEAR }),
+    houses: t('chart:calculation.houses'),
+    node: t(`chart:nodes.${chartWindow.options.node}`),
+    dashaYear: t('chart:calculation.dashaYear', { days: DAYS_PER_DASHA_YEAR }),
   };
   const needsBirthTime = (id: CalculationFact['id']): boolean =>
     id === 'houses' || id === 'dashaYear';
   return FACT_IDS.filter((id) => chartWindow.hasBirthTime || !needsBirthTime(id)).map((id) => ({
     id,
-    label: t(`calculation.labels.${id}`),
+    label: t(`chart:calculation.labels.${id}`),
     value: values[id],
   }));
 }

@@ -1,10 +1,10 @@
 import type { CalculationOptions } from '@/lib/domain/astrology';
-import { i18n } from '@/lib/platform/i18n/i18n';
+import type { Locale } from '@/lib/platform/i18n/locale';
 
 /** For example "Lahiri · Mean node". */
-export function describeMethod({ ayanamsa, node }: CalculationOptions): string {
-  return i18n.t('chart:method', {
-    ayanamsa: i18n.t(`chart:ayanamsas.${ayanamsa}`),
-    node: i18n.t(`chart:nodes.${node}`),
+export function describeMethod({ ayanamsa, node }: CalculationOptions, { t }: Locale): string {
+  return t('chart:method', {
+    ayanamsa: t(`chart:ayanamsas.${ayanamsa}`),
+    node: t(`chart:nodes.${node}`),
   });
 }

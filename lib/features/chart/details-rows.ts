@@ -11,10 +11,9 @@ import {
   type Uncertain,
   type ZodiacPosition,
 } from '@/lib/domain/astrology';
-import type { AstrologyNames } from '@/lib/platform/i18n/astrology-names';
 import { formatDegree } from '@/lib/platform/i18n/format-degree';
 import { formatTextRange } from '@/lib/platform/i18n/format-range';
-import { i18n } from '@/lib/platform/i18n/i18n';
+import type { Locale } from '@/lib/platform/i18n/locale';
 
 import type { ProfileChart } from './types';
 
@@ -34,38 +33,36 @@ export interface DetailsRow {
   motion: Uncertain<string> | null;
 }
 
-function describeDegree(
-  chartWindow: ChartWindow,
-  point: ChartPoint,
-  names: AstrologyNames,
-): string {
+function describeDegree(chartWindow: ChartWindow, point: ChartPoint, locale: Locale): string {
+  const { t, names } = locale;
   if (isExactWindow(chartWindow)) {
     return formatDegree(getPointPosition(chartWindow.chart, point).degree, 'second');
   }
   const { start, end, length } = resolveLongitudeRange(chartWindow, point);
-  if (length >= 360) return i18n.t('chart:details.anyDegree');
+  if (length >= 360) return t('chart:details.anyDegree');
 
   if (start.degree + length < 30) {
     const bounds = { start: formatDegree(start.degree), end: formatDegree(end.degree) };
-    return bounds.start === bounds.end ? bounds.start : i18n.t('chart:details.degreeRange', bounds);
+    return bounds.start === bounds.end ? bounds.start : t('chart:details.degreeRange', bounds);
   }
   const formatBound = ({ degree, sign }: ZodiacPosition): string =>
-    i18n.t('chart:details.degreeInSign', {
+    t('chart:details.degreeInSign', {
       degree: formatDegree(degree),
       sign: names.getSignName(sign),
     });
-  return formatTextRange(formatBound(start), formatBound(end));
+  return formatTextRange(formatBound(start), formatBound(end), locale);
 }
 
-function describeMotion(isRetrograde: boolean): string {
-  return i18n.t(isRetrograde ? 'chart:motion.retrograde' : 'chart:motion.direct');
+function describeMotion(isRetrograde: boolean, { t }: Locale): string {
+  return t(isRetrograde ? 'chart:motion.retrograde' : 'chart:motion.direct');
 }
 
 export function buildDetailsRow(
   { chartWindow }: ProfileChart,
   point: ChartPoint,
-  names: AstrologyNames,
+  locale: Locale,
 ): DetailsRow {
+  const { t, names } = locale;
   const { sign, nakshatra, pada, nakshatraPada, house, retrograde } = resolvePlacement(
     chartWindow,
     point,
@@ -74,23 +71,25 @@ export function buildDetailsRow(
   return {
     point,
     name: names.getBodyName(point),
-    degree: describeDegree(chartWindow, point, names),
+    degree: describeDegree(chartWindow, point, locale),
     sign: mapUncertain(sign, names.getSignName),
     nakshatra: mapUncertain(nakshatra, names.getNakshatraName),
     pada: mapUncertain(pada, String),
     nakshatraPada: mapUncertain(nakshatraPada, (value) =>
-      i18n.t('chart:details.nakshatraPada', {
+      t('chart:details.nakshatraPada', {
         nakshatra: names.getNakshatraName(value.nakshatra),
         pada: value.pada,
       }),
     ),
     house: house && mapUncertain(house, String),
-    motion: isAlwaysDirect ? null : mapUncertain(retrograde, describeMotion),
+    motion: isAlwaysDirect
+      ? null
+      : mapUncertain(retrograde, (isRetrograde) => describeMotion(isRetrograde, locale)),
   };
 }
 
 /** The ascendant, where there is a birth time, and then the nine bodies. */
-export function buildDetailsRows(profileChart: ProfileChart, names: AstrologyNames): DetailsRow[] {
+export function buildDetailsRows(profileChart: ProfileChart, locale: Locale): DetailsRow[] {
   const points = profileChart.chartWindow.hasBirthTime ? CHART_POINTS : BODIES;
-  return points.map((point) => buildDetailsRow(profileChart, point, names));
+  return points.map((point) => buildDetailsRow(profileChart, point, locale));
 }

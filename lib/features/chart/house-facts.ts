@@ -12,9 +12,7 @@ import {
   type Uncertain,
 } from '@/lib/domain/astrology';
 import { getHouseId, type TermId } from '@/lib/features/glossary/term-ids';
-import type { AstrologyNames } from '@/lib/platform/i18n/astrology-names';
-import { formatList } from '@/lib/platform/i18n/format-list';
-import { i18n } from '@/lib/platform/i18n/i18n';
+import type { Locale } from '@/lib/platform/i18n/locale';
 
 export interface HouseFact {
   label: string;
@@ -27,43 +25,42 @@ export interface HouseFact {
 export function buildHouseFacts(
   chartWindow: ChartWindow,
   house: number,
-  names: AstrologyNames,
+  { t, names, formatList }: Locale,
 ): HouseFact[] {
-  const t = i18n.getFixedT(null, 'chart');
   const getSign = (chart: Chart): number => getSignOfHouse(house, chart.ascendant.sign);
   const getRuler = (chart: Chart): Planet => SIGN_RULERS[getSign(chart)];
   const getRulerHouse = (chart: Chart): number => getPlacement(chart, getRuler(chart)).house;
   const formatBodies = (placements: { body: Body }[]): string =>
-    formatList(placements.map(({ body }) => names.getBodyName(body))) || t('facts.none');
+    formatList(placements.map(({ body }) => names.getBodyName(body))) || t('chart:facts.none');
   const describeOccupants = (chart: Chart): string =>
     formatBodies(chart.bodies.filter((placement) => placement.house === house));
   const describeAspects = (chart: Chart): string =>
     formatBodies(chart.bodies.filter((placement) => hasAspectOnSign(placement, getSign(chart))));
   return [
     {
-      label: t('elements.sign'),
+      label: t('chart:elements.sign'),
       labelTerm: 'sign',
       uncertain: resolveValue(chartWindow, (chart) => names.getSignName(getSign(chart))),
       term: SIGN_IDS[getSign(chartWindow.chart)],
     },
     {
-      label: t('facts.occupants'),
+      label: t('chart:facts.occupants'),
       labelTerm: 'planet',
       uncertain: resolveValue(chartWindow, describeOccupants),
     },
     {
-      label: t('facts.aspectingBodies'),
+      label: t('chart:facts.aspectingBodies'),
       labelTerm: 'aspect',
       uncertain: resolveValue(chartWindow, describeAspects),
     },
     {
-      label: t('facts.ruler'),
+      label: t('chart:facts.ruler'),
       labelTerm: 'house-ruler',
       uncertain: resolveValue(chartWindow, (chart) => names.getBodyName(getRuler(chart))),
       term: getRuler(chartWindow.chart),
     },
     {
-      label: t('facts.rulerHouse'),
+      label: t('chart:facts.rulerHouse'),
       labelTerm: 'house-ruler',
       uncertain: resolveValue(chartWindow, (chart) => names.getHouseName(getRulerHouse(chart))),
       term: getHouseId(getRulerHouse(chartWindow.chart)),

@@ -7,9 +7,8 @@ import {
   resolveRunningLords,
   type Uncertain,
 } from '@/lib/domain/astrology';
-import type { AstrologyNames } from '@/lib/platform/i18n/astrology-names';
 import { formatTextRange } from '@/lib/platform/i18n/format-range';
-import { i18n } from '@/lib/platform/i18n/i18n';
+import type { Locale } from '@/lib/platform/i18n/locale';
 
 import { DASHA_LEVELS } from './dasha-rows';
 import type { ProfileChart } from './types';
@@ -47,11 +46,11 @@ function getElapsedFraction(
   return (now.getTime() - start[bound].getTime()) / (end[bound].getTime() - start[bound].getTime());
 }
 
-function describeProgress(period: DashaRange, now: Date): string {
+function describeProgress(period: DashaRange, now: Date, locale: Locale): string {
   const formatPercent = (bound: 'earliest' | 'latest'): string =>
     String(Math.floor(getElapsedFraction(period, bound, now) * 100));
-  const percent = formatTextRange(formatPercent('latest'), formatPercent('earliest'));
-  return i18n.t('chart:dasha.elapsed', { percent });
+  const percent = formatTextRange(formatPercent('latest'), formatPercent('earliest'), locale);
+  return locale.t('chart:dasha.elapsed', { percent });
 }
 
 function listNominalPeriods(dashas: readonly DashaRange[], now: Date): DashaRange[] {
@@ -63,19 +62,19 @@ function listNominalPeriods(dashas: readonly DashaRange[], now: Date): DashaRang
 export function buildRunningPeriods(
   dashas: readonly DashaRange[],
   { chartWindow }: ProfileChart,
-  names: AstrologyNames,
+  locale: Locale,
   now: Date,
 ): RunningPeriod[] {
   const periods = listNominalPeriods(dashas, now);
   if (periods.length === 0) return [];
   const lords = resolveRunningLords(chartWindow, dashas, now, periods.length);
   const getLordName = (lord: Body | undefined): string =>
-    lord ? names.getBodyName(lord) : i18n.t('chart:facts.none');
+    lord ? locale.names.getBodyName(lord) : locale.t('chart:facts.none');
   return periods.map((period, depth) => ({
     level: DASHA_LEVELS[depth],
     lordName: mapUncertain(lords, (path) => getLordName(path[depth])),
     period,
     fraction: getElapsedFraction(period, 'nominal', now),
-    progress: describeProgress(period, now),
+    progress: describeProgress(period, now, locale),
   }));
 }

@@ -1,7 +1,7 @@
 import type { ChatConnection, ChatRequest, HistoryMessage } from '@/lib/contract/chat';
 import type { Message } from '@/lib/contract/records';
 import type { ChartWindow } from '@/lib/domain/astrology';
-import { createAstrologyNames } from '@/lib/platform/i18n/astrology-names';
+import { selectLocale } from '@/lib/platform/settings/select-locale';
 import type { Settings } from '@/lib/platform/settings/settings';
 
 import { buildChartSummary } from './chart-summary';
@@ -43,7 +43,7 @@ export function buildChatRequest(input: RequestInput): ChatRequest {
   const { provider, model, maxLengths } = connection;
   const request: ChatRequest = { conversationId, text: text.trim(), provider, model };
   if (chartWindow) {
-    request.chartContext = buildChartSummary(chartWindow, createAstrologyNames(nameStyle));
+    request.chartContext = buildChartSummary(chartWindow, selectLocale({ nameStyle }));
   }
   const history = buildHistory(recentMessages, maxLengths.history);
   if (history.length > 0) request.history = history;

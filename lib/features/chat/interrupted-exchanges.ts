@@ -1,5 +1,5 @@
 import { getDeviceDate } from '@/lib/domain/time/calendar-date';
-import { i18n } from '@/lib/platform/i18n/i18n';
+import { getLocale } from '@/lib/platform/settings/use-locale';
 import type { LocalStore } from '@/lib/platform/storage/local-store';
 import { showToast } from '@/lib/platform/toast/toast-store';
 
@@ -15,6 +15,6 @@ export async function recoverInterruptedExchanges(store: LocalStore): Promise<vo
     }
   } catch {
     // A full disk must not prevent start-up. The next start repeats the write.
-    showToast({ message: i18n.t('errors.saveFailed') });
+    showToast({ message: getLocale().t('errors.saveFailed') });
   }
 }

@@ -1,5 +1,5 @@
-import { i18n } from '@/lib/platform/i18n/i18n';
 import type { Services } from '@/lib/platform/services/services';
+import { getLocale } from '@/lib/platform/settings/use-locale';
 import type { LocalStore } from '@/lib/platform/storage/local-store';
 import { showToast } from '@/lib/platform/toast/toast-store';
 
@@ -52,7 +52,7 @@ async function runExchange(
 
 /** A failed final write would otherwise leave the messages as `sending` and `streaming`. */
 async function handleStorageFailure(store: LocalStore): Promise<void> {
-  showToast({ message: i18n.t('errors.saveFailed') });
+  showToast({ message: getLocale().t('errors.saveFailed') });
   await recoverInterruptedExchanges(store);
 }
 

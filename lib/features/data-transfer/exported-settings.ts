@@ -2,10 +2,10 @@ import { z } from 'zod';
 
 import { profileSchema } from '@/lib/contract/records';
 import { AYANAMSA_IDS, NODE_TYPES } from '@/lib/domain/astrology/calculation-options';
+import { NAME_STYLES } from '@/lib/platform/i18n/astrology-names';
 import {
   CHART_STYLE_CHOICES,
   INITIAL_SETTINGS,
-  NAME_STYLE_CHOICES,
   THEME_CHOICES,
   type Settings,
 } from '@/lib/platform/settings/settings';
@@ -19,7 +19,7 @@ export type ExportedSettings = Omit<
 export const exportedSettingsSchema = z.object({
   activeProfileId: z.uuid().nullable().default(INITIAL_SETTINGS.activeProfileId),
   theme: z.enum(THEME_CHOICES).default(INITIAL_SETTINGS.theme),
-  nameStyle: z.enum(NAME_STYLE_CHOICES).default(INITIAL_SETTINGS.nameStyle),
+  nameStyle: z.enum(NAME_STYLES).default(INITIAL_SETTINGS.nameStyle),
   chartStyle: z.enum(CHART_STYLE_CHOICES).default(INITIAL_SETTINGS.chartStyle),
   ayanamsa: z.enum(AYANAMSA_IDS).default(INITIAL_SETTINGS.ayanamsa),
   node: z.enum(NODE_TYPES).default(INITIAL_SETTINGS.node),

@@ -2,6 +2,7 @@ import { and, eq, ne, sql } from 'drizzle-orm';
 
 import type { RecordKind } from '@/lib/contract/sync';
 import { describeRecordCounts } from '@/lib/features/account/account-text';
+import type { Locale } from '@/lib/platform/i18n/locale';
 import type { Database } from '@/lib/platform/storage/local-store';
 import { filterVisible, RECORD_KINDS, RECORD_TABLES } from '@/lib/platform/storage/records';
 
@@ -43,13 +44,19 @@ export async function countUnsyncedRecords(
 }
 
 /** `text` reads like "2 profiles and 1 saved item", and is empty when `count` is 0. */
-export function summarizeRecordCounts(getCount: (kind: RecordKind) => number): {
+export function summarizeRecordCounts(
+  getCount: (kind: RecordKind) => number,
+  locale: Locale,
+): {
   count: number;
   text: string;
 } {
   const counts = RECORD_KINDS.map((kind) => ({ category: kind, count: getCount(kind) }));
   return {
     count: counts.reduce((sum, { count }) => sum + count, 0),
-    text: describeRecordCounts(counts.filter(({ count }) => count > 0)),
+    text: describeRecordCounts(
+      counts.filter(({ count }) => count > 0),
+      locale,
+    ),
   };
 }

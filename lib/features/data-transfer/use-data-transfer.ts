@@ -1,6 +1,7 @@
 import { useServices } from '@/lib/platform/services/services-context';
 import { useUserId } from '@/lib/platform/session/session-store';
 import { useSettings } from '@/lib/platform/settings/settings-store';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { buildExportFile } from './export-data';
 import { MAX_IMPORT_BYTES, type ExportContent } from './export-format';
@@ -29,12 +30,13 @@ export function useDataExport(): DataExport {
 
 /** Opens the file picker and plans the import. The result is null when the user cancels. */
 export function useImportPreview(): ProgressMutation<ImportPreview | null> {
+  const locale = useLocale();
   const services = useServices();
   const userId = useUserId();
   return useProgressMutation(async (onProgress) => {
     const file = await services.files.pickFile();
     if (!file) return null;
-    const content = await parseExportFile(file).finally(file.deleteCopy);
+    const content = await parseExportFile(file, locale).finally(file.deleteCopy);
     return { content, changes: await previewImport(services, { content, userId, onProgress }) };
   });
 }

@@ -1,9 +1,8 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import { castChart, getPointPosition, type ChartWindow } from '@/lib/domain/astrology';
-import type { AstrologyNames } from '@/lib/platform/i18n/astrology-names';
 import { formatDegree } from '@/lib/platform/i18n/format-degree';
-import { i18n } from '@/lib/platform/i18n/i18n';
+import type { Locale } from '@/lib/platform/i18n/locale';
 
 /**
  * The fastest point that the chart can show, at `instant`, with the distance from the stated time:
@@ -12,12 +11,12 @@ import { i18n } from '@/lib/platform/i18n/i18n';
 export function describeExploredInstant(
   chartWindow: ChartWindow,
   instant: Date,
-  names: AstrologyNames,
+  { t, names }: Locale,
 ): string {
   const point = chartWindow.hasBirthTime ? 'ascendant' : 'moon';
   const chart = castChart({ ...chartWindow, instant }, chartWindow.options);
   const { sign, degree } = getPointPosition(chart, point);
-  const position = i18n.t('explorer:readout.position', {
+  const position = t('explorer:readout.position', {
     name: names.getBodyName(point),
     degree: formatDegree(degree),
     sign: names.getSignName(sign),
@@ -25,7 +24,7 @@ export function describeExploredInstant(
   if (!chartWindow.hasBirthTime) return position;
 
   const shift = differenceInMinutes(instant, chartWindow.instant);
-  if (shift === 0) return i18n.t('explorer:readout.stated', { position });
+  if (shift === 0) return t('explorer:readout.stated', { position });
   const direction = shift < 0 ? 'earlier' : 'later';
-  return i18n.t(`explorer:readout.${direction}`, { minutes: Math.abs(shift), position });
+  return t(`explorer:readout.${direction}`, { minutes: Math.abs(shift), position });
 }

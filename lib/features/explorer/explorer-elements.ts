@@ -2,8 +2,7 @@ import { mapUncertain, type ChartPoint, type Uncertain } from '@/lib/domain/astr
 import { describeCandidates } from '@/lib/features/chart/birth-clock';
 import { buildDetailsRows, type DetailsRow } from '@/lib/features/chart/details-rows';
 import type { ProfileChart } from '@/lib/features/chart/types';
-import type { AstrologyNames } from '@/lib/platform/i18n/astrology-names';
-import { i18n } from '@/lib/platform/i18n/i18n';
+import type { Locale } from '@/lib/platform/i18n/locale';
 
 const PLACEMENT_FIELDS = ['sign', 'nakshatra', 'pada', 'house', 'motion'] as const;
 type PlacementField = (typeof PLACEMENT_FIELDS)[number];
@@ -32,12 +31,12 @@ export interface ExplorerContent {
   changingFindings: ExplorerFinding[];
 }
 
-function listElements(row: DetailsRow): ChartElement[] {
+function listElements(row: DetailsRow, { t }: Locale): ChartElement[] {
   return PLACEMENT_FIELDS.flatMap((kind) => {
     const values = row[kind];
     // The ascendant is in the 1st house by definition.
     if (!values || (row.point === 'ascendant' && kind === 'house')) return [];
-    const subject = i18n.t(`chart:subjects.${kind}`, { name: row.name });
+    const subject = t(`chart:subjects.${kind}`, { name: row.name });
     return [{ point: row.point, kind, subject, values }];
   });
 }
@@ -51,36 +50,37 @@ function isAlwaysTracked(element: ChartElement): boolean {
 }
 
 /** Padas and houses are bare numbers in a band, but need their noun in a sentence. */
-function getLongLabels({ kind, values }: ChartElement, names: AstrologyNames): Uncertain<string> {
+function getLongLabels({ kind, values }: ChartElement, { t, names }: Locale): Uncertain<string> {
   return mapUncertain(values, (value) => {
-    if (kind === 'pada') return i18n.t('chart:details.padaNumber', { pada: value });
+    if (kind === 'pada') return t('chart:details.padaNumber', { pada: value });
     return kind === 'house' ? names.getHouseName(Number(value)) : value;
   });
 }
 
-function listConstantFindings(rows: DetailsRow[], names: AstrologyNames): ExplorerFinding[] {
+function listConstantFindings(rows: DetailsRow[], locale: Locale): ExplorerFinding[] {
   return rows.flatMap((row) => {
-    const description = listElements(row)
+    const description = listElements(row, locale)
       .filter(({ values }) => values.certain)
-      .map((element) => getLongLabels(element, names).value)
-      .join(i18n.t('explorer:lists.separator'));
+      .map((element) => getLongLabels(element, locale).value)
+      .join(locale.t('explorer:lists.separator'));
     return description === '' ? [] : [{ point: row.point, label: row.name, description }];
   });
 }
 
-function describeChanges(profileChart: ProfileChart, labels: Uncertain<string>): string {
+function describeChanges(
+  profileChart: ProfileChart,
+  labels: Uncertain<string>,
+  locale: Locale,
+): string {
   const candidateCount = labels.candidates.length;
   return candidateCount > MAX_LISTED_CANDIDATES
-    ? i18n.t('explorer:lists.changeCount', { changeCount: candidateCount - 1 })
-    : describeCandidates(profileChart, labels);
+    ? locale.t('explorer:lists.changeCount', { changeCount: candidateCount - 1 })
+    : describeCandidates(profileChart, labels, locale);
 }
 
-export function buildExplorerContent(
-  profileChart: ProfileChart,
-  names: AstrologyNames,
-): ExplorerContent {
-  const rows = buildDetailsRows(profileChart, names);
-  const elements = rows.flatMap(listElements);
+export function buildExplorerContent(profileChart: ProfileChart, locale: Locale): ExplorerContent {
+  const rows = buildDetailsRows(profileChart, locale);
+  const elements = rows.flatMap((row) => listElements(row, locale));
   const uncertainElements = elements.filter(({ values }) => !values.certain);
 
   // A change of ascendant moves all nine bodies' houses at once, which makes a single finding.
@@ -89,9 +89,9 @@ export function buildExplorerContent(
     ({ kind }) => kind !== 'house' || !doAllHousesShift,
   );
   const changingFindings = changingElements.map((element): ExplorerFinding => {
-    const changes = describeChanges(profileChart, getLongLabels(element, names));
+    const changes = describeChanges(profileChart, getLongLabels(element, locale), locale);
     const description = isAscendantSign(element)
-      ? i18n.t('explorer:lists.housesShift', { changes })
+      ? locale.t('explorer:lists.housesShift', { changes })
       : changes;
     return { point: element.point, label: element.subject, description };
   });
@@ -101,7 +101,7 @@ export function buildExplorerContent(
       ...elements.filter(isAlwaysTracked),
       ...changingElements.filter((element) => !isAlwaysTracked(element)),
     ],
-    constantFindings: listConstantFindings(rows, names),
+    constantFindings: listConstantFindings(rows, locale),
     changingFindings,
   };
 }

@@ -2,11 +2,7 @@ import { NAKSHATRA_IDS, SIGN_IDS } from '@/lib/domain/astrology/zodiac';
 import type { EditorialReading, ReadingFactor } from '@/lib/domain/readings';
 import { getPeriodSpan, type ReadingRequest } from '@/lib/domain/readings/reading-request';
 import { getHouseId, type TermId } from '@/lib/features/glossary/term-ids';
-import type { AstrologyNames } from '@/lib/platform/i18n/astrology-names';
-import { formatCalendarDate, formatTimeAtOffset } from '@/lib/platform/i18n/format-date';
-import { i18n } from '@/lib/platform/i18n/i18n';
-
-const t = i18n.getFixedT(null, 'horoscope');
+import type { Locale } from '@/lib/platform/i18n/locale';
 
 const CONCEPT_TERMS: Record<ReadingFactor['kind'], TermId[]> = {
   placement: ['transit'],
@@ -18,30 +14,39 @@ const CONCEPT_TERMS: Record<ReadingFactor['kind'], TermId[]> = {
   direct: ['station', 'retrograde'],
 };
 
-export function formatReadingDates({ period, date }: ReadingRequest): string {
+export function formatReadingDates(
+  { period, date }: ReadingRequest,
+  { t, formatCalendarDate, formatTimeAtOffset }: Locale,
+): string {
   if (period === 'day') return formatCalendarDate(date, 'full');
   if (period === 'month') return formatCalendarDate(date, 'monthYear');
   const { start, end } = getPeriodSpan(period, date);
-  return t('weekRange', {
+  return t('horoscope:weekRange', {
     start: formatTimeAtOffset(start, 0, 'dayMonth'),
     end: formatTimeAtOffset(end, 0, 'medium'),
   });
 }
 
-export function describeFactor(factor: ReadingFactor, names: AstrologyNames): string {
-  if (factor.kind === 'phase') return t(`factors.phases.${factor.phase}`);
+export function describeFactor(
+  factor: ReadingFactor,
+  { t, names, formatTimeAtOffset }: Locale,
+): string {
+  if (factor.kind === 'phase') return t(`horoscope:factors.phases.${factor.phase}`);
   const body = names.getBodyName(factor.body);
   if (factor.kind === 'nakshatra') {
-    return t('factors.nakshatra', { body, nakshatra: names.getNakshatraName(factor.nakshatra) });
+    return t('horoscope:factors.nakshatra', {
+      body,
+      nakshatra: names.getNakshatraName(factor.nakshatra),
+    });
   }
   const placement = {
     body,
     sign: names.getSignName(factor.sign),
     house: names.getHouseName(factor.house),
   };
-  if (factor.kind === 'placement') return t('factors.placement', placement);
+  if (factor.kind === 'placement') return t('horoscope:factors.placement', placement);
   const date = formatTimeAtOffset(factor.instant, 0, 'dayMonth');
-  return t(`factors.${factor.kind}`, { ...placement, date });
+  return t(`horoscope:factors.${factor.kind}`, { ...placement, date });
 }
 
 function listSubjectTerms(factor: ReadingFactor): TermId[] {
@@ -57,7 +62,7 @@ export function listFactorTerms(factors: ReadingFactor[]): TermId[] {
 }
 
 /** The reading followed by its Lucky Guide, as plain text. */
-export function formatSavedReading(reading: EditorialReading): string {
+export function formatSavedReading(reading: EditorialReading, { t }: Locale): string {
   const { text, luckyIntention, luckyColor, prompt } = reading;
-  return t('savedText', { text, luckyIntention, luckyColor, prompt });
+  return t('horoscope:savedText', { text, luckyIntention, luckyColor, prompt });
 }

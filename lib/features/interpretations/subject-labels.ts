@@ -1,9 +1,8 @@
 import type { InterpretationSubject } from '@/lib/domain/readings/interpretations';
-import type { AstrologyNames } from '@/lib/platform/i18n/astrology-names';
-import { i18n } from '@/lib/platform/i18n/i18n';
+import type { Locale } from '@/lib/platform/i18n/locale';
 
 /** The part of a subject that differs between candidates: "Aries", "Swati" or "7th house". */
-export function formatSubjectValue(subject: InterpretationSubject, names: AstrologyNames): string {
+export function formatSubjectValue(subject: InterpretationSubject, { names }: Locale): string {
   switch (subject.kind) {
     case 'sign':
       return names.getSignName(subject.sign);
@@ -17,18 +16,15 @@ export function formatSubjectValue(subject: InterpretationSubject, names: Astrol
 }
 
 /** For example "Mars in the 7th house". */
-export function formatSubjectTitle(subject: InterpretationSubject, names: AstrologyNames): string {
-  return i18n.t(`interpretations:titles.${subject.kind}`, {
-    point: names.getBodyName(subject.point),
-    value: formatSubjectValue(subject, names),
+export function formatSubjectTitle(subject: InterpretationSubject, locale: Locale): string {
+  return locale.t(`interpretations:titles.${subject.kind}`, {
+    point: locale.names.getBodyName(subject.point),
+    value: formatSubjectValue(subject, locale),
   });
 }
 
 /** The element that a subject's candidates have in common, for example "Moon’s nakshatra". */
-export function formatSubjectElement(
-  subject: InterpretationSubject,
-  names: AstrologyNames,
-): string {
-  if (subject.kind === 'mahadasha') return i18n.t('interpretations:uncertain.mahadashaElement');
-  return i18n.t(`chart:subjects.${subject.kind}`, { name: names.getBodyName(subject.point) });
+export function formatSubjectElement(subject: InterpretationSubject, { t, names }: Locale): string {
+  if (subject.kind === 'mahadasha') return t('interpretations:uncertain.mahadashaElement');
+  return t(`chart:subjects.${subject.kind}`, { name: names.getBodyName(subject.point) });
 }

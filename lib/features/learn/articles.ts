@@ -6,7 +6,7 @@ import planets from '@/content/en/learn/articles/planets.json';
 import signs from '@/content/en/learn/articles/signs.json';
 import techniques from '@/content/en/learn/articles/techniques.json';
 import { isSubjectId, type ArticleId } from '@/lib/features/glossary/term-ids';
-import type { AstrologyNames } from '@/lib/platform/i18n/astrology-names';
+import type { Locale } from '@/lib/platform/i18n/locale';
 
 import { listDerivedLinks } from './derived-links';
 import { buildCalculatedFacts } from './facts/calculated-facts';
@@ -43,8 +43,8 @@ export interface Article extends ArticlePreview {
   next: ArticlePreview | undefined;
 }
 
-export function getArticlePreview(id: ArticleId, names: AstrologyNames): ArticlePreview {
-  const title = isSubjectId(id) ? getTermName(id, names) : CONTENT[id].title;
+export function getArticlePreview(id: ArticleId, locale: Locale): ArticlePreview {
+  const title = isSubjectId(id) ? getTermName(id, locale) : CONTENT[id].title;
   return { id, title, summary: CONTENT[id].summary };
 }
 
@@ -59,18 +59,18 @@ function listRelatedIds(id: ArticleId): ArticleId[] {
   return [...new Set([...derivedLinks, ...(CONTENT[id].related as ArticleId[])])];
 }
 
-export function getArticle(id: ArticleId, names: AstrologyNames): Article {
+export function getArticle(id: ArticleId, locale: Locale): Article {
   const { introduction, sections, question } = CONTENT[id];
   const { previousId, nextId } = getReadingPosition(id);
   return {
-    ...getArticlePreview(id, names),
-    otherNames: isSubjectId(id) ? getGlossaryEntry(id, names).otherNames : [],
+    ...getArticlePreview(id, locale),
+    otherNames: isSubjectId(id) ? getGlossaryEntry(id, locale).otherNames : [],
     introduction,
     sections,
     question,
-    facts: [...getEditorialFacts(id), ...buildCalculatedFacts(id, names)],
-    related: listRelatedIds(id).map((relatedId) => getArticlePreview(relatedId, names)),
-    previous: previousId && getArticlePreview(previousId, names),
-    next: nextId && getArticlePreview(nextId, names),
+    facts: [...getEditorialFacts(id), ...buildCalculatedFacts(id, locale)],
+    related: listRelatedIds(id).map((relatedId) => getArticlePreview(relatedId, locale)),
+    previous: previousId && getArticlePreview(previousId, locale),
+    next: nextId && getArticlePreview(nextId, locale),
   };
 }

@@ -7,8 +7,8 @@ import {
   type ArticleId,
   type TermId,
 } from '@/lib/features/glossary/term-ids';
-import { createAstrologyNames, type AstrologyNames } from '@/lib/platform/i18n/astrology-names';
-import { i18n } from '@/lib/platform/i18n/i18n';
+import { createAstrologyNames, NAME_STYLES } from '@/lib/platform/i18n/astrology-names';
+import type { Locale } from '@/lib/platform/i18n/locale';
 
 import { getTermName } from './term-names';
 
@@ -36,12 +36,12 @@ const DEFINITIONS: Record<TermId, DefinitionContent> = {
   ...conceptDefinitions,
 };
 
-const NAME_STYLES = [createAstrologyNames('english'), createAstrologyNames('sanskrit')];
-
-export function getGlossaryEntry(id: TermId, names: AstrologyNames): GlossaryEntry {
+export function getGlossaryEntry(id: TermId, locale: Locale): GlossaryEntry {
   const { definition, sanskrit, devanagari, aliases = [] } = DEFINITIONS[id];
-  const name = getTermName(id, names);
-  const catalogueNames = NAME_STYLES.map((style) => getTermName(id, style));
+  const name = getTermName(id, locale);
+  const catalogueNames = NAME_STYLES.map((style) =>
+    getTermName(id, { ...locale, names: createAstrologyNames(style, locale.t) }),
+  );
   const otherNames = [...catalogueNames, sanskrit, devanagari]
     .filter((otherName) => otherName !== undefined)
     .filter((otherName) => otherName !== name);
@@ -51,11 +51,11 @@ export function getGlossaryEntry(id: TermId, names: AstrologyNames): GlossaryEnt
 }
 
 /** Every entry in alphabetical order, with the twelve houses in sequence after "House". */
-export function listGlossaryEntries(names: AstrologyNames): GlossaryEntry[] {
-  const collator = new Intl.Collator(i18n.language);
-  const houseEntries = HOUSE_IDS.map((id) => getGlossaryEntry(id, names));
+export function listGlossaryEntries(locale: Locale): GlossaryEntry[] {
+  const collator = new Intl.Collator(locale.language);
+  const houseEntries = HOUSE_IDS.map((id) => getGlossaryEntry(id, locale));
   return TERM_IDS.filter((id) => !houseEntries.some((entry) => entry.id === id))
-    .map((id) => getGlossaryEntry(id, names))
+    .map((id) => getGlossaryEntry(id, locale))
     .sort((first, second) => collator.compare(first.name, second.name))
     .flatMap((entry) => (entry.id === 'house' ? [entry, ...houseEntries] : [entry]));
 }

@@ -1,12 +1,11 @@
 import { isSubjectId, type TermId } from '@/lib/features/glossary/term-ids';
-import type { AstrologyNames } from '@/lib/platform/i18n/astrology-names';
-import { i18n } from '@/lib/platform/i18n/i18n';
+import type { Locale } from '@/lib/platform/i18n/locale';
 
 import { getSubject } from './subjects';
 
-export function getTermName(id: TermId, names: AstrologyNames): string {
+export function getTermName(id: TermId, { t, names }: Locale): string {
   if (id === 'ascendant') return names.getBodyName(id);
-  if (!isSubjectId(id)) return i18n.t(`learn:terms.${id}`);
+  if (!isSubjectId(id)) return t(`learn:terms.${id}`);
 
   const subject = getSubject(id);
   switch (subject.kind) {
@@ -19,6 +18,6 @@ export function getTermName(id: TermId, names: AstrologyNames): string {
     case 'nakshatra':
       return names.getNakshatraName(subject.nakshatra);
     case 'dasha':
-      return i18n.t('learn:dashaName', { lord: names.getBodyName(subject.body) });
+      return t('learn:dashaName', { lord: names.getBodyName(subject.body) });
   }
 }

@@ -13,46 +13,43 @@ import {
   type Planet,
   type PointRange,
 } from '@/lib/domain/astrology';
-import type { AstrologyNames } from '@/lib/platform/i18n/astrology-names';
-import { i18n } from '@/lib/platform/i18n/i18n';
-
-const t = i18n.getFixedT(null, 'matching');
+import type { Locale } from '@/lib/platform/i18n/locale';
 
 /** For example "28" or "21.5–28". */
-export function formatPointRange({ min, max }: PointRange): string {
-  return min === max ? String(min) : t('range', { min, max });
+export function formatPointRange({ min, max }: PointRange, { t }: Locale): string {
+  return min === max ? String(min) : t('matching:range', { min, max });
 }
 
 /** What a koota reads from one Moon, for example "Horse" for Yoni. */
 export function describeKootaInput(
   id: KootaId,
   { sign, nakshatra, vashya }: MoonTraits,
-  names: AstrologyNames,
+  { t, names }: Locale,
 ): string {
   switch (id) {
     case 'varna':
-      return t(`values.${getVarna(sign)}`);
+      return t(`matching:values.${getVarna(sign)}`);
     case 'vashya':
-      return t(`values.${vashya}`);
+      return t(`matching:values.${vashya}`);
     case 'tara':
       return names.getNakshatraName(nakshatra);
     case 'yoni':
-      return t(`values.${getYoni(nakshatra)}`);
+      return t(`matching:values.${getYoni(nakshatra)}`);
     case 'graha-maitri':
       return names.getBodyName(SIGN_RULERS[sign]);
     case 'gana':
-      return t(`values.${getGana(nakshatra)}`);
+      return t(`matching:values.${getGana(nakshatra)}`);
     case 'bhakoot':
       return names.getSignName(sign);
     case 'nadi':
-      return t(`values.${getNadi(nakshatra)}`);
+      return t(`matching:values.${getNadi(nakshatra)}`);
   }
 }
 
-function describeTara({ bride, groom }: MoonPair, names: AstrologyNames): string {
+function describeTara({ bride, groom }: MoonPair, { t, names }: Locale): string {
   function describeDirection(from: MoonTraits, to: MoonTraits): string {
     const { count, tara, points } = countTara(from, to);
-    return t('working.tara', {
+    return t('matching:working.tara', {
       from: names.getNakshatraName(from.nakshatra),
       to: names.getNakshatraName(to.nakshatra),
       distance: count,
@@ -63,21 +60,21 @@ function describeTara({ bride, groom }: MoonPair, names: AstrologyNames): string
   return `${describeDirection(bride, groom)} ${describeDirection(groom, bride)}`;
 }
 
-function describeMaitri({ bride, groom }: MoonPair, { getBodyName }: AstrologyNames): string {
+function describeMaitri({ bride, groom }: MoonPair, { t, names }: Locale): string {
   const [first, second] = [SIGN_RULERS[bride.sign], SIGN_RULERS[groom.sign]];
-  if (first === second) return t('working.sameRuler', { name: getBodyName(first) });
+  if (first === second) return t('matching:working.sameRuler', { name: names.getBodyName(first) });
   const describeDirection = (planet: Planet, other: Planet): string =>
-    t(`working.${getRelationship(planet, other)}`, {
-      name: getBodyName(planet),
-      other: getBodyName(other),
+    t(`matching:working.${getRelationship(planet, other)}`, {
+      name: names.getBodyName(planet),
+      other: names.getBodyName(other),
     });
   return `${describeDirection(first, second)} ${describeDirection(second, first)}`;
 }
 
-function describeBhakoot({ bride, groom }: MoonPair, names: AstrologyNames): string {
+function describeBhakoot({ bride, groom }: MoonPair, { t, names }: Locale): string {
   if (bride.sign === groom.sign)
-    return t('working.sameSign', { sign: names.getSignName(bride.sign) });
-  return t('working.bhakoot', {
+    return t('matching:working.sameSign', { sign: names.getSignName(bride.sign) });
+  return t('matching:working.bhakoot', {
     first: names.getSignName(bride.sign),
     second: names.getSignName(groom.sign),
     forward: names.getOrdinal(getHouse(bride.sign, groom.sign)),
@@ -92,7 +89,7 @@ const WORKING_FORMATTERS: Partial<Record<KootaId, typeof describeTara>> = {
 };
 
 /** The distinct steps from inputs to points over `pairs`. Empty for a koota that is one table lookup. */
-export function listKootaWorkings(id: KootaId, pairs: MoonPair[], names: AstrologyNames): string[] {
+export function listKootaWorkings(id: KootaId, pairs: MoonPair[], locale: Locale): string[] {
   const describeWorking = WORKING_FORMATTERS[id];
-  return describeWorking ? [...new Set(pairs.map((pair) => describeWorking(pair, names)))] : [];
+  return describeWorking ? [...new Set(pairs.map((pair) => describeWorking(pair, locale)))] : [];
 }

@@ -1,7 +1,6 @@
 import type { Limb } from '@/lib/domain/astrology';
 import type { TermId } from '@/lib/features/glossary/term-ids';
-import type { AstrologyNames } from '@/lib/platform/i18n/astrology-names';
-import { i18n } from '@/lib/platform/i18n/i18n';
+import type { Locale } from '@/lib/platform/i18n/locale';
 
 /** The limbs that follow the Sun and Moon. The fifth, the vara, follows the sunrise. */
 
@@ -16,17 +15,17 @@ export const LIMB_TERMS: Record<Limb | 'vara', TermId> = {
 const TITHIS_PER_PAKSHA = 15;
 const FIRST_CLOSING_KARANA = 57;
 
-function describeTithi(index: number): string {
+function describeTithi(index: number, { t }: Locale): string {
   const paksha = index < TITHIS_PER_PAKSHA ? 'waxing' : 'waning';
   const indexInPaksha = index % TITHIS_PER_PAKSHA;
-  if (indexInPaksha === TITHIS_PER_PAKSHA - 1) return i18n.t(`panchanga:pakshas.${paksha}.last`);
-  const name = i18n.t('panchanga:names.tithis', { returnObjects: true })[indexInPaksha];
-  return i18n.t(`panchanga:pakshas.${paksha}.tithi`, { name });
+  if (indexInPaksha === TITHIS_PER_PAKSHA - 1) return t(`panchanga:pakshas.${paksha}.last`);
+  const name = t('panchanga:names.tithis', { returnObjects: true })[indexInPaksha];
+  return t(`panchanga:pakshas.${paksha}.tithi`, { name });
 }
 
 /** A lunar month opens with one fixed karana, repeats seven eight times, and closes with three. */
-function describeKarana(index: number): string {
-  const { opening, repeating, closing } = i18n.t('panchanga:names.karanas', {
+function describeKarana(index: number, { t }: Locale): string {
+  const { opening, repeating, closing } = t('panchanga:names.karanas', {
     returnObjects: true,
   });
   if (index === 0) return opening;
@@ -35,17 +34,18 @@ function describeKarana(index: number): string {
 }
 
 /** `index` counts from 0, as in `getPanchangaLimbs`; vara 0 is Sunday. */
-export function getLimbName(limb: Limb | 'vara', index: number, names: AstrologyNames): string {
+export function getLimbName(limb: Limb | 'vara', index: number, locale: Locale): string {
+  const { t, names } = locale;
   switch (limb) {
     case 'vara':
-      return i18n.t('panchanga:names.varas', { returnObjects: true })[index];
+      return t('panchanga:names.varas', { returnObjects: true })[index];
     case 'tithi':
-      return describeTithi(index);
+      return describeTithi(index, locale);
     case 'nakshatra':
       return names.getNakshatraName(index);
     case 'yoga':
-      return i18n.t('panchanga:names.yogas', { returnObjects: true })[index];
+      return t('panchanga:names.yogas', { returnObjects: true })[index];
     case 'karana':
-      return describeKarana(index);
+      return describeKarana(index, locale);
   }
 }

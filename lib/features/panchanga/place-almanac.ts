@@ -1,16 +1,10 @@
-import {
-  computeDayAlmanac,
-  type Almanac,
-  type CalculationOptions,
-  type Limb,
-} from '@/lib/domain/astrology';
+import { computeDayAlmanac, type Almanac, type CalculationOptions } from '@/lib/domain/astrology';
 import { convertToLocal } from '@/lib/domain/time/local-time';
 import type { UtcOffset } from '@/lib/domain/zones';
 import type { StoredPlace } from '@/lib/features/pickers/place-input';
 import type { Zones } from '@/lib/features/pickers/use-zones';
-import { formatTimeAtOffset } from '@/lib/platform/i18n/format-date';
 import { describeUtcOffset, formatCoordinates } from '@/lib/platform/i18n/format-place';
-import { i18n } from '@/lib/platform/i18n/i18n';
+import type { Locale } from '@/lib/platform/i18n/locale';
 
 /** One date's almanac, with the clock of its place. */
 export interface PlaceAlmanac extends Almanac {
@@ -30,8 +24,11 @@ export function getPlaceDate(instant: Date, place: StoredPlace, zones: Zones): s
   return convertToLocal(instant, getPlaceOffset(instant, place, zones).seconds).slice(0, 10);
 }
 
-export function getPlaceName({ placeLabel, latitude, longitude }: StoredPlace): string {
-  return placeLabel || formatCoordinates(latitude, longitude);
+export function getPlaceName(
+  { placeLabel, latitude, longitude }: StoredPlace,
+  locale: Locale,
+): string {
+  return placeLabel || formatCoordinates(latitude, longitude, locale);
 }
 
 /** Null for a date that the place skipped when it moved across the date line. */
@@ -39,35 +36,41 @@ export function computePlaceAlmanac(
   date: string,
   place: StoredPlace,
   zones: Zones,
+  locale: Locale,
   options?: CalculationOptions,
 ): PlaceAlmanac | null {
+  const { t } = locale;
   const { latitude, longitude, timeZoneId: zone } = place;
-  const { start, end } = zones.getLocalDayBounds(date, { latitude, longitude, zone });
-  if (start >= end) return null;
+  const { from, to } = zones.getLocalDayBounds(date, { latitude, longitude, zone });
+  if (from >= to) return null;
 
   const weekday = new Date(date).getUTCDay();
   const almanac = computeDayAlmanac(
-    { dayStart: start, dayEnd: end, weekday, latitude, longitude },
+    { dayStart: from, dayEnd: to, weekday, latitude, longitude },
     options,
   );
 
   function formatClockTime(instant: Date): string {
-    return formatTimeAtOffset(instant, getPlaceOffset(instant, place, zones).seconds, 'time');
+    return locale.formatTimeAtOffset(
+      instant,
+      getPlaceOffset(instant, place, zones).seconds,
+      'time',
+    );
   }
 
   function formatTime(instant: Date): string {
     const { seconds } = getPlaceOffset(instant, place, zones);
     const time = formatClockTime(instant);
     if (convertToLocal(instant, seconds).startsWith(date)) return time;
-    const otherDate = formatTimeAtOffset(instant, seconds, 'dayMonth');
-    return i18n.t('chart:uncertainty.timeOnDate', { time, date: otherDate });
+    const otherDate = locale.formatTimeAtOffset(instant, seconds, 'dayMonth');
+    return t('chart:uncertainty.timeOnDate', { time, date: otherDate });
   }
 
-  const offset = describeUtcOffset(getPlaceOffset(almanac.start, place, zones));
-  const nextOffset = describeUtcOffset(getPlaceOffset(almanac.end, place, zones));
+  const offset = describeUtcOffset(getPlaceOffset(almanac.start, place, zones), locale);
+  const nextOffset = describeUtcOffset(getPlaceOffset(almanac.end, place, zones), locale);
   const clockDescription =
     offset === nextOffset
-      ? i18n.t('panchanga:clock.fixed', { zone, offset })
-      : i18n.t('panchanga:clock.changing', { zone, offset, nextOffset });
+      ? t('panchanga:clock.fixed', { zone, offset })
+      : t('panchanga:clock.changing', { zone, offset, nextOffset });
   return { ...almanac, formatClockTime, formatTime, clockDescription };
 }

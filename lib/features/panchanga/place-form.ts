@@ -4,7 +4,7 @@ import type { BorderZone } from '@/lib/domain/zones';
 import type { PlaceInput, StoredPlace } from '@/lib/features/pickers/place-input';
 import { createPlaceSchema, type ParsedPlace } from '@/lib/features/pickers/place-schema';
 import type { Zones } from '@/lib/features/pickers/use-zones';
-import { i18n } from '@/lib/platform/i18n/i18n';
+import type { Locale } from '@/lib/platform/i18n/locale';
 
 /** The zones to ask about: nearby ones whose clocks differ on `date`, unless a zone was given. */
 export function listZoneChoices(place: ParsedPlace, date: string, zones: Zones): BorderZone[] {
@@ -16,10 +16,11 @@ export function listZoneChoices(place: ParsedPlace, date: string, zones: Zones):
 export function createPlaceFormSchema(
   date: string,
   zones: Zones,
+  locale: Locale,
 ): z.ZodType<StoredPlace, { place: PlaceInput }> {
-  return z.object({ place: createPlaceSchema(zones) }).transform(({ place }, context) => {
+  return z.object({ place: createPlaceSchema(zones, locale) }).transform(({ place }, context) => {
     if (place.zoneSource === 'automatic' && listZoneChoices(place, date, zones).length > 0) {
-      const message = i18n.t('pickers:zone.errors.border');
+      const message = locale.t('pickers:zone.errors.border');
       context.issues.push({ code: 'custom', path: ['place', 'zoneSource'], message, input: place });
       return z.NEVER;
     }

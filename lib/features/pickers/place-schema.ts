@@ -3,9 +3,10 @@ import { z } from 'zod';
 import { MAX_LABEL_LENGTH, profileSchema } from '@/lib/contract/records';
 import { parseCoordinateInput } from '@/lib/domain/input/coordinate-input';
 import { normalizeLabelText, normalizeNumericText } from '@/lib/domain/input/normalize-input';
-import { createParserSchema, type ParseResult } from '@/lib/domain/input/parse-result';
-import { i18n } from '@/lib/platform/i18n/i18n';
+import type { ParseResult } from '@/lib/domain/input/parse-result';
+import type { Locale } from '@/lib/platform/i18n/locale';
 
+import { createParserSchema } from './input-errors';
 import { distributeCoordinatePair, type PlaceInput, type StoredPlace } from './place-input';
 import type { Zones } from './use-zones';
 
@@ -23,21 +24,27 @@ export function parseZoneInput(input: string, zones: Zones): ParseResult<string 
   const name = input.trim();
   if (name === '') return { value: null };
   if (ABBREVIATION_PATTERN.test(name)) {
-    return { error: i18n.t('pickers:zone.errors.abbreviation', { name: name.toUpperCase() }) };
+    return { error: { code: 'zone.abbreviation', values: { name: name.toUpperCase() } } };
   }
   const zoneId = zones.findZoneId(name);
   if (zoneId) return { value: zoneId };
   const isOffset = OFFSET_PREFIX_PATTERN.test(normalizeNumericText(name));
-  return { error: i18n.t(isOffset ? 'pickers:zone.errors.offset' : 'pickers:zone.errors.unknown') };
+  return { error: { code: isOffset ? 'zone.offset' : 'zone.unknown' } };
 }
 
-export function createPlaceSchema(zones: Zones): z.ZodType<ParsedPlace, PlaceInput> {
-  const labelMessage = i18n.t('pickers:place.labelTooLong', { maxLength: MAX_LABEL_LENGTH });
+export function createPlaceSchema(
+  zones: Zones,
+  locale: Locale,
+): z.ZodType<ParsedPlace, PlaceInput> {
+  const labelMessage = locale.t('pickers:place.labelTooLong', { maxLength: MAX_LABEL_LENGTH });
   const fieldsSchema = z.object({
     label: z.string().overwrite(normalizeLabelText).max(MAX_LABEL_LENGTH, labelMessage),
-    latitude: createParserSchema((text: string) => parseCoordinateInput(text, 'latitude')),
-    longitude: createParserSchema((text: string) => parseCoordinateInput(text, 'longitude')),
-    zone: createParserSchema((text: string) => parseZoneInput(text, zones)),
+    latitude: createParserSchema((text: string) => parseCoordinateInput(text, 'latitude'), locale),
+    longitude: createParserSchema(
+      (text: string) => parseCoordinateInput(text, 'longitude'),
+      locale,
+    ),
+    zone: createParserSchema((text: string) => parseZoneInput(text, zones), locale),
     zoneSource: z.custom<PlaceInput['zoneSource']>(),
     source: profileSchema.shape.placeSource,
   });

@@ -6,14 +6,14 @@ import { MIN_BIRTH_DATE, type BirthProfile } from '@/lib/contract/records';
 import { parseDateParts, type DateParts } from '@/lib/domain/input/date-input';
 import { parseWholeNumber } from '@/lib/domain/input/normalize-input';
 import { parseOffsetInput } from '@/lib/domain/input/offset-input';
-import { createParserSchema, type ParseResult } from '@/lib/domain/input/parse-result';
+import type { ParseResult } from '@/lib/domain/input/parse-result';
 import { parseTimeInput } from '@/lib/domain/input/time-input';
 import { convertToLocal, getBirthLocalTime } from '@/lib/domain/time/local-time';
 import type { BorderZone, OffsetChoices, UtcOffset } from '@/lib/domain/zones';
+import { createParserSchema } from '@/lib/features/pickers/input-errors';
 import { createPlaceSchema } from '@/lib/features/pickers/place-schema';
 import type { Zones } from '@/lib/features/pickers/use-zones';
-import { formatCalendarDate } from '@/lib/platform/i18n/format-date';
-import { i18n } from '@/lib/platform/i18n/i18n';
+import type { Locale } from '@/lib/platform/i18n/locale';
 
 import type { BirthTime } from './birth-time';
 import type { BirthFormValues, BirthTimeInput } from './form-values';
@@ -38,48 +38,51 @@ function parseDateInRange(parts: DateParts): ParseResult<string> {
   const result = parseDateParts(parts);
   if ('error' in result) return result;
   if (result.value < MIN_BIRTH_DATE) {
-    const date = formatCalendarDate(MIN_BIRTH_DATE, 'long');
-    return { error: i18n.t('profiles:errors.dateTooEarly', { date }) };
+    return { error: { code: 'date.tooEarly', date: MIN_BIRTH_DATE } };
   }
   // Needs no place, so it is reported at once. The form's schema then checks the birthplace's zone.
   const latestDate = convertToLocal(new Date(), MAX_CURRENT_OFFSET_SECONDS).slice(0, 10);
-  return result.value > latestDate ? { error: i18n.t('profiles:errors.futureDate') } : result;
+  return result.value > latestDate ? { error: { code: 'date.future' } } : result;
 }
 
 function parseTolerance(text: string): ParseResult<number> {
   const range = { min: MIN_TOLERANCE_MINUTES, max: MAX_TOLERANCE_MINUTES };
   const minutes = parseWholeNumber(text.replace('±', ''));
   if (minutes !== null && minutes >= range.min && minutes <= range.max) return { value: minutes };
-  return { error: i18n.t('profiles:errors.tolerance', range) };
+  return { error: { code: 'tolerance', values: range } };
 }
 
-const clockSchema = createParserSchema(parseTimeInput);
-const toleranceSchema = createParserSchema(parseTolerance);
-const hiddenSchema = z.string().transform(() => null);
+function createBirthTimeSchema(locale: Locale): z.ZodType<BirthTime, BirthTimeInput> {
+  const clockSchema = createParserSchema(parseTimeInput, locale);
+  const toleranceSchema = createParserSchema(parseTolerance, locale);
+  const hiddenSchema = z.string().transform(() => null);
+  return z
+    .discriminatedUnion('certainty', [
+      z.object({ certainty: z.literal('exact'), clock: clockSchema, tolerance: hiddenSchema }),
+      z.object({
+        certainty: z.literal('approximate'),
+        clock: clockSchema,
+        tolerance: toleranceSchema,
+      }),
+      z.object({ certainty: z.literal('unknown'), clock: hiddenSchema, tolerance: hiddenSchema }),
+    ])
+    .transform(({ certainty, clock, tolerance }) => ({
+      timeCertainty: certainty,
+      birthTime: clock,
+      timeToleranceMin: tolerance,
+    }));
+}
 
-const birthTimeSchema: z.ZodType<BirthTime, BirthTimeInput> = z
-  .discriminatedUnion('certainty', [
-    z.object({ certainty: z.literal('exact'), clock: clockSchema, tolerance: hiddenSchema }),
-    z.object({
-      certainty: z.literal('approximate'),
-      clock: clockSchema,
-      tolerance: toleranceSchema,
-    }),
-    z.object({ certainty: z.literal('unknown'), clock: hiddenSchema, tolerance: hiddenSchema }),
-  ])
-  .transform(({ certainty, clock, tolerance }) => ({
-    timeCertainty: certainty,
-    birthTime: clock,
-    timeToleranceMin: tolerance,
-  }));
-
-export function createBirthSchema(zones: Zones): z.ZodType<ParsedBirth, BirthInput> {
+export function createBirthSchema(
+  zones: Zones,
+  locale: Locale,
+): z.ZodType<ParsedBirth, BirthInput> {
   return z
     .object({
-      date: createParserSchema(parseDateInRange),
-      time: birthTimeSchema,
-      place: createPlaceSchema(zones),
-      offset: createParserSchema(parseOffsetInput),
+      date: createParserSchema(parseDateInRange, locale),
+      time: createBirthTimeSchema(locale),
+      place: createPlaceSchema(zones, locale),
+      offset: createParserSchema(parseOffsetInput, locale),
     })
     .transform(({ date, time, place: { zoneSource, ...place }, offset: offsetOverrideSec }) => {
       const { latitude, longitude, timeZoneId: zone } = place;

@@ -4,7 +4,7 @@ import { MAX_NAME_LENGTH, type BirthProfile } from '@/lib/contract/records';
 import { normalizeLabelText } from '@/lib/domain/input/normalize-input';
 import { convertToInstant, convertToLocal, getBirthLocalTime } from '@/lib/domain/time/local-time';
 import type { Zones } from '@/lib/features/pickers/use-zones';
-import { i18n } from '@/lib/platform/i18n/i18n';
+import type { Locale } from '@/lib/platform/i18n/locale';
 
 import { createBirthSchema, type ParsedBirth } from './birth-schema';
 import type { BirthFormValues } from './form-values';
@@ -16,6 +16,7 @@ function completeBirth(
   { fields, needsZoneChoice, offset }: ParsedBirth,
   zones: Zones,
   context: z.RefinementCtx,
+  { t }: Locale,
 ): Omit<ProfileDraft, 'name'> {
   function reportIssue(path: string[], message: string): never {
     context.addIssue({ code: 'custom', path, message });
@@ -23,35 +24,41 @@ function completeBirth(
   }
 
   if (needsZoneChoice) {
-    return reportIssue(['place', 'zoneSource'], i18n.t('pickers:zone.errors.border'));
+    return reportIssue(['place', 'zoneSource'], t('pickers:zone.errors.border'));
   }
   const now = new Date();
   const currentOffset = zones.getOffsetAt(now, { ...fields, zone: fields.timeZoneId });
   const today = convertToLocal(now, currentOffset.seconds).slice(0, 10);
-  if (fields.birthDate > today) return reportIssue(['date'], i18n.t('profiles:errors.futureDate'));
-  if (!offset) return reportIssue(['offset'], i18n.t('profiles:errors.offsetRequired'));
+  if (fields.birthDate > today) return reportIssue(['date'], t('input:date.future'));
+  if (!offset) return reportIssue(['offset'], t('profiles:errors.offsetRequired'));
 
   const local = getBirthLocalTime(fields.birthDate, fields.birthTime);
   if (fields.birthTime !== null && convertToInstant(local, offset.seconds) > now) {
-    return reportIssue(['time', 'clock'], i18n.t('profiles:errors.futureTime'));
+    return reportIssue(['time', 'clock'], t('profiles:errors.futureTime'));
   }
   return { ...fields, utcOffsetMin: Math.round(offset.seconds / 60) };
 }
 
 /** Every rule of the Profile Editor. Issues carry translated messages at their field's path. */
-export function createFormSchema(zones: Zones): z.ZodType<ProfileDraft, BirthFormValues> {
+export function createFormSchema(
+  zones: Zones,
+  locale: Locale,
+): z.ZodType<ProfileDraft, BirthFormValues> {
+  const { t } = locale;
   const identitySchema = z
     .object({
       name: z
         .string()
         .overwrite(normalizeLabelText)
-        .min(1, i18n.t('profiles:errors.nameEmpty'))
-        .max(MAX_NAME_LENGTH, i18n.t('profiles:errors.nameTooLong', { max: MAX_NAME_LENGTH })),
-      needsPlaceReview: z.literal(false, i18n.t('profiles:editor.confirmToSave')),
+        .min(1, t('profiles:errors.nameEmpty'))
+        .max(MAX_NAME_LENGTH, t('profiles:errors.nameTooLong', { max: MAX_NAME_LENGTH })),
+      needsPlaceReview: z.literal(false, t('profiles:editor.confirmToSave')),
     })
     .transform(({ name }) => ({ name }));
   // An intersection validates both sides, so that a bad name does not hide the birth's issues.
   return identitySchema.and(
-    createBirthSchema(zones).transform((birth, context) => completeBirth(birth, zones, context)),
+    createBirthSchema(zones, locale).transform((birth, context) =>
+      completeBirth(birth, zones, context, locale),
+    ),
   );
 }

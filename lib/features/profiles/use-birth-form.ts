@@ -10,6 +10,7 @@ import {
 } from 'react-hook-form';
 
 import type { Zones } from '@/lib/features/pickers/use-zones';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { createBirthSchema, type ParsedBirth } from './birth-schema';
 import { createFormSchema, type ProfileDraft } from './form-schema';
@@ -31,8 +32,9 @@ export interface BirthForm {
 }
 
 export function useBirthForm(initialValues: BirthFormValues, zones: Zones): BirthForm {
-  const resolver = useMemo(() => zodResolver(createFormSchema(zones)), [zones]);
-  const birthSchema = useMemo(() => createBirthSchema(zones), [zones]);
+  const locale = useLocale();
+  const resolver = useMemo(() => zodResolver(createFormSchema(zones, locale)), [zones, locale]);
+  const birthSchema = useMemo(() => createBirthSchema(zones, locale), [zones, locale]);
   const { control, handleSubmit, setFocus, getValues, setValue, trigger, formState } = useForm({
     defaultValues: initialValues,
     resolver,

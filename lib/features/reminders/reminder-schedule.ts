@@ -1,7 +1,7 @@
-import { i18n } from '@/lib/platform/i18n/i18n';
 import type { DailyReminder, ReminderScheduler } from '@/lib/platform/services/device';
 import type { Settings } from '@/lib/platform/settings/settings';
 import { updateSettings, useSettings } from '@/lib/platform/settings/settings-store';
+import { getLocale } from '@/lib/platform/settings/use-locale';
 
 import { parseReminderTime } from './reminder-time';
 
@@ -9,9 +9,9 @@ import { parseReminderTime } from './reminder-time';
 function buildReminder(time: string): DailyReminder {
   return {
     ...parseReminderTime(time),
-    title: i18n.t('settings:reminders.notification.title'),
-    body: i18n.t('settings:reminders.notification.body'),
-    channelName: i18n.t('settings:reminders.label'),
+    title: getLocale().t('settings:reminders.notification.title'),
+    body: getLocale().t('settings:reminders.notification.body'),
+    channelName: getLocale().t('settings:reminders.label'),
   };
 }
 
@@ -22,7 +22,7 @@ function revertReminders(reminderFailure: Settings['reminderFailure']): Promise<
 /** The only function that prompts for notification permission. */
 export async function enableReminders(scheduler: ReminderScheduler): Promise<void> {
   try {
-    const isGranted = await scheduler.requestPermission(i18n.t('settings:reminders.label'));
+    const isGranted = await scheduler.requestPermission(getLocale().t('settings:reminders.label'));
     if (isGranted) await updateSettings({ remindersOn: true, reminderFailure: null });
     else await revertReminders('permission');
   } catch {

@@ -1,5 +1,3 @@
-import { i18n } from '@/lib/platform/i18n/i18n';
-
 import { buildPdfFileName } from './file-name';
 import { html, trustMarkup } from './html';
 import type { ReportInput } from './report-input';
@@ -13,9 +11,10 @@ import { REPORT_STYLESHEET } from './stylesheet';
 
 /** A self-contained HTML document, with no scripts or remote resources, and its file name. */
 export function buildReport(input: ReportInput): { html: string; fileName: string } {
-  const title = i18n.t('report:documentTitle', { name: input.profileChart.profile.name });
+  const { locale } = input;
+  const title = locale.t('report:documentTitle', { name: input.profileChart.profile.name });
   const document = html`<!doctype html>
-    <html lang="${i18n.language}">
+    <html lang="${locale.language}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />

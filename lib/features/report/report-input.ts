@@ -1,11 +1,11 @@
 import type { DiagramStyle } from '@/lib/domain/diagram';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import type { PassagesModule } from '@/lib/features/interpretations/use-passages';
-import type { AstrologyNames } from '@/lib/platform/i18n/astrology-names';
+import type { Locale } from '@/lib/platform/i18n/locale';
 
 export interface ReportInput {
   profileChart: ProfileChart;
-  names: AstrologyNames;
+  locale: Locale;
   chartStyle: DiagramStyle;
   /** Not imported here, because Metro moves what two lazy chunks share into the first download. */
   passages: PassagesModule;

@@ -6,14 +6,14 @@ import { importPassages } from '@/lib/features/interpretations/use-passages';
 import { useDeviceNoon } from '@/lib/platform/clock/use-device-noon';
 import { useServices } from '@/lib/platform/services/services-context';
 import { useSettings } from '@/lib/platform/settings/settings-store';
-import { useAstrologyNames } from '@/lib/platform/settings/use-astrology-names';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 import { showToast } from '@/lib/platform/toast/toast-store';
 
 /** Builds a chart's report and opens the share sheet. Shows a toast if either step fails. */
 export function useExportPdf(): UseMutationResult<void, Error, ProfileChart> {
   const { t } = useTranslation('report');
   const { pdfExporter } = useServices();
-  const names = useAstrologyNames();
+  const locale = useLocale();
   const chartStyle = useSettings((settings) => settings.chartStyle);
   const now = useDeviceNoon();
   return useMutation({
@@ -22,7 +22,7 @@ export function useExportPdf(): UseMutationResult<void, Error, ProfileChart> {
         import('./build-report'),
         importPassages(),
       ]);
-      await pdfExporter.sharePdf(buildReport({ profileChart, names, chartStyle, passages, now }));
+      await pdfExporter.sharePdf(buildReport({ profileChart, locale, chartStyle, passages, now }));
     },
     onError: () => showToast({ message: t('exportFailed') }),
   });

@@ -1,10 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
-import { i18n } from '@/lib/platform/i18n/i18n';
 import { useLocalMutation } from '@/lib/platform/query/use-local-mutation';
 import { useServices } from '@/lib/platform/services/services-context';
 import { useUserId } from '@/lib/platform/session/session-store';
+import { getLocale } from '@/lib/platform/settings/use-locale';
 import { showToast, useToast, type Toast } from '@/lib/platform/toast/toast-store';
 
 import { insertIntoPages, removeFromPages } from './saved-pages';
@@ -19,8 +19,10 @@ function showUndoToast(newRows: SavedItemRow[], onUndo: (rows: SavedItemRow[]) =
   const earlierRows = (visibleToast && deletedRowsByToast.get(visibleToast)) ?? [];
   const rows = [...earlierRows, ...newRows];
   const toast = {
-    message: i18n.t('saved:deleted', { count: new Set(rows.map(({ refId }) => refId)).size }),
-    action: { label: i18n.t('actions.undo'), onPress: () => onUndo(rows) },
+    message: getLocale().t('saved:deleted', {
+      count: new Set(rows.map(({ refId }) => refId)).size,
+    }),
+    action: { label: getLocale().t('actions.undo'), onPress: () => onUndo(rows) },
   };
   deletedRowsByToast.set(toast, rows);
   showToast(toast);

@@ -5,8 +5,6 @@ import { restoreSession } from '@/lib/features/account/session';
 import { preloadActiveChart } from '@/lib/features/chart/use-profile-chart';
 import { useChat } from '@/lib/features/chat/chat-store';
 import { recoverInterruptedExchanges } from '@/lib/features/chat/interrupted-exchanges';
-import { getDeviceLanguage } from '@/lib/platform/i18n/device-language';
-import { i18n } from '@/lib/platform/i18n/i18n';
 import { useServices } from '@/lib/platform/services/services-context';
 import { useSettings } from '@/lib/platform/settings/settings-store';
 
@@ -24,7 +22,6 @@ export function useStartupState(): StartupState {
       useSettings.persist.rehydrate(),
       useChat.persist.rehydrate(),
       restoreSession(tokenStorage),
-      i18n.changeLanguage(getDeviceLanguage()),
     ])
       // If the chart fails to load, its screen says so and offers Retry.
       .then(() => preloadActiveChart(queryClient, store).catch(() => undefined))

@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import isEqual from 'fast-deep-equal';
 
 import { MAX_NAME_LENGTH, type BirthProfile } from '@/lib/contract/records';
-import { i18n } from '@/lib/platform/i18n/i18n';
+import { getLocale } from '@/lib/platform/settings/use-locale';
 import { getRecordContent, type RecordRow } from '@/lib/platform/storage/records';
 import { profiles, tombstones } from '@/lib/platform/storage/schema';
 
@@ -11,7 +11,7 @@ import { filterTombstones, type AccountScope } from './sync-context';
 
 /** Shortens `name` by whole code points until the marked name fits. */
 function formatCopyName(name: string): string {
-  const copyName = i18n.t('account:conflicts.copyName', { name });
+  const copyName = getLocale().t('account:conflicts.copyName', { name });
   if (copyName.length <= MAX_NAME_LENGTH) return copyName;
   return formatCopyName(Array.from(name).slice(0, -1).join(''));
 }

@@ -1,7 +1,7 @@
 import { and, eq, exists, ne, notExists } from 'drizzle-orm';
 
 import type { Conversation } from '@/lib/contract/records';
-import { i18n } from '@/lib/platform/i18n/i18n';
+import { getLocale } from '@/lib/platform/settings/use-locale';
 import { insertRecords } from '@/lib/platform/storage/records';
 import { conversations, messages, tombstones } from '@/lib/platform/storage/schema';
 
@@ -48,7 +48,7 @@ async function recoverConversation(scope: AccountScope, tombstone: Tombstone): P
   const conversation: Conversation = {
     id: tombstone.id,
     profileId: null,
-    title: i18n.t('account:conflicts.recoveredTitle'),
+    title: getLocale().t('account:conflicts.recoveredTitle'),
     provider: '',
     model: '',
     createdAt: firstMessage.createdAt,

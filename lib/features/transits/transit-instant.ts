@@ -4,7 +4,7 @@ import type { CalculationOptions } from '@/lib/domain/astrology';
 import { convertToInstant } from '@/lib/domain/time/local-time';
 import { describeMethod } from '@/lib/features/chart/describe-method';
 import { formatUtcOffset } from '@/lib/platform/i18n/format-place';
-import { i18n } from '@/lib/platform/i18n/i18n';
+import type { Locale } from '@/lib/platform/i18n/locale';
 
 const TRANSIT_TIME = '12:00';
 
@@ -21,10 +21,14 @@ export function getTransitOffsetSeconds(date: string): number {
 }
 
 /** States the instant, the ayanamsa and the node behind a day's positions. */
-export function describeTransitBasis(offsetSeconds: number, options: CalculationOptions): string {
-  return i18n.t('transits:planets.basis', {
+export function describeTransitBasis(
+  offsetSeconds: number,
+  options: CalculationOptions,
+  locale: Locale,
+): string {
+  return locale.t('transits:planets.basis', {
     time: TRANSIT_TIME,
     offset: formatUtcOffset(offsetSeconds),
-    method: describeMethod(options),
+    method: describeMethod(options, locale),
   });
 }

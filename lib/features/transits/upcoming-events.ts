@@ -5,8 +5,7 @@ import { startOfMonth } from 'date-fns/startOfMonth';
 
 import { getHouse, isLunarNode, type SkyEvent } from '@/lib/domain/astrology';
 import type { TimeSpan } from '@/lib/domain/time/time-span';
-import type { AstrologyNames } from '@/lib/platform/i18n/astrology-names';
-import { i18n } from '@/lib/platform/i18n/i18n';
+import type { Locale } from '@/lib/platform/i18n/locale';
 
 /** The twelve months from the start of `date` (`YYYY-MM-DD`), on the device's clock. */
 export function getUpcomingRange(date: string): TimeSpan {
@@ -25,14 +24,14 @@ export function getEventSign(event: SkyEvent): number {
   return event.kind === 'ingress' ? event.to : event.sign;
 }
 
-export function describeSkyEvent(event: SkyEvent, names: AstrologyNames): string {
+export function describeSkyEvent(event: SkyEvent, { t, names }: Locale): string {
   const values = {
     body: names.getBodyName(event.body),
     sign: names.getSignName(getEventSign(event)),
   };
-  if (event.kind === 'station') return i18n.t(`transits:events.${event.turns}`, values);
+  if (event.kind === 'station') return t(`transits:events.${event.turns}`, values);
 
   // Backward motion is the nodes' normal direction.
   const isReturn = getHouse(event.to, event.from) === 12 && !isLunarNode(event.body);
-  return i18n.t(isReturn ? 'transits:events.return' : 'transits:events.ingress', values);
+  return t(isReturn ? 'transits:events.return' : 'transits:events.ingress', values);
 }

@@ -1,6 +1,6 @@
 import { Workbox } from 'workbox-window';
 
-import { i18n } from '@/lib/platform/i18n/i18n';
+import { getLocale } from '@/lib/platform/settings/use-locale';
 import { showToast } from '@/lib/platform/toast/toast-store';
 
 /** A new release waits until the user reloads or closes the app, so no typed text is lost. */
@@ -17,8 +17,8 @@ export function registerServiceWorker(): void {
 
   workbox.addEventListener('waiting', () =>
     showToast({
-      message: i18n.t('updateReady'),
-      action: { label: i18n.t('errors.reload'), onPress: activateNewRelease },
+      message: getLocale().t('updateReady'),
+      action: { label: getLocale().t('errors.reload'), onPress: activateNewRelease },
     }),
   );
   workbox.register().catch((error) => console.warn('Service worker registration failed', error));

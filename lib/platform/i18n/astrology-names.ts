@@ -1,6 +1,9 @@
 import { NAKSHATRA_IDS, SIGN_IDS, type Body } from '@/lib/domain/astrology/zodiac';
 
-import { i18n } from './i18n';
+import type { Translate } from './i18n';
+
+export const NAME_STYLES = ['english', 'sanskrit'] as const;
+export type NameStyle = (typeof NAME_STYLES)[number];
 
 export interface AstrologyNames {
   getSignName(sign: number): string;
@@ -13,15 +16,14 @@ export interface AstrologyNames {
   getOrdinal(position: number): string;
 }
 
-export function createAstrologyNames(style: 'english' | 'sanskrit'): AstrologyNames {
-  const t = i18n.getFixedT(null, 'names');
-  const ordinals = t('ordinals', { returnObjects: true });
+export function createAstrologyNames(style: NameStyle, t: Translate): AstrologyNames {
+  const ordinals = t('names:ordinals', { returnObjects: true });
   return {
-    getSignName: (sign) => t(`${style}.signs.${SIGN_IDS[sign]}`),
-    getBodyName: (body) => t(`${style}.bodies.${body}`),
-    getBodyAbbreviation: (body) => t(`${style}.abbreviations.${body}`),
-    getNakshatraName: (nakshatra) => t(`nakshatras.${NAKSHATRA_IDS[nakshatra]}`),
-    getHouseName: (house) => t('house', { position: ordinals[house - 1] }),
+    getSignName: (sign) => t(`names:${style}.signs.${SIGN_IDS[sign]}`),
+    getBodyName: (body) => t(`names:${style}.bodies.${body}`),
+    getBodyAbbreviation: (body) => t(`names:${style}.abbreviations.${body}`),
+    getNakshatraName: (nakshatra) => t(`names:nakshatras.${NAKSHATRA_IDS[nakshatra]}`),
+    getHouseName: (house) => t('names:house', { position: ordinals[house - 1] }),
     getOrdinal: (position) => ordinals[position - 1],
   };
 }

@@ -1,23 +1,33 @@
 import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { format } from 'date-fns/format';
 
-import type { ENGLISH_STRINGS } from '@/content/en/strings';
+import { LANGUAGES, type Language, type Strings } from '@/content/languages';
 
-import { i18n } from './i18n';
+import type { Translate } from './i18n';
 
-export type DateStyle = keyof typeof ENGLISH_STRINGS.common.datePatterns;
+export type DateStyle = keyof Strings['common']['datePatterns'];
 
-/** Formats `instant` in the device's time zone. */
-export function formatDeviceTime(instant: Date, style: DateStyle): string {
-  return format(instant, i18n.t(`datePatterns.${style}`));
+export interface DateFormats {
+  /** Formats `instant` in the device's time zone. */
+  formatDeviceTime: (instant: Date, style: DateStyle) => string;
+  /** Formats `instant` on a clock `offsetSeconds` east of UTC, whatever the device's time zone. */
+  formatTimeAtOffset: (instant: Date, offsetSeconds: number, style: DateStyle) => string;
+  /** Formats a `YYYY-MM-DD` date, whatever the device's time zone. */
+  formatCalendarDate: (date: string, style: DateStyle) => string;
 }
 
-/** Formats `instant` on a clock `offsetSeconds` east of UTC, whatever the device's time zone. */
-export function formatTimeAtOffset(instant: Date, offsetSeconds: number, style: DateStyle): string {
-  return formatDeviceTime(new UTCDateMini(instant.getTime() + offsetSeconds * 1000), style);
-}
+export function createDateFormats(language: Language, t: Translate): DateFormats {
+  function formatDeviceTime(instant: Date, style: DateStyle): string {
+    return format(instant, t(`datePatterns.${style}`), { locale: LANGUAGES[language].dateLocale });
+  }
 
-/** Formats a `YYYY-MM-DD` date, whatever the device's time zone. */
-export function formatCalendarDate(date: string, style: DateStyle): string {
-  return formatTimeAtOffset(new Date(date), 0, style);
+  function formatTimeAtOffset(instant: Date, offsetSeconds: number, style: DateStyle): string {
+    return formatDeviceTime(new UTCDateMini(instant.getTime() + offsetSeconds * 1000), style);
+  }
+
+  function formatCalendarDate(date: string, style: DateStyle): string {
+    return formatTimeAtOffset(new Date(date), 0, style);
+  }
+
+  return { formatDeviceTime, formatTimeAtOffset, formatCalendarDate };
 }

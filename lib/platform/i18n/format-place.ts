@@ -1,7 +1,7 @@
 import { padTwoDigits } from '@/lib/domain/input/normalize-input';
 import type { UtcOffset } from '@/lib/domain/zones';
 
-import { i18n } from './i18n';
+import type { Locale } from './locale';
 
 /** For example "UTC+05:30". Seconds appear only when they are not zero. */
 export function formatUtcOffset(offsetSeconds: number): string {
@@ -12,12 +12,12 @@ export function formatUtcOffset(offsetSeconds: number): string {
 }
 
 /** The offset with the reason why it is unusual, for example "UTC+06:30 (war time)". */
-export function describeUtcOffset({ seconds, kind }: UtcOffset): string {
+export function describeUtcOffset({ seconds, kind }: UtcOffset, { t }: Locale): string {
   const offset = formatUtcOffset(seconds);
   if (kind === 'standard') return offset;
-  return i18n.t('pickers:offset.withKind', {
+  return t('pickers:offset.withKind', {
     offset,
-    kind: i18n.t(`pickers:offset.kinds.${kind}`),
+    kind: t(`pickers:offset.kinds.${kind}`),
   });
 }
 
@@ -27,12 +27,12 @@ function formatDegreesAndMinutes(degrees: number): string {
 }
 
 /** To the nearest minute of arc, for example "28°37′N 77°13′E". */
-export function formatCoordinates(latitude: number, longitude: number): string {
+export function formatCoordinates(latitude: number, longitude: number, { t }: Locale): string {
   return [
-    i18n.t(latitude < 0 ? 'pickers:coordinates.south' : 'pickers:coordinates.north', {
+    t(latitude < 0 ? 'pickers:coordinates.south' : 'pickers:coordinates.north', {
       angle: formatDegreesAndMinutes(latitude),
     }),
-    i18n.t(longitude < 0 ? 'pickers:coordinates.west' : 'pickers:coordinates.east', {
+    t(longitude < 0 ? 'pickers:coordinates.west' : 'pickers:coordinates.east', {
       angle: formatDegreesAndMinutes(longitude),
     }),
   ].join(' ');

@@ -1,6 +1,6 @@
-import { i18n } from './i18n';
+import type { Locale } from './locale';
 
 /** "start – end", or a single value when the two read the same. */
-export function formatTextRange(start: string, end: string): string {
-  return start === end ? start : i18n.t('chart:range', { start, end });
+export function formatTextRange(start: string, end: string, { t }: Locale): string {
+  return start === end ? start : t('chart:range', { start, end });
 }

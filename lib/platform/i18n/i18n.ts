@@ -1,26 +1,27 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { ENGLISH_STRINGS } from '@/content/en/strings';
+import { DEFAULT_LANGUAGE, LANGUAGES, type Strings } from '@/content/languages';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
     defaultNS: 'common';
-    resources: typeof ENGLISH_STRINGS;
+    resources: Strings;
   }
 }
 
-const RESOURCES = { en: ENGLISH_STRINGS };
-
 export const i18n = createInstance();
 
+/** Takes a key of any namespace, such as `chart:range`. */
+export type Translate = typeof i18n.t;
+
 void i18n.use(initReactI18next).init({
-  lng: 'en',
-  fallbackLng: 'en',
+  lng: DEFAULT_LANGUAGE,
+  fallbackLng: DEFAULT_LANGUAGE,
   defaultNS: 'common',
-  resources: RESOURCES,
-  // Without this, every lookup first misses in the device's own locale, such as en-IN.
-  supportedLngs: Object.keys(RESOURCES),
+  resources: Object.fromEntries(
+    Object.entries(LANGUAGES).map(([language, { strings }]) => [language, strings]),
+  ),
   initAsync: false,
   // React escapes text itself, and the PDF escapes at the point where it builds HTML.
   interpolation: { escapeValue: false },

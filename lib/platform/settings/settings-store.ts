@@ -4,9 +4,9 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { CalculationOptions } from '@/lib/domain/astrology/calculation-options';
-import { i18n } from '@/lib/platform/i18n/i18n';
 import { showToast } from '@/lib/platform/toast/toast-store';
 
+import { selectLocale } from './select-locale';
 import { INITIAL_SETTINGS, type Settings } from './settings';
 
 export const useSettings = create<Settings>()(
@@ -23,7 +23,7 @@ export async function updateSettings(changes: Partial<Settings>): Promise<void> 
   try {
     await useSettings.setState(changes);
   } catch {
-    showToast({ message: i18n.t('errors.saveFailed') });
+    showToast({ message: selectLocale(useSettings.getState()).t('errors.saveFailed') });
   }
 }
 

@@ -3,16 +3,16 @@ import {
   DEFAULT_CALCULATION_OPTIONS,
   type CalculationOptions,
 } from '@/lib/domain/astrology/calculation-options';
+import type { NameStyle } from '@/lib/platform/i18n/astrology-names';
 
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
-export const NAME_STYLE_CHOICES = ['english', 'sanskrit'] as const;
 export const CHART_STYLE_CHOICES = ['north', 'south'] as const;
 
 export interface Settings extends CalculationOptions {
   hasOnboarded: boolean;
   activeProfileId: string | null;
   theme: (typeof THEME_CHOICES)[number];
-  nameStyle: (typeof NAME_STYLE_CHOICES)[number];
+  nameStyle: NameStyle;
   chartStyle: (typeof CHART_STYLE_CHOICES)[number];
   horoscopeBasis: 'sun' | 'moon';
   /** The sign picked on Horoscope, or null to follow the active profile. */

@@ -1,4 +1,5 @@
-import { stripAccents } from '../normalize-name';
+import { stripAccents } from '@/lib/contract/search-text';
+
 import type { Town } from './merge-towns';
 import type { Region } from './regions';
 

@@ -1,5 +1,7 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
+import type { TimeSpan } from '@/lib/domain/time/time-span';
+
 import { getSectorIndex } from '../angles';
 import { createLongitudeBoundary } from '../boundaries';
 import { getPointPosition, type Chart } from '../cast-chart';
@@ -18,12 +20,6 @@ import {
   type Division,
 } from './divisions';
 
-/** The time around the stated birth time in which a division's ascendant keeps its sign. */
-export interface AscendantInterval {
-  from: Date;
-  to: Date;
-}
-
 export interface DivisionPlacement {
   point: ChartPoint;
   sign: Uncertain<number>;
@@ -36,7 +32,7 @@ export interface DivisionPlacement {
 export interface ResolvedDivision {
   /** False when the birth time is unknown, or too vague for this division. */
   hasAscendant: boolean;
-  ascendantInterval: AscendantInterval | null;
+  ascendantInterval: TimeSpan | null;
   /** The ascendant, if there is one, and then the nine bodies. */
   placements: DivisionPlacement[];
 }
@@ -47,11 +43,14 @@ export const NEAR_CHANGE_MINUTES = 2;
 /** A division's ascendant is shown only if it holds for this share of the birth window. */
 const MIN_WINDOW_SHARE = 1 / 3;
 
-/** Null when an end is more than `ASCENDANT_SEARCH_HOURS` away, which happens near the poles. */
+/**
+ * The span around the stated birth time in which a division's ascendant keeps its sign. Null when an
+ * end is more than `ASCENDANT_SEARCH_HOURS` away, which happens near the poles.
+ */
 export function findAscendantInterval(
   chartWindow: ChartWindow,
   division: Division,
-): AscendantInterval | null {
+): TimeSpan | null {
   const edges = listDivisionEdges(division);
   const sector = getSectorIndex(chartWindow.chart.ascendant.longitude, edges);
   const sectorEdges = [edges[sector], edges[(sector + 1) % edges.length]].sort(
@@ -71,12 +70,12 @@ export function findAscendantInterval(
   return from && to ? { from, to } : null;
 }
 
-export function isNearAscendantChange({ from, to }: AscendantInterval, instant: Date): boolean {
+export function isNearAscendantChange({ from, to }: TimeSpan, instant: Date): boolean {
   const margin = Math.min(instant.getTime() - from.getTime(), to.getTime() - instant.getTime());
   return margin < NEAR_CHANGE_MINUTES * millisecondsInMinute;
 }
 
-function hasEnoughOverlap({ from, to }: AscendantInterval, chartWindow: ChartWindow): boolean {
+function hasEnoughOverlap({ from, to }: TimeSpan, chartWindow: ChartWindow): boolean {
   const [windowStart, windowEnd] = [chartWindow.from.getTime(), chartWindow.to.getTime()];
   const overlap = Math.min(to.getTime(), windowEnd) - Math.max(from.getTime(), windowStart);
   return overlap >= MIN_WINDOW_SHARE * (windowEnd - windowStart);

@@ -8,11 +8,7 @@ import {
   type Uncertain,
 } from '@/lib/domain/astrology';
 import type { TermId } from '@/lib/features/glossary/term-ids';
-import type { AstrologyNames } from '@/lib/platform/i18n/astrology-names';
-import { formatList } from '@/lib/platform/i18n/format-list';
-import { i18n } from '@/lib/platform/i18n/i18n';
-
-const t = i18n.getFixedT(null, 'condition');
+import type { Locale } from '@/lib/platform/i18n/locale';
 
 export interface ConditionRow {
   label: string;
@@ -25,9 +21,14 @@ function createRow<Value>(
   term: TermId,
   uncertain: Uncertain<Value> | null,
   formatValue: (value: Value) => string,
+  { t }: Locale,
 ): ConditionRow | null {
   return (
-    uncertain && { label: t(`labels.${id}`), term, text: mapUncertain(uncertain, formatValue) }
+    uncertain && {
+      label: t(`condition:labels.${id}`),
+      term,
+      text: mapUncertain(uncertain, formatValue),
+    }
   );
 }
 
@@ -35,34 +36,56 @@ function createRow<Value>(
 export function buildConditionRows(
   chartWindow: ChartWindow,
   body: Body,
-  names: AstrologyNames,
+  locale: Locale,
 ): ConditionRow[] {
+  const { t, names } = locale;
   const condition = resolveCondition(chartWindow, body);
-  const formatHouses = (houses: number[]): string => formatList(houses.map(names.getOrdinal));
-  const formatSigns = (signs: number[]): string => formatList(signs.map(names.getSignName));
+  const formatHouses = (houses: number[]): string =>
+    locale.formatList(houses.map(names.getOrdinal));
+  const formatSigns = (signs: number[]): string => locale.formatList(signs.map(names.getSignName));
   const formatBodies = (bodies: Body[]): string =>
-    formatList(bodies.map(names.getBodyName)) || t('none');
+    locale.formatList(bodies.map(names.getBodyName)) || t('condition:none');
 
   return [
-    createRow('dignity', 'dignity', condition.dignity, (dignity) => t(`dignities.${dignity}`)),
-    createRow('combust', 'combustion', condition.combust, (isCombust) =>
-      t(isCombust ? 'combust' : 'notCombust'),
+    createRow(
+      'dignity',
+      'dignity',
+      condition.dignity,
+      (dignity) => t(`condition:dignities.${dignity}`),
+      locale,
     ),
-    createRow('ruledHouses', 'house-ruler', condition.ruledHouses, formatHouses),
-    createRow('aspectedHouses', 'aspect', condition.aspectedHouses, formatHouses) ??
-      createRow('aspectedSigns', 'aspect', condition.aspectedSigns, formatSigns),
-    createRow('aspectedBodies', 'aspect', condition.aspectedBodies, formatBodies),
-    createRow('aspectingBodies', 'aspect', condition.aspectingBodies, formatBodies),
-    createRow('nakshatraRuler', 'nakshatra-lord', condition.nakshatraRuler, names.getBodyName),
-    createRow('vargottama', 'vargottama', condition.vargottama, (isVargottama) =>
-      t(isVargottama ? 'yes' : 'no'),
+    createRow(
+      'combust',
+      'combustion',
+      condition.combust,
+      (isCombust) => t(isCombust ? 'condition:combust' : 'condition:notCombust'),
+      locale,
+    ),
+    createRow('ruledHouses', 'house-ruler', condition.ruledHouses, formatHouses, locale),
+    createRow('aspectedHouses', 'aspect', condition.aspectedHouses, formatHouses, locale) ??
+      createRow('aspectedSigns', 'aspect', condition.aspectedSigns, formatSigns, locale),
+    createRow('aspectedBodies', 'aspect', condition.aspectedBodies, formatBodies, locale),
+    createRow('aspectingBodies', 'aspect', condition.aspectingBodies, formatBodies, locale),
+    createRow(
+      'nakshatraRuler',
+      'nakshatra-lord',
+      condition.nakshatraRuler,
+      names.getBodyName,
+      locale,
+    ),
+    createRow(
+      'vargottama',
+      'vargottama',
+      condition.vargottama,
+      (isVargottama) => t(isVargottama ? 'condition:yes' : 'condition:no'),
+      locale,
     ),
   ].filter((row) => row !== null);
 }
 
-export function describeConditionRule(body: Body): string {
+export function describeConditionRule(body: Body, { t }: Locale): string {
   const orbs = COMBUSTION_ORBS[body];
-  if (!orbs) return t(body === 'sun' ? 'rules.plain' : 'rules.node');
+  if (!orbs) return t(body === 'sun' ? 'condition:rules.plain' : 'condition:rules.node');
   const key = orbs.direct === orbs.retrograde ? 'rules.oneOrb' : 'rules.twoOrbs';
-  return t(key, orbs);
+  return t(`condition:${key}`, orbs);
 }

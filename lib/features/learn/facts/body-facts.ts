@@ -7,41 +7,55 @@ import {
   NATURAL_RELATIONSHIPS,
 } from '@/lib/domain/astrology/classical';
 import { isLunarNode, type Body, type Planet } from '@/lib/domain/astrology/zodiac';
-import type { AstrologyNames } from '@/lib/platform/i18n/astrology-names';
-import { formatList } from '@/lib/platform/i18n/format-list';
-import { i18n } from '@/lib/platform/i18n/i18n';
+import type { Locale } from '@/lib/platform/i18n/locale';
 
 import { formatDashaYears, formatRuledNakshatras } from './dasha-facts';
 import { createFact, createTermFact, formatListOrNone, type ArticleFact } from './fact';
 
-function buildDignityFacts(planet: Planet, names: AstrologyNames): ArticleFact[] {
+function buildDignityFacts(planet: Planet, locale: Locale): ArticleFact[] {
+  const { t, names } = locale;
   const exaltation = EXALTATION_POINTS[planet];
   const moolatrikona = MOOLATRIKONA_RANGES[planet];
   const { friends, enemies } = NATURAL_RELATIONSHIPS[planet];
-  const exaltationText = i18n.t('learn:facts.exaltation', {
+  const exaltationText = t('learn:facts.exaltation', {
     ...exaltation,
     sign: names.getSignName(exaltation.sign),
   });
-  const moolatrikonaText = i18n.t('learn:facts.degreeRange', {
+  const moolatrikonaText = t('learn:facts.degreeRange', {
     ...moolatrikona,
     sign: names.getSignName(moolatrikona.sign),
   });
   return [
-    createFact('rules', formatList(getRuledSigns(planet).map(names.getSignName)), 'own-sign'),
-    createTermFact('exalted', exaltationText, names),
-    createTermFact('debilitated', names.getSignName(getDebilitationSign(planet)), names),
-    createTermFact('moolatrikona', moolatrikonaText, names),
-    createFact('friends', formatListOrNone(friends.map(names.getBodyName)), 'friendship'),
-    createFact('enemies', formatListOrNone(enemies.map(names.getBodyName)), 'friendship'),
+    createFact(
+      'rules',
+      locale.formatList(getRuledSigns(planet).map(names.getSignName)),
+      locale,
+      'own-sign',
+    ),
+    createTermFact('exalted', exaltationText, locale),
+    createTermFact('debilitated', names.getSignName(getDebilitationSign(planet)), locale),
+    createTermFact('moolatrikona', moolatrikonaText, locale),
+    createFact(
+      'friends',
+      formatListOrNone(friends.map(names.getBodyName), locale),
+      locale,
+      'friendship',
+    ),
+    createFact(
+      'enemies',
+      formatListOrNone(enemies.map(names.getBodyName), locale),
+      locale,
+      'friendship',
+    ),
   ];
 }
 
-export function buildBodyFacts(body: Body, names: AstrologyNames): ArticleFact[] {
-  const positions = formatList(getAspectDistances(body).map(names.getOrdinal));
+export function buildBodyFacts(body: Body, locale: Locale): ArticleFact[] {
+  const positions = locale.formatList(getAspectDistances(body).map(locale.names.getOrdinal));
   return [
-    ...(isLunarNode(body) ? [] : buildDignityFacts(body, names)),
-    createFact('aspects', i18n.t('learn:facts.aspects', { positions }), 'aspect'),
-    createFact('nakshatras', formatRuledNakshatras(body, names), 'nakshatra-lord'),
-    createTermFact('mahadasha', formatDashaYears(body), names),
+    ...(isLunarNode(body) ? [] : buildDignityFacts(body, locale)),
+    createFact('aspects', locale.t('learn:facts.aspects', { positions }), locale, 'aspect'),
+    createFact('nakshatras', formatRuledNakshatras(body, locale), locale, 'nakshatra-lord'),
+    createTermFact('mahadasha', formatDashaYears(body, locale), locale),
   ];
 }

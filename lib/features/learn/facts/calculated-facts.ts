@@ -1,5 +1,5 @@
 import { isSubjectId, type ArticleId } from '@/lib/features/glossary/term-ids';
-import type { AstrologyNames } from '@/lib/platform/i18n/astrology-names';
+import type { Locale } from '@/lib/platform/i18n/locale';
 
 import { getSubject } from '../subjects';
 import { buildBodyFacts } from './body-facts';
@@ -10,20 +10,20 @@ import { buildHouseArticleFacts } from './house-facts';
 import { buildNakshatraFacts, buildSignFacts } from './zodiac-facts';
 
 /** An article's facts that are read from the tables of lib/domain/astrology. */
-export function buildCalculatedFacts(id: ArticleId, names: AstrologyNames): ArticleFact[] {
-  if (!isSubjectId(id)) return GUIDE_FACT_BUILDERS[id]?.(names) ?? [];
+export function buildCalculatedFacts(id: ArticleId, locale: Locale): ArticleFact[] {
+  if (!isSubjectId(id)) return GUIDE_FACT_BUILDERS[id]?.(locale) ?? [];
 
   const subject = getSubject(id);
   switch (subject.kind) {
     case 'sign':
-      return buildSignFacts(subject.sign, names);
+      return buildSignFacts(subject.sign, locale);
     case 'body':
-      return buildBodyFacts(subject.body, names);
+      return buildBodyFacts(subject.body, locale);
     case 'house':
-      return buildHouseArticleFacts(subject.house, names);
+      return buildHouseArticleFacts(subject.house, locale);
     case 'nakshatra':
-      return buildNakshatraFacts(subject.nakshatra, names);
+      return buildNakshatraFacts(subject.nakshatra, locale);
     case 'dasha':
-      return buildDashaFacts(subject.body, names);
+      return buildDashaFacts(subject.body, locale);
   }
 }

@@ -4,9 +4,7 @@ import {
   VIMSHOTTARI_SEQUENCE,
   type Body,
 } from '@/lib/domain/astrology/zodiac';
-import type { AstrologyNames } from '@/lib/platform/i18n/astrology-names';
-import { formatList } from '@/lib/platform/i18n/format-list';
-import { i18n } from '@/lib/platform/i18n/i18n';
+import type { Locale } from '@/lib/platform/i18n/locale';
 
 import { createFact, createTermFact, type ArticleFact } from './fact';
 
@@ -17,30 +15,32 @@ function getPeriod(lord: Body, offset = 0): (typeof VIMSHOTTARI_SEQUENCE)[number
   return VIMSHOTTARI_SEQUENCE[(index + offset + periodCount) % periodCount];
 }
 
-export function formatDashaYears(lord: Body): string {
-  return i18n.t('learn:facts.years', { years: getPeriod(lord).years });
+export function formatDashaYears(lord: Body, { t }: Locale): string {
+  return t('learn:facts.years', { years: getPeriod(lord).years });
 }
 
-export function formatRuledNakshatras(lord: Body, names: AstrologyNames): string {
+export function formatRuledNakshatras(lord: Body, { names, formatList }: Locale): string {
   const nakshatras = [...NAKSHATRA_IDS.keys()].filter(
     (nakshatra) => getNakshatraRuler(nakshatra) === lord,
   );
   return formatList(nakshatras.map(names.getNakshatraName));
 }
 
-export function buildDashaFacts(lord: Body, names: AstrologyNames): ArticleFact[] {
+export function buildDashaFacts(lord: Body, locale: Locale): ArticleFact[] {
   return [
-    createFact('length', formatDashaYears(lord)),
-    createFact('previousDasha', names.getBodyName(getPeriod(lord, -1).lord)),
-    createFact('nextDasha', names.getBodyName(getPeriod(lord, 1).lord)),
-    createFact('firstDashaFor', formatRuledNakshatras(lord, names), 'nakshatra-lord'),
+    createFact('length', formatDashaYears(lord, locale), locale),
+    createFact('previousDasha', locale.names.getBodyName(getPeriod(lord, -1).lord), locale),
+    createFact('nextDasha', locale.names.getBodyName(getPeriod(lord, 1).lord), locale),
+    createFact('firstDashaFor', formatRuledNakshatras(lord, locale), locale, 'nakshatra-lord'),
   ];
 }
 
-export function buildDashaCycleFacts(names: AstrologyNames): ArticleFact[] {
+export function buildDashaCycleFacts(locale: Locale): ArticleFact[] {
   const years = VIMSHOTTARI_SEQUENCE.reduce((total, period) => total + period.years, 0);
   return [
-    ...VIMSHOTTARI_SEQUENCE.map(({ lord }) => createTermFact(lord, formatDashaYears(lord), names)),
-    createFact('total', i18n.t('learn:facts.years', { years })),
+    ...VIMSHOTTARI_SEQUENCE.map(({ lord }) =>
+      createTermFact(lord, formatDashaYears(lord, locale), locale),
+    ),
+    createFact('total', locale.t('learn:facts.years', { years }), locale),
   ];
 }

@@ -1,8 +1,6 @@
-import type { ENGLISH_STRINGS } from '@/content/en/strings';
+import type { Strings } from '@/content/languages';
 import type { TermId } from '@/lib/features/glossary/term-ids';
-import type { AstrologyNames } from '@/lib/platform/i18n/astrology-names';
-import { formatList } from '@/lib/platform/i18n/format-list';
-import { i18n } from '@/lib/platform/i18n/i18n';
+import type { Locale } from '@/lib/platform/i18n/locale';
 
 import { getTermName } from '../term-names';
 
@@ -13,17 +11,22 @@ export interface ArticleFact {
   term?: TermId;
 }
 
-type FactLabelId = keyof typeof ENGLISH_STRINGS.learn.facts.labels;
+type FactLabelId = keyof Strings['learn']['facts']['labels'];
 
-export function createFact(labelId: FactLabelId, value: string, term?: TermId): ArticleFact {
-  return { label: i18n.t(`learn:facts.labels.${labelId}`), value, term };
+export function createFact(
+  labelId: FactLabelId,
+  value: string,
+  { t }: Locale,
+  term?: TermId,
+): ArticleFact {
+  return { label: t(`learn:facts.labels.${labelId}`), value, term };
 }
 
 /** A fact labelled with the name of `term`. */
-export function createTermFact(term: TermId, value: string, names: AstrologyNames): ArticleFact {
-  return { label: getTermName(term, names), value, term };
+export function createTermFact(term: TermId, value: string, locale: Locale): ArticleFact {
+  return { label: getTermName(term, locale), value, term };
 }
 
-export function formatListOrNone(items: string[]): string {
-  return items.length > 0 ? formatList(items) : i18n.t('learn:facts.none');
+export function formatListOrNone(items: string[], { t, formatList }: Locale): string {
+  return items.length > 0 ? formatList(items) : t('learn:facts.none');
 }

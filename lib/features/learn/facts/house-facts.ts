@@ -4,9 +4,7 @@ import {
   TRIKONA_HOUSES,
   UPACHAYA_HOUSES,
 } from '@/lib/domain/astrology/classical/house-groups';
-import type { AstrologyNames } from '@/lib/platform/i18n/astrology-names';
-import { formatList } from '@/lib/platform/i18n/format-list';
-import { i18n } from '@/lib/platform/i18n/i18n';
+import type { Locale } from '@/lib/platform/i18n/locale';
 
 import { createFact, createTermFact, type ArticleFact } from './fact';
 
@@ -17,28 +15,31 @@ const HOUSE_GROUPS = [
   { term: 'dusthana', houses: DUSTHANA_HOUSES },
 ] as const;
 
-export function buildHouseArticleFacts(house: number, names: AstrologyNames): ArticleFact[] {
+export function buildHouseArticleFacts(house: number, locale: Locale): ArticleFact[] {
+  const { t, names } = locale;
   const groups = HOUSE_GROUPS.filter(({ houses }) => houses.includes(house));
   const oppositeHouse = ((house + 5) % 12) + 1;
   return [
-    createFact('opposite', names.getHouseName(oppositeHouse)),
+    createFact('opposite', names.getHouseName(oppositeHouse), locale),
     ...groups.map(({ term, houses }) => {
       const others = houses.filter((other) => other !== house).map(names.getOrdinal);
       return createTermFact(
         term,
-        i18n.t('learn:facts.groupedWith', { houses: formatList(others) }),
-        names,
+        t('learn:facts.groupedWith', { houses: locale.formatList(others) }),
+        locale,
       );
     }),
   ];
 }
 
-export function buildHouseGroupFacts(names: AstrologyNames): ArticleFact[] {
+export function buildHouseGroupFacts(locale: Locale): ArticleFact[] {
   return HOUSE_GROUPS.map(({ term, houses }) =>
     createTermFact(
       term,
-      i18n.t('learn:facts.houses', { houses: formatList(houses.map(names.getOrdinal)) }),
-      names,
+      locale.t('learn:facts.houses', {
+        houses: locale.formatList(houses.map(locale.names.getOrdinal)),
+      }),
+      locale,
     ),
   );
 }

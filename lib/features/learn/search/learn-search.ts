@@ -1,6 +1,5 @@
 import { ARTICLE_IDS, TERM_IDS } from '@/lib/features/glossary/term-ids';
-import type { AstrologyNames } from '@/lib/platform/i18n/astrology-names';
-import { i18n } from '@/lib/platform/i18n/i18n';
+import type { Locale } from '@/lib/platform/i18n/locale';
 
 import { getArticlePreview, getEditorialFacts, type ArticlePreview } from '../articles';
 import { getGlossaryEntry, type GlossaryEntry } from '../glossary';
@@ -12,17 +11,17 @@ function listAllNames({ name, otherNames, aliases }: GlossaryEntry): string[] {
 }
 
 /** An article is found by its title, and by the names of every term that links to it. */
-export function createArticleSearch(names: AstrologyNames): (text: string) => ArticlePreview[] {
-  const entries = TERM_IDS.map((id) => getGlossaryEntry(id, names));
+export function createArticleSearch(locale: Locale): (text: string) => ArticlePreview[] {
+  const entries = TERM_IDS.map((id) => getGlossaryEntry(id, locale));
   return createSearchIndex(
     ARTICLE_IDS.map((id) => {
-      const preview = getArticlePreview(id, names);
+      const preview = getArticlePreview(id, locale);
       const linkedEntries = entries.filter((entry) => entry.articleId === id);
       const factValues = getEditorialFacts(id).map((fact) => fact.value);
       return {
         item: preview,
         names: [preview.title, ...linkedEntries.flatMap(listAllNames)],
-        keywords: [i18n.t(`learn:categories.${getReadingPosition(id).category}.keywords`)],
+        keywords: [locale.t(`learn:categories.${getReadingPosition(id).category}.keywords`)],
         description: [preview.summary, ...factValues].join(' '),
       };
     }),

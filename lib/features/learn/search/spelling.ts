@@ -1,3 +1,5 @@
+import { splitSearchWords } from '@/lib/contract/search-text';
+
 /** Applied in order. Each maps the usual variants of one sound to a single form. */
 const SPELLING_RULES: [pattern: RegExp, replacement: string][] = [
   [/ee/g, 'i'], // Meena, Mina
@@ -12,15 +14,9 @@ const SPELLING_RULES: [pattern: RegExp, replacement: string][] = [
   [/\u0942/g, '\u0941'], // राहू, राहु
 ];
 
-/** Lower-case Latin and Devanagari words, without accents, nuktas or punctuation. */
+/** Search words, with the vocalic r of Kṛttikā written as "ri". */
 export function splitWords(text: string): string[] {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/r[\u0323\u0325]/g, 'ri') // The vocalic r of Kṛttikā.
-    .replace(/[\u0300-\u036f]|\u093c|\u200c|\u200d|['’]/g, '')
-    .split(/[^a-z0-9\u0900-\u0963]+/)
-    .filter((word) => word !== '');
+  return splitSearchWords(text.normalize('NFD').replace(/r[\u0323\u0325]/gi, 'ri'));
 }
 
 /** A key that the common spellings of one Sanskrit word share. `word` comes from splitWords. */

@@ -6,14 +6,13 @@ import {
   type DashaRow,
 } from '@/lib/features/chart/dasha-rows';
 import { clampToBirth } from '@/lib/features/chart/running-periods';
-import { formatDeviceTime } from '@/lib/platform/i18n/format-date';
-import { i18n } from '@/lib/platform/i18n/i18n';
+import type { Locale } from '@/lib/platform/i18n/locale';
 
 import { html, type SafeHtml } from '../html';
 import type { ReportInput } from '../report-input';
 import { renderReportTable } from './table';
 
-function renderAntardashas({ name, periods }: DashaRow): SafeHtml {
+function renderAntardashas({ name, periods }: DashaRow, { t }: Locale): SafeHtml {
   const rows = periods.map(
     (period) =>
       html`<tr>
@@ -25,7 +24,7 @@ function renderAntardashas({ name, periods }: DashaRow): SafeHtml {
     <table class="compact">
       <thead>
         <tr>
-          <th colspan="2">${i18n.t('chart:dasha.periodNames.mahadasha', { name })}</th>
+          <th colspan="2">${t('chart:dasha.periodNames.mahadasha', { name })}</th>
         </tr>
       </thead>
       <tbody>
@@ -35,21 +34,28 @@ function renderAntardashas({ name, periods }: DashaRow): SafeHtml {
   </div>`;
 }
 
-export function renderDashas({ profileChart, names, now }: ReportInput): SafeHtml | null {
+export function renderDashas({ profileChart, locale, now }: ReportInput): SafeHtml | null {
   const { dashas, chartWindow } = profileChart;
   // The note that replaces the diagrams already says that dashas need a birth time.
   if (!chartWindow.hasBirthTime) return null;
   if (!dashas)
-    return html`<section class="note">${describeHiddenDasha(profileChart, names)}</section>`;
+    return html`<section class="note">${describeHiddenDasha(profileChart, locale)}</section>`;
 
-  const t = i18n.getFixedT(null, ['chart', 'report']);
-  const rows = buildDashaRows(dashas, profileChart, names);
+  const rows = buildDashaRows(dashas, profileChart, locale);
   const running = findRunningDashas(dashas, clampToBirth(now, profileChart));
-  const runningLabel = t(`report:dasha.${running.length > 1 ? 'possiblyRunning' : 'running'}`, {
-    date: formatDeviceTime(now, 'medium'),
-  });
+  const runningLabel = locale.t(
+    `report:dasha.${running.length > 1 ? 'possiblyRunning' : 'running'}`,
+    {
+      date: locale.formatDeviceTime(now, 'medium'),
+    },
+  );
   const table = renderReportTable(
-    [t('dasha.levels.mahadasha'), t('report:dasha.start'), t('report:dasha.end'), ''],
+    [
+      locale.t('chart:dasha.levels.mahadasha'),
+      locale.t('report:dasha.start'),
+      locale.t('report:dasha.end'),
+      '',
+    ],
     rows.map(({ name, start, end }, index) => {
       const isRunning = running.includes(dashas[index]);
       return {
@@ -61,14 +67,15 @@ export function renderDashas({ profileChart, names, now }: ReportInput): SafeHtm
   );
   const isApproximate = !isExactWindow(chartWindow);
   return html`<section>
-      <h2>${t('dasha.listTitle')}</h2>
+      <h2>${locale.t('chart:dasha.listTitle')}</h2>
       <p>
-        <strong>${t('dasha.balanceTitle')}</strong> · ${describeDashaBalance(profileChart, names)}
+        <strong>${locale.t('chart:dasha.balanceTitle')}</strong> ·
+        ${describeDashaBalance(profileChart, locale)}
       </p>
-      ${isApproximate && html`<p class="muted">${t('dasha.rangesNote')}</p>`} ${table}
+      ${isApproximate && html`<p class="muted">${locale.t('chart:dasha.rangesNote')}</p>`} ${table}
     </section>
     <section>
-      <h2>${t('report:dasha.antardashasTitle')}</h2>
-      <div class="columns three">${rows.map(renderAntardashas)}</div>
+      <h2>${locale.t('report:dasha.antardashasTitle')}</h2>
+      <div class="columns three">${rows.map((row) => renderAntardashas(row, locale))}</div>
     </section>`;
 }

@@ -2,7 +2,7 @@ import type { Uncertain } from '@/lib/domain/astrology';
 import { describeCandidates } from '@/lib/features/chart/birth-clock';
 import { buildDetailsRows, type DetailsRow } from '@/lib/features/chart/details-rows';
 import type { ProfileChart } from '@/lib/features/chart/types';
-import { i18n } from '@/lib/platform/i18n/i18n';
+import type { Locale } from '@/lib/platform/i18n/locale';
 
 import { html, type SafeHtml } from '../html';
 import type { ReportInput } from '../report-input';
@@ -11,52 +11,62 @@ import { renderReportTable } from './table';
 const COLUMNS = ['sign', 'degree', 'nakshatra', 'pada', 'house', 'motion'] as const;
 const MARKED_COLUMNS = COLUMNS.filter((column) => column !== 'degree');
 
-function renderMarkedValue(uncertain: Uncertain<string> | null): SafeHtml | null {
+function renderMarkedValue(uncertain: Uncertain<string> | null, { t }: Locale): SafeHtml | null {
   if (!uncertain) return null;
-  const mark = html`<span class="badge uncertain">${i18n.t('chart:uncertainty.mark')}</span>`;
+  const mark = html`<span class="badge uncertain">${t('chart:uncertainty.mark')}</span>`;
   return html`<span class="value">${uncertain.value} ${!uncertain.certain && mark}</span>`;
 }
 
-function renderCandidateRows(row: DetailsRow, profileChart: ProfileChart): SafeHtml[] {
+function renderCandidateRows(
+  row: DetailsRow,
+  profileChart: ProfileChart,
+  locale: Locale,
+): SafeHtml[] {
   return MARKED_COLUMNS.flatMap((column) => {
     const uncertain = row[column];
     if (!uncertain || uncertain.certain) return [];
     return html`<tr>
-      <th scope="row" class="value">${i18n.t(`chart:subjects.${column}`, { name: row.name })}</th>
-      <td>${describeCandidates(profileChart, uncertain)}</td>
+      <th scope="row" class="value">${locale.t(`chart:subjects.${column}`, { name: row.name })}</th>
+      <td>${describeCandidates(profileChart, uncertain, locale)}</td>
     </tr>`;
   });
 }
 
-function renderCandidates(rows: DetailsRow[], profileChart: ProfileChart): SafeHtml | null {
-  const candidateRows = rows.flatMap((row) => renderCandidateRows(row, profileChart));
+function renderCandidates(
+  rows: DetailsRow[],
+  profileChart: ProfileChart,
+  locale: Locale,
+): SafeHtml | null {
+  const candidateRows = rows.flatMap((row) => renderCandidateRows(row, profileChart, locale));
   if (candidateRows.length === 0) return null;
   return html`<section class="candidates">
-    <h2>${i18n.t('report:uncertaintyTitle')}</h2>
-    <p class="muted">${i18n.t('report:uncertaintyExplanation')}</p>
+    <h2>${locale.t('report:uncertaintyTitle')}</h2>
+    <p class="muted">${locale.t('report:uncertaintyExplanation')}</p>
     <table>
       ${candidateRows}
     </table>
   </section>`;
 }
 
-export function renderDetails({ profileChart, names }: ReportInput): SafeHtml {
-  const t = i18n.getFixedT(null, 'chart');
-  const rows = buildDetailsRows(profileChart, names);
+export function renderDetails({ profileChart, locale }: ReportInput): SafeHtml {
+  const rows = buildDetailsRows(profileChart, locale);
   const columns = COLUMNS.filter((column) => rows.some((row) => row[column] !== null));
   const table = renderReportTable(
-    [t('elements.body'), ...columns.map((column) => t(`elements.${column}`))],
+    [
+      locale.t('chart:elements.body'),
+      ...columns.map((column) => locale.t(`chart:elements.${column}`)),
+    ],
     rows.map((row) => ({
       header: row.name,
       cells: columns.map((column) =>
-        column === 'degree' ? row.degree : renderMarkedValue(row[column]),
+        column === 'degree' ? row.degree : renderMarkedValue(row[column], locale),
       ),
       isHighlighted: row.point === 'ascendant',
     })),
   );
   return html`<section>
-      <h2>${t('details.tableLabel')}</h2>
+      <h2>${locale.t('chart:details.tableLabel')}</h2>
       ${table}
     </section>
-    ${renderCandidates(rows, profileChart)}`;
+    ${renderCandidates(rows, profileChart, locale)}`;
 }

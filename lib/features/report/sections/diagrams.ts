@@ -6,7 +6,6 @@ import {
   type DiagramContent,
 } from '@/lib/domain/diagram';
 import { getNavamsaDiagram } from '@/lib/features/analysis/divisions/divisional-chart';
-import { i18n } from '@/lib/platform/i18n/i18n';
 import { PALETTES } from '@/lib/platform/theme/tokens';
 
 import { html, trustMarkup, type SafeHtml } from '../html';
@@ -18,7 +17,7 @@ function renderDiagram(content: DiagramContent, title: string, input: ReportInpu
       title,
       style: input.chartStyle,
       colors: PALETTES.light,
-      getAbbreviation: input.names.getBodyAbbreviation,
+      getAbbreviation: input.locale.names.getBodyAbbreviation,
     }),
   );
 }
@@ -27,31 +26,31 @@ function renderLegendEntry(symbol: string, meaning: string): SafeHtml {
   return html`<p><strong>${symbol}</strong> ${meaning}</p>`;
 }
 
-function renderLegend({ profileChart, names }: ReportInput): SafeHtml {
-  const t = i18n.getFixedT(null, 'diagram');
+function renderLegend({ profileChart, locale }: ReportInput): SafeHtml {
   const entries = [
     ...CHART_POINTS.map((point) =>
-      renderLegendEntry(names.getBodyAbbreviation(point), names.getBodyName(point)),
+      renderLegendEntry(locale.names.getBodyAbbreviation(point), locale.names.getBodyName(point)),
     ),
-    renderLegendEntry(LABEL_MARKS.retrograde, t('legend.retrograde')),
+    renderLegendEntry(LABEL_MARKS.retrograde, locale.t('diagram:legend.retrograde')),
     !isExactWindow(profileChart.chartWindow) &&
-      renderLegendEntry(LABEL_MARKS.uncertain, t('legend.uncertain')),
-    html`<p>${t('legend.signNumbers')}</p>`,
+      renderLegendEntry(LABEL_MARKS.uncertain, locale.t('diagram:legend.uncertain')),
+    html`<p>${locale.t('diagram:legend.signNumbers')}</p>`,
   ];
   return html`<div class="legend muted">${entries}</div>`;
 }
 
 export function renderDiagrams(input: ReportInput): SafeHtml {
+  const { locale } = input;
   const natal = buildNatalDiagram(input.profileChart.chartWindow);
   if (!natal)
-    return html`<section class="note">${i18n.t('chart:details.needsBirthTime')}</section>`;
+    return html`<section class="note">${locale.t('chart:details.needsBirthTime')}</section>`;
 
   const navamsa = getNavamsaDiagram(input.profileChart);
-  const natalTitle = i18n.t('chart:diagram.title');
-  const navamsaTitle = i18n.t('report:navamsaTitle');
+  const natalTitle = locale.t('chart:diagram.title');
+  const navamsaTitle = locale.t('report:navamsaTitle');
   const navamsaFigure = navamsa
     ? renderDiagram(navamsa, navamsaTitle, input)
-    : html`<p class="note">${i18n.t('divisions:hiddenInReport')}</p>`;
+    : html`<p class="note">${locale.t('divisions:hiddenInReport')}</p>`;
   return html`<section>
     <div class="columns diagrams">
       <div>

@@ -4,7 +4,6 @@ import {
   type UncertainSubject,
 } from '@/lib/domain/readings/interpretations';
 import { formatSubjectTitle } from '@/lib/features/interpretations/subject-labels';
-import { i18n } from '@/lib/platform/i18n/i18n';
 
 import { html, type SafeHtml } from '../html';
 import type { ReportInput } from '../report-input';
@@ -13,18 +12,18 @@ const CARDS_PER_ROW = 2;
 
 function renderPlacementCards(
   placement: UncertainSubject,
-  { names, passages }: ReportInput,
+  { locale, passages }: ReportInput,
 ): SafeHtml[] {
   const isCandidate = !placement.certain;
-  const candidateLabel = i18n.t('interpretations:uncertain.badge');
+  const candidateLabel = locale.t('interpretations:uncertain.badge');
   return listPossibleValues(placement).map((subject) => {
     const passage = passages.getPassage(subject);
     const { description, question } = passages.splitPassage(passage);
     return html`<article class="frame ${isCandidate && 'candidate'}">
       <header>
-        <h3>${formatSubjectTitle(subject, names)}</h3>
+        <h3>${formatSubjectTitle(subject, locale)}</h3>
         ${isCandidate && html`<span class="badge uncertain">${candidateLabel}</span>`}
-        <span class="badge">${i18n.t('sourceLabels.editorial')}</span>
+        <span class="badge">${locale.t('sourceLabels.editorial')}</span>
       </header>
       <p class="muted">${passage.headline}</p>
       <p>${description}</p>
@@ -34,6 +33,7 @@ function renderPlacementCards(
 }
 
 export function renderInterpretations(input: ReportInput): SafeHtml {
+  const { locale } = input;
   const placements = resolveLeadingSubjects(input.profileChart.chartWindow);
   const hasCandidates = placements.some((placement) => !placement.certain);
   const cards = placements.flatMap((placement) => renderPlacementCards(placement, input));
@@ -45,8 +45,8 @@ export function renderInterpretations(input: ReportInput): SafeHtml {
   }
   const [firstRow, ...otherRows] = rows;
   return html`<section>
-      <h2>${i18n.t('interpretations:sections.leading')}</h2>
-      ${hasCandidates && html`<p class="muted">${i18n.t('report:candidatesExplanation')}</p>`}
+      <h2>${locale.t('interpretations:sections.leading')}</h2>
+      ${hasCandidates && html`<p class="muted">${locale.t('report:candidatesExplanation')}</p>`}
       ${firstRow}
     </section>
     ${otherRows}`;

@@ -1,39 +1,39 @@
 import type { BirthProfile } from '@/lib/contract/records';
-import { formatCalendarDate, formatDeviceTime } from '@/lib/platform/i18n/format-date';
 import { formatCoordinates } from '@/lib/platform/i18n/format-place';
-import { i18n } from '@/lib/platform/i18n/i18n';
+import type { Locale } from '@/lib/platform/i18n/locale';
 import { renderMarkSvg } from '@/lib/platform/theme/mark-svg';
 
 import { html, trustMarkup, type SafeHtml } from '../html';
 import type { ReportInput } from '../report-input';
 import { renderFactList } from './fact-list';
 
-function renderBirthFacts(profile: BirthProfile, hasBirthTime: boolean): SafeHtml {
-  const t = i18n.getFixedT(null, 'report');
-  const time = t(`birth.times.${hasBirthTime ? profile.timeCertainty : 'unknown'}`, {
+function renderBirthFacts(profile: BirthProfile, hasBirthTime: boolean, locale: Locale): SafeHtml {
+  const { t } = locale;
+  const time = t(`report:birth.times.${hasBirthTime ? profile.timeCertainty : 'unknown'}`, {
     time: profile.birthTime,
     tolerance: profile.timeToleranceMin,
   });
-  const place = profile.placeLabel || formatCoordinates(profile.latitude, profile.longitude);
+  const place =
+    profile.placeLabel || formatCoordinates(profile.latitude, profile.longitude, locale);
   return renderFactList([
-    { label: t('birth.date'), value: formatCalendarDate(profile.birthDate, 'full') },
-    { label: t('birth.time'), value: time },
-    { label: t('birth.place'), value: place },
+    { label: t('report:birth.date'), value: locale.formatCalendarDate(profile.birthDate, 'full') },
+    { label: t('report:birth.time'), value: time },
+    { label: t('report:birth.place'), value: place },
   ]);
 }
 
-export function renderTitleBlock({ profileChart, now }: ReportInput): SafeHtml {
+export function renderTitleBlock({ profileChart, now, locale }: ReportInput): SafeHtml {
   const { profile, chartWindow } = profileChart;
   return html`<header>
     <div class="masthead">
       ${trustMarkup(renderMarkSvg({ background: 'none' }))}
       <div>
-        <strong>${i18n.t('app.nameStart')}<span>${i18n.t('app.nameEnd')}</span></strong>
-        <p>${i18n.t('app.tagline')}</p>
+        <strong>${locale.t('app.nameStart')}<span>${locale.t('app.nameEnd')}</span></strong>
+        <p>${locale.t('app.tagline')}</p>
       </div>
-      <p>${i18n.t('report:preparedOn', { date: formatDeviceTime(now, 'long') })}</p>
+      <p>${locale.t('report:preparedOn', { date: locale.formatDeviceTime(now, 'long') })}</p>
     </div>
     <h1>${profile.name}</h1>
-    ${renderBirthFacts(profile, chartWindow.hasBirthTime)}
+    ${renderBirthFacts(profile, chartWindow.hasBirthTime, locale)}
   </header>`;
 }

@@ -12,6 +12,7 @@ import {
 import { searchSaturnIngresses } from '@/lib/features/transits/incremental-search';
 import { describeCycleAges, describeSadeSatiStatus } from '@/lib/features/transits/sade-sati-text';
 import reference from '@/test/fixtures/reference/events.json';
+import { locale } from '@/test/support/locale';
 import { assertForSampledBirths } from '@/test/support/sampled-births';
 import { getCrossingToleranceSeconds, getSecondsError } from '@/test/support/tolerances';
 
@@ -89,7 +90,7 @@ describe('a birth on 1990-06-15 with the Moon in Aquarius', () => {
   });
 
   test('cycles are described by age', () => {
-    expect(cycles.slice(0, 3).map((cycle) => describeCycleAges(cycle, lifetime))).toEqual([
+    expect(cycles.slice(0, 3).map((cycle) => describeCycleAges(cycle, lifetime, locale))).toEqual([
       'Already under way at birth',
       'Age 29 to 37',
       'Age 58 to 66',
@@ -102,7 +103,7 @@ describe('a birth on 1990-06-15 with the Moon in Aquarius', () => {
     ['2024-01-01', 'In the second phase on this date', /ends on \d+ February 2028/],
     ['2027-08-01', 'In a pause on this date', /returns on \d+ October 2027/],
   ])('the status on %s is "%s"', (date, title, detailPattern) => {
-    expect(describeSadeSatiStatus(cycles, lifetime, new Date(date))).toEqual({
+    expect(describeSadeSatiStatus(cycles, lifetime, new Date(date), locale)).toEqual({
       title,
       detail: expect.stringMatching(detailPattern),
     });

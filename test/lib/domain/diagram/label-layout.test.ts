@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { BODIES } from '@/lib/domain/astrology/zodiac';
 import { createSquare, getHouseGeometry, groupIntoHouses, placeLabels } from '@/lib/domain/diagram';
-import { createAstrologyNames } from '@/lib/platform/i18n/astrology-names';
+import { createLocale } from '@/lib/platform/i18n/locale';
 import { ALL_HOUSES, buildStellium, findCollisions } from '@/test/support/diagram-collisions';
 
 const ALL_MARKS = { retrograde: true, uncertain: true };
@@ -11,7 +11,7 @@ const ALL_MARKS = { retrograde: true, uncertain: true };
 function layOutInHouse(content, { house, style, nameStyle = 'english' }) {
   const [{ labels }] = groupIntoHouses(
     content,
-    createAstrologyNames(nameStyle).getBodyAbbreviation,
+    createLocale('en', nameStyle).names.getBodyAbbreviation,
   );
   const geometry = getHouseGeometry({ house, sign: house - 1 }, style);
   const placedLabels = placeLabels(labels, geometry);

@@ -1,4 +1,6 @@
 import { parseCoordinateInput, splitCoordinatePair } from '@/lib/domain/input/coordinate-input';
+import { describeInputError } from '@/lib/features/pickers/input-errors';
+import { locale } from '@/test/support/locale';
 
 test.each([
   ['28.61', 'latitude', 28.61],
@@ -30,7 +32,9 @@ test.each([
   ['28d37m12s', 'latitude', /Write the latitude like/],
   ['Infinity', 'longitude', /Write the longitude like/],
 ])('rejects %j as a %s and names the cause', (text, axis, expectedMessage) => {
-  expect(parseCoordinateInput(text, axis).error).toMatch(expectedMessage);
+  expect(describeInputError(parseCoordinateInput(text, axis).error, locale)).toMatch(
+    expectedMessage,
+  );
 });
 
 test.each([

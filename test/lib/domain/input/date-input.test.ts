@@ -1,4 +1,6 @@
 import { parseDateParts } from '@/lib/domain/input/date-input';
+import { describeInputError } from '@/lib/features/pickers/input-errors';
+import { locale } from '@/test/support/locale';
 
 test.each([
   ['5', '6', '1990', '1990-06-05'],
@@ -14,5 +16,7 @@ test.each([
   ['15', '6', '90', /four digits/],
   ['29', '2', '1900', /February 1900 has only 28 days/],
 ])('rejects day %j, month %j, year %j', (day, month, year, expectedMessage) => {
-  expect(parseDateParts({ day, month, year }).error).toMatch(expectedMessage);
+  expect(describeInputError(parseDateParts({ day, month, year }).error, locale)).toMatch(
+    expectedMessage,
+  );
 });

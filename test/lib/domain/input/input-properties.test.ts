@@ -4,7 +4,9 @@ import { parseCoordinateInput, splitCoordinatePair } from '@/lib/domain/input/co
 import { parseDateParts } from '@/lib/domain/input/date-input';
 import { parseOffsetInput } from '@/lib/domain/input/offset-input';
 import { parseTimeInput } from '@/lib/domain/input/time-input';
+import { describeInputError } from '@/lib/features/pickers/input-errors';
 import { formatUtcOffset } from '@/lib/platform/i18n/format-place';
+import { locale } from '@/test/support/locale';
 
 const RUN_OPTIONS = { seed: 2027, numRuns: 2000 };
 
@@ -35,7 +37,9 @@ test.each([
   assert(
     property(typedTexts, (text) => {
       const result = parse(text);
-      return 'value' in result ? isValid(result.value) : /^[A-Z][^{}]+\.$/.test(result.error);
+      return 'value' in result
+        ? isValid(result.value)
+        : /^[A-Z][^{}]+\.$/.test(describeInputError(result.error, locale));
     }),
     RUN_OPTIONS,
   );

@@ -1,4 +1,6 @@
 import { parseOffsetInput } from '@/lib/domain/input/offset-input';
+import { describeInputError } from '@/lib/features/pickers/input-errors';
+import { locale } from '@/test/support/locale';
 
 test.each([
   ['', null],
@@ -18,5 +20,5 @@ test.each([
   ['+17', /Offsets run from/],
   ['IST', /Write the offset like/],
 ])('rejects %j and names the cause', (text, expectedMessage) => {
-  expect(parseOffsetInput(text).error).toMatch(expectedMessage);
+  expect(describeInputError(parseOffsetInput(text).error, locale)).toMatch(expectedMessage);
 });

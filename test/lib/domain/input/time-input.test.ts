@@ -1,4 +1,6 @@
 import { parseTimeInput } from '@/lib/domain/input/time-input';
+import { describeInputError } from '@/lib/features/pickers/input-errors';
+import { locale } from '@/test/support/locale';
 
 test.each([
   ['6:30', '06:30'],
@@ -35,5 +37,5 @@ test.each([
   ['0:30 pm', /0 does not go with pm/],
   ['dawn', /Write the time like/],
 ])('rejects %j and names the cause', (text, expectedMessage) => {
-  expect(parseTimeInput(text).error).toMatch(expectedMessage);
+  expect(describeInputError(parseTimeInput(text).error, locale)).toMatch(expectedMessage);
 });

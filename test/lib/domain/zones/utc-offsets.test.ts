@@ -85,5 +85,5 @@ test.each([
   ['a skipped day', '2011-12-30', APIA, '2011-12-30T10:00Z', '2011-12-30T10:00Z'],
   ['local mean time', '1880-06-01', SWABIA, '1880-05-31T23:20Z', '1880-06-01T23:20Z'],
 ])('getLocalDayBounds handles %s', (_description, date, place, start, end) => {
-  expect(getLocalDayBounds(date, place)).toEqual({ start: new Date(start), end: new Date(end) });
+  expect(getLocalDayBounds(date, place)).toEqual({ from: new Date(start), to: new Date(end) });
 });

@@ -3,6 +3,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { formatBirthplaceTime } from '@/lib/features/chart/birth-clock';
 import { resolveBirthWindow } from '@/lib/features/chart/birth-window';
 import { computeProfileChart } from '@/lib/features/chart/compute-profile-chart';
+import { locale } from '@/test/support/locale';
 import { buildProfile } from '@/test/support/records';
 
 const UNKNOWN_TIME = { timeCertainty: 'unknown', birthTime: null };
@@ -88,7 +89,7 @@ test('a clock change at the following midnight is outside an unknown time', asyn
 describe('formatBirthplaceTime', () => {
   test('adds the date to a time on another day', async () => {
     const profileChart = await computeProfileChart(buildProfile());
-    expect(formatBirthplaceTime(profileChart, new Date('1990-06-14T23:40+05:30'))).toBe(
+    expect(formatBirthplaceTime(profileChart, new Date('1990-06-14T23:40+05:30'), locale)).toBe(
       '23:40 on 14 Jun',
     );
   });
@@ -98,7 +99,7 @@ describe('formatBirthplaceTime', () => {
       buildProfile({ ...PARIS, ...UNKNOWN_TIME, birthDate: '2021-10-31' }),
     );
     const times = ['00:30', '01:30'].map((time) =>
-      formatBirthplaceTime(profileChart, new Date(`2021-10-31T${time}Z`)),
+      formatBirthplaceTime(profileChart, new Date(`2021-10-31T${time}Z`), locale),
     );
     expect(times).toEqual(['02:30 (UTC+02:00)', '02:30 (UTC+01:00)']);
   });

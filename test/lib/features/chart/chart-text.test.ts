@@ -12,11 +12,10 @@ import {
 } from '@/lib/features/chart/dasha-rows';
 import { buildDetailsRow, buildDetailsRows } from '@/lib/features/chart/details-rows';
 import { buildRunningPeriods, listDeepestDashas } from '@/lib/features/chart/running-periods';
-import { createAstrologyNames } from '@/lib/platform/i18n/astrology-names';
 import { formatDegree } from '@/lib/platform/i18n/format-degree';
+import { locale } from '@/test/support/locale';
 import { buildProfile } from '@/test/support/records';
 
-const names = createAstrologyNames('english');
 const UNKNOWN_TIME = { timeCertainty: 'unknown', birthTime: null };
 const APPROXIMATE_TIME = { timeCertainty: 'approximate', timeToleranceMin: 60 };
 
@@ -38,12 +37,12 @@ test.each([
   [APPROXIMATE_TIME, '15 Jun 1990, 06:30 ±60 min · Delhi'],
   [{ ...UNKNOWN_TIME, placeLabel: '' }, '15 Jun 1990, time unknown · 28°37′N 77°13′E'],
 ])('the birth line of %j', (overrides, expected) => {
-  expect(formatBirthLine(buildProfile(overrides))).toBe(expected);
+  expect(formatBirthLine(buildProfile(overrides), locale)).toBe(expected);
 });
 
 describe('details rows for 1990-06-15 in Delhi', () => {
   test('06:30 gives the known ascendant, Sun and Moon', async () => {
-    const [ascendant, sun, moon] = buildDetailsRows(await computeChart(), names);
+    const [ascendant, sun, moon] = buildDetailsRows(await computeChart(), locale);
     expect(`${ascendant.sign.value} ${ascendant.degree}`).toMatch('Gemini 14°20′');
     expect(`${sun.sign.value} ${sun.degree}`).toMatch('Taurus 29°57′');
     expect(`${moon.sign.value} ${moon.degree}`).toMatch('Aquarius 15°32′');
@@ -51,24 +50,24 @@ describe('details rows for 1990-06-15 in Delhi', () => {
   });
 
   test('an unknown time leaves out the ascendant and houses', async () => {
-    const rows = buildDetailsRows(await computeChart(UNKNOWN_TIME), names);
+    const rows = buildDetailsRows(await computeChart(UNKNOWN_TIME), locale);
     expect(rows.map(({ house }) => house)).toEqual(Array(9).fill(null));
   });
 
   test('an unknown time flags the Sun’s sign', async () => {
     const profileChart = await computeChart(UNKNOWN_TIME);
-    const { sign } = buildDetailsRow(profileChart, 'sun', names);
-    expect(describeCandidates(profileChart, sign)).toBe('Taurus until 07:23, then Gemini');
+    const { sign } = buildDetailsRow(profileChart, 'sun', locale);
+    expect(describeCandidates(profileChart, sign, locale)).toBe('Taurus until 07:23, then Gemini');
   });
 
   test('a degree range within one sign does not name it', async () => {
-    const { degree } = buildDetailsRow(await computeChart(APPROXIMATE_TIME), 'moon', names);
+    const { degree } = buildDetailsRow(await computeChart(APPROXIMATE_TIME), 'moon', locale);
     expect(degree).toMatch(/^14°5\d′–16°0\d′$/);
   });
 
   test('a degree range across two signs names them', async () => {
     // At 2.39′ an hour, the Sun is 17.6′ short of Gemini at midnight and 39.7′ into it a day later.
-    const { degree } = buildDetailsRow(await computeChart(UNKNOWN_TIME), 'sun', names);
+    const { degree } = buildDetailsRow(await computeChart(UNKNOWN_TIME), 'sun', locale);
     expect(degree).toBe('29°42′ Taurus – 0°39′ Gemini');
   });
 });
@@ -79,7 +78,7 @@ describe('dasha text', () => {
 
   async function listRunningPeriods(overrides, now) {
     const profileChart = await computeChart({ ...birth, ...overrides });
-    return buildRunningPeriods(listDeepestDashas(profileChart), profileChart, names, now);
+    return buildRunningPeriods(listDeepestDashas(profileChart), profileChart, locale, now);
   }
 
   test('the first dasha of 1990-06-15 06:30 in Delhi is Rahu’s', async () => {
@@ -87,13 +86,13 @@ describe('dasha text', () => {
   });
 
   test('the balance is in years, months and days', async () => {
-    expect(describeDashaBalance(await computeChart(birth), names)).toBe('Sun, 4 months 24 days');
+    expect(describeDashaBalance(await computeChart(birth), locale)).toBe('Sun, 4 months 24 days');
   });
 
   test('an approximate time gives the balance as a range of whole months', async () => {
     // 146 days, give or take 84.
     const profileChart = await computeChart({ ...birth, ...APPROXIMATE_TIME });
-    expect(describeDashaBalance(profileChart, names)).toBe('Sun, about 2 months to 7 months');
+    expect(describeDashaBalance(profileChart, locale)).toBe('Sun, about 2 months to 7 months');
   });
 
   test.each([[{}], [APPROXIMATE_TIME]])(
@@ -102,7 +101,7 @@ describe('dasha text', () => {
       const profileChart = await computeChart({ ...birth, ...time });
       const lengths = profileChart.dashas
         .slice(1, 9)
-        .map((period) => describeDashaLength(profileChart, period));
+        .map((period) => describeDashaLength(profileChart, period, locale));
       expect(lengths).toEqual([10, 7, 18, 16, 19, 17, 7, 20].map((years) => `${years} years`));
     },
   );
@@ -111,24 +110,24 @@ describe('dasha text', () => {
     const profileChart = await computeChart(birth);
     // Rahu in Rahu lasts 18 × 18 / 120 = 2.7 years.
     const [antardasha] = profileChart.dashas[3].periods;
-    expect(describeDashaLength(profileChart, antardasha)).toBe('2 years 8 months 12 days');
+    expect(describeDashaLength(profileChart, antardasha, locale)).toBe('2 years 8 months 12 days');
   });
 
   test('the first period has no length for an approximate time', async () => {
     const profileChart = await computeChart({ ...birth, ...APPROXIMATE_TIME });
-    expect(describeDashaLength(profileChart, profileChart.dashas[0])).toBeNull();
+    expect(describeDashaLength(profileChart, profileChart.dashas[0], locale)).toBeNull();
   });
 
   test('an exact time gives dates at the birthplace', async () => {
     const profileChart = await computeChart(birth);
-    const [row] = buildDashaRows(profileChart.dashas, profileChart, names);
+    const [row] = buildDashaRows(profileChart.dashas, profileChart, locale);
     expect(row).toMatchObject({ name: 'Sun', start: '20 Mar 1954', end: '13 Aug 1954' });
   });
 
   test('an approximate time gives date ranges', async () => {
     // An hour is about 1/26 of the Moon's stay in a nakshatra: 84 days of the Sun's six years.
     const profileChart = await computeChart({ ...birth, ...APPROXIMATE_TIME });
-    expect(buildDashaRows(profileChart.dashas, profileChart, names)[0].end).toBe(
+    expect(buildDashaRows(profileChart.dashas, profileChart, locale)[0].end).toBe(
       'May 1954 – Nov 1954',
     );
   });
@@ -164,7 +163,7 @@ describe('the note about a nearby ascendant change', () => {
   async function describeAt(birthTime) {
     return describeNearbyAscendantChange(
       await computeChart({ birthDate: '1991-02-24', birthTime }),
-      names,
+      locale,
     );
   }
 
@@ -183,7 +182,7 @@ test('the calculation facts state the inputs and conventions in use', async () =
     { ayanamsa: 'raman', node: 'true' },
   );
   const values = Object.fromEntries(
-    buildCalculationFacts(profileChart).map(({ id, value }) => [id, value]),
+    buildCalculationFacts(profileChart, locale).map(({ id, value }) => [id, value]),
   );
   expect(values).toMatchObject({
     offset: 'UTC+06:30 (war time)',

@@ -3,9 +3,9 @@ import fc from 'fast-check';
 import { BODIES } from '@/lib/domain/astrology';
 import { openConversation } from '@/lib/features/chat/chat-store';
 import { prepareExchange } from '@/lib/features/chat/prepare-exchange';
-import { createAstrologyNames } from '@/lib/platform/i18n/astrology-names';
 import { useSettings } from '@/lib/platform/settings/settings-store';
 import { saveRecord } from '@/lib/platform/storage/records';
+import { locale } from '@/test/support/locale';
 import { buildConversation, buildMessage, buildProfile } from '@/test/support/records';
 import { TEST_CONNECTION } from '@/test/support/scripted-chat';
 import { createTestServices } from '@/test/support/test-services';
@@ -62,14 +62,13 @@ describe('privacy over random profiles', () => {
       }),
     );
 
-  const names = createAstrologyNames('english');
   const listIndexes = (length) => [...Array(length).keys()];
   const allowedTerms = [
     'Ascendant and houses: not known',
-    ...['ascendant', ...BODIES].map(names.getBodyName),
-    ...listIndexes(12).map(names.getSignName),
-    ...listIndexes(27).map(names.getNakshatraName),
-    ...listIndexes(12).map((index) => names.getHouseName(index + 1)),
+    ...['ascendant', ...BODIES].map(locale.names.getBodyName),
+    ...listIndexes(12).map(locale.names.getSignName),
+    ...listIndexes(27).map(locale.names.getNakshatraName),
+    ...listIndexes(12).map((index) => locale.names.getHouseName(index + 1)),
     'sign uncertain',
     'house uncertain',
     'nakshatra uncertain',

@@ -5,6 +5,7 @@ import {
   exportStore,
   storeRecords,
 } from '@/test/support/data-transfer';
+import { locale } from '@/test/support/locale';
 import { createMemoryStore } from '@/test/support/memory-store';
 import { buildConversation, buildMessage, buildProfile } from '@/test/support/records';
 
@@ -54,7 +55,7 @@ test('a synced profile whose time fields disagree leaves the export importable',
   const profile = buildProfile({ timeCertainty: 'exact', birthTime: null });
   const text = await buildExportText({ profile: [profile] });
 
-  const { records } = await parseExportFile(createPickedFile(text));
+  const { records } = await parseExportFile(createPickedFile(text), locale);
 
   expect(records.profile).toEqual([{ ...profile, timeCertainty: 'unknown' }]);
 });

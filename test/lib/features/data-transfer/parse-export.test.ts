@@ -2,11 +2,12 @@ import { readFileSync } from 'node:fs';
 
 import { parseExportFile } from '@/lib/features/data-transfer/parse-export';
 import { createPickedFile } from '@/test/support/data-transfer';
+import { locale } from '@/test/support/locale';
 
 const bytes = readFileSync('test/fixtures/formats/export-v1.json');
 const text = bytes.toString();
 
-const parseContents = (contents) => parseExportFile(createPickedFile(contents));
+const parseContents = (contents) => parseExportFile(createPickedFile(contents), locale);
 
 function editJson(applyEdit) {
   const json = JSON.parse(text);
@@ -78,6 +79,6 @@ test('a saved item that links outside the app is rejected', async () => {
 test('a file over 64 MB is rejected without being read', async () => {
   const file = { sizeBytes: 64_000_001, readBytes: jest.fn() };
 
-  await expect(parseExportFile(file)).rejects.toThrow('larger than 64 MB');
+  await expect(parseExportFile(file, locale)).rejects.toThrow('larger than 64 MB');
   expect(file.readBytes).not.toHaveBeenCalled();
 });

@@ -1,11 +1,11 @@
 import { computeProfileChart } from '@/lib/features/chart/compute-profile-chart';
 import { buildExplorerContent } from '@/lib/features/explorer/explorer-elements';
 import { applyMinuteStep, buildMinuteScale } from '@/lib/features/explorer/minute-scale';
-import { createAstrologyNames } from '@/lib/platform/i18n/astrology-names';
+import { createLocale } from '@/lib/platform/i18n/locale';
 import { buildProfile } from '@/test/support/records';
 import { assertForSampledBirths } from '@/test/support/sampled-births';
 
-const NAMES = createAstrologyNames('english');
+const NAMES = createLocale('en', 'english');
 const UNKNOWN_TIME = { timeCertainty: 'unknown', birthTime: null };
 
 async function buildExplorer(overrides) {

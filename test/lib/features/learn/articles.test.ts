@@ -2,17 +2,17 @@ import { readdirSync, readFileSync } from 'node:fs';
 
 import { ARTICLE_IDS, ARTICLE_IDS_BY_CATEGORY } from '@/lib/features/glossary/term-ids';
 import { getArticle } from '@/lib/features/learn/articles';
-import { createAstrologyNames } from '@/lib/platform/i18n/astrology-names';
+import { createLocale } from '@/lib/platform/i18n/locale';
+import { locale } from '@/test/support/locale';
 
 const CONTENT_DIRECTORY = 'content/en/learn/articles';
 
-const names = createAstrologyNames('english');
 const storedArticles = readdirSync(CONTENT_DIRECTORY).flatMap((fileName) =>
   Object.entries(JSON.parse(readFileSync(`${CONTENT_DIRECTORY}/${fileName}`, 'utf8'))),
 );
 
 function findArticleIds(predicate) {
-  return ARTICLE_IDS.filter((id) => predicate(getArticle(id, names)));
+  return ARTICLE_IDS.filter((id) => predicate(getArticle(id, locale)));
 }
 
 function countWords({ introduction, sections, question }) {
@@ -80,19 +80,17 @@ test('no fact shows a catalogue key or an unfilled value', () => {
 });
 
 test('titles follow the Sanskrit name setting', () => {
-  expect(getArticle('saturn-dasha', createAstrologyNames('sanskrit')).title).toBe(
-    'Shani mahadasha',
-  );
+  expect(getArticle('saturn-dasha', createLocale('en', 'sanskrit')).title).toBe('Shani mahadasha');
 });
 
 test('a nakshatra that spans two signs links to both', () => {
-  const relatedIds = getArticle('krittika', names).related.map(({ id }) => id);
+  const relatedIds = getArticle('krittika', locale).related.map(({ id }) => id);
 
   expect(relatedIds).toEqual(expect.arrayContaining(['aries', 'taurus']));
 });
 
 test('the last article of a category leads to the first of the next', () => {
-  expect(getArticle('pisces', names).next.id).toBe('sun');
+  expect(getArticle('pisces', locale).next.id).toBe('sun');
 });
 
 test('only the first article has no previous article', () => {

@@ -1,9 +1,9 @@
 import { ARTICLE_IDS_BY_CATEGORY } from '@/lib/features/glossary/term-ids';
 import { buildCalculatedFacts } from '@/lib/features/learn/facts/calculated-facts';
-import { createAstrologyNames } from '@/lib/platform/i18n/astrology-names';
+import { createLocale } from '@/lib/platform/i18n/locale';
 
 function getFactValue(id, label) {
-  const facts = buildCalculatedFacts(id, createAstrologyNames('english'));
+  const facts = buildCalculatedFacts(id, createLocale('en', 'english'));
   return facts.find((fact) => fact.label === label)?.value;
 }
 

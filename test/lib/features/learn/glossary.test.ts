@@ -2,9 +2,9 @@ import concepts from '@/content/en/learn/glossary/concepts.json';
 import subjects from '@/content/en/learn/glossary/subjects.json';
 import { HOUSE_IDS, isArticleId, TERM_IDS } from '@/lib/features/glossary/term-ids';
 import { getGlossaryEntry, listGlossaryEntries } from '@/lib/features/learn/glossary';
-import { createAstrologyNames } from '@/lib/platform/i18n/astrology-names';
+import { createLocale } from '@/lib/platform/i18n/locale';
 
-const entries = listGlossaryEntries(createAstrologyNames('english'));
+const entries = listGlossaryEntries(createLocale('en', 'english'));
 
 test('the content holds exactly one definition for each term id', () => {
   expect([...Object.keys(subjects), ...Object.keys(concepts)].sort()).toEqual(
@@ -44,7 +44,7 @@ test.each([
   ['english', 'Saturn', ['Shani', 'शनि']],
   ['sanskrit', 'Shani', ['Saturn', 'शनि']],
 ])('with %s names, %s is shown with its other names', (style, name, otherNames) => {
-  expect(getGlossaryEntry('saturn', createAstrologyNames(style))).toMatchObject({
+  expect(getGlossaryEntry('saturn', createLocale('en', style))).toMatchObject({
     name,
     otherNames,
   });

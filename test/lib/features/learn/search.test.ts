@@ -5,11 +5,11 @@ import {
   getArticlePreview,
   listGlossaryEntries,
 } from '@/lib/features/learn/library';
-import { createAstrologyNames } from '@/lib/platform/i18n/astrology-names';
+import { createLocale } from '@/lib/platform/i18n/locale';
+import { locale } from '@/test/support/locale';
 
-const names = createAstrologyNames('english');
-const searchArticles = createArticleSearch(names);
-const searchTerms = createTermSearch(listGlossaryEntries(names));
+const searchArticles = createArticleSearch(locale);
+const searchTerms = createTermSearch(listGlossaryEntries(locale));
 
 describe.each(
   Object.entries({
@@ -71,7 +71,7 @@ describe.each(
 test.each(['english', 'sanskrit'])(
   'every article is the first result for its %s title',
   (style) => {
-    const styledNames = createAstrologyNames(style);
+    const styledNames = createLocale('en', style);
     const search = createArticleSearch(styledNames);
 
     const missedIds = ARTICLE_IDS.filter(

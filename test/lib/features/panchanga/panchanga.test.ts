@@ -6,8 +6,9 @@ import { getLimbName } from '@/lib/features/panchanga/limb-names';
 import { computePlaceAlmanac, getPlaceDate } from '@/lib/features/panchanga/place-almanac';
 import { createPlaceFormSchema } from '@/lib/features/panchanga/place-form';
 import { EMPTY_PLACE_INPUT } from '@/lib/features/pickers/place-input';
-import { createAstrologyNames } from '@/lib/platform/i18n/astrology-names';
+import { createLocale } from '@/lib/platform/i18n/locale';
 import reference from '@/test/fixtures/reference/panchanga.json';
+import { locale } from '@/test/support/locale';
 import { buildProfile } from '@/test/support/records';
 import { assertForSampledBirths } from '@/test/support/sampled-births';
 import { getSecondsError } from '@/test/support/tolerances';
@@ -22,14 +23,14 @@ const APIA = buildPlace(-13.83, -171.77, 'Pacific/Apia');
 describe('computePlaceAlmanac', () => {
   test('each reference day starts within 3 s of Swiss Ephemeris', () => {
     for (const { date, lat, lon, zone, at } of reference.cases) {
-      const { start } = computePlaceAlmanac(date, buildPlace(lat, lon, zone), zones);
+      const { start } = computePlaceAlmanac(date, buildPlace(lat, lon, zone), zones, locale);
       expect(getSecondsError(start, at)).toBeLessThan(3);
     }
   });
 
   test('days in Los Angeles meet with no gap across the spring clock change', () => {
     const days = ['09', '10', '11', '12'].map((day) =>
-      computePlaceAlmanac(`2024-03-${day}`, LOS_ANGELES, zones),
+      computePlaceAlmanac(`2024-03-${day}`, LOS_ANGELES, zones, locale),
     );
     expect(days.map(({ vara }) => vara)).toEqual([6, 0, 1, 2]);
     days.slice(1).forEach(({ start }, index) => {
@@ -38,24 +39,24 @@ describe('computePlaceAlmanac', () => {
   });
 
   test('each time is shown on the clock in force at that instant', () => {
-    const { formatTime } = computePlaceAlmanac('2024-03-09', LOS_ANGELES, zones);
+    const { formatTime } = computePlaceAlmanac('2024-03-09', LOS_ANGELES, zones, locale);
     expect(formatTime(new Date('2024-03-09T20:00Z'))).toBe('12:00');
     expect(formatTime(new Date('2024-03-10T09:59Z'))).toBe('01:59 on 10 Mar');
     expect(formatTime(new Date('2024-03-10T10:00Z'))).toBe('03:00 on 10 Mar');
   });
 
   test('a clock change during the day is stated', () => {
-    expect(computePlaceAlmanac('2024-03-09', LOS_ANGELES, zones).clockDescription).toMatch(
+    expect(computePlaceAlmanac('2024-03-09', LOS_ANGELES, zones, locale).clockDescription).toMatch(
       /from UTC−08:00 to UTC−07:00/,
     );
   });
 
   test('the vara follows the civil date across the date line', () => {
-    expect(computePlaceAlmanac('2024-03-05', APIA, zones).vara).toBe(2);
+    expect(computePlaceAlmanac('2024-03-05', APIA, zones, locale).vara).toBe(2);
   });
 
   test('a date that the place skipped has no almanac', () => {
-    expect(computePlaceAlmanac('2011-12-30', APIA, zones)).toBeNull();
+    expect(computePlaceAlmanac('2011-12-30', APIA, zones, locale)).toBeNull();
   });
 });
 
@@ -66,7 +67,7 @@ test('today is the date at the place', () => {
 });
 
 describe('a place on the border of India and Nepal', () => {
-  const schema = createPlaceFormSchema('2024-03-05', zones);
+  const schema = createPlaceFormSchema('2024-03-05', zones, locale);
   const place = { ...EMPTY_PLACE_INPUT, latitude: '27', longitude: '84.87' };
 
   test('is refused until its zone is chosen', () => {
@@ -96,7 +97,7 @@ test.each([
   ['karana', 57, 'Shakuni'],
   ['karana', 59, 'Naga'],
 ])('%s %d is %s', (limb, index, expected) => {
-  expect(getLimbName(limb, index, createAstrologyNames('english'))).toBe(expected);
+  expect(getLimbName(limb, index, createLocale('en', 'english'))).toBe(expected);
 });
 
 describe('resolveBirthPanchanga', () => {

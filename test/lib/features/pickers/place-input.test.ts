@@ -5,6 +5,7 @@ import {
   EMPTY_PLACE_INPUT,
 } from '@/lib/features/pickers/place-input';
 import { formatCoordinates } from '@/lib/platform/i18n/format-place';
+import { locale } from '@/test/support/locale';
 import { buildProfile } from '@/test/support/records';
 
 test('a pasted pair fills both coordinates', () => {
@@ -48,5 +49,5 @@ test('new coordinates keep a typed zone', () => {
 });
 
 test('formatted minutes carry into the degree and keep the hemisphere', () => {
-  expect(formatCoordinates(-33.999, -0.5)).toBe('34°00′S 0°30′W');
+  expect(formatCoordinates(-33.999, -0.5, locale)).toBe('34°00′S 0°30′W');
 });

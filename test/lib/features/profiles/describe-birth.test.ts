@@ -1,10 +1,11 @@
 import { describeBirthInWords } from '@/lib/features/profiles/describe-birth';
+import { locale } from '@/test/support/locale';
 import { buildProfile } from '@/test/support/records';
 
 const STANDARD_OFFSET = { seconds: 19_800, kind: 'standard' };
 
 test('states the weekday, time of day, offset and coordinates', () => {
-  expect(describeBirthInWords(buildProfile(), STANDARD_OFFSET)).toBe(
+  expect(describeBirthInWords(buildProfile(), STANDARD_OFFSET, locale)).toBe(
     'Friday 15 June 1990, 6:30 in the morning, UTC+05:30 · 28°37′N 77°13′E',
   );
 });
@@ -17,5 +18,7 @@ test.each([
   [{ birthTime: '23:00', timeToleranceMin: 30 }, '11:00 at night ±30 minutes'],
   [{ birthTime: null }, 'time unknown'],
 ])('describes %j as "%s"', (overrides, expectedText) => {
-  expect(describeBirthInWords(buildProfile(overrides), STANDARD_OFFSET)).toContain(expectedText);
+  expect(describeBirthInWords(buildProfile(overrides), STANDARD_OFFSET, locale)).toContain(
+    expectedText,
+  );
 });

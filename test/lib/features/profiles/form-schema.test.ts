@@ -3,6 +3,7 @@ import { splitDate } from '@/lib/domain/input/date-input';
 import * as zones from '@/lib/domain/zones';
 import { createFormSchema } from '@/lib/features/profiles/form-schema';
 import { createFormValues, EMPTY_FORM_VALUES } from '@/lib/features/profiles/form-values';
+import { locale } from '@/test/support/locale';
 import { buildProfile } from '@/test/support/records';
 
 const PARIS = { latitude: '48.85', longitude: '2.35' };
@@ -10,7 +11,7 @@ const BAIRGANIA = { latitude: '26.74', longitude: '85.27' };
 const HONOLULU = { latitude: '21.3', longitude: '-157.86' };
 const BOMBAY = { latitude: '18.96', longitude: '72.83' };
 
-const schema = createFormSchema(zones);
+const schema = createFormSchema(zones, locale);
 
 function buildValues({ date = '1990-06-15', time = {}, place = {}, ...overrides } = {}) {
   return {

@@ -2,7 +2,7 @@ import * as passages from '@/lib/domain/readings/interpretations/passages';
 import { computeProfileChart } from '@/lib/features/chart/compute-profile-chart';
 import { buildDetailsRows } from '@/lib/features/chart/details-rows';
 import { buildReport } from '@/lib/features/report/build-report';
-import { createAstrologyNames } from '@/lib/platform/i18n/astrology-names';
+import { createLocale } from '@/lib/platform/i18n/locale';
 import { buildProfile } from '@/test/support/records';
 
 const UNKNOWN_TIME = { timeCertainty: 'unknown', birthTime: null };
@@ -15,10 +15,10 @@ async function renderReport(
   { options, chartStyle = 'north', nameStyle = 'english', now = new Date(2020, 5, 1) } = {},
 ) {
   const profileChart = await computeProfileChart(buildProfile(profile), options);
-  const names = createAstrologyNames(nameStyle);
+  const locale = createLocale('en', nameStyle);
   const { html } = buildReport({
     profileChart,
-    names,
+    locale,
     chartStyle,
     passages,
     now,
@@ -30,7 +30,7 @@ async function renderReport(
   const diagramTitles = [...html.matchAll(/<svg[^>]*aria-label="([^"]+)"/g)].map(
     (match) => match[1],
   );
-  return { html, text, diagramTitles, screenRows: buildDetailsRows(profileChart, names) };
+  return { html, text, diagramTitles, screenRows: buildDetailsRows(profileChart, locale) };
 }
 
 describe('an exact time', () => {

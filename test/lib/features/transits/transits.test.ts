@@ -4,7 +4,7 @@ import { parseSelectableDate } from '@/lib/domain/input/selectable-date';
 import { searchSignStay } from '@/lib/features/transits/incremental-search';
 import { resolveTransitHouse } from '@/lib/features/transits/transit-houses';
 import { describeSkyEvent } from '@/lib/features/transits/upcoming-events';
-import { createAstrologyNames } from '@/lib/platform/i18n/astrology-names';
+import { createLocale } from '@/lib/platform/i18n/locale';
 import reference from '@/test/fixtures/reference/events.json';
 import { assertForSampledBirths } from '@/test/support/sampled-births';
 import { getCrossingToleranceSeconds, getSecondsError } from '@/test/support/tolerances';
@@ -55,7 +55,7 @@ test.each([
   ['Rahu enters Capricorn', { kind: 'ingress', body: 'rahu', from: 10, to: 9 }],
   ['Mars turns direct in Cancer', { kind: 'station', body: 'mars', turns: 'direct', sign: 3 }],
 ])('an event is described as "%s"', (expected, event) => {
-  expect(describeSkyEvent(event, createAstrologyNames('english'))).toBe(expected);
+  expect(describeSkyEvent(event, createLocale('en', 'english'))).toBe(expected);
 });
 
 test.each(['1800-01-01', '2100-12-31'])('%s can be selected', (date) => {
@@ -64,7 +64,7 @@ test.each(['1800-01-01', '2100-12-31'])('%s can be selected', (date) => {
 
 test.each(['1799-12-31', '2101-01-01'])('%s is refused with the valid range', (date) => {
   expect(parseSelectableDate(splitDate(date))).toEqual({
-    error: 'Choose a date from 1800 to 2100.',
+    error: { code: 'date.outOfRange', values: { min: 1800, max: 2100 } },
   });
 });
 
