@@ -1,23 +1,30 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as s from 'superstruct';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 
-interface ChatState {
-  draft: string;
+import { createPersistOptions } from '@/lib/platform/storage/persist-options';
+import {
+  defineField,
+  getInitialValues,
+  type FieldValues,
+} from '@/lib/platform/storage/persisted-fields';
+
+const CHAT_FIELDS = {
+  draft: defineField(s.string(), ''),
   /** The open conversation, or null for a new one. */
-  conversationId: string | null;
+  conversationId: defineField(s.nullable(s.string()), null),
+};
+
+interface ChatState extends FieldValues<typeof CHAT_FIELDS> {
   /** The message that the list opens at, or null for the newest. */
   focusedMessageId: string | null;
 }
 
 export const useChat = create<ChatState>()(
-  persist((): ChatState => ({ draft: '', conversationId: null, focusedMessageId: null }), {
-    name: 'taravali.chat',
-    version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
-    partialize: ({ draft, conversationId }) => ({ draft, conversationId }),
-    skipHydration: true,
-  }),
+  persist(
+    (): ChatState => ({ ...getInitialValues(CHAT_FIELDS), focusedMessageId: null }),
+    createPersistOptions('taravali.chat', CHAT_FIELDS),
+  ),
 );
 
 export function setDraft(draft: string): void {

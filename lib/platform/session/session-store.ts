@@ -1,31 +1,32 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as s from 'superstruct';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 
-import type { User } from '@/lib/contract/auth';
+import { createPersistOptions } from '@/lib/platform/storage/persist-options';
+import {
+  defineField,
+  getInitialValues,
+  type FieldValues,
+} from '@/lib/platform/storage/persisted-fields';
 
-interface SessionState {
+const timestamp = s.refine(s.string(), 'timestamp', (text) => !Number.isNaN(Date.parse(text)));
+const storedUser = s.object({ uid: s.string(), email: s.string(), createdAt: timestamp });
+
+const SESSION_FIELDS = {
   /** The signed-in user. The token itself is kept in the TokenStorage. */
-  user: User | null;
+  user: defineField(s.nullable(storedUser), null),
   /** The address of a session that ended without the user signing out. */
-  expiredEmail: string | null;
+  expiredEmail: defineField(s.nullable(s.string()), null),
   /** True from sign-in until the user has decided whether to upload the guest records. */
-  shouldOfferUpload: boolean;
-}
-
-export const SIGNED_OUT_SESSION: SessionState = {
-  user: null,
-  expiredEmail: null,
-  shouldOfferUpload: false,
+  shouldOfferUpload: defineField(s.boolean(), false),
 };
 
+type SessionState = FieldValues<typeof SESSION_FIELDS>;
+
+export const SIGNED_OUT_SESSION: SessionState = getInitialValues(SESSION_FIELDS);
+
 export const useSession = create<SessionState>()(
-  persist(() => SIGNED_OUT_SESSION, {
-    name: 'taravali.session',
-    version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
+  persist(() => SIGNED_OUT_SESSION, createPersistOptions('taravali.session', SESSION_FIELDS)),
 );
 
 function selectUserId({ user }: SessionState): string | null {

@@ -1,21 +1,16 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { CalculationOptions } from '@/lib/domain/astrology/calculation-options';
+import { createPersistOptions } from '@/lib/platform/storage/persist-options';
 import { showToast } from '@/lib/platform/toast/toast-store';
 
 import { selectLocale } from './select-locale';
-import { INITIAL_SETTINGS, type Settings } from './settings';
+import { INITIAL_SETTINGS, SETTING_FIELDS, type Settings } from './settings';
 
 export const useSettings = create<Settings>()(
-  persist(() => INITIAL_SETTINGS, {
-    name: 'taravali.settings',
-    version: 1,
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
+  persist(() => INITIAL_SETTINGS, createPersistOptions('taravali.settings', SETTING_FIELDS)),
 );
 
 /** Applies `changes` at once, and tells the user if they cannot be persisted. */

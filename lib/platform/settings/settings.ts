@@ -1,48 +1,59 @@
-import type { BirthProfile } from '@/lib/contract/records';
+import * as s from 'superstruct';
+
 import {
+  AYANAMSA_IDS,
   DEFAULT_CALCULATION_OPTIONS,
-  type CalculationOptions,
+  NODE_TYPES,
 } from '@/lib/domain/astrology/calculation-options';
-import type { NameStyle } from '@/lib/platform/i18n/astrology-names';
+import { NAME_STYLES } from '@/lib/platform/i18n/astrology-names';
+import {
+  defineField,
+  getInitialValues,
+  type FieldValues,
+} from '@/lib/platform/storage/persisted-fields';
 
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
 export const CHART_STYLE_CHOICES = ['north', 'south'] as const;
 
-export interface Settings extends CalculationOptions {
-  hasOnboarded: boolean;
-  activeProfileId: string | null;
-  theme: (typeof THEME_CHOICES)[number];
-  nameStyle: NameStyle;
-  chartStyle: (typeof CHART_STYLE_CHOICES)[number];
-  horoscopeBasis: 'sun' | 'moon';
-  /** The sign picked on Horoscope, or null to follow the active profile. */
-  horoscopeSign: number | null;
-  panchangaPlace: Pick<BirthProfile, 'placeLabel' | 'latitude' | 'longitude' | 'timeZoneId'> | null;
-  remindersOn: boolean;
-  reminderTime: string;
-  /** Why the app itself turned reminders off. Settings shows it as a hint until dismissed. */
-  reminderFailure: 'permission' | 'scheduling' | null;
-  practicesOn: boolean;
-  attachChart: boolean;
-  aiDailyCount: number;
-  aiCountDate: string | null;
-}
+const shortText = s.size(s.string(), 0, 200);
+const clockTime = s.pattern(s.string(), /^([01]\d|2[0-3]):[0-5]\d$/);
+const calendarDate = s.pattern(s.string(), /^\d{4}-\d\d-\d\d$/);
+const place = s.object({
+  placeLabel: shortText,
+  latitude: s.size(s.number(), -90, 90),
+  longitude: s.size(s.number(), -180, 180),
+  timeZoneId: s.nonempty(shortText),
+});
 
-export const INITIAL_SETTINGS: Settings = {
-  ...DEFAULT_CALCULATION_OPTIONS,
-  hasOnboarded: false,
-  activeProfileId: null,
-  theme: 'system',
-  nameStyle: 'english',
-  chartStyle: 'north',
-  horoscopeBasis: 'sun',
-  horoscopeSign: null,
-  panchangaPlace: null,
-  remindersOn: false,
-  reminderTime: '08:00',
-  reminderFailure: null,
-  practicesOn: false,
-  attachChart: false,
-  aiDailyCount: 0,
-  aiCountDate: null,
+/** The user's preferences, which the export file includes. */
+export const PREFERENCE_FIELDS = {
+  activeProfileId: defineField(s.nullable(s.string()), null),
+  theme: defineField(s.enums(THEME_CHOICES), 'system'),
+  nameStyle: defineField(s.enums(NAME_STYLES), 'english'),
+  chartStyle: defineField(s.enums(CHART_STYLE_CHOICES), 'north'),
+  ayanamsa: defineField(s.enums(AYANAMSA_IDS), DEFAULT_CALCULATION_OPTIONS.ayanamsa),
+  node: defineField(s.enums(NODE_TYPES), DEFAULT_CALCULATION_OPTIONS.node),
+  horoscopeBasis: defineField(s.enums(['sun', 'moon']), 'sun'),
+  /** The sign picked on Horoscope, or null to follow the active profile. */
+  horoscopeSign: defineField(s.nullable(s.size(s.integer(), 0, 11)), null),
+  panchangaPlace: defineField(s.nullable(place), null),
+  remindersOn: defineField(s.boolean(), false),
+  reminderTime: defineField(clockTime, '08:00'),
+  practicesOn: defineField(s.boolean(), false),
+  attachChart: defineField(s.boolean(), false),
 };
+
+/** The state of one installation, which the export file omits. */
+const INSTALLATION_FIELDS = {
+  hasOnboarded: defineField(s.boolean(), false),
+  /** Why the app itself turned reminders off. Settings shows it as a hint until dismissed. */
+  reminderFailure: defineField(s.nullable(s.enums(['permission', 'scheduling'])), null),
+  aiDailyCount: defineField(s.min(s.integer(), 0), 0),
+  aiCountDate: defineField(s.nullable(calendarDate), null),
+};
+
+export const SETTING_FIELDS = { ...PREFERENCE_FIELDS, ...INSTALLATION_FIELDS };
+
+export type Settings = FieldValues<typeof SETTING_FIELDS>;
+
+export const INITIAL_SETTINGS: Settings = getInitialValues(SETTING_FIELDS);
