@@ -10,12 +10,8 @@ export function preloadOfflineModules(): void {
   );
   void Promise.allSettled([
     ...contentLoaders.map((loadContent) => loadContent()),
-    import('@/lib/features/guidance/guidance-content'),
-    import('@/lib/features/learn/glossary'),
     import('@/lib/features/learn/library'),
     import('@/lib/domain/readings'),
-    import('@/lib/domain/readings/interpretations/passages'),
-    import('@/lib/domain/readings/interpretations/transit-notes'),
     import('@/lib/features/report/build-report'),
     import('@/lib/domain/zones'),
   ]);

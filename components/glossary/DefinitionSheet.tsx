@@ -5,8 +5,9 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { TermId } from '@/lib/features/glossary/term-ids';
+import { getGlossaryEntry } from '@/lib/features/learn/glossary';
 import { getTermName } from '@/lib/features/learn/term-names';
-import { useGlossary } from '@/lib/features/learn/use-learn-content';
+import { useContent } from '@/lib/platform/query/use-content';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { ArticleLink } from './ArticleLink';
@@ -19,12 +20,12 @@ interface Props {
 export function DefinitionSheet({ term, onClose }: Props): ReactElement {
   const { t } = useTranslation('learn');
   const locale = useLocale();
-  const glossaryQuery = useGlossary();
+  const glossaryQuery = useContent('glossary');
   return (
     <Sheet title={getTermName(term, locale)} onClose={onClose}>
       <QueryContent query={glossaryQuery} skeletonHeight={140}>
-        {({ getGlossaryEntry }) => {
-          const { otherNames, definition, articleId } = getGlossaryEntry(term, locale);
+        {(glossary) => {
+          const { otherNames, definition, articleId } = getGlossaryEntry(term, glossary, locale);
           return (
             <>
               {otherNames.length > 0 && <Text variant="muted">{otherNames.join(' · ')}</Text>}

@@ -11,7 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import type { GuidanceTopic } from '@/lib/features/guidance/guidance-content';
 import { topicParamsSchema } from '@/lib/features/guidance/guidance-params';
-import { useGuidanceContent } from '@/lib/features/guidance/use-guidance-content';
+import { useContent } from '@/lib/platform/query/use-content';
 
 import { FeaturedPrompt } from './FeaturedPrompt';
 import { IntroductionCard } from './IntroductionCard';
@@ -57,16 +57,16 @@ function TopicSections({
 export function GuidanceTopicScreen(): ReactElement {
   const { t } = useTranslation('guidance');
   const { data: params } = topicParamsSchema.safeParse(useLocalSearchParams());
-  const content = useGuidanceContent();
+  const content = useContent('guidance');
   if (!params) return <UnknownRouteScreen />;
   const title = t(`topics.${params.topic}.title`);
   return (
     <DetailFrame title={title}>
       <Screen width="column">
         <QueryContent query={content}>
-          {({ GUIDANCE_TOPICS }) => (
+          {({ topics }) => (
             <TopicSections
-              topic={GUIDANCE_TOPICS[params.topic]}
+              topic={topics[params.topic]}
               path={`/guidance/${params.topic}`}
               title={title}
               linkedPromptNumber={params.prompt}

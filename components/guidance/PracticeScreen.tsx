@@ -10,7 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import type { Practices } from '@/lib/features/guidance/guidance-content';
 import { practiceParamsSchema, type PracticeId } from '@/lib/features/guidance/guidance-params';
-import { useGuidanceContent } from '@/lib/features/guidance/use-guidance-content';
+import { useContent } from '@/lib/platform/query/use-content';
 import { useSettings } from '@/lib/platform/settings/settings-store';
 
 import { BreathingPractice } from './BreathingPractice';
@@ -45,7 +45,7 @@ export function PracticeScreen(): ReactElement {
   const { t } = useTranslation('guidance');
   const { data: params } = practiceParamsSchema.safeParse(useLocalSearchParams());
   const practicesOn = useSettings((settings) => settings.practicesOn);
-  const content = useGuidanceContent();
+  const content = useContent('guidance');
   if (!params) return <UnknownRouteScreen />;
   const { id, prompt } = params;
   const title = t(`practices.${id}.title`);
@@ -54,16 +54,16 @@ export function PracticeScreen(): ReactElement {
       <Screen width="column">
         {practicesOn ? (
           <QueryContent query={content}>
-            {({ PRACTICES }) => (
+            {({ practices }) => (
               <>
-                <PracticeExercise id={id} practices={PRACTICES} linkedPromptNumber={prompt} />
+                <PracticeExercise id={id} practices={practices} linkedPromptNumber={prompt} />
                 <Text variant="eyebrow" role="heading" aria-level={2} className="-mb-1 pt-2">
                   {t('aboutPractice')}
                 </Text>
                 <IntroductionCard
                   path={`/practice/${id}`}
                   title={title}
-                  paragraphs={PRACTICES[id].introduction}
+                  paragraphs={practices[id].introduction}
                 />
               </>
             )}

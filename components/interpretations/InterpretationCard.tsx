@@ -15,13 +15,13 @@ import { Text } from '@/components/ui/Text';
 import { getSubjectId, type InterpretationSubject } from '@/lib/domain/readings/interpretations';
 import { formatSubjectTitle } from '@/lib/features/interpretations/subject-labels';
 import { getSubjectTerm } from '@/lib/features/interpretations/subject-term';
-import type { PassagesModule } from '@/lib/features/interpretations/use-passages';
+import { getPassage, type Passages } from '@/lib/features/interpretations/passages';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 interface Props {
   subject: InterpretationSubject;
-  passages: PassagesModule;
+  passages: Passages;
   /** True when the birth time allows other subjects in this one's place. */
   isCandidate?: boolean;
   headingLevel?: number;
@@ -37,8 +37,7 @@ export function InterpretationCard({
 }: Props): ReactElement {
   const { t } = useTranslation('interpretations');
   const title = formatSubjectTitle(subject, useLocale());
-  const passage = passages.getPassage(subject);
-  const { description, question } = passages.splitPassage(passage);
+  const { headline, text, question } = getPassage(subject, passages);
   const refId = `/interpretation/${getSubjectId(subject)}`;
 
   function openChat(): void {
@@ -65,7 +64,7 @@ export function InterpretationCard({
               className="py-2.5"
             />
           </View>
-          <Text variant="muted">{passage.headline}</Text>
+          <Text variant="muted">{headline}</Text>
         </View>
         <View className="max-w-full flex-row flex-wrap gap-2 self-start">
           <SourceBadge source="editorial" />
@@ -73,7 +72,7 @@ export function InterpretationCard({
         </View>
       </View>
       <Text variant="prose" selectable>
-        {description}
+        {text}
       </Text>
       <View className="border-l-2 border-line pl-3">
         <Text variant="prose" className="text-accent" selectable>
@@ -81,7 +80,7 @@ export function InterpretationCard({
         </Text>
       </View>
       <View className="-mx-2 mt-auto flex-row flex-wrap justify-between">
-        <SaveToggle item={{ sourceType: 'editorial', refId, title, text: passage.text }} />
+        <SaveToggle item={{ sourceType: 'editorial', refId, title, text: `${text} ${question}` }} />
         <Button
           variant="plain"
           icon="chatbubble-outline"

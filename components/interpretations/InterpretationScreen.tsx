@@ -9,7 +9,7 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { findSubject } from '@/lib/domain/readings/interpretations';
 import { getSubjectTerm } from '@/lib/features/interpretations/subject-term';
-import { usePassages } from '@/lib/features/interpretations/use-passages';
+import { useContent } from '@/lib/platform/query/use-content';
 
 import { InterpretationCard } from './InterpretationCard';
 
@@ -17,7 +17,7 @@ import { InterpretationCard } from './InterpretationCard';
 export function InterpretationScreen(): ReactElement {
   const { t } = useTranslation('interpretations');
   const { id } = useLocalSearchParams<{ id: string }>();
-  const passagesQuery = usePassages();
+  const passagesQuery = useContent('interpretations');
   const subject = findSubject(id);
   if (!subject) return <UnknownRouteScreen />;
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { getSubjectId, type UncertainSubject } from '@/lib/domain/readings/interpretations';
 import type { ProfileChart } from '@/lib/features/chart/types';
-import type { PassagesModule } from '@/lib/features/interpretations/use-passages';
+import type { Passages } from '@/lib/features/interpretations/passages';
 
 import { PlacementCards } from './PlacementCards';
 
@@ -19,7 +19,7 @@ export interface SectionContent {
 interface Props {
   section: SectionContent;
   profileChart: ProfileChart;
-  passages: PassagesModule;
+  passages: Passages;
 }
 
 /** A heading over cards, which take two columns from the `md` breakpoint. */

@@ -14,8 +14,8 @@ import {
 } from '@/lib/domain/readings/interpretations';
 import { clampToBirth } from '@/lib/features/chart/running-periods';
 import type { ProfileChart } from '@/lib/features/chart/types';
-import { usePassages } from '@/lib/features/interpretations/use-passages';
 import { useDeviceNoon } from '@/lib/platform/clock/use-device-noon';
+import { useContent } from '@/lib/platform/query/use-content';
 
 import { InterpretationSection, type SectionContent } from './InterpretationSection';
 
@@ -23,7 +23,7 @@ const GLOSSARY_TERMS = ['editorial', 'nakshatra', 'sign-ruler', 'exalted', 'debi
 
 export function InterpretationsTab({ profileChart }: { profileChart: ProfileChart }): ReactElement {
   const { t } = useTranslation('interpretations');
-  const passagesQuery = usePassages();
+  const passagesQuery = useContent('interpretations');
   const now = clampToBirth(useDeviceNoon(), profileChart);
   const { profile, chartWindow, dashas } = profileChart;
   const sections: SectionContent[] = [

@@ -11,7 +11,7 @@ import {
   formatSubjectElement,
   formatSubjectValue,
 } from '@/lib/features/interpretations/subject-labels';
-import type { PassagesModule } from '@/lib/features/interpretations/use-passages';
+import type { Passages } from '@/lib/features/interpretations/passages';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { InterpretationCard } from './InterpretationCard';
@@ -19,7 +19,7 @@ import { InterpretationCard } from './InterpretationCard';
 interface Props {
   profileChart: ProfileChart;
   placement: UncertainSubject;
-  passages: PassagesModule;
+  passages: Passages;
   /** Applies only to an uncertain placement. A certain one always shows its card. */
   isInitiallyExpanded: boolean;
 }

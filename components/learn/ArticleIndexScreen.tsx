@@ -9,7 +9,7 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { CATEGORY_IDS } from '@/lib/features/glossary/term-ids';
-import { useArticleLibrary } from '@/lib/features/learn/use-learn-content';
+import { useArticleLibrary } from '@/lib/features/learn/use-article-library';
 
 import { CategoryBrowser } from './CategoryBrowser';
 import { SearchField } from './SearchField';

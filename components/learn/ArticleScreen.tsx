@@ -7,7 +7,7 @@ import { DetailFrame } from '@/components/navigation/DetailFrame';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { isArticleId } from '@/lib/features/glossary/term-ids';
-import { useArticleLibrary } from '@/lib/features/learn/use-learn-content';
+import { useArticleLibrary } from '@/lib/features/learn/use-article-library';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { ArticleLayout } from './ArticleLayout';

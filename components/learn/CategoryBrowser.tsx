@@ -8,7 +8,7 @@ import {
   CATEGORY_IDS,
   type CategoryId,
 } from '@/lib/features/glossary/term-ids';
-import type { ArticleLibrary } from '@/lib/features/learn/use-learn-content';
+import type { ArticleLibrary } from '@/lib/features/learn/library';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { ArticleGrid } from './ArticleGrid';

@@ -6,7 +6,7 @@ import { DetailFrame } from '@/components/navigation/DetailFrame';
 import { KeyboardAwareScrollView } from '@/components/ui/keyboard';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { useScreenContentStyle } from '@/components/ui/use-screen-content-style';
-import { useArticleLibrary } from '@/lib/features/learn/use-learn-content';
+import { useArticleLibrary } from '@/lib/features/learn/use-article-library';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { GlossaryEntryCard } from './GlossaryEntryCard';

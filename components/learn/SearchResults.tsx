@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui/Text';
 import { isSubjectId } from '@/lib/features/glossary/term-ids';
-import type { ArticleLibrary } from '@/lib/features/learn/use-learn-content';
+import type { ArticleLibrary } from '@/lib/features/learn/library';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { ArticleGrid } from './ArticleGrid';

@@ -7,7 +7,12 @@ export const ENGLISH = {
   dateLocale: enUS,
   /** Long text, which loads on first use. */
   contentLoaders: {
+    articles: async () => (await import('./learn/articles')).ARTICLES,
     credits: () => import('./information/credits.json'),
+    glossary: async () => (await import('./learn/glossary')).GLOSSARY,
+    guidance: () => import('./guidance'),
+    interpretations: () => import('./interpretations'),
     privacy: () => import('./information/privacy.json'),
+    transitNotes: () => import('./interpretations/transit-notes.json'),
   },
 };

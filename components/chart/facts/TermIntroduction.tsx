@@ -7,7 +7,8 @@ import { GlyphTile } from '@/components/glyphs/GlyphTile';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Text } from '@/components/ui/Text';
 import type { TermId } from '@/lib/features/glossary/term-ids';
-import { useGlossary } from '@/lib/features/learn/use-learn-content';
+import { getGlossaryEntry } from '@/lib/features/learn/glossary';
+import { useContent } from '@/lib/platform/query/use-content';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
 /** A term's definition and article link, beside the glyph given as `children`. */
@@ -21,9 +22,9 @@ export function TermIntroduction({
     <View className="flex-row items-start gap-3 border-b border-border pb-1">
       <GlyphTile>{children}</GlyphTile>
       <View className="flex-1">
-        <QueryContent query={useGlossary()} skeletonHeight={84}>
-          {({ getGlossaryEntry }) => {
-            const { definition, articleId } = getGlossaryEntry(term, locale);
+        <QueryContent query={useContent('glossary')} skeletonHeight={84}>
+          {(glossary) => {
+            const { definition, articleId } = getGlossaryEntry(term, glossary, locale);
             return (
               <>
                 <Text>{definition}</Text>

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import type { Body } from '@/lib/domain/astrology';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { listHouseOrigins, resolveTransitHouse } from '@/lib/features/transits/transit-houses';
-import { useLazyModule } from '@/lib/platform/query/use-lazy-module';
+import { useContent } from '@/lib/platform/query/use-content';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { NatalHouseText } from '../NatalHouseText';
@@ -22,15 +22,13 @@ interface Props {
 export const TransitHouses = memo(function TransitHouses(props: Props): ReactElement {
   const { t } = useTranslation('transits');
   const { names } = useLocale();
-  const notesQuery = useLazyModule(
-    'transit-notes',
-    () => import('@/lib/domain/readings/interpretations/transit-notes'),
-  );
+  const notesQuery = useContent('transitNotes');
   const { profileChart, body, sign } = props;
   const origins = listHouseOrigins(profileChart.chartWindow);
   const house = resolveTransitHouse(profileChart.chartWindow, sign, origins[0]);
 
-  function qualifyNote(note: string): string {
+  function formatNote(notesByHouse: Record<number, string>): string {
+    const note = notesByHouse[house.value];
     if (house.certain) return note;
     return t('planets.conditionalNote', { position: names.getOrdinal(house.value), note });
   }
@@ -49,7 +47,7 @@ export const TransitHouses = memo(function TransitHouses(props: Props): ReactEle
         ))}
       </View>
       <QueryContent query={notesQuery} skeletonHeight={40}>
-        {({ getTransitNote }) => <Text>{qualifyNote(getTransitNote(body, house.value))}</Text>}
+        {(notes) => <Text>{formatNote(notes[body])}</Text>}
       </QueryContent>
     </View>
   );

@@ -1,3 +1,4 @@
+import type { Content } from '@/content/languages';
 import {
   BODIES,
   NAKSHATRA_IDS,
@@ -25,11 +26,16 @@ export function getDashaId(lord: Body): `${Body}-dasha` {
 const DASHA_IDS = VIMSHOTTARI_SEQUENCE.map(({ lord }) => getDashaId(lord));
 
 /** Each category's articles, in reading order. */
-// prettier-ignore
 export const ARTICLE_IDS_BY_CATEGORY = {
   basics: [
-    'what-is-jyotisha', 'planets-signs-houses', 'reading-the-diamond', 'sidereal-and-western',
-    'why-birth-time-matters', 'nakshatras-and-padas', 'transits', 'sun-and-moon-signs',
+    'what-is-jyotisha',
+    'planets-signs-houses',
+    'reading-the-diamond',
+    'sidereal-and-western',
+    'why-birth-time-matters',
+    'nakshatras-and-padas',
+    'transits',
+    'sun-and-moon-signs',
   ],
   signs: SIGN_IDS,
   planets: BODIES,
@@ -37,8 +43,15 @@ export const ARTICLE_IDS_BY_CATEGORY = {
   nakshatras: NAKSHATRA_IDS,
   dashas: ['vimshottari-dasha', ...DASHA_IDS],
   techniques: [
-    'south-indian-chart', 'divisional-charts', 'planet-condition', 'yogas', 'ashtakavarga',
-    'panchanga', 'sade-sati', 'matching', 'ayanamsas-and-nodes',
+    'south-indian-chart',
+    'divisional-charts',
+    'planet-condition',
+    'yogas',
+    'ashtakavarga',
+    'panchanga',
+    'sade-sati',
+    'matching',
+    'ayanamsas-and-nodes',
   ],
 } as const;
 
@@ -52,37 +65,12 @@ export function isArticleId(value: unknown): value is ArticleId {
   return ARTICLE_IDS.some((id) => id === value);
 }
 
-/** Terms that are explained inside an article on a wider subject. */
-// prettier-ignore
-const CONCEPT_IDS = [
-  'jyotisha', 'birth-chart', 'planet', 'sign', 'house', 'whole-sign-houses', 'ascendant', 'degree',
-  'nakshatra', 'pada', 'retrograde', 'sidereal', 'tropical', 'ayanamsa', 'lunar-nodes',
-  'mean-node', 'true-node', 'uncertainty', 'utc-offset', 'north-indian', 'south-indian', 'editorial',
-
-  'dasha', 'vimshottari', 'mahadasha', 'antardasha', 'pratyantardasha', 'dasha-balance', 'dasha-year',
-
-  'transit', 'natal-house', 'ingress', 'station', 'sade-sati', 'sun-sign', 'moon-sign',
-  'moon-phase', 'lucky-guide',
-
-  'dignity', 'exalted', 'debilitated', 'moolatrikona', 'own-sign', 'friendship', 'combustion',
-  'aspect', 'sign-ruler', 'house-ruler', 'nakshatra-lord', 'benefic-malefic', 'kendra', 'trikona',
-  'dusthana', 'upachaya',
-
-  'divisional-chart', 'navamsa', 'vargottama', 'yoga', 'mahapurusha', 'ashtakavarga',
-  'sarvashtakavarga', 'bindu',
-
-  'panchanga', 'tithi', 'paksha', 'vara', 'nitya-yoga', 'karana', 'rahu-kaal', 'sunrise',
-
-  'ashtakoota', 'varna', 'vashya', 'tara', 'yoni', 'graha-maitri', 'gana', 'bhakoot', 'nadi', 'mangal',
-] as const;
-type ConceptId = (typeof CONCEPT_IDS)[number];
-
 /** Terms that have an article of their own, under the same id. */
 const SUBJECT_IDS = [...SIGN_IDS, ...BODIES, ...HOUSE_IDS, ...NAKSHATRA_IDS, ...DASHA_IDS];
 export type SubjectId = (typeof SUBJECT_IDS)[number];
 
-export type TermId = SubjectId | ConceptId;
-export const TERM_IDS: readonly TermId[] = [...SUBJECT_IDS, ...CONCEPT_IDS];
+/** A subject, or a concept that is explained inside an article on a wider topic. */
+export type TermId = keyof Content['glossary'];
 
 export function isSubjectId(id: TermId | ArticleId): id is SubjectId {
   return SUBJECT_IDS.some((subjectId) => subjectId === id);

@@ -1,20 +1,7 @@
-import practices from '@/content/en/guidance/practices.json';
-import topics from '@/content/en/guidance/topics.json';
+import type { Content } from '@/content/languages';
 
 import type { GuidanceTopicId } from './guidance-params';
 
-export interface LinkedHouse {
-  house: number;
-  meaning: string;
-}
-
-export interface GuidanceTopic {
-  introduction: string;
-  houses: LinkedHouse[];
-  prompts: string[];
-}
-
-export type Practices = typeof practices;
-
-export const GUIDANCE_TOPICS: Record<GuidanceTopicId, GuidanceTopic> = topics;
-export const PRACTICES: Practices = practices;
+export type GuidanceTopic = Content['guidance']['topics'][GuidanceTopicId];
+export type LinkedHouse = GuidanceTopic['houses'][number];
+export type Practices = Content['guidance']['practices'];

@@ -1,10 +1,4 @@
-import basics from '@/content/en/learn/articles/basics.json';
-import dashas from '@/content/en/learn/articles/dashas.json';
-import houses from '@/content/en/learn/articles/houses.json';
-import nakshatras from '@/content/en/learn/articles/nakshatras.json';
-import planets from '@/content/en/learn/articles/planets.json';
-import signs from '@/content/en/learn/articles/signs.json';
-import techniques from '@/content/en/learn/articles/techniques.json';
+import type { Content } from '@/content/languages';
 import { isSubjectId, type ArticleId } from '@/lib/features/glossary/term-ids';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
@@ -16,15 +10,7 @@ import { getReadingPosition } from './reading-order';
 import { getSubject } from './subjects';
 import { getTermName } from './term-names';
 
-const CONTENT = {
-  ...basics,
-  ...signs,
-  ...planets,
-  ...houses,
-  ...nakshatras,
-  ...dashas,
-  ...techniques,
-};
+export type LearnContent = Pick<Content, 'articles' | 'glossary'>;
 
 export interface ArticlePreview {
   id: ArticleId;
@@ -43,34 +29,40 @@ export interface Article extends ArticlePreview {
   next: ArticlePreview | undefined;
 }
 
-export function getArticlePreview(id: ArticleId, locale: Locale): ArticlePreview {
-  const title = isSubjectId(id) ? getTermName(id, locale) : CONTENT[id].title;
-  return { id, title, summary: CONTENT[id].summary };
+export function getArticlePreview(
+  id: ArticleId,
+  { articles }: LearnContent,
+  locale: Locale,
+): ArticlePreview {
+  const title = isSubjectId(id) ? getTermName(id, locale) : articles[id].title;
+  return { id, title, summary: articles[id].summary };
 }
 
 /** Facts that the calculation does not hold, such as a symbol or a deity. */
-export function getEditorialFacts(id: ArticleId): ArticleFact[] {
-  return Object.entries<string>(CONTENT[id].facts).map(([label, value]) => ({ label, value }));
+export function getEditorialFacts(id: ArticleId, { articles }: LearnContent): ArticleFact[] {
+  return Object.entries<string>(articles[id].facts).map(([label, value]) => ({ label, value }));
 }
 
-function listRelatedIds(id: ArticleId): ArticleId[] {
+function listRelatedIds(id: ArticleId, { articles }: LearnContent): ArticleId[] {
   const derivedLinks = isSubjectId(id) ? listDerivedLinks(getSubject(id)) : [];
   // JSON strings are not typed as ids; the content tests check that each one resolves.
-  return [...new Set([...derivedLinks, ...(CONTENT[id].related as ArticleId[])])];
+  return [...new Set([...derivedLinks, ...(articles[id].related as ArticleId[])])];
 }
 
-export function getArticle(id: ArticleId, locale: Locale): Article {
-  const { introduction, sections, question } = CONTENT[id];
+export function getArticle(id: ArticleId, content: LearnContent, locale: Locale): Article {
+  const { introduction, sections, question } = content.articles[id];
   const { previousId, nextId } = getReadingPosition(id);
   return {
-    ...getArticlePreview(id, locale),
-    otherNames: isSubjectId(id) ? getGlossaryEntry(id, locale).otherNames : [],
+    ...getArticlePreview(id, content, locale),
+    otherNames: isSubjectId(id) ? getGlossaryEntry(id, content.glossary, locale).otherNames : [],
     introduction,
     sections,
     question,
-    facts: [...getEditorialFacts(id), ...buildCalculatedFacts(id, locale)],
-    related: listRelatedIds(id).map((relatedId) => getArticlePreview(relatedId, locale)),
-    previous: previousId && getArticlePreview(previousId, locale),
-    next: nextId && getArticlePreview(nextId, locale),
+    facts: [...getEditorialFacts(id, content), ...buildCalculatedFacts(id, locale)],
+    related: listRelatedIds(id, content).map((relatedId) =>
+      getArticlePreview(relatedId, content, locale),
+    ),
+    previous: previousId && getArticlePreview(previousId, content, locale),
+    next: nextId && getArticlePreview(nextId, content, locale),
   };
 }

@@ -1,19 +1,16 @@
-import conceptDefinitions from '@/content/en/learn/glossary/concepts.json';
-import subjectDefinitions from '@/content/en/learn/glossary/subjects.json';
-import {
-  HOUSE_IDS,
-  isSubjectId,
-  TERM_IDS,
-  type ArticleId,
-  type TermId,
-} from '@/lib/features/glossary/term-ids';
+import type { Content } from '@/content/languages';
+import { HOUSE_IDS, type ArticleId, type TermId } from '@/lib/features/glossary/term-ids';
 import { createAstrologyNames, NAME_STYLES } from '@/lib/platform/i18n/astrology-names';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
 import { getTermName } from './term-names';
 
+type Glossary = Content['glossary'];
+
 interface DefinitionContent {
   definition: string;
+  /** Absent for a subject, whose article has the term's own id. */
+  article?: string;
   /** Present only where the names catalogue has no Sanskrit name for the term. */
   sanskrit?: string;
   devanagari?: string;
@@ -31,13 +28,9 @@ export interface GlossaryEntry {
   articleId: ArticleId;
 }
 
-const DEFINITIONS: Record<TermId, DefinitionContent> = {
-  ...subjectDefinitions,
-  ...conceptDefinitions,
-};
-
-export function getGlossaryEntry(id: TermId, locale: Locale): GlossaryEntry {
-  const { definition, sanskrit, devanagari, aliases = [] } = DEFINITIONS[id];
+export function getGlossaryEntry(id: TermId, glossary: Glossary, locale: Locale): GlossaryEntry {
+  const content: DefinitionContent = glossary[id];
+  const { definition, article = id, sanskrit, devanagari, aliases = [] } = content;
   const name = getTermName(id, locale);
   const catalogueNames = NAME_STYLES.map((style) =>
     getTermName(id, { ...locale, names: createAstrologyNames(style, locale.t) }),
@@ -46,16 +39,16 @@ export function getGlossaryEntry(id: TermId, locale: Locale): GlossaryEntry {
     .filter((otherName) => otherName !== undefined)
     .filter((otherName) => otherName !== name);
   // JSON strings are not typed as ids; the content tests check that each one resolves.
-  const articleId = isSubjectId(id) ? id : (conceptDefinitions[id].article as ArticleId);
-  return { id, name, otherNames, aliases, definition, articleId };
+  return { id, name, otherNames, aliases, definition, articleId: article as ArticleId };
 }
 
 /** Every entry in alphabetical order, with the twelve houses in sequence after "House". */
-export function listGlossaryEntries(locale: Locale): GlossaryEntry[] {
+export function listGlossaryEntries(glossary: Glossary, locale: Locale): GlossaryEntry[] {
   const collator = new Intl.Collator(locale.language);
-  const houseEntries = HOUSE_IDS.map((id) => getGlossaryEntry(id, locale));
-  return TERM_IDS.filter((id) => !houseEntries.some((entry) => entry.id === id))
-    .map((id) => getGlossaryEntry(id, locale))
+  const houseEntries = HOUSE_IDS.map((id) => getGlossaryEntry(id, glossary, locale));
+  return (Object.keys(glossary) as TermId[])
+    .filter((id) => !houseEntries.some((entry) => entry.id === id))
+    .map((id) => getGlossaryEntry(id, glossary, locale))
     .sort((first, second) => collator.compare(first.name, second.name))
     .flatMap((entry) => (entry.id === 'house' ? [entry, ...houseEntries] : [entry]));
 }

@@ -2,7 +2,6 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import type { ProfileChart } from '@/lib/features/chart/types';
-import { importPassages } from '@/lib/features/interpretations/use-passages';
 import { useDeviceNoon } from '@/lib/platform/clock/use-device-noon';
 import { useServices } from '@/lib/platform/services/services-context';
 import { useSettings } from '@/lib/platform/settings/settings-store';
@@ -20,7 +19,7 @@ export function useExportPdf(): UseMutationResult<void, Error, ProfileChart> {
     mutationFn: async (profileChart: ProfileChart) => {
       const [{ buildReport }, passages] = await Promise.all([
         import('./build-report'),
-        importPassages(),
+        locale.loadContent('interpretations'),
       ]);
       await pdfExporter.sharePdf(buildReport({ profileChart, locale, chartStyle, passages, now }));
     },

@@ -3,7 +3,7 @@ import { AccessibilityInfo, Animated } from 'react-native';
 
 import { openRoute } from '@/components/navigation/open-route';
 import { composeReading } from '@/lib/domain/readings';
-import { GUIDANCE_TOPICS } from '@/lib/features/guidance/guidance-content';
+import { topics } from '@/content/en/guidance';
 import { useSettings } from '@/lib/platform/settings/settings-store';
 import { buildProfile } from '@/test/support/records';
 import { renderApp } from '@/test/support/render-app';
@@ -167,7 +167,7 @@ describe('a guidance topic', () => {
   test('repeats a linked prompt at the top', async () => {
     await renderApp('/guidance/money?prompt=3');
 
-    expect(await screen.findAllByText(GUIDANCE_TOPICS.money.prompts[2])).toHaveLength(2);
+    expect(await screen.findAllByText(topics.money.prompts[2])).toHaveLength(2);
   });
 });
 

@@ -27,3 +27,11 @@ export function readContentEntries() {
         : listParagraphs(source, fileName);
     });
 }
+
+/** The top-level keys of every JSON file in `directory` of content/en, duplicates included. */
+export function readEntryIds(directory) {
+  return readdirSync(path.join(CONTENT_DIRECTORY, directory))
+    .filter((fileName) => fileName.endsWith('.json'))
+    .map((fileName) => readFileSync(path.join(CONTENT_DIRECTORY, directory, fileName), 'utf8'))
+    .flatMap((source) => Object.keys(JSON.parse(source)));
+}

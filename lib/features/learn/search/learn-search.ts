@@ -1,8 +1,13 @@
-import { ARTICLE_IDS, TERM_IDS } from '@/lib/features/glossary/term-ids';
+import { ARTICLE_IDS } from '@/lib/features/glossary/term-ids';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
-import { getArticlePreview, getEditorialFacts, type ArticlePreview } from '../articles';
-import { getGlossaryEntry, type GlossaryEntry } from '../glossary';
+import {
+  getArticlePreview,
+  getEditorialFacts,
+  type ArticlePreview,
+  type LearnContent,
+} from '../articles';
+import { listGlossaryEntries, type GlossaryEntry } from '../glossary';
 import { getReadingPosition } from '../reading-order';
 import { createSearchIndex } from './search-index';
 
@@ -11,13 +16,16 @@ function listAllNames({ name, otherNames, aliases }: GlossaryEntry): string[] {
 }
 
 /** An article is found by its title, and by the names of every term that links to it. */
-export function createArticleSearch(locale: Locale): (text: string) => ArticlePreview[] {
-  const entries = TERM_IDS.map((id) => getGlossaryEntry(id, locale));
+export function createArticleSearch(
+  content: LearnContent,
+  locale: Locale,
+): (text: string) => ArticlePreview[] {
+  const entries = listGlossaryEntries(content.glossary, locale);
   return createSearchIndex(
     ARTICLE_IDS.map((id) => {
-      const preview = getArticlePreview(id, locale);
+      const preview = getArticlePreview(id, content, locale);
       const linkedEntries = entries.filter((entry) => entry.articleId === id);
-      const factValues = getEditorialFacts(id).map((fact) => fact.value);
+      const factValues = getEditorialFacts(id, content).map((fact) => fact.value);
       return {
         item: preview,
         names: [preview.title, ...linkedEntries.flatMap(listAllNames)],

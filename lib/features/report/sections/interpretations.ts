@@ -3,6 +3,7 @@ import {
   resolveLeadingSubjects,
   type UncertainSubject,
 } from '@/lib/domain/readings/interpretations';
+import { getPassage } from '@/lib/features/interpretations/passages';
 import { formatSubjectTitle } from '@/lib/features/interpretations/subject-labels';
 
 import { html, type SafeHtml } from '../html';
@@ -17,16 +18,15 @@ function renderPlacementCards(
   const isCandidate = !placement.certain;
   const candidateLabel = locale.t('interpretations:uncertain.badge');
   return listPossibleValues(placement).map((subject) => {
-    const passage = passages.getPassage(subject);
-    const { description, question } = passages.splitPassage(passage);
+    const { headline, text, question } = getPassage(subject, passages);
     return html`<article class="frame ${isCandidate && 'candidate'}">
       <header>
         <h3>${formatSubjectTitle(subject, locale)}</h3>
         ${isCandidate && html`<span class="badge uncertain">${candidateLabel}</span>`}
         <span class="badge">${locale.t('sourceLabels.editorial')}</span>
       </header>
-      <p class="muted">${passage.headline}</p>
-      <p>${description}</p>
+      <p class="muted">${headline}</p>
+      <p>${text}</p>
       <p class="question">${question}</p>
     </article>`;
   });

@@ -1,10 +1,10 @@
+import { practices, topics } from '@/content/en/guidance';
 import { getBreathState } from '@/lib/features/guidance/breathing-pace';
 import { getFirstPromptIndex } from '@/lib/features/guidance/gratitude-round';
-import { GUIDANCE_TOPICS, PRACTICES } from '@/lib/features/guidance/guidance-content';
 import { GUIDANCE_TOPIC_IDS, PRACTICE_IDS } from '@/lib/features/guidance/guidance-params';
 
 test.each(GUIDANCE_TOPIC_IDS)('%s has at least twelve distinct prompts', (id) => {
-  expect(new Set(GUIDANCE_TOPICS[id].prompts).size).toBeGreaterThanOrEqual(12);
+  expect(new Set(topics[id].prompts).size).toBeGreaterThanOrEqual(12);
 });
 
 test.each([
@@ -14,11 +14,11 @@ test.each([
   ['money', 2],
   ['inner-growth', 9],
 ])('%s leads with house %i', (id, house) => {
-  expect(GUIDANCE_TOPICS[id].houses[0].house).toBe(house);
+  expect(topics[id].houses[0].house).toBe(house);
 });
 
 test.each(PRACTICE_IDS)('%s has an introduction', (id) => {
-  expect(PRACTICES[id].introduction).not.toHaveLength(0);
+  expect(practices[id].introduction).not.toHaveLength(0);
 });
 
 test.each([

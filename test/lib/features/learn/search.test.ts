@@ -1,13 +1,10 @@
 import { ARTICLE_IDS } from '@/lib/features/glossary/term-ids';
-import {
-  createArticleSearch,
-  createTermSearch,
-  getArticlePreview,
-  listGlossaryEntries,
-} from '@/lib/features/learn/library';
 import { createLocale } from '@/lib/platform/i18n/locale';
+import { articleLibrary } from '@/test/support/article-library';
 import { locale } from '@/test/support/locale';
 
+const { createArticleSearch, createTermSearch, getArticlePreview, listGlossaryEntries } =
+  articleLibrary;
 const searchArticles = createArticleSearch(locale);
 const searchTerms = createTermSearch(listGlossaryEntries(locale));
 

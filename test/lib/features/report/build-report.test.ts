@@ -1,4 +1,4 @@
-import * as passages from '@/lib/domain/readings/interpretations/passages';
+import * as passages from '@/content/en/interpretations';
 import { computeProfileChart } from '@/lib/features/chart/compute-profile-chart';
 import { buildDetailsRows } from '@/lib/features/chart/details-rows';
 import { buildReport } from '@/lib/features/report/build-report';

@@ -1,0 +1,2 @@
+export { default as practices } from './practices.json';
+export { default as topics } from './topics.json';

@@ -1,0 +1,17 @@
+import basics from './basics.json';
+import dashas from './dashas.json';
+import houses from './houses.json';
+import nakshatras from './nakshatras.json';
+import planets from './planets.json';
+import signs from './signs.json';
+import techniques from './techniques.json';
+
+export const ARTICLES = {
+  ...basics,
+  ...dashas,
+  ...houses,
+  ...nakshatras,
+  ...planets,
+  ...signs,
+  ...techniques,
+};
