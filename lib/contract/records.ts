@@ -10,11 +10,13 @@ export const MAX_TEXT_LENGTH = 20_000;
 export const MIN_BIRTH_DATE = '1800-01-01';
 /** Fixed, so that a record's validity does not depend on a clock. The editor also refuses the future. */
 const MAX_BIRTH_DATE = '2100-12-31';
+const MAX_POSSIBLE_OFFSETS = 16;
 
 const recordId = z.uuid();
 const timestamp = z.iso.datetime();
 const label = z.string().max(MAX_LABEL_LENGTH);
 const longText = z.string().max(MAX_TEXT_LENGTH);
+const offsetSeconds = z.int().min(-86_400).max(86_400);
 
 export const profileSchema = z.object({
   id: recordId,
@@ -23,15 +25,21 @@ export const profileSchema = z.object({
     error: `birthDate must be from ${MIN_BIRTH_DATE} to ${MAX_BIRTH_DATE}`,
   }),
   birthTime: z.iso.time({ precision: -1 }).nullable(),
+  /** The seconds of `birthTime`, if they were recorded. */
+  birthSecond: z.int().min(0).max(59).nullish(),
   timeCertainty: z.enum(['exact', 'approximate', 'unknown']),
   timeToleranceMin: z.int().min(MIN_TOLERANCE_MINUTES).max(MAX_TOLERANCE_MINUTES).nullable(),
   placeLabel: label,
   latitude: z.number().min(-90).max(90),
   longitude: z.number().min(-180).max(180),
+  /** True for a postal locality, whose coordinates can be tens of kilometres out. */
+  isPositionApproximate: z.boolean().nullish(),
   timeZoneId: z.string().min(1).max(64),
   utcOffsetMin: z.int().min(-1440).max(1440),
   /** The user's own choice of UTC offset, which takes precedence over the zone data. */
-  offsetOverrideSec: z.int().min(-86_400).max(86_400).nullable(),
+  offsetOverrideSec: offsetSeconds.nullable(),
+  /** The offsets of a question that the user answered with "Not sure". The chart covers them all. */
+  possibleOffsetsSec: z.array(offsetSeconds).min(2).max(MAX_POSSIBLE_OFFSETS).nullish(),
   placeSource: z.enum(['search', 'manual', 'device']),
   createdAt: timestamp,
   updatedAt: timestamp,
