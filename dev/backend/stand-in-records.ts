@@ -55,8 +55,7 @@ export class StandInRecords {
 
   private getState(userId: string): AccountState {
     const { epoch } = this;
-    return (
-      this.statesByUser.get(userId) ?? { epoch, counter: epoch, recordCount: 0, records: new Map() }
-    );
+    const emptyState = { epoch, counter: epoch, recordCount: 0, byteCount: 0, records: new Map() };
+    return this.statesByUser.get(userId) ?? emptyState;
   }
 }

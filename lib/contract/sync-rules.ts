@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 
 import { describeIssues } from './describe-issues';
 import { mergeHistories } from './history';
-import { MAX_RECORDS_PER_ACCOUNT } from './limits';
+import { MAX_BYTES_PER_ACCOUNT, MAX_RECORDS_PER_ACCOUNT } from './limits';
 import {
   COLLECTION_BY_KIND,
   mutationSchema,
@@ -22,12 +22,19 @@ export interface StoredRecord {
 
 export interface AccountState extends SyncPosition {
   recordCount: number;
+  byteCount: number;
   /** Keyed by `getRecordKey`. It must hold every stored record that the batch names. */
   records: Map<string, StoredRecord>;
 }
 
 type InvalidResult = Extract<MutationResult, { status: 'invalid' }>;
 export type ParsedMutation = Mutation | InvalidResult;
+
+const ACCOUNT_FULL_RESULT: InvalidResult = {
+  status: 'invalid',
+  reason: 'record_limit',
+  message: `An account holds at most ${MAX_RECORDS_PER_ACCOUNT} records and ${MAX_BYTES_PER_ACCOUNT} bytes`,
+};
 
 export function getRecordKey({ kind, id }: { kind: string; id: string }): string {
   return `${kind}/${id}`;
@@ -47,10 +54,25 @@ export function isMutation(parsed: ParsedMutation): parsed is Mutation {
   return 'mutationId' in parsed;
 }
 
-/** Every change advances the counter, which is how the server detects a concurrent push. */
-function storeRecord(account: AccountState, record: ServerRecord): ServerRecord {
+function countBytes(record: ServerRecord): number {
+  return new TextEncoder().encode(JSON.stringify(record)).length;
+}
+
+/**
+ * Returns null, and changes nothing, if `record` would grow the account past a limit.
+ * Every change advances the counter, which is how the server detects a concurrent push.
+ */
+function storeRecord(account: AccountState, record: ServerRecord): ServerRecord | null {
+  const key = getRecordKey(record);
+  const previous = account.records.get(key)?.record;
+  const addedBytes = countBytes(record) - (previous ? countBytes(previous) : 0);
+  if (addedBytes > 0 && account.byteCount + addedBytes > MAX_BYTES_PER_ACCOUNT) return null;
+  if (!previous && account.recordCount >= MAX_RECORDS_PER_ACCOUNT) return null;
+
+  if (!previous) account.recordCount += 1;
+  account.byteCount += addedBytes;
   account.counter += 1;
-  account.records.set(getRecordKey(record), { record, sequence: account.counter });
+  account.records.set(key, { record, sequence: account.counter });
   return record;
 }
 
@@ -58,7 +80,7 @@ function writeVersion(
   account: AccountState,
   mutation: Mutation,
   storedHistory: string[],
-): ServerRecord {
+): ServerRecord | null {
   const { kind, id, mutationId, renameId, content } = mutation;
   const revision = account.counter + 1;
   const history = mergeHistories(storedHistory, getFullHistory(mutation));
@@ -71,7 +93,7 @@ function acknowledgeMutation(
   account: AccountState,
   mutation: Mutation,
   stored: ServerRecord,
-): ServerRecord {
+): ServerRecord | null {
   const history = mergeHistories(stored.history, getFullHistory(mutation));
   if (isEqual(history, stored.history)) return stored;
   // If this reply is lost, the device's next edit knows the version only by its own id.
@@ -80,15 +102,11 @@ function acknowledgeMutation(
 }
 
 function createRecord(account: AccountState, mutation: Mutation): MutationResult {
-  if (account.recordCount >= MAX_RECORDS_PER_ACCOUNT) {
-    // A full account can never receive this record, so its deletion needs no tombstone.
-    if (mutation.content === null) return { status: 'applied', revision: 0, latest: null };
-    const message = `An account holds at most ${MAX_RECORDS_PER_ACCOUNT} records`;
-    return { status: 'invalid', reason: 'record_limit', message };
-  }
-  account.recordCount += 1;
-  const { revision } = writeVersion(account, mutation, []);
-  return { status: 'applied', revision, latest: null };
+  const record = writeVersion(account, mutation, []);
+  if (record) return { status: 'applied', revision: record.revision, latest: null };
+  // The full account never stored this record, so its deletion needs no tombstone.
+  if (mutation.content === null) return { status: 'applied', revision: 0, latest: null };
+  return ACCOUNT_FULL_RESULT;
 }
 
 function applyMutation(account: AccountState, mutation: Mutation): MutationResult {
@@ -102,6 +120,7 @@ function applyMutation(account: AccountState, mutation: Mutation): MutationResul
     decision === 'write'
       ? writeVersion(account, preserveRename(stored, mutation), stored.history)
       : acknowledgeMutation(account, mutation, stored);
+  if (!record) return ACCOUNT_FULL_RESULT;
   const latest = isEqual(record.content, mutation.content) ? null : record;
   return { status: 'applied', revision: record.revision, latest };
 }

@@ -22,6 +22,8 @@ export const users = pgTable('users', {
   syncEpoch: bigint({ mode: 'number' }).notNull().default(0),
   syncCounter: bigint({ mode: 'number' }).notNull().default(0),
   recordCount: integer().notNull().default(0),
+  /** The total size of `recordJson` in the user's `syncRecords`. */
+  byteCount: bigint({ mode: 'number' }).notNull().default(0),
 });
 export type UserRow = typeof users.$inferSelect;
 

@@ -23,13 +23,13 @@ const SELECT_RECORDS = `
 // commit, so sequence numbers become visible in order and a paging reader cannot skip one.
 const SAVE_CHANGES = `
   WITH account AS (
-    UPDATE users SET sync_counter = $3, record_count = $4
+    UPDATE users SET sync_counter = $3, record_count = $4, byte_count = $5
     WHERE id = $1 AND sync_counter = $2
     RETURNING id
   ), changes AS (
     INSERT INTO sync_records (user_id, collection, key, sequence, record_json)
-    SELECT account.id, $5, key, sequence, record_json
-    FROM account, json_populate_recordset(NULL::sync_records, $6)
+    SELECT account.id, $6, key, sequence, record_json
+    FROM account, json_populate_recordset(NULL::sync_records, $7)
     ON CONFLICT (user_id, key) DO UPDATE
     SET sequence = excluded.sequence, record_json = excluded.record_json
   )
@@ -50,6 +50,7 @@ async function readAccountState(
     epoch: user.syncEpoch,
     counter: user.syncCounter,
     recordCount: user.recordCount,
+    byteCount: user.byteCount,
     records: new Map(entries),
   };
 }
@@ -70,11 +71,12 @@ async function applyBatch(
   const recordKeys = batch.filter(isMutation).map(getRecordKey);
   const before = await readAccountState(connection, user, recordKeys);
   const { account, results } = applyMutations(before, batch);
+  const { counter, recordCount, byteCount } = account;
   const rowsJson = JSON.stringify(listChangedRows(before, account));
   const { rowCount } = await connection.query({
     name: 'save_changes',
     text: SAVE_CHANGES,
-    values: [user.id, before.counter, account.counter, account.recordCount, collection, rowsJson],
+    values: [user.id, before.counter, counter, recordCount, byteCount, collection, rowsJson],
   });
   return rowCount === 1 ? results : null;
 }

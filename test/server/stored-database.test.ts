@@ -11,6 +11,8 @@ import { buildEdit } from '@/test/support/mutations';
 import { createTemporaryDatabase } from '@/test/support/test-database';
 import { startServerProcess } from '@/test/support/test-server';
 
+import { selectByteCounts } from './support';
+
 // The dump represents deployed databases. Never regenerate it: add a new one instead. Its account
 // has the records of export-v1.json and one deleted profile, in revisions 1 to 10.
 const DUMP_PATH = 'test/fixtures/formats/server-database-v1.sql';
@@ -56,6 +58,15 @@ describe('a server started on a version 1 database', () => {
     const { body } = await callApi(server, 'GET /profiles?cursor=0-3', { token });
 
     expect(body).toMatchObject({ reset: false, records: [{ revision: 5, content: null }] });
+  });
+
+  test('counts the stored records toward the byte quota', async () => {
+    // The dump empties the `search_path` of the connection that loaded it.
+    await database.pool.query('RESET search_path');
+
+    const { countedBytes, storedBytes } = await selectByteCounts(database.pool, CREDENTIALS.email);
+
+    expect(countedBytes).toBe(storedBytes);
   });
 
   test('finds the stored place', async () => {

@@ -35,3 +35,12 @@ export async function dumpDatabase(pool) {
   );
   return JSON.stringify(results.map(({ rows }) => rows));
 }
+
+export async function selectByteCounts(pool, email) {
+  const { rows } = await pool.query(
+    `SELECT byte_count::int AS "countedBytes", sum(octet_length(record_json))::int AS "storedBytes"
+     FROM users JOIN sync_records ON user_id = id WHERE email = $1 GROUP BY id`,
+    [email],
+  );
+  return rows[0];
+}

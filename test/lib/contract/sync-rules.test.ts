@@ -21,7 +21,7 @@ const getStoredName = () =>
   account.records.get(`profile/${profile.id}`).record.content?.name ?? null;
 
 beforeEach(() => {
-  account = { epoch: 0, counter: 0, recordCount: 0, records: new Map() };
+  account = { epoch: 0, counter: 0, recordCount: 0, byteCount: 0, records: new Map() };
   pushMutation(creation);
 });
 

@@ -1,4 +1,4 @@
-import { MAX_RECORDS_PER_ACCOUNT } from '@/lib/contract/limits';
+import { MAX_BYTES_PER_ACCOUNT, MAX_RECORDS_PER_ACCOUNT } from '@/lib/contract/limits';
 import { createHttpBackend } from '@/lib/platform/api-client/http-backend';
 import { startNewEpoch } from '@/server/sync/start-new-epoch';
 import { createAccount, TEST_PASSWORD } from '@/test/support/api-client';
@@ -10,6 +10,8 @@ import {
   buildSavedItem,
 } from '@/test/support/records';
 import { startServerProcess, startTestServer } from '@/test/support/test-server';
+
+import { selectByteCounts } from '../support';
 
 let server;
 let secondInstance;
@@ -183,6 +185,46 @@ describe('push', () => {
       { status: 'invalid', reason: 'record_limit' },
       { status: 'applied' },
     ]);
+  });
+});
+
+describe('the byte quota', () => {
+  const profile = buildProfile({ name: 'आशा' });
+  beforeEach(() => pushRecords([buildEdit(profile)]));
+
+  function fillAccount() {
+    return server.pool.query('UPDATE users SET byte_count = $1 WHERE id = $2', [
+      MAX_BYTES_PER_ACCOUNT,
+      account.user.uid,
+    ]);
+  }
+
+  test('counts the bytes that PostgreSQL stores', async () => {
+    const edit = buildEdit({ ...profile, name: 'आशा राव' }, { baseRevision: 1 });
+    await pushRecords([edit, buildEdit(buildProfile()), buildDeletion(buildProfile())]);
+
+    const { countedBytes, storedBytes } = await selectByteCounts(server.pool, account.email);
+
+    expect(countedBytes).toBe(storedBytes);
+  });
+
+  test.each([
+    ['a new record', buildEdit(buildProfile())],
+    ['a longer version', buildEdit({ ...profile, name: 'आशा राव' }, { baseRevision: 1 })],
+    ['a longer history', buildEdit(profile, { history: [buildProfile().id] })],
+  ])('refuses %s in a full account', async (_name, mutation) => {
+    await fillAccount();
+
+    expect(await pushRecords([mutation])).toMatchObject([{ reason: 'record_limit' }]);
+  });
+
+  test('accepts a deletion in a full account', async () => {
+    await fillAccount();
+
+    await pushRecords([buildDeletion(profile, { baseRevision: 1 })]);
+
+    const { countedBytes } = await selectByteCounts(server.pool, account.email);
+    expect(countedBytes).toBeLessThan(MAX_BYTES_PER_ACCOUNT);
   });
 });
 

@@ -2,7 +2,7 @@ import { startNewEpoch } from '@/server/sync/start-new-epoch';
 
 export async function createBackup(pool, userId) {
   const { rows } = await pool.query(
-    `SELECT id, sync_epoch, sync_counter, record_count,
+    `SELECT id, sync_epoch, sync_counter, record_count, byte_count,
        (SELECT coalesce(json_agg(sync_records), '[]')::text FROM sync_records WHERE user_id = $1) AS records
      FROM users WHERE id = $1`,
     [userId],
@@ -18,8 +18,8 @@ export async function restoreBackup(pool, backup) {
     [backup.records],
   );
   await pool.query(
-    'UPDATE users SET sync_epoch = $2, sync_counter = $3, record_count = $4 WHERE id = $1',
-    [backup.id, backup.sync_epoch, backup.sync_counter, backup.record_count],
+    'UPDATE users SET sync_epoch = $2, sync_counter = $3, record_count = $4, byte_count = $5 WHERE id = $1',
+    [backup.id, backup.sync_epoch, backup.sync_counter, backup.record_count, backup.byte_count],
   );
   await startNewEpoch(pool);
 }
