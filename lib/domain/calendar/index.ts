@@ -1,0 +1,2 @@
+export * from './eclipses';
+export * from './syzygies';

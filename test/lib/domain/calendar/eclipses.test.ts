@@ -1,0 +1,49 @@
+import { findEclipses } from '@/lib/domain/calendar';
+import reference from '@/test/fixtures/reference/eclipses.json';
+
+const PEAK_TOLERANCE_SECONDS = 60;
+
+const getSecondsBetween = (left, right) => Math.abs(new Date(left) - new Date(right)) / 1000;
+
+describe('from 2020 to 2035', () => {
+  const eclipses = findEclipses(new Date('2020-01-01'), new Date('2036-01-01'));
+
+  test('the eclipses have the kinds, types and order of Swiss Ephemeris', () => {
+    const expected = reference.cases.map(({ kind, type }) => ({
+      kind,
+      type: type === 'hybrid' ? 'total' : type,
+    }));
+
+    expect(eclipses).toMatchObject(expected);
+  });
+
+  test(`every peak is within ${PEAK_TOLERANCE_SECONDS} s of Swiss Ephemeris`, () => {
+    const errors = reference.cases.map(({ peak }, index) =>
+      getSecondsBetween(peak, eclipses[index].peak),
+    );
+
+    expect(Math.max(...errors)).toBeLessThan(PEAK_TOLERANCE_SECONDS);
+  });
+});
+
+test('an interval that starts between the new Moon and its eclipse’s peak has the eclipse', () => {
+  // On 17 February 2026 the Moon is new at 12:01 UT, and the eclipse peaks at 12:12.
+  expect(findEclipses(new Date('2026-02-17T12:08Z'), new Date('2026-02-17T12:15Z'))).toMatchObject([
+    { kind: 'solar' },
+  ]);
+});
+
+test.each([
+  ['ends before', '2027-08-02T00:00Z', '2027-08-02T10:00Z'],
+  ['starts after', '2027-08-02T10:15Z', '2027-08-03T00:00Z'],
+])('an interval that %s the peak has no eclipse', (_relation, from, to) => {
+  expect(findEclipses(new Date(from), new Date(to))).toEqual([]);
+});
+
+test.each([
+  ['2027-02-01', '2027-01-01'],
+  ['2027-01-01', '2400-01-01'],
+  ['not a date', '2027-01-01'],
+])('the interval from %s to %s throws a RangeError', (from, to) => {
+  expect(() => findEclipses(new Date(from), new Date(to))).toThrow(RangeError);
+});
