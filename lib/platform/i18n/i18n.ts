@@ -1,6 +1,7 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { INTERPOLATION_OPTIONS } from '@/content/interpolation';
 import { DEFAULT_LANGUAGE, LANGUAGES, type Strings } from '@/content/languages';
 
 declare module 'i18next' {
@@ -23,6 +24,5 @@ void i18n.use(initReactI18next).init({
     Object.entries(LANGUAGES).map(([language, { strings }]) => [language, strings]),
   ),
   initAsync: false,
-  // React escapes text itself, and the PDF escapes at the point where it builds HTML.
-  interpolation: { escapeValue: false },
+  interpolation: INTERPOLATION_OPTIONS,
 });
