@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconAction } from '@/components/ui/IconAction';
 import { Text } from '@/components/ui/Text';
-import { FIRST_SELECTABLE_DATE, LAST_SELECTABLE_DATE } from '@/lib/domain/input/selectable-date';
+import { FIRST_SUPPORTED_DATE, LAST_SUPPORTED_DATE } from '@/lib/domain/time/supported-dates';
 import type { DateSelection } from '@/lib/features/pickers/use-date-selection';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
@@ -73,8 +73,8 @@ export function DateBar({ date, ...controls }: DateSelection): ReactElement {
       <Announcement message={fullDate} />
       <DayButtons
         {...controls}
-        hasPreviousDay={date > FIRST_SELECTABLE_DATE}
-        hasNextDay={date < LAST_SELECTABLE_DATE}
+        hasPreviousDay={date > FIRST_SUPPORTED_DATE}
+        hasNextDay={date < LAST_SUPPORTED_DATE}
       />
       {isSheetOpen && (
         <DateSheet

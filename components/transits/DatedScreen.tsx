@@ -2,8 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { DateBar } from '@/components/pickers/DateBar';
+import { UnsupportedDateNotice } from '@/components/pickers/UnsupportedDateNotice';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { useScreenContentStyle, type ScreenWidth } from '@/components/ui/use-screen-content-style';
+import { clampToSupportedDate } from '@/lib/domain/time/supported-dates';
 import { useDateSelection } from '@/lib/features/pickers/use-date-selection';
 
 const STICKY_CHILD_INDICES = [1];
@@ -22,7 +24,7 @@ interface Props {
 export function DatedScreen({ today, width, title, tabs, footer, children }: Props): ReactElement {
   const isLargeText = useIsLargeText();
   const contentStyle = useScreenContentStyle(width);
-  const selection = useDateSelection(today);
+  const selection = useDateSelection(clampToSupportedDate(today));
   return (
     <ScrollView
       tabIndex={0}
@@ -36,6 +38,7 @@ export function DatedScreen({ today, width, title, tabs, footer, children }: Pro
         <DateBar {...selection} />
       </View>
       <View className="gap-3">
+        <UnsupportedDateNotice today={today} />
         {tabs}
         {children(selection.date)}
         {footer}

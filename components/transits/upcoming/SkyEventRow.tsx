@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import { BodyGlyph } from '@/components/glyphs/BodyGlyph';
 import { Text } from '@/components/ui/Text';
-import type { SkyEvent } from '@/lib/domain/astrology';
+import { getEventSign, type SkyEvent } from '@/lib/domain/astrology';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { listHouseOrigins } from '@/lib/features/transits/transit-houses';
-import { describeSkyEvent, getEventSign } from '@/lib/features/transits/upcoming-events';
+import { describeSkyEvent } from '@/lib/features/transits/upcoming-events';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { NatalHouseText } from '../NatalHouseText';

@@ -6,7 +6,7 @@ import { assertInterval } from './input-ranges';
 import { findCrossings } from './search/find-crossings';
 import { createBodyTrack } from './search/point-tracks';
 import { listStations, scanTrack, type Track, type TrackSample } from './search/track';
-import { BODIES, type Body, isLunarNode } from './zodiac';
+import { BODIES, type Body, getHouse, isLunarNode } from './zodiac';
 import { locateInZodiac } from './zodiac-position';
 
 /** `from` and `to` are signs. */
@@ -53,6 +53,16 @@ const MAX_STAY_DAYS: Record<Body, number> = {
   rahu: 660,
   ketu: 660,
 };
+
+/** The sign that the body enters, or in which it turns. */
+export function getEventSign(event: SkyEvent): number {
+  return event.kind === 'ingress' ? event.to : event.sign;
+}
+
+/** True for a change of sign against the body's usual direction, which for a node is backward. */
+export function isReentry({ body, from, to }: IngressEvent): boolean {
+  return getHouse(to, from) === (isLunarNode(body) ? 2 : 12);
+}
 
 function listIngresses(body: Body, track: Track, samples: TrackSample[]): IngressEvent[] {
   return findCrossings((timestamp) => track.getMotion(timestamp).angle, samples, SIGN_EDGES).map(

@@ -6,13 +6,15 @@ import { addCalendarDays } from '@/lib/domain/time/calendar-date';
 export interface DateSelection {
   date: string;
   isToday: boolean;
-  /** Null returns to today, and follows it past midnight. */
+  /** Null returns to today. */
   selectDate: (date: string | null) => void;
   shiftDate: (dayCount: number) => void;
 }
 
 export function useDateSelection(today: string): DateSelection {
   const [selectedDate, selectDate] = useState<string | null>(null);
+  // Today is stored as null, however it was reached, so that `date` follows it past midnight.
+  if (selectedDate === today) selectDate(null);
   const shiftDate = useCallback(
     (dayCount: number) => selectDate((previous) => addCalendarDays(previous ?? today, dayCount)),
     [today],

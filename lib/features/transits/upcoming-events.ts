@@ -3,7 +3,7 @@ import { addYears } from 'date-fns/addYears';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
 
-import { getHouse, isLunarNode, type SkyEvent } from '@/lib/domain/astrology';
+import { getEventSign, isReentry, type SkyEvent } from '@/lib/domain/astrology';
 import type { TimeSpan } from '@/lib/domain/time/time-span';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
@@ -19,19 +19,11 @@ export function getCalendarMonth(instant: Date): TimeSpan {
   return { from, to: startOfMonth(addMonths(from, 1)) };
 }
 
-/** The sign that the body enters, or in which it turns. */
-export function getEventSign(event: SkyEvent): number {
-  return event.kind === 'ingress' ? event.to : event.sign;
-}
-
 export function describeSkyEvent(event: SkyEvent, { t, names }: Locale): string {
   const values = {
     body: names.getBodyName(event.body),
     sign: names.getSignName(getEventSign(event)),
   };
   if (event.kind === 'station') return t(`transits:events.${event.turns}`, values);
-
-  // Backward motion is the nodes' normal direction.
-  const isReturn = getHouse(event.to, event.from) === 12 && !isLunarNode(event.body);
-  return t(isReturn ? 'transits:events.return' : 'transits:events.ingress', values);
+  return t(isReentry(event) ? 'transits:events.return' : 'transits:events.ingress', values);
 }

@@ -1,10 +1,11 @@
-import { parseISO } from 'date-fns/parseISO';
 import { useMemo } from 'react';
+
+import { DEVICE_CLOCK, getLocalNoon } from '@/lib/domain/time/local-clock';
 
 import { useDeviceDate } from './use-device-date';
 
 /** Local noon of today. It stands for the whole day where dates are only accurate to a day. */
 export function useDeviceNoon(): Date {
   const today = useDeviceDate();
-  return useMemo(() => parseISO(`${today}T12:00`), [today]);
+  return useMemo(() => getLocalNoon(today, DEVICE_CLOCK), [today]);
 }
