@@ -3,13 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import {
-  getPointPosition,
-  mapUncertain,
-  NAKSHATRA_IDS,
-  resolveValue,
-  SIGN_IDS,
-} from '@/lib/domain/astrology';
+import { mapUncertain, NAKSHATRA_IDS, resolvePlacement, SIGN_IDS } from '@/lib/domain/astrology';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
@@ -36,10 +30,7 @@ export function ChartSummary({ profileChart }: { profileChart: ProfileChart }): 
       </Text>
       {SUMMARY_LINES.map(({ labelTerm, point, element }) => {
         const { ids, getName } = vocabularies[element];
-        const index = resolveValue(
-          profileChart.chartWindow,
-          (chart) => getPointPosition(chart, point)[element],
-        );
+        const index = resolvePlacement(profileChart.chartWindow, point)[element];
         const label = t(`summary.${labelTerm}`);
         return (
           <ChartFactLine

@@ -1,13 +1,19 @@
 import { convertToInstant } from '@/lib/domain/time/local-time';
 
-import { type ChartWindow, refineWindow, splitWindow } from './chart-window';
+import type { ChartWindow } from './chart-window';
 import { computeDayAlmanac, getVaraAt } from './day-almanac';
-import { getPanchangaLimbs, type Limb, LIMBS, PANCHANGA_BOUNDARIES } from './panchanga-limbs';
-import { mapUncertain, resolveValue, type Uncertain } from './uncertainty';
+import { type Limb, LIMB_BOUNDARIES, LIMBS } from './panchanga-limbs';
+import { resolveSector } from './resolve-sector';
+import { mapUncertain, resolveStepFunction, type Uncertain } from './uncertainty';
 
 export interface BirthPanchanga {
   limbs: { limb: Limb | 'vara'; index: Uncertain<number> }[];
   hasSunrise: boolean;
+}
+
+/** The index of `limb` at birth, counted as in `getPanchangaLimbs`. */
+export function resolveLimb(chartWindow: ChartWindow, limb: Limb): Uncertain<number> {
+  return mapUncertain(resolveSector(chartWindow, LIMB_BOUNDARIES[limb]), ({ index }) => index);
 }
 
 /** `birthDate` is the `YYYY-MM-DD` date on a clock `offsetSeconds` east of UTC. */
@@ -24,13 +30,13 @@ export function resolveBirthPanchanga(
     chartWindow.options,
   );
 
-  const varaWindow = splitWindow(chartWindow, [almanac.start, almanac.end]);
-  const vara = resolveValue(varaWindow, (_chart, instant) => getVaraAt(instant, almanac));
-  const indexes = resolveValue(refineWindow(chartWindow, PANCHANGA_BOUNDARIES), getPanchangaLimbs);
+  const vara = resolveStepFunction(chartWindow, [almanac.start, almanac.end], (instant) =>
+    getVaraAt(instant, almanac),
+  );
   return {
     limbs: [
       { limb: 'vara', index: vara },
-      ...LIMBS.map((limb) => ({ limb, index: mapUncertain(indexes, (value) => value[limb]) })),
+      ...LIMBS.map((limb) => ({ limb, index: resolveLimb(chartWindow, limb) })),
     ],
     hasSunrise: almanac.sunrise !== null,
   };

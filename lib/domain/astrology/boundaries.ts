@@ -4,6 +4,8 @@ import type { ChartPoint } from './zodiac-position';
 
 /** An angle derived from sidereal longitudes, and the values of it at which some result changes. */
 export interface Boundary<Point extends ChartPoint = ChartPoint> {
+  /** The points that `getAngle` reads. */
+  points: readonly Point[];
   /** Returns degrees in [0, 360). */
   getAngle: (getLongitude: (point: Point) => number) => number;
   /** Two or more, ascending, in [0, 360). */
@@ -18,7 +20,11 @@ function normalizeEdges(edges: readonly number[]): number[] {
 
 /** `edges` are sidereal longitudes of `point`, in any order. */
 export function createLongitudeBoundary(point: ChartPoint, edges: readonly number[]): Boundary {
-  return { getAngle: (getLongitude) => getLongitude(point), edges: normalizeEdges(edges) };
+  return {
+    points: [point],
+    getAngle: (getLongitude) => getLongitude(point),
+    edges: normalizeEdges(edges),
+  };
 }
 
 /** `orbs` are distances in longitude, on either side of `otherBody`. */
@@ -28,6 +34,7 @@ export function createSeparationBoundary(
   orbs: readonly number[],
 ): Boundary {
   return {
+    points: [body, otherBody],
     getAngle: (getLongitude) => normalizeDegrees(getLongitude(body) - getLongitude(otherBody)),
     edges: normalizeEdges(orbs.flatMap((orb) => [orb, -orb])),
   };

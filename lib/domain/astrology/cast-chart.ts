@@ -22,6 +22,12 @@ export interface Chart {
   bodies: BodyPlacement[];
 }
 
+/** The fields of a `Chart` that are constant within a segment of a `ChartWindow`. */
+export interface DiscreteChart {
+  ascendant: Pick<ZodiacPosition, 'sign'>;
+  bodies: Omit<BodyPlacement, 'longitude' | 'degree'>[];
+}
+
 export interface ChartInput extends GeoPosition {
   instant: Date;
 }
@@ -59,10 +65,16 @@ export function castChart(
   return { ayanamsa: sky.frame.trueAyanamsa, ascendant, bodies };
 }
 
-export function getPlacement(chart: Chart, body: Body): BodyPlacement {
+export function getPlacement<Source extends DiscreteChart>(
+  chart: Source,
+  body: Body,
+): Source['bodies'][number] {
   return chart.bodies[BODIES.indexOf(body)];
 }
 
-export function getPointPosition(chart: Chart, point: ChartPoint): ZodiacPosition {
+export function getPointPosition<Source extends DiscreteChart>(
+  chart: Source,
+  point: ChartPoint,
+): Source['ascendant'] | Source['bodies'][number] {
   return point === 'ascendant' ? chart.ascendant : getPlacement(chart, point);
 }

@@ -1,12 +1,9 @@
 import type { TimeSpan } from '@/lib/domain/time/time-span';
 
-import type { Boundary } from './boundaries';
 import { findBoundaryCrossings, findStationInstants } from './boundary-crossings';
 import { type CalculationOptions, DEFAULT_CALCULATION_OPTIONS } from './calculation-options';
 import { castChart, type Chart } from './cast-chart';
-import { SiderealSky } from './ephemeris/sidereal-sky';
 import { assertInRange, type GeoPosition } from './input-ranges';
-import { findCrossings } from './search/find-crossings';
 import { ROOT_MARGIN_MS } from './search/track';
 
 /** The instants at which a birth may have happened. All three are equal for an exact time. */
@@ -38,35 +35,22 @@ export function getMiddleInstant(from: Date, to: Date): Date {
   return new Date((from.getTime() + to.getTime()) / 2);
 }
 
-function splitSegment(
-  chartWindow: ChartWindow,
-  segment: WindowSegment,
-  cuts: Date[],
-): WindowSegment[] {
-  const starts = [segment.from];
-  for (const cut of cuts) {
-    // Crossings of one edge, such as a sign's and its first pada's, make a single cut.
+/** Splits `span` at `instants`, given in any order. Instants outside the span are ignored. */
+export function splitSpan(span: TimeSpan, instants: readonly Date[]): TimeSpan[] {
+  const starts = [span.from];
+  for (const cut of [...instants].sort((left, right) => left.getTime() - right.getTime())) {
+    // Roots of one edge, such as a sign's and its first pada's, differ by under `ROOT_MARGIN_MS`.
     const gapBefore = cut.getTime() - starts[starts.length - 1].getTime();
-    const gapAfter = segment.to.getTime() - cut.getTime();
+    const gapAfter = span.to.getTime() - cut.getTime();
     if (Math.min(gapBefore, gapAfter) > ROOT_MARGIN_MS) starts.push(cut);
   }
-  if (starts.length === 1) return [segment];
-
-  const { latitude, longitude, options } = chartWindow;
-  return starts.map((from, index) => {
-    const to = starts[index + 1] ?? segment.to;
-    const instant = getMiddleInstant(from, to);
-    return { from, to, chart: castChart({ instant, latitude, longitude }, options) };
-  });
+  return starts.map((from, index) => ({ from, to: starts[index + 1] ?? span.to }));
 }
 
-/** The window with its segments also split at `instants`. Those outside it are ignored. */
-export function splitWindow(chartWindow: ChartWindow, instants: readonly Date[]): ChartWindow {
-  const cuts = [...instants].sort((left, right) => left.getTime() - right.getTime());
-  const segments = chartWindow.segments.flatMap((segment) =>
-    splitSegment(chartWindow, segment, cuts),
-  );
-  return { ...chartWindow, segments };
+/** Timestamps just inside both ends of `span`, at which a quantity may be discontinuous. */
+export function getInnerBounds({ from, to }: TimeSpan): [number, number] {
+  const margin = Math.min(ROOT_MARGIN_MS, Math.floor((to.getTime() - from.getTime()) / 2));
+  return [from.getTime() + margin, to.getTime() - margin];
 }
 
 /** Splits a birth window wherever a sign, house, nakshatra, pada or direction changes. */
@@ -74,39 +58,18 @@ export function castChartWindow(
   birth: BirthWindow,
   options: CalculationOptions = DEFAULT_CALCULATION_OPTIONS,
 ): ChartWindow {
-  const { instant, from, to } = birth;
+  const { instant, from, to, latitude, longitude } = birth;
   assertInRange('instant', instant.getTime(), from.getTime(), to.getTime());
   const chart = castChart(birth, options);
   const chartWindow = { ...birth, options, chart, segments: [{ from, to, chart }] };
   if (isExactWindow(birth)) return chartWindow;
-  const crossingInstants = findBoundaryCrossings(birth, options).map(
-    (crossing) => crossing.instant,
-  );
-  return splitWindow(chartWindow, [...crossingInstants, ...findStationInstants(birth, options)]);
-}
 
-function findBoundaryInstants(chartWindow: ChartWindow, boundary: Boundary): Date[] {
-  const getAngle = (timestamp: number): number => {
-    const sky = new SiderealSky(timestamp, chartWindow.options);
-    return boundary.getAngle((point) => sky.getPointMotion(point, chartWindow).angle);
-  };
-  // Segments end at every station and polar jump, so each longitude is monotonic inside one.
-  return chartWindow.segments.flatMap(({ from, to }) => {
-    const start = from.getTime() + ROOT_MARGIN_MS;
-    const end = to.getTime() - ROOT_MARGIN_MS;
-    if (start >= end) return [];
-    const samples = [start, end].map((timestamp) => ({ timestamp, angle: getAngle(timestamp) }));
-    return findCrossings(getAngle, samples, boundary.edges).map((crossing) => crossing.instant);
+  const crossings = findBoundaryCrossings(birth, options).map((crossing) => crossing.instant);
+  const spans = splitSpan(birth, [...crossings, ...findStationInstants(birth, options)]);
+  if (spans.length === 1) return chartWindow;
+  const segments = spans.map((span) => {
+    const middle = getMiddleInstant(span.from, span.to);
+    return { ...span, chart: castChart({ instant: middle, latitude, longitude }, options) };
   });
-}
-
-/** The window with its segments also split wherever one of `boundaries` is crossed. */
-export function refineWindow(
-  chartWindow: ChartWindow,
-  boundaries: readonly Boundary[],
-): ChartWindow {
-  return splitWindow(
-    chartWindow,
-    boundaries.flatMap((boundary) => findBoundaryInstants(chartWindow, boundary)),
-  );
+  return { ...chartWindow, segments };
 }

@@ -11,17 +11,19 @@ const getElongation: LimbBoundary['getAngle'] = (getLongitude) =>
   normalizeDegrees(getLongitude('moon') - getLongitude('sun'));
 
 export const LIMB_BOUNDARIES: Record<Limb, LimbBoundary> = {
-  tithi: { getAngle: getElongation, edges: divideCircle(30) },
-  nakshatra: { getAngle: (getLongitude) => getLongitude('moon'), edges: divideCircle(27) },
+  tithi: { points: ['sun', 'moon'], getAngle: getElongation, edges: divideCircle(30) },
+  nakshatra: {
+    points: ['moon'],
+    getAngle: (getLongitude) => getLongitude('moon'),
+    edges: divideCircle(27),
+  },
   yoga: {
+    points: ['sun', 'moon'],
     getAngle: (getLongitude) => normalizeDegrees(getLongitude('moon') + getLongitude('sun')),
     edges: divideCircle(27),
   },
-  karana: { getAngle: getElongation, edges: divideCircle(60) },
+  karana: { points: ['sun', 'moon'], getAngle: getElongation, edges: divideCircle(60) },
 };
-
-/** Refine a window with these before resolving `getPanchangaLimbs` across it. */
-export const PANCHANGA_BOUNDARIES: readonly Boundary[] = Object.values(LIMB_BOUNDARIES);
 
 /** Indexes from 0: tithi to 29, nakshatra and yoga to 26, karana (half-tithi) to 59. */
 export function getPanchangaLimbs(chart: Chart): Record<Limb, number> {

@@ -1,5 +1,5 @@
-import { getPlacement } from './cast-chart';
-import { type ChartWindow, splitWindow } from './chart-window';
+import { castChart, getPlacement } from './cast-chart';
+import type { ChartWindow } from './chart-window';
 import { computeDashaPeriods, type DashaSpan } from './dasha-periods';
 import {
   type DashaRange,
@@ -8,7 +8,7 @@ import {
   locateCycleAt,
 } from './dasha-ranges';
 import { findRoot } from './search/find-root';
-import { resolveValue, type Uncertain } from './uncertainty';
+import { resolveStepFunction, type Uncertain } from './uncertainty';
 import type { Body } from './zodiac';
 
 /** Period ends, at any level, that lie before `now` for some birth times and after it for others. */
@@ -49,7 +49,15 @@ export function resolveRunningLords(
   const births = listUndecidedEnds(dashas, now).map((end) =>
     findBirthForEnd(chartWindow, end, now),
   );
-  return resolveValue(splitWindow(chartWindow, births), (chart, birth) =>
-    listRunningLords(computeDashaPeriods(getPlacement(chart, 'moon').longitude, birth, depth), now),
+  return resolveStepFunction(chartWindow, births, (birth) =>
+    listRunningLords(
+      computeDashaPeriods(
+        getPlacement(castChart({ ...chartWindow, instant: birth }, chartWindow.options), 'moon')
+          .longitude,
+        birth,
+        depth,
+      ),
+      now,
+    ),
   );
 }

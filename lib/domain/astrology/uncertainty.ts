@@ -1,13 +1,9 @@
 import isEqual from 'fast-deep-equal';
 
-import type { TimeSpan } from '@/lib/domain/time/time-span';
+import { findSpanIndex, type TimeSpan } from '@/lib/domain/time/time-span';
 
-import { divideCircle } from './angles';
-import { createLongitudeBoundary } from './boundaries';
-import { type Chart, getPlacement, getPointPosition } from './cast-chart';
-import { type ChartWindow, getMiddleInstant, refineWindow } from './chart-window';
-import { getHouse } from './zodiac';
-import type { ChartPoint } from './zodiac-position';
+import type { DiscreteChart } from './cast-chart';
+import { type BirthWindow, type ChartWindow, getMiddleInstant, splitSpan } from './chart-window';
 
 /** The value that holds for a birth between `from` and `to`. */
 export interface Candidate<Value> extends TimeSpan {
@@ -23,18 +19,6 @@ export interface Uncertain<Value> {
   candidates: Candidate<Value>[];
 }
 
-export interface UncertainPlacement {
-  sign: Uncertain<number>;
-  nakshatra: Uncertain<number>;
-  pada: Uncertain<number>;
-  nakshatraPada: Uncertain<{ nakshatra: number; pada: number }>;
-  retrograde: Uncertain<boolean>;
-  /** Null without a birth time. */
-  house: Uncertain<number> | null;
-}
-
-const ASCENDANT_PADAS = createLongitudeBoundary('ascendant', divideCircle(108));
-
 function mergeCandidates<Value>(value: Value, spans: Candidate<Value>[]): Uncertain<Value> {
   const candidates: Candidate<Value>[] = [];
   for (const span of spans) {
@@ -46,20 +30,33 @@ function mergeCandidates<Value>(value: Value, spans: Candidate<Value>[]): Uncert
 }
 
 /**
- * Evaluates `select` across a window; results are compared by deep equality. `select` may read a
- * body's sign, nakshatra, pada, house and direction, and the ascendant's sign. For anything finer,
- * first add its boundaries with `refineWindow`, or its instants with `splitWindow`.
+ * Evaluates `select` across a window; results are compared by deep equality. `select` cannot read
+ * degrees: use `resolveSector` for a rule on a degree, and `sampleWindow` for a continuous value.
  */
 export function resolveValue<Value>(
   chartWindow: ChartWindow,
-  select: (chart: Chart, instant: Date) => Value,
+  select: (chart: DiscreteChart) => Value,
 ): Uncertain<Value> {
   const spans = chartWindow.segments.map(({ from, to, chart }) => ({
-    value: select(chart, getMiddleInstant(from, to)),
+    value: select(chart),
     from,
     to,
   }));
-  return mergeCandidates(select(chartWindow.chart, chartWindow.instant), spans);
+  return mergeCandidates(select(chartWindow.chart), spans);
+}
+
+/** Resolves a step function of the birth instant, such as the vara, that changes only at `steps`. */
+export function resolveStepFunction<Value>(
+  birth: BirthWindow,
+  steps: readonly Date[],
+  evaluate: (instant: Date) => Value,
+): Uncertain<Value> {
+  const spans = splitSpan(birth, steps).map(({ from, to }) => ({
+    value: evaluate(getMiddleInstant(from, to)),
+    from,
+    to,
+  }));
+  return mergeCandidates(evaluate(birth.instant), spans);
 }
 
 export function mapUncertain<Value, Result>(
@@ -78,29 +75,32 @@ export function listPossibleValues<Value>({ candidates }: Uncertain<Value>): Val
   );
 }
 
-export function resolvePointSign(chartWindow: ChartWindow, point: ChartPoint): Uncertain<number> {
-  return resolveValue(chartWindow, (chart) => getPointPosition(chart, point).sign);
+/** The instants at which one candidate gives way to the next. */
+export function listChangeInstants({ candidates }: Uncertain<unknown>): Date[] {
+  return candidates.slice(1).map(({ from }) => from);
 }
 
-/** Each element of one point's placement, resolved on its own. */
-export function resolvePlacement(chartWindow: ChartWindow, point: ChartPoint): UncertainPlacement {
-  const padaWindow =
-    point === 'ascendant' ? refineWindow(chartWindow, [ASCENDANT_PADAS]) : chartWindow;
-  const nakshatraPada = resolveValue(padaWindow, (chart) => {
-    const { nakshatra, pada } = getPointPosition(chart, point);
-    return { nakshatra, pada };
-  });
-  const selectHouse = (chart: Chart): number =>
-    getHouse(getPointPosition(chart, point).sign, chart.ascendant.sign);
-  return {
-    sign: resolvePointSign(chartWindow, point),
-    nakshatra: mapUncertain(nakshatraPada, ({ nakshatra }) => nakshatra),
-    pada: mapUncertain(nakshatraPada, ({ pada }) => pada),
-    nakshatraPada,
-    retrograde: resolveValue(
-      chartWindow,
-      (chart) => point !== 'ascendant' && getPlacement(chart, point).retrograde,
-    ),
-    house: chartWindow.hasBirthTime ? resolveValue(chartWindow, selectHouse) : null,
+/** Applies `combine` to the values that hold together. All `inputs` must come from one window. */
+export function combineUncertain<Values extends unknown[], Result>(
+  inputs: readonly [...{ [Index in keyof Values]: Uncertain<Values[Index]> }],
+  combine: (...values: Values) => Result,
+): Uncertain<Result> {
+  const combineValues = (getValue: (input: Uncertain<unknown>) => unknown): Result =>
+    combine(...(inputs.map(getValue) as Values));
+  const [{ candidates: firstCandidates }] = inputs;
+  const windowSpan = {
+    from: firstCandidates[0].from,
+    to: firstCandidates[firstCandidates.length - 1].to,
   };
+  const spans = splitSpan(windowSpan, inputs.flatMap(listChangeInstants)).map(({ from, to }) => {
+    const middle = getMiddleInstant(from, to);
+    const value = combineValues(
+      ({ candidates }) => candidates[findSpanIndex(candidates, middle)].value,
+    );
+    return { value, from, to };
+  });
+  return mergeCandidates(
+    combineValues(({ value }) => value),
+    spans,
+  );
 }

@@ -1,6 +1,7 @@
 import { getPlacement } from '@/lib/domain/astrology/cast-chart';
 import type { ChartWindow } from '@/lib/domain/astrology/chart-window';
-import { resolvePointSign, resolveValue, type Uncertain } from '@/lib/domain/astrology/uncertainty';
+import { resolvePointSign } from '@/lib/domain/astrology/resolve-placement';
+import { resolveValue, type Uncertain } from '@/lib/domain/astrology/uncertainty';
 import { BODIES } from '@/lib/domain/astrology/zodiac';
 import type { ChartPoint } from '@/lib/domain/astrology/zodiac-position';
 

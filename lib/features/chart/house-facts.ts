@@ -1,7 +1,7 @@
 import {
   type Body,
-  type Chart,
   type ChartWindow,
+  type DiscreteChart,
   getPlacement,
   getSignOfHouse,
   hasAspectOnSign,
@@ -27,14 +27,15 @@ export function buildHouseFacts(
   house: number,
   { t, names, formatList }: Locale,
 ): HouseFact[] {
-  const getSign = (chart: Chart): number => getSignOfHouse(house, chart.ascendant.sign);
-  const getRuler = (chart: Chart): Planet => SIGN_RULERS[getSign(chart)];
-  const getRulerHouse = (chart: Chart): number => getPlacement(chart, getRuler(chart)).house;
+  const getSign = (chart: DiscreteChart): number => getSignOfHouse(house, chart.ascendant.sign);
+  const getRuler = (chart: DiscreteChart): Planet => SIGN_RULERS[getSign(chart)];
+  const getRulerHouse = (chart: DiscreteChart): number =>
+    getPlacement(chart, getRuler(chart)).house;
   const formatBodies = (placements: { body: Body }[]): string =>
     formatList(placements.map(({ body }) => names.getBodyName(body))) || t('chart:facts.none');
-  const describeOccupants = (chart: Chart): string =>
+  const describeOccupants = (chart: DiscreteChart): string =>
     formatBodies(chart.bodies.filter((placement) => placement.house === house));
-  const describeAspects = (chart: Chart): string =>
+  const describeAspects = (chart: DiscreteChart): string =>
     formatBodies(chart.bodies.filter((placement) => hasAspectOnSign(placement, getSign(chart))));
   return [
     {

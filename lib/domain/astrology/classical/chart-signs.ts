@@ -1,4 +1,4 @@
-import { getPlacement, type Chart } from '../cast-chart';
+import { getPlacement, type DiscreteChart } from '../cast-chart';
 import { PLANETS, type Planet } from '../zodiac';
 
 /** The sign (0 to 11) of the ascendant and of each of the seven planets. */
@@ -9,7 +9,7 @@ export function mapPlanets<Value>(getValue: (planet: Planet) => Value): Record<P
   return Object.fromEntries(entries) as Record<Planet, Value>;
 }
 
-export function getChartSigns(chart: Chart): ChartSigns {
+export function getChartSigns(chart: DiscreteChart): ChartSigns {
   return {
     ascendant: chart.ascendant.sign,
     ...mapPlanets((planet) => getPlacement(chart, planet).sign),

@@ -1,7 +1,8 @@
 import { createLongitudeBoundary, createSeparationBoundary } from '../boundaries';
-import { getPlacement, type Chart } from '../cast-chart';
-import { refineWindow, type ChartWindow } from '../chart-window';
-import { resolveValue, type Uncertain } from '../uncertainty';
+import { getPlacement, type DiscreteChart } from '../cast-chart';
+import type { ChartWindow } from '../chart-window';
+import { resolveSector } from '../resolve-sector';
+import { combineUncertain, mapUncertain, resolveValue, type Uncertain } from '../uncertainty';
 import { getNakshatraRuler, getSignOfHouse, isLunarNode, type Body, type Planet } from '../zodiac';
 import { getAspectDistances, getAspectedHouses, hasAspectOnSign } from './aspects';
 import { COMBUSTION_ORBS, isWithinCombustionOrb } from './combustion';
@@ -25,8 +26,8 @@ export interface ResolvedCondition {
 function resolveDignity(chartWindow: ChartWindow, planet: Planet): Uncertain<Dignity> {
   const { sign, from, to } = MOOLATRIKONA_RANGES[planet];
   const boundary = createLongitudeBoundary(planet, [30 * sign + from, 30 * sign + to]);
-  return resolveValue(refineWindow(chartWindow, [boundary]), (chart) =>
-    getDignity(planet, getPlacement(chart, planet).longitude),
+  return mapUncertain(resolveSector(chartWindow, boundary), ({ middle }) =>
+    getDignity(planet, middle),
   );
 }
 
@@ -34,19 +35,22 @@ function resolveCombustion(chartWindow: ChartWindow, body: Body): Uncertain<bool
   const orbs = COMBUSTION_ORBS[body];
   if (!orbs) return null;
   const boundary = createSeparationBoundary(body, 'sun', [orbs.direct, orbs.retrograde]);
-  return resolveValue(refineWindow(chartWindow, [boundary]), (chart) =>
-    isWithinCombustionOrb(getPlacement(chart, body), getPlacement(chart, 'sun').longitude),
+  const direction = resolveValue(chartWindow, (chart) => getPlacement(chart, body).retrograde);
+  // The boundary's angle is measured from the Sun, which is therefore at longitude 0.
+  return combineUncertain(
+    [resolveSector(chartWindow, boundary), direction],
+    ({ middle }, retrograde) => isWithinCombustionOrb({ body, longitude: middle, retrograde }, 0),
   );
 }
 
-function listAspectedBodies(chart: Chart, body: Body): Body[] {
+function listAspectedBodies(chart: DiscreteChart, body: Body): Body[] {
   const source = getPlacement(chart, body);
   return chart.bodies
     .filter(({ sign }) => hasAspectOnSign(source, sign))
     .map((target) => target.body);
 }
 
-function listAspectingBodies(chart: Chart, body: Body): Body[] {
+function listAspectingBodies(chart: DiscreteChart, body: Body): Body[] {
   const { sign } = getPlacement(chart, body);
   return chart.bodies
     .filter((source) => hasAspectOnSign(source, sign))

@@ -2,14 +2,14 @@ import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 import type { TimeSpan } from '@/lib/domain/time/time-span';
 
-import { getSectorIndex } from '../angles';
+import { divideCircle, getSectorIndex } from '../angles';
 import { createLongitudeBoundary } from '../boundaries';
-import { getPointPosition, type Chart } from '../cast-chart';
-import { refineWindow, type ChartWindow } from '../chart-window';
+import type { ChartWindow } from '../chart-window';
+import { resolveSector } from '../resolve-sector';
 import { findCrossings } from '../search/find-crossings';
 import { createWindowTrack } from '../search/point-tracks';
 import { scanTrack } from '../search/track';
-import { resolveValue, type Uncertain } from '../uncertainty';
+import { combineUncertain, mapUncertain, type Uncertain } from '../uncertainty';
 import { BODIES, getHouse } from '../zodiac';
 import { CHART_POINTS, type ChartPoint } from '../zodiac-position';
 import {
@@ -82,10 +82,8 @@ function hasEnoughOverlap({ from, to }: TimeSpan, chartWindow: ChartWindow): boo
 }
 
 export function resolveVargottama(chartWindow: ChartWindow, point: ChartPoint): Uncertain<boolean> {
-  return resolveValue(
-    refineWindow(chartWindow, [createLongitudeBoundary(point, listDivisionEdges(NAVAMSA))]),
-    (chart) => isVargottama(getPointPosition(chart, point).longitude),
-  );
+  const boundary = createLongitudeBoundary(point, divideCircle(12 * NAVAMSA));
+  return mapUncertain(resolveSector(chartWindow, boundary), ({ middle }) => isVargottama(middle));
 }
 
 export function resolveDivision(chartWindow: ChartWindow, division: Division): ResolvedDivision {
@@ -98,21 +96,16 @@ export function resolveDivision(chartWindow: ChartWindow, division: Division): R
     (division === 1 || hasEnoughOverlap(ascendantInterval ?? chartWindow, chartWindow));
   const points = hasAscendant ? CHART_POINTS : BODIES;
   const edges = listDivisionEdges(division);
-  const refinedWindow = refineWindow(
-    chartWindow,
-    points.map((point) => createLongitudeBoundary(point, edges)),
+  const signs = points.map((point) =>
+    mapUncertain(resolveSector(chartWindow, createLongitudeBoundary(point, edges)), ({ middle }) =>
+      getDivisionalSign(middle, division),
+    ),
   );
-  const getSign = (chart: Chart, point: ChartPoint): number =>
-    getDivisionalSign(getPointPosition(chart, point).longitude, division);
 
-  const placements = points.map((point) => ({
+  const placements = points.map((point, index) => ({
     point,
-    sign: resolveValue(refinedWindow, (chart) => getSign(chart, point)),
-    house: hasAscendant
-      ? resolveValue(refinedWindow, (chart) =>
-          getHouse(getSign(chart, point), getSign(chart, 'ascendant')),
-        )
-      : null,
+    sign: signs[index],
+    house: hasAscendant ? combineUncertain([signs[index], signs[0]], getHouse) : null,
     vargottama:
       division === 1 || division === NAVAMSA ? resolveVargottama(chartWindow, point) : null,
   }));

@@ -1,8 +1,8 @@
 import { divideCircle } from '../angles';
 import { createLongitudeBoundary } from '../boundaries';
-import { getPlacement } from '../cast-chart';
-import { refineWindow, type ChartWindow } from '../chart-window';
-import { listPossibleValues, resolveValue, type Uncertain } from '../uncertainty';
+import type { ChartWindow } from '../chart-window';
+import { resolveSector } from '../resolve-sector';
+import { listPossibleValues, mapUncertain, type Uncertain } from '../uncertainty';
 import {
   getMoonTraits,
   KOOTA_IDS,
@@ -30,10 +30,9 @@ export interface ResolvedMatch {
 }
 
 function resolveMoonTraits(chartWindow: ChartWindow): Uncertain<MoonTraits> {
-  const halfSigns = createLongitudeBoundary('moon', divideCircle(24));
-  return resolveValue(refineWindow(chartWindow, [halfSigns]), (chart) =>
-    getMoonTraits(getPlacement(chart, 'moon').longitude),
-  );
+  // Vashya changes at half-signs, and the other traits at signs or nakshatras.
+  const boundary = createLongitudeBoundary('moon', [...divideCircle(24), ...divideCircle(27)]);
+  return mapUncertain(resolveSector(chartWindow, boundary), ({ middle }) => getMoonTraits(middle));
 }
 
 function getPointRange(points: number[]): PointRange {

@@ -10,11 +10,11 @@ import {
 import { normalizeDegrees, subtractDegrees } from '../angles';
 import type { NodeType } from '../calculation-options';
 import type { AngularMotion } from '../search/track';
+import { estimateMoonRate } from './moon-rate';
 import type { SiderealFrame } from './sidereal-frame';
 import { getJulianCenturies } from './time-scale';
 
-/** Degrees per day. Neither reverses, so searches need no more than their mean rates. */
-const MOON_MEAN_RATE = 13.1764;
+/** Degrees per day. The mean node moves uniformly. */
 const NODE_MEAN_RATE = -0.053;
 
 /** `GeoMoonState` differences over 1.7 s, which is too noisy to give the true node's direction. */
@@ -25,7 +25,7 @@ export function computeMoonMotion({ time, trueAyanamsa }: SiderealFrame): Angula
   // Fitted to Swiss Ephemeris (DE431).
   const secularArcseconds = 0.1 + centuries * (1.01 - 1.64 * centuries);
   const angle = EclipticGeoMoon(time).lon + secularArcseconds / 3600 - trueAyanamsa;
-  return { angle: normalizeDegrees(angle), rate: MOON_MEAN_RATE };
+  return { angle: normalizeDegrees(angle), rate: estimateMoonRate(time.tt) };
 }
 
 function computeMeanNodeMotion({ time, meanAyanamsa }: SiderealFrame): AngularMotion {

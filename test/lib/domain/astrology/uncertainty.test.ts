@@ -6,6 +6,7 @@ import {
   castChart,
   castChartWindow,
   CHART_POINTS,
+  combineUncertain,
   createLongitudeBoundary,
   createSeparationBoundary,
   computeDashaPeriods,
@@ -13,19 +14,21 @@ import {
   getPanchangaLimbs,
   getPlacement,
   getPointPosition,
+  getValueRange,
+  LIMBS,
   listPossibleValues,
   mapUncertain,
   NODE_TYPES,
   normalizeDegrees,
-  PANCHANGA_BOUNDARIES,
-  refineWindow,
   resolveDashas,
+  resolveLimb,
   resolveLongitudeRange,
   resolvePlacement,
   resolveRunningLords,
+  resolveSector,
+  resolveStepFunction,
   resolveValue,
-  splitWindow,
-  subtractDegrees,
+  sampleWindow,
 } from '@/lib/domain/astrology';
 import events from '@/test/fixtures/reference/events.json';
 import windows from '@/test/fixtures/reference/windows.json';
@@ -84,56 +87,70 @@ function getValueAt({ candidates }, instant) {
   return candidates.find(({ to }) => instant < to).value;
 }
 
-function expectCandidatesToHold(chartWindow, samples, select) {
-  const uncertain = resolveValue(chartWindow, select);
+function expectCandidatesToHold(uncertain, samples, select) {
   expect(samples.map(({ instant }) => getValueAt(uncertain, instant))).toEqual(
     samples.map(({ chart }) => select(chart)),
   );
 }
 
+function resolveSectorIndex(chartWindow, boundary) {
+  return mapUncertain(resolveSector(chartWindow, boundary), ({ index }) => index);
+}
+
 describe('at random instants of random windows, polar ones included', () => {
   test('each sign, nakshatra, pada, house and direction is the candidate for that instant', () => {
-    assertForRandomWindows((chartWindow, samples) =>
-      expectCandidatesToHold(chartWindow, samples, (chart) =>
-        chart.bodies
-          .map(({ sign, nakshatra, pada, house, retrograde }) => [
-            sign,
-            nakshatra,
-            pada,
-            house,
-            retrograde,
-          ])
-          .join(),
-      ),
-    );
-  });
-
-  test('a window refined at longitudes resolves the ascendant’s half-sign', () => {
-    const boundary = createLongitudeBoundary('ascendant', divideCircle(24));
-    assertForRandomWindows((chartWindow, samples) =>
-      expectCandidatesToHold(refineWindow(chartWindow, [boundary]), samples, (chart) =>
-        Math.floor(chart.ascendant.longitude / 15),
-      ),
-    );
-  });
-
-  test('a window refined at separations resolves the Moon’s distance from the Sun', () => {
-    const boundary = createSeparationBoundary('moon', 'sun', divideCircle(180).slice(0, 90));
-    const selectDistanceStep = ({ bodies: [sun, moon] }) =>
-      Math.floor(Math.abs(subtractDegrees(moon.longitude, sun.longitude)) / 2);
-    assertForRandomWindows((chartWindow, samples) =>
-      expectCandidatesToHold(refineWindow(chartWindow, [boundary]), samples, selectDistanceStep),
-    );
-  });
-
-  test('a window refined for the panchanga resolves its limbs', () => {
+    const selectPlacements = ({ bodies }) =>
+      bodies.map(({ sign, nakshatra, pada, house, retrograde }) =>
+        [sign, nakshatra, pada, house, retrograde].join(),
+      );
     assertForRandomWindows((chartWindow, samples) =>
       expectCandidatesToHold(
-        refineWindow(chartWindow, PANCHANGA_BOUNDARIES),
+        resolveValue(chartWindow, selectPlacements),
         samples,
-        getPanchangaLimbs,
+        selectPlacements,
       ),
     );
+  });
+
+  test.each(['ascendant', 'moon', 'rahu'])('the whole degree of %s is its sector', (point) => {
+    const boundary = createLongitudeBoundary(point, divideCircle(360));
+    assertForRandomWindows((chartWindow, samples) =>
+      expectCandidatesToHold(resolveSectorIndex(chartWindow, boundary), samples, (chart) =>
+        Math.floor(getPointPosition(chart, point).longitude),
+      ),
+    );
+  });
+
+  test('the Moon’s distance from the Sun is its sector of a separation boundary', () => {
+    const boundary = createSeparationBoundary('moon', 'sun', divideCircle(180).slice(0, 90));
+    const selectDistanceStep = ({ bodies: [sun, moon] }) =>
+      Math.floor(normalizeDegrees(moon.longitude - sun.longitude) / 2);
+    assertForRandomWindows((chartWindow, samples) =>
+      expectCandidatesToHold(
+        resolveSectorIndex(chartWindow, boundary),
+        samples,
+        selectDistanceStep,
+      ),
+    );
+  });
+
+  test('the combined limbs of the panchanga are the candidate for that instant', () => {
+    assertForRandomWindows((chartWindow, samples) => {
+      const limbs = LIMBS.map((limb) => resolveLimb(chartWindow, limb));
+      expectCandidatesToHold(combineUncertain(limbs, Array.of), samples, (chart) =>
+        Object.values(getPanchangaLimbs(chart)),
+      );
+    });
+  });
+
+  test('the Moon’s degree, which jumps from 30 to 0, lies in its sampled range', () => {
+    const selectDegree = (chart) => getPlacement(chart, 'moon').degree;
+    assertForRandomWindows((chartWindow, samples) => {
+      const charts = sampleWindow(chartWindow, (birth) => castChart(birth, chartWindow.options));
+      const { min, max } = getValueRange(charts, selectDegree);
+      const degrees = samples.map(({ chart }) => selectDegree(chart));
+      expect(degrees.filter((degree) => degree < min || degree > max)).toEqual([]);
+    });
   });
 
   test('each longitude lies in its range', () => {
@@ -194,6 +211,13 @@ test.each(windows.cases.filter(({ tag }) => tag === 'polar-ends-agree'))(
   },
 );
 
+test('the ascendant’s whole degree is uncertain over ±5 minutes', () => {
+  // Gemini 14°20′ rises at 06:30, and moves about 1°06′ in five minutes.
+  const chartWindow = castWindow({ utc: '1990-06-15T06:30+05:30', toleranceMin: 5 });
+  const boundary = createLongitudeBoundary('ascendant', divideCircle(360));
+  expect(listPossibleValues(resolveSectorIndex(chartWindow, boundary))).toEqual([73, 74, 75]);
+});
+
 test('a station inside the window makes the direction uncertain', () => {
   const { utc, body } = events.stations.find(({ turns }) => turns === 'retrograde');
   const { retrograde } = resolvePlacement(castWindow({ utc, toleranceMin: 30 }), body);
@@ -230,12 +254,25 @@ describe('with the Moon leaving Swati in Libra', () => {
     });
   });
 
-  test('splitWindow lets a selector depend on the instant', () => {
+  test('two searches for one edge combine into a single change', () => {
+    const { nakshatra } = resolvePlacement(chartWindow, 'moon');
+    const pairs = combineUncertain([nakshatra, resolveLimb(chartWindow, 'nakshatra')], Array.of);
+    expect(listPossibleValues(pairs)).toEqual([
+      [14, 14],
+      [15, 15],
+    ]);
+  });
+
+  test('a range includes a brief value between two declared discontinuities', () => {
+    const [start, end] = [1, 2].map((minutes) => addMinutes(chartWindow.instant, minutes));
+    const measure = ({ instant }) => (instant > start && instant < end ? 60 : 0);
+    const samples = sampleWindow(chartWindow, measure, [start, end]);
+    expect(getValueRange(samples, Number)).toEqual({ value: 0, min: 0, max: 60 });
+  });
+
+  test('a step function of the instant changes at its step', () => {
     const cut = addMinutes(chartWindow.instant, 20);
-    const { candidates } = resolveValue(
-      splitWindow(chartWindow, [cut]),
-      (_chart, instant) => instant < cut,
-    );
+    const { candidates } = resolveStepFunction(chartWindow, [cut], (instant) => instant < cut);
     expect(candidates).toMatchObject([
       { value: true, to: cut },
       { value: false, from: cut },
