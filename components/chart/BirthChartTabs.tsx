@@ -1,8 +1,8 @@
-import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { InterpretationsTab } from '@/components/interpretations/InterpretationsTab';
+import { useSection } from '@/components/navigation/use-section';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { listChartTabs } from '@/lib/features/chart/chart-tabs';
 import type { ProfileChart } from '@/lib/features/chart/types';
@@ -13,9 +13,8 @@ import { DiagramTab } from './DiagramTab';
 
 export function BirthChartTabs({ profileChart }: { profileChart: ProfileChart }): ReactElement {
   const { t } = useTranslation('chart');
-  const parameters = useLocalSearchParams();
   const tabs = listChartTabs(profileChart);
-  const activeTab = tabs.find((tab) => tab === parameters.tab) ?? tabs[0];
+  const [activeTab, setActiveTab] = useSection('chartSection', tabs);
   return (
     <>
       <ChipGroup
@@ -23,7 +22,7 @@ export function BirthChartTabs({ profileChart }: { profileChart: ProfileChart })
         label={t('tabs.label')}
         options={tabs.map((tab) => ({ value: tab, label: t(`tabs.${tab}`) }))}
         value={activeTab}
-        onChange={(tab) => router.setParams({ tab })}
+        onChange={setActiveTab}
       />
       {activeTab === 'diagram' && <DiagramTab profileChart={profileChart} />}
       {activeTab === 'details' && <DetailsTab profileChart={profileChart} />}

@@ -1,5 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,10 +10,10 @@ import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import { countBreaths } from '@/lib/features/guidance/breathing-pace';
 import { useBreathingSession } from '@/lib/features/guidance/use-breathing-session';
+import { BREATHING_MINUTES, type Choices } from '@/lib/platform/settings/choices';
+import { useChoice } from '@/lib/platform/settings/use-choice';
 
 import { BreathingCircle } from './BreathingCircle';
-
-const DURATIONS_IN_MINUTES = [1, 3, 5];
 
 /** Keeps the screen on while it is mounted: a session involves no touches. */
 function WakeLock(): null {
@@ -23,13 +23,13 @@ function WakeLock(): null {
 
 export function BreathingPractice(): ReactElement {
   const { t } = useTranslation('guidance', { keyPrefix: 'breathing' });
-  const [durationMinutes, setDurationMinutes] = useState(DURATIONS_IN_MINUTES[0]);
+  const [durationMinutes, setDurationMinutes] = useChoice('breathingMinutes');
   const { breath, isComplete, startSession, resetSession } = useBreathingSession(durationMinutes);
   const total = countBreaths(durationMinutes);
   const status = breath?.phase ?? (isComplete ? 'complete' : 'ready');
   useAnnouncement(status === 'ready' ? undefined : t(status));
 
-  function changeDuration(minutes: number): void {
+  function changeDuration(minutes: Choices['breathingMinutes']): void {
     resetSession();
     setDurationMinutes(minutes);
   }
@@ -48,7 +48,7 @@ export function BreathingPractice(): ReactElement {
       </View>
       <ChipGroup
         label={t('duration')}
-        options={DURATIONS_IN_MINUTES.map((value) => ({
+        options={BREATHING_MINUTES.map((value) => ({
           value,
           label: t('minutes', { count: value }),
         }))}

@@ -10,17 +10,16 @@ import { MAX_LABEL_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import type { Practices } from '@/lib/features/guidance/guidance-content';
+import { MANTRA_BEAD_COUNTS } from '@/lib/platform/settings/choices';
+import { useChoice } from '@/lib/platform/settings/use-choice';
 import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 import { BeadRing } from './BeadRing';
 
-/** A quarter, a half and the whole of a traditional string of beads. */
-const ROUND_LENGTHS = [27, 54, 108];
-
 export function MantraPractice({ mantra }: { mantra: Practices['mantra'] }): ReactElement {
   const { t } = useTranslation('guidance', { keyPrefix: 'mantra' });
   const isLargeText = useIsLargeText();
-  const [total, setTotal] = useState(ROUND_LENGTHS[0]);
+  const [total, setTotal] = useChoice('mantraBeadCount');
   const [tapCount, setTapCount] = useState(0);
   const count = Math.min(tapCount, total);
   const isComplete = count === total;
@@ -59,7 +58,7 @@ export function MantraPractice({ mantra }: { mantra: Practices['mantra'] }): Rea
         </Pressable>
         <ChipGroup
           label={t('target')}
-          options={ROUND_LENGTHS.map((value) => ({ value, label: String(value) }))}
+          options={MANTRA_BEAD_COUNTS.map((value) => ({ value, label: String(value) }))}
           value={total}
           onChange={setTotal}
         />

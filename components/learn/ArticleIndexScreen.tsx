@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AdPlacement } from '@/components/ads/AdPlacement';
 import { openRoute } from '@/components/navigation/open-route';
+import { useSection } from '@/components/navigation/use-section';
 import { Button } from '@/components/ui/Button';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
@@ -18,24 +19,20 @@ import { SearchResults } from './SearchResults';
 export function ArticleIndexScreen(): ReactElement {
   const { t } = useTranslation('learn');
   const libraryQuery = useArticleLibrary();
+  const [category, setCategory] = useSection('learnSection', CATEGORY_IDS, 'category');
   const [searchText, setSearchText] = useState('');
-  const params = useLocalSearchParams();
-  const linkedCategory = CATEGORY_IDS.find((id) => id === params.category);
-  // The state outlives the parameter, which the tab bar removes from the URL.
-  const [category, setCategory] = useState(linkedCategory ?? 'basics');
-  const [previousLinkedCategory, setPreviousLinkedCategory] = useState(linkedCategory);
-  if (linkedCategory !== previousLinkedCategory) {
-    setPreviousLinkedCategory(linkedCategory);
-    if (linkedCategory) {
-      setCategory(linkedCategory);
-      setSearchText('');
-    }
+  // A link to a category ends the search.
+  const hasLinkedCategory = useLocalSearchParams().category !== undefined;
+  const [hadLinkedCategory, setHadLinkedCategory] = useState(hasLinkedCategory);
+  if (hasLinkedCategory !== hadLinkedCategory) {
+    setHadLinkedCategory(hasLinkedCategory);
+    if (hasLinkedCategory) setSearchText('');
   }
 
   function changeSearchText(text: string): void {
     setSearchText(text);
-    // Without the parameter, a later link to the same category is a change and ends the search.
-    if (linkedCategory) router.setParams({ category: undefined });
+    // Removing `category` lets a later link to the same category register as a change.
+    if (hasLinkedCategory) router.setParams({ category: undefined });
   }
 
   return (
@@ -52,11 +49,7 @@ export function ArticleIndexScreen(): ReactElement {
       <QueryContent query={libraryQuery} skeletonHeight={420}>
         {(library) =>
           searchText.trim() === '' ? (
-            <CategoryBrowser
-              library={library}
-              category={category}
-              onChange={(id) => router.setParams({ category: id })}
-            />
+            <CategoryBrowser library={library} category={category} onChange={setCategory} />
           ) : (
             <SearchResults
               library={library}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,6 +12,7 @@ import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import type { BirthProfile } from '@/lib/contract/records';
 import type { MatchRole } from '@/lib/domain/astrology';
 import { useProfileChart } from '@/lib/features/chart/use-profile-chart';
+import { useChoice } from '@/lib/platform/settings/use-choice';
 
 import { MatchResult } from './MatchResult';
 import { RolePicker } from './RolePicker';
@@ -19,7 +20,7 @@ import { RolePicker } from './RolePicker';
 export function MatchingContent({ profiles }: { profiles: BirthProfile[] }): ReactElement {
   const { t } = useTranslation('matching');
   const isLargeText = useIsLargeText();
-  const [profileIds, setProfileIds] = useState<Partial<Record<MatchRole, string>>>({});
+  const [profileIds, setProfileIds] = useChoice('matchingProfileIds');
   const brideProfile = profiles.find(({ id }) => id === profileIds.bride);
   const groomProfile = profiles.find(({ id }) => id === profileIds.groom);
   const brideQuery = useProfileChart(brideProfile);

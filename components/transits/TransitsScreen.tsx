@@ -1,8 +1,8 @@
-import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
+import { useSection } from '@/components/navigation/use-section';
 import { FirstProfilePrompt } from '@/components/profiles/FirstProfilePrompt';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { QueryContent } from '@/components/ui/QueryContent';
@@ -27,10 +27,9 @@ const TAB_TERMS: Record<(typeof TRANSIT_TABS)[number], TermId[]> = {
 
 export function TransitsScreen(): ReactElement {
   const { t } = useTranslation('transits');
-  const parameters = useLocalSearchParams();
   const today = useDeviceDate();
   const chartQuery = useActiveChart();
-  const activeTab = TRANSIT_TABS.find((tab) => tab === parameters.tab) ?? TRANSIT_TABS[0];
+  const [activeTab, setActiveTab] = useSection('transitsSection', TRANSIT_TABS);
 
   function renderTab(date: string, profileChart: ProfileChart | null): ReactElement {
     if (activeTab === 'planets') return <PlanetsTab date={date} profileChart={profileChart} />;
@@ -50,7 +49,7 @@ export function TransitsScreen(): ReactElement {
           label={t('tabs.label')}
           options={TRANSIT_TABS.map((tab) => ({ value: tab, label: t(`tabs.${tab}`) }))}
           value={activeTab}
-          onChange={(tab) => router.setParams({ tab })}
+          onChange={setActiveTab}
         />
       }
       footer={<GlossaryLinks terms={TAB_TERMS[activeTab]} />}

@@ -7,9 +7,10 @@ import { ChipGroup } from '@/components/ui/ChipGroup';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { TwoColumns } from '@/components/ui/TwoColumns';
-import { getSignOfHouse, PLANETS, resolveAshtakavarga, type Planet } from '@/lib/domain/astrology';
+import { getSignOfHouse, PLANETS, resolveAshtakavarga } from '@/lib/domain/astrology';
 import { buildNatalDiagram } from '@/lib/domain/diagram';
 import type { ProfileChart } from '@/lib/features/chart/types';
+import { useChoice } from '@/lib/platform/settings/use-choice';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { PointsTable } from './PointsTable';
@@ -23,7 +24,7 @@ export function AshtakavargaContent({
 }): ReactElement {
   const { t } = useTranslation('ashtakavarga');
   const { getBodyName } = useLocale().names;
-  const [source, setSource] = useState<Planet | 'total'>('total');
+  const [source, setSource] = useChoice('ashtakavargaSource');
   const [openSign, setOpenSign] = useState<number | null>(null);
   const { profile, chartWindow } = profileChart;
   const points = useMemo(() => resolveAshtakavarga(chartWindow), [chartWindow]);

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,6 +12,7 @@ import { buildNatalDiagram } from '@/lib/domain/diagram';
 import { getDivisionLabel } from '@/lib/features/analysis/divisions/division-text';
 import { buildDivisionDiagram } from '@/lib/features/analysis/divisions/divisional-chart';
 import type { ProfileChart } from '@/lib/features/chart/types';
+import { useChoice } from '@/lib/platform/settings/use-choice';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { AscendantNotice } from './AscendantNotice';
@@ -37,7 +38,7 @@ interface Props {
 export function DivisionContent({ profileChart, division }: Props): ReactElement {
   const { t } = useTranslation(['divisions', 'chart']);
   const locale = useLocale();
-  const [isComparing, setIsComparing] = useState(false);
+  const [isComparing, setIsComparing] = useChoice('comparesDivision');
   const { chartWindow } = profileChart;
   const resolved = useMemo(() => resolveDivision(chartWindow, division), [chartWindow, division]);
   const diagram = buildDivisionDiagram(chartWindow, resolved);

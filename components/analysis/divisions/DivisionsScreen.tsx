@@ -1,15 +1,15 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChartStudyScreen } from '@/components/analysis/ChartStudyScreen';
-import { NAVAMSA, type Division } from '@/lib/domain/astrology';
+import { useChoice } from '@/lib/platform/settings/use-choice';
 
 import { DivisionContent } from './DivisionContent';
 import { DivisionPicker } from './DivisionPicker';
 
 export function DivisionsScreen(): ReactElement {
   const { t } = useTranslation('divisions');
-  const [division, setDivision] = useState<Division>(NAVAMSA);
+  const [division, setDivision] = useChoice('division');
   return (
     <ChartStudyScreen
       title={t('title')}

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,6 +9,7 @@ import { describeMethod } from '@/lib/features/chart/describe-method';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { getUpcomingRange } from '@/lib/features/transits/upcoming-events';
 import { useCalculationOptions } from '@/lib/platform/settings/settings-store';
+import { useChoice } from '@/lib/platform/settings/use-choice';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { EventMonths } from './EventMonths';
@@ -22,7 +23,7 @@ export function UpcomingTab({ date, profileChart }: Props): ReactElement {
   const { t } = useTranslation('transits');
   const locale = useLocale();
   const options = useCalculationOptions();
-  const [includesMoon, setIncludesMoon] = useState(false);
+  const [includesMoon, setIncludesMoon] = useChoice('includesMoonEvents');
   // The date bar paints first, and the year's list follows in an interruptible render.
   const deferredDate = useDeferredValue(date);
   const range = useMemo(() => getUpcomingRange(deferredDate), [deferredDate]);

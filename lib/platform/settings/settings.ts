@@ -12,6 +12,8 @@ import {
   type FieldValues,
 } from '@/lib/platform/storage/persisted-fields';
 
+import { CHOICE_FIELDS } from './choices';
+
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
 export const CHART_STYLE_CHOICES = ['north', 'south'] as const;
 
@@ -52,7 +54,7 @@ const INSTALLATION_FIELDS = {
   aiCountDate: defineField(s.nullable(calendarDate), null),
 };
 
-export const SETTING_FIELDS = { ...PREFERENCE_FIELDS, ...INSTALLATION_FIELDS };
+export const SETTING_FIELDS = { ...PREFERENCE_FIELDS, ...INSTALLATION_FIELDS, ...CHOICE_FIELDS };
 
 export type Settings = FieldValues<typeof SETTING_FIELDS>;
 

@@ -1,0 +1,34 @@
+import * as s from 'superstruct';
+
+import { DIVISIONS, NAVAMSA } from '@/lib/domain/astrology/classical/divisions';
+import { PLANETS } from '@/lib/domain/astrology/zodiac';
+import { defineField, type FieldValues } from '@/lib/platform/storage/persisted-fields';
+
+export const BREATHING_MINUTES = [1, 3, 5] as const;
+/** A quarter, a half and the whole of a traditional string of beads. */
+export const MANTRA_BEAD_COUNTS = [27, 54, 108] as const;
+
+const profileId = s.optional(s.string());
+const sectionField = defineField(s.nullable(s.string()), null);
+
+/** The open section of each screen. `useSection` checks it against the sections on offer. */
+const SECTION_FIELDS = {
+  chartSection: sectionField,
+  learnSection: sectionField,
+  transitsSection: sectionField,
+};
+
+/** What the user last selected on a screen. It is stored with the settings, but not exported. */
+export const CHOICE_FIELDS = {
+  ...SECTION_FIELDS,
+  ashtakavargaSource: defineField(s.enums(['total', ...PLANETS]), 'total'),
+  breathingMinutes: defineField(s.enums(BREATHING_MINUTES), 1),
+  comparesDivision: defineField(s.boolean(), false),
+  division: defineField(s.enums(DIVISIONS), NAVAMSA),
+  includesMoonEvents: defineField(s.boolean(), false),
+  mantraBeadCount: defineField(s.enums(MANTRA_BEAD_COUNTS), 27),
+  matchingProfileIds: defineField(s.object({ bride: profileId, groom: profileId }), {}),
+};
+
+export type Choices = FieldValues<typeof CHOICE_FIELDS>;
+export type SectionChoiceName = keyof typeof SECTION_FIELDS;
