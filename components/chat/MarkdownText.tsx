@@ -10,7 +10,6 @@ const BLOCK_VARIANTS = { paragraph: 'prose', heading: 'subheading', code: 'mono'
 const SPAN_CLASSES: Record<SpanStyle, string> = {
   strong: 'font-strong',
   em: 'italic',
-  del: 'line-through',
   code: 'font-mono text-[0.875rem]',
 };
 const INDENT_WIDTH = 22;
@@ -33,7 +32,7 @@ function MarkdownBlock({ block }: { block: TextBlock }): ReactElement {
           {marker}
         </Text>
       ) : null}
-      <Text selectable variant={BLOCK_VARIANTS[kind]} className="flex-1">
+      <Text selectable variant={BLOCK_VARIANTS[kind]} className="min-w-0 flex-1">
         {spans.map(({ text, styles }, index) => (
           <NativeText key={index} className={styles.map((style) => SPAN_CLASSES[style]).join(' ')}>
             {text}

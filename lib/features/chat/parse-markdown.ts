@@ -1,6 +1,11 @@
-import { Lexer, type MarkedToken, type Token, type Tokens } from 'marked';
+import type { Token } from 'markdown-it';
 
-export type SpanStyle = 'strong' | 'em' | 'del' | 'code';
+import { tokenizeMarkdown } from './tokenize-markdown';
+
+/** Each block and span is a native view or text node. Past this count a reply is not formatted. */
+const MAX_NODE_COUNT = 2000;
+
+export type SpanStyle = 'strong' | 'em' | 'code';
 
 export interface TextSpan {
   text: string;
@@ -18,96 +23,76 @@ export interface TextBlock {
   isQuoted: boolean;
 }
 
-function createBlock(kind: TextBlock['kind'], spans: TextSpan[]): TextBlock {
-  return { kind, spans, listDepth: 0, marker: null, isQuoted: false };
+function formatLinkTarget(link: Token): string {
+  return [link.attrGet('href'), link.attrGet('title')].filter(Boolean).join(' ');
 }
 
-function convertSpans(tokens: Token[], styles: SpanStyle[] = []): TextSpan[] {
-  return (tokens as MarkedToken[]).flatMap((token): TextSpan[] => {
-    switch (token.type) {
-      case 'strong':
-      case 'em':
-      case 'del':
-        return convertSpans(token.tokens, [...styles, token.type]);
-      case 'codespan':
-        return [{ text: token.text, styles: [...styles, 'code'] }];
-      case 'link':
-        if (!token.raw.startsWith('[')) return [{ text: token.text, styles }];
-        return [...convertSpans(token.tokens, styles), { text: ` (${token.href})`, styles }];
-      case 'br':
-        return [{ text: '\n', styles }];
-      case 'text':
-      case 'escape':
-      case 'image':
-        return [{ text: token.text, styles }];
-      default:
-        return [{ text: token.raw, styles }];
+function convertSpans(tokens: Token[]): TextSpan[] {
+  const spans: TextSpan[] = [];
+  const depths = { strong: 0, em: 0 };
+  let linkTarget = '';
+  for (const token of tokens) {
+    const { type, tag, content } = token;
+    const styles = (['strong', 'em'] as const).filter((style) => depths[style] > 0);
+    if (tag === 'strong' || tag === 'em') depths[tag] += token.nesting;
+    else if (tag === 'code') spans.push({ text: content, styles: [...styles, 'code'] });
+    else if (tag === 'br') spans.push({ text: '\n', styles });
+    else if (content) spans.push({ text: content, styles });
+    else if (type === 'link_open') linkTarget = formatLinkTarget(token);
+    else if (type === 'link_close' && spans.at(-1)?.text !== linkTarget) {
+      spans.push({ text: ` (${linkTarget})`, styles });
     }
-  });
-}
-
-function convertList(list: Tokens.List): TextBlock[] {
-  return list.items.flatMap((item, itemIndex) => {
-    const marker = list.ordered ? `${Number(list.start) + itemIndex}.` : '•';
-    return convertBlocks(item.tokens).map((block, blockIndex) => ({
-      ...block,
-      listDepth: block.listDepth + 1,
-      marker: blockIndex === 0 ? marker : block.marker,
-    }));
-  });
-}
-
-/** A phone is too narrow for arbitrary tables, so each row becomes a line. */
-function convertTableRow(cells: Tokens.TableCell[], styles: SpanStyle[]): TextBlock {
-  const separator: TextSpan = { text: ' · ', styles: [] };
-  const spans = cells.flatMap((cell) => [separator, ...convertSpans(cell.tokens, styles)]);
-  return createBlock('paragraph', spans.slice(1));
+  }
+  return spans;
 }
 
 function convertBlocks(tokens: Token[]): TextBlock[] {
-  return (tokens as MarkedToken[]).flatMap((token): TextBlock[] => {
-    switch (token.type) {
-      case 'space':
-      case 'hr':
-        return [];
-      case 'heading':
-      case 'paragraph':
-        return [createBlock(token.type, convertSpans(token.tokens))];
-      case 'text':
-        return [createBlock('paragraph', convertSpans(token.tokens ?? [token]))];
-      case 'code':
-        return [createBlock('code', [{ text: token.text, styles: [] }])];
-      case 'blockquote':
-        return convertBlocks(token.tokens).map((block) => ({ ...block, isQuoted: true }));
-      case 'list':
-        return convertList(token);
-      case 'table':
-        return [
-          convertTableRow(token.header, ['strong']),
-          ...token.rows.map((cells) => convertTableRow(cells, [])),
-        ];
-      default:
-        return [createBlock('paragraph', [{ text: token.raw.trim(), styles: [] }])];
+  const blocks: TextBlock[] = [];
+  const depths = { li: 0, blockquote: 0 };
+  let marker: string | null = null;
+
+  function appendBlock(kind: TextBlock['kind'], spans: TextSpan[]): void {
+    blocks.push({ kind, spans, listDepth: depths.li, marker, isQuoted: depths.blockquote > 0 });
+    marker = null;
+  }
+
+  for (const [index, token] of tokens.entries()) {
+    const { type, tag, children } = token;
+    // An item with no text of its own, such as "1990.", still shows its marker.
+    if (tag === 'li' && marker) appendBlock('paragraph', []);
+    if (tag === 'li' || tag === 'blockquote') depths[tag] += token.nesting;
+
+    if (type === 'list_item_open') {
+      // `info` is the number as written, so a list is never renumbered.
+      marker = token.info ? `${token.info}${token.markup}` : '•';
+    } else if (tag === 'code') {
+      appendBlock('code', [{ text: token.content.trimEnd(), styles: [] }]);
+    } else if (children) {
+      const isHeading = tokens[index - 1].type === 'heading_open';
+      appendBlock(isHeading ? 'heading' : 'paragraph', convertSpans(children));
     }
-  });
+  }
+  return blocks;
 }
 
-/** The result is only text: HTML stays literal, an image is its alt text, a link shows its URL. */
+/**
+ * The result is only text: HTML stays literal, an image is its alt text, a link shows its URL.
+ * `source` is returned unformatted if it exceeds a limit or if formatting would leave no text.
+ */
 export function parseMarkdown(source: string): TextBlock[] {
-  try {
-    return convertBlocks(Lexer.lex(source));
-  } catch {
-    // Thousands of nested quotes or lists overflow the lexer's stack.
-    return [createBlock('paragraph', [{ text: source, styles: [] }])];
-  }
+  const blocks = convertBlocks(tokenizeMarkdown(source) ?? []);
+  const spanCount = blocks.reduce((count, { spans }) => count + spans.length, 0);
+  if (spanCount > 0 && blocks.length + spanCount <= MAX_NODE_COUNT) return blocks;
+  const spans = [{ text: source, styles: [] }];
+  return [{ kind: 'paragraph', spans, listDepth: 0, marker: null, isQuoted: false }];
 }
 
 /** A reply without its Markdown syntax, for the clipboard and for Saved. */
 export function convertToPlainText(source: string): string {
-  const lines = parseMarkdown(source).map(({ spans, listDepth, marker }) => {
-    const text = spans.map((span) => span.text).join('');
+  const lines = parseMarkdown(source).map(({ spans, listDepth, marker, isQuoted }) => {
+    const text = (isQuoted ? '> ' : '') + spans.map((span) => span.text).join('');
     if (listDepth === 0) return `\n${text}`;
-    return `${'  '.repeat(listDepth - 1)}${marker ?? ' '} ${text}`;
+    return `${'  '.repeat(listDepth - 1)}${marker ?? ' '} ${text}`.trimEnd();
   });
   return lines.join('\n').trim();
 }

@@ -1,3 +1,4 @@
+import { MAX_TEXT_LENGTH } from '@/lib/contract/records';
 import { convertToPlainText, parseMarkdown } from '@/lib/features/chat/parse-markdown';
 
 test('nested emphasis becomes styled spans', () => {
@@ -20,11 +21,50 @@ test.each([
   ['unclosed emphasis', 'The **Moo', 'The **Moo'],
   ['a heading', '# Moon\nThe mind.', 'Moon\n\nThe mind.'],
   ['a nested list', '3. a\n   - b\n4. c', '3. a\n  • b\n4. c'],
-  ['a table', '| a | b |\n|---|---|\n| 1 | 2 |', 'a · b\n\n1 · 2'],
+  ['a table', '| a | b |\n|---|---|\n| 1 | 2 |', 'a · b\n1 · 2'],
+  ['a table row with an extra cell', 'a | b\n--|--\n1 | 2 | 3', 'a · b\n1 · 2 · 3'],
+  ['entities', 'Sun &amp; Moon, 5&deg; &#8211; &#x915;', 'Sun & Moon, 5° – क'],
+  ['an entity in code', '`&amp;`', '&amp;'],
+  [
+    'a link with a title',
+    '[Moon](https://example.test/चन्द्र "Mind")',
+    'Moon (https://example.test/चन्द्र Mind)',
+  ],
+  ['an autolink', '<https://example.test>', 'https://example.test'],
+  ['a bold URL', '**https://example.test/a**', 'https://example.test/a'],
+  ['a quote', '>5 years', '> 5 years'],
+  ['a code block', '```\na * b\n```', 'a * b'],
 ])('plain text of %s', (_name, source, expected) => {
   expect(convertToPlainText(source)).toBe(expected);
 });
 
-test('a reply nested too deeply for the lexer keeps its text', () => {
-  expect(convertToPlainText(`${'>'.repeat(19_000)} Moon`)).toContain('Moon');
+test.each([
+  'A dasha may take 2~3 months, or 10~12',
+  'It is ~~not~~ good',
+  '2*3*4 and 2**3 + 4**5',
+  'https://example.test/_a_/__b__/c?d=1&copy=2',
+  '[Moon]: mind',
+  '1. Aries\n5. Leo\n9) Sagittarius',
+  '1. Aries\n1990.',
+  '***',
+])('%j is unchanged', (source) => {
+  expect(convertToPlainText(source)).toBe(source);
+});
+
+test('a reply with more than 2,000 nodes is one unformatted block', () => {
+  const source = '- a\n'.repeat(1001);
+
+  expect(parseMarkdown(source)).toMatchObject([{ spans: [{ text: source }] }]);
+});
+
+// prettier-ignore
+const PATHOLOGICAL_UNITS = [
+  '[a](', '[', '![[]()', '[[a]](', '[a](<b', '[a](b "', '[a]: b\n', '*a **a ', '*a_ ', 'a*', 'a://_',
+  '`a``', '<a@', '&#', '\\', '>', '> - ', '- ', '1. ', '-\n', '|a', '|-\n', '~~a ',
+];
+
+test.each(PATHOLOGICAL_UNITS)('%j repeated to the length limit keeps the text after it', (unit) => {
+  const source = ' Moon'.padStart(MAX_TEXT_LENGTH, unit);
+
+  expect(convertToPlainText(source)).toContain('Moon');
 });
