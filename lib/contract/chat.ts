@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { REPLY_ERROR_REASONS } from './chat-failures';
 import { MAX_LABEL_LENGTH, MAX_TEXT_LENGTH } from './records';
 
 /** A reply fails after this long without text, before its first chunk or between two. */
@@ -37,21 +38,12 @@ export const chatRequestSchema = z.object({
 });
 export type ChatRequest = z.infer<typeof chatRequestSchema>;
 
-const replyErrorReasonSchema = z.enum([
-  'provider_error',
-  'provider_busy',
-  'refused',
-  'empty_reply',
-  'timeout',
-]);
-export type ReplyErrorReason = z.infer<typeof replyErrorReasonSchema>;
-
 /** The server-sent events of `POST /chat/stream`: start, any number of text, then done or error. */
 export const chatEventSchema = z.discriminatedUnion('event', [
   z.object({ event: z.literal('start'), data: z.object(connectionShape) }),
   z.object({ event: z.literal('text'), data: z.object({ text: z.string() }) }),
   z.object({ event: z.literal('done'), data: z.object({ truncated: z.boolean() }) }),
-  z.object({ event: z.literal('error'), data: z.object({ reason: replyErrorReasonSchema }) }),
+  z.object({ event: z.literal('error'), data: z.object({ reason: z.enum(REPLY_ERROR_REASONS) }) }),
 ]);
 export type ChatEvent = z.infer<typeof chatEventSchema>;
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { CHAT_FAILURE_REASONS } from './chat-failures';
 import { MAX_TOLERANCE_MINUTES, MIN_TOLERANCE_MINUTES } from './limits';
 
 /** Content of the user's records, as synced and exported. Sync metadata is not part of it. */
@@ -66,6 +67,11 @@ export const messageSchema = z.object({
   attachedContext: longText.nullable(),
   /** True when the provider ended the reply at its output limit. */
   truncated: z.boolean(),
+  /** The source of a reply. Where they are not set, those of the conversation apply. */
+  provider: label.nullish(),
+  model: label.nullish(),
+  isReported: z.boolean().nullish(),
+  failureReason: z.enum(CHAT_FAILURE_REASONS).nullish(),
   createdAt: timestamp,
 });
 export type Message = z.infer<typeof messageSchema>;
@@ -77,6 +83,8 @@ export const savedItemSchema = z.object({
   refId: label.regex(/^\/[a-z]/),
   title: label,
   text: longText,
+  /** Set for an AI reply that did not reach its end. */
+  incompleteReason: z.enum(['stopped', 'truncated']).nullish(),
   savedAt: timestamp,
 });
 export type SavedItem = z.infer<typeof savedItemSchema>;

@@ -1,4 +1,5 @@
-import type { ReplyErrorReason, ReplyResult, ReplyStreamOptions } from '@/lib/contract/chat';
+import type { ReplyResult, ReplyStreamOptions } from '@/lib/contract/chat';
+import type { ReplyErrorReason } from '@/lib/contract/chat-failures';
 
 export interface PromptMessage {
   role: 'system' | 'user' | 'assistant';

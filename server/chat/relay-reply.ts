@@ -1,6 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
 
-import type { ChatEvent, ReplyErrorReason } from '@/lib/contract/chat';
+import type { ChatEvent } from '@/lib/contract/chat';
+import type { ReplyErrorReason } from '@/lib/contract/chat-failures';
 import { MAX_TEXT_LENGTH } from '@/lib/contract/records';
 
 import { ProviderError, type ChatProvider, type PromptMessage } from './chat-provider';

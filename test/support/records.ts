@@ -49,6 +49,10 @@ export function buildMessage(overrides = {}) {
     status: 'complete',
     attachedContext: null,
     truncated: false,
+    provider: null,
+    model: null,
+    isReported: null,
+    failureReason: null,
     createdAt: TIMESTAMP,
     ...overrides,
   };
@@ -62,6 +66,7 @@ export function buildSavedItem(overrides = {}) {
     refId: `/guidance/career?prompt=${id}`,
     title: 'Career',
     text: 'Which task made the hours pass quickly?',
+    incompleteReason: null,
     savedAt: TIMESTAMP,
     ...overrides,
   };

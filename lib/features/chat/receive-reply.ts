@@ -1,5 +1,6 @@
 import { REPLY_TIMEOUT_MS, type ChatRequest } from '@/lib/contract/chat';
-import { ChatError, type ChatFailureReason, type ChatService } from '@/lib/platform/services/chat';
+import type { ChatFailureReason } from '@/lib/contract/chat-failures';
+import { ChatError, type ChatService } from '@/lib/platform/services/chat';
 
 import { useSending } from './sending-store';
 

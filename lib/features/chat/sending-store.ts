@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 import { create } from 'zustand';
 
 import type { ChatRequest } from '@/lib/contract/chat';
-import type { ChatFailureReason } from '@/lib/platform/services/chat';
+import type { ChatFailureReason } from '@/lib/contract/chat-failures';
 
 import type { Exchange } from './exchange-repository';
 

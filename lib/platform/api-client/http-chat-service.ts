@@ -1,8 +1,9 @@
 import { fetch } from 'expo/fetch';
 
 import type { ChatRequest, ReplyResult, ReplyStreamOptions } from '@/lib/contract/chat';
+import type { ChatFailureReason } from '@/lib/contract/chat-failures';
 import type { ErrorCode, ErrorReply } from '@/lib/contract/errors';
-import { ChatError, type ChatFailureReason, type ChatService } from '@/lib/platform/services/chat';
+import { ChatError, type ChatService } from '@/lib/platform/services/chat';
 
 import { readEventStream } from './read-event-stream';
 import { sendRequest } from './send-request';

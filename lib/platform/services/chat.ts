@@ -1,21 +1,11 @@
 import type {
   ChatRequest,
   ChatStatus,
-  ReplyErrorReason,
   ReplyReport,
   ReplyResult,
   ReplyStreamOptions,
 } from '@/lib/contract/chat';
-
-export type ChatFailureReason =
-  | ReplyErrorReason
-  | 'no_connection'
-  | 'no_provider'
-  | 'provider_changed'
-  | 'server_limit'
-  | 'rate_limited'
-  | 'too_long'
-  | 'server_error';
+import type { ChatFailureReason } from '@/lib/contract/chat-failures';
 
 export class ChatError extends Error {
   readonly reason: ChatFailureReason;
