@@ -57,10 +57,10 @@ export function createSpendingLimits(pool: Pool, config: ChatConfig): SpendingLi
 
   return {
     async hasDailyAllowance(sender) {
-      const remainingCounts = await Promise.all(
-        listDailyCounters(sender).map(({ throttle, key }) => throttle.getRemaining(key)),
+      const allowances = await Promise.all(
+        listDailyCounters(sender).map(({ throttle, key }) => throttle.getAllowance(key)),
       );
-      return remainingCounts.every((count) => count > 0);
+      return allowances.every(({ remainingCount }) => remainingCount > 0);
     },
 
     async countMessage(sender) {

@@ -19,13 +19,19 @@ interface ThrottleOptions {
   code?: ErrorCode;
 }
 
+export interface Allowance {
+  remainingCount: number;
+  /** Seconds until the window ends, or 0 when none has started. */
+  resetSeconds: number;
+}
+
 /** A fixed-window counter in the database, shared by all instances. */
 export interface Throttle {
   /** Counts one use and returns the remaining count. Throws an ApiError past the limit. */
   consume(...keyParts: string[]): Promise<number>;
   refund(...keyParts: string[]): Promise<void>;
   reset(...keyParts: string[]): Promise<void>;
-  getRemaining(...keyParts: string[]): Promise<number>;
+  getAllowance(...keyParts: string[]): Promise<Allowance>;
 }
 
 /** Parts are hashed: they are e-mail and IP addresses, and the column holds 255 characters. */
@@ -64,8 +70,12 @@ export function createThrottle(
     async reset(...keyParts) {
       await limiter.delete(formatKey(keyParts));
     },
-    async getRemaining(...keyParts) {
-      return (await limiter.get(formatKey(keyParts)))?.remainingPoints ?? limit;
+    async getAllowance(...keyParts) {
+      const counter = await limiter.get(formatKey(keyParts));
+      return {
+        remainingCount: counter?.remainingPoints ?? limit,
+        resetSeconds: Math.ceil((counter?.msBeforeNext ?? 0) / 1000),
+      };
     },
   };
 }
