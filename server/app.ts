@@ -12,9 +12,9 @@ import { registerHealthRoute } from './health-route';
 import { handleError, handleNotFound } from './http/error-handler';
 import { LOG_SERIALIZERS } from './http/log-serializers';
 import { registerOpenApi } from './http/openapi';
+import { limitRequests } from './http/request-limits';
 import { RequestLogController } from './http/request-log';
 import { registerSecurityHeaders } from './http/security-headers';
-import { throttleByAddress } from './http/throttle';
 import { registerWebApp } from './http/web-app';
 import { loadPlacesInBackground } from './places/background-load';
 import { registerPlaceRoutes } from './places/place-routes';
@@ -22,7 +22,7 @@ import { registerSponsorRoutes } from './sponsors/sponsor-routes';
 import { registerSyncRoutes } from './sync/sync-routes';
 
 export async function buildApp(context: ServerContext): Promise<Api> {
-  const { config, pool } = context;
+  const { config } = context;
   const app = Fastify({
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -45,11 +45,7 @@ export async function buildApp(context: ServerContext): Promise<Api> {
   await app.register(registerChatPlugin, { context });
 
   await app.register(async (api: Api) => {
-    throttleByAddress(api, pool, {
-      name: 'requests',
-      limit: config.REQUESTS_PER_MINUTE,
-      windowSeconds: 60,
-    });
+    limitRequests(api, context);
     await registerAuthRoutes(api, context);
     registerAccountRoutes(api, context);
     registerSyncRoutes(api, context);

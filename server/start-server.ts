@@ -2,7 +2,7 @@ import { buildApp } from './app';
 import { createAuthenticator } from './auth/sessions';
 import type { ChatProvider } from './chat/chat-provider';
 import type { ServerConfig } from './config';
-import { createDatabase, createPool } from './db/database';
+import { createDatabase, createRequestPool } from './db/database';
 import { runMigrations } from './db/run-migrations';
 import { createSmtpMailer } from './mail/mailer';
 
@@ -22,7 +22,7 @@ export async function startServer(
 ): Promise<RunningServer> {
   await runMigrations(config.DATABASE_URL);
 
-  const pool = createPool(config.DATABASE_URL, config.DATABASE_POOL_SIZE);
+  const pool = createRequestPool(config.DATABASE_URL, config.DATABASE_POOL_SIZE);
   const db = createDatabase(pool);
   const mailer = config.SMTP_URL ? createSmtpMailer(config.SMTP_URL, config.MAIL_FROM) : null;
   const app = await buildApp({

@@ -13,7 +13,7 @@ import {
 
 import type { Api, ServerContext } from '../context';
 import { BEARER_SECURITY, NO_CONTENT_RESPONSE } from '../http/openapi';
-import { throttleByAddress } from '../http/throttle';
+import { limitAuthRequests } from '../http/request-limits';
 import { createAttempt, getAttempt, redeemCode, replaceCode } from './attempts';
 import { createCodeSender } from './code-sender';
 import { createCredentialChecker } from './credential-checker';
@@ -102,11 +102,7 @@ function registerPasswordRoutes(app: Api, context: ServerContext): void {
 /** The routes that hash a password, check a code or send mail, under their own stricter limit. */
 export async function registerAuthRoutes(app: Api, context: ServerContext): Promise<void> {
   await app.register(async (scope: Api) => {
-    throttleByAddress(scope, context.pool, {
-      name: 'auth',
-      limit: context.config.AUTH_REQUESTS_PER_HOUR,
-      windowSeconds: 3600,
-    });
+    limitAuthRequests(scope, context);
     registerCodeRoutes(scope, context);
     registerPasswordRoutes(scope, context);
   });

@@ -8,10 +8,18 @@ import { ApiError } from '../http/api-error';
 import { getAddressKey } from '../http/client-address';
 import { createThrottle } from '../http/throttle';
 import { verifyPassword } from './passwords';
-import { findUserByEmail } from './users';
+import { findUserByEmail, PASSWORD_THROTTLE_PREFIX } from './users';
 
-const CLIENT_LIMIT = { name: 'password-by-client', limit: 10, windowSeconds: 15 * 60 };
-const ACCOUNT_LIMIT = { name: 'password-retries', limit: 30, windowSeconds: 15 * 60 };
+const CLIENT_LIMIT = {
+  name: `${PASSWORD_THROTTLE_PREFIX}-by-client`,
+  limit: 10,
+  windowSeconds: 15 * 60,
+};
+const ACCOUNT_LIMIT = {
+  name: `${PASSWORD_THROTTLE_PREFIX}-retries`,
+  limit: 30,
+  windowSeconds: 15 * 60,
+};
 
 type CheckCredentials = (request: FastifyRequest, credentials: SignInRequest) => Promise<UserRow>;
 

@@ -61,13 +61,22 @@ export function createAuthenticator(db: Database): Authenticator {
     .where(hasTokenHash)
     .prepare('renew_session');
 
-  async function findUser(request: FastifyRequest): Promise<UserRow | null> {
+  const usersByRequest = new WeakMap<FastifyRequest, Promise<UserRow | null>>();
+
+  async function selectUser(request: FastifyRequest): Promise<UserRow | null> {
     const tokenHash = getTokenHash(request);
     if (!tokenHash) return null;
     const [session] = await selectSession.execute({ tokenHash });
     if (!session) return null;
     if (session.needsRenewal) await renewSession.execute({ tokenHash });
     return session.user;
+  }
+
+  /** The request limit and the route's handler share one query. */
+  function findUser(request: FastifyRequest): Promise<UserRow | null> {
+    const user = usersByRequest.get(request) ?? selectUser(request);
+    usersByRequest.set(request, user);
+    return user;
   }
 
   async function requireUser(request: FastifyRequest): Promise<UserRow> {

@@ -9,6 +9,9 @@ import { ApiError } from '../http/api-error';
 import { deleteCounters } from '../http/throttle';
 import { createSession } from './sessions';
 
+/** Starts the name of each throttle that counts wrong passwords. */
+export const PASSWORD_THROTTLE_PREFIX = 'password';
+
 export async function findUserByEmail(db: Database, email: string): Promise<UserRow | undefined> {
   const [user] = await db.select().from(users).where(eq(users.email, email));
   return user;
@@ -46,7 +49,7 @@ export function signInUser(pool: Pool, user: UserRow): Promise<Session> {
   });
 }
 
-/** Revokes every session and outstanding code, and returns a new session. */
+/** Revokes every session and outstanding code, lifts the sign-in lock and returns a new session. */
 async function replacePassword(
   transaction: Database,
   email: string,
@@ -60,6 +63,7 @@ async function replacePassword(
   if (!user) throw new ApiError('attempt_expired', 'The password reset is no longer valid');
   await transaction.delete(sessions).where(eq(sessions.userId, user.id));
   await transaction.delete(attempts).where(eq(attempts.email, email));
+  await deleteCounters(transaction, email, PASSWORD_THROTTLE_PREFIX);
   return createSession(transaction, user);
 }
 

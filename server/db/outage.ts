@@ -1,6 +1,6 @@
 // SQLSTATE classes 08 (connection), 28 (authorisation), 3D (no database), 53 (resources) and
-// 57 (shutdown), and 25006 (read-only standby).
-const OUTAGE_SQLSTATE = /^((08|28|3D|53|57)\w{3}|25006)$/;
+// 57 (shutdown, statement timeout), 25006 (read-only standby) and 25P03 (idle in transaction).
+const OUTAGE_SQLSTATE = /^((08|28|3D|53|57)\w{3}|25006|25P03)$/;
 const SOCKET_ERROR_CODE =
   /^E(CONN\w+|PIPE|TIMEDOUT|NOENT|NOTFOUND|AI_AGAIN|HOSTUNREACH|NETUNREACH)$/;
 // The driver's own errors have no code.

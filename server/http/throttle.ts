@@ -1,5 +1,4 @@
-import { getTableName, sql } from 'drizzle-orm';
-import type { FastifyInstance } from 'fastify';
+import { and, getTableName, like, sql } from 'drizzle-orm';
 import type { Pool } from 'pg';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
 
@@ -10,7 +9,6 @@ import { throttles } from '../db/schema';
 import { hashText } from '../hash-text';
 import { ApiError } from './api-error';
 import { batchIncrements } from './batch-increments';
-import { getAddressKey } from './client-address';
 
 interface ThrottleOptions {
   name: string;
@@ -80,19 +78,12 @@ export function createThrottle(
   };
 }
 
-/** Deletes the counters of every throttle whose key has `keyPart`. */
-export async function deleteCounters(db: Database, keyPart: string): Promise<void> {
-  await db.delete(throttles).where(sql`strpos(${throttles.key}, ${hashText(keyPart)}) > 0`);
-}
-
-/** Throttles every route of `scope` by client address, before the body is read. */
-export function throttleByAddress(
-  scope: FastifyInstance,
-  pool: Pool,
-  options: ThrottleOptions,
-): void {
-  const throttle = createThrottle(pool, options);
-  scope.addHook('onRequest', async (request) => {
-    await throttle.consume(getAddressKey(request.ip));
-  });
+/** Deletes each counter whose key has `keyPart`, in throttles whose name starts with `namePrefix`. */
+export async function deleteCounters(
+  db: Database,
+  keyPart: string,
+  namePrefix = '',
+): Promise<void> {
+  const hasKeyPart = sql`strpos(${throttles.key}, ${hashText(keyPart)}) > 0`;
+  await db.delete(throttles).where(and(like(throttles.key, `${namePrefix}%`), hasKeyPart));
 }

@@ -1,7 +1,7 @@
 import { createTransport } from 'nodemailer';
 
-// Below the app's request timeout, so that a stalled mail server is reported as such.
-const SMTP_TIMEOUT_MS = 10_000;
+// Covers the whole SMTP exchange. It is below REQUEST_TIMEOUT_MS, so the app receives `mail_failed`.
+const MAIL_TIMEOUT_MS = 20_000;
 
 export interface Mail {
   to: string;
@@ -13,16 +13,15 @@ export interface Mailer {
   sendMail(mail: Mail): Promise<void>;
 }
 
-export function createSmtpMailer(smtpUrl: string, from: string | undefined): Mailer {
-  const transport = createTransport({
-    url: smtpUrl,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
-  });
+export function createSmtpMailer(
+  smtpUrl: string,
+  from: string | undefined,
+  timeoutMs = MAIL_TIMEOUT_MS,
+): Mailer {
+  const transport = createTransport(smtpUrl);
   return {
     async sendMail(mail) {
-      await transport.sendMail({ ...mail, from });
+      await transport.sendMail({ ...mail, from, signal: AbortSignal.timeout(timeoutMs) });
     },
   };
 }

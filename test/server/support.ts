@@ -9,6 +9,13 @@ export async function waitUntil(predicate) {
   while (!(await predicate())) await sleep(20);
 }
 
+export async function countBlockedQueries(pool) {
+  const { rowCount } = await pool.query(
+    `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+  );
+  return rowCount;
+}
+
 /** Holds the lock that a push needs, which keeps that request in flight. */
 export async function lockAccount(pool, userId) {
   const client = await pool.connect();
@@ -16,13 +23,7 @@ export async function lockAccount(pool, userId) {
   await client.query('SELECT FROM users WHERE id = $1 FOR UPDATE', [userId]);
   return {
     client,
-    waitForBlockedQuery: () =>
-      waitUntil(async () => {
-        const { rowCount } = await pool.query(
-          `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-        );
-        return rowCount > 0;
-      }),
+    waitForBlockedQuery: () => waitUntil(async () => (await countBlockedQueries(pool)) > 0),
     release: () => client.release(true),
   };
 }

@@ -7,11 +7,12 @@ import { startTestMailbox } from './test-mailbox';
 
 const ROOT_DIRECTORY = path.join(__dirname, '../..');
 
-// Every test client has the loopback address, so the limits by address are raised.
+// Every test client has the loopback address, and benchmarks use one account, so the limits are raised.
 const DEFAULT_ENVIRONMENT = {
   PORT: '0',
   DATABASE_POOL_SIZE: '5',
   REQUESTS_PER_MINUTE: '100000000',
+  ACCOUNT_REQUESTS_PER_MINUTE: '100000000',
   AUTH_REQUESTS_PER_HOUR: '100000000',
 };
 

@@ -48,6 +48,19 @@ describe('sign-in', () => {
     expect((await signIn(account.email, TEST_PASSWORD)).status).toBe(429);
   });
 
+  test('a password reset lifts the lock, also for another client', async () => {
+    const { email } = account;
+    for (let count = 0; count < 10; count++) await signIn(email, NEW_PASSWORD);
+
+    const { body: attempt } = await callApi(server, 'POST /auth/reset', { body: { email } });
+    const code = await server.mailbox.waitForCode(email);
+    await callApi(server, 'POST /auth/reset/confirm', {
+      body: { ...attempt, code, password: NEW_PASSWORD },
+    });
+
+    expect((await signIn(email, NEW_PASSWORD)).status).toBe(200);
+  });
+
   test("guesses from many clients reach the account's limit without locking out its owner", async () => {
     let lastReply;
     for (let count = 0; count < 36; count++) {
