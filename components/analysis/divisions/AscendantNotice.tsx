@@ -7,8 +7,8 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import {
+  getNearChangeMinutes,
   isNearAscendantChange,
-  NEAR_CHANGE_MINUTES,
   type ResolvedDivision,
 } from '@/lib/domain/astrology';
 import { describeAscendantInterval } from '@/lib/features/analysis/divisions/division-text';
@@ -31,10 +31,12 @@ export function AscendantNotice({ profileChart, resolved }: Props): ReactElement
     return <MissingBirthTimeNotice profileId={profile.id} message={t('ascendant.noBirthTime')} />;
   }
 
+  const minutes = getNearChangeMinutes(profile.isPositionApproximate);
+  const warningKey = profile.isPositionApproximate ? 'nearChangeApproximate' : 'nearChange';
   const isBorderline =
     profile.timeCertainty === 'exact' &&
     interval &&
-    isNearAscendantChange(interval, chartWindow.instant);
+    isNearAscendantChange(interval, chartWindow.instant, minutes);
   return (
     <Card className="flex-row gap-2 bg-accentTint p-3">
       <Icon name="time-outline" />
@@ -48,7 +50,7 @@ export function AscendantNotice({ profileChart, resolved }: Props): ReactElement
             })}
           </Text>
         )}
-        {isBorderline && <Text>{t('ascendant.nearChange', { minutes: NEAR_CHANGE_MINUTES })}</Text>}
+        {isBorderline && <Text>{t(`ascendant.${warningKey}`, { minutes })}</Text>}
         {!hasAscendant && (
           <Text>{t('ascendant.tooVague', { minutes: profile.timeToleranceMin })}</Text>
         )}

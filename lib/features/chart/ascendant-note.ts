@@ -1,6 +1,6 @@
 import { addMinutes } from 'date-fns/addMinutes';
 
-import { findPointCrossings, isExactWindow, NEAR_CHANGE_MINUTES } from '@/lib/domain/astrology';
+import { findPointCrossings, getNearChangeMinutes, isExactWindow } from '@/lib/domain/astrology';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
 import { formatBirthplaceTime } from './birth-clock';
@@ -12,20 +12,24 @@ export function describeNearbyAscendantChange(
   locale: Locale,
 ): string | null {
   const { t, names } = locale;
-  const { chartWindow } = profileChart;
+  const { chartWindow, profile } = profileChart;
   if (!isExactWindow(chartWindow)) return null;
-  const from = addMinutes(chartWindow.instant, -NEAR_CHANGE_MINUTES);
-  const to = addMinutes(chartWindow.instant, NEAR_CHANGE_MINUTES);
+  const minutes = getNearChangeMinutes(profile.isPositionApproximate);
+  const from = addMinutes(chartWindow.instant, -minutes);
+  const to = addMinutes(chartWindow.instant, minutes);
   const [crossing] = findPointCrossings(
     'ascendant',
     { ...chartWindow, from, to },
     chartWindow.options,
   );
   if (!crossing) return null;
-  return t('chart:details.nearAscendantChange', {
+  const key = profile.isPositionApproximate
+    ? 'nearAscendantChangeApproximate'
+    : 'nearAscendantChange';
+  return t(`chart:details.${key}`, {
     from: names.getSignName(crossing.from),
     to: names.getSignName(crossing.to),
     time: formatBirthplaceTime(profileChart, crossing.instant, locale),
-    minutes: NEAR_CHANGE_MINUTES,
+    minutes,
   });
 }

@@ -39,7 +39,12 @@ export interface ResolvedDivision {
 
 export const ASCENDANT_SEARCH_HOURS = 12;
 /** Even a time recorded as exact can be off by this much. */
-export const NEAR_CHANGE_MINUTES = 2;
+const CLOCK_ERROR_MINUTES = 2;
+/**
+ * 99% of approximate positions are within 85 km. At 35°N, India's worst case, 85 km moves a sign's
+ * rising by up to 4.3 minutes: 3.7 for a shift to the east, combined with 2.1 to the north.
+ */
+const POSITION_ERROR_MINUTES = 5;
 /** A division's ascendant is shown only if it holds for this share of the birth window. */
 const MIN_WINDOW_SHARE = 1 / 3;
 
@@ -70,9 +75,18 @@ export function findAscendantInterval(
   return from && to ? { from, to } : null;
 }
 
-export function isNearAscendantChange({ from, to }: TimeSpan, instant: Date): boolean {
+/** How close to an exact birth time a change of the ascendant must be to deserve a warning. */
+export function getNearChangeMinutes(isPositionApproximate?: boolean | null): number {
+  return CLOCK_ERROR_MINUTES + (isPositionApproximate ? POSITION_ERROR_MINUTES : 0);
+}
+
+export function isNearAscendantChange(
+  { from, to }: TimeSpan,
+  instant: Date,
+  minutes: number,
+): boolean {
   const margin = Math.min(instant.getTime() - from.getTime(), to.getTime() - instant.getTime());
-  return margin < NEAR_CHANGE_MINUTES * millisecondsInMinute;
+  return margin < minutes * millisecondsInMinute;
 }
 
 function hasEnoughOverlap({ from, to }: TimeSpan, chartWindow: ChartWindow): boolean {

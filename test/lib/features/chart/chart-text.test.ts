@@ -160,9 +160,9 @@ describe('dasha text', () => {
 
 describe('the note about a nearby ascendant change', () => {
   // In windows.json, Sagittarius rises in Delhi at 02:35:11 on 1991-02-24.
-  async function describeAt(birthTime) {
+  async function describeAt(birthTime, overrides = {}) {
     return describeNearbyAscendantChange(
-      await computeChart({ birthDate: '1991-02-24', birthTime }),
+      await computeChart({ birthDate: '1991-02-24', birthTime, ...overrides }),
       locale,
     );
   }
@@ -174,6 +174,19 @@ describe('the note about a nearby ascendant change', () => {
   test.each(['02:33', '02:38'])('is absent for %s', async (birthTime) => {
     expect(await describeAt(birthTime)).toBeNull();
   });
+
+  test.each(['02:29', '02:42'])('appears for %s at an approximate position', async (birthTime) => {
+    expect(await describeAt(birthTime, { isPositionApproximate: true })).toMatch(
+      /within 7 minutes.*position is approximate/,
+    );
+  });
+
+  test.each(['02:28', '02:43'])(
+    'is absent for %s at an approximate position',
+    async (birthTime) => {
+      expect(await describeAt(birthTime, { isPositionApproximate: true })).toBeNull();
+    },
+  );
 });
 
 test('the calculation facts state the inputs and conventions in use', async () => {
