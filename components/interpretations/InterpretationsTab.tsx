@@ -12,7 +12,6 @@ import {
   resolveMahadashaSubjects,
   resolveSignSubjects,
 } from '@/lib/domain/readings/interpretations';
-import { clampToBirth } from '@/lib/features/chart/running-periods';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { useDeviceNoon } from '@/lib/platform/clock/use-device-noon';
 import { useContent } from '@/lib/platform/query/use-content';
@@ -24,7 +23,7 @@ const GLOSSARY_TERMS = ['editorial', 'nakshatra', 'sign-ruler', 'exalted', 'debi
 export function InterpretationsTab({ profileChart }: { profileChart: ProfileChart }): ReactElement {
   const { t } = useTranslation('interpretations');
   const passagesQuery = useContent('interpretations');
-  const now = clampToBirth(useDeviceNoon(), profileChart);
+  const now = useDeviceNoon();
   const { profile, chartWindow, dashas } = profileChart;
   const sections: SectionContent[] = [
     { title: t('sections.leading'), placements: resolveLeadingSubjects(chartWindow) },

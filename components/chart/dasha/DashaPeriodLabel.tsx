@@ -6,47 +6,46 @@ import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
 import {
   type DashaRange,
+  type DashaTimeline,
   isCertainlyRunning,
   isExactWindow,
   isPossiblyRunning,
 } from '@/lib/domain/astrology';
 import {
-  DASHA_LEVELS,
   describeDashaLength,
   formatDashaDate,
-} from '@/lib/features/chart/dasha-rows';
+  getDashaPeriodName,
+} from '@/lib/features/chart/dasha-text';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { formatTextRange } from '@/lib/platform/i18n/format-range';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
 export interface DashaPeriodProps {
   profileChart: ProfileChart;
+  timeline: DashaTimeline;
   period: DashaRange;
-  /** 0 for a mahadasha. */
-  depth: number;
   now: Date;
 }
 
 export function DashaPeriodLabel({
   profileChart,
+  timeline,
   period,
-  depth,
   now,
 }: DashaPeriodProps): ReactElement {
   const { t } = useTranslation('chart');
   const locale = useLocale();
-  const name = useLocale().names.getBodyName(period.lord);
   const start = formatDashaDate(profileChart, period.start, locale);
   const end = formatDashaDate(profileChart, period.end, locale);
-  const length = describeDashaLength(profileChart, period, locale);
+  const length = describeDashaLength(timeline, period, locale);
   const dateLines = isExactWindow(profileChart.chartWindow)
     ? [formatTextRange(start, end, locale)]
     : [t('dasha.starts', { date: start }), t('dasha.ends', { date: end })];
   return (
     <View className="flex-1">
       <View className="flex-row flex-wrap items-center gap-x-2">
-        <Text variant={depth === 0 ? 'label' : 'body'} className="shrink">
-          {t(`dasha.periodNames.${DASHA_LEVELS[depth]}`, { name })}
+        <Text variant={period.level === 0 ? 'label' : 'body'} className="shrink">
+          {getDashaPeriodName(timeline, period, locale)}
         </Text>
         {isPossiblyRunning(period, now) && (
           <Badge

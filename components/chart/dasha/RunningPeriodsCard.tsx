@@ -6,11 +6,10 @@ import { GlossaryTerm } from '@/components/glossary/GlossaryTerm';
 import { Card } from '@/components/ui/Card';
 import { ProgressMeter } from '@/components/ui/ProgressMeter';
 import { Text } from '@/components/ui/Text';
-import type { DashaRange } from '@/lib/domain/astrology';
-import { formatDashaDate } from '@/lib/features/chart/dasha-rows';
+import { type DashaTimeline, sumDashaYears } from '@/lib/domain/astrology';
+import { formatDashaDate } from '@/lib/features/chart/dasha-text';
 import { buildRunningPeriods } from '@/lib/features/chart/running-periods';
 import type { ProfileChart } from '@/lib/features/chart/types';
-import { getDashaId } from '@/lib/features/glossary/term-ids';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { UncertainText } from '../UncertainText';
@@ -19,31 +18,33 @@ const LINE_CLASSES = 'flex-row flex-wrap items-center justify-between gap-x-3';
 
 interface Props {
   profileChart: ProfileChart;
-  dashas: readonly DashaRange[];
+  timeline: DashaTimeline;
   now: Date;
 }
 
-export function RunningPeriodsCard({ profileChart, dashas, now }: Props): ReactElement {
+export function RunningPeriodsCard({ profileChart, timeline, now }: Props): ReactElement {
   const { t } = useTranslation('chart');
   const locale = useLocale();
   const runningPeriods = useMemo(
-    () => buildRunningPeriods(dashas, profileChart, locale, now),
-    [dashas, profileChart, locale, now],
+    () => buildRunningPeriods(timeline, profileChart, locale, now),
+    [timeline, profileChart, locale, now],
   );
   return (
     <Card className="gap-1">
       <Text variant="eyebrow" role="heading" aria-level={2}>
         {t('dasha.runningTitle')}
       </Text>
-      {runningPeriods.length === 0 && <Text>{t('dasha.cycleEnded')}</Text>}
-      {runningPeriods.map(({ level, lordName, period, fraction, progress }) => (
+      {runningPeriods.length === 0 && (
+        <Text>{t('dasha.cycleEnded', { years: sumDashaYears(timeline.sequence) })}</Text>
+      )}
+      {runningPeriods.map(({ level, lordName, lordTerm, period, fraction, progress }) => (
         <View key={level}>
           <View className={LINE_CLASSES}>
             <UncertainText
               profileChart={profileChart}
               subject={t('dasha.runningSubject', { level: t(`dasha.levels.${level}`) })}
               uncertain={lordName}
-              term={getDashaId(period.lord)}
+              term={lordTerm}
               variant="subheading"
             />
             <GlossaryTerm term={level} label={t(`dasha.levels.${level}`)} variant="muted" />

@@ -8,7 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { ChartPoint } from '@/lib/domain/astrology';
 import { describeNearbyAscendantChange } from '@/lib/features/chart/ascendant-note';
-import { describeHiddenDasha } from '@/lib/features/chart/dasha-rows';
+import { describeHiddenDasha } from '@/lib/features/chart/dasha-text';
 import { buildDetailsRows } from '@/lib/features/chart/details-rows';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { useLocale } from '@/lib/platform/settings/use-locale';

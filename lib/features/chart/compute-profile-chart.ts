@@ -1,5 +1,10 @@
 import type { BirthProfile } from '@/lib/contract/records';
-import { type CalculationOptions, castChartWindow, resolveDashas } from '@/lib/domain/astrology';
+import {
+  type CalculationOptions,
+  castChartWindow,
+  resolveDashas,
+  VIMSHOTTARI,
+} from '@/lib/domain/astrology';
 
 import { resolveBirthWindow } from './birth-window';
 import type { ProfileChart } from './types';
@@ -11,5 +16,5 @@ export async function computeProfileChart(
 ): Promise<ProfileChart> {
   const { birth, clock } = await resolveBirthWindow(profile);
   const chartWindow = castChartWindow(birth, options);
-  return { profile, chartWindow, clock, dashas: resolveDashas(chartWindow) };
+  return { profile, chartWindow, clock, dashas: resolveDashas(chartWindow, VIMSHOTTARI) };
 }

@@ -1,21 +1,25 @@
 import {
-  type Body,
+  type DashaLord,
   type DashaRange,
-  isExactWindow,
+  type DashaTimeline,
+  isSignLord,
+  listRunningPeriods,
   mapUncertain,
-  resolveDashas,
   resolveRunningLords,
   type Uncertain,
+  VIMSHOTTARI,
 } from '@/lib/domain/astrology';
+import { getDashaId, type TermId } from '@/lib/features/glossary/term-ids';
 import { formatTextRange } from '@/lib/platform/i18n/format-range';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
-import { DASHA_LEVELS } from './dasha-rows';
+import { DASHA_LEVELS, getDashaLordName } from './dasha-text';
 import type { ProfileChart } from './types';
 
 export interface RunningPeriod {
   level: (typeof DASHA_LEVELS)[number];
   lordName: Uncertain<string>;
+  lordTerm: TermId;
   /** The period that runs for the stated birth time. */
   period: DashaRange;
   /** From 0 to 1, for the stated birth time. */
@@ -24,16 +28,9 @@ export interface RunningPeriod {
   progress: string;
 }
 
-/** Adds pratyantardashas for an exact birth time; a tolerance can exceed their length. */
-export function listDeepestDashas({ chartWindow, dashas }: ProfileChart): DashaRange[] {
-  return (
-    (isExactWindow(chartWindow) ? resolveDashas(chartWindow, DASHA_LEVELS.length) : dashas) ?? []
-  );
-}
-
-/** Noon stands for today, and precedes a birth later that day. No period runs before birth. */
-export function clampToBirth(now: Date, { chartWindow }: ProfileChart): Date {
-  return now < chartWindow.to ? chartWindow.to : now;
+/** The glossary's entries for the planets' dashas state Vimshottari's years. */
+function getLordTerm({ system }: DashaTimeline, lord: DashaLord): TermId {
+  return system === VIMSHOTTARI && !isSignLord(lord) ? getDashaId(lord) : lord;
 }
 
 function getElapsedFraction(
@@ -53,26 +50,20 @@ function describeProgress(period: DashaRange, now: Date, locale: Locale): string
   return locale.t('chart:dasha.elapsed', { percent });
 }
 
-function listNominalPeriods(dashas: readonly DashaRange[], now: Date): DashaRange[] {
-  const running = dashas.find(({ end }) => now < end.nominal);
-  return running ? [running, ...listNominalPeriods(running.periods, now)] : [];
-}
-
-/** One entry for each level of `dashas`, mahadasha first; none once the cycle has ended. */
+/** One entry for each level of `timeline`, mahadasha first; none once the cycle has ended. */
 export function buildRunningPeriods(
-  dashas: readonly DashaRange[],
+  timeline: DashaTimeline,
   { chartWindow }: ProfileChart,
   locale: Locale,
   now: Date,
 ): RunningPeriod[] {
-  const periods = listNominalPeriods(dashas, now);
-  if (periods.length === 0) return [];
-  const lords = resolveRunningLords(chartWindow, dashas, now, periods.length);
-  const getLordName = (lord: Body | undefined): string =>
-    lord ? locale.names.getBodyName(lord) : locale.t('chart:facts.none');
-  return periods.map((period, depth) => ({
-    level: DASHA_LEVELS[depth],
-    lordName: mapUncertain(lords, (path) => getLordName(path[depth])),
+  const lords = resolveRunningLords(chartWindow, timeline, now);
+  const getLordName = (lord: DashaLord | undefined): string =>
+    lord ? getDashaLordName(timeline, lord, locale) : locale.t('chart:facts.none');
+  return listRunningPeriods(timeline, now).map((period) => ({
+    level: DASHA_LEVELS[period.level],
+    lordName: mapUncertain(lords, (path) => getLordName(path[period.level])),
+    lordTerm: getLordTerm(timeline, period.lord),
     period,
     fraction: getElapsedFraction(period, 'nominal', now),
     progress: describeProgress(period, now, locale),

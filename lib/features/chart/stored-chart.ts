@@ -1,4 +1,10 @@
-import type { ChartWindow, DashaRange, InstantRange } from '@/lib/domain/astrology';
+import {
+  type Body,
+  type ChartWindow,
+  type DashaTimeline,
+  type InstantRange,
+  VIMSHOTTARI,
+} from '@/lib/domain/astrology';
 
 import type { ProfileChart } from './types';
 
@@ -8,7 +14,7 @@ type Serialized<Value> = Value extends Date
   : { [Key in keyof Value]: Serialized<Value[Key]> };
 
 export type StoredChart = Serialized<Pick<ProfileChart, 'chartWindow' | 'clock'>>;
-export type StoredDashas = Serialized<DashaRange>[];
+export type StoredDashas = Serialized<Omit<DashaTimeline<Body>, 'system'>>;
 
 export function deserializeWindow(chartWindow: Serialized<ChartWindow>): ChartWindow {
   return {
@@ -28,11 +34,11 @@ function deserializeRange({ nominal, earliest, latest }: Serialized<InstantRange
   return { nominal: new Date(nominal), earliest: new Date(earliest), latest: new Date(latest) };
 }
 
-export function deserializeDashas(dashas: StoredDashas): DashaRange[] {
-  return dashas.map(({ lord, start, end, periods }) => ({
-    lord,
-    start: deserializeRange(start),
-    end: deserializeRange(end),
-    periods: deserializeDashas(periods),
-  }));
+export function deserializeDashas(dashas: StoredDashas): DashaTimeline<Body> {
+  return {
+    ...dashas,
+    system: VIMSHOTTARI,
+    birth: deserializeRange(dashas.birth),
+    cycleStart: deserializeRange(dashas.cycleStart),
+  };
 }

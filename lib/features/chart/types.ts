@@ -1,5 +1,5 @@
 import type { BirthProfile } from '@/lib/contract/records';
-import type { ChartWindow, DashaRange } from '@/lib/domain/astrology';
+import type { Body, ChartWindow, DashaTimeline } from '@/lib/domain/astrology';
 import type { UtcOffset } from '@/lib/domain/zones';
 
 /** The birthplace's clock during a birth window. With it, showing a time needs no zone data. */
@@ -14,6 +14,6 @@ export interface ProfileChart {
   profile: BirthProfile;
   chartWindow: ChartWindow;
   clock: BirthClock;
-  /** Mahadashas with their antardashas, or null when the birth time cannot support them. */
-  dashas: DashaRange[] | null;
+  /** Vimshottari, or null when the birth time cannot support it. */
+  dashas: DashaTimeline<Body> | null;
 }

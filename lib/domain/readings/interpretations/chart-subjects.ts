@@ -6,9 +6,10 @@ import {
   resolvePointSign,
   resolveRunningLords,
   resolveValue,
+  type Body,
   type ChartPoint,
   type ChartWindow,
-  type DashaRange,
+  type DashaTimeline,
   type Uncertain,
 } from '@/lib/domain/astrology';
 
@@ -66,7 +67,7 @@ export function resolveHouseSubjects(chartWindow: ChartWindow): UncertainSubject
 /** The mahadasha running at `now`. Empty when dashas are hidden or their cycle may have ended. */
 export function resolveMahadashaSubjects(
   chartWindow: ChartWindow,
-  dashas: readonly DashaRange[] | null,
+  dashas: DashaTimeline<Body> | null,
   now: Date,
 ): UncertainSubject[] {
   if (!dashas) return [];

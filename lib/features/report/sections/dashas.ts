@@ -1,30 +1,41 @@
-import { findRunningDashas, isExactWindow } from '@/lib/domain/astrology';
 import {
-  buildDashaRows,
+  clampToBirth,
+  type DashaRange,
+  type DashaTimeline,
+  isCertainlyRunning,
+  isPossiblyRunning,
+  listDashaPeriods,
+} from '@/lib/domain/astrology';
+import {
   describeDashaBalance,
   describeHiddenDasha,
-  type DashaRow,
-} from '@/lib/features/chart/dasha-rows';
-import { clampToBirth } from '@/lib/features/chart/running-periods';
-import type { Locale } from '@/lib/platform/i18n/locale';
+  formatDashaDate,
+  getDashaLordName,
+  getDashaPeriodName,
+  hasDateRanges,
+} from '@/lib/features/chart/dasha-text';
 
 import { html, type SafeHtml } from '../html';
 import type { ReportInput } from '../report-input';
 import { renderReportTable } from './table';
 
-function renderAntardashas({ name, periods }: DashaRow, { t }: Locale): SafeHtml {
-  const rows = periods.map(
-    (period) =>
+function renderAntardashas(
+  timeline: DashaTimeline,
+  mahadasha: DashaRange,
+  { profileChart, locale }: ReportInput,
+): SafeHtml {
+  const rows = listDashaPeriods(timeline, mahadasha).map(
+    ({ lord, start }) =>
       html`<tr>
-        <td>${period.name}</td>
-        <td>${period.start}</td>
+        <td>${getDashaLordName(timeline, lord, locale)}</td>
+        <td>${formatDashaDate(profileChart, start, locale)}</td>
       </tr>`,
   );
   return html`<div class="frame">
     <table class="compact">
       <thead>
         <tr>
-          <th colspan="2">${t('chart:dasha.periodNames.mahadasha', { name })}</th>
+          <th colspan="2">${getDashaPeriodName(timeline, mahadasha, locale)}</th>
         </tr>
       </thead>
       <tbody>
@@ -34,48 +45,57 @@ function renderAntardashas({ name, periods }: DashaRow, { t }: Locale): SafeHtml
   </div>`;
 }
 
-export function renderDashas({ profileChart, locale, now }: ReportInput): SafeHtml | null {
-  const { dashas, chartWindow } = profileChart;
-  // The note that replaces the diagrams already says that dashas need a birth time.
-  if (!chartWindow.hasBirthTime) return null;
-  if (!dashas)
-    return html`<section class="note">${describeHiddenDasha(profileChart, locale)}</section>`;
-
-  const rows = buildDashaRows(dashas, profileChart, locale);
-  const running = findRunningDashas(dashas, clampToBirth(now, profileChart));
-  const runningLabel = locale.t(
-    `report:dasha.${running.length > 1 ? 'possiblyRunning' : 'running'}`,
-    {
+function renderMahadashas(
+  timeline: DashaTimeline,
+  { profileChart, locale, now }: ReportInput,
+): SafeHtml {
+  const { t } = locale;
+  const instant = clampToBirth(now, profileChart.chartWindow);
+  const describeRunning = (period: DashaRange): string =>
+    t(`report:dasha.${isCertainlyRunning(period, instant) ? 'running' : 'possiblyRunning'}`, {
       date: locale.formatDeviceTime(now, 'medium'),
-    },
-  );
-  const table = renderReportTable(
-    [
-      locale.t('chart:dasha.levels.mahadasha'),
-      locale.t('report:dasha.start'),
-      locale.t('report:dasha.end'),
-      '',
-    ],
-    rows.map(({ name, start, end }, index) => {
-      const isRunning = running.includes(dashas[index]);
+    });
+  return renderReportTable(
+    [t('chart:dasha.levels.mahadasha'), t('report:dasha.start'), t('report:dasha.end'), ''],
+    listDashaPeriods(timeline).map((period) => {
+      const isRunning = isPossiblyRunning(period, instant);
       return {
-        header: name,
-        cells: [start, end, isRunning ? runningLabel : null],
+        header: getDashaLordName(timeline, period.lord, locale),
+        cells: [
+          formatDashaDate(profileChart, period.start, locale),
+          formatDashaDate(profileChart, period.end, locale),
+          isRunning ? describeRunning(period) : null,
+        ],
         isHighlighted: isRunning,
       };
     }),
   );
-  const isApproximate = !isExactWindow(chartWindow);
+}
+
+/** The mahadashas and antardashas of any system. */
+function renderDashaTimeline(timeline: DashaTimeline, input: ReportInput): SafeHtml {
+  const { t } = input.locale;
+  const balance = describeDashaBalance(timeline, input.locale);
+  const antardashas = listDashaPeriods(timeline).map((period) =>
+    renderAntardashas(timeline, period, input),
+  );
   return html`<section>
-      <h2>${locale.t('chart:dasha.listTitle')}</h2>
-      <p>
-        <strong>${locale.t('chart:dasha.balanceTitle')}</strong> ·
-        ${describeDashaBalance(profileChart, locale)}
-      </p>
-      ${isApproximate && html`<p class="muted">${locale.t('chart:dasha.rangesNote')}</p>`} ${table}
+      <h2>${t(`chart:dasha.systems.${timeline.system.id}.title`)}</h2>
+      ${balance !== null && html`<p><strong>${t('chart:dasha.balanceTitle')}</strong> · ${balance}</p>`}
+      ${hasDateRanges(timeline) && html`<p class="muted">${t('chart:dasha.rangesNote')}</p>`}
+      ${renderMahadashas(timeline, input)}
     </section>
     <section>
-      <h2>${locale.t('report:dasha.antardashasTitle')}</h2>
-      <div class="columns three">${rows.map((row) => renderAntardashas(row, locale))}</div>
+      <h2>${t('report:dasha.antardashasTitle')}</h2>
+      <div class="columns three">${antardashas}</div>
     </section>`;
+}
+
+export function renderDashas(input: ReportInput): SafeHtml | null {
+  const { profileChart, locale } = input;
+  // The note that replaces the diagrams already says that dashas need a birth time.
+  if (!profileChart.chartWindow.hasBirthTime) return null;
+  return profileChart.dashas
+    ? renderDashaTimeline(profileChart.dashas, input)
+    : html`<section class="note">${describeHiddenDasha(profileChart, locale)}</section>`;
 }

@@ -16,6 +16,7 @@ import {
   getPointPosition,
   getValueRange,
   LIMBS,
+  listDashaPeriods,
   listPossibleValues,
   mapUncertain,
   NODE_TYPES,
@@ -29,6 +30,7 @@ import {
   resolveStepFunction,
   resolveValue,
   sampleWindow,
+  VIMSHOTTARI,
 } from '@/lib/domain/astrology';
 import events from '@/test/fixtures/reference/events.json';
 import windows from '@/test/fixtures/reference/windows.json';
@@ -167,8 +169,9 @@ describe('at random instants of random windows, polar ones included', () => {
 
   test('each mahadasha ends within its range', () => {
     assertForRandomWindows((chartWindow, samples) => {
-      const ranges = resolveDashas(chartWindow);
-      fc.pre(ranges !== null);
+      const timeline = resolveDashas(chartWindow, VIMSHOTTARI);
+      fc.pre(timeline !== null);
+      const ranges = listDashaPeriods(timeline);
       for (const { chart, instant } of samples) {
         const outliers = computeDashaPeriods(
           getPlacement(chart, 'moon').longitude,
@@ -184,11 +187,12 @@ describe('at random instants of random windows, polar ones included', () => {
 
   test('the running lords are the candidate for that instant', () => {
     assertForRandomWindows((chartWindow, samples) => {
-      const ranges = resolveDashas(chartWindow);
-      fc.pre(ranges !== null);
+      const timeline = resolveDashas(chartWindow, VIMSHOTTARI);
+      fc.pre(timeline !== null);
+      const ranges = listDashaPeriods(timeline);
       const now = addMinutes(ranges[2].end.nominal, 10_000);
       const isRunning = ({ start, end }) => start <= now && now < end;
-      const lords = resolveRunningLords(chartWindow, ranges, now);
+      const lords = resolveRunningLords(chartWindow, timeline, now);
       for (const { chart, instant } of samples) {
         const mahadasha = computeDashaPeriods(getPlacement(chart, 'moon').longitude, instant).find(
           isRunning,
@@ -236,7 +240,7 @@ describe('with the Moon leaving Swati in Libra', () => {
   });
 
   test('there are no dashas', () => {
-    expect(resolveDashas(chartWindow)).toBeNull();
+    expect(resolveDashas(chartWindow, VIMSHOTTARI)).toBeNull();
   });
 
   test('an exact time makes the nakshatra certain', () => {

@@ -1,6 +1,11 @@
 import { addMinutes } from 'date-fns/addMinutes';
 
-import { castChartWindow, listPossibleValues, resolveDashas } from '@/lib/domain/astrology';
+import {
+  castChartWindow,
+  listPossibleValues,
+  resolveDashas,
+  VIMSHOTTARI,
+} from '@/lib/domain/astrology';
 import {
   findSubject,
   getSubjectId,
@@ -28,9 +33,11 @@ function listCandidateIds(placement) {
 }
 
 function listMahadashaIds(chartWindow, date) {
-  return resolveMahadashaSubjects(chartWindow, resolveDashas(chartWindow), new Date(date)).flatMap(
-    listCandidateIds,
-  );
+  return resolveMahadashaSubjects(
+    chartWindow,
+    resolveDashas(chartWindow, VIMSHOTTARI),
+    new Date(date),
+  ).flatMap(listCandidateIds);
 }
 
 test('the ascendant, Moon and Sun lead, in that order', () => {

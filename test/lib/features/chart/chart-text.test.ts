@@ -1,17 +1,18 @@
 import { addDays } from 'date-fns/addDays';
 
+import { listDashaPeriods } from '@/lib/domain/astrology';
 import { describeNearbyAscendantChange } from '@/lib/features/chart/ascendant-note';
 import { describeCandidates } from '@/lib/features/chart/birth-clock';
 import { formatBirthLine } from '@/lib/features/chart/birth-line';
 import { buildCalculationFacts } from '@/lib/features/chart/calculation-facts';
 import { computeProfileChart } from '@/lib/features/chart/compute-profile-chart';
 import {
-  buildDashaRows,
   describeDashaBalance,
   describeDashaLength,
-} from '@/lib/features/chart/dasha-rows';
+  formatDashaDate,
+} from '@/lib/features/chart/dasha-text';
 import { buildDetailsRow, buildDetailsRows } from '@/lib/features/chart/details-rows';
-import { buildRunningPeriods, listDeepestDashas } from '@/lib/features/chart/running-periods';
+import { buildRunningPeriods } from '@/lib/features/chart/running-periods';
 import { formatDegree } from '@/lib/platform/i18n/format-degree';
 import { locale } from '@/test/support/locale';
 import { buildProfile } from '@/test/support/records';
@@ -78,30 +79,34 @@ describe('dasha text', () => {
 
   async function listRunningPeriods(overrides, now) {
     const profileChart = await computeChart({ ...birth, ...overrides });
-    return buildRunningPeriods(listDeepestDashas(profileChart), profileChart, locale, now);
+    return buildRunningPeriods(profileChart.dashas, profileChart, locale, now);
   }
 
   test('the first dasha of 1990-06-15 06:30 in Delhi is Rahu’s', async () => {
-    expect((await computeChart()).dashas[0].lord).toBe('rahu');
+    expect(listDashaPeriods((await computeChart()).dashas)[0].lord).toBe('rahu');
   });
 
   test('the balance is in years, months and days', async () => {
-    expect(describeDashaBalance(await computeChart(birth), locale)).toBe('Sun, 4 months 24 days');
+    expect(describeDashaBalance((await computeChart(birth)).dashas, locale)).toBe(
+      'Sun, 4 months 24 days',
+    );
   });
 
   test('an approximate time gives the balance as a range of whole months', async () => {
     // 146 days, give or take 84.
     const profileChart = await computeChart({ ...birth, ...APPROXIMATE_TIME });
-    expect(describeDashaBalance(profileChart, locale)).toBe('Sun, about 2 months to 7 months');
+    expect(describeDashaBalance(profileChart.dashas, locale)).toBe(
+      'Sun, about 2 months to 7 months',
+    );
   });
 
   test.each([[{}], [APPROXIMATE_TIME]])(
     'whole mahadashas have their lords’ years for %j',
     async (time) => {
       const profileChart = await computeChart({ ...birth, ...time });
-      const lengths = profileChart.dashas
+      const lengths = listDashaPeriods(profileChart.dashas)
         .slice(1, 9)
-        .map((period) => describeDashaLength(profileChart, period, locale));
+        .map((period) => describeDashaLength(profileChart.dashas, period, locale));
       expect(lengths).toEqual([10, 7, 18, 16, 19, 17, 7, 20].map((years) => `${years} years`));
     },
   );
@@ -109,27 +114,34 @@ describe('dasha text', () => {
   test('an antardasha’s length is in years, months and days', async () => {
     const profileChart = await computeChart(birth);
     // Rahu in Rahu lasts 18 × 18 / 120 = 2.7 years.
-    const [antardasha] = profileChart.dashas[3].periods;
-    expect(describeDashaLength(profileChart, antardasha, locale)).toBe('2 years 8 months 12 days');
+    const [antardasha] = listDashaPeriods(
+      profileChart.dashas,
+      listDashaPeriods(profileChart.dashas)[3],
+    );
+    expect(describeDashaLength(profileChart.dashas, antardasha, locale)).toBe(
+      '2 years 8 months 12 days',
+    );
   });
 
   test('the first period has no length for an approximate time', async () => {
     const profileChart = await computeChart({ ...birth, ...APPROXIMATE_TIME });
-    expect(describeDashaLength(profileChart, profileChart.dashas[0], locale)).toBeNull();
+    expect(
+      describeDashaLength(profileChart.dashas, listDashaPeriods(profileChart.dashas)[0], locale),
+    ).toBeNull();
   });
 
   test('an exact time gives dates at the birthplace', async () => {
     const profileChart = await computeChart(birth);
-    const [row] = buildDashaRows(profileChart.dashas, profileChart, locale);
-    expect(row).toMatchObject({ name: 'Sun', start: '20 Mar 1954', end: '13 Aug 1954' });
+    const [{ start, end }] = listDashaPeriods(profileChart.dashas);
+    expect(formatDashaDate(profileChart, start, locale)).toBe('20 Mar 1954');
+    expect(formatDashaDate(profileChart, end, locale)).toBe('13 Aug 1954');
   });
 
   test('an approximate time gives date ranges', async () => {
     // An hour is about 1/26 of the Moon's stay in a nakshatra: 84 days of the Sun's six years.
     const profileChart = await computeChart({ ...birth, ...APPROXIMATE_TIME });
-    expect(buildDashaRows(profileChart.dashas, profileChart, locale)[0].end).toBe(
-      'May 1954 – Nov 1954',
-    );
+    const [{ end }] = listDashaPeriods(profileChart.dashas);
+    expect(formatDashaDate(profileChart, end, locale)).toBe('May 1954 – Nov 1954');
   });
 
   test('the running mahadasha reports its progress', async () => {

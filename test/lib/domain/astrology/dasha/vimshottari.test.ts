@@ -54,6 +54,11 @@ test('periods meet exactly at all three levels', () => {
   );
 });
 
+test('with a year of 360 days, Ketu’s seven years last 2,520 days', () => {
+  const [{ start, end }] = computeDashaPeriods(0, new Date('2000-01-01'), 1, 360);
+  expect((end - start) / millisecondsInDay).toBe(2520);
+});
+
 test('the Venus–Venus–Venus pratyantardasha lasts 20 × (20/120)² years', () => {
   const [, venus] = computeDashaPeriods(0, new Date('2000-01-01'), 3);
   const { lord, start, end } = venus.periods[0].periods[0];

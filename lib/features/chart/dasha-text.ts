@@ -1,30 +1,24 @@
 import { millisecondsInDay, millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 
 import {
-  type Body,
+  type DashaLord,
   type DashaRange,
-  DAYS_PER_DASHA_YEAR,
+  type DashaTimeline,
   type InstantRange,
-  isExactWindow,
+  isSignLord,
+  listDashaPeriods,
   mapUncertain,
   resolvePlacement,
+  SIGN_IDS,
 } from '@/lib/domain/astrology';
+import type { TimeSpan } from '@/lib/domain/time/time-span';
 import { formatTextRange } from '@/lib/platform/i18n/format-range';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
 import { describeCandidates } from './birth-clock';
 import type { ProfileChart } from './types';
 
-/** `start` and `end` are dates, or date ranges for an approximate birth time. */
-export interface DashaRow {
-  lord: Body;
-  name: string;
-  start: string;
-  end: string;
-  periods: DashaRow[];
-}
-
-/** Indexed by depth, from 0. */
+/** Indexed by a period's `level`. */
 export const DASHA_LEVELS = ['mahadasha', 'antardasha', 'pratyantardasha'] as const;
 
 /** A wider range is given in months, because days would suggest a precision that it lacks. */
@@ -45,34 +39,42 @@ export function formatDashaDate(
   return formatTextRange(formatBound(range.earliest), formatBound(range.latest), locale);
 }
 
-export function buildDashaRows(
-  dashas: readonly DashaRange[],
-  profileChart: ProfileChart,
+/** The planet's or sign's name, unless the system's `lordNames` in the catalogue replaces it. */
+export function getDashaLordName(
+  { system }: DashaTimeline,
+  lord: DashaLord,
+  { t, names }: Locale,
+): string {
+  const name = isSignLord(lord)
+    ? names.getSignName(SIGN_IDS.indexOf(lord))
+    : names.getBodyName(lord);
+  return t(`chart:dasha.systems.${system.id}.lordNames.${lord}`, { name, defaultValue: name });
+}
+
+/** For example "Saturn antardasha". */
+export function getDashaPeriodName(
+  timeline: DashaTimeline,
+  { lord, level }: DashaRange,
   locale: Locale,
-): DashaRow[] {
-  return dashas.map(({ lord, start, end, periods }) => ({
-    lord,
-    name: locale.names.getBodyName(lord),
-    start: formatDashaDate(profileChart, start, locale),
-    end: formatDashaDate(profileChart, end, locale),
-    periods: buildDashaRows(periods, profileChart, locale),
-  }));
+): string {
+  const name = getDashaLordName(timeline, lord, locale);
+  return locale.t(`chart:dasha.periodNames.${DASHA_LEVELS[level]}`, { name });
 }
 
 /** In dasha years, twelfths of them, and days. Parts that are zero are left out. */
 function formatDashaLength(
-  from: Date,
-  to: Date,
+  { daysPerYear }: DashaTimeline,
+  { from, to }: TimeSpan,
   smallestUnit: 'months' | 'days',
   { t }: Locale,
 ): string {
   // Rounded, because `from` and `to` are truncated and can fall a millisecond short of a whole year.
   const minuteCount = Math.round((to.getTime() - from.getTime()) / millisecondsInMinute);
   const dayCount = minuteCount / minutesInDay;
-  const daysPerMonth = DAYS_PER_DASHA_YEAR / 12;
+  const daysPerMonth = daysPerYear / 12;
   const counts = {
-    years: Math.floor(dayCount / DAYS_PER_DASHA_YEAR),
-    months: Math.floor((dayCount % DAYS_PER_DASHA_YEAR) / daysPerMonth),
+    years: Math.floor(dayCount / daysPerYear),
+    months: Math.floor((dayCount % daysPerYear) / daysPerMonth),
     days: smallestUnit === 'days' ? Math.floor(dayCount % daysPerMonth) : 0,
   };
   const parts = (['years', 'months', 'days'] as const)
@@ -83,13 +85,14 @@ function formatDashaLength(
 
 /** For example "2 years 1 month 18 days". Null when the birth time changes the length. */
 export function describeDashaLength(
-  { chartWindow }: ProfileChart,
+  timeline: DashaTimeline,
   { start, end }: DashaRange,
   locale: Locale,
 ): string | null {
-  const canStartAtBirth = start.earliest <= chartWindow.from;
-  if (canStartAtBirth && !isExactWindow(chartWindow)) return null;
-  return formatDashaLength(start.earliest, end.earliest, 'days', locale);
+  const getLength = (bound: keyof InstantRange): number =>
+    end[bound].getTime() - start[bound].getTime();
+  if (getLength('earliest') !== getLength('latest')) return null;
+  return formatDashaLength(timeline, { from: start.earliest, to: end.earliest }, 'days', locale);
 }
 
 /** Why a chart whose `dashas` is null has none. */
@@ -106,15 +109,23 @@ export function describeHiddenDasha(profileChart: ProfileChart, locale: Locale):
   });
 }
 
-/** For example "Rahu, 6 years 4 days". */
-export function describeDashaBalance(profileChart: ProfileChart, locale: Locale): string {
-  const { t, names } = locale;
-  const { chartWindow, dashas } = profileChart;
-  if (!dashas) return describeHiddenDasha(profileChart, locale);
-  const [{ lord, end }] = dashas;
+/** For example "Rahu, 6 years 4 days". Null for a system whose first period starts at birth. */
+export function describeDashaBalance(timeline: DashaTimeline, locale: Locale): string | null {
+  const { system, birth } = timeline;
+  if (!system.getElapsedFraction) return null;
+  const [{ lord, end }] = listDashaPeriods(timeline);
   const smallestUnit = isWideRange(end) ? 'months' : 'days';
-  const min = formatDashaLength(chartWindow.to, end.earliest, smallestUnit, locale);
-  const max = formatDashaLength(chartWindow.from, end.latest, smallestUnit, locale);
-  const duration = isExactWindow(chartWindow) ? min : t('chart:dasha.durationRange', { min, max });
-  return t('chart:dasha.balance', { name: names.getBodyName(lord), duration });
+  const [min, max] = [
+    { from: birth.latest, to: end.earliest },
+    { from: birth.earliest, to: end.latest },
+  ].map((span) => formatDashaLength(timeline, span, smallestUnit, locale));
+  return locale.t('chart:dasha.balance', {
+    name: getDashaLordName(timeline, lord, locale),
+    duration: min === max ? min : locale.t('chart:dasha.durationRange', { min, max }),
+  });
+}
+
+/** Whether the birth window moves the dates by more than a day. */
+export function hasDateRanges({ cycleStart }: DashaTimeline): boolean {
+  return cycleStart.latest.getTime() - cycleStart.earliest.getTime() > millisecondsInDay;
 }

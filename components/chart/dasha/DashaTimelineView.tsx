@@ -1,0 +1,55 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Text } from '@/components/ui/Text';
+import { TwoColumns } from '@/components/ui/TwoColumns';
+import { clampToBirth, type DashaTimeline, listDashaPeriods } from '@/lib/domain/astrology';
+import { describeDashaBalance, hasDateRanges } from '@/lib/features/chart/dasha-text';
+import type { ProfileChart } from '@/lib/features/chart/types';
+import { useDeviceNoon } from '@/lib/platform/clock/use-device-noon';
+import { useLocale } from '@/lib/platform/settings/use-locale';
+
+import { DashaPeriodRow } from './DashaPeriodRow';
+import { RunningPeriodsCard } from './RunningPeriodsCard';
+
+interface Props extends PropsWithChildren {
+  profileChart: ProfileChart;
+  timeline: DashaTimeline;
+}
+
+/** The periods of any dasha system. `children` follow the card of the running periods. */
+export function DashaTimelineView({ profileChart, timeline, children }: Props): ReactElement {
+  const { t } = useTranslation('chart');
+  const balance = describeDashaBalance(timeline, useLocale());
+  const now = clampToBirth(useDeviceNoon(), profileChart.chartWindow);
+  const periodProps = { profileChart, timeline, now };
+  return (
+    <TwoColumns
+      start={
+        <>
+          <RunningPeriodsCard {...periodProps} />
+          {children}
+          {balance !== null && (
+            <Card className="gap-1">
+              <Text variant="eyebrow" role="heading" aria-level={2}>
+                {t('dasha.balanceTitle')}
+              </Text>
+              <Text>{balance}</Text>
+            </Card>
+          )}
+          {hasDateRanges(timeline) && <Notice message={t('dasha.rangesNote')} />}
+        </>
+      }
+      end={
+        <RowGroup key={timeline.system.id} title={t(`dasha.systems.${timeline.system.id}.title`)}>
+          {listDashaPeriods(timeline).map((period) => (
+            <DashaPeriodRow key={period.startOffset} {...periodProps} period={period} />
+          ))}
+        </RowGroup>
+      }
+    />
+  );
+}

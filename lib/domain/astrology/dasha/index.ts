@@ -1,0 +1,5 @@
+export * from './dasha-cycle';
+export * from './dasha-system';
+export * from './dasha-timeline';
+export * from './running-dasha';
+export * from './vimshottari';

@@ -1,0 +1,67 @@
+import { getPlacement } from '../cast-chart';
+import { assertInRange, assertInstant } from '../input-ranges';
+import { resolveValue } from '../uncertainty';
+import { type Body, getNakshatraRuler, VIMSHOTTARI_SEQUENCE } from '../zodiac';
+import { locateInZodiac } from '../zodiac-position';
+import {
+  computeCycleStart,
+  type CyclePeriod,
+  DAYS_PER_DASHA_YEAR,
+  listCyclePeriods,
+} from './dasha-cycle';
+import { type DashaShare, type DashaSystem, rotateShares } from './dasha-system';
+
+export interface DashaSpan {
+  lord: Body;
+  start: Date;
+  end: Date;
+  /** The next level down; empty at the deepest one. */
+  periods: DashaSpan[];
+}
+
+function listMahadashaShares(nakshatra: number): DashaShare<Body>[] {
+  return rotateShares(VIMSHOTTARI_SEQUENCE, getNakshatraRuler(nakshatra));
+}
+
+export const VIMSHOTTARI: DashaSystem<Body> = {
+  id: 'vimshottari',
+  levelCount: 3,
+  resolveSequence: (chartWindow) =>
+    resolveValue(chartWindow, (chart) =>
+      listMahadashaShares(getPlacement(chart, 'moon').nakshatra),
+    ),
+  listSubPeriodShares: (lord) => rotateShares(VIMSHOTTARI_SEQUENCE, lord),
+  getElapsedFraction(moonLongitude) {
+    const { longitude, nakshatra } = locateInZodiac(moonLongitude);
+    return (longitude * 27) / 360 - nakshatra;
+  },
+};
+
+/**
+ * The nine Vimshottari mahadashas from `birth`, for a sidereal `moonLongitude` in degrees.
+ * `depth` 2 includes antardashas and 3 pratyantardashas. Periods over before birth are dropped.
+ */
+export function computeDashaPeriods(
+  moonLongitude: number,
+  birth: Date,
+  depth = 2,
+  daysPerYear = DAYS_PER_DASHA_YEAR,
+): DashaSpan[] {
+  assertInstant('birth', birth);
+  assertInRange('depth', depth, 1, VIMSHOTTARI.levelCount);
+  const sequence = listMahadashaShares(locateInZodiac(moonLongitude).nakshatra);
+  const cycle = { system: VIMSHOTTARI, sequence, daysPerYear };
+  const cycleStart = computeCycleStart(cycle, moonLongitude, birth);
+  const birthOffset = birth.getTime() - cycleStart;
+
+  const listSpans = (parent?: CyclePeriod<Body>): DashaSpan[] =>
+    listCyclePeriods(cycle, parent)
+      .filter(({ endOffset }) => endOffset > birthOffset)
+      .map((period) => ({
+        lord: period.lord,
+        start: new Date(cycleStart + Math.max(period.startOffset, birthOffset)),
+        end: new Date(cycleStart + period.endOffset),
+        periods: period.level + 1 < depth ? listSpans(period) : [],
+      }));
+  return listSpans();
+}
