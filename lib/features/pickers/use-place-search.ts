@@ -1,4 +1,5 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useLocales } from 'expo-localization';
 import { useEffect, useState } from 'react';
 
 import type { Place } from '@/lib/contract/places';
@@ -12,6 +13,7 @@ const DEBOUNCE_MILLISECONDS = 250;
  */
 export function usePlaceSearch(query: string): UseQueryResult<Place[]> {
   const { backend } = useServices();
+  const region = useLocales()[0].regionCode ?? undefined;
   const [debouncedQuery, setDebouncedQuery] = useState('');
 
   useEffect(() => {
@@ -20,8 +22,8 @@ export function usePlaceSearch(query: string): UseQueryResult<Place[]> {
   }, [query]);
 
   return useQuery({
-    queryKey: ['place-search', debouncedQuery],
-    queryFn: ({ signal }) => backend.searchPlaces(debouncedQuery, signal),
+    queryKey: ['place-search', debouncedQuery, region],
+    queryFn: ({ signal }) => backend.searchPlaces(debouncedQuery, { region, signal }),
     enabled: debouncedQuery !== '',
     placeholderData: keepPreviousData,
     staleTime: Infinity,

@@ -31,8 +31,8 @@ export function createHttpBackend(serverUrl: string | null): Backend {
       callApi('pull', { url: `/${collection}`, token, params }),
     pushRecords: (token, collection, records) =>
       callApi('push', { method: 'PUT', url: `/${collection}`, token, data: { records } }),
-    searchPlaces: (query, signal) =>
-      callApi('places', { url: '/places', params: { q: query }, signal }),
+    searchPlaces: (query, { region, signal } = {}) =>
+      callApi('places', { url: '/places', params: { q: query, region }, signal }),
     getSponsors: () => callApi('sponsors', { url: '/sponsors' }),
   };
 }

@@ -66,6 +66,9 @@ export interface Backend {
     page: { cursor: string | null; limit?: number },
   ): Promise<PullReply>;
   pushRecords(token: string, collection: SyncCollection, records: Mutation[]): Promise<PushReply>;
-  searchPlaces(query: string, signal?: AbortSignal): Promise<Place[]>;
+  searchPlaces(
+    query: string,
+    options?: { region?: string; signal?: AbortSignal },
+  ): Promise<Place[]>;
   getSponsors(): Promise<Sponsor[]>;
 }
