@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReturnLink } from '@/components/navigation/ReturnLink';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { useActiveProfile } from '@/lib/features/profiles/use-birth-profiles';
@@ -14,6 +15,7 @@ export function BirthChartScreen(): ReactElement {
   const hasNoProfile = useActiveProfile().data === null;
   return (
     <Screen width="page">
+      <ReturnLink />
       {hasNoProfile && <ScreenTitle title={t('navigation.chart')} />}
       <ActiveChartContent>
         {(profileChart) => (

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ChipGroup } from '@/components/ui/ChipGroup';
+import { blockSecondTap } from '@/components/ui/double-tap';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import { countBreaths } from '@/lib/features/guidance/breathing-pace';
@@ -34,6 +35,12 @@ export function BreathingPractice(): ReactElement {
     setDurationMinutes(minutes);
   }
 
+  function toggleSession(): void {
+    blockSecondTap();
+    if (breath) resetSession();
+    else startSession();
+  }
+
   return (
     <Card className="items-center">
       {breath && <WakeLock />}
@@ -59,7 +66,7 @@ export function BreathingPractice(): ReactElement {
         variant={breath ? 'secondary' : 'primary'}
         label={t(breath ? 'stop' : 'start')}
         className="w-full max-w-drawer"
-        onPress={breath ? resetSession : startSession}
+        onPress={toggleSession}
       />
     </Card>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { blockSecondTap } from '@/components/ui/double-tap';
 import { selectInRotation } from '@/lib/domain/readings/rotation';
 import { getFirstPromptIndex, PROMPTS_PER_ROUND } from '@/lib/features/guidance/gratitude-round';
 import { useDeviceDate } from '@/lib/platform/clock/use-device-date';
@@ -23,13 +24,14 @@ export function GratitudePractice({ prompts, linkedPromptNumber }: Props): React
     linkedPromptNumber ? linkedPromptNumber - 1 : getFirstPromptIndex(today),
   );
   const [answerCount, setAnswerCount] = useState(0);
+  const isComplete = answerCount === PROMPTS_PER_ROUND;
 
-  function startNextRound(): void {
-    setFirstIndex(firstIndex + PROMPTS_PER_ROUND);
-    setAnswerCount(0);
+  function showNextCard(): void {
+    blockSecondTap();
+    if (isComplete) setFirstIndex(firstIndex + PROMPTS_PER_ROUND);
+    setAnswerCount(isComplete ? 0 : answerCount + 1);
   }
 
-  const isComplete = answerCount === PROMPTS_PER_ROUND;
   const prompt = selectInRotation(prompts, firstIndex + answerCount);
   const progress = t('gratitude.progress', { number: answerCount + 1, total: PROMPTS_PER_ROUND });
   return (
@@ -44,7 +46,7 @@ export function GratitudePractice({ prompts, linkedPromptNumber }: Props): React
           variant={isComplete ? 'secondary' : 'primary'}
           label={t(isComplete ? 'gratitude.more' : 'gratitude.next')}
           className="max-w-full grow"
-          onPress={isComplete ? startNextRound : () => setAnswerCount(answerCount + 1)}
+          onPress={showNextCard}
         />
         {!isComplete && (
           <PromptSaveToggle

@@ -40,8 +40,7 @@ export function MantraPractice({ mantra }: { mantra: Practices['mantra'] }): Rea
       <Card className="items-center gap-2">
         <Pressable
           role="button"
-          disabled={isComplete}
-          onPress={() => setTapCount(count + 1)}
+          onPress={() => setTapCount(Math.min(count + 1, total))}
           className="h-[248px] w-[248px] items-center justify-center rounded-full bg-card px-[28px] active:bg-accentTint"
         >
           <BeadRing beadCount={total} filledCount={count} />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { blockSecondTap } from '@/components/ui/double-tap';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
@@ -28,8 +29,11 @@ function PagerButton({ direction, article }: PagerButtonProps): ReactElement {
     <Pressable
       role="button"
       aria-label={t(`article.${direction}Label`, { title: article.title })}
-      // Replacing keeps Back one step from the list, however many articles were paged through.
-      onPress={() => router.replace(`/learn/${article.id}`)}
+      onPress={() => {
+        blockSecondTap();
+        // Replacing keeps Back one step from the list, however many articles were paged through.
+        router.replace(`/learn/${article.id}`);
+      }}
       className={mergeClasses('active:opacity-60', isLargeText ? 'w-full' : 'flex-1')}
     >
       <Card className={mergeClasses('grow items-center gap-2 p-3', row)}>

@@ -1,11 +1,10 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 
 import { DetailFrame } from '@/components/navigation/DetailFrame';
-import { KeyboardAwareScrollView } from '@/components/ui/keyboard';
 import { QueryContent } from '@/components/ui/QueryContent';
-import { useScreenContentStyle } from '@/components/ui/use-screen-content-style';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { useArticleLibrary } from '@/lib/features/learn/use-article-library';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
@@ -16,7 +15,6 @@ import { SearchField } from './SearchField';
 export function GlossaryScreen(): ReactElement {
   const { t } = useTranslation('learn');
   const locale = useLocale();
-  const contentStyle = useScreenContentStyle();
   const libraryQuery = useArticleLibrary();
   const [searchText, setSearchText] = useState('');
 
@@ -26,10 +24,7 @@ export function GlossaryScreen(): ReactElement {
 
   return (
     <DetailFrame title={t('glossary.title')}>
-      <FlatList
-        contentContainerStyle={contentStyle}
-        renderScrollComponent={(props) => <KeyboardAwareScrollView {...props} />}
-        keyboardShouldPersistTaps="handled"
+      <ScreenList
         data={searchText.trim() === '' ? entries : searchTerms?.(searchText)}
         renderItem={({ item }) => (
           <View className="pb-2">

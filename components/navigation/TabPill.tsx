@@ -5,8 +5,6 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ChoicePressable } from '@/components/ui/ChoicePressable';
-import { useClosedSheetCount } from '@/components/ui/closed-sheet-count';
-import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { mergeClasses } from '@/lib/platform/theme/merge-classes';
@@ -23,7 +21,6 @@ export function TabPill({
   const { t } = useTranslation();
   const pathname = usePathname();
   const palette = usePalette();
-  const closedSheetCount = useClosedSheetCount();
   const insets = useSafeAreaInsets();
   return (
     <View
@@ -69,8 +66,6 @@ export function TabPill({
           );
         })}
       </View>
-      {/* A sheet's buttons lie directly over the tabs. */}
-      {closedSheetCount > 0 && <DoubleTapGuard key={closedSheetCount} />}
     </View>
   );
 }

@@ -29,3 +29,10 @@ export const DRAWER_DESTINATIONS = [
   { name: 'matching', path: '/matching', icon: 'heart-outline' },
   { name: 'settings', path: '/settings', icon: 'settings-outline' },
 ] as const satisfies Destination[];
+
+/** The destination at `pathname` or above it, for example Guidance for `/guidance/career`. */
+export function findDestination(pathname: string): Destination | undefined {
+  return [...TAB_DESTINATIONS, ...DRAWER_DESTINATIONS].find(
+    ({ path }) => pathname === path || (path !== '/' && pathname.startsWith(`${path}/`)),
+  );
+}

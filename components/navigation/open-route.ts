@@ -1,6 +1,8 @@
 import { router, type Href } from 'expo-router';
 import { Keyboard } from 'react-native';
 
+import { blockSecondTap } from '@/components/ui/double-tap';
+
 import { DRAWER_DESTINATIONS, TAB_DESTINATIONS } from './destinations';
 
 const TOP_LEVEL_PATHS: string[] = [...TAB_DESTINATIONS, ...DRAWER_DESTINATIONS].map(
@@ -10,15 +12,18 @@ const TOP_LEVEL_PATHS: string[] = [...TAB_DESTINATIONS, ...DRAWER_DESTINATIONS].
 /** Opens any route. For a top-level route it first dismisses the detail screens above the tabs. */
 export function openRoute(href: Href): void {
   const pathname = typeof href === 'string' ? href.split('?')[0] : href.pathname;
+  const isTopLevel = TOP_LEVEL_PATHS.includes(pathname);
+  if (!isTopLevel) blockSecondTap();
   // The previous screen stays mounted, so its input would keep the keyboard open.
   Keyboard.dismiss();
   // `dismissAll` would also dismiss the tabs when a deep-linked screen lies beneath them.
-  if (TOP_LEVEL_PATHS.includes(pathname) && router.canDismiss()) router.dismissTo(href);
+  if (isTopLevel && router.canDismiss()) router.dismissTo(href);
   router.navigate(href);
 }
 
 /** A deep link has no history, so Back falls back to the start route. */
 export function navigateBack(): void {
+  blockSecondTap();
   if (router.canGoBack()) router.back();
   else router.replace('/');
 }

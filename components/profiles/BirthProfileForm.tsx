@@ -1,9 +1,7 @@
-import { router } from 'expo-router';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View, type TextInput } from 'react-native';
 
-import { openRoute } from '@/components/navigation/open-route';
 import { DatePartsField } from '@/components/pickers/DatePartsField';
 import { useFieldBinding } from '@/components/pickers/field-binding';
 import { createNextKeyProps, LITERAL_KEYPAD } from '@/components/pickers/keypads';
@@ -16,25 +14,18 @@ import type { Zones } from '@/lib/features/pickers/use-zones';
 import { createFormValues, EMPTY_FORM_VALUES } from '@/lib/features/profiles/form-values';
 import { useBirthForm } from '@/lib/features/profiles/use-birth-form';
 import { useSaveProfile } from '@/lib/features/profiles/use-save-profile';
-import { updateSettings } from '@/lib/platform/settings/settings-store';
 
 import { BirthEcho } from './BirthEcho';
 import { BirthplaceFields } from './BirthplaceFields';
 import { BirthTimeFields } from './BirthTimeFields';
 import { OffsetFields } from './OffsetFields';
+import { openProfileChart } from './open-profile-chart';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 
 interface Props {
   /** Null for a new profile. */
   profile: BirthProfile | null;
   zones: Zones;
-}
-
-function openProfileChart(profileId: string): void {
-  void updateSettings({ activeProfileId: profileId, hasOnboarded: true });
-  // After a deep link the editor is the only screen, and must not stay under the chart.
-  if (router.canDismiss()) openRoute('/');
-  else router.replace('/');
 }
 
 export function BirthProfileForm({ profile, zones }: Props): ReactElement {

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { openRoute } from '@/components/navigation/open-route';
 import { Button } from '@/components/ui/Button';
 import { QueryContent } from '@/components/ui/QueryContent';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
-import { useScreenContentStyle } from '@/components/ui/use-screen-content-style';
 import type { BirthProfile } from '@/lib/contract/records';
 import { findNextProfileId } from '@/lib/features/profiles/next-profile';
 import { useActiveProfile, useBirthProfiles } from '@/lib/features/profiles/use-birth-profiles';
@@ -38,12 +38,12 @@ export function ProfileListScreen(): ReactElement {
 
   return (
     <>
-      <FlatList
+      <ScreenList
         // FlatList cannot change `numColumns` while mounted.
         key={columnCount}
         numColumns={columnCount}
         columnWrapperStyle={columnCount > 1 ? GRID_ROW_STYLE : undefined}
-        contentContainerStyle={useScreenContentStyle('page')}
+        width="page"
         data={profiles}
         initialNumToRender={6}
         windowSize={5}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { blockSecondTap } from '@/components/ui/double-tap';
 import type { SavedItem } from '@/lib/contract/records';
 import { addSavedItem, isItemSaved } from '@/lib/features/saved/saved-repository';
 import { useDeleteSavedItem } from '@/lib/features/saved/use-delete-saved-item';
@@ -23,6 +24,7 @@ export function SaveToggle({ item }: { item: Omit<SavedItem, 'id' | 'savedAt'> }
   const deleteItem = useDeleteSavedItem();
 
   function toggleItem(): void {
+    blockSecondTap();
     if (isSaved) deleteItem(item.refId);
     else addition.mutate({ ...item, id: createId(), savedAt: new Date().toISOString() });
   }

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { openRoute } from '@/components/navigation/open-route';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { blockSecondTap } from '@/components/ui/double-tap';
 import { IconAction } from '@/components/ui/IconAction';
 import { Text } from '@/components/ui/Text';
 import type { SavedItem } from '@/lib/contract/records';
@@ -43,7 +44,10 @@ export const SavedItemCard = memo(function SavedItemCard({ item, onDelete }: Pro
           icon="trash-outline"
           color="muted"
           label={t('deleteItem', { title: item.title })}
-          onPress={() => onDelete(item.refId)}
+          onPress={() => {
+            blockSecondTap();
+            onDelete(item.refId);
+          }}
         />
       </View>
     </Card>

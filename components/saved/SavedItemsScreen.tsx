@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 
 import { openRoute } from '@/components/navigation/open-route';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryContent } from '@/components/ui/QueryContent';
+import { ScreenList } from '@/components/ui/ScreenList';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
-import { useScreenContentStyle } from '@/components/ui/use-screen-content-style';
 import { savedItemSchema } from '@/lib/contract/records';
 import type { SourceFilter } from '@/lib/features/saved/saved-repository';
 import { useDeleteSavedItem } from '@/lib/features/saved/use-delete-saved-item';
@@ -34,8 +34,7 @@ export function SavedItemsScreen(): ReactElement {
   }));
 
   return (
-    <FlatList
-      contentContainerStyle={useScreenContentStyle()}
+    <ScreenList
       data={items.data}
       renderItem={({ item }) => <SavedItemCard item={item} onDelete={deleteItem} />}
       initialNumToRender={4}

@@ -29,6 +29,7 @@ export function Button({
   icon,
   isBusy = false,
   disabled,
+  onPress,
   className,
   ...props
 }: ButtonProps): ReactElement {
@@ -39,7 +40,9 @@ export function Button({
       role="button"
       aria-label={label}
       aria-busy={isBusy}
-      disabled={disabled || isBusy}
+      disabled={disabled}
+      // Disabling a busy button would take the keyboard focus from it.
+      onPress={isBusy ? undefined : onPress}
       className={mergeClasses(
         'min-h-target min-w-target flex-row items-center justify-center gap-2 rounded-control border px-4 py-2 active:opacity-70',
         variantClassName,

@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { Keyboard, Modal, Platform, View } from 'react-native';
 
+import { blockSecondTap } from './double-tap';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { ThemeScope } from './ThemeScope';
 import { CloseModalLayersContext, useCloseModalLayers } from './use-close-modal-layers';
@@ -32,6 +33,12 @@ export function ModalLayer({ label, onClose, children }: Props): ReactElement {
     setIsOuterCovered?.(true);
     return () => setIsOuterCovered?.(false);
   }, [setIsOuterCovered]);
+
+  // Opening and closing both replace the control under the finger.
+  useEffect(() => {
+    blockSecondTap();
+    return () => blockSecondTap();
+  }, []);
 
   function closeWithOuterLayers(): void {
     onClose();

@@ -1,4 +1,4 @@
-import { useEffect, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 import { MAX_WIDTHS, MIN_SCREEN_WIDTHS, SPACING } from '@/lib/platform/theme/tokens';
 
-import { countClosedSheet } from './closed-sheet-count';
 import { IconAction } from './IconAction';
 import { KeyboardAvoidingView } from './keyboard';
 import { ModalLayer } from './ModalLayer';
@@ -38,7 +37,6 @@ export function Sheet({
   const isCentered = useWindowDimensions().width >= MIN_SCREEN_WIDTHS.md;
   const marginTop = insets.top + SPACING.gutter * 2;
   const paddingBottom = isCentered ? 0 : insets.bottom;
-  useEffect(() => countClosedSheet, []);
   return (
     <ModalLayer label={title} onClose={onClose}>
       <KeyboardAvoidingView

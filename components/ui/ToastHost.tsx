@@ -6,12 +6,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { dismissToast, useToast } from '@/lib/platform/toast/toast-store';
 
 import { Button } from './Button';
+import { blockSecondTap } from './double-tap';
 import { IconAction } from './IconAction';
 import { Text } from './Text';
 import { useAnnouncement } from './use-announcement';
 
 const TOAST_DURATION_MS = 7000;
 const TAB_BAR_CLEARANCE = 84;
+
+function closeToast(): void {
+  blockSecondTap();
+  dismissToast();
+}
 
 export function ToastHost(): ReactElement | null {
   const { t } = useTranslation();
@@ -39,12 +45,12 @@ export function ToastHost(): ReactElement | null {
           variant="plain"
           label={action.label}
           onPress={() => {
-            dismissToast();
+            closeToast();
             action.onPress();
           }}
         />
       )}
-      <IconAction icon="close-outline" label={t('actions.hideToast')} onPress={dismissToast} />
+      <IconAction icon="close-outline" label={t('actions.hideToast')} onPress={closeToast} />
     </View>
   );
 }

@@ -1,6 +1,9 @@
 import { expect, test } from '@playwright/test';
 
+import guidance from '@/content/en/strings/guidance.json';
+
 import { openChat, sendFirstMessage } from './support/chat';
+import { importSavedItems } from './support/data-import';
 import { openDrawerTile } from './support/navigation';
 import { fillProfileForm, getSaveButton } from './support/profiles';
 
@@ -28,6 +31,11 @@ function clickPointTwice(locator) {
   });
 }
 
+async function openPractice(page, id) {
+  await page.goto(`/practice/${id}`);
+  await page.getByRole('switch').click();
+}
+
 test.describe('keyboard', () => {
   test.beforeEach(({ page }) => page.goto('/saved'));
 
@@ -52,6 +60,41 @@ test.describe('keyboard', () => {
     await page.keyboard.press('Tab');
 
     await expect(getButton(page, 'Close')).toBeFocused();
+  });
+});
+
+test.describe('the keyboard focus', () => {
+  test('moves to the next item after Delete in Saved', async ({ page }) => {
+    await importSavedItems(page, 3);
+
+    await getButton(page, /^Delete.*Item 2/).press('Enter');
+
+    await expect(getButton(page, /^Open.*Item 3/)).toBeFocused();
+  });
+
+  test('stays on the beads after the last one', async ({ page }) => {
+    await openPractice(page, 'mantra');
+
+    for (let count = 0; count < 27; count++) await getButton(page, /of 27/).press('Enter');
+
+    await expect(getButton(page, /27 of 27/)).toBeFocused();
+  });
+
+  test('moves to the new article after Next', async ({ page }) => {
+    await page.goto('/learn/aries');
+
+    await getButton(page, 'Next: Taurus').press('Enter');
+
+    await expect(page.getByRole('main').locator(':focus')).toContainText('Signs · 2 of 12');
+  });
+
+  test('returns to an article’s row after Back', async ({ page }) => {
+    await page.goto('/learn?category=signs');
+    await getButton(page, /^Leo/).press('Enter');
+
+    await getButton(page, 'Back').press('Enter');
+
+    await expect(getButton(page, /^Leo/)).toBeFocused();
   });
 });
 
@@ -91,6 +134,31 @@ test.describe('a double tap', () => {
     await getTab(page, 'Chat').click({ trial: true });
 
     await expect(page).toHaveURL('/settings');
+  });
+
+  test('on a bin deletes one item', async ({ page }) => {
+    await importSavedItems(page, 3);
+
+    await clickPointTwice(getButton(page, /^Delete.*Item 1/));
+    await getTab(page, 'Chat').click({ trial: true });
+
+    await expect(page.getByRole('heading', { name: /^Item/ })).toHaveText(['Item 2', 'Item 3']);
+  });
+
+  test('on Start leaves Breathing running', async ({ page }) => {
+    await openPractice(page, 'breathing');
+
+    await clickPointTwice(getButton(page, 'Start'));
+
+    await expect(getButton(page, 'Stop')).toBeVisible();
+  });
+
+  test('in Gratitude advances one card', async ({ page }) => {
+    await openPractice(page, 'gratitude');
+
+    await clickPointTwice(getButton(page, guidance.gratitude.next));
+
+    await expect(page.getByText('2 of 3')).toBeVisible();
   });
 
   test('on a related article adds one step to Back', async ({ page }) => {

@@ -1,7 +1,0 @@
-import { create } from 'zustand';
-
-export const useClosedSheetCount = create(() => 0);
-
-export function countClosedSheet(): void {
-  useClosedSheetCount.setState((count) => count + 1);
-}

@@ -1,0 +1,2 @@
+/** Phones move the focus themselves when the focused view disappears. */
+export function useFocusRecovery(): void {}
