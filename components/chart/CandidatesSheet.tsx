@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import type { Uncertain } from '@/lib/domain/astrology';
 import { describeTimeSpan, formatBirthplaceTime } from '@/lib/features/chart/birth-clock';
 import type { ProfileChart } from '@/lib/features/chart/types';
+import { describeUnsureOffset } from '@/lib/features/chart/unsure-offset';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
 export interface UncertainValueProps {
@@ -32,9 +33,10 @@ export function CandidatesSheet({
   const locale = useLocale();
   const { instant } = profileChart.chartWindow;
   const time = formatBirthplaceTime(profileChart, instant, locale);
+  const offsetNote = describeUnsureOffset(profileChart, locale);
   return (
     <Sheet title={subject} onClose={onClose}>
-      <Text variant="muted">{t('uncertainty.explanation')}</Text>
+      <Text variant="muted">{offsetNote ?? t('uncertainty.explanation')}</Text>
       <RowGroup>
         {uncertain.candidates.map((candidate) => (
           <View

@@ -5,6 +5,7 @@ import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { Notice } from '@/components/ui/Notice';
 import { TwoColumns } from '@/components/ui/TwoColumns';
 import type { ProfileChart } from '@/lib/features/chart/types';
+import { describeUnsureOffset } from '@/lib/features/chart/unsure-offset';
 import { buildExplorerContent } from '@/lib/features/explorer/explorer-elements';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
@@ -19,9 +20,11 @@ export function BirthTimeExplorer({ profileChart }: { profileChart: ProfileChart
     [profileChart, locale],
   );
   const { profile, chartWindow } = profileChart;
+  const offsetNote = describeUnsureOffset(profileChart, locale);
   return (
     <>
       <WindowScrubber profileChart={profileChart} tracks={tracks} />
+      {offsetNote && <Notice icon="time-outline" message={offsetNote} />}
       <Notice icon="lock-closed-outline" message={t('profileUnchanged', { name: profile.name })} />
       {!chartWindow.hasBirthTime && <Notice message={t('needsBirthTime')} />}
       <TwoColumns

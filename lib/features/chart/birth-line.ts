@@ -1,4 +1,5 @@
 import type { BirthProfile } from '@/lib/contract/records';
+import { formatBirthTime, listUnsureOffsets } from '@/lib/features/profiles/birth-time';
 import { formatCoordinates } from '@/lib/platform/i18n/format-place';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
@@ -9,14 +10,15 @@ export function formatBirthDateTime(
 ): string {
   return t(`chart:birthLine.${profile.timeCertainty}`, {
     date: formatCalendarDate(profile.birthDate, 'medium'),
-    time: profile.birthTime,
+    time: formatBirthTime(profile),
     tolerance: profile.timeToleranceMin,
   });
 }
 
 /** For example "15 Jun 1990, 06:30 · Delhi". A place with no name shows its coordinates. */
 export function formatBirthLine(profile: BirthProfile, locale: Locale): string {
-  return locale.t('chart:birthLine.withPlace', {
+  const variant = listUnsureOffsets(profile).length > 0 ? 'withUnsureOffset' : 'withPlace';
+  return locale.t(`chart:birthLine.${variant}`, {
     birth: formatBirthDateTime(profile, locale),
     place: profile.placeLabel || formatCoordinates(profile.latitude, profile.longitude, locale),
   });

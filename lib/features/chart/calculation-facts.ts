@@ -1,11 +1,17 @@
+import type { BirthProfile } from '@/lib/contract/records';
 import { DAYS_PER_DASHA_YEAR } from '@/lib/domain/astrology';
 import { padTwoDigits } from '@/lib/domain/input/normalize-input';
+import { listUnsureOffsets } from '@/lib/features/profiles/birth-time';
 import { formatDegree } from '@/lib/platform/i18n/format-degree';
-import { describeUtcOffset, formatCoordinates } from '@/lib/platform/i18n/format-place';
+import {
+  describePossibleOffsets,
+  describeUtcOffset,
+  formatCoordinates,
+} from '@/lib/platform/i18n/format-place';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
 import { formatBirthDateTime } from './birth-line';
-import type { ProfileChart } from './types';
+import type { BirthClock, ProfileChart } from './types';
 
 const FACT_IDS = [
   'time',
@@ -26,6 +32,19 @@ export interface CalculationFact {
   value: string;
 }
 
+function describeChartOffset(
+  profile: BirthProfile,
+  { offset }: BirthClock,
+  locale: Locale,
+): string {
+  const otherOffsets = listUnsureOffsets(profile).filter((seconds) => seconds !== offset.seconds);
+  if (otherOffsets.length === 0) return describeUtcOffset(offset, locale);
+  return locale.t('chart:unsureOffset.fact', {
+    offset: describeUtcOffset(offset, locale),
+    others: describePossibleOffsets(otherOffsets, locale),
+  });
+}
+
 /** Every input and convention that can make another program's chart differ from this one. */
 export function buildCalculationFacts(
   { profile, chartWindow, clock }: ProfileChart,
@@ -37,7 +56,7 @@ export function buildCalculationFacts(
       ? formatBirthDateTime(profile, locale)
       : t('chart:calculation.noon'),
     zone: profile.timeZoneId,
-    offset: describeUtcOffset(clock.offset, locale),
+    offset: describeChartOffset(profile, clock, locale),
     universalTime: t('chart:calculation.universalTime', {
       time: locale.formatTimeAtOffset(chartWindow.instant, 0, 'dateTime'),
       seconds: padTwoDigits(chartWindow.instant.getUTCSeconds()),

@@ -21,6 +21,11 @@ export function describeUtcOffset({ seconds, kind }: UtcOffset, { t }: Locale): 
   });
 }
 
+/** For example "UTC−07:00 or UTC−08:00". */
+export function describePossibleOffsets(offsetsSeconds: number[], { formatList }: Locale): string {
+  return formatList(offsetsSeconds.map(formatUtcOffset), 'or');
+}
+
 function formatDegreesAndMinutes(degrees: number): string {
   const minutes = Math.round(Math.abs(degrees) * 60);
   return `${Math.floor(minutes / 60)}°${padTwoDigits(minutes % 60)}′`;

@@ -2,6 +2,7 @@ import type { Uncertain } from '@/lib/domain/astrology';
 import { describeCandidates } from '@/lib/features/chart/birth-clock';
 import { buildDetailsRows, type DetailsRow } from '@/lib/features/chart/details-rows';
 import type { ProfileChart } from '@/lib/features/chart/types';
+import { describeUnsureOffset } from '@/lib/features/chart/unsure-offset';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
 import { html, type SafeHtml } from '../html';
@@ -41,7 +42,9 @@ function renderCandidates(
   if (candidateRows.length === 0) return null;
   return html`<section class="candidates">
     <h2>${locale.t('report:uncertaintyTitle')}</h2>
-    <p class="muted">${locale.t('report:uncertaintyExplanation')}</p>
+    <p class="muted">
+      ${locale.t('report:uncertaintyExplanation')} ${describeUnsureOffset(profileChart, locale)}
+    </p>
     <table>
       ${candidateRows}
     </table>

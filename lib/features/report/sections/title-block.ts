@@ -1,5 +1,6 @@
 import type { BirthProfile } from '@/lib/contract/records';
-import { formatCoordinates } from '@/lib/platform/i18n/format-place';
+import { formatBirthTime, listUnsureOffsets } from '@/lib/features/profiles/birth-time';
+import { describePossibleOffsets, formatCoordinates } from '@/lib/platform/i18n/format-place';
 import type { Locale } from '@/lib/platform/i18n/locale';
 import { renderMarkSvg } from '@/lib/platform/theme/mark-svg';
 
@@ -9,8 +10,11 @@ import { renderFactList } from './fact-list';
 
 function renderBirthFacts(profile: BirthProfile, hasBirthTime: boolean, locale: Locale): SafeHtml {
   const { t } = locale;
-  const time = t(`report:birth.times.${hasBirthTime ? profile.timeCertainty : 'unknown'}`, {
-    time: profile.birthTime,
+  const unsureOffsets = listUnsureOffsets(profile);
+  const variant = unsureOffsets.length > 0 ? 'timesWithUnsureOffset' : 'times';
+  const time = t(`report:birth.${variant}.${hasBirthTime ? profile.timeCertainty : 'unknown'}`, {
+    time: formatBirthTime(profile),
+    offsets: describePossibleOffsets(unsureOffsets, locale),
     tolerance: profile.timeToleranceMin,
   });
   const place =
