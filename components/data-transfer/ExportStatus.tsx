@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui/Notice';
 import { MAX_IMPORT_MEGABYTES } from '@/lib/features/data-transfer/export-format';
 import type { DataExport } from '@/lib/features/data-transfer/use-data-transfer';
+import { isDatabaseDamage } from '@/lib/platform/storage/database-damage';
 
 import { TaskProgress } from './TaskProgress';
 
@@ -15,13 +16,18 @@ interface Props {
 
 export function ExportStatus({ dataExport, Wrapper = Fragment }: Props): ReactElement | null {
   const { t } = useTranslation('data');
-  const { isPending, isError, progress, data } = dataExport;
+  const { isPending, isError, error, progress, data } = dataExport;
   const isTooLarge = data?.isImportable === false;
   if (!isPending && !isError && !isTooLarge) return null;
   return (
     <Wrapper>
       {isPending && <TaskProgress label={t('export.progress')} fraction={progress} />}
-      {isError && <Notice tone="danger" message={t('export.failed')} />}
+      {isError && (
+        <Notice
+          tone="danger"
+          message={t(isDatabaseDamage(error) ? 'export.damaged' : 'export.failed')}
+        />
+      )}
       {isTooLarge && (
         <Notice tone="warning" message={t('export.tooLarge', { limit: MAX_IMPORT_MEGABYTES })} />
       )}

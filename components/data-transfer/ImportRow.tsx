@@ -7,14 +7,20 @@ import { Notice } from '@/components/ui/Notice';
 import { MAX_IMPORT_MEGABYTES } from '@/lib/features/data-transfer/export-format';
 import { InvalidExportError } from '@/lib/features/data-transfer/parse-export';
 import { useImportPreview } from '@/lib/features/data-transfer/use-data-transfer';
+import { useLocale } from '@/lib/platform/settings/use-locale';
+import { describeStorageError } from '@/lib/platform/storage/database-damage';
 
 import { ImportSheet } from './ImportSheet';
 import { TaskProgress } from './TaskProgress';
 
 export function ImportRow(): ReactElement {
   const { t } = useTranslation('data');
+  const locale = useLocale();
   const { data: preview, error, isPending, progress, mutate, reset } = useImportPreview();
-  const cause = error instanceof InvalidExportError ? error.message : t('import.readFailed');
+  const cause =
+    error instanceof InvalidExportError
+      ? error.message
+      : describeStorageError(error, t('import.readFailed'), locale);
   return (
     <>
       <ListRow

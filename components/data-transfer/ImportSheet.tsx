@@ -13,6 +13,7 @@ import { summarizeRecordCounts } from '@/lib/features/data-transfer/record-count
 import { useDataImport, type ImportPreview } from '@/lib/features/data-transfer/use-data-transfer';
 import type { Locale } from '@/lib/platform/i18n/locale';
 import { useLocale } from '@/lib/platform/settings/use-locale';
+import { describeStorageError } from '@/lib/platform/storage/database-damage';
 import { showToast } from '@/lib/platform/toast/toast-store';
 
 import { TaskProgress } from './TaskProgress';
@@ -64,11 +65,13 @@ export function ImportSheet({ preview: { content, changes }, onClose }: Props): 
       confirmLabel={t('import.confirm')}
       isBusy={dataImport.isPending}
       isConfirmDisabled={!hasAdditions && !includesSettings}
-      error={dataImport.isError ? t('import.failed') : undefined}
+      error={
+        dataImport.isError
+          ? describeStorageError(dataImport.error, t('import.failed'), locale)
+          : undefined
+      }
       onConfirm={() => dataImport.mutate({ includesSettings }, { onSuccess: reportSuccess })}
-      onCancel={() => {
-        if (!dataImport.isPending) onClose();
-      }}
+      onCancel={onClose}
     >
       {dataImport.isPending ? (
         <TaskProgress label={t('import.progress')} fraction={dataImport.progress} />

@@ -1,5 +1,5 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -8,7 +8,10 @@ import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 
 /** Depends on no provider, so that it also renders when start-up has failed. */
-export function FullScreenMessage(props: EmptyStateProps): ReactElement {
+export function FullScreenMessage({
+  children,
+  ...props
+}: PropsWithChildren<EmptyStateProps>): ReactElement {
   const { t } = useTranslation();
   useEffect(() => hideSplashScreen(), []);
   return (
@@ -23,6 +26,7 @@ export function FullScreenMessage(props: EmptyStateProps): ReactElement {
             <Wordmark />
           </View>
           <EmptyState {...props} />
+          {children ? <View className="gap-2">{children}</View> : null}
         </View>
       </ScrollView>
     </ThemeScope>

@@ -2,6 +2,9 @@ import { reloadAppAsync } from 'expo';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isDatabaseDamage } from '@/lib/platform/storage/database-damage';
+
+import { DamagedDatabaseScreen } from './DamagedDatabaseScreen';
 import { FullScreenMessage } from './FullScreenMessage';
 
 /** Browsers raise this error when another tab holds the database's file handle. */
@@ -9,6 +12,7 @@ const FILE_LOCKED_ERROR_NAME = 'NoModificationAllowedError';
 
 export function StorageErrorScreen({ error }: { error: Error }): ReactElement {
   const { t } = useTranslation();
+  if (isDatabaseDamage(error)) return <DamagedDatabaseScreen />;
   const cause = error.message.includes(FILE_LOCKED_ERROR_NAME) ? 'secondTab' : 'storage';
   return (
     <FullScreenMessage

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AttachChartSwitch } from '@/components/chat/AttachChartSwitch';
+import { DamagedDataNotice } from '@/components/data-transfer/DamagedDataNotice';
 import { DeleteLocalDataRow } from '@/components/data-transfer/DeleteLocalDataRow';
 import { ExportRow } from '@/components/data-transfer/ExportRow';
 import { ImportRow } from '@/components/data-transfer/ImportRow';
@@ -61,6 +62,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen width="page">
       <ScreenTitle title={t('common:navigation.settings')} />
+      <DamagedDataNotice />
       <TwoColumns start={startColumn} end={endColumn} />
     </Screen>
   );

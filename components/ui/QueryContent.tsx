@@ -1,22 +1,28 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useLocale } from '@/lib/platform/settings/use-locale';
+import { describeStorageError } from '@/lib/platform/storage/database-damage';
 
 import { Button } from './Button';
 import { Notice } from './Notice';
 import { Skeleton } from './Skeleton';
 
 interface Props<Data> {
-  query: { data: Data | undefined; isError: boolean; refetch: () => unknown };
+  query: { data: Data | undefined; isError: boolean; error?: unknown; refetch: () => unknown };
   children: (data: Data) => ReactNode;
   skeletonHeight?: number;
 }
 
 /** Renders a query's data, a skeleton while it loads, or an error with Retry. */
 export function QueryContent<Data>({ query, children, skeletonHeight }: Props<Data>): ReactNode {
-  const { t } = useTranslation();
+  const locale = useLocale();
+  const { t } = locale;
   if (query.isError) {
     return (
-      <Notice tone="danger" message={t('errors.loadFailed')}>
+      <Notice
+        tone="danger"
+        message={describeStorageError(query.error, t('errors.loadFailed'), locale)}
+      >
         <Button
           variant="secondary"
           className="md:self-start"

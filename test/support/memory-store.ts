@@ -10,6 +10,13 @@ const sqlJs = initSqlJs();
  */
 export function createMemoryDriver(fileBytes = undefined, sqlFunctions = {}) {
   let database;
+
+  async function discardDatabase() {
+    database?.close();
+    database = undefined;
+    fileBytes = undefined;
+  }
+
   return {
     async openConnection() {
       const { Database } = await sqlJs;
@@ -23,14 +30,26 @@ export function createMemoryDriver(fileBytes = undefined, sqlFunctions = {}) {
         close: async () => {},
       };
     },
-    async deleteDatabase() {
-      database.close();
-      database = undefined;
-      fileBytes = undefined;
-    },
+    archiveDatabase: discardDatabase,
+    deleteDatabase: discardDatabase,
+    exportFile: () => database.export(),
   };
 }
 
 export function createMemoryStore(fileBytes = undefined) {
   return new LocalStore(createMemoryDriver(fileBytes));
+}
+
+/** An empty store that opens, but whose root pages of `tableName` and its indexes are overwritten. */
+export async function createDamagedStore(tableName) {
+  const driver = createMemoryDriver();
+  await new LocalStore(driver).open();
+  const connection = await driver.openConnection();
+  const offsets = await connection.queryRows(
+    'SELECT (rootpage - 1) * page_size FROM sqlite_schema, pragma_page_size WHERE tbl_name = ?',
+    [tableName],
+  );
+  const fileBytes = driver.exportFile();
+  for (const [offset] of offsets) fileBytes.fill(0x58, offset, offset + 4);
+  return createMemoryStore(fileBytes);
 }

@@ -1,10 +1,11 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { BirthProfile } from '@/lib/contract/records';
 import type { CalculationOptions } from '@/lib/domain/astrology';
 import type { Database, LocalStore } from '@/lib/platform/storage/local-store';
 import { charts, dashas } from '@/lib/platform/storage/schema';
 
+import { computeChecksum } from './checksum';
 import { computeProfileChart } from './compute-profile-chart';
 import {
   deserializeDashas,
@@ -34,17 +35,22 @@ function createFingerprint(profile: BirthProfile, options: CalculationOptions): 
   ]);
 }
 
+/** Adds a checksum of the stored JSON, so that a damaged row no longer matches its fingerprint. */
+function appendChecksum(fingerprint: string, result: unknown, periods: unknown): string {
+  return `${fingerprint}#${computeChecksum([result, periods])}`;
+}
+
 async function selectChart(
   database: Database,
   profile: BirthProfile,
   fingerprint: string,
 ): Promise<ProfileChart | null> {
   const [row] = await database
-    .select({ result: charts.result, periods: dashas.periods })
+    .select({ fingerprint: charts.fingerprint, result: charts.result, periods: dashas.periods })
     .from(charts)
     .leftJoin(dashas, eq(dashas.profileId, charts.profileId))
-    .where(and(eq(charts.profileId, profile.id), eq(charts.fingerprint, fingerprint)));
-  if (!row) return null;
+    .where(eq(charts.profileId, profile.id));
+  if (!row || row.fingerprint !== appendChecksum(fingerprint, row.result, row.periods)) return null;
   const { chartWindow, clock } = row.result as StoredChart;
   return {
     profile,
@@ -61,22 +67,30 @@ async function replaceChart(
 ): Promise<void> {
   const profileId = profile.id;
   const computedAt = new Date().toISOString();
+  const result = { chartWindow, clock };
   // The delete cascades to the dasha row.
   await database.delete(charts).where(eq(charts.profileId, profileId));
   await database
     .insert(charts)
-    .values({ profileId, fingerprint, computedAt, result: { chartWindow, clock } });
+    .values({
+      profileId,
+      fingerprint: appendChecksum(fingerprint, result, periods),
+      computedAt,
+      result,
+    });
   if (periods) await database.insert(dashas).values({ profileId, periods });
 }
 
-/** The stored chart if its fingerprint matches; otherwise a new one, which is then stored. */
+/** The stored chart if it is intact and current; otherwise a new one, which is then stored. */
 export async function loadProfileChart(
   store: LocalStore,
   profile: BirthProfile,
   options: CalculationOptions,
 ): Promise<ProfileChart> {
   const fingerprint = createFingerprint(profile, options);
-  const storedChart = await store.read((database) => selectChart(database, profile, fingerprint));
+  const storedChart = await store.read((database) =>
+    selectChart(database, profile, fingerprint).catch(() => null),
+  );
   if (storedChart) return storedChart;
 
   const profileChart = await computeProfileChart(profile, options);

@@ -29,6 +29,7 @@ export interface ActiveChartQuery {
   data: ProfileChart | null | undefined;
   isPending: boolean;
   isError: boolean;
+  error: Error | null;
   refetch: () => unknown;
 }
 
@@ -59,8 +60,8 @@ export function useProfileChart(
 export function useActiveChart(): ActiveChartQuery {
   const profileQuery = useActiveProfile();
   const chartQuery = useProfileChart(profileQuery.data);
-  const { isPending, isError, refetch } = profileQuery.isError ? profileQuery : chartQuery;
-  return { data: chartQuery.data, isPending, isError, refetch };
+  const { isPending, isError, error, refetch } = profileQuery.isError ? profileQuery : chartQuery;
+  return { data: chartQuery.data, isPending, isError, error, refetch };
 }
 
 /** Fills the cache behind `useActiveChart`, so that the first screen renders once, with its data. */

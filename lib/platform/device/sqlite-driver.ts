@@ -1,13 +1,11 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
-
 import type { SqlDriver } from '@/lib/platform/storage/sql-driver';
 
-const DATABASE_NAME = 'taravali.db';
+import { archiveCurrentFile, deleteAllFiles, openCurrentFile } from './database-files';
 
 // Drizzle's own Expo driver is synchronous, which blocks the UI and truncates results on the web.
 export const sqliteDriver: SqlDriver = {
   async openConnection() {
-    const database = await openDatabaseAsync(DATABASE_NAME);
+    const database = await openCurrentFile();
     return {
       executeScript: (sql) => database.execAsync(sql),
       async queryRows(sql, parameters) {
@@ -16,11 +14,13 @@ export const sqliteDriver: SqlDriver = {
           const result = await statement.executeForRawResultAsync(parameters);
           return await result.getAllAsync();
         } finally {
-          await statement.finalizeAsync();
+          // It rejects only after a failed step, whose more specific error it would replace.
+          await statement.finalizeAsync().catch(() => undefined);
         }
       },
       close: () => database.closeAsync(),
     };
   },
-  deleteDatabase: () => deleteDatabaseAsync(DATABASE_NAME),
+  archiveDatabase: archiveCurrentFile,
+  deleteDatabase: deleteAllFiles,
 };

@@ -1,8 +1,9 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/lib/platform/services/services-context';
 import { useUserId } from '@/lib/platform/session/session-store';
+import { useLocale } from '@/lib/platform/settings/use-locale';
+import { describeStorageError } from '@/lib/platform/storage/database-damage';
 import type { Database } from '@/lib/platform/storage/local-store';
 import { showToast } from '@/lib/platform/toast/toast-store';
 
@@ -10,11 +11,12 @@ import { showToast } from '@/lib/platform/toast/toast-store';
 export function useLocalMutation<Input = void, Result = void>(
   write: (database: Database, input: Input, userId: string | null) => PromiseLike<Result>,
 ): UseMutationResult<Result, Error, Input> {
-  const { t } = useTranslation();
+  const locale = useLocale();
   const { store } = useServices();
   const userId = useUserId();
   return useMutation({
     mutationFn: (input: Input) => store.write((database) => write(database, input, userId)),
-    onError: () => showToast({ message: t('errors.saveFailed') }),
+    onError: (error) =>
+      showToast({ message: describeStorageError(error, locale.t('errors.saveFailed'), locale) }),
   });
 }

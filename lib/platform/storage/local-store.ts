@@ -1,5 +1,7 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import { createStore } from 'zustand/vanilla';
 
+import { DatabaseDamageError, isDatabaseDamage, rethrowSqlError } from './database-damage';
 import { migrateDatabase } from './migrate-database';
 import type { SqlConnection, SqlDriver } from './sql-driver';
 
@@ -23,7 +25,7 @@ function createDatabase(connection: SqlConnection, changedTables = new Set<strin
     async (sql, parameters, method) => {
       const tableName = WRITE_STATEMENT_PATTERN.exec(sql)?.[1];
       if (tableName) changedTables.add(tableName);
-      const rows = await connection.queryRows(sql, parameters);
+      const rows = await connection.queryRows(sql, parameters).catch(rethrowSqlError);
       return { rows: method === 'get' ? rows[0] : rows };
     },
     // Drizzle reads `casing` only from the third argument; the second is a batch callback.
@@ -37,6 +39,8 @@ function createDatabase(connection: SqlConnection, changedTables = new Set<strin
  * and reads never see uncommitted rows. A callback must not await another call on the store.
  */
 export class LocalStore {
+  /** Turns true when a read or write finds damage. */
+  readonly isDamagedStore = createStore<boolean>(() => false);
   private readonly driver: SqlDriver;
   private readonly listeners = new Set<ChangeListener>();
   private connection: SqlConnection | null = null;
@@ -73,25 +77,46 @@ export class LocalStore {
     return () => void this.listeners.delete(listener);
   }
 
-  /** Deletes the database file. The next access creates an empty one. */
+  /** Keeps a damaged database's file unchanged. The next access creates an empty database. */
+  archiveDatabase(): Promise<void> {
+    return this.enqueueFileOperation(() => this.driver.archiveDatabase());
+  }
+
+  /** Deletes the database file and the archived ones. The next access creates an empty database. */
   deleteDatabase(): Promise<void> {
-    return this.enqueueTask(async (connection) => {
-      await connection.close();
+    return this.enqueueFileOperation(() => this.driver.deleteDatabase());
+  }
+
+  private enqueueFileOperation(operation: () => Promise<void>): Promise<void> {
+    return this.enqueueOperation(async () => {
+      await this.connection?.close();
       this.connection = null;
-      await this.driver.deleteDatabase();
+      await operation();
+      this.isDamagedStore.setState(false);
     });
   }
 
   private enqueueTask<Result>(
     task: (connection: SqlConnection) => Promise<Result>,
   ): Promise<Result> {
-    const result = this.queueTail.then(async () => {
-      this.connection ??= await this.openConnection();
-      return task(this.connection);
+    return this.enqueueOperation(async () => {
+      this.connection ??= await this.openConnection().catch(rethrowSqlError);
+      return task(this.connection).catch((error) => this.rethrowTaskError(error));
     });
+  }
+
+  private enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
+    const result = this.queueTail.then(operation);
     // The caller receives the rejection through `result`; the queue itself continues.
     this.queueTail = result.catch(() => undefined);
     return result;
+  }
+
+  private rethrowTaskError(cause: unknown): never {
+    // Drizzle throws a SyntaxError for a JSON column whose text is damaged.
+    const error = cause instanceof SyntaxError ? new DatabaseDamageError(cause.message) : cause;
+    if (isDatabaseDamage(error)) this.isDamagedStore.setState(true);
+    throw error;
   }
 
   private async openConnection(): Promise<SqlConnection> {

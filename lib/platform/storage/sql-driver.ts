@@ -9,5 +9,8 @@ export interface SqlConnection {
 
 export interface SqlDriver {
   openConnection(): Promise<SqlConnection>;
+  /** Keeps the closed database's file, and makes `openConnection` create an empty one. */
+  archiveDatabase(): Promise<void>;
+  /** Deletes the closed database's file and every archived one. */
   deleteDatabase(): Promise<void>;
 }
