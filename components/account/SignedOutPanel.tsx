@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { updatePendingRequests, usePendingRequests } from '@/lib/platform/session/pending-requests';
 import { useSession } from '@/lib/platform/session/session-store';
 
 import type { AuthStep } from './forms/auth-step';
@@ -11,9 +12,17 @@ import { SignUpForm } from './forms/SignUpForm';
 
 export function SignedOutPanel(): ReactElement {
   const expiredEmail = useSession((session) => session.expiredEmail);
-  const [step, setStep] = useState<AuthStep>({ name: 'signIn', email: expiredEmail ?? '' });
-  const stepProps = { email: step.email, onStepChange: setStep };
+  const [step, setStep] = useState<AuthStep>(
+    usePendingRequests.getState().codeStep ?? { name: 'signIn', email: expiredEmail ?? '' },
+  );
 
+  function openStep(nextStep: AuthStep): void {
+    setStep(nextStep);
+    const codeStep = 'attemptId' in nextStep ? { ...nextStep, startedAtMs: Date.now() } : null;
+    void updatePendingRequests({ codeStep });
+  }
+
+  const stepProps = { email: step.email, onStepChange: openStep };
   switch (step.name) {
     case 'signIn':
       return <SignInForm {...stepProps} hasSessionExpired={expiredEmail !== null} />;

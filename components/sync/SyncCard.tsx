@@ -11,8 +11,10 @@ import { useAnnouncement } from '@/components/ui/use-announcement';
 import { describeRecordCounts } from '@/lib/features/account/account-text';
 import { useSyncStatus, type SyncSummary } from '@/lib/features/account/use-sync-summary';
 import { requestSync, type SyncStatus } from '@/lib/features/sync/sync-runner';
+import { describeServerFault } from '@/lib/platform/api-client/describe-failure';
 import { useIsOnline } from '@/lib/platform/query/use-is-online';
 import { useLocale } from '@/lib/platform/settings/use-locale';
+import { isDatabaseDamage } from '@/lib/platform/storage/database-damage';
 import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 const SYNC_STATES = {
@@ -21,17 +23,19 @@ const SYNC_STATES = {
   pending: { icon: 'cloud-upload-outline', isProblem: false },
   connection: { icon: 'cloud-offline-outline', isProblem: true },
   storage: { icon: 'alert-circle-outline', isProblem: true },
+  damage: { icon: 'alert-circle-outline', isProblem: true },
   record_limit: { icon: 'alert-circle-outline', isProblem: true },
   malformed: { icon: 'alert-circle-outline', isProblem: true },
 } satisfies Record<string, { icon: IconGlyph; isProblem: boolean }>;
 
 function getSyncState(
-  { isSyncing, problem }: SyncStatus,
+  { isSyncing, problem, error }: SyncStatus,
   isOnline: boolean,
   hasPendingChanges: boolean,
 ): keyof typeof SYNC_STATES {
   if (!isOnline) return 'connection';
   if (isSyncing) return 'syncing';
+  if (problem === 'storage' && isDatabaseDamage(error)) return 'damage';
   return problem ?? (hasPendingChanges ? 'pending' : 'synced');
 }
 
@@ -41,7 +45,8 @@ export function SyncCard({ summary }: { summary: SyncSummary }): ReactElement {
   const { lastSyncedAt, pendingCounts } = summary;
   const hasPendingChanges = pendingCounts.length > 0;
   const status = useSyncStatus();
-  const state = getSyncState(status, useIsOnline(), hasPendingChanges);
+  const isOnline = useIsOnline();
+  const state = getSyncState(status, isOnline, hasPendingChanges);
   const { icon, isProblem } = SYNC_STATES[state];
   const title = t(`sync.states.${state}.title`);
   useAnnouncement(title);
@@ -59,6 +64,9 @@ export function SyncCard({ summary }: { summary: SyncSummary }): ReactElement {
         </View>
         <View role="status" className="flex-1">
           <Text variant="subheading">{title}</Text>
+          {state === 'connection' && isOnline && (
+            <Text variant="caption">{describeServerFault(status.error, locale)}</Text>
+          )}
           <Text variant="caption">{t(`sync.states.${state}.description`)}</Text>
         </View>
       </View>

@@ -16,6 +16,8 @@ interface Props extends PropsWithChildren {
   onCancel: () => void;
   isDestructive?: boolean;
   isBusy?: boolean;
+  /** Keeps the sheet open. It defaults to `isBusy`, since closing does not stop a running action. */
+  isCancelDisabled?: boolean;
   isConfirmDisabled?: boolean;
   error?: string;
 }
@@ -29,6 +31,7 @@ export function ConfirmSheet({
   onCancel,
   isDestructive,
   isBusy,
+  isCancelDisabled = isBusy,
   isConfirmDisabled,
   error,
   children,
@@ -40,6 +43,7 @@ export function ConfirmSheet({
         className="grow"
         variant="secondary"
         label={cancelLabel ?? t('actions.cancel')}
+        disabled={isCancelDisabled}
         onPress={onCancel}
       />
       <Button
@@ -53,7 +57,7 @@ export function ConfirmSheet({
     </View>
   );
   return (
-    <Sheet title={title} onClose={onCancel} footer={actions}>
+    <Sheet title={title} onClose={isCancelDisabled ? () => {} : onCancel} footer={actions}>
       {message ? <Text variant="prose">{message}</Text> : null}
       {children}
       {error ? <Notice tone="danger" message={error} /> : null}

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { resetCodeFormSchema } from '@/lib/features/account/form-rules';
 import { beginSession } from '@/lib/features/account/session';
+import { detectLostReply } from '@/lib/features/account/unconfirmed-requests';
 import { useAccountForm } from '@/lib/features/account/use-account-form';
 import { useServices } from '@/lib/platform/services/services-context';
+import { clearPendingRequests } from '@/lib/platform/session/pending-requests';
 
 import { CodeField } from '../fields/CodeField';
 import { buildNextKeyProps } from '../fields/field-props';
@@ -21,8 +23,11 @@ export function ResetCodeForm({ email, attemptId, onStepChange }: CodeStepProps)
     defaultValues: { code: '', password: '' },
     fieldsByErrorCode: { invalid_code: 'code', common_password: 'password' },
     async onSubmit(values) {
-      const session = await services.backend.confirmPasswordReset({ attemptId, ...values });
+      const session = await detectLostReply('reset', () =>
+        services.backend.confirmPasswordReset({ attemptId, ...values }),
+      );
       await beginSession(services, session);
+      await clearPendingRequests();
     },
   });
 

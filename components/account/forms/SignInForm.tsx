@@ -8,6 +8,7 @@ import { signInRequestSchema } from '@/lib/contract/auth';
 import { beginSession } from '@/lib/features/account/session';
 import { useAccountForm } from '@/lib/features/account/use-account-form';
 import { useServices } from '@/lib/platform/services/services-context';
+import { usePendingRequests } from '@/lib/platform/session/pending-requests';
 
 import { CredentialFields } from '../fields/CredentialFields';
 import type { AuthStepProps } from './auth-step';
@@ -20,6 +21,7 @@ interface Props extends AuthStepProps {
 export function SignInForm({ email, onStepChange, hasSessionExpired }: Props): ReactElement {
   const { t } = useTranslation('account');
   const services = useServices();
+  const unconfirmedChange = usePendingRequests((requests) => requests.unconfirmedChange);
   const form = useAccountForm({
     schema: signInRequestSchema,
     defaultValues: { email, password: '' },
@@ -55,7 +57,11 @@ export function SignInForm({ email, onStepChange, hasSessionExpired }: Props): R
         </>
       }
     >
-      {hasSessionExpired && <Notice message={t('expired.notice')} />}
+      {hasSessionExpired && (
+        <Notice
+          message={t(unconfirmedChange ? `probablyApplied.${unconfirmedChange}` : 'expired.notice')}
+        />
+      )}
       <CredentialFields form={form} passwordPurpose="current" />
     </AuthFormLayout>
   );

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { signUpCodeFormSchema } from '@/lib/features/account/form-rules';
 import { beginSession } from '@/lib/features/account/session';
+import { detectLostReply } from '@/lib/features/account/unconfirmed-requests';
 import { useAccountForm } from '@/lib/features/account/use-account-form';
 import { useServices } from '@/lib/platform/services/services-context';
+import { clearPendingRequests } from '@/lib/platform/session/pending-requests';
 
 import { CodeField } from '../fields/CodeField';
 import type { CodeStepProps } from './auth-step';
@@ -19,7 +21,11 @@ export function SignUpCodeForm({ email, attemptId, onStepChange }: CodeStepProps
     defaultValues: { code: '' },
     fieldsByErrorCode: { invalid_code: 'code' },
     async onSubmit({ code }) {
-      await beginSession(services, await services.backend.verifySignUp({ attemptId, code }));
+      const session = await detectLostReply('signUp', () =>
+        services.backend.verifySignUp({ attemptId, code }),
+      );
+      await beginSession(services, session);
+      await clearPendingRequests();
     },
   });
 

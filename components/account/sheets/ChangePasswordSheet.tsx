@@ -5,6 +5,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Text } from '@/components/ui/Text';
 import { changePasswordRequestSchema } from '@/lib/contract/auth';
 import { changePassword } from '@/lib/features/account/session';
+import { trackAccountChange } from '@/lib/features/account/unconfirmed-requests';
 import { useAccountForm } from '@/lib/features/account/use-account-form';
 import { useServices } from '@/lib/platform/services/services-context';
 import { showToast } from '@/lib/platform/toast/toast-store';
@@ -20,7 +21,7 @@ export function ChangePasswordSheet({ onClose }: { onClose: () => void }): React
     defaultValues: { currentPassword: '', newPassword: '' },
     fieldsByErrorCode: { invalid_credentials: 'currentPassword', common_password: 'newPassword' },
     async onSubmit(values) {
-      await changePassword(services, values);
+      await trackAccountChange('password', () => changePassword(services, values));
       onClose();
       showToast({ message: t('password.changed') });
     },

@@ -10,6 +10,7 @@ import { DELETE_CONFIRMATION } from '@/lib/contract/delete-confirmation';
 import { describeAccountError } from '@/lib/features/account/account-text';
 import { isDeletionConfirmed } from '@/lib/features/account/form-rules';
 import { deleteAccount } from '@/lib/features/account/session';
+import { trackAccountChange } from '@/lib/features/account/unconfirmed-requests';
 import { useServices } from '@/lib/platform/services/services-context';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 import { showToast } from '@/lib/platform/toast/toast-store';
@@ -25,7 +26,7 @@ export function DeleteAccountSheet({ user, onClose }: Props): ReactElement {
   const services = useServices();
   const [confirmation, setConfirmation] = useState('');
   const deletion = useMutation({
-    mutationFn: () => deleteAccount(services, user.uid),
+    mutationFn: () => trackAccountChange('deletion', () => deleteAccount(services, user.uid)),
     onSuccess: () => showToast({ message: t('deletion.done') }),
   });
 

@@ -24,6 +24,8 @@ export function UploadSheet({ user, counts }: { user: User; counts: RecordCounts
       confirmLabel={t('upload.confirm')}
       cancelLabel={t('upload.decline')}
       isBusy={upload.isPending}
+      // Declining while the first sync runs still prevents the upload.
+      isCancelDisabled={false}
       error={upload.isError ? describeAccountError(upload.error, locale) : undefined}
       onConfirm={() => upload.mutate()}
       onCancel={() => setUploadOffer(false)}

@@ -5,6 +5,7 @@ import chart from './chart.json';
 import chat from './chat.json';
 import common from './common.json';
 import condition from './condition.json';
+import connection from './connection.json';
 import data from './data.json';
 import diagram from './diagram.json';
 import divisions from './divisions.json';
@@ -34,6 +35,7 @@ export const ENGLISH_STRINGS = {
   chat,
   common,
   condition,
+  connection,
   data,
   diagram,
   divisions,

@@ -1,7 +1,11 @@
 import type { ConflictNotice } from '@/lib/features/sync/conflict-notices';
 import type { RecordCounts } from '@/lib/features/sync/record-counts';
+import { describeConnectionFailure } from '@/lib/platform/api-client/describe-failure';
 import type { Locale } from '@/lib/platform/i18n/locale';
 import { BackendError } from '@/lib/platform/services/backend';
+import { describeStorageError } from '@/lib/platform/storage/database-damage';
+
+import { UnconfirmedRequestError } from './unconfirmed-requests';
 
 function describeRateLimit(retryAfterSeconds: number, { t }: Locale): string {
   const minutes = Math.max(1, Math.ceil(retryAfterSeconds / 60));
@@ -12,7 +16,12 @@ function describeRateLimit(retryAfterSeconds: number, { t }: Locale): string {
 
 export function describeAccountError(error: unknown, locale: Locale): string {
   const { t } = locale;
-  if (!(error instanceof BackendError)) return t('errors.saveFailed');
+  if (error instanceof UnconfirmedRequestError) {
+    return t(`account:unconfirmed.${error.requestName}`);
+  }
+  if (!(error instanceof BackendError)) {
+    return describeStorageError(error, t('errors.saveFailed'), locale);
+  }
   switch (error.code) {
     case 'invalid_credentials':
     case 'attempt_expired':
@@ -22,7 +31,7 @@ export function describeAccountError(error: unknown, locale: Locale): string {
     case 'rate_limited':
       return describeRateLimit(error.retryAfterSeconds ?? 0, locale);
     default:
-      return t('needsConnection');
+      return describeConnectionFailure(error, locale);
   }
 }
 

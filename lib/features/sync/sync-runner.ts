@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { BackendError, isUnauthorizedError } from '@/lib/platform/services/backend';
 import type { TokenStorage, Unsubscribe } from '@/lib/platform/services/device';
 import type { Services } from '@/lib/platform/services/services';
+import { clearPendingRequests } from '@/lib/platform/session/pending-requests';
 
 import type { RejectionReason } from './push-collection';
 import { countPendingChanges, SYNCED_TABLES } from './record-counts';
@@ -15,6 +16,8 @@ export interface SyncStatus {
   isSyncing: boolean;
   /** Why the last run left work undone, or null. */
   problem: 'connection' | 'storage' | RejectionReason | null;
+  /** The cause of a `connection` or `storage` problem. */
+  error?: unknown;
 }
 
 const IDLE_STATUS: SyncStatus = { isSyncing: false, problem: null };
@@ -43,12 +46,15 @@ export function startSync(
       const { syncAccount } = await import('./sync-account');
       const token = await requireToken(services.tokenStorage);
       const { rejection } = await syncAccount(services, { ownerId, token, signal });
-      if (!signal.aborted) syncStatusStore.setState({ isSyncing: false, problem: rejection });
+      if (signal.aborted) return;
+      syncStatusStore.setState({ isSyncing: false, problem: rejection });
+      // The token still works, so the server has not applied an `unconfirmedChange`.
+      await clearPendingRequests();
     } catch (error) {
       // The failure of an aborted run must not affect the session that has replaced it.
       if (signal.aborted) throw error;
       const problem = error instanceof BackendError ? 'connection' : 'storage';
-      syncStatusStore.setState({ isSyncing: false, problem });
+      syncStatusStore.setState({ isSyncing: false, problem, error });
       if (isUnauthorizedError(error)) await onUnauthorized();
       throw error;
     }

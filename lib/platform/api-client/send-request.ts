@@ -20,6 +20,10 @@ function throwUnreachableError(): never {
 
 function createReplyError(status: number, reply: ErrorReply | undefined): BackendError {
   if (status === 401) return new BackendError('unauthorized', reply);
+  // A proxy answers for a server that is down with its own page.
+  if (!reply && status >= 500) {
+    return new BackendError('unreachable', { code: 'unavailable', message: `HTTP ${status}` });
+  }
   const isServerFault = !reply || reply.code === 'unavailable' || reply.code === 'internal_error';
   return new BackendError(isServerFault ? 'unreachable' : 'refused', reply);
 }
