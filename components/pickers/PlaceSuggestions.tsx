@@ -2,18 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import type { Place } from '@/lib/contract/places';
+import { describeSearchOutcome } from '@/lib/features/pickers/place-text';
 import { usePlaceSearch } from '@/lib/features/pickers/use-place-search';
-import { formatCoordinates } from '@/lib/platform/i18n/format-place';
-import { BackendError } from '@/lib/platform/services/backend';
 import { useLocale } from '@/lib/platform/settings/use-locale';
+
+import { PlaceList } from './PlaceList';
+import { PlaceSearchFailure } from './PlaceSearchFailure';
 
 const ROW_HEIGHT = 58;
 
@@ -23,49 +22,38 @@ interface Props {
 }
 
 export function PlaceSuggestions({ query, onSelect }: Props): ReactElement {
-  const { t } = useTranslation(['pickers', 'common']);
+  const { t } = useTranslation('pickers');
   const locale = useLocale();
   const { data: places, error, isPlaceholderData, refetch } = usePlaceSearch(query);
-  const status =
-    places && !isPlaceholderData ? t('search.resultCount', { count: places.length }) : undefined;
-  useAnnouncement(status);
+  const outcome = places && !isPlaceholderData ? describeSearchOutcome(places, locale) : undefined;
+  useAnnouncement(outcome);
 
   if (error) {
-    const kind = error instanceof BackendError ? error.kind : 'unreachable';
-    if (kind === 'unconfigured') return <Notice message={t('search.notConfigured')} />;
     return (
-      <Notice
-        tone="warning"
-        icon="cloud-offline-outline"
-        message={kind === 'refused' ? t('search.refused') : t('common:needsConnection')}
-      >
-        <Text variant="muted" className="-mt-3 pl-7">
-          {t('search.manualHint')}
-        </Text>
-        <Button variant="secondary" label={t('common:actions.retry')} onPress={() => refetch()} />
-      </Notice>
+      <PlaceSearchFailure
+        query={query}
+        error={error}
+        onRetry={() => refetch()}
+        onSelect={onSelect}
+      />
     );
   }
   if (!places?.length) {
-    return status ? <Notice message={t('search.noMatch')} /> : <Skeleton height={ROW_HEIGHT} />;
+    return outcome ? <Notice message={outcome} /> : <Skeleton height={ROW_HEIGHT} />;
   }
 
+  const status = outcome ?? t('search.searching');
+  const matches = places.filter(({ isGuess }) => !isGuess);
   return (
-    <View role="group" aria-label={t('search.results')} className="gap-1.5">
-      <Text variant="caption" aria-live="polite">
-        {status ?? t('search.searching')}
-      </Text>
-      <RowGroup>
-        {places.map((place) => (
-          <ListRow
-            key={`${place.label} ${place.latitude} ${place.longitude}`}
-            icon="location-outline"
-            label={place.label}
-            description={`${formatCoordinates(place.latitude, place.longitude, locale)} · ${place.timeZoneId}`}
-            onPress={() => onSelect(place)}
-          />
-        ))}
-      </RowGroup>
+    <View role="group" aria-label={t('search.results')} className="gap-2">
+      <PlaceList title={status} icon="location-outline" places={matches} onSelect={onSelect} />
+      <PlaceList
+        title={matches.length > 0 ? t('search.guesses') : status}
+        icon="help-circle-outline"
+        places={places.filter(({ isGuess }) => isGuess)}
+        onSelect={onSelect}
+      />
+      <Text variant="muted">{t('search.nearestTownHint')}</Text>
       <Text variant="caption">{t('search.credit')}</Text>
     </View>
   );
