@@ -9,10 +9,11 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
-import { useActiveChart } from '@/lib/features/chart/use-profile-chart';
+import { useProfileChart } from '@/lib/features/chart/use-profile-chart';
 import { buildChartSummary } from '@/lib/features/chat/chart-summary';
-import { useAttachedProfile } from '@/lib/features/chat/use-attached-profile';
-import { useSettings } from '@/lib/platform/settings/settings-store';
+import { useAttachedProfile, useChatProfile } from '@/lib/features/chat/chat-profile';
+import { useDeviceDate } from '@/lib/platform/clock/use-device-date';
+import { useCalculationOptions, useSettings } from '@/lib/platform/settings/settings-store';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { AttachChartSwitch } from './AttachChartSwitch';
@@ -21,12 +22,17 @@ import { OutgoingSection } from './OutgoingSection';
 function SummaryPreview(): ReactElement {
   const { t } = useTranslation('chat');
   const locale = useLocale();
+  const today = useDeviceDate();
+  const options = useCalculationOptions();
+  const chartQuery = useProfileChart(useChatProfile().data);
   return (
-    <QueryContent query={useActiveChart()}>
+    <QueryContent query={chartQuery}>
       {(chart) =>
         chart ? (
           <OutgoingSection title={t('attach.summaryOf', { name: chart.profile.name })}>
-            <Text>{buildChartSummary(chart.chartWindow, locale)}</Text>
+            <Text>
+              {buildChartSummary({ chartWindow: chart.chartWindow, today, options }, locale)}
+            </Text>
           </OutgoingSection>
         ) : (
           <Notice message={t('attach.noProfile')} />

@@ -3,9 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
 import { IconAction } from '@/components/ui/IconAction';
 import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
+import type { ChatConnection } from '@/lib/contract/chat';
+import type { Conversation } from '@/lib/contract/records';
+import { useAttachedProfile, useProfileName } from '@/lib/features/chat/chat-profile';
 import { openConversation } from '@/lib/features/chat/chat-store';
 import type { ChatAvailability } from '@/lib/features/chat/use-chat-availability';
 import { mergeClasses } from '@/lib/platform/theme/merge-classes';
@@ -16,26 +20,57 @@ import { useIsKeyboardVisible } from './use-is-keyboard-visible';
 
 const LOW_REMAINING_COUNT = 3;
 
-interface Props {
-  availability: ChatAvailability;
-  hasConversation: boolean;
+function ConnectionStatus({ connection }: { connection: ChatConnection | null }): ReactElement {
+  const { t } = useTranslation('chat');
+  return (
+    <View className="flex-row items-center gap-2">
+      <View
+        className={mergeClasses(
+          'mx-0.5 mb-[2px] h-2 w-2 rounded-full border',
+          connection ? 'border-accent bg-accent' : 'border-muted bg-page',
+        )}
+      />
+      <Text variant="caption" className="flex-1 font-strong text-foreground">
+        {connection
+          ? t('status.connected', { provider: connection.provider, model: connection.model })
+          : t('status.checking')}
+      </Text>
+    </View>
+  );
 }
 
-export function ChatHeader({ availability, hasConversation }: Props): ReactElement {
+function ChartOwner({ conversation }: Pick<Props, 'conversation'>): ReactElement | null {
+  const { t } = useTranslation('chat');
+  const attachedName = useAttachedProfile()?.name;
+  const name = useProfileName(conversation?.profileId ?? null) ?? attachedName;
+  if (!name) return null;
+  return (
+    <View className="flex-row items-center gap-2">
+      <Icon name="person-outline" size={12} />
+      <Text variant="caption" className="flex-1 font-strong text-foreground">
+        {t('chartOwner', { name })}
+      </Text>
+    </View>
+  );
+}
+
+interface Props {
+  availability: ChatAvailability;
+  conversation: Conversation | null;
+}
+
+export function ChatHeader({ availability, conversation }: Props): ReactElement {
   const { t } = useTranslation('chat');
   const isLargeText = useIsLargeText();
   const [isHistoryOpen, setIsHistoryOpen] = useState(false);
   const isKeyboardVisible = useIsKeyboardVisible();
-  const { connection, unavailableReason, remainingCount } = availability;
-  const statusText = connection
-    ? t('status.connected', { provider: connection.provider, model: connection.model })
-    : t(unavailableReason ? 'status.unavailable' : 'status.checking');
+  const { connection, unavailability } = availability;
 
-  const remainingBadge = (
+  const remainingBadge = connection && (
     <Badge
       className="px-2"
-      label={t('remaining', { count: remainingCount })}
-      tone={remainingCount <= LOW_REMAINING_COUNT ? 'action' : 'neutral'}
+      label={t('remaining', { count: connection.remainingCount })}
+      tone={connection.remainingCount <= LOW_REMAINING_COUNT ? 'action' : 'neutral'}
     />
   );
 
@@ -44,7 +79,7 @@ export function ChatHeader({ availability, hasConversation }: Props): ReactEleme
     <View
       className={mergeClasses(
         'border-b border-border',
-        isLargeText && !unavailableReason ? 'max-h-[33%]' : 'max-h-[55%]',
+        isLargeText && !unavailability ? 'max-h-[33%]' : 'max-h-[55%]',
       )}
     >
       <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
@@ -66,22 +101,16 @@ export function ChatHeader({ availability, hasConversation }: Props): ReactEleme
               icon="create-outline"
               color="accent"
               label={t('newConversation')}
-              disabled={!hasConversation}
+              disabled={!conversation}
               onPress={() => openConversation(null)}
             />
           </View>
-          <View className="flex-row items-center gap-2">
-            <View
-              className={mergeClasses(
-                'mb-[2px] h-2 w-2 rounded-full border',
-                connection ? 'border-accent bg-accent' : 'border-muted bg-page',
-              )}
-            />
-            <Text variant="caption" className="flex-1 font-strong text-foreground">
-              {statusText}
-            </Text>
-          </View>
-          <UnavailableNotice availability={availability} />
+          {unavailability ? (
+            <UnavailableNotice {...availability} unavailability={unavailability} />
+          ) : (
+            <ConnectionStatus connection={connection} />
+          )}
+          <ChartOwner conversation={conversation} />
           {isLargeText && remainingBadge}
           {!isKeyboardVisible && <Text variant="caption">{t('disclaimer')}</Text>}
         </View>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { KeyboardAvoidingView } from '@/components/ui/keyboard';
 import { useBottomInset } from '@/components/ui/use-bottom-inset';
 import { DEFAULT_MAX_LENGTHS } from '@/lib/contract/chat';
-import { useChat } from '@/lib/features/chat/chat-store';
+import { useConversationSelection } from '@/lib/features/chat/conversation-selection';
 import { useChatAvailability } from '@/lib/features/chat/use-chat-availability';
 import { useChatLink } from '@/lib/features/chat/use-chat-link';
 import { useOpenConversation } from '@/lib/features/chat/use-conversations';
@@ -22,7 +22,7 @@ export function ChatScreen(): ReactElement {
   const availability = useChatAvailability();
   const sender = useQuestionSender(availability);
   const conversation = useOpenConversation();
-  const focusedMessageId = useChat((state) => state.focusedMessageId);
+  const { focusedMessageId } = useConversationSelection();
   const marginBottom = useBottomInset();
   const maxLengths = availability.connection?.maxLengths ?? DEFAULT_MAX_LENGTHS;
   const { exchangeInReview } = sender;
@@ -30,12 +30,12 @@ export function ChatScreen(): ReactElement {
   return (
     <KeyboardAvoidingView automaticOffset behavior="padding" style={{ flex: 1, marginBottom }}>
       <View className="w-full max-w-column flex-1 self-center">
-        <ChatHeader availability={availability} hasConversation={Boolean(conversation.data)} />
+        <ChatHeader availability={availability} conversation={conversation.data ?? null} />
         {conversation.data === undefined && <PendingQuery query={conversation} />}
         {conversation.data === null && (
           <ChatWelcome
             sender={sender}
-            isUnavailable={availability.unavailableReason !== null}
+            isUnavailable={availability.unavailability !== null}
             isLinkBroken={focusedMessageId !== null}
           />
         )}
@@ -51,7 +51,7 @@ export function ChatScreen(): ReactElement {
       </View>
       {exchangeInReview && (
         <ReviewSheet
-          request={exchangeInReview.request}
+          exchange={exchangeInReview}
           onSend={() => sender.confirmExchange(exchangeInReview)}
           onCancel={sender.cancelReview}
         />

@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
-import { useAttachedProfile } from '@/lib/features/chat/use-attached-profile';
+import { useAttachedProfile } from '@/lib/features/chat/chat-profile';
 import type { QuestionSender } from '@/lib/features/chat/use-question-sender';
 import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 

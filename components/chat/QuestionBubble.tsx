@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
+import { IncompleteBadge } from '@/components/saved/IncompleteBadge';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
@@ -16,19 +16,29 @@ interface Props {
   sender: QuestionSender;
 }
 
-function FailureNotice({ message, sender }: Props): ReactElement {
-  const { t } = useTranslation(['chat', 'common']);
-  const reason = useSending((state) => state.failureReasons[message.id]) ?? 'unknown';
+function RetryButton({ message, sender }: Props): ReactElement {
+  const { t } = useTranslation();
   return (
-    <Notice tone="danger" message={t('message.failed', { reason: t(`failures.${reason}`) })}>
-      <Button
-        variant="secondary"
-        className="self-end"
-        icon="refresh-outline"
-        label={t('common:actions.retry')}
-        disabled={!sender.canSend}
-        onPress={() => sender.submitQuestion(message)}
-      />
+    <Button
+      variant="secondary"
+      className="self-end"
+      icon="refresh-outline"
+      label={t('actions.retry')}
+      disabled={!sender.canSend}
+      onPress={() => sender.submitQuestion(message)}
+    />
+  );
+}
+
+function FailureNotice({ message, sender }: Props): ReactElement {
+  const { t } = useTranslation('chat');
+  const reason = t(`failures.${message.failureReason ?? 'unknown'}`);
+  const paragraphs: string[] = [t('message.failed', { reason })];
+  // A provider's filter also refuses messages about self-harm, so the model cannot point to help.
+  if (message.failureReason === 'refused') paragraphs.push(t('message.findingHelp'));
+  return (
+    <Notice tone="danger" message={paragraphs.join('\n\n')}>
+      <RetryButton message={message} sender={sender} />
     </Notice>
   );
 }
@@ -61,7 +71,12 @@ export function QuestionBubble({ message, sender }: Props): ReactElement {
         {message.attachedContext ? (
           <Text variant="caption">{t('message.sentWithChart')}</Text>
         ) : null}
-        {message.status === 'stopped' && <Badge label={t('message.stopped')} />}
+        {message.status === 'stopped' && (
+          <View className="flex-row flex-wrap items-center justify-end gap-2">
+            <IncompleteBadge reason="stopped" />
+            <RetryButton message={message} sender={sender} />
+          </View>
+        )}
       </View>
       {message.status === 'sending' && <WaitingIndicator />}
       {message.status === 'failed' && <FailureNotice message={message} sender={sender} />}

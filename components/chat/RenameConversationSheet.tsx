@@ -11,6 +11,7 @@ import { renameConversation } from '@/lib/features/chat/conversation-repository'
 import { createTitleFormSchema } from '@/lib/features/chat/title-form-schema';
 import { useLocalMutation } from '@/lib/platform/query/use-local-mutation';
 import { useLocale } from '@/lib/platform/settings/use-locale';
+import { describeStorageError } from '@/lib/platform/storage/database-damage';
 
 interface Props {
   conversation: Conversation;
@@ -34,7 +35,11 @@ export function RenameConversationSheet({ conversation, onClose }: Props): React
       title={t('rename.title')}
       confirmLabel={t('common:actions.save')}
       isBusy={renaming.isPending}
-      error={renaming.isError ? t('common:errors.saveFailed') : undefined}
+      error={
+        renaming.isError
+          ? describeStorageError(renaming.error, t('common:errors.saveFailed'), locale)
+          : undefined
+      }
       onConfirm={submitTitle}
       onCancel={onClose}
     >

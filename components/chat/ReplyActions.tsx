@@ -6,6 +6,7 @@ import { SaveToggle } from '@/components/saved/SaveToggle';
 import { Button } from '@/components/ui/Button';
 import { useAnnouncement } from '@/components/ui/use-announcement';
 import { MAX_TEXT_LENGTH, type Conversation, type Message } from '@/lib/contract/records';
+import { getIncompleteReason } from '@/lib/features/chat/incomplete-reason';
 import { convertToPlainText } from '@/lib/features/chat/parse-markdown';
 import { useServices } from '@/lib/platform/services/services-context';
 import { showToast } from '@/lib/platform/toast/toast-store';
@@ -52,15 +53,19 @@ interface Props {
 
 export function ReplyActions({ message, conversation }: Props): ReactElement {
   const plainText = useMemo(() => convertToPlainText(message.text), [message.text]);
-  const { id, title, provider, model } = conversation;
-  const refId = `/chat?conversation=${id}&message=${message.id}`;
+  const savedItem = {
+    sourceType: 'ai',
+    refId: `/chat?conversation=${conversation.id}&message=${message.id}`,
+    title: conversation.title,
+    text: plainText.slice(0, MAX_TEXT_LENGTH),
+    incompleteReason:
+      plainText.length > MAX_TEXT_LENGTH ? 'truncated' : getIncompleteReason(message),
+  } as const;
   return (
     <View className="-mx-2.5 -mb-3 -mt-1 flex-row flex-wrap items-center">
-      <SaveToggle
-        item={{ sourceType: 'ai', refId, title, text: plainText.slice(0, MAX_TEXT_LENGTH) }}
-      />
+      <SaveToggle item={savedItem} />
       <CopyButton text={plainText} />
-      <ReportButton report={{ text: message.text, provider, model }} />
+      <ReportButton message={message} conversation={conversation} />
     </View>
   );
 }

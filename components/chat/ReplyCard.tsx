@@ -1,11 +1,11 @@
-import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { IncompleteBadge } from '@/components/saved/IncompleteBadge';
 import { SourceBadge } from '@/components/saved/SourceBadge';
-import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import type { Conversation, Message } from '@/lib/contract/records';
+import { getIncompleteReason } from '@/lib/features/chat/incomplete-reason';
 import { useSending } from '@/lib/features/chat/sending-store';
 
 import { MarkdownText } from './MarkdownText';
@@ -22,19 +22,19 @@ export const ReplyCard = memo(function ReplyCard({
   conversation,
   isFocused,
 }: Props): ReactElement {
-  const { t } = useTranslation('chat');
   const isStreaming = message.status === 'streaming';
   const text = useSending((state) =>
     isStreaming && state.lastExchange?.replyId === message.id ? state.streamedText : message.text,
   );
+  // Each render parses the whole reply, so chunks that arrive faster than that share one render.
+  const deferredText = useDeferredValue(text);
   return (
     <Card aria-busy={isStreaming} className={isFocused ? 'gap-2 border-accent' : 'gap-2'}>
       <View className="flex-row flex-wrap gap-2">
         <SourceBadge source="ai" />
-        {message.status === 'stopped' && <Badge label={t('message.stopped')} />}
-        {message.truncated && <Badge label={t('message.truncated')} />}
+        <IncompleteBadge reason={getIncompleteReason(message)} />
       </View>
-      <MarkdownText source={text} />
+      <MarkdownText source={deferredText} />
       {!isStreaming && <ReplyActions message={message} conversation={conversation} />}
     </Card>
   );

@@ -8,6 +8,9 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { ReplyReport } from '@/lib/contract/chat';
+import type { Conversation, Message } from '@/lib/contract/records';
+import { markReplyReported } from '@/lib/features/chat/message-repository';
+import { useLocalMutation } from '@/lib/platform/query/use-local-mutation';
 import type { BackendError } from '@/lib/platform/services/backend';
 import { useServices } from '@/lib/platform/services/services-context';
 
@@ -21,15 +24,30 @@ function classifyFailure({ kind, code }: BackendError): ReportFailure {
   return code === 'rate_limited' ? 'rate_limited' : 'failed';
 }
 
-export function ReportButton({ report }: { report: ReplyReport }): ReactElement {
+interface Props {
+  message: Message;
+  conversation: Conversation;
+}
+
+export function ReportButton({ message, conversation }: Props): ReactElement {
   const { t } = useTranslation('chat');
-  const { chat } = useServices();
+  const { chat, tokenStorage } = useServices();
   const [isConfirming, setIsConfirming] = useState(false);
+  const { mutate: markReported } = useLocalMutation(markReplyReported);
+  const report: ReplyReport = {
+    text: message.text,
+    provider: message.provider ?? conversation.provider,
+    model: message.model ?? conversation.model,
+  };
   const submission = useMutation<void, BackendError>({
-    mutationFn: () => chat.reportReply(report),
-    onSuccess: () => setIsConfirming(false),
+    mutationFn: async () => chat.reportReply(await tokenStorage.getToken(), report),
+    onSuccess: () => {
+      markReported(message.id);
+      setIsConfirming(false);
+    },
   });
-  const { isSuccess: isReported, error } = submission;
+  const { isSuccess, error } = submission;
+  const isReported = message.isReported || isSuccess;
 
   function openConfirmation(): void {
     submission.reset();
@@ -38,7 +56,7 @@ export function ReportButton({ report }: { report: ReplyReport }): ReactElement 
 
   return (
     <>
-      <Announcement message={isReported ? t('report.sent') : undefined} />
+      <Announcement message={isSuccess ? t('report.sent') : undefined} />
       <Button
         variant="plain"
         className="ml-auto"

@@ -6,20 +6,21 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { LabeledValue } from '@/components/ui/LabeledValue';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import type { ChatRequest } from '@/lib/contract/chat';
+import type { Exchange } from '@/lib/features/chat/exchange-repository';
 
 import { OutgoingSection } from './OutgoingSection';
 
 interface Props {
-  request: ChatRequest;
+  exchange: Exchange;
   onSend: () => void;
   onCancel: () => void;
 }
 
-/** Shows every field of `request`, which is the object that Send passes to the chat service. */
-export function ReviewSheet({ request, onSend, onCancel }: Props): ReactElement {
+/** Shows every field of `exchange.request`, the object that Send passes to the chat service. */
+export function ReviewSheet({ exchange, onSend, onCancel }: Props): ReactElement {
   const { t } = useTranslation('chat');
-  const { conversationId, provider, model, text, chartContext, history } = request;
+  const { conversationId, provider, model, text, chartContext, history } = exchange.request;
+  const { profile } = exchange;
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
@@ -32,17 +33,24 @@ export function ReviewSheet({ request, onSend, onCancel }: Props): ReactElement 
       <View className="gap-1">
         <LabeledValue label={t('review.provider')} value={provider} />
         <LabeledValue label={t('review.model')} value={model} />
+        {profile && (
+          <LabeledValue
+            label={t('review.chartOwner')}
+            value={t('review.unsentName', { name: profile.name })}
+          />
+        )}
       </View>
       <Notice icon="shield-checkmark-outline" message={t('review.privacy')} />
       <OutgoingSection title={t('review.message')}>
         <Text>{text}</Text>
       </OutgoingSection>
-      <Text variant="muted">{t(chartContext ? 'attach.caution' : 'review.noChart')}</Text>
-      {chartContext ? (
+      <Text variant="muted">{t('review.continuing')}</Text>
+      <Text variant="muted">{t(profile ? 'attach.caution' : 'review.noChart')}</Text>
+      {profile && (
         <OutgoingSection title={t('review.chart')}>
           <Text>{chartContext}</Text>
         </OutgoingSection>
-      ) : null}
+      )}
       {history && (
         <OutgoingSection title={t('review.history', { count: history.length })}>
           {history.map((message, index) => (

@@ -41,7 +41,8 @@ export function InterpretationCard({
   const refId = `/interpretation/${getSubjectId(subject)}`;
 
   function openChat(): void {
-    openRoute({ pathname: '/chat', params: { draft: t('ask.draft', { title }) } });
+    const draft = t(isCandidate ? 'ask.possibleDraft' : 'ask.draft', { title });
+    openRoute({ pathname: '/chat', params: { draft } });
   }
 
   return (

@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import type { SavedItem } from '@/lib/contract/records';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
+import { IncompleteBadge } from './IncompleteBadge';
 import { SavedText } from './SavedText';
 import { SourceBadge } from './SourceBadge';
 
@@ -25,9 +26,12 @@ export const SavedItemCard = memo(function SavedItemCard({ item, onDelete }: Pro
   const { formatDeviceTime } = useLocale();
   return (
     <Card className="mt-3 gap-2 pb-1">
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
+      <View className="flex-row flex-wrap items-center gap-2">
         <SourceBadge source={item.sourceType} />
-        <Text variant="caption">{formatDeviceTime(new Date(item.savedAt), 'medium')}</Text>
+        <IncompleteBadge reason={item.incompleteReason} />
+        <Text variant="caption" className="ml-auto">
+          {formatDeviceTime(new Date(item.savedAt), 'medium')}
+        </Text>
       </View>
       <Text variant="heading">{item.title}</Text>
       <SavedText text={item.text} />

@@ -7,14 +7,19 @@ import { STAND_IN_CONNECTION, streamStandInReply } from './stand-in-stream';
 export function createStandInChatService(): ChatService {
   return {
     async getStatus() {
-      return { available: true, ...STAND_IN_CONNECTION, maxLengths: DEFAULT_MAX_LENGTHS };
+      return {
+        available: true,
+        ...STAND_IN_CONNECTION,
+        maxLengths: DEFAULT_MAX_LENGTHS,
+        remainingCount: Number.MAX_SAFE_INTEGER,
+      };
     },
     async streamReply(_token, request, options) {
       const outcome = await streamStandInReply(request.text, options);
       if (outcome === 'failed') throw new ChatError('provider_error');
       return { truncated: false };
     },
-    async reportReply(report) {
+    async reportReply(_token, report) {
       console.info('Reported reply:', report);
     },
   };

@@ -16,9 +16,14 @@ export class ProviderError extends Error {
   }
 }
 
+export interface ProviderStreamOptions extends ReplyStreamOptions {
+  /** Called for each chunk of reasoning, whose text is never passed on. */
+  onReasoning: () => void;
+}
+
 export interface ChatProvider {
   name: string;
   model: string;
   /** Resolves only when the provider has finished the reply without refusing it. */
-  streamReply(prompt: PromptMessage[], options: ReplyStreamOptions): Promise<ReplyResult>;
+  streamReply(prompt: PromptMessage[], options: ProviderStreamOptions): Promise<ReplyResult>;
 }

@@ -3,15 +3,25 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { ChatEvent } from '@/lib/contract/chat';
 import type { ReplyErrorReason } from '@/lib/contract/chat-failures';
 import { MAX_TEXT_LENGTH } from '@/lib/contract/records';
+import { startReplyTimer, type ReplyTimeLimits } from '@/lib/contract/reply-timer';
 
 import { ProviderError, type ChatProvider, type PromptMessage } from './chat-provider';
+
+const TIMEOUT_DETAILS = {
+  timeoutMs: 'No text within AI_TIMEOUT_MS',
+  deadlineMs: 'Reply not finished within AI_DEADLINE_MS',
+  reasoning: 'Reasoning outlasted AI_TIMEOUT_MS; lower AI_REASONING_EFFORT',
+};
+const EMPTY_REPLY_DETAIL = 'Reply has no text';
+/** Some providers hide reasoning, so a reply that is truncated before any text is its only sign. */
+const TOKEN_LIMIT_DETAIL = 'Reasoning used all of AI_MAX_OUTPUT_TOKENS; lower AI_REASONING_EFFORT';
 
 interface RelayOptions {
   provider: ChatProvider;
   prompt: PromptMessage[];
   /** Aborts the provider's request. The caller aborts it when the client disconnects. */
   controller: AbortController;
-  timeoutMs: number;
+  timeLimits: ReplyTimeLimits;
   sendEvent: (event: ChatEvent) => void;
   log: FastifyBaseLogger;
 }
@@ -25,39 +35,49 @@ function describeFailure(error: unknown): { reason: ReplyErrorReason; detail: st
 
 /** Sends the provider's reply as chat events. It never rejects and never retries. */
 export async function relayReply(options: RelayOptions): Promise<void> {
-  const { provider, prompt, controller, timeoutMs, sendEvent, log } = options;
+  const { provider, prompt, controller, timeLimits, sendEvent, log } = options;
+  const timer = startReplyTimer(timeLimits, controller);
   let replyLength = 0;
   let hasVisibleText = false;
-  let timeoutError: ProviderError | null = null;
-  const timeout = setTimeout(() => {
-    timeoutError = new ProviderError('timeout', `No text for ${timeoutMs} ms`);
-    controller.abort();
-  }, timeoutMs);
+  let hasReasoning = false;
 
   function relayText(text: string): void {
     replyLength += text.length;
     if (replyLength > MAX_TEXT_LENGTH) throw new RangeError('Reply exceeds MAX_TEXT_LENGTH');
     hasVisibleText ||= text.trim() !== '';
-    timeout.refresh();
+    timer.recordChunk(text);
     sendEvent({ event: 'text', data: { text } });
+  }
+
+  function sendFailure(error: unknown): void {
+    const failure = describeFailure(error);
+    log.warn(failure, 'Chat provider request failed');
+    sendEvent({ event: 'error', data: { reason: failure.reason } });
   }
 
   sendEvent({ event: 'start', data: { provider: provider.name, model: provider.model } });
   try {
-    const { signal } = controller;
-    const result = await provider.streamReply(prompt, { signal, onText: relayText });
-    if (!hasVisibleText) throw new ProviderError('empty_reply', 'Reply has no text');
+    const result = await provider.streamReply(prompt, {
+      signal: controller.signal,
+      onText: relayText,
+      onReasoning: () => (hasReasoning = true),
+    });
+    if (!hasVisibleText) {
+      const detail = result.truncated ? TOKEN_LIMIT_DETAIL : EMPTY_REPLY_DETAIL;
+      throw new ProviderError('empty_reply', detail);
+    }
     sendEvent({ event: 'done', data: result });
   } catch (error) {
-    const isClientDisconnected = controller.signal.aborted && !timeoutError;
+    const exceededLimit = timer.getExceededLimit();
     if (hasVisibleText && replyLength > MAX_TEXT_LENGTH) {
       sendEvent({ event: 'done', data: { truncated: true } });
-    } else if (!isClientDisconnected) {
-      const failure = describeFailure(timeoutError ?? error);
-      log.warn(failure, 'Chat provider request failed');
-      sendEvent({ event: 'error', data: { reason: failure.reason } });
+    } else if (exceededLimit) {
+      const cause = hasReasoning && !hasVisibleText ? 'reasoning' : exceededLimit;
+      sendFailure(new ProviderError('timeout', TIMEOUT_DETAILS[cause]));
+    } else if (!controller.signal.aborted) {
+      sendFailure(error);
     }
   } finally {
-    clearTimeout(timeout);
+    timer.clearTimers();
   }
 }

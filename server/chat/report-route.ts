@@ -2,9 +2,9 @@ import { replyReportSchema } from '@/lib/contract/chat';
 
 import type { Api, ServerContext } from '../context';
 import { ApiError } from '../http/api-error';
-import { getAddressKey } from '../http/client-address';
 import { NO_CONTENT_RESPONSE } from '../http/openapi';
 import { createThrottle } from '../http/throttle';
+import { identifySender } from './identify-sender';
 import { SECONDS_PER_DAY } from './spending-limits';
 
 const ROUTE_SCHEMA = {
@@ -15,20 +15,18 @@ const ROUTE_SCHEMA = {
 const MAIL_INTRODUCTION =
   'A user reported this AI reply. The server keeps no replies, so everything below is as the app sent it and has not been verified.';
 
-export function registerReportRoute(app: Api, { config, pool, mailer }: ServerContext): void {
+export function registerReportRoute(app: Api, context: ServerContext): void {
+  const { config, pool, mailer } = context;
   const windowSeconds = SECONDS_PER_DAY;
-  const addressThrottle = createThrottle(pool, {
-    name: 'report-address',
-    limit: 10,
-    windowSeconds,
-  });
+  const senderThrottle = createThrottle(pool, { name: 'report-sender', limit: 10, windowSeconds });
   const totalThrottle = createThrottle(pool, { name: 'report-total', limit: 200, windowSeconds });
 
   app.post('/chat/report', { schema: ROUTE_SCHEMA }, async (request, reply) => {
     if (!mailer || !config.AI_REPORT_EMAIL) {
       throw new ApiError('mail_not_configured', 'Reports require SMTP_URL and AI_REPORT_EMAIL');
     }
-    await addressThrottle.consume(getAddressKey(request.ip));
+    const sender = await identifySender(request, context);
+    await senderThrottle.consume(sender.key);
     await totalThrottle.consume('all');
 
     const { provider, model, text } = request.body;

@@ -1,6 +1,6 @@
 import { PassThrough } from 'node:stream';
 
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 
 import {
@@ -12,11 +12,11 @@ import {
 
 import type { Api, ServerContext } from '../context';
 import { ApiError } from '../http/api-error';
-import { getAddressKey } from '../http/client-address';
 import { buildPrompt } from './build-prompt';
+import { identifySender } from './identify-sender';
 import { relayReply } from './relay-reply';
 import { assertRequestLengths, getMaxLengths } from './request-lengths';
-import { createSpendingLimits, type Sender } from './spending-limits';
+import { createSpendingLimits } from './spending-limits';
 
 const STATUS_ROUTE_SCHEMA = {
   summary: 'Report whether chat is available to the caller',
@@ -49,22 +49,28 @@ function createDisconnectController(reply: FastifyReply): AbortController {
 }
 
 export function registerStreamRoutes(app: Api, context: ServerContext): void {
-  const { config, pool, authenticator, chatProvider: provider } = context;
+  const { config, pool, chatProvider: provider } = context;
   const limits = createSpendingLimits(pool, config);
   const maxLengths = getMaxLengths(config);
 
-  /** An invalid token counts as a guest, so chat never answers 401. */
-  async function identifySender(request: FastifyRequest): Promise<Sender> {
-    const addressKey = getAddressKey(request.ip);
-    const user = await authenticator.findUser(request);
-    return { addressKey, userId: user?.id ?? null };
-  }
-
   app.get('/chat/status', { schema: STATUS_ROUTE_SCHEMA }, async (request): Promise<ChatStatus> => {
     if (!provider) return { available: false, reason: 'no_provider' };
-    const hasAllowance = await limits.hasDailyAllowance(await identifySender(request));
-    if (!hasAllowance) return { available: false, reason: 'server_limit' };
-    return { available: true, provider: provider.name, model: provider.model, maxLengths };
+    const sender = await identifySender(request, context);
+    const isGuest = sender.kind === 'guest';
+    if (isGuest && !limits.allowsGuests) return { available: false, reason: 'account_required' };
+
+    const { remainingCount, resetSeconds, isTotalExhausted } =
+      await limits.getDailyAllowance(sender);
+    if (remainingCount === 0) {
+      return {
+        available: false,
+        reason: 'server_limit',
+        retryAfterSeconds: resetSeconds,
+        isOpenToAccounts: isGuest && !isTotalExhausted,
+      };
+    }
+    const { name, model } = provider;
+    return { available: true, provider: name, model, maxLengths, remainingCount };
   });
 
   app.post('/chat/stream', { schema: STREAM_ROUTE_SCHEMA }, async (request, reply) => {
@@ -74,14 +80,14 @@ export function registerStreamRoutes(app: Api, context: ServerContext): void {
       throw new ApiError('provider_changed', 'provider or model differs from GET /chat/status');
     }
     assertRequestLengths(body, maxLengths);
-    await limits.countMessage(await identifySender(request));
+    await limits.countMessage(await identifySender(request, context));
 
     const stream = new PassThrough();
     void relayReply({
       provider,
       prompt: buildPrompt(body),
       controller: createDisconnectController(reply),
-      timeoutMs: config.AI_TIMEOUT_MS,
+      timeLimits: { timeoutMs: config.AI_TIMEOUT_MS, deadlineMs: config.AI_DEADLINE_MS },
       sendEvent: (event) => stream.write(formatEvent(event)),
       log,
     }).then(() => stream.end());

@@ -83,6 +83,14 @@ test('HTML in a reply stays text and no image is fetched', async ({ page }) => {
   expect(requestUrls.filter((url) => url.includes('reply-image'))).toEqual([]);
 });
 
+test('a long address in a reply wraps inside the screen', async ({ page }) => {
+  await sendFirstMessage(page, '[markup] Tell me about the Moon');
+
+  const { x, width } = await page.getByText('https://example.test/moon').boundingBox();
+
+  expect(x + width).toBeLessThan(page.viewportSize().width);
+});
+
 test('the list follows a reply, also across tabs, until the reader scrolls up', async ({
   page,
 }) => {

@@ -25,7 +25,7 @@ export async function startProviderMock() {
     response.on('close', () => (record.isClosed = true));
     response.setHeader('content-type', 'text/event-stream');
     const scriptName = Object.keys(PROVIDER_SCRIPTS).find((name) => text.includes(`[${name}]`));
-    return PROVIDER_SCRIPTS[scriptName ?? 'reply'](response);
+    return PROVIDER_SCRIPTS[scriptName ?? 'reply'](response, body);
   });
   await once(server.listen({ host: '127.0.0.1', port: 0, backlog: 4096 }), 'listening');
 

@@ -10,6 +10,7 @@ const MARKUP_REPLY = [
   '1. Notice what calms you.\n2. Write it down.\n   - One line is enough.',
   '<img src="/reply-image.png" onerror="document.title = 1">',
   '![A crescent](/reply-image.png)',
+  `https://example.test/${'moon'.repeat(60)}`,
 ].join('\n\n');
 
 function formatChunk(delta, finishReason = null) {
@@ -20,13 +21,14 @@ function formatChunk(delta, finishReason = null) {
 const formatText = (content) => formatChunk({ content });
 const formatEnd = (finishReason) => `${formatChunk({}, finishReason)}data: [DONE]\n\n`;
 const ROLE_CHUNK = formatChunk({ role: 'assistant', content: '', refusal: null });
+const REASONING_CHUNK = formatChunk({ content: '', reasoning: 'Hmm.' });
 const PARTIAL_CHUNKS = ROLE_CHUNK + formatText(MOCK_PARTIAL_REPLY);
 const FINAL_CHUNKS = formatText(MOCK_REPLY.slice(MOCK_PARTIAL_REPLY.length)) + formatEnd('stop');
 
-function sendHttpError(response, statusCode) {
+function sendHttpError(response, statusCode, code) {
   const message = `Raw provider error for ${response.req.headers.authorization}`;
   response.writeHead(statusCode, { 'content-type': 'application/json' });
-  response.end(JSON.stringify({ error: { message } }));
+  response.end(JSON.stringify({ error: { message, code } }));
 }
 
 async function writeUntilClosed(response, intervalMs, formatFrame) {
@@ -43,6 +45,12 @@ export const PROVIDER_SCRIPTS = {
   length: (response) => response.end(PARTIAL_CHUNKS + formatEnd('length')),
   refusal: (response) => response.end(formatChunk({ refusal: 'I cannot.' }) + formatEnd('stop')),
   'content-filter': (response) => response.end(PARTIAL_CHUNKS + formatEnd('content_filter')),
+  'gemini-filter': (response) =>
+    response.end(PARTIAL_CHUNKS + formatEnd('content_filter: PROHIBITED_CONTENT')),
+  'azure-filter': (response) => sendHttpError(response, 400, 'content_filter'),
+  'stream-filter': (response) =>
+    response.end(`${PARTIAL_CHUNKS}data: {"error":{"code":"content_filter"}}\n\n`),
+  'unknown-finish-reason': (response) => response.end(PARTIAL_CHUNKS + formatEnd('other')),
   empty: (response) => response.end(ROLE_CHUNK + formatEnd('stop')),
   whitespace: (response) => response.end(formatText('\n\n') + formatEnd('stop')),
   'no-finish-reason': (response) => response.end(`${PARTIAL_CHUNKS}data: [DONE]\n\n`),
@@ -55,12 +63,23 @@ export const PROVIDER_SCRIPTS = {
   html: (response) =>
     response.writeHead(200, { 'content-type': 'text/html' }).end('<h1>Raw provider error</h1>'),
   redirect: (response) => response.writeHead(307, { location: response.req.url }).end(),
+  'http-400': (response) => sendHttpError(response, 400, 'unsupported_parameter'),
+  'html-400': (response) => response.writeHead(400).end('<h1>Raw provider error</h1>'),
   'http-401': (response) => sendHttpError(response, 401),
   'http-429': (response) => sendHttpError(response, 429),
   'http-500': (response) => sendHttpError(response, 500),
   'no-response': () => {},
   stall: (response) => response.write(PARTIAL_CHUNKS),
   'only-keep-alive': (response) => writeUntilClosed(response, 50, () => ': keep-alive\n\n'),
+  'only-newlines': (response) => writeUntilClosed(response, 50, () => formatText('\n')),
+  'only-reasoning': (response) => writeUntilClosed(response, 50, () => REASONING_CHUNK),
+  // Like Ollama, it reasons unless `reasoning_effort` is `none`. Reasoning takes 2,000 tokens.
+  'thinking-model': (response, { reasoning_effort: effort, max_tokens: maxTokens }) =>
+    response.end(
+      effort === 'none' || maxTokens > 2000
+        ? PARTIAL_CHUNKS + FINAL_CHUNKS
+        : REASONING_CHUNK + formatEnd('length'),
+    ),
   'keep-alive': (response) =>
     response.end(`: ping\n\n${PARTIAL_CHUNKS}: ping\r\n\r\n${FINAL_CHUNKS}`),
   reasoning: (response) =>

@@ -6,6 +6,7 @@ export const TEST_CONNECTION = {
   provider: 'Test provider',
   model: 'test-model',
   maxLengths: DEFAULT_MAX_LENGTHS,
+  remainingCount: 200,
 };
 
 /** A chat service whose replies a test drives through `streams`, one entry per request. */

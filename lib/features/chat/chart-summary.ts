@@ -1,12 +1,23 @@
 import {
   CHART_POINTS,
+  computeBodyPositions,
   listPossibleValues,
   resolvePlacement,
+  type CalculationOptions,
   type ChartPoint,
   type ChartWindow,
   type Uncertain,
 } from '@/lib/domain/astrology';
+import { listHouseOrigins, resolveTransitHouse } from '@/lib/features/transits/transit-houses';
+import { getTransitInstant } from '@/lib/features/transits/transit-instant';
 import type { Locale } from '@/lib/platform/i18n/locale';
+
+interface SummaryInput {
+  chartWindow: ChartWindow;
+  /** The device's local date as `YYYY-MM-DD`. It is not written into the summary. */
+  today: string;
+  options: CalculationOptions;
+}
 
 function describeValue(
   element: 'sign' | 'house' | 'nakshatra',
@@ -29,12 +40,27 @@ function describePoint(chartWindow: ChartWindow, point: ChartPoint, locale: Loca
   return `${names.getBodyName(point)}: ${facts.join(', ')}`;
 }
 
-/** Everything that an AI provider is told about a chart: signs, houses and nakshatras. */
-export function buildChartSummary(chartWindow: ChartWindow, locale: Locale): string {
+function describeBirthChart(chartWindow: ChartWindow, locale: Locale): string {
   const lines = CHART_POINTS.map((point) =>
     point === 'ascendant' && !chartWindow.hasBirthTime
       ? locale.t('chat:summary.noBirthTime')
       : describePoint(chartWindow, point, locale),
   );
-  return lines.join('\n');
+  return [locale.t('chat:summary.birth'), ...lines].join('\n');
+}
+
+function describeTransits({ chartWindow, today, options }: SummaryInput, locale: Locale): string {
+  const { t, names } = locale;
+  const [origin] = listHouseOrigins(chartWindow);
+  const lines = computeBodyPositions(getTransitInstant(today), options).map(({ body, sign }) => {
+    const house = resolveTransitHouse(chartWindow, sign, origin);
+    const houseText = describeValue('house', house, names.getHouseName, locale);
+    return `${names.getBodyName(body)}: ${names.getSignName(sign)}, ${houseText}`;
+  });
+  return [t(`chat:summary.today.${origin}`), ...lines].join('\n');
+}
+
+/** Everything that an AI provider is told about a chart: signs, houses and nakshatras. */
+export function buildChartSummary(input: SummaryInput, locale: Locale): string {
+  return `${describeBirthChart(input.chartWindow, locale)}\n\n${describeTransits(input, locale)}`;
 }

@@ -1,10 +1,5 @@
 import type { ChatConnection, ChatRequest, HistoryMessage } from '@/lib/contract/chat';
 import type { Message } from '@/lib/contract/records';
-import type { ChartWindow } from '@/lib/domain/astrology';
-import { selectLocale } from '@/lib/platform/settings/select-locale';
-import type { Settings } from '@/lib/platform/settings/settings';
-
-import { buildChartSummary } from './chart-summary';
 
 /**
  * The newest answered questions that fit in `maxLength` characters, oldest first. They are taken
@@ -32,19 +27,13 @@ interface RequestInput {
   connection: ChatConnection;
   /** Oldest first. */
   recentMessages: Message[];
-  /** Null when no chart is attached. */
-  chartWindow: ChartWindow | null;
-  nameStyle: Settings['nameStyle'];
 }
 
 /** The one object that the review sheet renders and the chat service sends. */
 export function buildChatRequest(input: RequestInput): ChatRequest {
-  const { conversationId, text, connection, recentMessages, chartWindow, nameStyle } = input;
+  const { conversationId, text, connection, recentMessages } = input;
   const { provider, model, maxLengths } = connection;
   const request: ChatRequest = { conversationId, text: text.trim(), provider, model };
-  if (chartWindow) {
-    request.chartContext = buildChartSummary(chartWindow, selectLocale({ nameStyle }));
-  }
   const history = buildHistory(recentMessages, maxLengths.history);
   if (history.length > 0) request.history = history;
   return request;

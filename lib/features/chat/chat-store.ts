@@ -2,6 +2,7 @@ import * as s from 'superstruct';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
+import { useSettings } from '@/lib/platform/settings/settings-store';
 import { createPersistOptions } from '@/lib/platform/storage/persist-options';
 import {
   defineField,
@@ -11,11 +12,15 @@ import {
 
 const CHAT_FIELDS = {
   draft: defineField(s.string(), ''),
+  /** The question that the last "Ask about this" put into `draft`. */
+  suggestedQuestion: defineField(s.string(), ''),
   /** The open conversation, or null for a new one. */
   conversationId: defineField(s.nullable(s.string()), null),
+  /** The active profile when the conversation was opened. */
+  openingProfileId: defineField(s.nullable(s.string()), null),
 };
 
-interface ChatState extends FieldValues<typeof CHAT_FIELDS> {
+export interface ChatState extends FieldValues<typeof CHAT_FIELDS> {
   /** The message that the list opens at, or null for the newest. */
   focusedMessageId: string | null;
 }
@@ -31,15 +36,20 @@ export function setDraft(draft: string): void {
   useChat.setState({ draft });
 }
 
-/** Adds `text` after whatever the user has typed, unless the draft already contains it. */
-export function appendToDraft(text: string): void {
-  const typedText = useChat.getState().draft.trimEnd();
-  if (!typedText.includes(text)) setDraft(typedText ? `${typedText}\n\n${text}` : text);
+/** Puts `question` after whatever the user has typed, in place of the previous suggestion. */
+export function suggestQuestion(question: string): void {
+  const { draft, suggestedQuestion } = useChat.getState();
+  const typedText = draft.replace(suggestedQuestion, '').trim();
+  useChat.setState({
+    draft: typedText ? `${typedText}\n\n${question}` : question,
+    suggestedQuestion: question,
+  });
 }
 
 export function openConversation(
   conversationId: string | null,
   focusedMessageId: string | null = null,
 ): void {
-  useChat.setState({ conversationId, focusedMessageId });
+  const openingProfileId = useSettings.getState().activeProfileId;
+  useChat.setState({ conversationId, focusedMessageId, openingProfileId });
 }

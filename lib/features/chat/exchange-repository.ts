@@ -1,7 +1,8 @@
 import { eq, inArray } from 'drizzle-orm';
 
 import type { ChatRequest } from '@/lib/contract/chat';
-import type { Conversation, Message } from '@/lib/contract/records';
+import type { ChatFailureReason } from '@/lib/contract/chat-failures';
+import type { BirthProfile, Conversation, Message } from '@/lib/contract/records';
 import type { Database } from '@/lib/platform/storage/local-store';
 import { deleteRecords, saveRecord } from '@/lib/platform/storage/records';
 import { messages } from '@/lib/platform/storage/schema';
@@ -10,13 +11,13 @@ import { findConversation } from './conversation-repository';
 import { deriveTitle } from './conversation-title';
 import { findMessage, selectRecentMessages, type MessageRow } from './message-repository';
 
-/** One question and its reply. A retry keeps the `questionId` of the failed message. */
+/** One question and its reply. A retry keeps the `questionId` of the unanswered question. */
 export interface Exchange {
   request: ChatRequest;
   questionId: string;
   replyId: string;
-  /** The profile whose chart is attached, or null. */
-  profileId: string | null;
+  /** The profile whose chart is attached, or null. It is not part of `request`. */
+  profile: Pick<BirthProfile, 'id' | 'name'> | null;
   userId: string | null;
 }
 
@@ -30,8 +31,9 @@ function saveStatus(
   database: Database,
   message: MessageRow,
   status: Message['status'],
+  failureReason: ChatFailureReason | null = null,
 ): Promise<void> {
-  return saveRecord(database, 'message', { ...message, status }, message.ownerId);
+  return saveRecord(database, 'message', { ...message, status, failureReason }, message.ownerId);
 }
 
 /** Messages sort by `createdAt`, and the newest may come from a device whose clock is ahead. */
@@ -49,10 +51,10 @@ export async function saveQuestion(database: Database, exchange: Exchange): Prom
   const timestamp = await getNextTimestamp(database, conversationId);
   const conversation: Conversation = {
     id: conversationId,
-    profileId: existing?.profileId ?? exchange.profileId,
+    profileId: existing?.profileId ?? exchange.profile?.id ?? null,
     title: existing?.title ?? deriveTitle(text),
-    provider,
-    model,
+    provider: existing?.provider ?? provider,
+    model: existing?.model ?? model,
     createdAt: existing?.createdAt ?? timestamp,
     updatedAt: timestamp,
   };
@@ -64,6 +66,7 @@ export async function saveQuestion(database: Database, exchange: Exchange): Prom
     status: 'sending',
     attachedContext: chartContext ?? null,
     truncated: false,
+    failureReason: null,
     createdAt: timestamp,
   };
   await saveRecord(database, 'conversation', conversation, ownerId);
@@ -73,7 +76,7 @@ export async function saveQuestion(database: Database, exchange: Exchange): Prom
 /** Stores nothing when the question was deleted in mid-reply. */
 export async function saveReply(
   database: Database,
-  { questionId, replyId }: Exchange,
+  { request, questionId, replyId }: Exchange,
   content: ReplyContent,
 ): Promise<void> {
   const question = await findMessage(database, questionId);
@@ -84,6 +87,8 @@ export async function saveReply(
     conversationId: question.conversationId,
     role: 'assistant',
     attachedContext: null,
+    provider: request.provider,
+    model: request.model,
     // Adjacent timestamps keep the pair together when another device's messages are merged in.
     createdAt: new Date(Date.parse(question.createdAt) + 1).toISOString(),
   };
@@ -95,11 +100,11 @@ export async function saveReply(
 export async function discardReply(
   database: Database,
   { questionId, replyId }: Exchange,
-  questionStatus: 'failed' | 'stopped',
+  outcome: { status: 'failed' | 'stopped'; reason?: ChatFailureReason },
 ): Promise<void> {
   await deleteRecords(database, 'message', eq(messages.id, replyId));
   const question = await findMessage(database, questionId);
-  if (question) await saveStatus(database, question, questionStatus);
+  if (question) await saveStatus(database, question, outcome.status, outcome.reason);
 }
 
 /** Marks partial replies as stopped and unanswered questions as failed. Returns those replies. */

@@ -1,6 +1,7 @@
 import { and, desc, eq, lt } from 'drizzle-orm';
 
 import type { Database } from '@/lib/platform/storage/local-store';
+import { saveRecord } from '@/lib/platform/storage/records';
 import { messages } from '@/lib/platform/storage/schema';
 
 export type MessageRow = typeof messages.$inferSelect;
@@ -43,6 +44,11 @@ export async function selectRecentMessages(
 export async function findMessage(database: Database, id: string): Promise<MessageRow | null> {
   const [message] = await database.select().from(messages).where(eq(messages.id, id));
   return message ?? null;
+}
+
+export async function markReplyReported(database: Database, id: string): Promise<void> {
+  const reply = await findMessage(database, id);
+  if (reply) await saveRecord(database, 'message', { ...reply, isReported: true }, reply.ownerId);
 }
 
 /** The page that starts one message before `focusedMessageId`, or else the newest page. */

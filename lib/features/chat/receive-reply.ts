@@ -1,8 +1,11 @@
-import { REPLY_TIMEOUT_MS, type ChatRequest } from '@/lib/contract/chat';
+import { REPLY_DEADLINE_MS, REPLY_TIMEOUT_MS, type ChatRequest } from '@/lib/contract/chat';
 import type { ChatFailureReason } from '@/lib/contract/chat-failures';
+import { startReplyTimer } from '@/lib/contract/reply-timer';
 import { ChatError, type ChatService } from '@/lib/platform/services/chat';
 
 import { useSending } from './sending-store';
+
+const TIME_LIMITS = { timeoutMs: REPLY_TIMEOUT_MS, deadlineMs: REPLY_DEADLINE_MS };
 
 export type ReplyOutcome =
   | { status: 'complete' | 'stopped'; text: string; truncated: boolean }
@@ -16,17 +19,10 @@ export async function receiveReply(
   controller: AbortController,
 ): Promise<ReplyOutcome> {
   let text = '';
-  let hasTimedOut = false;
-  let timeout = setTimeout(abortOnTimeout, REPLY_TIMEOUT_MS);
-
-  function abortOnTimeout(): void {
-    hasTimedOut = true;
-    controller.abort();
-  }
+  const timer = startReplyTimer(TIME_LIMITS, controller);
 
   function appendChunk(chunk: string): void {
-    clearTimeout(timeout);
-    timeout = setTimeout(abortOnTimeout, REPLY_TIMEOUT_MS);
+    timer.recordChunk(chunk);
     text += chunk;
     useSending.setState({ streamedText: text });
   }
@@ -36,10 +32,10 @@ export async function receiveReply(
     const { truncated } = await chat.streamReply(token, request, { signal, onText: appendChunk });
     return { status: 'complete', text, truncated };
   } catch (error) {
-    if (hasTimedOut) return { status: 'failed', reason: 'timeout' };
+    if (timer.getExceededLimit()) return { status: 'failed', reason: 'timeout' };
     if (controller.signal.aborted) return { status: 'stopped', text, truncated: false };
     return { status: 'failed', reason: error instanceof ChatError ? error.reason : 'server_error' };
   } finally {
-    clearTimeout(timeout);
+    timer.clearTimers();
   }
 }

@@ -1,12 +1,10 @@
 import type { Services } from '@/lib/platform/services/services';
-import { getLocale } from '@/lib/platform/settings/use-locale';
 import type { LocalStore } from '@/lib/platform/storage/local-store';
-import { showToast } from '@/lib/platform/toast/toast-store';
 
 import { openConversation, setDraft, useChat } from './chat-store';
 import { countSentMessage, isDailyLimitReached } from './daily-limit';
 import { discardReply, saveQuestion, saveReply, type Exchange } from './exchange-repository';
-import { recoverInterruptedExchanges } from './interrupted-exchanges';
+import { recoverInterruptedExchanges, showSaveFailure } from './interrupted-exchanges';
 import { receiveReply, type ReplyOutcome } from './receive-reply';
 import { startCheckpoints, watchForDeletion } from './reply-watchers';
 import { useSending } from './sending-store';
@@ -19,15 +17,13 @@ async function saveOutcome(
   outcome: ReplyOutcome,
 ): Promise<void> {
   if (outcome.status === 'failed') {
-    useSending.setState(({ failureReasons }) => ({
-      failureReasons: { ...failureReasons, [exchange.questionId]: outcome.reason },
-    }));
-    await store.write((database) => discardReply(database, exchange, 'failed'));
-    return;
+    await store.write((database) => discardReply(database, exchange, outcome));
+  } else if (outcome.text.trim() === '') {
+    await store.write((database) => discardReply(database, exchange, { status: 'stopped' }));
+  } else {
+    await store.write((database) => saveReply(database, exchange, outcome));
+    await countSentMessage();
   }
-  if (outcome.text.trim()) await store.write((database) => saveReply(database, exchange, outcome));
-  else await store.write((database) => discardReply(database, exchange, 'stopped'));
-  await countSentMessage();
 }
 
 async function runExchange(
@@ -51,8 +47,8 @@ async function runExchange(
 }
 
 /** A failed final write would otherwise leave the messages as `sending` and `streaming`. */
-async function handleStorageFailure(store: LocalStore): Promise<void> {
-  showToast({ message: getLocale().t('errors.saveFailed') });
+async function handleStorageFailure(store: LocalStore, error: unknown): Promise<void> {
+  showSaveFailure(error);
   await recoverInterruptedExchanges(store);
 }
 
@@ -64,7 +60,7 @@ export async function sendExchange(services: SendServices, exchange: Exchange): 
   if (useSending.getState().activeReply || isDailyLimitReached()) return;
   const controller = new AbortController();
   const completion = runExchange(services, exchange, controller)
-    .catch(() => handleStorageFailure(services.store))
+    .catch((error) => handleStorageFailure(services.store, error))
     .finally(() => useSending.setState({ activeReply: null }));
   useSending.setState({
     activeReply: { stopReply: () => controller.abort(), completion },

@@ -1,9 +1,6 @@
 import isEqual from 'fast-deep-equal';
 import { create } from 'zustand';
 
-import type { ChatRequest } from '@/lib/contract/chat';
-import type { ChatFailureReason } from '@/lib/contract/chat-failures';
-
 import type { Exchange } from './exchange-repository';
 
 interface ActiveReply {
@@ -16,8 +13,6 @@ interface SendingState {
   activeReply: ActiveReply | null;
   /** The reply text of `lastExchange` so far. The database receives it only at checkpoints. */
   streamedText: string;
-  /** Why each failed message failed, by message id. */
-  failureReasons: Record<string, ChatFailureReason | undefined>;
   lastExchange: Exchange | null;
 }
 
@@ -25,18 +20,17 @@ interface SendingState {
 export const useSending = create<SendingState>(() => ({
   activeReply: null,
   streamedText: '',
-  failureReasons: {},
   lastExchange: null,
 }));
 
-function listReviewedFields({ provider, model, chartContext }: ChatRequest): unknown[] {
-  return [provider, model, chartContext];
+function listReviewedFields({ request, profile, userId }: Exchange): unknown[] {
+  return [request.provider, request.model, request.chartContext, profile?.id, userId];
 }
 
-/** True for the first request of a run, and when the provider, model or summary has changed. */
-export function isReviewRequired(request: ChatRequest): boolean {
-  const lastRequest = useSending.getState().lastExchange?.request;
-  return !lastRequest || !isEqual(listReviewedFields(lastRequest), listReviewedFields(request));
+/** True for the first exchange of a run, and when a reviewed field differs from the last one's. */
+export function isReviewRequired(exchange: Exchange): boolean {
+  const { lastExchange } = useSending.getState();
+  return !lastExchange || !isEqual(listReviewedFields(lastExchange), listReviewedFields(exchange));
 }
 
 export async function stopActiveReply(): Promise<void> {

@@ -5,8 +5,8 @@ import { useLocalPages } from '@/lib/platform/query/use-local-pages';
 import { useLocalQuery } from '@/lib/platform/query/use-local-query';
 import { conversations } from '@/lib/platform/storage/schema';
 
-import { useChat } from './chat-store';
 import { findConversation, selectConversations } from './conversation-repository';
+import { useConversationSelection } from './conversation-selection';
 
 export function useConversations(): UseInfiniteQueryResult<Conversation[]> {
   return useLocalPages<Conversation>({
@@ -18,7 +18,7 @@ export function useConversations(): UseInfiniteQueryResult<Conversation[]> {
 
 /** The data is null for a new conversation, a deleted one, and another account's. */
 export function useOpenConversation(): UseQueryResult<Conversation | null> {
-  const conversationId = useChat((state) => state.conversationId);
+  const { conversationId } = useConversationSelection();
   return useLocalQuery<Conversation | null>({
     key: ['conversation', conversationId],
     tables: [conversations],

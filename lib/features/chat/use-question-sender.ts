@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ChatConnection } from '@/lib/contract/chat';
-import { useActiveProfile } from '@/lib/features/profiles/use-birth-profiles';
 import { useServices } from '@/lib/platform/services/services-context';
 import { useUserId } from '@/lib/platform/session/session-store';
 import { showToast } from '@/lib/platform/toast/toast-store';
@@ -27,12 +26,11 @@ export function useQuestionSender({ connection, checkStatus }: ChatAvailability)
   const { t } = useTranslation('chat');
   const services = useServices();
   const userId = useUserId();
-  const profile = useActiveProfile().data ?? null;
   const isReplying = useSending((state) => state.activeReply !== null);
   const [exchangeInReview, setExchangeInReview] = useState<Exchange | null>(null);
   const preparation = useMutation({
     mutationFn: (input: { question: Question; connection: ChatConnection }) =>
-      prepareExchange(services, { ...input, profile, userId }),
+      prepareExchange(services, { ...input, userId }),
     onError: () => showToast({ message: t('composer.prepareFailed') }),
   });
 
@@ -48,7 +46,7 @@ export function useQuestionSender({ connection, checkStatus }: ChatAvailability)
       { question, connection },
       {
         onSuccess: (exchange) => {
-          if (isReviewForced || isReviewRequired(exchange.request)) setExchangeInReview(exchange);
+          if (isReviewForced || isReviewRequired(exchange)) setExchangeInReview(exchange);
           else confirmExchange(exchange);
         },
       },

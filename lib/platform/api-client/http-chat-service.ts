@@ -70,7 +70,12 @@ export function createHttpChatService(serverUrl: string | null): ChatService {
       }
     },
 
-    reportReply: (data) =>
-      sendRequest(serverUrl, 'empty', { method: 'POST', url: '/chat/report', data }),
+    reportReply: (token, data) =>
+      sendRequest(serverUrl, 'empty', {
+        method: 'POST',
+        url: '/chat/report',
+        token: token ?? undefined,
+        data,
+      }),
   };
 }

@@ -16,7 +16,7 @@ export class ChatError extends Error {
   }
 }
 
-/** `token` is the session token, or null for a guest. It only selects the spending limits. */
+/** `token` is the session token, or null for a guest. It only selects the limits that apply. */
 export interface ChatService {
   /** Rejects with a BackendError. */
   getStatus(token: string | null): Promise<ChatStatus>;
@@ -27,5 +27,5 @@ export interface ChatService {
     options: ReplyStreamOptions,
   ): Promise<ReplyResult>;
   /** Rejects with a BackendError. */
-  reportReply(report: ReplyReport): Promise<void>;
+  reportReply(token: string | null, report: ReplyReport): Promise<void>;
 }

@@ -5,7 +5,7 @@ import { resetChat } from '@/lib/features/chat/reset-chat';
 import { BackendError } from '@/lib/platform/services/backend';
 import { buildConversation, buildMessage, buildProfile } from '@/test/support/records';
 import { renderApp } from '@/test/support/render-app';
-import { createScriptedChat } from '@/test/support/scripted-chat';
+import { createScriptedChat, TEST_CONNECTION } from '@/test/support/scripted-chat';
 
 const conversation = buildConversation();
 const question = buildMessage({ conversationId: conversation.id });
@@ -13,6 +13,8 @@ const reply = buildMessage({
   conversationId: conversation.id,
   role: 'assistant',
   text: 'A **lunar** mansion.',
+  model: 'earlier-model',
+  truncated: true,
   createdAt: '2027-01-01T00:00:00.001Z',
 });
 const records = { conversation: [conversation], message: [question, reply] };
@@ -56,13 +58,54 @@ test('acceptance check 7: offline, chat is unavailable and cannot send', async (
 
 test.each([
   ['No AI provider is set up', async () => ({ available: false, reason: 'no_provider' })],
-  ['The server’s daily limit', async () => ({ available: false, reason: 'server_limit' })],
+  [
+    'This server offers it only with an account',
+    async () => ({ available: false, reason: 'account_required' }),
+  ],
   ['This version of the app has no server', () => Promise.reject(new BackendError('unconfigured'))],
   ['Needs a connection. The server', () => Promise.reject(new BackendError('unreachable'))],
 ])('unavailable reason: %s', async (reason, getStatus) => {
   await renderChat({ chat: { getStatus } });
 
   expect(await screen.findByText(new RegExp(`^AI chat is unavailable: ${reason}`))).toBeVisible();
+});
+
+describe("at the server's daily limit", () => {
+  async function renderAtLimit(isOpenToAccounts) {
+    const status = { available: false, reason: 'server_limit', retryAfterSeconds: 600 };
+    const services = await renderChat({
+      chat: createScriptedChat({ ...status, isOpenToAccounts }),
+    });
+    await screen.findByText(/daily limit.* \d\d:\d\d/);
+    return services;
+  }
+
+  test('no count is shown', async () => {
+    await renderAtLimit(false);
+
+    expect(screen.queryByText(/left today/)).toBeNull();
+  });
+
+  test.each([true, false])('Sign in is offered only if it helps: %s', async (isOpenToAccounts) => {
+    await renderAtLimit(isOpenToAccounts);
+
+    expect(screen.queryByRole('button', { name: 'Sign in' }) !== null).toBe(isOpenToAccounts);
+  });
+
+  test('chat becomes available when the limit resets', async () => {
+    const { chat } = await renderAtLimit(false);
+    chat.getStatus.mockResolvedValue(TEST_CONNECTION);
+
+    await act(() => jest.advanceTimersByTimeAsync(600_000));
+
+    expect(await screen.findByText(/^Connected/)).toBeVisible();
+  });
+});
+
+test("the count is the server's when that is lower than the device's", async () => {
+  await renderChat({ chat: createScriptedChat({ ...TEST_CONNECTION, remainingCount: 2 }) });
+
+  expect(await screen.findByText('2 messages left today')).toBeVisible();
 });
 
 test('chat becomes unavailable after the 20th message of the day', async () => {
@@ -104,6 +147,39 @@ test('acceptance check 9: a stopped reply keeps its text and can be saved', asyn
   expect(await screen.findByText('A lunar')).toBeVisible();
 });
 
+test('a question that was stopped before any text can be retried', async () => {
+  const { chat } = await renderChat();
+  await sendFirstMessage(chat);
+  await pressButton('Stop');
+
+  await pressButton('Retry');
+
+  await waitFor(() => expect(chat.streams[1].request.text).toBe('What is Rahu?'));
+});
+
+test('a stored refusal shows the note on finding help, and no reply', async () => {
+  const message = [{ ...question, status: 'failed', failureReason: 'refused' }];
+  await renderChat({ url: replyUrl, records: { ...records, message } });
+
+  expect(await screen.findByText(/A note from Taravali: .* crisis helpline/)).toBeVisible();
+  expect(screen.queryByText('AI')).toBeNull();
+});
+
+test('the first review sheet says that continuing sends the history', async () => {
+  await renderChat();
+  await submitMessage('What is Rahu?');
+
+  expect(await screen.findByText(/^When you continue a conversation/)).toBeVisible();
+});
+
+test('the screen and the review sheet name the owner of the chart', async () => {
+  await renderChat({ records: { profile: [buildProfile()] }, settings: { attachChart: true } });
+  await screen.findByText('About Asha’s chart');
+  await submitMessage('What is Rahu?');
+
+  expect(await screen.findByText('Asha (name not sent)')).toBeVisible();
+});
+
 test('Stop is disabled at first, so a double tap on Send cannot stop the reply', async () => {
   await renderChat();
   await submitMessage('What is Rahu?');
@@ -129,7 +205,8 @@ test('the summary on the review sheet is the one that is sent', async () => {
   });
   await screen.findByText('Chart attached');
   await submitMessage('What is Rahu?');
-  const displayedSummary = (await screen.findByText(/^Ascendant: Gemini/)).props.children;
+  const displayedSummary = (await screen.findByText(/^At birth:\sAscendant: Gemini/)).props
+    .children;
 
   await pressButton('Send');
 
@@ -156,6 +233,24 @@ test('a draft link adds to typed text, also when it is opened a second time', as
   expect(await screen.findByDisplayValue('Typed\n\nLinked')).toBeVisible();
 });
 
+test('a draft link replaces the previous one', async () => {
+  await renderChat({ url: '/chat?draft=First' });
+  await screen.findByDisplayValue('First');
+
+  act(() => router.navigate('/chat?draft=Second'));
+
+  expect(await screen.findByDisplayValue('Second')).toBeVisible();
+});
+
+test('a draft link starts a new conversation', async () => {
+  await renderChat({ url: replyUrl, records });
+  await screen.findByText(question.text);
+
+  act(() => router.navigate('/chat?draft=Linked'));
+
+  expect(await screen.findByText('What are you curious about?')).toBeVisible();
+});
+
 test('a link to a deleted conversation says so', async () => {
   await renderChat({ url: replyUrl });
 
@@ -179,6 +274,27 @@ test('Report sends only that reply, after a confirmation', async () => {
   await pressButton('Send report');
   await screen.findByText('Reported');
 
-  const expectedReport = { text: reply.text, provider: 'Test provider', model: 'test-model' };
-  expect(chat.reportReply.mock.calls).toEqual([[expectedReport]]);
+  const expectedReport = { text: reply.text, provider: 'Test provider', model: 'earlier-model' };
+  expect(chat.reportReply.mock.calls).toEqual([[null, expectedReport]]);
+});
+
+test('a reported reply stays marked when its conversation is reopened', async () => {
+  await renderChat({ url: replyUrl, records });
+  await pressButton('Report');
+  await pressButton('Send report');
+  await pressButton('New conversation');
+
+  act(() => router.navigate(replyUrl));
+
+  expect(await screen.findByRole('button', { name: 'Reported' })).toBeDisabled();
+});
+
+test('a truncated reply is marked in Saved', async () => {
+  await renderChat({ url: replyUrl, records });
+  await pressButton('Save About the Moon');
+  await pressButton('New conversation');
+
+  act(() => router.navigate('/saved'));
+
+  expect(await screen.findByText('cut short')).toBeVisible();
 });

@@ -77,6 +77,14 @@ test('Ask about this opens Chat with a draft that names the placement', async ()
   expect(await screen.findByDisplayValue(/“Sun in Taurus”/)).toBeVisible();
 });
 
+test('Ask about this on a candidate says that the placement is uncertain', async () => {
+  await renderInterpretations({ timeCertainty: 'approximate', timeToleranceMin: 120 });
+
+  fireEvent.press(screen.getByLabelText('Ask about this: Ascendant in Cancer'));
+
+  expect(await screen.findByDisplayValue(/possibly has “Ascendant in Cancer”/)).toBeVisible();
+});
+
 test('an unknown card id shows the not-found screen', async () => {
   await renderApp('/interpretation/pluto-in-aries');
 

@@ -1,5 +1,5 @@
 import { chatConfigSchema } from '@/server/chat/chat-config';
-import { MOCK_CONNECTION } from '@/test/support/provider-mock';
+import { MOCK_CONNECTION, startProviderMock } from '@/test/support/provider-mock';
 import { startTestServer } from '@/test/support/test-server';
 
 import { postJson, postMessage } from './chat-requests';
@@ -10,6 +10,16 @@ test.each([
   ['a limit that is not a number', { AI_DAILY_LIMIT: 'many' }],
 ])('%s is an invalid configuration', (_name, environment) => {
   expect(chatConfigSchema.safeParse(environment).success).toBe(false);
+});
+
+test('with AI_GUEST_SHARE=0, a guest is told that chat needs an account', async () => {
+  const mock = await startProviderMock();
+  const server = await startTestServer({ env: { ...mock.environment, AI_GUEST_SHARE: '0' } });
+
+  const status = await (await fetch(`${server.url}/chat/status`)).json();
+  await Promise.all([server.close(), mock.close()]);
+
+  expect(status).toEqual({ available: false, reason: 'account_required' });
 });
 
 describe('a server without chat settings', () => {

@@ -22,6 +22,7 @@ beforeAll(async () => {
       TRUSTED_PROXIES: '127.0.0.1',
       AI_DAILY_LIMIT: '8',
       AI_ACCOUNT_DAILY_LIMIT: '5',
+      AI_ACCOUNT_MINUTE_LIMIT: '7',
       AI_ADDRESS_DAILY_LIMIT: '2',
       AI_ADDRESS_MINUTE_LIMIT: '3',
       AI_REPORT_EMAIL: OPERATOR_EMAIL,
@@ -41,13 +42,14 @@ async function createToken(email) {
   return (await createSession(db, user)).token;
 }
 
-/** Resolves with `accepted` or the error code. `address` is only a forwarded-for header value. */
-async function sendMessage({ address = createAddress(), token = null } = {}) {
-  const headers = {
-    'x-forwarded-for': address,
-    ...(token && { authorization: `Bearer ${token}` }),
-  };
-  const response = await postMessage(server, {}, { headers });
+/** `address` is only a forwarded-for header value. */
+function buildHeaders({ address = createAddress(), token = null } = {}) {
+  return { 'x-forwarded-for': address, ...(token && { authorization: `Bearer ${token}` }) };
+}
+
+/** Resolves with `accepted` or the error code. */
+async function sendMessage(sender) {
+  const response = await postMessage(server, {}, { headers: buildHeaders(sender) });
   const body = await response.text();
   return response.ok ? 'accepted' : JSON.parse(body).code;
 }
@@ -96,12 +98,25 @@ describe('spending limits', () => {
     expect(await countAccepted(10)).toBe(2);
   });
 
-  test('the status reports a limit that has been reached', async () => {
-    await countAccepted(4);
+  test('an account is not limited by the guests at its address', async () => {
+    const address = createAddress();
+    await countAccepted(10, { address });
 
-    const response = await fetch(`${server.url}/chat/status`);
+    expect(await countAccepted(5, { address, token: await createToken('c@example.test') })).toBe(5);
+  });
 
-    expect(await response.json()).toEqual({ available: false, reason: 'server_limit' });
+  test('an account is not limited by another account at its address', async () => {
+    const address = createAddress();
+    await countAccepted(10, { address, token: await createToken('d@example.test') });
+
+    expect(await countAccepted(3, { address, token: await createToken('e@example.test') })).toBe(3);
+  });
+
+  test('an account has its own limit per minute', async () => {
+    const token = await createToken('f@example.test');
+    await countAccepted(7, { token });
+
+    expect(await sendMessage({ token })).toBe('rate_limited');
   });
 
   test('a message that cannot be counted never reaches the provider', async () => {
@@ -114,14 +129,57 @@ describe('spending limits', () => {
   });
 });
 
+describe('status', () => {
+  async function getStatus(sender) {
+    const response = await fetch(`${server.url}/chat/status`, { headers: buildHeaders(sender) });
+    return response.json();
+  }
+
+  test('the remaining count is that of the tightest limit', async () => {
+    await countAccepted(3);
+
+    expect(await getStatus()).toMatchObject({ available: true, remainingCount: 1 });
+  });
+
+  test("at the guests' limit, chat is open to accounts", async () => {
+    await countAccepted(4);
+
+    expect(await getStatus()).toMatchObject({ reason: 'server_limit', isOpenToAccounts: true });
+  });
+
+  test('at the total limit, chat is not open to accounts', async () => {
+    await countAccepted(4);
+    await countAccepted(4, { token: await createToken('g@example.test') });
+
+    expect(await getStatus()).toMatchObject({ reason: 'server_limit', isOpenToAccounts: false });
+  });
+
+  test('the reset time is that of the exhausted counter', async () => {
+    await countAccepted(4);
+    await server.pool.query("UPDATE throttles SET expire = $1 WHERE key LIKE 'chat-guests%'", [
+      Date.now() + 3_600_000,
+    ]);
+
+    expect((await getStatus()).retryAfterSeconds / 3600).toBeCloseTo(1, 1);
+  });
+});
+
 describe('reports', () => {
-  const postReport = (text) => postJson(`${server.url}/chat/report`, { ...MOCK_CONNECTION, text });
+  const postReport = (text, headers = {}) =>
+    postJson(`${server.url}/chat/report`, { ...MOCK_CONNECTION, text }, { headers });
 
   test('the reply is mailed to the operator as plain text', async () => {
     await postReport('<b>A bad reply</b>');
 
     const mail = await server.mailbox.waitForMail(OPERATOR_EMAIL);
     expect(mail.text).toContain('<b>A bad reply</b>');
+  });
+
+  test('an account can report after the guests at its address have reached the limit', async () => {
+    await Promise.all(Array.from({ length: 10 }, () => postReport('A reply')));
+    const authorization = `Bearer ${await createToken('h@example.test')}`;
+
+    expect((await postReport('A reply', { authorization })).status).toBe(204);
   });
 
   test('the 11th report of a day from one address is refused', async () => {

@@ -26,7 +26,7 @@ async function prepareRequest({ profile = buildProfile(), attachChart = false, m
   });
   await useSettings.setState({ attachChart });
   openConversation(conversation.id);
-  const input = { question: { text: 'Hello' }, connection: TEST_CONNECTION, profile, userId: null };
+  const input = { question: { text: 'Hello' }, connection: TEST_CONNECTION, userId: null };
   return (await prepareExchange(services, input)).request;
 }
 
@@ -64,6 +64,8 @@ describe('privacy over random profiles', () => {
 
   const listIndexes = (length) => [...Array(length).keys()];
   const allowedTerms = [
+    'At birth',
+    'Today’s sky, with houses counted from the birth (ascendant|Moon)',
     'Ascendant and houses: not known',
     ...['ascendant', ...BODIES].map(locale.names.getBodyName),
     ...listIndexes(12).map(locale.names.getSignName),
@@ -86,7 +88,7 @@ describe('privacy over random profiles', () => {
 
         expect(otherFields).toEqual(BARE_REQUEST);
         expect(chartContext.replace(allowedPattern, '')).toBe('');
-        expect(chartContext.length).toBeLessThanOrEqual(2000);
+        expect(chartContext.length).toBeLessThanOrEqual(TEST_CONNECTION.maxLengths.chartContext);
       }),
       { numRuns: 40 },
     ));
@@ -101,10 +103,34 @@ describe('privacy over random profiles', () => {
 });
 
 describe('chart summary', () => {
-  async function getSummaryLines(profileFields) {
+  const SECTION_INDEXES = { birth: 0, today: 1 };
+
+  async function getSummaryLines(profileFields, section = 'birth') {
     const profile = buildProfile(profileFields);
-    return (await prepareRequest({ profile, attachChart: true })).chartContext.split('\n');
+    const { chartContext } = await prepareRequest({ profile, attachChart: true });
+    return chartContext.split('\n\n')[SECTION_INDEXES[section]].split('\n');
   }
+
+  afterEach(() => jest.useRealTimers());
+
+  // The Sun is in Sagittarius until Makar Sankranti, in mid-January. That sign is the 7th from the
+  // Gemini ascendant and the 11th from the Aquarius Moon.
+  test.each([
+    [{}, 'ascendant', '7th house'],
+    [{ timeCertainty: 'unknown', birthTime: null }, 'Moon', '11th house'],
+    [
+      { timeCertainty: 'approximate', timeToleranceMin: 120 },
+      'ascendant',
+      'house uncertain (8th house, 7th house or 6th house)',
+    ],
+  ])("with %j, today's houses count from the %s", async (profileFields, origin, house) => {
+    jest.useFakeTimers({ now: new Date(2027, 0, 8, 9), advanceTimers: true });
+
+    expect((await getSummaryLines(profileFields, 'today')).slice(0, 2)).toEqual([
+      `Today’s sky, with houses counted from the birth ${origin}:`,
+      `Sun: Sagittarius, ${house}`,
+    ]);
+  });
 
   test('an exact time gives a sign, house and nakshatra', async () => {
     // The Sun is in the last degree of Taurus, one sign before the Gemini ascendant.
@@ -114,17 +140,62 @@ describe('chart summary', () => {
   test('an approximate time lists every candidate', async () => {
     const lines = await getSummaryLines({ timeCertainty: 'approximate', timeToleranceMin: 120 });
 
-    expect(lines[0]).toContain('Ascendant: sign uncertain (Taurus, Gemini or Cancer)');
+    expect(lines[1]).toContain('Ascendant: sign uncertain (Taurus, Gemini or Cancer)');
   });
 
   test('an unknown time gives no ascendant and no house', async () => {
-    const [firstLine, ...bodyLines] = await getSummaryLines({
+    const [, firstLine, ...bodyLines] = await getSummaryLines({
       timeCertainty: 'unknown',
       birthTime: null,
     });
 
     expect(firstLine).toBe('Ascendant and houses: not known');
     expect(bodyLines.join()).not.toContain('house');
+  });
+});
+
+describe("a conversation that holds Asha's chart", () => {
+  const asha = buildProfile();
+  const ravi = buildProfile({ name: 'Ravi', birthDate: '1985-01-01' });
+  const conversation = buildConversation({ profileId: asha.id });
+  const input = { question: { text: 'Hello' }, connection: TEST_CONNECTION, userId: null };
+  const activateProfile = ({ id }) =>
+    useSettings.setState({ attachChart: true, activeProfileId: id });
+
+  async function prepareWithProfiles(profiles) {
+    const services = createTestServices();
+    await services.store.write(async (database) => {
+      for (const profile of profiles) await saveRecord(database, 'profile', profile, null);
+      await saveRecord(database, 'conversation', conversation, null);
+    });
+    return prepareExchange(services, input);
+  }
+
+  test('is not continued after a switch to Ravi', async () => {
+    await activateProfile(asha);
+    openConversation(conversation.id);
+    await activateProfile(ravi);
+
+    const { request, profile } = await prepareWithProfiles([asha, ravi]);
+
+    expect(request.conversationId).not.toBe(conversation.id);
+    expect(profile.id).toBe(ravi.id);
+  });
+
+  test("attaches Asha's chart when it is opened while Ravi is active", async () => {
+    await activateProfile(ravi);
+    openConversation(conversation.id);
+
+    const { request } = await prepareWithProfiles([asha, ravi]);
+
+    expect(request.chartContext).toContain('Sun: Taurus, 12th house, Mrigashira');
+  });
+
+  test("attaches no chart when Asha's profile is missing", async () => {
+    await activateProfile(ravi);
+    openConversation(conversation.id);
+
+    expect((await prepareWithProfiles([ravi])).request).toStrictEqual(BARE_REQUEST);
   });
 });
 

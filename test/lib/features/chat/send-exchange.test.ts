@@ -6,7 +6,7 @@ import { recoverInterruptedExchanges } from '@/lib/features/chat/interrupted-exc
 import { selectRecentMessages } from '@/lib/features/chat/message-repository';
 import { resetChat } from '@/lib/features/chat/reset-chat';
 import { sendExchange } from '@/lib/features/chat/send-exchange';
-import { isReviewRequired, stopActiveReply, useSending } from '@/lib/features/chat/sending-store';
+import { isReviewRequired, stopActiveReply } from '@/lib/features/chat/sending-store';
 import { INITIAL_SETTINGS } from '@/lib/platform/settings/settings';
 import { useSettings } from '@/lib/platform/settings/settings-store';
 import { saveRecord } from '@/lib/platform/storage/records';
@@ -32,7 +32,7 @@ afterEach(async () => {
 });
 
 async function startExchange(overrides = {}) {
-  const ids = { questionId: randomUUID(), replyId: randomUUID(), profileId: null, userId: null };
+  const ids = { questionId: randomUUID(), replyId: randomUUID(), profile: null, userId: null };
   const exchange = { request, ...ids, ...overrides };
   const completion = sendExchange(services, exchange);
   await jest.advanceTimersByTimeAsync(0);
@@ -99,12 +99,37 @@ describe('outcomes', () => {
   });
 
   test('30 seconds without text fail the question as a timeout', async () => {
-    const { exchange } = await startExchange();
+    await startExchange();
 
     await jest.advanceTimersByTimeAsync(30_000);
 
-    expect(await describeMessages()).toEqual(['Question: failed']);
-    expect(useSending.getState().failureReasons[exchange.questionId]).toBe('timeout');
+    expect(await selectMessages()).toMatchObject([{ status: 'failed', failureReason: 'timeout' }]);
+  });
+
+  test.each([
+    ['\n', 30],
+    ['word ', 300],
+  ])('%j every 10 seconds times out after %i seconds', async (chunk, expectedSeconds) => {
+    const { stream } = await startExchange();
+
+    for (let seconds = 0; seconds < expectedSeconds; seconds += 10) {
+      stream.emitText(chunk);
+      await jest.advanceTimersByTimeAsync(10_000);
+    }
+
+    expect(await selectMessages()).toMatchObject([{ failureReason: 'timeout' }]);
+  });
+
+  test('each reply keeps the model that wrote it', async () => {
+    await completeExchange();
+    await completeExchange({ request: { ...request, model: 'newer' } });
+
+    expect((await selectMessages()).map(({ model }) => model)).toEqual([
+      null,
+      'model',
+      null,
+      'newer',
+    ]);
   });
 
   test('each chunk restarts the timeout', async () => {
@@ -202,7 +227,7 @@ describe('interruptions', () => {
 
     await resetChat();
 
-    expect(isReviewRequired(request)).toBe(true);
+    expect(isReviewRequired({ request, userId: null })).toBe(true);
   });
 });
 
@@ -225,16 +250,21 @@ describe('daily limit', () => {
   });
 
   test.each([
-    ['stopped', 1, () => stopActiveReply()],
-    ['failed', 0, (stream) => stream.failReply('refused')],
-  ])('a %s send adds %i to the count', async (_status, expectedCount, endStream) => {
-    const { stream, completion } = await startExchange();
+    ['stopped', 'Half', 1, () => stopActiveReply()],
+    ['stopped', '\n', 0, () => stopActiveReply()],
+    ['failed', 'Half', 0, (stream) => stream.failReply('refused')],
+  ])(
+    'a %s send with the text %j adds %i to the count',
+    async (_status, text, expectedCount, endStream) => {
+      const { stream, completion } = await startExchange();
+      stream.emitText(text);
 
-    endStream(stream);
-    await completion;
+      endStream(stream);
+      await completion;
 
-    expect(useSettings.getState().aiDailyCount).toBe(expectedCount);
-  });
+      expect(useSettings.getState().aiDailyCount).toBe(expectedCount);
+    },
+  );
 });
 
 test.each([
@@ -245,7 +275,19 @@ test.each([
 ])('after one send, a request with %j needs a review: %s', async (change, expected) => {
   await completeExchange();
 
-  expect(isReviewRequired({ ...request, ...change })).toBe(expected);
+  expect(isReviewRequired({ request: { ...request, ...change }, userId: null })).toBe(expected);
+});
+
+test('another profile with the same summary needs a review', async () => {
+  await completeExchange({ profile: { id: randomUUID() } });
+
+  expect(isReviewRequired({ request, profile: { id: randomUUID() }, userId: null })).toBe(true);
+});
+
+test('another account needs its own review', async () => {
+  await completeExchange();
+
+  expect(isReviewRequired({ request, userId: 'other' })).toBe(true);
 });
 
 test('new messages sort after one from a device whose clock is ahead', async () => {
