@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { User } from '@/lib/contract/auth';
-import type { RecordCounts } from '@/lib/features/sync/record-counts';
+import type { RecordCounts } from '@/lib/platform/storage/record-counts';
 
 import { ChangePasswordSheet } from './sheets/ChangePasswordSheet';
 import { DeleteAccountSheet } from './sheets/DeleteAccountSheet';

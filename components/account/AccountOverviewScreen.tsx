@@ -8,6 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useServices } from '@/lib/platform/services/services-context';
 import { useSession } from '@/lib/platform/session/session-store';
 
+import { ExpiredSessionActions } from './ExpiredSessionActions';
 import { SignedInPanel } from './SignedInPanel';
 import { SignedOutPanel } from './SignedOutPanel';
 
@@ -17,9 +18,16 @@ const KEYBOARD_CLEARANCE = 120;
 function AccountContent(): ReactElement {
   const { t } = useTranslation('account');
   const { backend } = useServices();
-  const user = useSession((session) => session.user);
+  const { user, expiredAccount } = useSession();
   if (user) return <SignedInPanel user={user} />;
-  if (backend.isConfigured) return <SignedOutPanel />;
+  if (backend.isConfigured) {
+    return (
+      <>
+        <SignedOutPanel />
+        {expiredAccount && <ExpiredSessionActions account={expiredAccount} />}
+      </>
+    );
+  }
   return (
     <EmptyState
       icon="cloud-offline-outline"

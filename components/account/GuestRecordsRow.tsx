@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { describeRecordCounts } from '@/lib/features/account/account-text';
-import type { RecordCounts } from '@/lib/features/sync/record-counts';
+import type { RecordCounts } from '@/lib/platform/storage/record-counts';
 import { setUploadOffer } from '@/lib/platform/session/session-store';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 

@@ -10,7 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Text } from '@/components/ui/Text';
 import type { User } from '@/lib/contract/auth';
-import { useSyncSummary } from '@/lib/features/account/use-sync-summary';
+import { useSyncStatus, useSyncSummary } from '@/lib/features/account/use-sync-summary';
 import { useSession } from '@/lib/platform/session/session-store';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
@@ -29,6 +29,8 @@ export function SignedInPanel({ user }: { user: User }): ReactElement {
   const summaryQuery = useSyncSummary(user.uid);
   const hasGuestRecords = Boolean(summaryQuery.data?.guestCounts.length);
   const isAskingAboutUpload = shouldOfferUpload && hasGuestRecords;
+  // The first sync merges the guest records that the account already has, so the sheet waits for it.
+  const isFirstSyncRunning = useSyncStatus().problem === null && !summaryQuery.data?.lastSyncedAt;
 
   return (
     <>
@@ -49,7 +51,9 @@ export function SignedInPanel({ user }: { user: User }): ReactElement {
               <ConflictNotices userId={user.uid} conflicts={summary.conflicts} />
             )}
             {hasGuestRecords && <GuestRecordsRow counts={summary.guestCounts} />}
-            {isAskingAboutUpload && <UploadSheet user={user} counts={summary.guestCounts} />}
+            {isAskingAboutUpload && !isFirstSyncRunning && (
+              <UploadSheet user={user} counts={summary.guestCounts} />
+            )}
             {from === 'onboarding' && !isAskingAboutUpload && <OnboardingExit />}
           </>
         )}

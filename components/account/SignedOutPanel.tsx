@@ -11,7 +11,7 @@ import { SignUpCodeForm } from './forms/SignUpCodeForm';
 import { SignUpForm } from './forms/SignUpForm';
 
 export function SignedOutPanel(): ReactElement {
-  const expiredEmail = useSession((session) => session.expiredEmail);
+  const expiredEmail = useSession((session) => session.expiredAccount?.email ?? null);
   const [step, setStep] = useState<AuthStep>(
     usePendingRequests.getState().codeStep ?? { name: 'signIn', email: expiredEmail ?? '' },
   );

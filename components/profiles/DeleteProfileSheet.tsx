@@ -5,9 +5,11 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Text } from '@/components/ui/Text';
 import type { BirthProfile } from '@/lib/contract/records';
+import { describeRecordCounts } from '@/lib/features/account/account-text';
 import { deleteBirthProfile } from '@/lib/features/profiles/profile-repository';
-import { useProfileConversationCount } from '@/lib/features/profiles/use-birth-profiles';
+import { useProfileDependents } from '@/lib/features/profiles/use-birth-profiles';
 import { useLocalMutation } from '@/lib/platform/query/use-local-mutation';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 interface Props {
   profile: BirthProfile;
@@ -17,21 +19,28 @@ interface Props {
 
 export function DeleteProfileSheet({ profile, onDeleted, onCancel }: Props): ReactElement {
   const { t } = useTranslation(['profiles', 'common']);
-  const conversationCount = useProfileConversationCount(profile.id);
+  const locale = useLocale();
+  const dependents = useProfileDependents(profile.id);
   const deletion = useLocalMutation(deleteBirthProfile);
   return (
     <ConfirmSheet
       isDestructive
       title={t('delete.title', { name: profile.name })}
       confirmLabel={t('common:actions.delete')}
-      isConfirmDisabled={!conversationCount.isSuccess}
+      isConfirmDisabled={!dependents.isSuccess}
       isBusy={deletion.isPending}
       error={deletion.isError ? t('delete.failed') : undefined}
       onConfirm={() => deletion.mutate(profile.id, { onSuccess: onDeleted })}
       onCancel={onCancel}
     >
-      <QueryContent query={conversationCount} skeletonHeight={70}>
-        {(count) => <Text variant="prose">{t('delete.message', { count })}</Text>}
+      <QueryContent query={dependents} skeletonHeight={70}>
+        {(counts) => (
+          <Text variant="prose">
+            {counts.length === 0
+              ? t('delete.message')
+              : t('delete.messageWithRecords', { records: describeRecordCounts(counts, locale) })}
+          </Text>
+        )}
       </QueryContent>
     </ConfirmSheet>
   );

@@ -6,7 +6,7 @@ import { openRoute } from '@/components/navigation/open-route';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { describeConflict } from '@/lib/features/account/account-text';
+import { describeConflict, introduceConflicts } from '@/lib/features/account/account-text';
 import { deleteConflictNotices, type ConflictNotice } from '@/lib/features/sync/conflict-notices';
 import { useLocalMutation } from '@/lib/platform/query/use-local-mutation';
 import { useLocale } from '@/lib/platform/settings/use-locale';
@@ -24,7 +24,7 @@ export function ConflictNotices({ userId, conflicts }: Props): ReactElement {
   const dismissal = useLocalMutation((database) => deleteConflictNotices(database, userId));
   const unlistedCount = conflicts.length - MAX_LISTED_CONFLICTS;
   return (
-    <Notice icon="git-compare-outline" message={t('conflicts.introduction')}>
+    <Notice icon="git-compare-outline" message={introduceConflicts(conflicts, locale)}>
       {conflicts.slice(0, MAX_LISTED_CONFLICTS).map((conflict) => (
         <Text key={conflict.id}>{describeConflict(conflict, locale)}</Text>
       ))}
@@ -32,7 +32,7 @@ export function ConflictNotices({ userId, conflicts }: Props): ReactElement {
         <Text variant="muted">{t('conflicts.more', { count: unlistedCount })}</Text>
       )}
       <View className="flex-row flex-wrap gap-2">
-        {conflicts.some(({ resolution }) => resolution === 'keptBoth') && (
+        {conflicts.some(({ kind }) => kind === 'profile') && (
           <Button
             className="grow"
             variant="secondary"

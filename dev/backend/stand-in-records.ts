@@ -1,5 +1,5 @@
+import { RECORD_REGISTRY } from '@/lib/contract/record-registry';
 import {
-  COLLECTION_BY_KIND,
   pullQuerySchema,
   pushRequestSchema,
   type PullReply,
@@ -33,7 +33,7 @@ export class StandInRecords {
     const state = this.getState(userId);
     const { afterSequence, reset } = resolveCursor(cursor, state);
     const changes = [...state.records.values()]
-      .filter(({ record }) => COLLECTION_BY_KIND[record.kind] === collection)
+      .filter(({ record }) => RECORD_REGISTRY[record.kind].collection === collection)
       .filter(({ sequence }) => sequence > afterSequence)
       .sort((left, right) => left.sequence - right.sequence);
     const entries = changes.slice(0, limit);

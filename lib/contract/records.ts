@@ -88,3 +88,14 @@ export const savedItemSchema = z.object({
   savedAt: timestamp,
 });
 export type SavedItem = z.infer<typeof savedItemSchema>;
+
+/** Each kind also has an entry in record-registry.ts. */
+export const RECORD_SCHEMAS = {
+  profile: profileSchema,
+  conversation: conversationSchema,
+  message: messageSchema.refine(({ status }) => status !== 'sending' && status !== 'streaming', {
+    path: ['status'],
+    error: 'status must not be "sending" or "streaming"',
+  }),
+  saved: savedItemSchema,
+};

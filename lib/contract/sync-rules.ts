@@ -3,8 +3,9 @@ import isEqual from 'fast-deep-equal';
 import { describeIssues } from './describe-issues';
 import { mergeHistories } from './history';
 import { MAX_BYTES_PER_ACCOUNT, MAX_RECORDS_PER_ACCOUNT } from './limits';
+import { isSameContent } from './record-content';
+import { RECORD_REGISTRY } from './record-registry';
 import {
-  COLLECTION_BY_KIND,
   mutationSchema,
   type Mutation,
   type MutationResult,
@@ -12,7 +13,13 @@ import {
   type SyncCollection,
 } from './sync';
 import type { SyncPosition } from './sync-cursor';
-import { decideMutation, getFullHistory, preserveRename } from './sync-decision';
+import {
+  decideMutation,
+  fillAbsentFields,
+  getFullHistory,
+  mergeRenames,
+  type MergedMutation,
+} from './sync-decision';
 
 export interface StoredRecord {
   record: ServerRecord;
@@ -43,7 +50,7 @@ export function getRecordKey({ kind, id }: { kind: string; id: string }): string
 export function parseMutation(collection: SyncCollection, input: unknown): ParsedMutation {
   const { data, error } = mutationSchema.safeParse(input);
   if (error) return { status: 'invalid', reason: 'malformed', message: describeIssues(error) };
-  if (COLLECTION_BY_KIND[data.kind] !== collection) {
+  if (RECORD_REGISTRY[data.kind].collection !== collection) {
     const message = `kind "${data.kind}" does not belong to /${collection}`;
     return { status: 'invalid', reason: 'malformed', message };
   }
@@ -76,33 +83,46 @@ function storeRecord(account: AccountState, record: ServerRecord): ServerRecord 
   return record;
 }
 
-function writeVersion(
-  account: AccountState,
+/** The metadata that only grows, whichever of the two versions keeps its content. */
+function mergeMetadata(
   mutation: Mutation,
-  storedHistory: string[],
-): ServerRecord | null {
-  const { kind, id, mutationId, renameId, content } = mutation;
-  const revision = account.counter + 1;
-  const history = mergeHistories(storedHistory, getFullHistory(mutation));
-  const record = { kind, id, revision, mutationId, renameId, history, content } as ServerRecord;
-  return storeRecord(account, record);
+  stored?: ServerRecord,
+): Pick<ServerRecord, 'history' | 'recoveryCount'> {
+  return {
+    history: mergeHistories(stored?.history ?? [], getFullHistory(mutation)),
+    recoveryCount: Math.max(stored?.recoveryCount ?? 0, mutation.recoveryCount ?? 0) || undefined,
+  };
 }
 
-/** Keeps the stored content and revision, and adds the mutation's history to them. */
+function writeVersion(
+  account: AccountState,
+  mutation: MergedMutation,
+  stored?: ServerRecord,
+): ServerRecord | null {
+  const { syncState, baseRevision, ...version } = mutation;
+  const revision = account.counter + 1;
+  return storeRecord(account, { ...version, ...mergeMetadata(mutation, stored), revision });
+}
+
+/** Keeps the stored values and revision, and adds the metadata and fields that they lack. */
 function acknowledgeMutation(
   account: AccountState,
   mutation: Mutation,
   stored: ServerRecord,
 ): ServerRecord | null {
-  const history = mergeHistories(stored.history, getFullHistory(mutation));
-  if (isEqual(history, stored.history)) return stored;
+  const record = { ...fillAbsentFields(stored, mutation), ...mergeMetadata(mutation, stored) };
+  const isUnchanged =
+    isEqual(record.history, stored.history) &&
+    record.recoveryCount === stored.recoveryCount &&
+    isSameContent(record.content, stored.content);
+  if (isUnchanged) return stored;
   // If this reply is lost, the device's next edit knows the version only by its own id.
   const { mutationId } = stored.history.includes(mutation.mutationId) ? stored : mutation;
-  return storeRecord(account, { ...stored, mutationId, history });
+  return storeRecord(account, { ...record, mutationId });
 }
 
 function createRecord(account: AccountState, mutation: Mutation): MutationResult {
-  const record = writeVersion(account, mutation, []);
+  const record = writeVersion(account, mutation);
   if (record) return { status: 'applied', revision: record.revision, latest: null };
   // The full account never stored this record, so its deletion needs no tombstone.
   if (mutation.content === null) return { status: 'applied', revision: 0, latest: null };
@@ -113,15 +133,16 @@ function applyMutation(account: AccountState, mutation: Mutation): MutationResul
   const stored = account.records.get(getRecordKey(mutation))?.record;
   if (!stored) return createRecord(account, mutation);
 
-  const decision = decideMutation(stored, mutation);
+  const completeMutation = fillAbsentFields(mutation, stored);
+  const decision = decideMutation(stored, completeMutation);
   if (decision === 'conflict') return { status: 'conflict', latest: stored };
 
   const record =
     decision === 'write'
-      ? writeVersion(account, preserveRename(stored, mutation), stored.history)
+      ? writeVersion(account, mergeRenames(stored, completeMutation), stored)
       : acknowledgeMutation(account, mutation, stored);
   if (!record) return ACCOUNT_FULL_RESULT;
-  const latest = isEqual(record.content, mutation.content) ? null : record;
+  const latest = isSameContent(record.content, mutation.content) ? null : record;
   return { status: 'applied', revision: record.revision, latest };
 }
 

@@ -1,23 +1,18 @@
 import { z } from 'zod';
 
 import { MAX_BATCH_SIZE, MAX_HISTORY_LENGTH, MAX_PAGE_SIZE } from './limits';
-import { conversationSchema, messageSchema, profileSchema, savedItemSchema } from './records';
+import {
+  RECORD_KINDS,
+  RECORD_REGISTRY,
+  type RecordContent,
+  type RecordKind,
+} from './record-registry';
+import { MAX_LABEL_LENGTH, RECORD_SCHEMAS } from './records';
 
-export const SYNC_COLLECTIONS = ['profiles', 'conversations', 'saved'] as const;
+export const SYNC_COLLECTIONS = [
+  ...new Set(RECORD_KINDS.map((kind) => RECORD_REGISTRY[kind].collection)),
+];
 export type SyncCollection = (typeof SYNC_COLLECTIONS)[number];
-
-export type RecordKind = 'profile' | 'conversation' | 'message' | 'saved';
-
-export const COLLECTION_BY_KIND: Record<RecordKind, SyncCollection> = {
-  profile: 'profiles',
-  conversation: 'conversations',
-  message: 'conversations',
-  saved: 'saved',
-};
-
-const finishedMessageSchema = messageSchema.extend({
-  status: messageSchema.shape.status.exclude(['sending', 'streaming']),
-});
 
 const historySchema = z.array(z.uuid()).max(MAX_HISTORY_LENGTH);
 
@@ -27,25 +22,34 @@ const versionSchema = z.object({
   mutationId: z.uuid(),
   /** Identifies the rename that set a conversation's title. */
   renameId: z.uuid().optional(),
+  /** How often the record has survived a deletion. A device announces each increase. */
+  recoveryCount: z.int32().min(0).optional(),
 });
 
-// Null content is a tombstone.
-const profileFields = { kind: z.literal('profile'), content: profileSchema.nullable() };
-const conversationFields = {
-  kind: z.literal('conversation'),
-  content: conversationSchema.nullable(),
-};
-const messageFields = { kind: z.literal('message'), content: finishedMessageSchema.nullable() };
-const savedFields = { kind: z.literal('saved'), content: savedItemSchema.nullable() };
+/** Null content is a tombstone. */
+type KindAndContent = {
+  [Kind in RecordKind]: { kind: Kind; content: RecordContent[Kind] | null };
+}[RecordKind];
 
-const storedVersionSchema = versionSchema.extend({ revision: z.int(), history: historySchema });
+/** Adds `kind` and the matching `content` to `schema`. */
+function addContentSchemas<Schema extends z.ZodObject>(
+  schema: Schema,
+): z.ZodType<z.infer<Schema> & KindAndContent> {
+  const [first, ...others] = RECORD_KINDS.map((kind) =>
+    schema.extend({ kind: z.literal(kind), content: RECORD_SCHEMAS[kind].nullable() }),
+  );
+  const union: z.ZodType = z.discriminatedUnion('kind', [first, ...others]);
+  return union as z.ZodType<z.infer<Schema> & KindAndContent>;
+}
 
-export const serverRecordSchema = z.discriminatedUnion('kind', [
-  storedVersionSchema.extend(profileFields),
-  storedVersionSchema.extend(conversationFields),
-  storedVersionSchema.extend(messageFields),
-  storedVersionSchema.extend(savedFields),
-]);
+export const serverRecordSchema = addContentSchemas(
+  versionSchema.extend({
+    revision: z.int(),
+    history: historySchema,
+    /** A concurrent rename that the conversation's current title has replaced. */
+    replacedRename: z.object({ id: z.uuid(), title: z.string().max(MAX_LABEL_LENGTH) }).optional(),
+  }),
+);
 export type ServerRecord = z.infer<typeof serverRecordSchema>;
 
 const sentVersionSchema = versionSchema.extend({
@@ -56,13 +60,7 @@ const sentVersionSchema = versionSchema.extend({
   history: historySchema.optional(),
 });
 
-export const mutationSchema = z
-  .discriminatedUnion('kind', [
-    sentVersionSchema.extend(profileFields),
-    sentVersionSchema.extend(conversationFields),
-    sentVersionSchema.extend(messageFields),
-    sentVersionSchema.extend(savedFields),
-  ])
+export const mutationSchema = addContentSchemas(sentVersionSchema)
   .refine(({ id, content }) => content === null || content.id === id, 'content.id must equal id')
   .refine(
     ({ syncState, content }) =>

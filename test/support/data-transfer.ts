@@ -1,3 +1,4 @@
+import { replaceIdsInText } from '@/lib/contract/id-map';
 import { buildExportFile } from '@/lib/features/data-transfer/export-data';
 import { applyImport } from '@/lib/features/data-transfer/import-data';
 import { parseExportFile } from '@/lib/features/data-transfer/parse-export';
@@ -56,4 +57,9 @@ export async function importText(services, text, options = {}) {
   const content = await parseExportFile(createPickedFile(text), locale);
   const defaults = { userId: null, includesSettings: true, onProgress: ignoreProgress };
   return applyImport(services, { content, ...defaults, ...options });
+}
+
+/** `records` with the ids, references included, that an import gave them. */
+export function applyDeviceIds(records, importChanges) {
+  return JSON.parse(replaceIdsInText(JSON.stringify(records), importChanges.records.deviceIds));
 }

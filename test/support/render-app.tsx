@@ -1,6 +1,7 @@
 import { renderRouter } from 'expo-router/testing-library';
 
 import { AppProviders } from '@/components/startup/AppProviders';
+import { resetPersonalState } from '@/lib/platform/session/personal-state';
 import { SIGNED_OUT_SESSION, useSession } from '@/lib/platform/session/session-store';
 import { INITIAL_SETTINGS } from '@/lib/platform/settings/settings';
 import { useSettings } from '@/lib/platform/settings/settings-store';
@@ -23,6 +24,7 @@ export async function renderApp(
       for (const content of contents) await saveRecord(database, kind, content, null);
     }
   });
+  await resetPersonalState();
   await useSettings.setState({ ...INITIAL_SETTINGS, hasOnboarded: true, ...settings });
   await useSession.setState({ ...SIGNED_OUT_SESSION, user });
   if (user && !overrides.tokenStorage) await services.tokenStorage.setToken('test-token');

@@ -11,7 +11,8 @@ import { deleteRecords, RECORD_TABLES, saveRecord } from '@/lib/platform/storage
 import { generateEmail, TEST_PASSWORD } from './api-client';
 import { createMemoryStore } from './memory-store';
 
-const RESTORED_EPOCH = 2 ** 52;
+const EPOCH_INTERVAL = 1_000_000;
+let lastEpoch = 2 ** 52;
 
 /** The stand-in backend, with access to the codes that it sends. */
 export function createTestCloud() {
@@ -75,7 +76,8 @@ export async function syncInOrder(...devices) {
 
 /** Connects `devices` to a server that was restored from a backup without any of their records. */
 export function restoreEmptyBackup(...devices) {
-  const records = new StandInRecords(RESTORED_EPOCH);
+  lastEpoch += EPOCH_INTERVAL;
+  const records = new StandInRecords(lastEpoch);
   for (const { backend, session } of devices) {
     backend.pullRecords = async (_, ...request) =>
       records.pullRecords(session.user.uid, ...request);

@@ -6,7 +6,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import { describeRecordCounts } from '@/lib/features/account/account-text';
 import { signOut } from '@/lib/features/account/session';
-import type { RecordCounts } from '@/lib/features/sync/record-counts';
+import type { RecordCounts } from '@/lib/platform/storage/record-counts';
 import { useServices } from '@/lib/platform/services/services-context';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import type { User } from '@/lib/contract/auth';
 import { describeAccountError, describeRecordCounts } from '@/lib/features/account/account-text';
 import { uploadGuestRecords } from '@/lib/features/account/session';
-import type { RecordCounts } from '@/lib/features/sync/record-counts';
+import type { RecordCounts } from '@/lib/platform/storage/record-counts';
 import { useServices } from '@/lib/platform/services/services-context';
 import { setUploadOffer } from '@/lib/platform/session/session-store';
 import { useLocale } from '@/lib/platform/settings/use-locale';

@@ -1,9 +1,9 @@
 import type { ConflictNotice } from '@/lib/features/sync/conflict-notices';
-import type { RecordCounts } from '@/lib/features/sync/record-counts';
 import { describeConnectionFailure } from '@/lib/platform/api-client/describe-failure';
 import type { Locale } from '@/lib/platform/i18n/locale';
 import { BackendError } from '@/lib/platform/services/backend';
 import { describeStorageError } from '@/lib/platform/storage/database-damage';
+import type { RecordCounts } from '@/lib/platform/storage/record-counts';
 
 import { UnconfirmedRequestError } from './unconfirmed-requests';
 
@@ -40,6 +40,26 @@ export function describeRecordCounts(counts: RecordCounts, { t, formatList }: Lo
   return formatList(counts.map(({ category, count }) => t(`data:counts.${category}`, { count })));
 }
 
-export function describeConflict({ resolution, label }: ConflictNotice, { t }: Locale): string {
-  return t(`account:conflicts.${resolution}`, { label });
+function getConflictOutcome({
+  kind,
+  resolution,
+}: ConflictNotice): ConflictNotice['resolution'] | 'conversationRecovered' {
+  return resolution === 'recovered' && kind === 'conversation'
+    ? 'conversationRecovered'
+    : resolution;
+}
+
+export function describeConflict(notice: ConflictNotice, { t }: Locale): string {
+  const { label, replacedLabel } = notice;
+  return t(`account:conflicts.${getConflictOutcome(notice)}`, { label, replacedLabel });
+}
+
+/** Says "Nothing was lost" only if no title or message was dropped. A null `kind` may hide one. */
+export function introduceConflicts(notices: ConflictNotice[], { t }: Locale): string {
+  const isLossless = notices.every(
+    (notice) => notice.kind && ['keptBoth', 'recovered'].includes(getConflictOutcome(notice)),
+  );
+  return t(
+    isLossless ? 'account:conflicts.losslessIntroduction' : 'account:conflicts.introduction',
+  );
 }

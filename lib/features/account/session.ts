@@ -1,9 +1,11 @@
 import type { ChangePasswordRequest, Session } from '@/lib/contract/auth';
 import { DELETE_CONFIRMATION } from '@/lib/contract/delete-confirmation';
+import { stopActiveReply } from '@/lib/features/chat/sending-store';
 import {
   adoptGuestRecords,
   registerAccount,
   releaseAccountRecords,
+  selectAccountsWithRecords,
 } from '@/lib/features/sync/record-ownership';
 import {
   requestSync,
@@ -16,13 +18,21 @@ import {
 import { isUnauthorizedError } from '@/lib/platform/services/backend';
 import type { TokenStorage } from '@/lib/platform/services/device';
 import {
+  discardPersonalState,
+  GUEST_OWNER,
+  restorePersonalState,
+  switchPersonalState,
+} from '@/lib/platform/session/personal-state';
+import {
   getUserId,
+  selectUserId,
   setUploadOffer,
   SIGNED_OUT_SESSION,
   useSession,
+  type SessionState,
 } from '@/lib/platform/session/session-store';
 import { getLocale } from '@/lib/platform/settings/use-locale';
-import { showToast } from '@/lib/platform/toast/toast-store';
+import { dismissToast, showToast } from '@/lib/platform/toast/toast-store';
 
 /** A failure is ignored, because every signed-out launch repeats the deletion. */
 async function discardToken(tokenStorage: TokenStorage): Promise<void> {
@@ -34,27 +44,56 @@ function revokeToken({ backend }: AccountServices, token: string): void {
   backend.signOut(token).catch(() => undefined);
 }
 
-async function clearSession(services: AccountServices, expiredEmail: string | null): Promise<void> {
-  stopSync();
-  await discardToken(services.tokenStorage);
-  await useSession.setState({ ...SIGNED_OUT_SESSION, expiredEmail });
+function getSignedInId(): string | undefined {
+  return useSession.getState().user?.uid;
 }
 
-async function expireSession(services: AccountServices): Promise<void> {
-  await clearSession(services, useSession.getState().user?.email ?? null);
+/** Changes the session and the personal state in one tick, and resolves once both are stored. */
+async function setSession(changes: Partial<SessionState>): Promise<void> {
+  const session = { ...SIGNED_OUT_SESSION, ...changes };
+  const previousOwner = getUserId() ?? GUEST_OWNER;
+  const nextOwner = selectUserId(session) ?? GUEST_OWNER;
+  // A toast can name the previous owner's records, or hold them for Undo.
+  dismissToast();
+  await Promise.all([switchPersonalState(previousOwner, nextOwner), useSession.setState(session)]);
+}
+
+/** Ends the cloud session only. The account's records stay visible, and new ones belong to it. */
+async function expireSession({ tokenStorage }: AccountServices): Promise<void> {
+  stopSync();
+  await setSession({ expiredAccount: useSession.getState().user });
+  await discardToken(tokenStorage);
   showToast({ message: getLocale().t('account:expired.toast') });
 }
 
 /** Loads the stored session. The iOS keychain outlives a reinstall, so a token can be left over. */
-export async function restoreSession(tokenStorage: TokenStorage): Promise<void> {
-  await useSession.persist.rehydrate();
-  if (getUserId() === null) await discardToken(tokenStorage);
+export async function restoreSession({
+  store,
+  tokenStorage,
+}: Pick<AccountServices, 'store' | 'tokenStorage'>): Promise<void> {
+  await Promise.all([useSession.persist.rehydrate(), restorePersonalState()]);
+  const { user, expiredAccount } = useSession.getState();
+  if (user) return;
+  await discardToken(tokenStorage);
+  if (expiredAccount !== undefined) return;
+  // Version 1 showed a signed-out account's records, and they must not vanish with the upgrade.
+  const [lastAccount = null] = await store.read(selectAccountsWithRecords);
+  // If this cannot be stored, the next launch repeats the query.
+  await Promise.allSettled([useSession.setState({ expiredAccount: lastAccount })]);
 }
 
 /** Starts sync if a user is signed in. */
 export function resumeSync(services: AccountServices): void {
-  const userId = getUserId();
+  const userId = getSignedInId();
   if (userId) startSync(services, userId, () => expireSession(services));
+}
+
+/** Gives an account's records to the guest, and its personal state too if it is the current one. */
+export async function releaseAccount({ store }: AccountServices, userId: string): Promise<void> {
+  await stopActiveReply();
+  await store.write((database) => releaseAccountRecords(database, userId));
+  if (getUserId() !== userId) return discardPersonalState(userId);
+  await Promise.all([useSession.setState(SIGNED_OUT_SESSION), discardPersonalState(GUEST_OWNER)]);
 }
 
 /** Discards a session whose reply arrives after another sign-in has finished. */
@@ -62,21 +101,28 @@ export async function beginSession(
   services: AccountServices,
   { token, user }: Session,
 ): Promise<void> {
-  if (getUserId() !== null) return revokeToken(services, token);
-  await services.store.write((database) => registerAccount(database, user));
+  if (getSignedInId()) return revokeToken(services, token);
+  if (getUserId() !== user.uid) await stopActiveReply();
+  const predecessor = await services.store.write((database) => registerAccount(database, user));
+  if (predecessor) {
+    await setSession({ expiredAccount: predecessor });
+    await releaseAccount(services, predecessor.uid);
+  }
   await services.tokenStorage.setToken(token);
   // Sync starts in the same tick as the state change, so no screen sees an idle, empty account.
-  const persistence = useSession.setState({ user, expiredEmail: null, shouldOfferUpload: true });
+  const persistence = setSession({ user, shouldOfferUpload: true });
   resumeSync(services);
   await persistence;
 }
 
-/** Stops sync and signs this device out, also offline. Local and cloud records are kept. */
+/** Works offline. The account's records and personal state are hidden until it signs in again. */
 export async function signOut(services: AccountServices): Promise<void> {
   stopSync();
+  await stopActiveReply();
   const token = await services.tokenStorage.getToken().catch(() => null);
-  await clearSession(services, null);
+  await discardToken(services.tokenStorage);
   if (token) revokeToken(services, token);
+  await setSession({});
 }
 
 /**
@@ -85,14 +131,14 @@ export async function signOut(services: AccountServices): Promise<void> {
  */
 async function runRevokingRequest(
   services: AccountServices,
-  userId: string | null,
+  userId: string | undefined,
   request: (token: string) => Promise<void>,
 ): Promise<void> {
   stopSync();
   try {
     await request(await requireToken(services.tokenStorage));
   } catch (error) {
-    if (isUnauthorizedError(error) && getUserId() === userId) await expireSession(services);
+    if (isUnauthorizedError(error) && getSignedInId() === userId) await expireSession(services);
     throw error;
   } finally {
     resumeSync(services);
@@ -103,10 +149,10 @@ export function changePassword(
   services: AccountServices,
   passwords: ChangePasswordRequest,
 ): Promise<void> {
-  const userId = getUserId();
+  const userId = getSignedInId();
   return runRevokingRequest(services, userId, async (token) => {
     const session = await services.backend.changePassword(token, passwords);
-    if (getUserId() === userId) await services.tokenStorage.setToken(session.token);
+    if (getSignedInId() === userId) await services.tokenStorage.setToken(session.token);
     else revokeToken(services, session.token);
   });
 }
@@ -115,12 +161,12 @@ export function changePassword(
 export function deleteAccount(services: AccountServices, userId: string): Promise<void> {
   return runRevokingRequest(services, userId, async (token) => {
     await services.backend.deleteAccount(token, { confirmation: DELETE_CONFIRMATION });
-    await services.store.write((database) => releaseAccountRecords(database, userId));
-    if (getUserId() === userId) await clearSession(services, null);
+    if (getSignedInId() === userId) await discardToken(services.tokenStorage);
+    await releaseAccount(services, userId);
   });
 }
 
-/** Pulls first, so that a guest record cannot overwrite a cloud record that has the same id. */
+/** Syncs first, which merges the guest records that the account already has. */
 export async function uploadGuestRecords(services: AccountServices, userId: string): Promise<void> {
   await waitForSync();
   const isDeclinedMeanwhile = !useSession.getState().shouldOfferUpload;
@@ -128,4 +174,5 @@ export async function uploadGuestRecords(services: AccountServices, userId: stri
   await services.store.write((database) => adoptGuestRecords(database, userId));
   setUploadOffer(false);
   requestSync();
+  await discardPersonalState(GUEST_OWNER);
 }

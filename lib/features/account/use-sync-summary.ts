@@ -7,11 +7,11 @@ import {
   countGuestRecords,
   countPendingChanges,
   SYNCED_TABLES,
-  type RecordCounts,
 } from '@/lib/features/sync/record-counts';
 import { syncStatusStore, type SyncStatus } from '@/lib/features/sync/sync-runner';
 import { useLocalQuery } from '@/lib/platform/query/use-local-query';
 import type { Database } from '@/lib/platform/storage/local-store';
+import type { RecordCounts } from '@/lib/platform/storage/record-counts';
 import { syncAccounts, syncConflicts } from '@/lib/platform/storage/schema';
 
 export interface SyncSummary {
@@ -29,7 +29,7 @@ async function readSyncSummary(database: Database, ownerId: string): Promise<Syn
   return {
     lastSyncedAt: account?.lastSyncedAt ?? null,
     pendingCounts: await countPendingChanges(database, ownerId),
-    guestCounts: await countGuestRecords(database),
+    guestCounts: await countGuestRecords(database, ownerId),
     conflicts: await selectConflictNotices(database, ownerId),
   };
 }

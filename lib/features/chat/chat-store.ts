@@ -2,6 +2,7 @@ import * as s from 'superstruct';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
+import { registerPersonalState } from '@/lib/platform/session/personal-state';
 import { useSettings } from '@/lib/platform/settings/settings-store';
 import { createPersistOptions } from '@/lib/platform/storage/persist-options';
 import {
@@ -31,6 +32,8 @@ export const useChat = create<ChatState>()(
     createPersistOptions('taravali.chat', CHAT_FIELDS),
   ),
 );
+
+registerPersonalState('chat', useChat, CHAT_FIELDS);
 
 export function setDraft(draft: string): void {
   useChat.setState({ draft });

@@ -1,10 +1,10 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
 
 import { mergeHistories } from '@/lib/contract/history';
-import { deleteConversations } from '@/lib/platform/storage/delete-conversations';
+import { deleteWithDependents } from '@/lib/platform/storage/dependent-records';
 import type { Database } from '@/lib/platform/storage/local-store';
 import { LIST_PAGE_SIZE } from '@/lib/platform/storage/page-size';
-import { filterVisible, NEW_MUTATION_ID, saveRecord } from '@/lib/platform/storage/records';
+import { filterVisible, NEW_UUID, saveRecord } from '@/lib/platform/storage/records';
 import { conversations } from '@/lib/platform/storage/schema';
 
 type ConversationRow = typeof conversations.$inferSelect;
@@ -56,12 +56,16 @@ export async function renameConversation(
   await database
     .update(conversations)
     .set({
-      renameId: NEW_MUTATION_ID,
+      renameId: NEW_UUID,
       history: mergeHistories(history, renameId ? [renameId] : []),
     })
     .where(eq(conversations.id, id));
 }
 
-export function deleteConversation(database: Database, id: string): Promise<void> {
-  return deleteConversations(database, eq(conversations.id, id));
+export function deleteConversation(
+  database: Database,
+  id: string,
+  userId: string | null,
+): Promise<void> {
+  return deleteWithDependents(database, { kind: 'conversation', id }, userId);
 }

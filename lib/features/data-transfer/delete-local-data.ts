@@ -5,6 +5,7 @@ import { signOut } from '@/lib/features/account/session';
 import { resetChat } from '@/lib/features/chat/reset-chat';
 import type { Services } from '@/lib/platform/services/services';
 import { clearPendingRequests } from '@/lib/platform/session/pending-requests';
+import { resetPersonalState } from '@/lib/platform/session/personal-state';
 import { INITIAL_SETTINGS } from '@/lib/platform/settings/settings';
 import { useSettings } from '@/lib/platform/settings/settings-store';
 import { dismissToast } from '@/lib/platform/toast/toast-store';
@@ -15,6 +16,7 @@ async function runDeletionSteps(services: Services, queryClient: QueryClient): P
   // Chat and sync stop first, because a later write from either would recreate data.
   await resetChat();
   await signOut(services);
+  await resetPersonalState();
 
   await services.store.deleteDatabase();
   await useSettings.setState(INITIAL_SETTINGS);

@@ -1,35 +1,22 @@
 import type { z } from 'zod';
 
 import {
-  conversationSchema,
-  messageSchema,
-  profileSchema,
-  savedItemSchema,
-  type Message,
-} from '@/lib/contract/records';
-import type { RecordKind } from '@/lib/contract/sync';
+  RECORD_KINDS,
+  RECORD_REGISTRY,
+  type AnyContent,
+  type RecordContent,
+  type RecordKind,
+} from '@/lib/contract/record-registry';
+import { profileSchema, RECORD_SCHEMAS } from '@/lib/contract/records';
 import { addCalendarDays } from '@/lib/domain/time/calendar-date';
-import type { RecordContent } from '@/lib/platform/storage/records';
 
 import type { ExportedSettings } from './exported-settings';
 
 /** See docs/export-format.md. */
 export const EXPORT_FORMAT_NAME = 'taravali-export';
-export const EXPORT_FORMAT_VERSION = 1;
+export const EXPORT_FORMAT_VERSION = 2;
 export const MAX_IMPORT_MEGABYTES = 64;
 export const MAX_IMPORT_BYTES = MAX_IMPORT_MEGABYTES * 1_000_000;
-
-/** The key under which the file lists each kind of record. */
-export const LIST_KEYS = {
-  profile: 'profiles',
-  conversation: 'conversations',
-  message: 'messages',
-  saved: 'savedItems',
-} as const satisfies Record<RecordKind, string>;
-
-export function isMessageSettled({ status }: Message): boolean {
-  return status !== 'sending' && status !== 'streaming';
-}
 
 /** The date at a birthplace is at most one day ahead of the UTC date. */
 function isFutureDate(birthDate: string): boolean {
@@ -38,6 +25,7 @@ function isFutureDate(birthDate: string): boolean {
 }
 
 export const IMPORT_SCHEMAS: { [Kind in RecordKind]: z.ZodType<RecordContent[Kind]> } = {
+  ...RECORD_SCHEMAS,
   profile: profileSchema
     .refine((profile) => !isFutureDate(profile.birthDate), { path: ['birthDate'] })
     .refine((profile) => profile.timeCertainty === 'unknown' || profile.birthTime !== null, {
@@ -47,12 +35,9 @@ export const IMPORT_SCHEMAS: { [Kind in RecordKind]: z.ZodType<RecordContent[Kin
       (profile) => profile.timeCertainty !== 'approximate' || profile.timeToleranceMin !== null,
       { path: ['timeToleranceMin'] },
     ),
-  conversation: conversationSchema,
-  message: messageSchema.refine(isMessageSettled, { path: ['status'] }),
-  saved: savedItemSchema,
 };
 
-export type RecordLists = { [Kind in RecordKind]: RecordContent[Kind][] };
+export type RecordLists = Record<RecordKind, AnyContent[]>;
 
 export interface ExportContent {
   exportedAt: string;
@@ -65,15 +50,13 @@ export function serializeExport({
   settings,
   records,
 }: ExportContent): Uint8Array<ArrayBuffer> {
+  const lists = RECORD_KINDS.map((kind) => [RECORD_REGISTRY[kind].exportList.key, records[kind]]);
   const json = {
     format: EXPORT_FORMAT_NAME,
     version: EXPORT_FORMAT_VERSION,
     exportedAt,
     settings,
-    [LIST_KEYS.profile]: records.profile,
-    [LIST_KEYS.conversation]: records.conversation,
-    [LIST_KEYS.message]: records.message,
-    [LIST_KEYS.saved]: records.saved,
+    ...Object.fromEntries(lists),
   };
   return new TextEncoder().encode(JSON.stringify(json, null, 2));
 }

@@ -4,10 +4,11 @@ import type { Database } from '@/lib/platform/storage/local-store';
 
 import type { ExportContent } from './export-format';
 import { exportedSettingsSchema } from './exported-settings';
-import { insertAdditions, readDeviceSnapshot } from './import-records';
+import { insertAdditions } from './import-records';
 import { planImport, type ImportPlan } from './plan-import';
 import { planSettings, type SettingsPlan } from './plan-settings';
 import type { ProgressListener } from './progress';
+import { readVisibleRecords } from './read-records';
 
 type ImportServices = Pick<Services, 'store' | 'reminders' | 'createId'>;
 
@@ -27,11 +28,11 @@ async function planChanges(
   { reminders, createId }: ImportServices,
   { content, userId, onProgress }: ImportRequest,
 ): Promise<ImportChanges> {
-  const device = await readDeviceSnapshot(database, userId, onProgress);
-  const records = planImport(content.records, device, createId);
+  const deviceRecords = await readVisibleRecords(database, userId, onProgress);
+  const records = planImport(content.records, deviceRecords, createId);
   const settings = planSettings(content.settings, {
     currentSettings: useSettings.getState(),
-    profileIds: records.profileIds,
+    deviceIds: records.deviceIds,
     hasReminderPermission: content.settings.remindersOn && (await reminders.hasPermission()),
   });
   return { records, settings };

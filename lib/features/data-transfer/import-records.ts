@@ -1,77 +1,50 @@
-import type { Message } from '@/lib/contract/records';
-import type { RecordKind } from '@/lib/contract/sync';
+import { FIELD_REFERENCES, getFieldText } from '@/lib/contract/record-references';
+import { RECORD_KINDS, type RecordKind } from '@/lib/contract/record-registry';
 import type { Database } from '@/lib/platform/storage/local-store';
-import {
-  insertRecords,
-  RECORD_KINDS,
-  RECORD_TABLES,
-  type RecordContent,
-} from '@/lib/platform/storage/records';
-import { conversations } from '@/lib/platform/storage/schema';
+import { insertRecords, RECORD_TABLES } from '@/lib/platform/storage/records';
 
-import type { RecordLists } from './export-format';
-import type { DeviceSnapshot } from './plan-import';
+import type { Addition, ImportPlan } from './plan-import';
 import { createProgressCounter, type ProgressListener } from './progress';
-import { readVisibleRecords } from './read-records';
 
 const INSERT_BATCH_SIZE = 500;
 
-export async function readDeviceSnapshot(
+/** A record has the same owner as its required parent, which must already be stored. */
+async function groupByOwner(
   database: Database,
-  userId: string | null,
-  onProgress: ProgressListener,
-): Promise<DeviceSnapshot> {
-  const usedIds = new Set<string>();
-  for (const table of Object.values(RECORD_TABLES)) {
-    for (const { id } of await database.select({ id: table.id }).from(table)) usedIds.add(id);
-  }
-  return { visibleRecords: await readVisibleRecords(database, userId, onProgress), usedIds };
-}
+  kind: RecordKind,
+  records: Addition[],
+): Promise<Map<string | null, Addition[]>> {
+  const reference = FIELD_REFERENCES.find((other) => other.kind === kind && other.isRequired);
+  if (!reference) return new Map([[null, records]]);
 
-/** A message has the same owner as its conversation, which must already be stored. */
-async function groupMessagesByOwner(
-  database: Database,
-  messages: Message[],
-): Promise<Map<string | null, Message[]>> {
-  const rows = await database
-    .select({ id: conversations.id, ownerId: conversations.ownerId })
-    .from(conversations);
+  const parents = RECORD_TABLES[reference.parentKind];
+  const rows = await database.select({ id: parents.id, ownerId: parents.ownerId }).from(parents);
   const ownerIds = new Map(rows.map(({ id, ownerId }) => [id, ownerId]));
-  const groups = new Map<string | null, Message[]>();
-  for (const message of messages) {
-    const ownerId = ownerIds.get(message.conversationId) ?? null;
+  const groups = new Map<string | null, Addition[]>();
+  for (const record of records) {
+    const ownerId = ownerIds.get(getFieldText(record, reference.field)) ?? null;
     const group = groups.get(ownerId) ?? [];
-    group.push(message);
+    group.push(record);
     groups.set(ownerId, group);
   }
   return groups;
 }
 
-/** Inserts `additions` as guest records, except messages that join an account's conversation. */
+/** Inserts `additions` as guest records, except those that join an account's required parent. */
 export async function insertAdditions(
   database: Database,
-  additions: RecordLists,
+  additions: ImportPlan['additions'],
   onProgress: ProgressListener,
 ): Promise<void> {
   const totalCount = RECORD_KINDS.reduce((sum, kind) => sum + additions[kind].length, 0);
   const countRecords = createProgressCounter(totalCount, onProgress);
-
-  async function insertInBatches<Kind extends RecordKind>(
-    kind: Kind,
-    contents: RecordContent[Kind][],
-    ownerId: string | null,
-  ): Promise<void> {
-    for (let startIndex = 0; startIndex < contents.length; startIndex += INSERT_BATCH_SIZE) {
-      const batch = contents.slice(startIndex, startIndex + INSERT_BATCH_SIZE);
-      await insertRecords(database, kind, batch, ownerId);
-      countRecords(batch.length);
+  for (const kind of RECORD_KINDS) {
+    for (const [ownerId, records] of await groupByOwner(database, kind, additions[kind])) {
+      for (let startIndex = 0; startIndex < records.length; startIndex += INSERT_BATCH_SIZE) {
+        const batch = records.slice(startIndex, startIndex + INSERT_BATCH_SIZE);
+        await insertRecords(database, kind, batch, ownerId);
+        countRecords(batch.length);
+      }
     }
   }
-
-  await insertInBatches('profile', additions.profile, null);
-  await insertInBatches('conversation', additions.conversation, null);
-  for (const [ownerId, messages] of await groupMessagesByOwner(database, additions.message)) {
-    await insertInBatches('message', messages, ownerId);
-  }
-  await insertInBatches('saved', additions.saved, null);
 }

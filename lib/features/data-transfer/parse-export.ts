@@ -1,18 +1,24 @@
 import { z } from 'zod';
 
-import type { RecordKind } from '@/lib/contract/sync';
+import { removeNulCharacters } from '@/lib/contract/record-content';
+import { FIELD_REFERENCES, getFieldText } from '@/lib/contract/record-references';
+import {
+  mapRecordKinds,
+  RECORD_REGISTRY,
+  type AnyContent,
+  type RecordKind,
+} from '@/lib/contract/record-registry';
 import type { Locale } from '@/lib/platform/i18n/locale';
 import type { PickedFile } from '@/lib/platform/services/device';
-import type { RecordContent } from '@/lib/platform/storage/records';
 
 import {
   EXPORT_FORMAT_NAME,
   EXPORT_FORMAT_VERSION,
   IMPORT_SCHEMAS,
-  LIST_KEYS,
   MAX_IMPORT_BYTES,
   MAX_IMPORT_MEGABYTES,
   type ExportContent,
+  type RecordLists,
 } from './export-format';
 import { exportedSettingsSchema } from './exported-settings';
 
@@ -21,16 +27,10 @@ export class InvalidExportError extends Error {}
 
 const headerSchema = z.object({ format: z.literal(EXPORT_FORMAT_NAME), version: z.unknown() });
 
-// Records are validated one at a time, so that a large invalid file fails at its first error.
-const unparsedList = z.array(z.unknown());
-const envelopeSchema = z.object({
-  version: z.literal(EXPORT_FORMAT_VERSION),
+const envelopeSchema = z.looseObject({
+  version: z.int().min(1),
   exportedAt: z.iso.datetime(),
   settings: exportedSettingsSchema,
-  [LIST_KEYS.profile]: unparsedList,
-  [LIST_KEYS.conversation]: unparsedList,
-  [LIST_KEYS.message]: unparsedList,
-  [LIST_KEYS.saved]: unparsedList,
 });
 type Envelope = z.infer<typeof envelopeSchema>;
 
@@ -75,21 +75,33 @@ function createRecordError(
   return new InvalidExportError(t('data:invalid.record', { record, field: String(field) }));
 }
 
-function parseRecords<Kind extends RecordKind>(
-  envelope: Envelope,
-  kind: Kind,
-  locale: Locale,
-): RecordContent[Kind][] {
-  const entries: unknown[] = envelope[LIST_KEYS[kind]];
+/** Validates one record at a time, so that a large invalid file fails at its first error. */
+function parseRecords(envelope: Envelope, kind: RecordKind, locale: Locale): AnyContent[] {
+  const { key, sinceVersion } = RECORD_REGISTRY[kind].exportList;
+  const entries = envelope.version < sinceVersion ? [] : envelope[key];
+  if (!Array.isArray(entries)) {
+    throw new InvalidExportError(locale.t('data:invalid.field', { field: key }));
+  }
   const seenIds = new Set<string>();
   return entries.map((entry, index) => {
-    const record = IMPORT_SCHEMAS[kind].safeParse(entry);
+    const record = IMPORT_SCHEMAS[kind].safeParse(
+      entry && typeof entry === 'object' ? removeNulCharacters(entry) : entry,
+    );
     if (!record.success)
       throw createRecordError(kind, index, record.error.issues[0].path[0] ?? 'id', locale);
     if (seenIds.has(record.data.id)) throw createRecordError(kind, index, 'id', locale);
     seenIds.add(record.data.id);
     return record.data;
   });
+}
+
+function checkRequiredParents(records: RecordLists, locale: Locale): void {
+  for (const { kind, field, parentKind, isRequired } of FIELD_REFERENCES) {
+    if (!isRequired) continue;
+    const parentIds = new Set(records[parentKind].map(({ id }) => id));
+    const index = records[kind].findIndex((record) => !parentIds.has(getFieldText(record, field)));
+    if (index !== -1) throw createRecordError(kind, index, field, locale);
+  }
 }
 
 /** Rejects with an InvalidExportError unless the whole file is valid. */
@@ -103,18 +115,7 @@ export async function parseExportFile(file: PickedFile, locale: Locale): Promise
     parseJson(decodeText(await file.readBytes(), locale), locale),
     locale,
   );
-  const records = {
-    profile: parseRecords(envelope, 'profile', locale),
-    conversation: parseRecords(envelope, 'conversation', locale),
-    message: parseRecords(envelope, 'message', locale),
-    saved: parseRecords(envelope, 'saved', locale),
-  };
-
-  const conversationIds = new Set(records.conversation.map(({ id }) => id));
-  const orphanIndex = records.message.findIndex(
-    ({ conversationId }) => !conversationIds.has(conversationId),
-  );
-  if (orphanIndex !== -1) throw createRecordError('message', orphanIndex, 'conversationId', locale);
-
+  const records = mapRecordKinds((kind) => parseRecords(envelope, kind, locale));
+  checkRequiredParents(records, locale);
   return { exportedAt: envelope.exportedAt, settings: envelope.settings, records };
 }

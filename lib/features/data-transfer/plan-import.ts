@@ -1,122 +1,88 @@
-import { MAX_LABEL_LENGTH, type SavedItem } from '@/lib/contract/records';
-import type { RecordKind } from '@/lib/contract/sync';
-import { replacePathIds } from '@/lib/platform/storage/path-ids';
-import type { RecordContent } from '@/lib/platform/storage/records';
-
+import type { IdMap } from '@/lib/contract/id-map';
+import { matchDuplicates } from '@/lib/contract/record-content';
+import { getFieldText, replaceReferences } from '@/lib/contract/record-references';
 import {
-  createMessageKeyGetter,
-  getConversationKey,
-  getProfileKey,
-  getSavedItemKey,
-} from './content-keys';
+  mapRecordKinds,
+  RECORD_KINDS,
+  RECORD_REGISTRY,
+  type AnyContent,
+  type RecordKind,
+} from '@/lib/contract/record-registry';
+import { MAX_LABEL_LENGTH } from '@/lib/contract/records';
+
+import { removeDanglingReferences } from './dangling-references';
 import type { RecordLists } from './export-format';
 
-export interface DeviceSnapshot {
-  visibleRecords: RecordLists;
-  /** The ids of all records on the device, hidden accounts included. */
-  usedIds: ReadonlySet<string>;
-}
+/** A record to insert, with its final id and references. */
+export type Addition = AnyContent & { sourceId: string | null };
 
 export interface ImportPlan {
-  /** The records to insert, with their final ids and references. */
-  additions: RecordLists;
-  /** Additions whose id belongs to a visible record with different content. */
+  additions: Record<RecordKind, Addition[]>;
+  /** Additions that are another version of a record on the device. */
   copyCount: number;
   /** Records that the device already has. */
   skippedCount: number;
-  /** Maps the id of each profile in the file to its id on the device. */
-  profileIds: ReadonlyMap<string, string>;
-}
-
-interface ListMatch<Content> {
-  additions: Content[];
-  copyCount: number;
+  /** Maps the id of each record in the file to its id on the device. */
   deviceIds: Map<string, string>;
 }
 
-type KeyGetters = { [Kind in RecordKind]: (record: RecordContent[Kind]) => string };
-
-function createKeyGetters(records: RecordLists): KeyGetters {
-  return {
-    profile: getProfileKey,
-    conversation: getConversationKey,
-    message: createMessageKeyGetter(records.conversation),
-    saved: getSavedItemKey,
-  };
+/** Ids change at each import, so two versions of a record are recognised by their creation time. */
+function countCopies(kind: RecordKind, added: AnyContent[], unmatched: AnyContent[]): number {
+  const { creationTimeField } = RECORD_REGISTRY[kind];
+  const creationTimes = new Set(unmatched.map((record) => getFieldText(record, creationTimeField)));
+  return added.filter((record) => creationTimes.has(getFieldText(record, creationTimeField)))
+    .length;
 }
 
-function matchList<Kind extends RecordKind>(
-  kind: Kind,
-  fileRecords: RecordLists,
-  { visibleRecords, usedIds }: DeviceSnapshot,
-  createId: () => string,
-): ListMatch<RecordContent[Kind]> {
-  const getFileKey = createKeyGetters(fileRecords)[kind];
-  const getDeviceKey = createKeyGetters(visibleRecords)[kind];
-  const keysById = new Map(visibleRecords[kind].map((record) => [record.id, getDeviceKey(record)]));
-  const idsByKey = new Map(Array.from(keysById, ([id, key]) => [key, id]));
-
-  const match: ListMatch<RecordContent[Kind]> = {
-    additions: [],
-    copyCount: 0,
-    deviceIds: new Map(),
-  };
-  for (const record of fileRecords[kind]) {
-    const key = getFileKey(record);
-    let deviceId = keysById.get(record.id) === key ? record.id : idsByKey.get(key);
-    if (deviceId === undefined) {
-      deviceId = usedIds.has(record.id) ? createId() : record.id;
-      match.additions.push({ ...record, id: deviceId });
-      if (keysById.has(record.id)) match.copyCount += 1;
-    }
-    match.deviceIds.set(record.id, deviceId);
-  }
-  return match;
+function listUnmatched(deviceRecords: AnyContent[], duplicates: IdMap): AnyContent[] {
+  const matchedIds = new Set(duplicates.values());
+  return deviceRecords.filter(({ id }) => !matchedIds.has(id));
 }
 
-/** Saved lists one item for each `refId`, so a second version needs a distinct one. */
-function buildCopyRefId({ id, refId }: SavedItem): string {
-  const suffix = `${refId.includes('?') ? '&' : '?'}copy=${id}`;
-  return refId.slice(0, MAX_LABEL_LENGTH - suffix.length) + suffix;
+/** Saved lists one item for each `refId`, so a version with another text needs a distinct one. */
+function separateSavedVersions(additions: Addition[], deviceItems: AnyContent[]): Addition[] {
+  const textsByRefId = new Map(
+    deviceItems.map((item) => [getFieldText(item, 'refId'), getFieldText(item, 'text')]),
+  );
+  return additions.map((item) => {
+    if (!('savedAt' in item) || (textsByRefId.get(item.refId) ?? item.text) === item.text)
+      return item;
+    const suffix = `${item.refId.includes('?') ? '&' : '?'}copy=${item.id}`;
+    return { ...item, refId: item.refId.slice(0, MAX_LABEL_LENGTH - suffix.length) + suffix };
+  });
 }
 
-/** Decides what an import adds. It never updates or deletes a record on the device. */
+/** Decides what an import adds, each with a new id. It never updates or deletes a record. */
 export function planImport(
   fileRecords: RecordLists,
-  device: DeviceSnapshot,
+  deviceRecords: RecordLists,
   createId: () => string,
 ): ImportPlan {
-  const profiles = matchList('profile', fileRecords, device, createId);
-  const conversations = matchList('conversation', fileRecords, device, createId);
-  const messages = matchList('message', fileRecords, device, createId);
-  const savedItems = matchList('saved', fileRecords, device, createId);
-  const matches = [profiles, conversations, messages, savedItems];
-  const chatIds = new Map([...conversations.deviceIds, ...messages.deviceIds]);
-  const usedRefIds = new Set(device.visibleRecords.saved.map(({ refId }) => refId));
-
-  return {
-    additions: {
-      profile: profiles.additions,
-      conversation: conversations.additions.map(({ profileId, ...fields }) => ({
-        ...fields,
-        profileId: (profileId && profiles.deviceIds.get(profileId)) ?? null,
-      })),
-      message: messages.additions.map(({ conversationId, ...fields }) => ({
-        ...fields,
-        // parseExportFile guarantees that the file contains every message's conversation.
-        conversationId: conversations.deviceIds.get(conversationId)!,
-      })),
-      saved: savedItems.additions
-        .map((item) => ({ ...item, refId: replacePathIds(item.refId, chatIds) }))
-        .map((item) =>
-          usedRefIds.has(item.refId) ? { ...item, refId: buildCopyRefId(item) } : item,
-        ),
-    },
-    copyCount: matches.reduce((sum, { copyCount }) => sum + copyCount, 0),
-    skippedCount: matches.reduce(
-      (sum, { deviceIds, additions }) => sum + deviceIds.size - additions.length,
-      0,
-    ),
-    profileIds: profiles.deviceIds,
+  const plan: ImportPlan = {
+    additions: mapRecordKinds(() => []),
+    copyCount: 0,
+    skippedCount: 0,
+    deviceIds: new Map(),
   };
+  const linkedRecords = removeDanglingReferences(fileRecords);
+  for (const kind of RECORD_KINDS) {
+    const records = linkedRecords[kind].map((record) =>
+      replaceReferences(kind, record, plan.deviceIds),
+    );
+    const duplicates = matchDuplicates(kind, records, deviceRecords[kind]);
+    const visibleIds = new Set(deviceRecords[kind].map(({ id }) => id));
+    for (const record of records) {
+      const id = duplicates.get(record.id) ?? createId();
+      plan.deviceIds.set(record.id, id);
+      if (duplicates.has(record.id)) continue;
+      // With a `sourceId`, sync would merge a copy that the user has asked for back into its source.
+      const sourceId = visibleIds.has(record.id) ? null : record.id;
+      plan.additions[kind].push({ ...record, id, sourceId });
+    }
+    const unmatched = listUnmatched(deviceRecords[kind], duplicates);
+    plan.copyCount += countCopies(kind, plan.additions[kind], unmatched);
+    plan.skippedCount += duplicates.size;
+  }
+  plan.additions.saved = separateSavedVersions(plan.additions.saved, deviceRecords.saved);
+  return plan;
 }

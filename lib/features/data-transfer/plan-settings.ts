@@ -11,20 +11,20 @@ export interface SettingsPlan {
 
 interface SettingsContext {
   currentSettings: ExportedSettings;
-  /** Maps the id of each profile in the file to its id on the device. */
-  profileIds: ReadonlyMap<string, string>;
+  /** Maps the id of each record in the file to its id on the device. */
+  deviceIds: ReadonlyMap<string, string>;
   hasReminderPermission: boolean;
 }
 
 export function planSettings(
   fileSettings: ExportedSettings,
-  { currentSettings, profileIds, hasReminderPermission }: SettingsContext,
+  { currentSettings, deviceIds, hasReminderPermission }: SettingsContext,
 ): SettingsPlan {
   const { activeProfileId, attachChart, remindersOn } = fileSettings;
   const values: ExportedSettings = {
     ...fileSettings,
     activeProfileId:
-      (activeProfileId && profileIds.get(activeProfileId)) ?? currentSettings.activeProfileId,
+      (activeProfileId && deviceIds.get(activeProfileId)) ?? currentSettings.activeProfileId,
     attachChart: attachChart && currentSettings.attachChart,
     remindersOn: remindersOn && hasReminderPermission,
   };

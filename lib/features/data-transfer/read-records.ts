@@ -1,30 +1,36 @@
-import { and, gt, sql } from 'drizzle-orm';
+import { and, gt } from 'drizzle-orm';
 
-import type { RecordKind } from '@/lib/contract/sync';
+import {
+  mapRecordKinds,
+  RECORD_KINDS,
+  type AnyContent,
+  type RecordKind,
+} from '@/lib/contract/record-registry';
 import { reconcileBirthTime } from '@/lib/features/profiles/birth-time';
 import type { Database } from '@/lib/platform/storage/local-store';
 import {
   filterVisible,
   getRecordContent,
   RECORD_TABLES,
+  ROW_ID,
   type RecordRow,
   type RecordTable,
 } from '@/lib/platform/storage/records';
 
-import { isMessageSettled, type RecordLists } from './export-format';
+import { removeDanglingReferences } from './dangling-references';
+import type { RecordLists } from './export-format';
 import { createProgressCounter, type ProgressListener } from './progress';
 
 const READ_PAGE_SIZE = 1000;
-const ROW_ID = sql<number>`rowid`;
 
-async function selectContents<Kind extends RecordKind>(
+async function selectContents(
   database: Database,
-  kind: Kind,
+  kind: RecordKind,
   userId: string | null,
   countRecords: (recordCount: number) => void,
-): Promise<RecordLists[Kind]> {
+): Promise<AnyContent[]> {
   const table: RecordTable = RECORD_TABLES[kind];
-  const contents: unknown[] = [];
+  const contents: AnyContent[] = [];
   let lastRowId = 0;
   for (;;) {
     const page = await database
@@ -33,24 +39,18 @@ async function selectContents<Kind extends RecordKind>(
       .where(and(gt(ROW_ID, lastRowId), filterVisible(table, userId)))
       .orderBy(ROW_ID)
       .limit(READ_PAGE_SIZE);
-    if (page.length === 0) return contents as RecordLists[Kind];
+    if (page.length === 0) return contents;
     contents.push(...page.map(({ row }) => getRecordContent(row as RecordRow)));
     lastRowId = page[page.length - 1].rowId;
     countRecords(page.length);
   }
 }
 
-/** Sync can deliver a child before its parent, and a parent can belong to a hidden account. */
-function removeDanglingReferences(records: RecordLists): RecordLists {
-  const profileIds = new Set<string | null>(records.profile.map(({ id }) => id));
-  const conversationIds = new Set(records.conversation.map(({ id }) => id));
-  return {
-    ...records,
-    conversation: records.conversation.map((conversation) =>
-      profileIds.has(conversation.profileId) ? conversation : { ...conversation, profileId: null },
-    ),
-    message: records.message.filter(({ conversationId }) => conversationIds.has(conversationId)),
-  };
+/** An import refuses an unfinished message, and a profile whose time fields disagree. */
+function makeImportable(content: AnyContent): AnyContent[] {
+  if ('timeCertainty' in content) return [reconcileBirthTime(content)];
+  const isUnfinished = 'role' in content && ['sending', 'streaming'].includes(content.status);
+  return isUnfinished ? [] : [content];
 }
 
 /** Every record that `userId` can see, in insertion order and without sync metadata. */
@@ -64,14 +64,11 @@ export async function readVisibleRecords(
     totalCount += await database.$count(table, filterVisible(table, userId));
   }
   const countRecords = createProgressCounter(totalCount, onProgress);
-  const selectKind = <Kind extends RecordKind>(kind: Kind): Promise<RecordLists[Kind]> =>
-    selectContents(database, kind, userId, countRecords);
-
-  return removeDanglingReferences({
-    // An import refuses the whole file for one profile whose time fields disagree.
-    profile: (await selectKind('profile')).map(reconcileBirthTime),
-    conversation: await selectKind('conversation'),
-    message: (await selectKind('message')).filter(isMessageSettled),
-    saved: await selectKind('saved'),
-  });
+  const records: RecordLists = mapRecordKinds(() => []);
+  for (const kind of RECORD_KINDS) {
+    const contents = await selectContents(database, kind, userId, countRecords);
+    records[kind] = contents.flatMap(makeImportable);
+  }
+  // Sync can deliver a child before its parent, and a parent can belong to a hidden account.
+  return removeDanglingReferences(records);
 }

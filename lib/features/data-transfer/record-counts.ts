@@ -1,10 +1,10 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
 
-import type { RecordKind } from '@/lib/contract/sync';
+import { mapRecordKinds, RECORD_KINDS, type RecordKind } from '@/lib/contract/record-registry';
 import { describeRecordCounts } from '@/lib/features/account/account-text';
 import type { Locale } from '@/lib/platform/i18n/locale';
 import type { Database } from '@/lib/platform/storage/local-store';
-import { filterVisible, RECORD_KINDS, RECORD_TABLES } from '@/lib/platform/storage/records';
+import { filterVisible, RECORD_TABLES } from '@/lib/platform/storage/records';
 
 export interface UnsyncedCounts extends Record<RecordKind, number> {
   /** How many of the counted records belong to another account, and so are not in an export. */
@@ -18,14 +18,7 @@ export async function countUnsyncedRecords(
   database: Database,
   userId: string | null,
 ): Promise<UnsyncedCounts> {
-  const counts: UnsyncedCounts = {
-    profile: 0,
-    conversation: 0,
-    message: 0,
-    saved: 0,
-    hidden: 0,
-    unverified: 0,
-  };
+  const counts: UnsyncedCounts = { ...mapRecordKinds(() => 0), hidden: 0, unverified: 0 };
   for (const kind of RECORD_KINDS) {
     const table = RECORD_TABLES[kind];
     const isUnsynced = ne(table.syncState, 'synced');

@@ -1,11 +1,11 @@
-import { and, count, eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { BirthProfile } from '@/lib/contract/records';
-import { deleteConversations } from '@/lib/platform/storage/delete-conversations';
+import { deleteWithDependents } from '@/lib/platform/storage/dependent-records';
 import type { Database } from '@/lib/platform/storage/local-store';
 import { LIST_PAGE_SIZE } from '@/lib/platform/storage/page-size';
-import { deleteRecords, filterVisible } from '@/lib/platform/storage/records';
-import { conversations, profiles } from '@/lib/platform/storage/schema';
+import { filterVisible } from '@/lib/platform/storage/records';
+import { profiles } from '@/lib/platform/storage/schema';
 
 import { reconcileBirthTime } from './birth-time';
 
@@ -61,27 +61,11 @@ export async function findActiveProfile(
   return firstProfile ? reconcileBirthTime(firstProfile) : null;
 }
 
-export async function countProfileConversations(
+/** Its chart and dashas cascade by foreign key. */
+export function deleteBirthProfile(
   database: Database,
-  profileId: string,
-  userId: string | null,
-): Promise<number> {
-  const [{ conversationCount }] = await database
-    .select({ conversationCount: count() })
-    .from(conversations)
-    .where(and(eq(conversations.profileId, profileId), filterVisible(conversations, userId)));
-  return conversationCount;
-}
-
-/** Also deletes the profile's conversations. Its chart and dashas cascade by foreign key. */
-export async function deleteBirthProfile(
-  database: Database,
-  profileId: string,
+  id: string,
   userId: string | null,
 ): Promise<void> {
-  await deleteConversations(
-    database,
-    and(eq(conversations.profileId, profileId), filterVisible(conversations, userId)),
-  );
-  await deleteRecords(database, 'profile', eq(profiles.id, profileId));
+  return deleteWithDependents(database, { kind: 'profile', id }, userId);
 }

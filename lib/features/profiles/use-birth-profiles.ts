@@ -6,10 +6,12 @@ import { useLocalQuery, type LocalQuery } from '@/lib/platform/query/use-local-q
 import { useServices } from '@/lib/platform/services/services-context';
 import { useUserId } from '@/lib/platform/session/session-store';
 import { useSettings } from '@/lib/platform/settings/settings-store';
-import { conversations, profiles } from '@/lib/platform/storage/schema';
+import { countDependents } from '@/lib/platform/storage/dependent-records';
+import type { RecordCounts } from '@/lib/platform/storage/record-counts';
+import { RECORD_TABLES } from '@/lib/platform/storage/records';
+import { profiles } from '@/lib/platform/storage/schema';
 
 import {
-  countProfileConversations,
   findActiveProfile,
   findProfile,
   selectProfiles,
@@ -55,10 +57,11 @@ export function useProfileSnapshot(profileId: string): UseQueryResult<BirthProfi
   });
 }
 
-export function useProfileConversationCount(profileId: string): UseQueryResult<number> {
+/** Counts the records that would be deleted with the profile. */
+export function useProfileDependents(id: string): UseQueryResult<RecordCounts> {
   return useLocalQuery({
-    key: ['profile-conversation-count', profileId],
-    tables: [conversations],
-    read: (database, userId) => countProfileConversations(database, profileId, userId),
+    key: ['profile-dependents', id],
+    tables: Object.values(RECORD_TABLES),
+    read: (database, userId) => countDependents(database, { kind: 'profile', id }, userId),
   });
 }

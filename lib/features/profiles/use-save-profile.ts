@@ -19,7 +19,7 @@ export function useSaveProfile(
     const updatedAt = new Date().toISOString();
     const createdAt = original?.createdAt ?? updatedAt;
     const profile = { ...draft, id, createdAt, updatedAt };
-    if (original) await preserveUnseenVersion({ database, createId }, original, profile);
+    if (original) await preserveUnseenVersion({ database, createId }, 'profile', original, profile);
     await saveRecord(database, 'profile', profile, userId);
     return id;
   });

@@ -21,7 +21,7 @@ async function startApp(services: Services, queryClient: QueryClient): Promise<v
     useSettings.persist.rehydrate(),
     useChat.persist.rehydrate(),
     restorePendingRequests(),
-    restoreSession(services.tokenStorage),
+    restoreSession(services),
   ]);
   if (shouldFinishDeletion) await deleteLocalData(services, queryClient);
   // If the chart fails to load, its screen says so and offers Retry.

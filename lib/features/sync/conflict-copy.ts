@@ -1,13 +1,18 @@
 import { eq } from 'drizzle-orm';
-import isEqual from 'fast-deep-equal';
 
-import { MAX_NAME_LENGTH, type BirthProfile } from '@/lib/contract/records';
+import { getContentKey } from '@/lib/contract/record-content';
+import type { AnyContent, RecordContent, RecordKind } from '@/lib/contract/record-registry';
+import { MAX_NAME_LENGTH } from '@/lib/contract/records';
 import { getLocale } from '@/lib/platform/settings/use-locale';
-import { getRecordContent, type RecordRow } from '@/lib/platform/storage/records';
-import { profiles, tombstones } from '@/lib/platform/storage/schema';
+import {
+  getRecordContent,
+  RECORD_TABLES,
+  type RecordRow,
+  type RecordTable,
+} from '@/lib/platform/storage/records';
 
 import { addConflictNotice } from './conflict-notices';
-import { filterTombstones, type AccountScope } from './sync-context';
+import type { AccountScope } from './sync-context';
 
 /** Shortens `name` by whole code points until the marked name fits. */
 function formatCopyName(name: string): string {
@@ -16,51 +21,44 @@ function formatCopyName(name: string): string {
   return formatCopyName(Array.from(name).slice(0, -1).join(''));
 }
 
-/**
- * The id of a copy is that of the first mutation which the server's version lacks. After a restore
- * several devices can hold that mutation or its successors, and they must all use one copy.
- */
-export async function chooseCopyId(
-  { database, ownerId, createId }: AccountScope,
-  localHistory: string[],
-  serverHistory: string[],
-): Promise<string> {
-  const id = localHistory.find((mutationId) => !serverHistory.includes(mutationId)) ?? createId();
-  const useCount =
-    (await database.$count(profiles, eq(profiles.id, id))) +
-    (await database.$count(tombstones, filterTombstones(ownerId, 'profile', [{ id }])));
-  return useCount === 0 ? id : createId();
+/** Profiles are picked by name, so the two versions of one must have different names. */
+function renameCopy(replaced: AnyContent, replacement: AnyContent | null): AnyContent {
+  const areProfiles = 'birthDate' in replaced && replacement !== null && 'birthDate' in replacement;
+  if (!areProfiles || replaced.name !== replacement.name) return replaced;
+  return { ...replaced, name: formatCopyName(replaced.name) };
 }
 
-/** Stores `replaced` as `copy` with a notice, unless `replacement` has the same details. */
+/** Stores `replaced` as `copy` with a notice, unless `replacement` is a duplicate of it. */
 export async function addConflictCopy(
   scope: AccountScope,
-  replaced: BirthProfile,
-  replacement: BirthProfile,
+  kind: RecordKind,
+  { replaced, replacement }: { replaced: AnyContent; replacement: AnyContent | null },
   copy: Pick<RecordRow, 'id' | 'history' | 'mutationId'>,
 ): Promise<void> {
-  if (isEqual(replaced, { ...replacement, id: replaced.id, updatedAt: replaced.updatedAt })) return;
+  if (replacement && getContentKey(kind, replaced) === getContentKey(kind, replacement)) return;
 
   const { database, ownerId } = scope;
-  const name = replaced.name === replacement.name ? formatCopyName(replaced.name) : replaced.name;
+  const table: RecordTable = RECORD_TABLES[kind];
   await database
-    .insert(profiles)
-    .values({ ...replaced, ...copy, name, ownerId, syncState: 'pending' });
-  await addConflictNotice(scope, 'keptBoth', replacement);
+    .insert(table)
+    .values({ ...renameCopy(replaced, replacement), ...copy, ownerId, syncState: 'pending' });
+  if (replacement) await addConflictNotice(scope, kind, replacement, { resolution: 'keptBoth' });
 }
 
 /** Call before saving `edited`: sync may have stored a newer version while the editor was open. */
-export async function preserveUnseenVersion(
+export async function preserveUnseenVersion<Kind extends RecordKind>(
   { database, createId }: Omit<AccountScope, 'ownerId'>,
-  original: BirthProfile,
-  edited: BirthProfile,
+  kind: Kind,
+  original: RecordContent[Kind] & { updatedAt: string },
+  edited: RecordContent[Kind],
 ): Promise<void> {
-  const [row] = await database.select().from(profiles).where(eq(profiles.id, original.id));
-  if (!row?.ownerId || row.updatedAt === original.updatedAt) return;
+  const table: RecordTable = RECORD_TABLES[kind];
+  const [row] = await database.select().from(table).where(eq(table.id, original.id));
+  if (!row?.ownerId || ('updatedAt' in row && row.updatedAt === original.updatedAt)) return;
   await addConflictCopy(
     { database, createId, ownerId: row.ownerId },
-    getRecordContent(row),
-    edited,
+    kind,
+    { replaced: getRecordContent(row), replacement: edited },
     { id: createId(), history: [], mutationId: createId() },
   );
 }

@@ -1,23 +1,45 @@
 import { desc, eq } from 'drizzle-orm';
 
-import type { RecordKind } from '@/lib/contract/sync';
+import {
+  RECORD_REGISTRY,
+  type RecordContent,
+  type RecordKind,
+} from '@/lib/contract/record-registry';
+import type { ServerRecord } from '@/lib/contract/sync';
 import type { Database } from '@/lib/platform/storage/local-store';
-import type { RecordContent } from '@/lib/platform/storage/records';
 import { syncConflicts } from '@/lib/platform/storage/schema';
 
 import type { AccountScope } from './sync-context';
 
 export type ConflictNotice = typeof syncConflicts.$inferSelect;
 
-/** A message gets no notice of its own: the notice about its conversation covers it. */
-export async function addConflictNotice(
+export async function addConflictNotice<Kind extends RecordKind>(
   { database, ownerId }: AccountScope,
-  resolution: ConflictNotice['resolution'],
-  content: RecordContent[RecordKind],
+  kind: Kind,
+  content: RecordContent[Kind],
+  outcome: { resolution: ConflictNotice['resolution']; replacedLabel?: string },
 ): Promise<void> {
-  if ('conversationId' in content) return;
-  const label = 'name' in content ? content.name : content.title;
-  await database.insert(syncConflicts).values({ ownerId, resolution, label });
+  const label = RECORD_REGISTRY[kind].getLabel(content);
+  if (label === null) return;
+  await database.insert(syncConflicts).values({ ownerId, kind, label, ...outcome });
+}
+
+/** Adds a notice for each conflict that `record` has been through since the `local` version. */
+export async function announceRemoteResolutions(
+  scope: AccountScope,
+  local: { history: string[]; recoveryCount: number; renameId?: string | null },
+  { kind, content, history, recoveryCount = 0, replacedRename }: ServerRecord,
+): Promise<void> {
+  if (!content) return;
+  if (recoveryCount > local.recoveryCount) {
+    await addConflictNotice(scope, kind, content, { resolution: 'recovered' });
+  }
+  if (!replacedRename) return;
+  const { id, title } = replacedRename;
+  const hasMissedRename = history.includes(id) && !local.history.includes(id);
+  if (hasMissedRename || local.renameId === id) {
+    await addConflictNotice(scope, kind, content, { resolution: 'renamed', replacedLabel: title });
+  }
 }
 
 /** The newest notice comes first. */

@@ -1,23 +1,19 @@
 import { MAX_BODY_BYTES } from '@/lib/contract/limits';
-import {
-  COLLECTION_BY_KIND,
-  type Mutation,
-  type MutationResult,
-  type SyncCollection,
-} from '@/lib/contract/sync';
-import { RECORD_KINDS } from '@/lib/platform/storage/records';
+import { RECORD_KINDS, RECORD_REGISTRY } from '@/lib/contract/record-registry';
+import type { Mutation, MutationResult, SyncCollection } from '@/lib/contract/sync';
 
 import { applyResults } from './apply-results';
-import { convertToRemoteIds } from './id-aliases';
+import { resolveConflict } from './resolve-conflict';
 import { selectMutations, type MutationSource } from './select-mutations';
 import type { AccountScope, SyncContext } from './sync-context';
 import { markPending, markSent } from './sync-states';
 
 export type RejectionReason = Extract<MutationResult, { status: 'invalid' }>['reason'];
 
-interface Batch {
-  mutations: Mutation[];
-  lastLocalId: string;
+interface PushOutcome {
+  /** Why the server rejected a record, which stays pending, or null. */
+  rejection: RejectionReason | null;
+  hasConflicts: boolean;
 }
 
 function countJsonBytes(value: unknown): number {
@@ -38,18 +34,15 @@ async function prepareBatch(
   scope: AccountScope,
   source: MutationSource,
   afterId: string,
-): Promise<Batch | null> {
-  const localMutations = await selectMutations(scope, source, afterId);
-  if (localMutations.length === 0) return null;
-
-  const mutations = limitToBodySize(await convertToRemoteIds(scope, localMutations));
-  await markSent(scope, source, localMutations.slice(0, mutations.length));
-  return { mutations, lastLocalId: localMutations[mutations.length - 1].id };
+): Promise<Mutation[]> {
+  const mutations = limitToBodySize(await selectMutations(scope, source, afterId));
+  await markSent(scope, source, mutations);
+  return mutations;
 }
 
 /** Deletions go first, children before parents; then records, parents before children. */
 function listSources(collection: SyncCollection): MutationSource[] {
-  const kinds = RECORD_KINDS.filter((kind) => COLLECTION_BY_KIND[kind] === collection);
+  const kinds = RECORD_KINDS.filter((kind) => RECORD_REGISTRY[kind].collection === collection);
   const deletions = kinds.map((kind): MutationSource => ({ kind, table: 'tombstones' }));
   const records = kinds.map((kind): MutationSource => ({ kind, table: 'records' }));
   return [...deletions.reverse(), ...records];
@@ -63,21 +56,33 @@ export async function queueReupload(
   for (const source of listSources(collection)) await markPending(scope, source);
 }
 
-/** Returns the reason for the last record that the server rejected, or null. It stays pending. */
+/** Pushes each pending change once. Unless `resolvesConflicts`, one that conflicts stays pending. */
 export async function pushCollection(
   { backend, token, runTransaction }: SyncContext,
   collection: SyncCollection,
-): Promise<RejectionReason | null> {
-  let rejection: RejectionReason | null = null;
-  for (const source of listSources(collection)) {
-    let batch = await runTransaction((scope) => prepareBatch(scope, source, ''));
-    while (batch) {
-      const { mutations, lastLocalId }: Batch = batch;
+  { resolvesConflicts = false } = {},
+): Promise<PushOutcome> {
+  const outcome: PushOutcome = { rejection: null, hasConflicts: false };
+  const sources = listSources(collection);
+  // The outcome for an edited conversation depends on those for its messages.
+  if (resolvesConflicts) sources.reverse();
+  for (const source of sources) {
+    let afterId = '';
+    while (true) {
+      const mutations = await runTransaction((scope) => prepareBatch(scope, source, afterId));
+      if (mutations.length === 0) break;
       const { results } = await backend.pushRecords(token, collection, mutations);
-      await runTransaction((scope) => applyResults(scope, source, mutations, results));
-      rejection = results.find((result) => result.status === 'invalid')?.reason ?? rejection;
-      batch = await runTransaction((scope) => prepareBatch(scope, source, lastLocalId));
+      await runTransaction(async (scope) => {
+        await applyResults(scope, source, mutations, results);
+        for (const [index, result] of results.entries()) {
+          if (result.status === 'invalid') outcome.rejection = result.reason;
+          if (result.status !== 'conflict') continue;
+          outcome.hasConflicts = true;
+          if (resolvesConflicts) await resolveConflict(scope, mutations[index], result.latest);
+        }
+      });
+      afterId = mutations[mutations.length - 1].id;
     }
   }
-  return rejection;
+  return outcome;
 }

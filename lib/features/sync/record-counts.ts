@@ -1,41 +1,33 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
-import type { RecordKind } from '@/lib/contract/sync';
+import { RECORD_KINDS } from '@/lib/contract/record-registry';
 import type { Database } from '@/lib/platform/storage/local-store';
-import { RECORD_KINDS, RECORD_TABLES } from '@/lib/platform/storage/records';
+import { countRecords, type RecordCounts } from '@/lib/platform/storage/record-counts';
+import { RECORD_TABLES } from '@/lib/platform/storage/records';
 import { tombstones } from '@/lib/platform/storage/schema';
 
-import { filterSendableRecords } from './select-mutations';
-
-/** Lists only the categories whose count is above zero. */
-export type RecordCounts = { category: RecordKind | 'deletion'; count: number }[];
+import { filterLocalRecords, filterSendableRecords } from './sync-context';
 
 /** A write to one of these tables can leave a change to push. */
 export const SYNCED_TABLES = [...Object.values(RECORD_TABLES), tombstones];
 
-async function countByKind(
-  database: Database,
-  buildCondition: (kind: RecordKind) => SQL | undefined,
-): Promise<RecordCounts> {
-  const counts: RecordCounts = [];
-  for (const kind of RECORD_KINDS) {
-    const count = await database.$count(RECORD_TABLES[kind], buildCondition(kind));
-    if (count > 0) counts.push({ category: kind, count });
-  }
-  return counts;
-}
-
-export function countGuestRecords(database: Database): Promise<RecordCounts> {
-  return countByKind(database, (kind) => eq(RECORD_TABLES[kind].syncState, 'local'));
+export function countGuestRecords(database: Database, ownerId: string): Promise<RecordCounts> {
+  const selections = RECORD_KINDS.map((kind) => ({
+    kind,
+    condition: filterLocalRecords(RECORD_TABLES[kind], ownerId),
+  }));
+  return countRecords(database, selections);
 }
 
 export async function countPendingChanges(
   database: Database,
   ownerId: string,
 ): Promise<RecordCounts> {
-  const counts = await countByKind(database, (kind) =>
-    filterSendableRecords(ownerId, kind, 'pending'),
-  );
+  const selections = RECORD_KINDS.map((kind) => ({
+    kind,
+    condition: filterSendableRecords(ownerId, kind, 'pending'),
+  }));
+  const counts = await countRecords(database, selections);
   const isPendingDeletion = and(
     eq(tombstones.syncState, 'deleted'),
     eq(tombstones.ownerId, ownerId),

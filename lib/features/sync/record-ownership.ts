@@ -1,12 +1,17 @@
-import { and, eq, getTableColumns, inArray, isNull, ne, sql } from 'drizzle-orm';
-import { alias, type SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { and, desc, eq, exists, inArray, ne, or, type SQL } from 'drizzle-orm';
 
 import type { User } from '@/lib/contract/auth';
-import type { RecordKind } from '@/lib/contract/sync';
+import { RECORD_KINDS, type RecordKind } from '@/lib/contract/record-registry';
+import { replacePersonalIds } from '@/lib/platform/session/personal-state';
 import type { Database } from '@/lib/platform/storage/local-store';
-import { NEW_MUTATION_ID, RECORD_KINDS, RECORD_TABLES } from '@/lib/platform/storage/records';
+import { detachRecords, updateReferences } from '@/lib/platform/storage/record-ids';
 import {
-  idAliases,
+  filterVisible,
+  NEW_UUID,
+  RECORD_TABLES,
+  type RecordTable,
+} from '@/lib/platform/storage/records';
+import {
   syncAccounts,
   syncConflicts,
   syncCursors,
@@ -14,93 +19,82 @@ import {
   unreadableRecords,
 } from '@/lib/platform/storage/schema';
 
-import { reassignChildren } from './id-collisions';
+import { filterLocalRecords, type AccountScope } from './sync-context';
 
-const BOOKKEEPING_TABLES = [
-  tombstones,
-  syncAccounts,
-  syncCursors,
-  syncConflicts,
-  unreadableRecords,
-  idAliases,
-];
+type Account = Pick<User, 'uid' | 'email'>;
 
-/** Sync columns, and the columns that an alias changes. */
-const UNCOMPARED_COLUMNS = [
-  'id',
-  'refId',
-  'ownerId',
-  'syncState',
-  'baseRevision',
-  'history',
-  'mutationId',
-  'renameId',
-];
+const ACCOUNT_COLUMNS = { uid: syncAccounts.ownerId, email: syncAccounts.email };
+const SYNC_STATE_TABLES = [tombstones, syncAccounts, syncCursors, syncConflicts, unreadableRecords];
 
-/** Deletes each guest record that the account already has, with the same remote id and content. */
-async function mergeDuplicates(
-  database: Database,
-  ownerId: string,
-  kind: RecordKind,
-): Promise<void> {
-  const guestTable: SQLiteTable = RECORD_TABLES[kind];
-  const ownedTable: SQLiteTable = alias(guestTable, 'owned');
-  const guest = getTableColumns(guestTable);
-  const owned = getTableColumns(ownedTable);
-  const columnsAreEqual = Object.keys(guest)
-    .filter((name) => !UNCOMPARED_COLUMNS.includes(name))
-    .map((name) => sql`${guest[name]} is ${owned[name]}`);
-  const duplicates = database
-    .select({ remoteId: idAliases.remoteId, localId: idAliases.localId })
-    .from(idAliases)
-    .innerJoin(guestTable, and(eq(guest.id, idAliases.remoteId), isNull(guest.ownerId)))
-    .innerJoin(ownedTable, and(eq(owned.id, idAliases.localId), eq(owned.ownerId, ownerId)))
-    .where(and(eq(idAliases.ownerId, ownerId), ...columnsAreEqual))
-    .as('duplicates');
-
-  const rows = await database.select().from(duplicates);
-  if (rows.length === 0) return;
-  const duplicateIds = database.select({ id: duplicates.remoteId }).from(duplicates);
-  await database.delete(guestTable).where(inArray(guest.id, duplicateIds));
-  await reassignChildren(
-    database,
-    null,
-    kind,
-    new Map(rows.map((row) => [row.remoteId, row.localId])),
-  );
-}
-
-/** Gives every guest record to the account and queues it for upload. Call it after a pull. */
+/** Gives every guest record to the account and queues it for upload. Call it after a sync. */
 export async function adoptGuestRecords(database: Database, ownerId: string): Promise<void> {
-  for (const kind of RECORD_KINDS) {
-    const table = RECORD_TABLES[kind];
-    await mergeDuplicates(database, ownerId, kind);
-    await database
-      .update(table)
-      .set({ ownerId, syncState: 'pending', mutationId: NEW_MUTATION_ID })
-      .where(isNull(table.ownerId));
-  }
-}
-
-/** Turns the records of a deleted account into guest records, and deletes its sync state. */
-export async function releaseAccountRecords(database: Database, ownerId: string): Promise<void> {
   for (const table of Object.values(RECORD_TABLES)) {
     await database
       .update(table)
-      .set({ ownerId: null, syncState: 'local', baseRevision: 0, history: [] })
-      .where(eq(table.ownerId, ownerId));
-  }
-  for (const table of BOOKKEEPING_TABLES) {
-    await database.delete(table).where(eq(table.ownerId, ownerId));
+      .set({ ownerId, syncState: 'pending', mutationId: NEW_UUID })
+      .where(filterLocalRecords(table, ownerId));
   }
 }
 
-/** Addresses are unique, so an earlier account with the same address must have been deleted. */
-export async function registerAccount(database: Database, { uid, email }: User): Promise<void> {
-  const predecessors = await database
-    .select()
+/** Turns an account's records into guest records with new ids, and deletes its sync state. */
+export async function releaseAccountRecords(database: Database, ownerId: string): Promise<void> {
+  const newIds = new Map<string, string>();
+  for (const kind of RECORD_KINDS) {
+    const isOwned = eq(RECORD_TABLES[kind].ownerId, ownerId);
+    for (const [oldId, id] of await detachRecords(database, kind, isOwned)) newIds.set(oldId, id);
+    await database.update(RECORD_TABLES[kind]).set({ ownerId: null }).where(isOwned);
+  }
+  await updateReferences(database, newIds, (table) => filterVisible(table, null));
+  for (const table of SYNC_STATE_TABLES) {
+    await database.delete(table).where(eq(table.ownerId, ownerId));
+  }
+  await replacePersonalIds(newIds);
+}
+
+/**
+ * Gives new ids to the local records and other accounts' records that hold any of `ids`. Imports by
+ * version 1 kept their ids, so such records exist on devices and in accounts.
+ */
+export async function detachCollidingRecords(
+  { database, ownerId }: AccountScope,
+  kind: RecordKind,
+  ids: string[],
+): Promise<void> {
+  const filterForeign = (table: RecordTable): SQL | undefined =>
+    or(eq(table.syncState, 'local'), ne(table.ownerId, ownerId));
+  const table = RECORD_TABLES[kind];
+  const isColliding = and(inArray(table.id, ids), filterForeign(table));
+  if ((await database.$count(table, isColliding)) === 0) return;
+
+  // Without its cursors, the other account pulls these records again at its next sign-in.
+  const ownerIds = database.select({ ownerId: table.ownerId }).from(table).where(isColliding);
+  await database.delete(syncCursors).where(inArray(syncCursors.ownerId, ownerIds));
+  await updateReferences(database, await detachRecords(database, kind, isColliding), filterForeign);
+}
+
+/** Returns the earlier account with the same address, if any, which must have been deleted. */
+export async function registerAccount(
+  database: Database,
+  { uid, email }: Account,
+): Promise<Account | undefined> {
+  await database.insert(syncAccounts).values({ ownerId: uid, email }).onConflictDoNothing();
+  const [predecessor] = await database
+    .select(ACCOUNT_COLUMNS)
     .from(syncAccounts)
     .where(and(eq(syncAccounts.email, email), ne(syncAccounts.ownerId, uid)));
-  for (const { ownerId } of predecessors) await releaseAccountRecords(database, ownerId);
-  await database.insert(syncAccounts).values({ ownerId: uid, email }).onConflictDoNothing();
+  return predecessor;
+}
+
+/** The accounts that have records on this device, the most recently synced first. */
+export async function selectAccountsWithRecords(database: Database): Promise<Account[]> {
+  const hasRecords = Object.values(RECORD_TABLES).map((table) =>
+    exists(
+      database.select({ id: table.id }).from(table).where(eq(table.ownerId, syncAccounts.ownerId)),
+    ),
+  );
+  return database
+    .select(ACCOUNT_COLUMNS)
+    .from(syncAccounts)
+    .where(or(...hasRecords))
+    .orderBy(desc(syncAccounts.lastSyncedAt));
 }

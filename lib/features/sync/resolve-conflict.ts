@@ -1,93 +1,111 @@
 import { mergeHistories } from '@/lib/contract/history';
-import type { BirthProfile } from '@/lib/contract/records';
-import type { Mutation, RecordKind, ServerRecord } from '@/lib/contract/sync';
-import { getRecordContent, RECORD_TABLES, type RecordRow } from '@/lib/platform/storage/records';
-import { profiles, tombstones } from '@/lib/platform/storage/schema';
+import { RECORD_REGISTRY, type RecordKind } from '@/lib/contract/record-registry';
+import type { Mutation, ServerRecord } from '@/lib/contract/sync';
+import { getRecordContent } from '@/lib/platform/storage/records';
+import { tombstones } from '@/lib/platform/storage/schema';
 
-import { addConflictCopy, chooseCopyId } from './conflict-copy';
+import { addConflictCopy } from './conflict-copy';
 import { addConflictNotice } from './conflict-notices';
-import { filterRecords, filterTombstones, type AccountScope } from './sync-context';
+import { deleteVersion, findRow, findTombstone } from './local-versions';
+import { findFirstMessage, recoverRecord } from './recover-records';
+import { storeServerRecords } from './store-server-records';
+import { filterTombstones, type AccountScope } from './sync-context';
 
-/** Makes the local record a pending successor of the server's tombstone, so that it is restored. */
-export async function recoverRecord(
+/**
+ * The id of a copy is that of the first mutation in `history` which `knownIds` lacks. After a
+ * restore several devices can hold that mutation or its successors, and they must all use one copy.
+ * Returns null if an existing copy already includes all of `history`.
+ */
+async function findCopyTarget(
   scope: AccountScope,
-  record: { kind: RecordKind; id: string },
-  { baseRevision, history }: Pick<RecordRow, 'baseRevision' | 'history'>,
-): Promise<void> {
-  const { database, ownerId } = scope;
-  const table = RECORD_TABLES[record.kind];
-  const isRecord = filterRecords(ownerId, record.kind, [record]);
-  const [row] = await database.select().from(table).where(isRecord);
-  if (!row) return;
-
-  await database
-    .update(table)
-    .set({ syncState: 'pending', baseRevision, history: mergeHistories(row.history, history) })
-    .where(isRecord);
-  await database.delete(tombstones).where(filterTombstones(ownerId, record.kind, [record]));
-  await addConflictNotice(scope, 'recovered', row);
+  kind: RecordKind,
+  history: string[],
+  knownIds: string[],
+): Promise<{ id: string; exists: boolean } | null> {
+  const id = history.find((mutationId) => !knownIds.includes(mutationId));
+  if (!id) return null;
+  const copy = (await findRow(scope, { kind, id })) ?? (await findTombstone(scope, { kind, id }));
+  if (!copy) return { id, exists: false };
+  const nextTarget = await findCopyTarget(scope, kind, history, [...knownIds, id, ...copy.history]);
+  return nextTarget && history.includes(copy.mutationId) ? { id, exists: true } : nextTarget;
 }
 
-/** Moves the local version to a new id, which frees `id` for the server's version. */
-async function keepBothProfiles(
-  scope: AccountScope,
-  id: string,
-  serverProfile: BirthProfile,
-  serverHistory: string[],
-): Promise<void> {
-  const { database, ownerId } = scope;
-  const [row] = await database
-    .update(profiles)
-    .set({ syncState: 'synced' })
-    .where(filterRecords(ownerId, 'profile', [{ id }]))
-    .returning();
+/** Keeps the local edit: in a copy, or in place of the server's tombstone. */
+async function keepEdit(scope: AccountScope, latest: ServerRecord): Promise<void> {
+  // The user may have edited or deleted the record while its mutation was in flight.
+  const row = await findRow(scope, latest);
   if (!row) return;
 
+  const { kind, id, content: replacement } = latest;
   const { history, mutationId } = row;
-  const copyId = await chooseCopyId(scope, history, serverHistory);
-  await addConflictCopy(scope, getRecordContent(row), serverProfile, {
-    id: copyId,
-    history,
-    mutationId,
-  });
+  const target = await findCopyTarget(
+    scope,
+    kind,
+    [...history, mutationId],
+    [id, ...latest.history],
+  );
+  if (replacement === null && target?.exists === false) return recoverRecord(scope, latest);
+
+  await deleteVersion(scope, latest);
+  await storeServerRecords(scope, [latest]);
+  if (!target) return;
+  await deleteVersion(scope, { kind, id: target.id });
+  const versions = { replaced: getRecordContent(row), replacement };
+  await addConflictCopy(scope, kind, versions, { id: target.id, history, mutationId });
 }
 
-/** Drops the local deletion. Profile edits that it covered can be in a copy, which it then deletes. */
-async function undoDeletion(
+/** Recovers the record. Edits that the deletion covered can be in a copy, which it then deletes. */
+async function undoDeletion(scope: AccountScope, latest: ServerRecord): Promise<void> {
+  const tombstone = await findTombstone(scope, latest);
+  if (!tombstone) return;
+  const { kind, id } = latest;
+  await scope.database.delete(tombstones).where(filterTombstones(scope.ownerId, kind, [latest]));
+  if (await findRow(scope, latest)) return;
+  await storeServerRecords(scope, [latest]);
+  await recoverRecord(scope, latest);
+  if (RECORD_REGISTRY[kind].conflictPolicy !== 'keepBoth') return;
+
+  const target = await findCopyTarget(scope, kind, tombstone.history, [id, ...latest.history]);
+  if (!target || target.id === tombstone.mutationId) return;
+  await deleteVersion(scope, { kind, id: target.id });
+  await scope.database.insert(tombstones).values({ ...tombstone, id: target.id, baseRevision: 0 });
+}
+
+/** Lets the deletion win, whether this device made it or the server holds it. */
+async function keepDeletion(
   scope: AccountScope,
   mutation: Mutation,
-  serverHistory: string[],
+  latest: ServerRecord,
 ): Promise<void> {
-  const { database, ownerId } = scope;
-  const { kind, history = [], mutationId } = mutation;
-  const isOwnTombstone = filterTombstones(ownerId, kind, [mutation]);
-  const coversUnseenEdit = history.some((id) => id !== mutationId && !serverHistory.includes(id));
-  if (kind === 'profile' && coversUnseenEdit) {
-    const copyId = await chooseCopyId(scope, history, serverHistory);
-    await database.update(tombstones).set({ id: copyId, baseRevision: 0 }).where(isOwnTombstone);
+  if (mutation.content === null) {
+    const history = mergeHistories(latest.history, mutation.history ?? []);
+    await scope.database
+      .update(tombstones)
+      .set({ baseRevision: latest.revision, history })
+      .where(filterTombstones(scope.ownerId, latest.kind, [latest]));
   } else {
-    await database.delete(tombstones).where(isOwnTombstone);
+    await deleteVersion(scope, latest);
+    await storeServerRecords(scope, [latest]);
+    await addConflictNotice(scope, mutation.kind, mutation.content, { resolution: 'deleted' });
   }
 }
 
-/**
- * Preserves the local side of a conflict; the caller then stores `latest`. The row is read again,
- * because the user may have edited or deleted it while `mutation` was in flight.
- */
+/** False for a conversation without new messages and for a reply, whose only edit is a report. */
+async function outweighsDeletion(
+  scope: AccountScope,
+  edit: Mutation | ServerRecord,
+): Promise<boolean> {
+  if (edit.kind === 'conversation') return (await findFirstMessage(scope, edit.id)) !== undefined;
+  return edit.kind !== 'message' || edit.content?.role !== 'assistant';
+}
+
+/** Call it after a complete pull: the outcome depends on other devices' messages and copies. */
 export async function resolveConflict(
   scope: AccountScope,
   mutation: Mutation,
   latest: ServerRecord,
 ): Promise<void> {
-  if (latest.content === null) {
-    await recoverRecord(scope, mutation, {
-      baseRevision: latest.revision,
-      history: latest.history,
-    });
-  } else if (mutation.content === null) {
-    await undoDeletion(scope, mutation, latest.history);
-    await addConflictNotice(scope, 'deletionUndone', latest.content);
-  } else if (latest.kind === 'profile') {
-    await keepBothProfiles(scope, mutation.id, latest.content, latest.history);
-  }
+  const edit = mutation.content ? mutation : latest;
+  if (!(await outweighsDeletion(scope, edit))) return keepDeletion(scope, mutation, latest);
+  return mutation.content ? keepEdit(scope, latest) : undoDeletion(scope, latest);
 }

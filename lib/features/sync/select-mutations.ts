@@ -1,13 +1,15 @@
-import { and, eq, gt, inArray, type SQL } from 'drizzle-orm';
+import { and, gt } from 'drizzle-orm';
+import type { z } from 'zod';
 
 import { MAX_BATCH_SIZE, MAX_HISTORY_LENGTH } from '@/lib/contract/limits';
-import type { Mutation, RecordKind } from '@/lib/contract/sync';
+import type { RecordKind } from '@/lib/contract/record-registry';
+import { RECORD_SCHEMAS } from '@/lib/contract/records';
+import type { Mutation } from '@/lib/contract/sync';
 import { getRecordContent, RECORD_TABLES, type RecordRow } from '@/lib/platform/storage/records';
-import { messages, tombstones } from '@/lib/platform/storage/schema';
+import { tombstones } from '@/lib/platform/storage/schema';
 
-import type { AccountScope } from './sync-context';
-
-type SyncState = RecordRow['syncState'];
+import type { Tombstone } from './local-versions';
+import { filterSendableRecords, filterTombstonesByState, type AccountScope } from './sync-context';
 
 /** The rows that one pass of a push reads. */
 export interface MutationSource {
@@ -15,41 +17,27 @@ export interface MutationSource {
   table: 'records' | 'tombstones';
 }
 
-/** A message that is unfinished or failed stays on its device. */
-export function filterSendableRecords(
-  ownerId: string,
-  kind: RecordKind,
-  syncState: SyncState,
-): SQL | undefined {
-  const table = RECORD_TABLES[kind];
-  return and(
-    eq(table.syncState, syncState),
-    eq(table.ownerId, ownerId),
-    kind === 'message' ? inArray(messages.status, ['complete', 'stopped']) : undefined,
+/** Omits the optional fields that are null in a partial row, so that the server keeps its values. */
+function getKnownContent(kind: RecordKind, row: RecordRow): object {
+  const content = getRecordContent(row);
+  if (!row.isPartial) return content;
+  const fieldSchemas: Record<string, z.ZodType> = RECORD_SCHEMAS[kind].shape;
+  const knownEntries = Object.entries(content).filter(
+    ([field, value]) => value !== null || !fieldSchemas[field].safeParse(undefined).success,
   );
-}
-
-export function filterTombstonesByState(
-  ownerId: string,
-  kind: RecordKind,
-  syncState: SyncState,
-): SQL | undefined {
-  return and(
-    eq(tombstones.syncState, syncState),
-    eq(tombstones.ownerId, ownerId),
-    eq(tombstones.kind, kind),
-  );
+  return Object.fromEntries(knownEntries);
 }
 
 function buildMutation(
   kind: RecordKind,
-  row: RecordRow | typeof tombstones.$inferSelect,
+  row: RecordRow | Tombstone,
   content: object | null,
 ): Mutation {
-  const { id, syncState, baseRevision, mutationId } = row;
+  const { id, syncState, baseRevision, mutationId, recoveryCount } = row;
   const history = row.history.slice(-MAX_HISTORY_LENGTH);
   const renameId = 'renameId' in row && row.renameId ? row.renameId : undefined;
-  return { kind, id, syncState, baseRevision, history, mutationId, renameId, content } as Mutation;
+  const version = { syncState, baseRevision, history, mutationId, renameId, recoveryCount };
+  return { kind, id, content, ...version } as Mutation;
 }
 
 async function selectDeletions(
@@ -71,7 +59,7 @@ async function selectDeletions(
   return rows.map((row) => buildMutation(kind, row, null));
 }
 
-/** Returns up to MAX_BATCH_SIZE mutations with local ids above `afterId`, in id order. */
+/** Returns up to MAX_BATCH_SIZE mutations with ids above `afterId`, in id order. */
 export async function selectMutations(
   scope: AccountScope,
   source: MutationSource,
@@ -87,5 +75,5 @@ export async function selectMutations(
     .where(and(filterSendableRecords(scope.ownerId, kind, 'pending'), gt(table.id, afterId)))
     .orderBy(table.id)
     .limit(MAX_BATCH_SIZE);
-  return rows.map((row) => buildMutation(kind, row, getRecordContent(row)));
+  return rows.map((row) => buildMutation(kind, row, getKnownContent(kind, row)));
 }

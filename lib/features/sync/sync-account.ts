@@ -4,9 +4,10 @@ import { SYNC_COLLECTIONS, type SyncCollection } from '@/lib/contract/sync';
 import type { Services } from '@/lib/platform/services/services';
 import { syncAccounts } from '@/lib/platform/storage/schema';
 
+import { mergeDuplicates } from './merge-duplicates';
 import { findCursor, pullCollection } from './pull-collection';
 import { pushCollection, queueReupload, type RejectionReason } from './push-collection';
-import { recoverConversations } from './recover-conversations';
+import { recoverConversations } from './recover-records';
 import type { AccountScope, SyncContext } from './sync-context';
 import { retryUnreadableRecords } from './unreadable-records';
 
@@ -24,15 +25,21 @@ async function syncCollection(
   const cursor = await context.runTransaction((scope) => findCursor(scope, collection));
   // Without a cursor, a restore may have removed records that this device regards as synced.
   if (!cursor) await context.runTransaction((scope) => queueReupload(scope, collection));
-  const rejection = await pushCollection(context, collection);
+  let pushOutcome = await pushCollection(context, collection);
   const outcome = await pullCollection(context, collection, cursor);
   if (outcome === 'reset') return syncCollection(context, collection);
   const unreadableCount = await retryUnreadableRecords(context, collection);
-  return unreadableCount > 0 ? 'malformed' : rejection;
+  if (pushOutcome.hasConflicts) {
+    // Resolving needs the pulled records. The first push resolves, and the second sends the results.
+    await pushCollection(context, collection, { resolvesConflicts: true });
+    pushOutcome = await pushCollection(context, collection);
+  }
+  return unreadableCount > 0 ? 'malformed' : pushOutcome.rejection;
 }
 
 async function finishSync(scope: AccountScope): Promise<void> {
   await recoverConversations(scope);
+  await mergeDuplicates(scope);
   await scope.database
     .update(syncAccounts)
     .set({ lastSyncedAt: new Date().toISOString() })

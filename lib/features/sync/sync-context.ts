@@ -1,10 +1,15 @@
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 
-import type { RecordKind } from '@/lib/contract/sync';
+import type { RecordKind } from '@/lib/contract/record-registry';
 import type { Backend } from '@/lib/platform/services/backend';
 import type { Database } from '@/lib/platform/storage/local-store';
-import { RECORD_TABLES } from '@/lib/platform/storage/records';
-import { tombstones } from '@/lib/platform/storage/schema';
+import {
+  filterVisible,
+  RECORD_TABLES,
+  type RecordRow,
+  type RecordTable,
+} from '@/lib/platform/storage/records';
+import { messages, tombstones } from '@/lib/platform/storage/schema';
 
 /** One account's view of an open transaction. */
 export interface AccountScope {
@@ -18,6 +23,11 @@ export interface SyncContext {
   backend: Backend;
   token: string;
   runTransaction<Result>(work: (scope: AccountScope) => Promise<Result>): Promise<Result>;
+}
+
+/** The records that `ownerId` can see, and that are uploaded only after the user agrees. */
+export function filterLocalRecords(table: RecordTable, ownerId: string): SQL | undefined {
+  return and(eq(table.syncState, 'local'), filterVisible(table, ownerId));
 }
 
 type Identified = { id: string };
@@ -42,5 +52,31 @@ export function filterTombstones(
     eq(tombstones.ownerId, ownerId),
     eq(tombstones.kind, kind),
     inArray(tombstones.id, ids),
+  );
+}
+
+/** A message that is unfinished or failed stays on its device. */
+export function filterSendableRecords(
+  ownerId: string,
+  kind: RecordKind,
+  syncState: RecordRow['syncState'],
+): SQL | undefined {
+  const table = RECORD_TABLES[kind];
+  return and(
+    eq(table.syncState, syncState),
+    eq(table.ownerId, ownerId),
+    kind === 'message' ? inArray(messages.status, ['complete', 'stopped']) : undefined,
+  );
+}
+
+export function filterTombstonesByState(
+  ownerId: string,
+  kind: RecordKind,
+  syncState: RecordRow['syncState'],
+): SQL | undefined {
+  return and(
+    eq(tombstones.syncState, syncState),
+    eq(tombstones.ownerId, ownerId),
+    eq(tombstones.kind, kind),
   );
 }

@@ -4,12 +4,14 @@ import type { Mutation } from '@/lib/contract/sync';
 import { RECORD_TABLES, type RecordTable } from '@/lib/platform/storage/records';
 import { tombstones } from '@/lib/platform/storage/schema';
 
+import type { MutationSource } from './select-mutations';
 import {
+  filterRecords,
   filterSendableRecords,
+  filterTombstones,
   filterTombstonesByState,
-  type MutationSource,
-} from './select-mutations';
-import { filterRecords, filterTombstones, type AccountScope } from './sync-context';
+  type AccountScope,
+} from './sync-context';
 
 function getTable({ kind, table }: MutationSource): RecordTable | typeof tombstones {
   return table === 'records' ? RECORD_TABLES[kind] : tombstones;

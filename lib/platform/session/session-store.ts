@@ -10,27 +10,38 @@ import {
 } from '@/lib/platform/storage/persisted-fields';
 
 const timestamp = s.refine(s.string(), 'timestamp', (text) => !Number.isNaN(Date.parse(text)));
-const storedUser = s.object({ uid: s.string(), email: s.string(), createdAt: timestamp });
+const storedAccount = s.object({ uid: s.string(), email: s.string() });
+const storedUser = s.assign(storedAccount, s.object({ createdAt: timestamp }));
 
 const SESSION_FIELDS = {
   /** The signed-in user. The token itself is kept in the TokenStorage. */
   user: defineField(s.nullable(storedUser), null),
-  /** The address of a session that ended without the user signing out. */
-  expiredEmail: defineField(s.nullable(s.string()), null),
+  /**
+   * The account whose session ended with a 401, and whose records are still shown. It is undefined
+   * until `restoreSession` has first run, since version 1 did not store it.
+   */
+  expiredAccount: defineField(s.optional(s.nullable(storedAccount)), undefined),
   /** True from sign-in until the user has decided whether to upload the guest records. */
   shouldOfferUpload: defineField(s.boolean(), false),
 };
 
-type SessionState = FieldValues<typeof SESSION_FIELDS>;
+export type SessionState = FieldValues<typeof SESSION_FIELDS>;
 
-export const SIGNED_OUT_SESSION: SessionState = getInitialValues(SESSION_FIELDS);
+export const SIGNED_OUT_SESSION: SessionState = {
+  ...getInitialValues(SESSION_FIELDS),
+  expiredAccount: null,
+};
 
 export const useSession = create<SessionState>()(
-  persist(() => SIGNED_OUT_SESSION, createPersistOptions('taravali.session', SESSION_FIELDS)),
+  persist(
+    () => getInitialValues(SESSION_FIELDS),
+    createPersistOptions('taravali.session', SESSION_FIELDS),
+  ),
 );
 
-function selectUserId({ user }: SessionState): string | null {
-  return user?.uid ?? null;
+/** The account whose records are shown and that owns new ones, or null for the guest. */
+export function selectUserId({ user, expiredAccount }: SessionState): string | null {
+  return (user ?? expiredAccount)?.uid ?? null;
 }
 
 export function getUserId(): string | null {

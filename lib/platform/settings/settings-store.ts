@@ -3,6 +3,7 @@ import { persist } from 'zustand/middleware';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { CalculationOptions } from '@/lib/domain/astrology/calculation-options';
+import { registerPersonalState } from '@/lib/platform/session/personal-state';
 import { createPersistOptions } from '@/lib/platform/storage/persist-options';
 import { showToast } from '@/lib/platform/toast/toast-store';
 
@@ -12,6 +13,14 @@ import { INITIAL_SETTINGS, SETTING_FIELDS, type Settings } from './settings';
 export const useSettings = create<Settings>()(
   persist(() => INITIAL_SETTINGS, createPersistOptions('taravali.settings', SETTING_FIELDS)),
 );
+
+registerPersonalState('settings', useSettings, {
+  activeProfileId: SETTING_FIELDS.activeProfileId,
+  attachChart: SETTING_FIELDS.attachChart,
+  horoscopeSign: SETTING_FIELDS.horoscopeSign,
+  matchingProfileIds: SETTING_FIELDS.matchingProfileIds,
+  panchangaPlace: SETTING_FIELDS.panchangaPlace,
+});
 
 /** Applies `changes` at once, and tells the user if they cannot be persisted. */
 export async function updateSettings(changes: Partial<Settings>): Promise<void> {

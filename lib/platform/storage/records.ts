@@ -1,7 +1,8 @@
-import { and, eq, isNotNull, isNull, or, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, ne, or, sql, type Column, type SQL } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import type { BirthProfile, Conversation, Message, SavedItem } from '@/lib/contract/records';
-import type { RecordKind } from '@/lib/contract/sync';
+import { removeNulCharacters } from '@/lib/contract/record-content';
+import type { AnyContent, RecordContent, RecordKind } from '@/lib/contract/record-registry';
 
 import type { Database } from './local-store';
 import { conversations, messages, profiles, savedItems, tombstones } from './schema';
@@ -11,38 +12,41 @@ export const RECORD_TABLES = {
   conversation: conversations,
   message: messages,
   saved: savedItems,
-};
+} satisfies { [Kind in RecordKind]: { $inferSelect: Record<keyof RecordContent[Kind], unknown> } };
 export type RecordTable = (typeof RECORD_TABLES)[RecordKind];
-
-export interface RecordContent {
-  profile: BirthProfile;
-  conversation: Conversation;
-  message: Message;
-  saved: SavedItem;
-}
-
 export type RecordRow = RecordTable['$inferSelect'];
 
-/** Parents come before their children. */
-export const RECORD_KINDS: RecordKind[] = ['profile', 'conversation', 'message', 'saved'];
-
 /** A version 4 UUID, generated for each row so that one statement can write many. */
-export const NEW_MUTATION_ID = sql<string>`lower(printf('%s-%s-4%.3s-8%.3s-%s',
+export const NEW_UUID = sql<string>`lower(printf('%s-%s-4%.3s-8%.3s-%s',
   hex(randomblob(4)), hex(randomblob(2)), hex(randomblob(2)), hex(randomblob(2)), hex(randomblob(6))))`;
 
-type SyncColumnName =
-  'ownerId' | 'syncState' | 'baseRevision' | 'history' | 'mutationId' | 'renameId';
+/** Increases in insertion order, and stays the same when a record's id changes. */
+export const ROW_ID = sql<number>`rowid`;
 
-export function getRecordContent<Row extends RecordRow>(
-  row: Row & { renameId?: string | null },
-): Omit<Row, SyncColumnName> {
-  const { ownerId, syncState, baseRevision, history, mutationId, renameId, ...content } = row;
+/** The column of a field that the record registry names. */
+export function getRecordColumn(kind: RecordKind, field: string): SQLiteColumn {
+  return getTableColumns<SQLiteTable>(RECORD_TABLES[kind])[field];
+}
+
+export function getRecordContent(row: RecordRow & { renameId?: string | null }): AnyContent {
+  const {
+    ownerId,
+    syncState,
+    baseRevision,
+    history,
+    mutationId,
+    recoveryCount,
+    sourceId,
+    isPartial,
+    renameId,
+    ...content
+  } = row;
   return content;
 }
 
-/** Signed out, every record is visible. Signed in, the guest's and that account's are. */
+/** The guest's records are always visible. An account's are visible only to that account. */
 export function filterVisible(table: { ownerId: Column }, userId: string | null): SQL | undefined {
-  return userId === null ? undefined : or(isNull(table.ownerId), eq(table.ownerId, userId));
+  return or(isNull(table.ownerId), userId ? eq(table.ownerId, userId) : undefined);
 }
 
 /** Inserts or updates a record and queues it for sync. An existing record keeps its owner. */
@@ -53,7 +57,11 @@ export async function saveRecord<Kind extends RecordKind>(
   ownerId: string | null,
 ): Promise<void> {
   const table: RecordTable = RECORD_TABLES[kind];
-  const values = { ...(content as RecordContent[RecordKind]), mutationId: NEW_MUTATION_ID };
+  const values = {
+    ...removeNulCharacters<AnyContent>(content),
+    mutationId: NEW_UUID,
+    sourceId: null,
+  };
   await database
     .insert(table)
     .values({
@@ -79,29 +87,29 @@ export async function saveRecord<Kind extends RecordKind>(
 export async function insertRecords<Kind extends RecordKind>(
   database: Database,
   kind: Kind,
-  contents: RecordContent[Kind][],
+  contents: (RecordContent[Kind] & { sourceId?: string | null })[],
   ownerId: string | null,
 ): Promise<void> {
   if (contents.length === 0) return;
   const table: RecordTable = RECORD_TABLES[kind];
   const syncState: RecordRow['syncState'] = ownerId ? 'pending' : 'local';
-  const rows = contents.map((content: RecordContent[RecordKind]) => ({
+  const rows = contents.map((content: AnyContent) => ({
     ...content,
     ownerId,
     syncState,
-    mutationId: NEW_MUTATION_ID,
+    mutationId: NEW_UUID,
   }));
   await database.insert(table).values(rows);
 }
 
-/** Deletes the records that match `condition`, leaving a tombstone for each one with an owner. */
+/** Deletes the records that match `condition`, leaving a tombstone for each one that syncs. */
 export async function deleteRecords(
   database: Database,
   kind: RecordKind,
   condition: SQL | undefined,
 ): Promise<void> {
   const table = RECORD_TABLES[kind];
-  const ownedRecords = database
+  const syncedRecords = database
     .select({
       kind: sql`${kind}`.as('kind'),
       id: table.id,
@@ -109,16 +117,17 @@ export async function deleteRecords(
       syncState: sql`'deleted'`.as('sync_state'),
       baseRevision: table.baseRevision,
       history: table.history,
-      mutationId: NEW_MUTATION_ID.as('mutation_id'),
+      mutationId: NEW_UUID.as('mutation_id'),
+      recoveryCount: table.recoveryCount,
     })
     .from(table)
-    .where(and(condition, isNotNull(table.ownerId)));
+    .where(and(condition, ne(table.syncState, 'local')));
   await database
     .insert(tombstones)
-    .select(ownedRecords)
+    .select(syncedRecords)
     .onConflictDoUpdate({
       target: [tombstones.ownerId, tombstones.kind, tombstones.id],
-      set: { syncState: 'deleted', mutationId: NEW_MUTATION_ID },
+      set: { syncState: 'deleted', mutationId: NEW_UUID },
     });
   await database.delete(table).where(condition);
 }

@@ -1,11 +1,13 @@
 import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import type { RecordKind } from '@/lib/contract/record-registry';
 import type { BirthProfile, Message, SavedItem } from '@/lib/contract/records';
-import type { RecordKind, SyncCollection, UnparsedRecord } from '@/lib/contract/sync';
+import type { SyncCollection, UnparsedRecord } from '@/lib/contract/sync';
 
-const syncColumns = {
+const versionColumns = {
   /** The uid of the owning account, or null for a guest record. */
   ownerId: text(),
+  /** `local` records are uploaded only after the user agrees. */
   syncState: text({ enum: ['local', 'synced', 'pending', 'deleted'] }).notNull(),
   /** The last server revision that this device has seen; 0 before the first upload. */
   baseRevision: integer().notNull().default(0),
@@ -13,6 +15,16 @@ const syncColumns = {
   history: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
   /** Changes with every local write, so that a repeated push is recognised. */
   mutationId: text().notNull(),
+  /** How often the record has survived a deletion. */
+  recoveryCount: integer().notNull().default(0),
+};
+
+const syncColumns = {
+  ...versionColumns,
+  /** The record's id in the file or account that it came from. An edit clears it. */
+  sourceId: text(),
+  /** True if an older app stored the row, so that a null optional field is unknown, not cleared. */
+  isPartial: integer({ mode: 'boolean' }).notNull().default(false),
 };
 
 export const profiles = sqliteTable(
@@ -129,7 +141,7 @@ export const tombstones = sqliteTable(
   {
     kind: text().$type<RecordKind>().notNull(),
     id: text().notNull(),
-    ...syncColumns,
+    ...versionColumns,
     ownerId: text().notNull(),
   },
   (table) => [
@@ -167,24 +179,14 @@ export const unreadableRecords = sqliteTable(
   (table) => [primaryKey({ columns: [table.ownerId, table.collection, table.recordKey] })],
 );
 
-/** Ids that differ between an account and this device, because two owners use the same id. */
-export const idAliases = sqliteTable(
-  'id_aliases',
-  {
-    ownerId: text().notNull(),
-    remoteId: text().notNull(),
-    localId: text().notNull(),
-  },
-  (table) => [
-    primaryKey({ columns: [table.remoteId, table.ownerId] }),
-    index('id_aliases_by_local_id').on(table.localId),
-  ],
-);
-
 /** Resolved conflicts that the user has not dismissed. `label` is the record's name or title. */
 export const syncConflicts = sqliteTable('sync_conflicts', {
   id: integer().primaryKey(),
   ownerId: text().notNull(),
-  resolution: text({ enum: ['keptBoth', 'recovered', 'deletionUndone'] }).notNull(),
+  /** Null in a notice from version 1. */
+  kind: text().$type<RecordKind>(),
+  resolution: text({ enum: ['keptBoth', 'recovered', 'deleted', 'renamed'] }).notNull(),
   label: text().notNull(),
+  /** For `renamed`, the title that lost. */
+  replacedLabel: text(),
 });

@@ -13,21 +13,6 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-function findViolations(model, records) {
-  const markers = records.map(({ marker }) => marker);
-  const ids = records.map(({ content }) => content.id);
-  return {
-    lostEdits: model.listRequiredMarkers().filter((marker) => !markers.includes(marker)),
-    obsoleteVersions: model.listForbiddenMarkers().filter((marker) => markers.includes(marker)),
-    duplicates: model
-      .listUniqueMarkers()
-      .filter((marker) => markers.indexOf(marker) !== markers.lastIndexOf(marker)),
-    orphanedMessages: records.filter(
-      ({ kind, content }) => kind === 'message' && !ids.includes(content.conversationId),
-    ),
-  };
-}
-
 test.each(SEEDS)('three devices converge and lose nothing with seed %i', async (seed) => {
   const history = new SimulatedHistory(server, await createAccount(server), seed);
 
@@ -36,10 +21,5 @@ test.each(SEEDS)('three devices converge and lose nothing with seed %i', async (
 
   const [serverRecords, ...recordsByDevice] = await history.collectRecords();
   for (const records of recordsByDevice) expect(records).toEqual(serverRecords);
-  expect(findViolations(history.model, serverRecords)).toEqual({
-    lostEdits: [],
-    obsoleteVersions: [],
-    duplicates: [],
-    orphanedMessages: [],
-  });
+  expect(history.model.findViolations(serverRecords)).toEqual([]);
 });

@@ -59,7 +59,7 @@ test('a 401 ends the session', async () => {
   device.backend.setFault('unauthorized');
   await expect(waitForSync()).rejects.toThrow();
 
-  expect(useSession.getState()).toMatchObject({ user: null, expiredEmail: session.user.email });
+  expect(useSession.getState()).toMatchObject({ user: null, expiredAccount: session.user });
   expect(await device.tokenStorage.getToken()).toBeNull();
 });
 
@@ -89,12 +89,12 @@ test('a session restored from a backup without its token ends', async () => {
   await device.tokenStorage.deleteToken();
   await expect(waitForSync()).rejects.toThrow();
 
-  expect(useSession.getState()).toMatchObject({ user: null, expiredEmail: session.user.email });
+  expect(useSession.getState()).toMatchObject({ user: null, expiredAccount: session.user });
 });
 
 test('a token left by an earlier installation is deleted at launch', async () => {
   await useSession.setState(SIGNED_OUT_SESSION);
-  await restoreSession(device.tokenStorage);
+  await restoreSession(device);
 
   expect(await device.tokenStorage.getToken()).toBeNull();
 });
@@ -139,7 +139,7 @@ test('a 401 for the token that a password change revoked keeps the session', asy
 });
 
 test('an upload that is declined during its pull does not happen', async () => {
-  await device.saveRecord('profile', buildProfile(), null);
+  await device.saveRecord('profile', buildProfile({ name: 'Guest' }), null);
   const upload = uploadGuestRecords(device, session.user.uid);
   setUploadOffer(false);
   await upload;

@@ -1,9 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { sql } from 'drizzle-orm';
 
+import { mapRecordKinds } from '@/lib/contract/record-registry';
 import { selectSavedItems } from '@/lib/features/saved/saved-repository';
 import { INITIAL_SETTINGS } from '@/lib/platform/settings/settings';
 import { useSettings } from '@/lib/platform/settings/settings-store';
+import { getRecordContent } from '@/lib/platform/storage/records';
 import {
   buildExportText,
   importText,
@@ -32,7 +34,7 @@ const records = {
   message: [message],
   saved: [savedReply],
 };
-const NO_RECORDS = { profile: [], conversation: [], message: [], saved: [] };
+const NO_RECORDS = mapRecordKinds(() => []);
 
 let services;
 
@@ -96,7 +98,7 @@ describe('records', () => {
     await importRecords(records, { userId: 'user-1' });
 
     expect((await selectAllRows(services.store)).message).toMatchObject([
-      { id: message.id, ownerId: 'user-1', syncState: 'pending' },
+      { conversationId: conversation.id, ownerId: 'user-1', syncState: 'pending' },
     ]);
   });
 
@@ -133,9 +135,10 @@ describe('with the same records hidden in another account', () => {
   test('no added record refers to them', async () => {
     const { records: plan } = await importRecords(records, { userId: 'user-1' });
 
-    expect(Object.values(plan.additions).flat()).toHaveLength(4);
+    const contents = Object.values(plan.additions).flat().map(getRecordContent);
+    expect(contents).toHaveLength(4);
     for (const { id } of Object.values(records).flat()) {
-      expect(JSON.stringify(plan.additions)).not.toContain(id);
+      expect(JSON.stringify(contents)).not.toContain(id);
     }
   });
 });

@@ -24,6 +24,10 @@ test.each([
   ['a byte order mark', `\uFEFF${text}`],
   ['CRLF line ends', text.replaceAll('\n', '\r\n')],
   ['reordered keys', JSON.stringify(JSON.parse(text), reverseKeys)],
+  [
+    'a NUL character in a name',
+    editJson((json) => (json.profiles[0].name = `\0${json.profiles[0].name}`)),
+  ],
   ['an owner added to a record', editJson((json) => (json.profiles[0].ownerId = 'user-2'))],
 ])('a file with %s has the same content', async (_variant, variantText) => {
   expect(await parseContents(variantText)).toEqual(await parseContents(text));
@@ -44,7 +48,7 @@ test.each([
   ['JSON null', 'null', 'not a Taravali export'],
   ['a CSV file', 'name,date\nAsha,1990-06-15', 'not a Taravali export'],
   ['a UTF-16 file', Buffer.from(`\uFEFF${text}`, 'utf16le'), 'not UTF-8'],
-  ['a newer version', '{"format":"taravali-export","version":2}', 'newer version'],
+  ['a newer version', '{"format":"taravali-export","version":3}', 'newer version'],
   ['a missing list', editJson((json) => delete json.messages), '“messages” is missing'],
   ['an unknown theme', editJson((json) => (json.settings.theme = 'sepia')), '“settings.theme”'],
 ])('%s is rejected with its cause', async (_description, contents, expectedMessage) => {
@@ -53,6 +57,7 @@ test.each([
 
 test.each([
   ['latitude', 91],
+  ['name', '\0'],
   ['birthDate', '1799-12-31'],
   ['birthDate', '9999-01-01'],
   ['birthTime', null],

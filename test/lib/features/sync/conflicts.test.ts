@@ -1,4 +1,7 @@
-import { deleteConversation } from '@/lib/features/chat/conversation-repository';
+import {
+  deleteConversation,
+  renameConversation,
+} from '@/lib/features/chat/conversation-repository';
 import {
   conversations,
   messages,
@@ -90,7 +93,20 @@ describe('a profile on two devices', () => {
     await syncInOrder(tablet, phone);
 
     expect(await listNames(phone)).toEqual(['Usha']);
-    expect(await phone.selectRows(syncConflicts)).toMatchObject([{ resolution: 'deletionUndone' }]);
+    expect(await phone.selectRows(syncConflicts)).toMatchObject([{ resolution: 'recovered' }]);
+  });
+
+  test.each([
+    ['deletion', () => [phone, tablet]],
+    ['edit', () => [tablet, phone]],
+  ])('both devices announce a recovery once when the %s arrives first', async (_, listDevices) => {
+    await phone.deleteRecord('profile', profile);
+    await tablet.saveRecord('profile', { ...profile, name: 'Usha' });
+    await syncInOrder(...listDevices(), ...listDevices(), ...listDevices());
+
+    const expectedNotices = [{ resolution: 'recovered', label: 'Usha' }];
+    expect(await phone.selectRows(syncConflicts)).toMatchObject(expectedNotices);
+    expect(await tablet.selectRows(syncConflicts)).toMatchObject(expectedNotices);
   });
 
   test('an edit made during its push stays pending', async () => {
@@ -118,7 +134,9 @@ describe('a conversation on two devices', () => {
   const addMessage = (device, overrides) =>
     device.saveRecord('message', buildMessage({ conversationId: conversation.id, ...overrides }));
   const deleteOnPhone = () =>
-    phone.store.write((database) => deleteConversation(database, conversation.id));
+    phone.store.write((database) =>
+      deleteConversation(database, conversation.id, phone.session.user.uid),
+    );
   const listTexts = async (device) =>
     (await device.selectRows(messages)).map(({ text }) => text).sort();
 
@@ -152,6 +170,52 @@ describe('a conversation on two devices', () => {
       { id: conversation.id, title: 'Recovered conversation' },
     ]);
     expect(await listTexts(phone)).toEqual(['unseen']);
+  });
+
+  describe.each([
+    ['deletion', () => [phone, tablet]],
+    ['edit', () => [tablet, phone]],
+  ])('when the %s arrives first', (_, listDevices) => {
+    test('a continued conversation is recovered under its title on both devices', async () => {
+      await deleteOnPhone();
+      await tablet.saveRecord('conversation', { ...conversation, model: 'new' });
+      await addMessage(tablet, { text: 'unseen' });
+      await syncInOrder(...listDevices(), ...listDevices());
+
+      for (const device of listDevices()) {
+        expect(await device.selectRows(conversations)).toMatchObject([
+          { title: conversation.title },
+        ]);
+        expect(await device.selectRows(syncConflicts)).toMatchObject([{ resolution: 'recovered' }]);
+      }
+    });
+
+    test('a deletion wins over a rename', async () => {
+      await deleteOnPhone();
+      await tablet.store.write((database) =>
+        renameConversation(
+          database,
+          { ...conversation, title: 'Renamed' },
+          tablet.session.user.uid,
+        ),
+      );
+      await syncInOrder(...listDevices(), ...listDevices());
+
+      expect(await phone.selectRows(conversations)).toEqual([]);
+      expect(await tablet.selectRows(conversations)).toEqual([]);
+    });
+
+    test('a deletion wins over the report of a reply', async () => {
+      const reply = buildMessage({ conversationId: conversation.id, role: 'assistant' });
+      await phone.saveRecord('message', reply);
+      await syncInOrder(phone, tablet);
+      await deleteOnPhone();
+      await tablet.saveRecord('message', { ...reply, isReported: true });
+      await syncInOrder(...listDevices(), ...listDevices());
+
+      expect(await phone.selectRows(conversations)).toEqual([]);
+      expect(await listTexts(tablet)).toEqual([]);
+    });
   });
 
   test('a failed question is deleted with its conversation', async () => {

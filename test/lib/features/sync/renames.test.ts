@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { renameConversation } from '@/lib/features/chat/conversation-repository';
 import { saveQuestion } from '@/lib/features/chat/exchange-repository';
-import { conversations } from '@/lib/platform/storage/schema';
+import { conversations, syncConflicts } from '@/lib/platform/storage/schema';
 import { buildConversation } from '@/test/support/records';
 import {
   createSyncDevice,
@@ -66,6 +66,27 @@ test('of two renames the later arrival stands', async () => {
   await syncInOrder(phone, tablet, phone);
 
   await expectOnBothDevices({ title: 'Later' });
+});
+
+test('both devices announce the title that lost, once', async () => {
+  await setTitle(tablet, 'Later');
+  await setTitle(phone, 'Earlier');
+  await syncInOrder(phone, tablet);
+  await askQuestion(tablet);
+  await syncInOrder(tablet, phone, tablet, phone);
+
+  const expectedNotices = [{ resolution: 'renamed', label: 'Later', replacedLabel: 'Earlier' }];
+  expect(await phone.selectRows(syncConflicts)).toMatchObject(expectedNotices);
+  expect(await tablet.selectRows(syncConflicts)).toMatchObject(expectedNotices);
+});
+
+test('a rename that follows another is not announced', async () => {
+  await setTitle(phone, 'Earlier');
+  await syncInOrder(phone, tablet);
+  await setTitle(tablet, 'Later');
+  await syncInOrder(tablet, phone);
+
+  expect(await phone.selectRows(syncConflicts)).toEqual([]);
 });
 
 test('a rename to a previous title is applied', async () => {

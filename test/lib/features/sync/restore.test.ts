@@ -111,3 +111,43 @@ describe.each([
     expect(await listNames()).toEqual([]);
   });
 });
+
+describe('a version that moved to a copy after a restore, while the tablet was offline', () => {
+  beforeEach(async () => {
+    await setName(phone, 'Before');
+    await syncInOrder(phone, tablet);
+    await setName(laptop, 'Laptop');
+    restoreEmptyBackup(phone, tablet, laptop);
+    await syncInOrder(laptop, phone, laptop);
+  });
+
+  test('exists once after the original is deleted', async () => {
+    await laptop.deleteRecord('profile', profile);
+    await syncInOrder(laptop, tablet, phone);
+
+    expect(await listNames()).toEqual(['Before']);
+  });
+
+  test("is replaced by the tablet's edit after the original is deleted", async () => {
+    await laptop.deleteRecord('profile', profile);
+    await setName(tablet, 'Tablet');
+    await syncInOrder(laptop, tablet, phone);
+
+    expect(await listNames()).toEqual(['Tablet']);
+  });
+
+  // The two known limits in docs/sync.md: no push conflicts, so no device looks for the copy.
+  test.failing('stays deleted by the tablet after the original is deleted', async () => {
+    await laptop.deleteRecord('profile', profile);
+    await tablet.deleteRecord('profile', profile);
+    await syncInOrder(laptop, tablet, phone);
+
+    expect(await listNames()).toEqual([]);
+  });
+
+  test.failing('exists once after a second restore', async () => {
+    await restoreAndSync(['tablet', 'phone', 'laptop']);
+
+    expect(await listNames()).toEqual(['Before', 'Laptop']);
+  });
+});

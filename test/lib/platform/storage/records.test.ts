@@ -14,22 +14,22 @@ const storeRecord = (kind, content, ownerId) =>
 const selectRows = (table) => store.read((database) => database.select().from(table));
 const readProfiles = (userId) => store.read((database) => selectProfiles(database, userId));
 
-test('an edit made while signed out keeps the owner and becomes pending', async () => {
+test('an edit keeps the record’s owner', async () => {
   const profile = buildProfile();
   await storeRecord('profile', profile, 'user-1');
 
   await storeRecord('profile', { ...profile, name: 'Edited' }, null);
 
-  expect(await readProfiles(null)).toMatchObject([
+  expect(await readProfiles('user-1')).toMatchObject([
     { name: 'Edited', ownerId: 'user-1', syncState: 'pending' },
   ]);
 });
 
-test("a signed-in user does not see another account's records", async () => {
+test.each([null, 'user-1'])("user %s does not see another account's records", async (userId) => {
   await storeRecord('profile', buildProfile({ name: 'Guest' }), null);
   await storeRecord('profile', buildProfile({ name: 'Other' }), 'user-2');
 
-  expect(await readProfiles('user-1')).toMatchObject([{ name: 'Guest' }]);
+  expect(await readProfiles(userId)).toMatchObject([{ name: 'Guest' }]);
 });
 
 test('only a record with an owner leaves a tombstone', async () => {

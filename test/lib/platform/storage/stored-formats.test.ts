@@ -6,7 +6,7 @@ import { loadProfileChart } from '@/lib/features/chart/chart-repository';
 import { countUnsyncedRecords } from '@/lib/features/data-transfer/record-counts';
 import { useSettings } from '@/lib/platform/settings/settings-store';
 import { tombstones } from '@/lib/platform/storage/schema';
-import { importText, selectAllContents } from '@/test/support/data-transfer';
+import { applyDeviceIds, importText, selectAllContents } from '@/test/support/data-transfer';
 import { createMemoryStore } from '@/test/support/memory-store';
 import { createTestServices } from '@/test/support/test-services';
 
@@ -68,7 +68,9 @@ test('version 1 settings are restored', async () => {
 test('a version 1 export file is imported', async () => {
   const services = createTestServices();
 
-  await importText(services, readFixture('export-v1.json'));
+  const changes = await importText(services, readFixture('export-v1.json'));
 
-  expect(await selectAllContents(services.store)).toMatchObject(expectedRecords);
+  expect(await selectAllContents(services.store)).toMatchObject(
+    applyDeviceIds(expectedRecords, changes),
+  );
 });

@@ -2,7 +2,7 @@ import { syncAccount } from '@/lib/features/sync/sync-account';
 import { LocalStore } from '@/lib/platform/storage/local-store';
 import { createMemoryDriver } from '@/test/support/memory-store';
 
-import { performUserAction } from './user-actions';
+import { listRecords, performUserAction } from './user-actions';
 
 const PUSH_FAULT_WEIGHTS = {
   none: 10,
@@ -59,6 +59,8 @@ export class SimulatedDevice {
       // Drizzle wraps the error of a failed statement.
       if (!((error.cause ?? error) instanceof InjectedFailure)) throw error;
     }
+    this.statementsBeforeCrash = Infinity;
+    this.history.model.observeIds(await this.store.read(listRecords));
   }
 
   runUnreliableSync() {
@@ -71,7 +73,6 @@ export class SimulatedDevice {
   async crashDuringSync() {
     this.statementsBeforeCrash = 1 + this.history.random.drawInteger(MAX_STATEMENTS_BEFORE_CRASH);
     await this.runSync();
-    this.statementsBeforeCrash = Infinity;
     this.restartApp();
   }
 

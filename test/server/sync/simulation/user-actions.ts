@@ -8,7 +8,6 @@ import { deleteBirthProfile } from '@/lib/features/profiles/profile-repository';
 import {
   deleteRecords,
   getRecordContent,
-  RECORD_KINDS,
   RECORD_TABLES,
   saveRecord,
 } from '@/lib/platform/storage/records';
@@ -21,6 +20,7 @@ import {
 
 import { MARKER_FIELDS } from './version-model';
 
+const SIMULATED_KINDS = Object.keys(MARKER_FIELDS);
 const RECORD_BUILDERS = {
   profile: buildProfile,
   conversation: buildConversation,
@@ -36,7 +36,7 @@ const MAX_CLOCK_MS = Date.UTC(2100, 0, 1);
 
 export async function listRecords(database) {
   const records = [];
-  for (const kind of RECORD_KINDS) {
+  for (const kind of SIMULATED_KINDS) {
     const table = RECORD_TABLES[kind];
     for (const row of await database.select().from(table).orderBy(table.id)) {
       records.push({ kind, marker: row[MARKER_FIELDS[kind]], content: getRecordContent(row) });
@@ -55,7 +55,7 @@ function saveVersion(
   { kind, content, marker: parentMarker },
 ) {
   const changes = {
-    [MARKER_FIELDS[kind]]: model.addVersion(kind, content.id, parentMarker),
+    [MARKER_FIELDS[kind]]: model.addVersion(kind, content, parentMarker),
     [CLOCK_FIELDS[kind]]: drawTimestamp(random),
   };
   return saveRecord(database, kind, { ...content, ...changes }, ownerId);
@@ -80,7 +80,7 @@ function editRecord(context) {
 
   const { database, ownerId, model } = context;
   const { id } = record.content;
-  const title = model.addVersion('conversation', id, record.marker);
+  const title = model.addVersion('conversation', record.content, record.marker);
   return renameConversation(database, { id, title }, ownerId);
 }
 
@@ -94,9 +94,8 @@ async function addMessage(context) {
   await saveVersion(context, { kind: 'message', content });
 
   // A question updates its conversation, and a reply does not.
-  const { database, ownerId, random, model } = context;
+  const { database, ownerId, random } = context;
   if (random.drawInteger(2) === 0) return;
-  model.recordQuestion(conversation.content.id, conversation.marker);
   const updatedAt = drawTimestamp(random);
   await saveRecord(database, 'conversation', { ...conversation.content, updatedAt }, ownerId);
 }
@@ -104,16 +103,13 @@ async function addMessage(context) {
 async function deleteRecord(context) {
   const { database, ownerId, model, records } = context;
   if (records.length === 0) return;
-  const { kind, content } = pickRecord(context, RECORD_KINDS);
+  const { kind, content } = pickRecord(context, SIMULATED_KINDS);
   if (kind === 'profile') await deleteBirthProfile(database, content.id, ownerId);
-  else if (kind === 'conversation') await deleteConversation(database, content.id);
+  else if (kind === 'conversation') await deleteConversation(database, content.id, ownerId);
   else await deleteRecords(database, kind, eq(RECORD_TABLES[kind].id, content.id));
 
   const remainingIds = (await listRecords(database)).map((record) => record.content.id);
-  for (const record of records) {
-    const { id } = record.content;
-    if (!remainingIds.includes(id)) model.recordChange(id, record.marker, 'delete');
-  }
+  model.recordDeletion(records.filter((record) => !remainingIds.includes(record.content.id)));
 }
 
 const ACTIONS = { createRecord, editRecord, addMessage, deleteRecord };
@@ -122,6 +118,7 @@ const ACTION_WEIGHTS = { createRecord: 2, editRecord: 5, addMessage: 3, deleteRe
 export function performUserAction(store, { ownerId, random, model }) {
   return store.write(async (database) => {
     const context = { database, ownerId, random, model, records: await listRecords(database) };
+    model.observeIds(context.records);
     await ACTIONS[random.pickWeighted(ACTION_WEIGHTS)](context);
   });
 }

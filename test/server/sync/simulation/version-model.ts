@@ -1,4 +1,4 @@
-/** The field of each kind that holds a version's unique marker. */
+/** The field of each simulated kind that holds a version's unique marker. */
 export const MARKER_FIELDS = {
   profile: 'placeLabel',
   conversation: 'title',
@@ -9,83 +9,110 @@ export const MARKER_FIELDS = {
 /** Tracks what the users did, independently of the sync code, to derive the expected outcome. */
 export class VersionModel {
   versions = new Map();
-  lineagesById = new Map();
+  /** For each record id, the markers that each deletion of it removed from its device. */
+  deletionsById = new Map();
 
-  /** Returns the marker of a new version of record `id`. `parentMarker` is absent for a new record. */
-  addVersion(kind, id, parentMarker) {
-    const lineage = parentMarker
-      ? this.recordChange(id, parentMarker, 'edit')
-      : { kind, restoreCount: 0 };
+  /** Returns the marker of a new version of `content`. `parentMarker` is absent for a new record. */
+  addVersion(kind, { id, conversationId }, parentMarker) {
     const marker = `${kind}-${this.versions.size}`;
-    this.versions.set(marker, { marker, lineage, changes: [] });
-    this.lineagesById.set(id, lineage);
+    // A recovered conversation can have a title that no user wrote, which has no version here.
+    const parent = this.versions.get(parentMarker);
+    const ids = new Set([id]);
+    const version = { marker, kind, id, ids, conversationId, parent, edits: [], restoreCount: 0 };
+    parent?.edits.push(version);
+    this.versions.set(marker, version);
     return marker;
   }
 
-  recordChange(id, marker, change) {
-    const version = this.versions.get(marker);
-    const lineage = this.findLineage(id, marker);
-    this.lineagesById.set(id, lineage);
-    version?.changes.push(change);
-    lineage.hasDeletion ||= change === 'delete';
-    lineage.hasConcurrentEdits ||= version?.changes.filter((other) => other === 'edit').length > 1;
-    // A recovered conversation has a title that no user wrote, so it has no version here.
-    lineage.wasRecovered ||= !version;
-    return lineage;
-  }
-
-  findLineage(id, marker) {
-    return this.versions.get(marker)?.lineage ?? this.lineagesById.get(id);
-  }
-
-  recordQuestion(id, marker) {
-    this.findLineage(id, marker).hasQuestion = true;
+  /** `records` are all that one action removed, children included. */
+  recordDeletion(records) {
+    const markers = records.map(({ marker }) => marker);
+    for (const { content } of records) {
+      this.deletionsById.set(content.id, [...this.listDeletions(content.id), markers]);
+    }
   }
 
   recordRestore() {
-    for (const lineage of new Set(this.lineagesById.values())) lineage.restoreCount += 1;
+    for (const version of this.versions.values()) version.restoreCount += 1;
   }
 
-  /** Versions that nobody changed. */
-  listRequiredMarkers() {
-    return this.listMarkers(
-      ({ changes, lineage }) => changes.length === 0 && !hasAmbiguousTitle(lineage),
+  /** Notes the id under which a device holds each version. A conflict copy has a second one. */
+  observeIds(records) {
+    for (const { marker, content } of records) this.versions.get(marker)?.ids.add(content.id);
+  }
+
+  listDeletions(id) {
+    return this.deletionsById.get(id) ?? [];
+  }
+
+  isDeleted({ marker, ids }) {
+    return [...ids].some((id) => this.listDeletions(id).flat().includes(marker));
+  }
+
+  /** True if one of the deleting devices had not seen one of the conversation's messages. */
+  isRecoverable(conversationId) {
+    const messages = [...this.versions.values()].filter(
+      (version) => version.conversationId === conversationId,
+    );
+    return this.listDeletions(conversationId).some((deletedMarkers) =>
+      messages.some(({ marker }) => !deletedMarkers.includes(marker)),
     );
   }
 
-  /** Deleted or replaced versions. */
-  listForbiddenMarkers() {
-    return this.listMarkers(
-      ({ changes, lineage }) =>
-        changes.length > 0 && !hasAmbiguousTitle(lineage) && !allowsExtraCopy(lineage),
+  /**
+   * The case in docs/sync.md. `version` predates a restore, and it or a later edit of it moved to a
+   * copy. The original was deleted, or the server was restored again.
+   */
+  allowsExtraCopy(version) {
+    const hasDeletedOriginal = [...version.ids].some((id) => this.deletionsById.has(id));
+    return (
+      followsFork(version) &&
+      hasMovedToCopy(version) &&
+      version.restoreCount >= (hasDeletedOriginal ? 1 : 2)
     );
   }
 
-  /** Versions that must not exist twice. */
-  listUniqueMarkers() {
-    return this.listMarkers(({ lineage }) => !allowsExtraCopy(lineage));
+  findVersionViolations(records) {
+    const countMarker = (marker) => records.filter((record) => record.marker === marker).length;
+    return [...this.versions.values()].flatMap((version) => {
+      if (version.kind === 'conversation') return [];
+      const expectedCount = version.edits.length > 0 || this.isDeleted(version) ? 0 : 1;
+      const extraCount = countMarker(version.marker) - expectedCount;
+      if (extraCount === 0 || (extraCount === 1 && this.allowsExtraCopy(version))) return [];
+      return [`${version.marker} exists ${expectedCount + extraCount} times, not ${expectedCount}`];
+    });
   }
 
-  listMarkers(predicate) {
-    return [...this.versions.values()].filter(predicate).map(({ marker }) => marker);
+  findConversationViolation(id, records) {
+    const title = records.find(({ content }) => content.id === id)?.marker;
+    const isDeleted = this.deletionsById.has(id);
+    if (title === undefined) {
+      const hasMessages = records.some(({ content }) => content.conversationId === id);
+      return isDeleted && !hasMessages ? null : 'is missing';
+    }
+    if (isDeleted) return this.isRecoverable(id) ? null : 'survived its deletion';
+    // The order of arrival decides between concurrent renames, so any unreplaced title is right.
+    return this.versions.get(title)?.edits.length === 0 ? null : `has the replaced title ${title}`;
+  }
+
+  /** Describes each difference between `records` and the expected outcome. */
+  findViolations(records) {
+    const conversationIds = [...this.versions.values()]
+      .filter(({ kind }) => kind === 'conversation')
+      .map(({ id }) => id);
+    const conversationViolations = [...new Set(conversationIds)].flatMap((id) => {
+      const violation = this.findConversationViolation(id, records);
+      return violation ? [`conversation ${id} ${violation}`] : [];
+    });
+    return [...this.findVersionViolations(records), ...conversationViolations];
   }
 }
 
-/** The order of arrival decides between two renames, and a question can undo a deletion. */
-function hasAmbiguousTitle({ kind, hasConcurrentEdits, wasRecovered, hasQuestion, hasDeletion }) {
-  return (
-    kind === 'conversation' && (hasConcurrentEdits || wasRecovered || (hasQuestion && hasDeletion))
-  );
+/** True if an ancestor of the version was edited on two devices. */
+function followsFork({ parent }) {
+  return parent !== undefined && (parent.edits.length > 1 || followsFork(parent));
 }
 
-/**
- * After a restore, one of two conflicting versions moves to a copy. A device that still has it under
- * the original id restores it there, if a deletion or another restore has removed the other version.
- */
-function allowsExtraCopy({ kind, hasConcurrentEdits, hasDeletion, restoreCount }) {
-  return (
-    kind === 'profile' &&
-    hasConcurrentEdits &&
-    (restoreCount > 1 || (restoreCount === 1 && hasDeletion))
-  );
+function hasMovedToCopy({ ids, edits }) {
+  return ids.size > 1 || edits.some(hasMovedToCopy);
 }
