@@ -27,7 +27,7 @@ export function SearchResults({ library, searchText, onClear }: Props): ReactEle
   const searchConcepts = useMemo(() => {
     // A subject is already listed as an article.
     const concepts = library.listGlossaryEntries(locale).filter(({ id }) => !isSubjectId(id));
-    return library.createTermSearch(concepts);
+    return library.createTermSearch(concepts, locale);
   }, [library, locale]);
 
   const matchingArticles = searchArticles(searchText);

@@ -12,8 +12,8 @@ import { KeyboardAwareScrollView } from './keyboard';
 import { useScreenContentStyle, type ScreenWidth } from './use-screen-content-style';
 
 /**
- * A covered screen has `display: none`, so its rows measure 0 by 0. FlatList would store those sizes,
- * and render the wrong rows when the screen is shown again.
+ * In a browser a covered screen has `display: none`, so its rows measure 0 by 0. FlatList would
+ * store those sizes, and render the wrong rows when the screen is shown again.
  */
 function ignoreHiddenLayouts(onLayout: ViewProps['onLayout']): ViewProps['onLayout'] {
   return (event: LayoutChangeEvent) => {
@@ -30,7 +30,16 @@ function ListCell({ children, style, onLayout }: ViewProps): ReactElement {
 }
 
 function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
-  return <KeyboardAwareScrollView {...props} onLayout={ignoreHiddenLayouts(props.onLayout)} />;
+  return (
+    <KeyboardAwareScrollView
+      {...props}
+      onLayout={ignoreHiddenLayouts(props.onLayout)}
+      // The last scroll event is debounced, and reports offset 0 if the screen is covered by then.
+      onScroll={(event) => {
+        if (event.nativeEvent.layoutMeasurement.width > 0) props.onScroll?.(event);
+      }}
+    />
+  );
 }
 
 /** The counterpart of `Screen` for a long list. It keeps its position while another screen is open. */

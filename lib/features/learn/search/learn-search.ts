@@ -1,48 +1,60 @@
 import { ARTICLE_IDS } from '@/lib/features/glossary/term-ids';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
-import {
-  getArticlePreview,
-  getEditorialFacts,
-  type ArticlePreview,
-  type LearnContent,
-} from '../articles';
+import { getArticlePreview, getEditorialFacts, type ArticlePreview, type LearnContent } from '../articles';
+import { buildCalculatedFacts } from '../facts/calculated-facts';
 import { listGlossaryEntries, type GlossaryEntry } from '../glossary';
 import { getReadingPosition } from '../reading-order';
 import { createSearchIndex } from './search-index';
+import { splitWords } from './spelling';
+import { listValuesByTerm } from './term-values';
 
 function listAllNames({ name, otherNames, aliases }: GlossaryEntry): string[] {
   return [name, ...otherNames, ...aliases];
 }
 
-/** An article is found by its title, and by the names of every term that links to it. */
+function listStopWords({ t }: Locale): string[] {
+  return splitWords(t('learn:search.stopWords'));
+}
+
+/** An article is found by its text, and by the names and values of every term that links to it. */
 export function createArticleSearch(
   content: LearnContent,
   locale: Locale,
 ): (text: string) => ArticlePreview[] {
   const entries = listGlossaryEntries(content.glossary, locale);
-  return createSearchIndex(
-    ARTICLE_IDS.map((id) => {
-      const preview = getArticlePreview(id, content, locale);
-      const linkedEntries = entries.filter((entry) => entry.articleId === id);
-      const factValues = getEditorialFacts(id, content).map((fact) => fact.value);
-      return {
-        item: preview,
-        names: [preview.title, ...linkedEntries.flatMap(listAllNames)],
-        keywords: [locale.t(`learn:categories.${getReadingPosition(id).category}.keywords`)],
-        description: [preview.summary, ...factValues].join(' '),
-      };
-    }),
-  );
+  const valuesByTerm = listValuesByTerm(locale);
+  const documents = ARTICLE_IDS.map((id) => {
+    const preview = getArticlePreview(id, content, locale);
+    const { introduction, sections } = content.articles[id];
+    const sectionTexts = sections.flatMap(({ heading, text }) => [heading, text]);
+    const calculatedValues = buildCalculatedFacts(id, locale).map((fact) => fact.value);
+    const linkedEntries = entries.filter((entry) => entry.articleId === id);
+    const factValues = getEditorialFacts(id, content).map((fact) => fact.value);
+    return {
+      item: preview,
+      names: [preview.title, ...linkedEntries.flatMap(listAllNames)],
+      keywords: [
+        locale.t(`learn:categories.${getReadingPosition(id).category}.keywords`),
+        ...linkedEntries.flatMap((entry) => valuesByTerm[entry.id] ?? []),
+      ],
+      summary: [preview.summary, ...factValues].join(' '),
+      text: [introduction, ...sectionTexts, ...calculatedValues].join(' '),
+    };
+  });
+  return createSearchIndex(documents, listStopWords(locale));
 }
 
-export function createTermSearch(entries: GlossaryEntry[]): (text: string) => GlossaryEntry[] {
-  return createSearchIndex(
-    entries.map((entry) => ({
-      item: entry,
-      names: listAllNames(entry),
-      keywords: [],
-      description: entry.definition,
-    })),
-  );
+export function createTermSearch(
+  entries: GlossaryEntry[],
+  locale: Locale,
+): (text: string) => GlossaryEntry[] {
+  const valuesByTerm = listValuesByTerm(locale);
+  const documents = entries.map((entry) => ({
+    item: entry,
+    names: listAllNames(entry),
+    keywords: valuesByTerm[entry.id] ?? [],
+    summary: entry.definition,
+  }));
+  return createSearchIndex(documents, listStopWords(locale));
 }

@@ -1,77 +1,101 @@
-import { foldSpelling, splitWords } from './spelling';
+import MiniSearch, { type Query, type SearchOptions } from 'minisearch';
+
+import { buildNameKey, foldSpelling, splitWords } from './spelling';
 
 interface SearchDocument<Item> {
   item: Item;
-  /** Matched in any spelling, and ranked first. */
+  /** The first name is the title. Names and keywords match in any spelling. */
   names: string[];
-  /** Matched in any spelling. */
   keywords: string[];
-  /** English prose: matched as written, and ranked last. */
-  description: string;
+  /** Prose, which matches only as written. */
+  summary: string;
+  text?: string;
 }
 
-interface Phrase {
-  words: string[];
-  foldedWords: string[];
-  /** The whole phrase, folded, without spaces or the final "a" that Hindi drops. */
-  key: string;
+const FIELD_BOOSTS = { names: 8, keywords: 4, summary: 2, text: 1 };
+const WORD_FIELDS = Object.keys(FIELD_BOOSTS);
+/** The edit distance allowed for a misspelling, as a share of the word's length. */
+const FUZZY_RATIO = 0.2;
+
+function listSpellings(word: string): string[] {
+  return [...new Set([word, foldSpelling(word)])];
 }
 
-interface IndexedDocument {
-  names: Phrase[];
-  namesAndKeywords: Phrase;
-  descriptionWords: string[];
+function buildFields<Item>(document: SearchDocument<Item>): Record<string, string> {
+  const { names, keywords, summary, text = '' } = document;
+  const joinKeys = (phrases: string[]): string => phrases.map(buildNameKey).join(' ');
+  const joinSpellings = (phrases: string[]): string =>
+    phrases.flatMap(splitWords).flatMap(listSpellings).join(' ');
+  return {
+    nameKeys: joinKeys(names),
+    keywordKeys: joinKeys(keywords),
+    title: splitWords(names[0]).join(''),
+    names: joinSpellings(names),
+    keywords: joinSpellings(keywords),
+    summary: splitWords(summary).join(' '),
+    text: [...new Set(splitWords(text))].join(' '),
+  };
 }
 
-function parsePhrase(text: string): Phrase {
-  const words = splitWords(text);
-  const key = foldSpelling(words.join('')).replace(/(...)a$/, '$1');
-  return { words, foldedWords: words.map(foldSpelling), key };
+function matchWords(words: string[], options: SearchOptions): Query {
+  const queries = words.map((word): Query => ({ combineWith: 'OR', queries: listSpellings(word) }));
+  return { combineWith: 'AND', queries, ...options };
 }
 
-function hasPrefix(words: string[], prefix: string): boolean {
-  return words.some((word) => word.startsWith(prefix));
+/** The key of each word and each adjacent pair, so that "Mars in 7th house" finds both names. */
+function listEmbeddedKeys(words: string[]): string[] {
+  const pairs = words.slice(1).map((word, index) => `${words[index]} ${word}`);
+  return [...pairs, ...words].map(buildNameKey);
 }
 
-/** Unfolded words count too, because a half-typed "mo" is no prefix of the folded "Moon". */
-function hasEveryWord(phrase: Phrase, query: Phrase): boolean {
-  return query.words.every(
-    (word, index) =>
-      hasPrefix(phrase.words, word) || hasPrefix(phrase.foldedWords, query.foldedWords[index]),
-  );
+/** In rank order: every result of one query precedes those of the next. */
+function listRankedQueries(text: string, words: string[]): Query[] {
+  const key = buildNameKey(words.join(' '));
+  return [
+    { fields: ['title'], queries: [splitWords(text).join('')] },
+    { fields: ['nameKeys'], queries: [buildNameKey(text), key] },
+    { fields: ['title'], queries: [words.join('')], prefix: true },
+    { fields: ['keywordKeys'], queries: [key] },
+    matchWords(words, { fields: ['names'], prefix: true }),
+    { fields: ['nameKeys', 'keywordKeys'], queries: [key], prefix: true },
+    matchWords(words, { fields: ['names', 'keywords'], prefix: true }),
+    { fields: ['nameKeys'], queries: listEmbeddedKeys(words) },
+    matchWords(words, { fields: WORD_FIELDS, prefix: true }),
+  ];
 }
 
-/** Best match first. A document's rank is the index of the first rule that it meets. */
-const MATCH_RULES: ((document: IndexedDocument, query: Phrase) => boolean)[] = [
-  ({ names }, query) => names.some((name) => name.key === query.key),
-  ({ names }, query) => names[0].words.join(' ').startsWith(query.words.join(' ')),
-  ({ names }, query) =>
-    names.some((name) => name.key.startsWith(query.key) || hasEveryWord(name, query)),
-  ({ namesAndKeywords }, query) => hasEveryWord(namesAndKeywords, query),
-  ({ descriptionWords }, query) => query.words.every((word) => hasPrefix(descriptionWords, word)),
-];
+/** For when the ranked queries find nothing: a misspelling, then any one of the words. */
+function listFallbackQueries(words: string[]): Query[] {
+  const key = buildNameKey(words.join(' '));
+  return [
+    { fields: ['nameKeys', 'keywordKeys'], queries: [key], fuzzy: FUZZY_RATIO },
+    matchWords(words, { fields: WORD_FIELDS, fuzzy: FUZZY_RATIO }),
+    matchWords(words, { fields: ['names', 'keywords'], combineWith: 'OR' }),
+  ];
+}
 
-/** Returns a search function. The first of a document's `names` is its title. */
+/** Returns a search function, which ignores `stopWords` unless the text has no other word. */
 export function createSearchIndex<Item>(
   documents: SearchDocument<Item>[],
+  stopWords: string[],
 ): (text: string) => Item[] {
-  const index = documents.map(({ item, names, keywords, description }) => ({
-    item,
-    names: names.map(parsePhrase),
-    namesAndKeywords: parsePhrase([...names, ...keywords].join(' ')),
-    descriptionWords: splitWords(description),
-  }));
+  const index = new MiniSearch({
+    fields: ['nameKeys', 'keywordKeys', 'title', ...WORD_FIELDS],
+    tokenize: (text) => text.split(' '),
+    searchOptions: { boost: FIELD_BOOSTS },
+  });
+  index.addAll(documents.map((document, id) => ({ id, ...buildFields(document) })));
+
+  function findItems(queries: Query[]): Item[] {
+    const results = queries.flatMap((query) => index.search(query));
+    return [...new Set(results.map(({ id }) => documents[id].item))];
+  }
 
   return (text) => {
-    const query = parsePhrase(text);
-    if (query.words.length === 0) return [];
-    return index
-      .map((document) => ({
-        item: document.item,
-        rank: MATCH_RULES.findIndex((isMatch) => isMatch(document, query)),
-      }))
-      .filter(({ rank }) => rank >= 0)
-      .sort((first, second) => first.rank - second.rank)
-      .map(({ item }) => item);
+    const allWords = splitWords(text);
+    const significantWords = allWords.filter((word) => !stopWords.includes(word));
+    const words = significantWords.length > 0 ? significantWords : allWords;
+    const items = findItems(listRankedQueries(text, words));
+    return items.length > 0 ? items : findItems(listFallbackQueries(words));
   };
 }

@@ -2,6 +2,7 @@ import { splitSearchWords } from '@/lib/contract/search-text';
 
 /** Applied in order. Each maps the usual variants of one sound to a single form. */
 const SPELLING_RULES: [pattern: RegExp, replacement: string][] = [
+  [/(\d)(st|nd|rd|th)/g, '$1'], // 7th house, house 7
   [/ee/g, 'i'], // Meena, Mina
   [/oo/g, 'u'], // Moola, Mula
   [/x/g, 'ks'], // naxatra, nakshatra
@@ -25,4 +26,9 @@ export function foldSpelling(word: string): string {
     (key, [pattern, replacement]) => key.replace(pattern, replacement),
     word,
   );
+}
+
+/** A whole name as one folded word, without the final "a" that Hindi drops. */
+export function buildNameKey(name: string): string {
+  return foldSpelling(splitWords(name).join('')).replace(/(...)a$/, '$1');
 }

@@ -1,3 +1,4 @@
+import { ENGLISH_STRINGS as strings } from '@/content/en/strings';
 import { ARTICLE_IDS } from '@/lib/features/glossary/term-ids';
 import { createLocale } from '@/lib/platform/i18n/locale';
 import { articleLibrary } from '@/test/support/article-library';
@@ -6,7 +7,7 @@ import { locale } from '@/test/support/locale';
 const { createArticleSearch, createTermSearch, getArticlePreview, listGlossaryEntries } =
   articleLibrary;
 const searchArticles = createArticleSearch(locale);
-const searchTerms = createTermSearch(listGlossaryEntries(locale));
+const searchTerms = createTermSearch(listGlossaryEntries(locale), locale);
 
 describe.each(
   Object.entries({
@@ -56,6 +57,17 @@ describe.each(
       lagna: 'why-birth-time-matters',
       'rahu kalam': 'panchanga',
     },
+    'the values of a term': {
+      'Gaja Kesari': 'yogas',
+      'gajakesari yoga': 'yogas',
+      D10: 'divisional-charts',
+      'd-10': 'divisional-charts',
+      dasamsa: 'divisional-charts',
+      vishti: 'panchanga',
+    },
+    questions: { 'what is rahu': 'rahu', 'What does my 7th house mean?': 'house-7' },
+    misspellings: { ascendent: 'why-birth-time-matters', jupitor: 'jupiter', capricon: 'capricorn' },
+    'words of the text': { 'mercury retrograde': 'mercury' },
     'half-typed names': { mo: 'moon', sat: 'saturn', ve: 'venus' },
     'symbols and deities': { vishnu: 'shravana', lotus: 'anuradha' },
   }),
@@ -89,6 +101,46 @@ test.each([
   ['लग्न', 'ascendant'],
   ['neech', 'debilitated'],
   ['thithi', 'tithi'],
+  ['ascendent', 'ascendant'],
+  ['mean node', 'mean-node'],
+  ['D10', 'divisional-chart'],
 ])('"%s" finds the term %s first', (text, expectedId) => {
   expect(searchTerms(text)[0]?.id).toBe(expectedId);
+});
+
+test('every term is the first result for its name', () => {
+  const missedEntries = listGlossaryEntries(locale).filter(
+    ({ id, name }) => searchTerms(name)[0]?.id !== id,
+  );
+
+  expect(missedEntries).toEqual([]);
+});
+
+test('every name of a term finds the term’s article', () => {
+  const missedNames = listGlossaryEntries(locale).flatMap((entry) =>
+    [entry.name, ...entry.otherNames, ...entry.aliases].filter(
+      (name) => !searchArticles(name).some(({ id }) => id === entry.articleId),
+    ),
+  );
+
+  expect(missedNames).toEqual([]);
+});
+
+const listStrings = (value) =>
+  typeof value === 'string' ? [value] : Object.values(value).flatMap(listStrings);
+const listNames = (entries) => Object.values(entries).map(({ name }) => name);
+
+test.each([
+  ['yogas', listNames(strings.yogas.definitions)],
+  ['divisional-charts', listNames(strings.divisions.charts)],
+  ['panchanga', listStrings([strings.panchanga.names, strings.panchanga.rahuKaal])],
+  ['matching', [...listNames(strings.matching.kootas), ...listStrings(strings.matching.values)]],
+  ['planet-condition', listStrings([strings.condition.dignities, strings.condition.combust])],
+  ['ayanamsas-and-nodes', listStrings([strings.chart.ayanamsas, strings.chart.nodes])],
+])('the article %s is among the first three results for each name on its screen', (id, names) => {
+  const missedNames = names.filter(
+    (name) => !searchArticles(name).slice(0, 3).some((article) => article.id === id),
+  );
+
+  expect(missedNames).toEqual([]);
 });
