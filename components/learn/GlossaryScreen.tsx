@@ -20,7 +20,10 @@ export function GlossaryScreen(): ReactElement {
 
   const library = libraryQuery.data;
   const entries = useMemo(() => library?.listGlossaryEntries(locale) ?? [], [library, locale]);
-  const searchTerms = useMemo(() => library?.createTermSearch(entries, locale), [library, entries, locale]);
+  const searchTerms = useMemo(
+    () => library?.createTermSearch(entries, locale),
+    [library, entries, locale],
+  );
 
   return (
     <DetailFrame title={t('glossary.title')}>

@@ -1,7 +1,12 @@
 import { ARTICLE_IDS } from '@/lib/features/glossary/term-ids';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
-import { getArticlePreview, getEditorialFacts, type ArticlePreview, type LearnContent } from '../articles';
+import {
+  getArticlePreview,
+  getEditorialFacts,
+  type ArticlePreview,
+  type LearnContent,
+} from '../articles';
 import { buildCalculatedFacts } from '../facts/calculated-facts';
 import { listGlossaryEntries, type GlossaryEntry } from '../glossary';
 import { getReadingPosition } from '../reading-order';

@@ -66,7 +66,11 @@ describe.each(
       vishti: 'panchanga',
     },
     questions: { 'what is rahu': 'rahu', 'What does my 7th house mean?': 'house-7' },
-    misspellings: { ascendent: 'why-birth-time-matters', jupitor: 'jupiter', capricon: 'capricorn' },
+    misspellings: {
+      ascendent: 'why-birth-time-matters',
+      jupitor: 'jupiter',
+      capricon: 'capricorn',
+    },
     'words of the text': { 'mercury retrograde': 'mercury' },
     'half-typed names': { mo: 'moon', sat: 'saturn', ve: 'venus' },
     'symbols and deities': { vishnu: 'shravana', lotus: 'anuradha' },
@@ -139,7 +143,10 @@ test.each([
   ['ayanamsas-and-nodes', listStrings([strings.chart.ayanamsas, strings.chart.nodes])],
 ])('the article %s is among the first three results for each name on its screen', (id, names) => {
   const missedNames = names.filter(
-    (name) => !searchArticles(name).slice(0, 3).some((article) => article.id === id),
+    (name) =>
+      !searchArticles(name)
+        .slice(0, 3)
+        .some((article) => article.id === id),
   );
 
   expect(missedNames).toEqual([]);

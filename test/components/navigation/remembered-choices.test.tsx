@@ -1,0 +1,52 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { pressButton } from '@/test/support/profile-editor';
+import { buildProfile } from '@/test/support/records';
+import { renderApp } from '@/test/support/render-app';
+
+async function pressTab(name) {
+  fireEvent.press(await screen.findByRole('tab', { name }));
+}
+
+function findSelectedTab(name) {
+  return screen.findByRole('tab', { name, selected: true });
+}
+
+test('Chart keeps its section after a visit to another tab', async () => {
+  await renderApp('/', { records: { profile: [buildProfile()] } });
+  await pressTab('Dasha');
+
+  await pressTab('Learn');
+  await pressTab('Chart');
+
+  expect(await findSelectedTab('Dasha')).toBeVisible();
+});
+
+test('a link takes precedence over the remembered section', async () => {
+  await renderApp('/learn?category=signs', { settings: { learnSection: 'houses' } });
+
+  expect(await screen.findByRole('radio', { name: 'Signs' })).toBeChecked();
+});
+
+test('Save opens the diagram instead of the remembered section', async () => {
+  const profile = buildProfile();
+  await renderApp(`/profile/${profile.id}`, {
+    records: { profile: [profile] },
+    settings: { chartSection: 'dasha' },
+  });
+
+  await pressButton('Save');
+
+  expect(await findSelectedTab('Diagram')).toBeVisible();
+});
+
+test('after Save the chart links back to the screen that opened the editor', async () => {
+  const profile = buildProfile({ timeCertainty: 'unknown', birthTime: null });
+  await renderApp('/ashtakavarga', { records: { profile: [profile] } });
+  await pressButton('Add a birth time');
+  await pressButton('Save');
+
+  await pressButton('Back to Ashtakavarga');
+
+  expect(screen).toHavePathname('/ashtakavarga');
+});

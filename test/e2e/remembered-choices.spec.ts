@@ -1,0 +1,34 @@
+import { expect, test } from '@playwright/test';
+
+import { openDrawerTile } from './support/navigation';
+import { createProfile, fillProfileForm, getSaveButton } from './support/profiles';
+
+test('a pair completed through “Add a profile” survives a restart', async ({ page }) => {
+  await createProfile(page);
+  await openDrawerTile(page, 'Matching');
+  await page.getByRole('button', { name: 'Add a profile' }).click();
+  await fillProfileForm(page, { name: 'Dev', date: '2000-01-01' });
+  await getSaveButton(page).click();
+  await page.getByRole('button', { name: 'Back to Matching' }).click();
+  for (const [role, name] of [
+    [/Bride’s role/, /Asha/],
+    [/Groom’s role/, /Dev/],
+  ]) {
+    await page.getByRole('button', { name: role }).click();
+    await page.getByRole('radio', { name }).click();
+  }
+
+  await page.reload();
+
+  await expect(page.getByText('of 36 points')).toBeVisible();
+});
+
+test('the division survives a restart', async ({ page }) => {
+  await createProfile(page);
+  await openDrawerTile(page, 'Divisions');
+  await page.getByRole('button', { name: 'Next division' }).click();
+
+  await page.reload();
+
+  await expect(page.getByRole('button', { name: /now Dashamsha/ })).toBeVisible();
+});
