@@ -45,9 +45,8 @@ export function DeleteLocalDataSheet({ onClose }: { onClose: () => void }): Reac
       isConfirmDisabled={unsyncedCounts.isPending || dataExport.isPending}
       error={deletion.isError ? t('deletion.failed') : undefined}
       onConfirm={() => deletion.mutate()}
-      onCancel={() => {
-        if (!deletion.isPending && !dataExport.isPending) onClose();
-      }}
+      isCancelDisabled={deletion.isPending || dataExport.isPending}
+      onCancel={onClose}
     >
       <QueryContent query={unsyncedCounts} skeletonHeight={64}>
         {(counts) => <UnsyncedRecordsNotice counts={counts} />}

@@ -57,7 +57,7 @@ export function ConfirmSheet({
     </View>
   );
   return (
-    <Sheet title={title} onClose={isCancelDisabled ? () => {} : onCancel} footer={actions}>
+    <Sheet title={title} onClose={onCancel} isCloseDisabled={isCancelDisabled} footer={actions}>
       {message ? <Text variant="prose">{message}</Text> : null}
       {children}
       {error ? <Notice tone="danger" message={error} /> : null}

@@ -20,10 +20,12 @@ const SetIsCoveredContext = createContext<((isCovered: boolean) => void) | null>
 interface Props extends PropsWithChildren {
   label: string;
   onClose: () => void;
+  /** Ignores the user's requests to close. A change of route still calls `onClose`. */
+  isCloseDisabled?: boolean;
 }
 
 /** A dialog over a scrim. The scrim, Escape and Android's back button all close it. */
-export function ModalLayer({ label, onClose, children }: Props): ReactElement {
+export function ModalLayer({ label, onClose, isCloseDisabled, children }: Props): ReactElement {
   const closeOuterLayers = useCloseModalLayers();
   const [isDismissing, setIsDismissing] = useState(false);
   const [isCovered, setIsCovered] = useState(false);
@@ -51,10 +53,14 @@ export function ModalLayer({ label, onClose, children }: Props): ReactElement {
     else closeWithOuterLayers();
   }
 
+  function requestClose(): void {
+    if (!isCloseDisabled) onClose();
+  }
+
   function handleScrimPress(): void {
     // The iOS number pad has no key that hides it, and closing the dialog would discard the input.
     if (Keyboard.isVisible()) Keyboard.dismiss();
-    else onClose();
+    else requestClose();
   }
 
   // A link, a notification or the browser's Back can change the screen under an open layer.
@@ -73,7 +79,7 @@ export function ModalLayer({ label, onClose, children }: Props): ReactElement {
       aria-hidden={Platform.OS === 'web' && isCovered}
       visible={!isDismissing}
       onDismiss={isDismissing ? closeWithOuterLayers : undefined}
-      onRequestClose={onClose}
+      onRequestClose={requestClose}
     >
       {/* On the web a modal renders outside the root element and its colour variables. */}
       <ThemeScope>

@@ -17,6 +17,7 @@ import { useIsLargeText } from './use-is-large-text';
 interface Props extends PropsWithChildren {
   title: string;
   onClose: () => void;
+  isCloseDisabled?: boolean;
   /** Actions that stay visible under the scrolling content. */
   footer?: ReactNode;
   /** Set to false when the content is a list that scrolls itself. */
@@ -27,6 +28,7 @@ interface Props extends PropsWithChildren {
 export function Sheet({
   title,
   onClose,
+  isCloseDisabled,
   footer,
   isScrollable = true,
   children,
@@ -38,7 +40,7 @@ export function Sheet({
   const marginTop = insets.top + SPACING.gutter * 2;
   const paddingBottom = isCentered ? 0 : insets.bottom;
   return (
-    <ModalLayer label={title} onClose={onClose}>
+    <ModalLayer label={title} onClose={onClose} isCloseDisabled={isCloseDisabled}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-paddingBottom}
@@ -51,7 +53,7 @@ export function Sheet({
           <View
             // On the web the sheet takes the first focus, so that Close shows no focus ring.
             tabIndex={-1}
-            onAccessibilityEscape={onClose}
+            onAccessibilityEscape={isCloseDisabled ? undefined : onClose}
             // An enclosing sheet must not scroll for this sheet's inputs.
             onFocus={(event) => event.stopPropagation()}
             className="shrink rounded-t-sheet border border-border bg-card web:outline-none md:mb-8 md:rounded-b-sheet"
@@ -64,7 +66,12 @@ export function Sheet({
               >
                 {title}
               </Text>
-              <IconAction icon="close-outline" label={t('actions.close')} onPress={onClose} />
+              <IconAction
+                icon="close-outline"
+                label={t('actions.close')}
+                disabled={isCloseDisabled}
+                onPress={onClose}
+              />
             </View>
             {isScrollable ? <SheetScrollView>{children}</SheetScrollView> : children}
             {footer ? <View className="gap-2 border-t border-border p-4">{footer}</View> : null}

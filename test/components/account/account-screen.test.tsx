@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 
 import { TEST_LOGIN } from '@/dev/backend/test-login';
 import { createHttpBackend } from '@/lib/platform/api-client/http-backend';
+import { clearPendingRequests } from '@/lib/platform/session/pending-requests';
 import { saveRecord } from '@/lib/platform/storage/records';
 import { profiles } from '@/lib/platform/storage/schema';
 import { buildEdit } from '@/test/support/mutations';
@@ -17,6 +18,7 @@ const NEW_PASSWORD = 'another lantern at dawn';
 let cloud, backend, session;
 
 beforeEach(async () => {
+  await clearPendingRequests();
   cloud = createTestCloud();
   backend = cloud.backend;
   session = await backend.signIn(TEST_LOGIN);

@@ -31,7 +31,7 @@ test.each([
   ],
   [501, formatError('mail_not_configured'), { kind: 'refused', code: 'mail_not_configured' }],
   [503, formatError('unavailable'), { kind: 'unreachable' }],
-  [502, '<html>Bad gateway</html>', { kind: 'unreachable' }],
+  [502, '<html>Bad gateway</html>', { kind: 'unreachable', code: 'unavailable' }],
   [200, '<html>Captive portal</html>', { kind: 'unreachable' }],
 ])('status %i with body %s rejects with %j', async (status, body, expected) => {
   respond = (response) => response.writeHead(status).end(body);
