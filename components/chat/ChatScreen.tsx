@@ -22,7 +22,7 @@ export function ChatScreen(): ReactElement {
   const availability = useChatAvailability();
   const sender = useQuestionSender(availability);
   const conversation = useOpenConversation();
-  const { focusedMessageId } = useConversationSelection();
+  const { conversationId, focusedMessageId } = useConversationSelection();
   const marginBottom = useBottomInset();
   const maxLengths = availability.connection?.maxLengths ?? DEFAULT_MAX_LENGTHS;
   const { exchangeInReview } = sender;
@@ -36,7 +36,7 @@ export function ChatScreen(): ReactElement {
           <ChatWelcome
             sender={sender}
             isUnavailable={availability.unavailability !== null}
-            isLinkBroken={focusedMessageId !== null}
+            isLinkBroken={conversationId !== null && focusedMessageId !== null}
           />
         )}
         {conversation.data && (

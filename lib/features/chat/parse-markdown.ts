@@ -37,6 +37,7 @@ function convertSpans(tokens: Token[]): TextSpan[] {
     if (tag === 'strong' || tag === 'em') depths[tag] += token.nesting;
     else if (tag === 'code') spans.push({ text: content, styles: [...styles, 'code'] });
     else if (tag === 'br') spans.push({ text: '\n', styles });
+    else if (token.children) spans.push(...convertSpans(token.children));
     else if (content) spans.push({ text: content, styles });
     else if (type === 'link_open') linkTarget = formatLinkTarget(token);
     else if (type === 'link_close' && spans.at(-1)?.text !== linkTarget) {

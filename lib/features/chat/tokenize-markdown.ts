@@ -4,7 +4,7 @@ import MarkdownIt, { type StateCore, type StateInline, type Token } from 'markdo
 const MAX_NESTING = 20;
 
 /** Looks like emphasis, but is content: asterisks as in `2*3*4`, and the rest of a bare URL. */
-const LITERAL_PATTERN = /(?<=[a-z\d])(?:\*+(?=[a-z\d])|:\/\/[^\s\]<>*`]*[a-z\d/])/iy;
+const LITERAL_PATTERN = /(?<=[a-z\d])(?:\*+(?=\d)|\*(?=[a-z])|:\/\/[^\s\]<>*`]*[a-z\d/])/iy;
 
 function consumeLiteral(state: StateInline, isSilent: boolean): boolean {
   LITERAL_PATTERN.lastIndex = state.pos;

@@ -24,6 +24,8 @@ test.each([
   ['a table', '| a | b |\n|---|---|\n| 1 | 2 |', 'a · b\n1 · 2'],
   ['a table row with an extra cell', 'a | b\n--|--\n1 | 2 | 3', 'a · b\n1 · 2 · 3'],
   ['entities', 'Sun &amp; Moon, 5&deg; &#8211; &#x915;', 'Sun & Moon, 5° – क'],
+  ['an entity in an image', '![Sun &amp; Moon](a.png)', 'Sun & Moon'],
+  ['bold text with a suffix', '**Moon**s', 'Moons'],
   ['an entity in code', '`&amp;`', '&amp;'],
   [
     'a link with a title',
@@ -43,6 +45,7 @@ test.each([
   'It is ~~not~~ good',
   '2*3*4 and 2**3 + 4**5',
   'https://example.test/_a_/__b__/c?d=1&copy=2',
+  'a*b*c and x**2 + y**2',
   '[Moon]: mind',
   '1. Aries\n5. Leo\n9) Sagittarius',
   '1. Aries\n1990.',
