@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { startProviderMock } from '@/test/support/provider-mock';
 import { startTestServer } from '@/test/support/test-server';
 
@@ -14,11 +16,17 @@ async function getFinalEvent(script, settings) {
   return (await readEvents(await postMessage(server, { text: `[${script}]` }))).at(-1);
 }
 
+/** The log comes through a pipe, so it can arrive after the response. */
+async function waitForFailureLog() {
+  while (!server.getLog().includes('Chat provider request failed')) await sleep(20);
+  return server.getLog();
+}
+
 test('reasoning that uses every output token is logged by name', async () => {
   const event = await getFinalEvent('thinking-model', { AI_MAX_OUTPUT_TOKENS: '1000' });
 
   expect(event).toEqual(['error', { reason: 'empty_reply' }]);
-  expect(server.getLog()).toContain('Reasoning used all of AI_MAX_OUTPUT_TOKENS');
+  expect(await waitForFailureLog()).toContain('Reasoning used all of AI_MAX_OUTPUT_TOKENS');
 });
 
 test('AI_REASONING_EFFORT=none leaves the output tokens to the reply', async () => {
@@ -31,7 +39,7 @@ test('reasoning that outlasts the timeout is logged by name', async () => {
   const event = await getFinalEvent('only-reasoning', { AI_TIMEOUT_MS: '1500' });
 
   expect(event).toEqual(['error', { reason: 'timeout' }]);
-  expect(server.getLog()).toContain('Reasoning outlasted AI_TIMEOUT_MS');
+  expect(await waitForFailureLog()).toContain('Reasoning outlasted AI_TIMEOUT_MS');
 });
 
 test('a reply that keeps sending text fails at the deadline', async () => {
