@@ -17,6 +17,9 @@ const NUMBERS_PATTERN = /^([+-]?) ?((?:\d+ ){0,2}(?:\d+\.?|\d*\.\d+))$/;
 /** One compass letter: first, after whole degrees ("28n37"), or last. */
 const HEMISPHERE_POSITION_PATTERN = /^(?:[+-]?\d+ ?)?[nsew][^a-z]*$|^[^a-z]*[nsew]$/;
 
+/** The marks of degrees, minutes and seconds. Two minute marks make a second mark. */
+const UNIT_MARK_PATTERNS = [/^[°º˚]/, /^['′‘’](?!['′‘’])/, /^(["″“”]|['′‘’]{2})/];
+
 interface Angle {
   sign: string;
   hemisphere: string | undefined;
@@ -36,6 +39,16 @@ function readAngle(input: string): Angle | null {
   return match && { sign: match[1], hemisphere, numbers: match[2].split(' ').map(Number) };
 }
 
+/** True for "28°30″N", whose second number has the mark of the third. */
+function hasMisplacedMark(input: string): boolean {
+  const [, ...suffixes] = normalizeNumericText(input).split(/[\d.,]+ ?/);
+  return suffixes.some((suffix, numberIndex) =>
+    UNIT_MARK_PATTERNS.some(
+      (pattern, unitIndex) => unitIndex !== numberIndex && pattern.test(suffix),
+    ),
+  );
+}
+
 export function roundCoordinate(degrees: number): number {
   // Adding 0 turns a negative zero into 0.
   return Number(degrees.toFixed(DECIMAL_COUNT)) + 0;
@@ -46,6 +59,7 @@ export function parseCoordinateInput(input: string, axis: Axis): ParseResult<num
   if (input.trim() === '') return { error: { code: `${axis}.empty` } };
   const angle = readAngle(input);
   if (!angle) return { error: { code: `${axis}.unreadable` } };
+  if (hasMisplacedMark(input)) return { error: { code: 'coordinates.marks' } };
 
   const { sign, hemisphere } = angle;
   const [degrees, minutes = 0, seconds = 0] = angle.numbers;

@@ -5,7 +5,7 @@ import type { ParseResult } from './parse-result';
 
 /** Manila's mean time was almost 16 hours behind UTC until 1845. */
 const MAX_OFFSET_HOURS = 16;
-const OFFSET_PATTERN = /^([+-]?)(\d{1,2})(?::?([0-5]\d)(?::([0-5]\d))?)?$/;
+const OFFSET_PATTERN = /^([+-]?) ?(\d{1,2})(?: ?:? ?([0-5]\d)(?: ?: ?([0-5]\d))?)?$/;
 
 /** Parses "+5:30", "UTC−08:00" or "+0530" to seconds east of UTC. Empty text gives null. */
 export function parseOffsetInput(input: string): ParseResult<number | null> {
@@ -13,7 +13,7 @@ export function parseOffsetInput(input: string): ParseResult<number | null> {
   if (text === '') return { value: null };
   if (/\d[.,]\d/.test(text)) return { error: { code: 'offset.decimal' } };
 
-  const offsetText = text.replace(/^(utc|gmt)| /g, '') || '0';
+  const offsetText = text.replace(/^(utc|gmt) ?/, '') || '0';
   const match = OFFSET_PATTERN.exec(offsetText);
   if (!match) return { error: { code: 'offset.unreadable' } };
 

@@ -1,8 +1,8 @@
 export type InputErrorCode =
   | `date.${'incomplete' | 'day' | 'year' | 'monthLength' | 'outOfRange' | 'tooEarly' | 'future'}`
-  | `time.${'empty' | 'unreadable' | 'hourOnly' | 'shortMinutes' | 'seconds' | 'midnight' | 'range' | 'meridiem'}`
+  | `time.${'empty' | 'unreadable' | 'hourOnly' | 'shortMinutes' | 'span' | 'midnight' | 'range' | 'meridiem'}`
   | 'tolerance'
-  | `coordinates.${'signAndLetter' | 'minutesRange'}`
+  | `coordinates.${'signAndLetter' | 'minutesRange' | 'marks'}`
   | `${'latitude' | 'longitude'}.${'empty' | 'unreadable' | 'wrongAxis' | 'range'}`
   | `zone.${'abbreviation' | 'unknown' | 'offset'}`
   | `offset.${'unreadable' | 'sign' | 'decimal' | 'range'}`;

@@ -57,3 +57,12 @@ test.each(['28,61', '28 37', '0 30 W', '28 37 12 N', '28.37 12'])(
     expect(splitCoordinatePair(text)).toBeNull();
   },
 );
+
+test.each(['28°30″N', '28°30"', "28°30''", '30′N', '28°30°', '28′30″'])(
+  'rejects the misplaced mark in %s',
+  (text) => {
+    expect(parseCoordinateInput(text, 'latitude')).toEqual({
+      error: { code: 'coordinates.marks' },
+    });
+  },
+);

@@ -20,3 +20,15 @@ test.each([
     expectedMessage,
   );
 });
+
+test.each([
+  ['1900-03-10', '1900-03-23'],
+  ['1900-02-29', '1900-03-13'],
+  // The October Revolution, and Tolstoy's birth.
+  ['1917-10-25', '1917-11-07'],
+  ['1828-08-28', '1828-09-09'],
+])('Julian %s is Gregorian %s', (julianDate, value) => {
+  const [year, month, day] = julianDate.split('-');
+
+  expect(parseDateParts({ day, month, year }, 'julian')).toEqual({ value });
+});
