@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { UnconfirmedOffsetNotice } from '@/components/profiles/UnconfirmedOffsetNotice';
 import { ExportPdfButton } from '@/components/report/ExportPdfButton';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Text } from '@/components/ui/Text';
@@ -14,7 +15,7 @@ const MAX_NAME_LENGTH_BESIDE_BUTTON = 20;
 export function BirthChartTitle({ profileChart }: { profileChart: ProfileChart }): ReactElement {
   const locale = useLocale();
   const isLargeText = useIsLargeText();
-  const { profile } = profileChart;
+  const { profile, clock } = profileChart;
   const isNameFullWidth = isLargeText || profile.name.length > MAX_NAME_LENGTH_BESIDE_BUTTON;
   const exportButton = <ExportPdfButton profileChart={profileChart} />;
   return (
@@ -26,6 +27,11 @@ export function BirthChartTitle({ profileChart }: { profileChart: ProfileChart }
         </Text>
         {isNameFullWidth && exportButton}
       </View>
+      {clock.isOffsetUnconfirmed && (
+        <View className="mt-2">
+          <UnconfirmedOffsetNotice profileId={profile.id} offsetSeconds={clock.offset.seconds} />
+        </View>
+      )}
     </View>
   );
 }

@@ -54,6 +54,7 @@ export function AlmanacPlaceSheet({
   const { isSubmitted, errors } = formState;
   const input = useWatch({ control, name: 'place' });
   const bindings = {
+    search: useFieldBinding(control, 'place.pendingQuery'),
     latitude: useFieldBinding(control, 'place.latitude'),
     longitude: useFieldBinding(control, 'place.longitude'),
     zone: useFieldBinding(control, 'place.zone'),

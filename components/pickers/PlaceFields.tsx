@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import isEqual from 'fast-deep-equal';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View, type TextInput } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -10,9 +10,8 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import type { Place } from '@/lib/contract/places';
+import { changeCoordinate, changeLabel } from '@/lib/features/pickers/place-changes';
 import {
-  changeCoordinate,
-  changeLabel,
   createDevicePlaceInput,
   createPlaceInput,
   distributeCoordinatePair,
@@ -24,14 +23,14 @@ import { useServices } from '@/lib/platform/services/services-context';
 import type { FieldBinding } from './field-binding';
 import { createNextKeyProps, LITERAL_KEYPAD, MIXED_KEYPAD } from './keypads';
 import { PlaceSearchField } from './PlaceSearchField';
+import { PositionQuestion } from './PositionQuestion';
 import { ZoneField } from './ZoneField';
 
 interface Props {
   zones: Zones;
   value: PlaceInput;
   onChange: (value: PlaceInput) => void;
-  bindings: Partial<Record<'label' | 'latitude' | 'longitude' | 'zone', FieldBinding>>;
-  searchRef?: Ref<TextInput>;
+  bindings: Partial<Record<'search' | 'label' | 'latitude' | 'longitude' | 'zone', FieldBinding>>;
   /** Called by the latitude's return key, to focus the longitude. */
   onLatitudeNext: () => void;
   /** Replaces the default instruction shown when the device's location is denied or unavailable. */
@@ -46,7 +45,6 @@ export function PlaceFields({
   value,
   onChange,
   bindings,
-  searchRef,
   onLatitudeNext,
   manualEntryMessage,
   locationNotice,
@@ -56,11 +54,19 @@ export function PlaceFields({
   const { location } = useServices();
   const detection = useMutation({ mutationFn: () => location.getCurrentLocation() });
   const isDenied = detection.data?.status === 'denied';
+  // Unlike `pendingQuery`, the text outlasts typed coordinates: clearing it would shift the fields.
+  const [searchText, setSearchText] = useState(value.pendingQuery);
+
+  function replaceInput(input: PlaceInput): void {
+    setSearchText('');
+    onChange(input);
+  }
 
   function detectLocation(): void {
     Keyboard.dismiss();
     detection.mutate(undefined, {
-      onSuccess: (result) => result.status === 'found' && onChange(createDevicePlaceInput(result)),
+      onSuccess: (result) =>
+        result.status === 'found' && replaceInput(createDevicePlaceInput(result)),
     });
   }
 
@@ -71,14 +77,24 @@ export function PlaceFields({
     onChange(input);
   }
 
+  function changeSearchText(text: string): void {
+    setSearchText(text);
+    changeInput({ ...value, pendingQuery: text });
+  }
+
   function selectPlace(place: Place): void {
     detection.reset();
-    onChange(createPlaceInput({ ...place, placeLabel: place.label }, 'search'));
+    replaceInput(createPlaceInput({ ...place, placeLabel: place.label }, 'search'));
   }
 
   return (
     <View className="gap-3">
-      <PlaceSearchField ref={searchRef} onSelect={selectPlace} />
+      <PlaceSearchField
+        {...bindings.search}
+        text={searchText}
+        onChangeText={changeSearchText}
+        onSelect={selectPlace}
+      />
       {value.source === 'search' && value.label !== '' && (
         <Notice icon="checkmark-circle-outline" message={value.label} />
       )}
@@ -114,11 +130,12 @@ export function PlaceFields({
             label={t(`coordinates.${axis}.label`)}
             hint={t(`coordinates.${axis}.hint`)}
             value={value[axis]}
-            onChangeText={(text) => changeInput(changeCoordinate(value, axis, text))}
+            onChangeText={(text) => changeInput(changeCoordinate(value, axis, text, zones))}
             onBlur={() => changeInput(distributeCoordinatePair(value))}
           />
         ))}
       </View>
+      <PositionQuestion zones={zones} value={value} onChange={changeInput} />
       <ZoneField {...bindings.zone} zones={zones} value={value} onChange={changeInput} />
       <TextField
         {...LITERAL_KEYPAD}

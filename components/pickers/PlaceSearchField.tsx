@@ -1,29 +1,34 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View, type TextInput } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { IconAction } from '@/components/ui/IconAction';
 import { TextField } from '@/components/ui/TextField';
 import { MAX_PLACE_QUERY_LENGTH, MIN_PLACE_QUERY_LENGTH, type Place } from '@/lib/contract/places';
 
+import type { FieldBinding } from './field-binding';
 import { LITERAL_KEYPAD } from './keypads';
 import { PlaceSuggestions } from './PlaceSuggestions';
 
-interface Props {
+interface Props extends FieldBinding {
+  text: string;
+  onChangeText: (text: string) => void;
   onSelect: (place: Place) => void;
-  ref?: Ref<TextInput>;
 }
 
-export function PlaceSearchField({ onSelect, ref }: Props): ReactElement {
+export function PlaceSearchField({
+  text,
+  onChangeText,
+  onSelect,
+  ...binding
+}: Props): ReactElement {
   const { t } = useTranslation('pickers');
-  const [text, setText] = useState('');
   const query = text.trim();
   const isSearching = query.length >= MIN_PLACE_QUERY_LENGTH;
 
   function selectPlace(place: Place): void {
     Keyboard.dismiss();
-    setText('');
     onSelect(place);
   }
 
@@ -31,20 +36,20 @@ export function PlaceSearchField({ onSelect, ref }: Props): ReactElement {
     <View className="gap-1.5">
       <TextField
         {...LITERAL_KEYPAD}
-        ref={ref}
+        {...binding}
         label={t('search.label')}
         hint={isSearching ? undefined : t('search.hint')}
         autoCapitalize="words"
         enterKeyHint="search"
         maxLength={MAX_PLACE_QUERY_LENGTH}
         value={text}
-        onChangeText={setText}
+        onChangeText={onChangeText}
         trailing={
           text ? (
             <IconAction
               icon="close-outline"
               label={t('search.clear')}
-              onPress={() => setText('')}
+              onPress={() => onChangeText('')}
             />
           ) : (
             <View className="w-target items-center">

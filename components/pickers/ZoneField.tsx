@@ -7,6 +7,7 @@ import { IconAction } from '@/components/ui/IconAction';
 import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
 import { getParsedValue } from '@/lib/domain/input/parse-result';
+import { changeZone } from '@/lib/features/pickers/place-changes';
 import {
   AUTOMATIC_ZONE,
   listNearbyZones,
@@ -36,8 +37,9 @@ export function ZoneField({ zones, value, onChange, ...binding }: Props): ReactE
   const zoneId = getParsedValue(parseZoneInput(text, zones));
   const isComparable = value.zoneSource === 'typed' && zoneId !== null && nearestZoneId !== '';
 
-  const changeZone = (zone: string): void => onChange({ ...value, zone, zoneSource: 'typed' });
-  const resetZone = (): void => onChange({ ...value, ...AUTOMATIC_ZONE });
+  const setZone = (zone: string): void =>
+    onChange(changeZone(value, { zone, zoneSource: 'typed' }));
+  const resetZone = (): void => onChange(changeZone(value, AUTOMATIC_ZONE));
 
   function openList(): void {
     Keyboard.dismiss();
@@ -45,7 +47,7 @@ export function ZoneField({ zones, value, onChange, ...binding }: Props): ReactE
   }
 
   function selectZone(zone: string): void {
-    changeZone(zone);
+    setZone(zone);
     setIsListOpen(false);
   }
 
@@ -57,7 +59,7 @@ export function ZoneField({ zones, value, onChange, ...binding }: Props): ReactE
         label={t('zone.label')}
         hint={t(isAutomatic ? 'zone.hintAutomatic' : 'zone.hintChosen')}
         value={text}
-        onChangeText={changeZone}
+        onChangeText={setZone}
         onBlur={() => text.trim() === '' && resetZone()}
         trailing={
           <IconAction

@@ -14,7 +14,7 @@ export function BirthEcho({ birth }: { birth: ParsedBirth | null }): ReactElemen
   return (
     <Card className="gap-1 bg-accentTint">
       <Text variant="eyebrow">{t('echo.title')}</Text>
-      {birth?.offset && !birth.needsZoneChoice ? (
+      {birth?.offset ? (
         <Text variant="subheading">{describeBirthInWords(birth.fields, birth.offset, locale)}</Text>
       ) : (
         <Text variant="muted">{t(birth ? 'echo.unanswered' : 'echo.incomplete')}</Text>

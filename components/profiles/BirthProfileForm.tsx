@@ -1,8 +1,7 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View, type TextInput } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
-import { DatePartsField } from '@/components/pickers/DatePartsField';
 import { useFieldBinding } from '@/components/pickers/field-binding';
 import { createNextKeyProps, LITERAL_KEYPAD } from '@/components/pickers/keypads';
 import { Button } from '@/components/ui/Button';
@@ -15,10 +14,12 @@ import { createFormValues, EMPTY_FORM_VALUES } from '@/lib/features/profiles/for
 import { useBirthForm } from '@/lib/features/profiles/use-birth-form';
 import { useSaveProfile } from '@/lib/features/profiles/use-save-profile';
 
+import { BirthDateFields } from './BirthDateFields';
 import { BirthEcho } from './BirthEcho';
 import { BirthplaceFields } from './BirthplaceFields';
 import { BirthTimeFields } from './BirthTimeFields';
-import { OffsetFields } from './OffsetFields';
+import { FixedOffsetField } from './FixedOffsetField';
+import { OffsetQuestions } from './OffsetQuestions';
 import { openProfileChart } from './open-profile-chart';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 
@@ -35,8 +36,8 @@ export function BirthProfileForm({ profile, zones }: Props): ReactElement {
   );
   const form = useBirthForm(initialValues, zones);
   const nameBinding = useFieldBinding(form.control, 'name');
-  const dateBinding = useFieldBinding(form.control, 'date');
-  const searchRef = useRef<TextInput>(null);
+  // A question stands above Save, where its error is in view, unless the form opens with it.
+  const [opensWithQuestion] = useState(form.birth?.offset === null);
   const saveProfile = useSaveProfile(profile);
   const savedProfileId = saveProfile.data;
 
@@ -53,6 +54,7 @@ export function BirthProfileForm({ profile, zones }: Props): ReactElement {
 
   return (
     <View className="gap-4">
+      {opensWithQuestion && <OffsetQuestions form={form} />}
       <View className="gap-4 md:flex-row md:gap-6">
         <View className="gap-4 md:flex-1">
           <TextField
@@ -64,20 +66,16 @@ export function BirthProfileForm({ profile, zones }: Props): ReactElement {
             value={form.values.name}
             onChangeText={(name) => form.changeValues({ name })}
           />
-          <DatePartsField
-            {...dateBinding}
-            label={t('editor.date')}
-            value={form.values.date}
-            onChange={(date) => form.changeValues({ date })}
-          />
-          <BirthTimeFields form={form} onNext={() => searchRef.current?.focus()} />
+          <BirthDateFields form={form} />
+          <BirthTimeFields form={form} onNext={() => form.setFocus('place.pendingQuery')} />
         </View>
         <View className="gap-2 border-t border-border pt-4 md:flex-1 md:border-l md:border-t-0 md:pl-6 md:pt-0">
           <Text variant="heading">{t('editor.place')}</Text>
-          <BirthplaceFields form={form} zones={zones} searchRef={searchRef} />
+          <BirthplaceFields form={form} zones={zones} />
         </View>
       </View>
-      <OffsetFields form={form} />
+      <FixedOffsetField form={form} />
+      {!opensWithQuestion && <OffsetQuestions form={form} />}
       <BirthEcho birth={form.birth} />
       {saveProfile.isError && <Notice tone="danger" message={t('editor.saveFailed')} />}
       {form.values.needsPlaceReview && (

@@ -4,14 +4,15 @@ import { View } from 'react-native';
 
 import { ClockTimeField } from '@/components/pickers/ClockTimeField';
 import { useFieldBinding } from '@/components/pickers/field-binding';
-import { createNextKeyProps, DIGIT_KEYPAD } from '@/components/pickers/keypads';
+import { createNextKeyProps } from '@/components/pickers/keypads';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Text } from '@/components/ui/Text';
-import { TextField } from '@/components/ui/TextField';
-import { MAX_TOLERANCE_MINUTES, MIN_TOLERANCE_MINUTES } from '@/lib/contract/limits';
 import { profileSchema } from '@/lib/contract/records';
 import type { BirthTimeInput } from '@/lib/features/profiles/form-values';
 import type { BirthForm } from '@/lib/features/profiles/use-birth-form';
+
+import { TimeRangeOffer } from './TimeRangeOffer';
+import { ToleranceField } from './ToleranceField';
 
 interface Props {
   form: BirthForm;
@@ -46,24 +47,21 @@ export function BirthTimeFields({ form, onNext }: Props): ReactElement {
         <Text variant="caption">{t(`certainty.${time.certainty}.hint`)}</Text>
       </View>
       {time.certainty !== 'unknown' && (
-        <ClockTimeField
-          {...createNextKeyProps(isApproximate ? () => form.setFocus('time.tolerance') : onNext)}
-          {...clockBinding}
-          label={t('editor.time')}
-          value={time.clock}
-          onChangeText={(clock) => changeTime({ clock })}
-        />
+        <>
+          <ClockTimeField
+            {...createNextKeyProps(isApproximate ? () => form.setFocus('time.tolerance') : onNext)}
+            {...clockBinding}
+            label={t('editor.time')}
+            value={time.clock}
+            onChangeText={(clock) => changeTime({ clock })}
+          />
+          <TimeRangeOffer clockText={time.clock} onAccept={changeTime} />
+        </>
       )}
       {isApproximate && (
-        <TextField
-          {...DIGIT_KEYPAD}
+        <ToleranceField
           {...createNextKeyProps(onNext)}
           {...toleranceBinding}
-          label={t('editor.tolerance')}
-          hint={t('editor.toleranceHint', {
-            min: MIN_TOLERANCE_MINUTES,
-            max: MAX_TOLERANCE_MINUTES,
-          })}
           value={time.tolerance}
           onChangeText={(tolerance) => changeTime({ tolerance })}
         />

@@ -1,6 +1,5 @@
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
 
 import { useFieldBinding } from '@/components/pickers/field-binding';
 import { PlaceFields } from '@/components/pickers/PlaceFields';
@@ -12,12 +11,12 @@ import type { BirthForm } from '@/lib/features/profiles/use-birth-form';
 interface Props {
   form: BirthForm;
   zones: Zones;
-  searchRef: Ref<TextInput>;
 }
 
-export function BirthplaceFields({ form, zones, searchRef }: Props): ReactElement {
+export function BirthplaceFields({ form, zones }: Props): ReactElement {
   const { t } = useTranslation('profiles');
   const bindings = {
+    search: useFieldBinding(form.control, 'place.pendingQuery'),
     latitude: useFieldBinding(form.control, 'place.latitude'),
     longitude: useFieldBinding(form.control, 'place.longitude'),
     zone: useFieldBinding(form.control, 'place.zone'),
@@ -29,7 +28,6 @@ export function BirthplaceFields({ form, zones, searchRef }: Props): ReactElemen
       value={form.values.place}
       onChange={(place) => form.changeValues({ place })}
       bindings={bindings}
-      searchRef={searchRef}
       onLatitudeNext={() => form.setFocus('place.longitude')}
       manualEntryMessage={t('editor.enterManually')}
       locationNotice={

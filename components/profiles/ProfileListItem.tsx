@@ -10,6 +10,7 @@ import { ChoicePressable } from '@/components/ui/ChoicePressable';
 import { IconAction } from '@/components/ui/IconAction';
 import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
+import { formatBirthTime, listUnsureOffsets } from '@/lib/features/profiles/birth-time';
 import type { ProfileRow } from '@/lib/features/profiles/profile-repository';
 import { formatCoordinates } from '@/lib/platform/i18n/format-place';
 import { updateSettings } from '@/lib/platform/settings/settings-store';
@@ -32,7 +33,8 @@ export const ProfileListItem = memo(function ProfileListItem({
   const { t } = useTranslation('profiles');
   const locale = useLocale();
   const isLargeText = useIsLargeText();
-  const { id, name, birthTime, timeCertainty } = profile;
+  const { id, name, timeCertainty } = profile;
+  const time = formatBirthTime(profile);
   const date = locale.formatCalendarDate(profile.birthDate, 'long');
 
   function activateProfile(): void {
@@ -55,7 +57,7 @@ export const ProfileListItem = memo(function ProfileListItem({
         {!isLargeText && <ProfileAvatar name={name} />}
         <View className="flex-1">
           <Text variant="subheading">{name}</Text>
-          <Text>{birthTime ? t('list.dateAndTime', { date, time: birthTime }) : date}</Text>
+          <Text>{time ? t('list.dateAndTime', { date, time }) : date}</Text>
           <Text variant="muted">
             {profile.placeLabel || formatCoordinates(profile.latitude, profile.longitude, locale)}
           </Text>
@@ -65,6 +67,9 @@ export const ProfileListItem = memo(function ProfileListItem({
               tone={timeCertainty === 'exact' ? 'neutral' : 'action'}
               label={t(`certainty.${timeCertainty}.badge`, { minutes: profile.timeToleranceMin })}
             />
+            {listUnsureOffsets(profile).length > 0 && (
+              <Badge tone="action" label={t('list.unsureOffset')} />
+            )}
             {profile.syncState === 'pending' && <Badge label={t('list.pending')} />}
           </View>
         </View>

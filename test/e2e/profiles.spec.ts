@@ -142,7 +142,7 @@ test.describe('a new profile', () => {
     await expect(page).toHaveURL('/');
   });
 
-  test('the offset chosen for a skipped time is dropped when the date changes', async ({
+  test('the offset chosen for a skipped time is questioned when the date changes', async ({
     page,
   }) => {
     await fillProfileForm(page, { ...PARIS, date: '2021-03-28' });
@@ -150,9 +150,9 @@ test.describe('a new profile', () => {
     await page.getByRole('radio', { name: /not yet put forward/ }).click();
 
     await getEditorField(page, 'Day').fill('29');
+    await page.getByRole('radio', { name: /Follow the time zone/ }).click();
 
-    await expect(page.getByText(/offset you had chosen was cleared/)).toBeVisible();
-    await expect(page.getByText(/UTC\+02:00 \(daylight saving\)/)).toBeVisible();
+    await expect(page.getByText(/morning, UTC\+02:00 \(daylight saving\)/)).toBeVisible();
   });
 
   test('the zone list overrides the zone of the coordinates', async ({ page }) => {

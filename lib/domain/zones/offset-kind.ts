@@ -20,17 +20,18 @@ const NEIGHBOR_COUNT = 3;
 /** North American war and peace time, such as EWT and EPT. */
 const WAR_TIME_PATTERN = /^[A-Z][WP]T$/;
 const SOUTH_ASIAN_WAR_TIME = '+0630';
-const DAYLIGHT_SAVING_PATTERN = /DT$|^[CEW]EST$/;
+const DAYLIGHT_SAVING_PATTERN = /DT$|^[CEW]EST$|^MSD$/;
+const STANDARD_TIME_PATTERN = /^[CEMP]ST$|^[CEW]ET$|^MSK$/;
 
+/** True if the clocks were put forward and then back to the offset that they had before. */
 function isTemporaryAdvance(periods: ZonePeriod[], index: number): boolean {
   const isBehind = (neighbor: ZonePeriod): boolean => {
     const advance = periods[index].seconds - neighbor.seconds;
     return neighbor.abbreviation !== 'LMT' && advance > 0 && advance <= MAX_ADVANCE_SECONDS;
   };
-  return (
-    periods.slice(Math.max(0, index - NEIGHBOR_COUNT), index).some(isBehind) &&
-    periods.slice(index + 1, index + 1 + NEIGHBOR_COUNT).some(isBehind)
-  );
+  const earlier = periods.slice(Math.max(0, index - NEIGHBOR_COUNT), index).filter(isBehind);
+  const next = periods.slice(index + 1, index + 1 + NEIGHBOR_COUNT).find(isBehind);
+  return next !== undefined && next.seconds === earlier.at(-1)?.seconds;
 }
 
 /**
@@ -43,6 +44,7 @@ export function classifyPeriod(zoneId: string, periods: ZonePeriod[], index: num
   const isRailwayTime = zoneId === 'Asia/Kolkata' && end <= INDIAN_STANDARD_TIME_START;
   if (abbreviation === 'LMT' || isRailwayTime) return 'localMeanTime';
   if (WAR_TIME_PATTERN.test(abbreviation)) return 'warTime';
+  if (STANDARD_TIME_PATTERN.test(abbreviation)) return 'standard';
 
   if (isTemporaryAdvance(periods, index)) {
     const isSeasonal = end - start <= MAX_SEASON_MILLISECONDS;

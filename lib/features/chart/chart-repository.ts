@@ -16,7 +16,7 @@ import {
 import type { ProfileChart } from './types';
 
 /** Increment it when the calculation, the zone data or the stored shape changes. */
-export const METHOD_VERSION = 2;
+export const METHOD_VERSION = 3;
 
 function createFingerprint(profile: BirthProfile, options: CalculationOptions): string {
   return JSON.stringify([
@@ -25,6 +25,7 @@ function createFingerprint(profile: BirthProfile, options: CalculationOptions): 
     options.node,
     profile.birthDate,
     profile.birthTime,
+    profile.birthSecond,
     profile.timeCertainty,
     profile.timeToleranceMin,
     profile.latitude,
@@ -32,6 +33,7 @@ function createFingerprint(profile: BirthProfile, options: CalculationOptions): 
     profile.timeZoneId,
     profile.utcOffsetMin,
     profile.offsetOverrideSec,
+    profile.possibleOffsetsSec,
   ]);
 }
 
@@ -70,14 +72,12 @@ async function replaceChart(
   const result = { chartWindow, clock };
   // The delete cascades to the dasha row.
   await database.delete(charts).where(eq(charts.profileId, profileId));
-  await database
-    .insert(charts)
-    .values({
-      profileId,
-      fingerprint: appendChecksum(fingerprint, result, periods),
-      computedAt,
-      result,
-    });
+  await database.insert(charts).values({
+    profileId,
+    fingerprint: appendChecksum(fingerprint, result, periods),
+    computedAt,
+    result,
+  });
   if (periods) await database.insert(dashas).values({ profileId, periods });
 }
 

@@ -6,6 +6,8 @@ import type { UtcOffset } from '@/lib/domain/zones';
 export interface BirthClock {
   /** The offset that turned the stated birth time into an instant. */
   offset: UtcOffset;
+  /** True if the birth can stand for several offsets and the profile holds no answer. */
+  isOffsetUnconfirmed: boolean;
   /** A clock change inside the window. `timestamp` is in Unix milliseconds. */
   transition: { timestamp: number; secondsBefore: number; secondsAfter: number } | null;
 }

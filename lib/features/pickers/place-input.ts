@@ -1,4 +1,5 @@
 import type { BirthProfile } from '@/lib/contract/records';
+import type { GeoPosition } from '@/lib/domain/astrology/input-ranges';
 import {
   parseCoordinateInput,
   roundCoordinate,
@@ -11,11 +12,10 @@ import type { Zones } from './use-zones';
 
 export type StoredPlace = Pick<
   BirthProfile,
-  'placeLabel' | 'latitude' | 'longitude' | 'timeZoneId'
+  'placeLabel' | 'latitude' | 'longitude' | 'timeZoneId' | 'isPositionApproximate'
 >;
 
-/** The place fields as typed. */
-export interface PlaceInput {
+export interface PlaceTexts {
   label: string;
   latitude: string;
   longitude: string;
@@ -23,7 +23,19 @@ export interface PlaceInput {
   zone: string;
   /** `place` came with a search result or a stored place; `border` answers the border question. */
   zoneSource: 'automatic' | 'place' | 'border' | 'typed';
+}
+
+/** The place fields as typed. */
+export interface PlaceInput extends PlaceTexts {
   source: BirthProfile['placeSource'];
+  /** Search text that neither a selected result nor typed coordinates have followed. */
+  pendingQuery: string;
+  isLabelTyped: boolean;
+  isPositionApproximate: boolean;
+  /** False for typed coordinates, which are questioned if they are implausible. */
+  isPositionConfirmed: boolean;
+  /** The fields before the coordinates were edited: the position that label and zone belong to. */
+  anchor: PlaceTexts | null;
 }
 
 export const AUTOMATIC_ZONE = { zone: '', zoneSource: 'automatic' } as const;
@@ -32,14 +44,19 @@ export const EMPTY_PLACE_INPUT: PlaceInput = {
   label: '',
   latitude: '',
   longitude: '',
-  source: 'manual',
   ...AUTOMATIC_ZONE,
+  source: 'manual',
+  pendingQuery: '',
+  isLabelTyped: false,
+  isPositionApproximate: false,
+  isPositionConfirmed: false,
+  anchor: null,
 };
 
-function formatCoordinateInputs(point: Record<Axis, number>): Record<Axis, string> {
+export function formatCoordinateInputs(position: GeoPosition): Record<Axis, string> {
   return {
-    latitude: String(roundCoordinate(point.latitude)),
-    longitude: String(roundCoordinate(point.longitude)),
+    latitude: String(roundCoordinate(position.latitude)),
+    longitude: String(roundCoordinate(position.longitude)),
   };
 }
 
@@ -48,16 +65,20 @@ export function createPlaceInput(
   source: PlaceInput['source'] = 'manual',
 ): PlaceInput {
   return {
+    ...EMPTY_PLACE_INPUT,
     label: place.placeLabel,
     ...formatCoordinateInputs(place),
     zone: place.timeZoneId,
     zoneSource: 'place',
     source,
+    isPositionApproximate: Boolean(place.isPositionApproximate),
+    isPositionConfirmed: true,
   };
 }
 
-export function createDevicePlaceInput(point: Record<Axis, number>): PlaceInput {
-  return { ...EMPTY_PLACE_INPUT, ...formatCoordinateInputs(point), source: 'device' };
+export function createDevicePlaceInput(position: GeoPosition): PlaceInput {
+  const coordinates = formatCoordinateInputs(position);
+  return { ...EMPTY_PLACE_INPUT, ...coordinates, source: 'device', isPositionConfirmed: true };
 }
 
 /** Moves a pair that was entered in either coordinate field into both. */
@@ -66,24 +87,15 @@ export function distributeCoordinatePair(input: PlaceInput): PlaceInput {
   return pair ? { ...input, ...pair } : input;
 }
 
-/** A renamed search result becomes manual, so that its label survives a change of coordinates. */
-export function changeLabel(input: PlaceInput, label: string): PlaceInput {
-  return { ...input, label, source: input.source === 'search' ? 'manual' : input.source };
-}
-
-/** Edited coordinates make the place manual, and drop a label or zone that the user did not type. */
-export function changeCoordinate(input: PlaceInput, axis: Axis, text: string): PlaceInput {
-  const zone = input.zoneSource === 'typed' ? {} : AUTOMATIC_ZONE;
-  const label = input.source === 'search' ? '' : input.label;
-  const changedInput: PlaceInput = { ...input, ...zone, label, [axis]: text, source: 'manual' };
-  // While it is being typed, "28.61, 7" already reads as a pair; it is distributed on blur instead.
-  const isKeystroke = Math.abs(text.length - input[axis].length) <= 1;
-  return isKeystroke ? changedInput : distributeCoordinatePair(changedInput);
+/** Null until both coordinates are valid. */
+export function parsePosition(texts: Record<Axis, string>): GeoPosition | null {
+  const latitude = getParsedValue(parseCoordinateInput(texts.latitude, 'latitude'));
+  const longitude = getParsedValue(parseCoordinateInput(texts.longitude, 'longitude'));
+  return latitude === null || longitude === null ? null : { latitude, longitude };
 }
 
 /** Likeliest first. Empty until both coordinates are valid. */
-export function listNearbyZones(input: PlaceInput, zones: Zones): string[] {
-  const latitude = getParsedValue(parseCoordinateInput(input.latitude, 'latitude'));
-  const longitude = getParsedValue(parseCoordinateInput(input.longitude, 'longitude'));
-  return latitude === null || longitude === null ? [] : zones.findNearbyZones(latitude, longitude);
+export function listNearbyZones(texts: Record<Axis, string>, zones: Zones): string[] {
+  const position = parsePosition(texts);
+  return position ? zones.findNearbyZones(position.latitude, position.longitude) : [];
 }

@@ -37,26 +37,43 @@ export function createPlaceSchema(
   locale: Locale,
 ): z.ZodType<ParsedPlace, PlaceInput> {
   const labelMessage = locale.t('pickers:place.labelTooLong', { maxLength: MAX_LABEL_LENGTH });
-  const fieldsSchema = z.object({
-    label: z.string().overwrite(normalizeLabelText).max(MAX_LABEL_LENGTH, labelMessage),
-    latitude: createParserSchema((text: string) => parseCoordinateInput(text, 'latitude'), locale),
-    longitude: createParserSchema(
-      (text: string) => parseCoordinateInput(text, 'longitude'),
-      locale,
-    ),
-    zone: createParserSchema((text: string) => parseZoneInput(text, zones), locale),
-    zoneSource: z.custom<PlaceInput['zoneSource']>(),
-    source: profileSchema.shape.placeSource,
-  });
+  const fieldsSchema = z
+    .object({
+      label: z.string().overwrite(normalizeLabelText).max(MAX_LABEL_LENGTH, labelMessage),
+      latitude: createParserSchema(
+        (text: string) => parseCoordinateInput(text, 'latitude'),
+        locale,
+      ),
+      longitude: createParserSchema(
+        (text: string) => parseCoordinateInput(text, 'longitude'),
+        locale,
+      ),
+      zone: createParserSchema((text: string) => parseZoneInput(text, zones), locale),
+      zoneSource: z.custom<PlaceInput['zoneSource']>(),
+      source: profileSchema.shape.placeSource,
+      isPositionApproximate: z.boolean(),
+      isPositionConfirmed: z.boolean(),
+    })
+    .refine(
+      (place) => place.isPositionConfirmed || zones.listPositionCorrections(place).length === 0,
+      { path: ['latitude'], error: locale.t('pickers:position.unanswered') },
+    );
   return z
-    .transform(distributeCoordinatePair)
-    .pipe(fieldsSchema)
-    .transform(({ label, latitude, longitude, zone, zoneSource, source }) => ({
-      placeLabel: label,
-      latitude,
-      longitude,
-      timeZoneId: zone ?? zones.findNearbyZones(latitude, longitude)[0],
-      zoneSource: zone === null ? 'automatic' : zoneSource,
-      placeSource: source,
-    }));
+    .custom<PlaceInput>()
+    .refine(({ pendingQuery }) => pendingQuery.trim() === '', {
+      path: ['pendingQuery'],
+      error: locale.t('pickers:place.pendingQuery'),
+    })
+    .pipe(z.preprocess(distributeCoordinatePair, fieldsSchema))
+    .transform(
+      ({ label, latitude, longitude, zone, zoneSource, source, isPositionApproximate }) => ({
+        placeLabel: label,
+        latitude,
+        longitude,
+        isPositionApproximate: isPositionApproximate || null,
+        timeZoneId: zone ?? zones.findNearbyZones(latitude, longitude)[0],
+        zoneSource: zone === null ? 'automatic' : zoneSource,
+        placeSource: source,
+      }),
+    );
 }

@@ -1,8 +1,14 @@
+import { isCalendarAmbiguous, splitDate } from '@/lib/domain/input/date-input';
 import type { UtcOffset } from '@/lib/domain/zones';
-import { describeUtcOffset, formatCoordinates } from '@/lib/platform/i18n/format-place';
+import {
+  describePossibleOffsets,
+  describeUtcOffset,
+  formatCoordinates,
+} from '@/lib/platform/i18n/format-place';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
 import type { ParsedBirth } from './birth-schema';
+import { formatBirthTime } from './birth-time';
 
 type DayPeriod =
   'midnight' | 'afterMidnight' | 'morning' | 'noon' | 'afternoon' | 'evening' | 'night';
@@ -16,29 +22,40 @@ function getDayPeriod(time: string): DayPeriod {
   return time < '21:00' ? 'evening' : 'night';
 }
 
-function describeBirthTime(
-  { birthTime, timeToleranceMin }: ParsedBirth['fields'],
-  { t }: Locale,
-): string {
-  if (birthTime === null) return t('profiles:echo.unknownTime');
-  const [hour, minute] = birthTime.split(':');
-  const time = t(`profiles:echo.periods.${getDayPeriod(birthTime)}`, {
-    clock: `${Number(hour) % 12 || 12}:${minute}`,
-  });
-  if (timeToleranceMin === null) return time;
-  return t('profiles:echo.approximateTime', { time, minutes: timeToleranceMin });
+function describeBirthDate(birthDate: string, { t, formatCalendarDate }: Locale): string {
+  const date = formatCalendarDate(birthDate, 'full');
+  return isCalendarAmbiguous(splitDate(birthDate))
+    ? t('profiles:echo.gregorianDate', { date })
+    : date;
 }
 
-/** For example "Friday 15 June 1990, 6:30 in the morning, UTC+05:30 · 28°37′N 77°13′E". */
+function describeBirthTime(fields: ParsedBirth['fields'], { t }: Locale): string {
+  const clockTime = formatBirthTime(fields);
+  if (clockTime === null) return t('profiles:echo.unknownTime');
+  const [hour, ...smallerUnits] = clockTime.split(':');
+  const time = t(`profiles:echo.periods.${getDayPeriod(clockTime)}`, {
+    clock: [Number(hour) % 12 || 12, ...smallerUnits].join(':'),
+  });
+  if (fields.timeToleranceMin === null) return time;
+  return t('profiles:echo.approximateTime', { time, minutes: fields.timeToleranceMin });
+}
+
+/** For example "Friday 15 June 1990, 6:30 in the morning, UTC+05:30 · Delhi · 28°37′N 77°13′E". */
 export function describeBirthInWords(
   fields: ParsedBirth['fields'],
   offset: UtcOffset,
   locale: Locale,
 ): string {
-  return locale.t('profiles:echo.sentence', {
-    date: locale.formatCalendarDate(fields.birthDate, 'full'),
-    time: describeBirthTime(fields, locale),
-    offset: describeUtcOffset(offset, locale),
-    coordinates: formatCoordinates(fields.latitude, fields.longitude, locale),
-  });
+  return locale.t(
+    fields.placeLabel ? 'profiles:echo.sentenceWithPlace' : 'profiles:echo.sentence',
+    {
+      date: describeBirthDate(fields.birthDate, locale),
+      time: describeBirthTime(fields, locale),
+      offset: fields.possibleOffsetsSec
+        ? describePossibleOffsets(fields.possibleOffsetsSec, locale)
+        : describeUtcOffset(offset, locale),
+      place: fields.placeLabel,
+      coordinates: formatCoordinates(fields.latitude, fields.longitude, locale),
+    },
+  );
 }

@@ -13,7 +13,7 @@ export type ProfileDraft = Omit<BirthProfile, 'id' | 'createdAt' | 'updatedAt'>;
 
 /** The rules that span several fields: no open question, and no birth in the future. */
 function completeBirth(
-  { fields, needsZoneChoice, offset }: ParsedBirth,
+  { fields, isZoneUndecided, offset }: ParsedBirth,
   zones: Zones,
   context: z.RefinementCtx,
   { t }: Locale,
@@ -23,14 +23,14 @@ function completeBirth(
     return z.NEVER;
   }
 
-  if (needsZoneChoice) {
+  if (isZoneUndecided && !offset) {
     return reportIssue(['place', 'zoneSource'], t('pickers:zone.errors.border'));
   }
   const now = new Date();
   const currentOffset = zones.getOffsetAt(now, { ...fields, zone: fields.timeZoneId });
   const today = convertToLocal(now, currentOffset.seconds).slice(0, 10);
   if (fields.birthDate > today) return reportIssue(['date'], t('input:date.future'));
-  if (!offset) return reportIssue(['offset'], t('profiles:errors.offsetRequired'));
+  if (!offset) return reportIssue(['offset', 'isUnsure'], t('profiles:errors.offsetRequired'));
 
   const local = getBirthLocalTime(fields.birthDate, fields.birthTime);
   if (fields.birthTime !== null && convertToInstant(local, offset.seconds) > now) {

@@ -1,7 +1,10 @@
-import isEqual from 'fast-deep-equal';
-
 import type { BirthProfile } from '@/lib/contract/records';
-import { EMPTY_DATE_PARTS, splitDate, type DateParts } from '@/lib/domain/input/date-input';
+import {
+  EMPTY_DATE_PARTS,
+  splitDate,
+  type Calendar,
+  type DateParts,
+} from '@/lib/domain/input/date-input';
 import { getBirthLocalTime } from '@/lib/domain/time/local-time';
 import {
   AUTOMATIC_ZONE,
@@ -12,6 +15,14 @@ import {
 import type { Zones } from '@/lib/features/pickers/use-zones';
 import { formatUtcOffset } from '@/lib/platform/i18n/format-place';
 
+import { formatBirthTime, listUnsureOffsets } from './birth-time';
+import { listOffsetSeconds, type OffsetAnswer } from './offset-decision';
+
+export interface BirthDateInput extends DateParts {
+  /** Ignored for a year in which every country had left the Julian calendar. */
+  calendar: Calendar;
+}
+
 /** Hidden fields keep their text, so that switching the certainty back restores it. */
 export interface BirthTimeInput {
   certainty: BirthProfile['timeCertainty'];
@@ -19,57 +30,65 @@ export interface BirthTimeInput {
   tolerance: string;
 }
 
+export interface OffsetInput extends Omit<OffsetAnswer, 'seconds'> {
+  /** The user's own UTC offset, chosen or typed. Empty to follow the zone. */
+  text: string;
+}
+
 /** The Profile Editor's fields as typed. */
 export interface BirthFormValues {
   name: string;
-  date: DateParts;
+  date: BirthDateInput;
   time: BirthTimeInput;
   place: PlaceInput;
-  /** The user's own UTC offset, chosen or typed. Empty to follow the zone. */
-  offset: string;
+  offset: OffsetInput;
   /** True from detecting the device's location until the user confirms it as the birthplace. */
   needsPlaceReview: boolean;
 }
 
 export const EMPTY_FORM_VALUES: BirthFormValues = {
   name: '',
-  date: EMPTY_DATE_PARTS,
+  date: { ...EMPTY_DATE_PARTS, calendar: 'gregorian' },
   time: { certainty: 'exact', clock: '', tolerance: '' },
   place: EMPTY_PLACE_INPUT,
-  offset: '',
+  offset: { text: '', isUnsure: false, answeredOffsets: null },
   needsPlaceReview: false,
 };
 
-/** A zone that needed no choice stays automatic, so that a new date can raise the border question. */
-function isZoneAutomatic(profile: BirthProfile, zones: Zones): boolean {
+/**
+ * A zone that the user never chose stays automatic, so that the border question can be asked: either
+ * it was not raised, or its answer was "Not sure", which covers offsets beyond `choiceSeconds`.
+ */
+function isZoneAutomatic(profile: BirthProfile, choiceSeconds: number[], zones: Zones): boolean {
   const { latitude, longitude } = profile;
   const local = getBirthLocalTime(profile.birthDate, profile.birthTime);
+  const isUnsure = listUnsureOffsets(profile).some((seconds) => !choiceSeconds.includes(seconds));
   return (
     profile.placeSource !== 'search' &&
     profile.timeZoneId === zones.findNearbyZones(latitude, longitude)[0] &&
-    zones.listBorderZones({ local, latitude, longitude }).length === 0
+    (isUnsure || zones.listBorderZones({ local, latitude, longitude }).length === 0)
   );
 }
 
 export function createFormValues(profile: BirthProfile, zones: Zones): BirthFormValues {
   const place = createPlaceInput(profile, profile.placeSource);
+  const choiceSeconds = listOffsetSeconds(zones.listBirthOffsets(profile));
   return {
     name: profile.name,
-    date: splitDate(profile.birthDate),
+    date: { ...splitDate(profile.birthDate), calendar: 'gregorian' },
     time: {
       certainty: profile.timeCertainty,
-      clock: profile.birthTime ?? '',
+      clock: formatBirthTime(profile) ?? '',
       tolerance: String(profile.timeToleranceMin ?? ''),
     },
-    place: isZoneAutomatic(profile, zones) ? { ...place, ...AUTOMATIC_ZONE } : place,
-    offset: profile.offsetOverrideSec === null ? '' : formatUtcOffset(profile.offsetOverrideSec),
+    place: isZoneAutomatic(profile, choiceSeconds, zones) ? { ...place, ...AUTOMATIC_ZONE } : place,
+    offset: {
+      text: profile.offsetOverrideSec === null ? '' : formatUtcOffset(profile.offsetOverrideSec),
+      isUnsure: listUnsureOffsets(profile).length > 0,
+      answeredOffsets: choiceSeconds,
+    },
     needsPlaceReview: false,
   };
-}
-
-function listOffsetDependencies({ date, time, place }: BirthFormValues): unknown[] {
-  const clock = time.certainty === 'unknown' ? null : time.clock;
-  return [date, clock, place.latitude, place.longitude, place.zone];
 }
 
 function isSamePosition(first: PlaceInput, second: PlaceInput): boolean {
@@ -80,18 +99,12 @@ function isSamePosition(first: PlaceInput, second: PlaceInput): boolean {
   );
 }
 
-/** A new date, time or place drops the user's offset, and a newly detected location needs review. */
+/** A newly detected location needs review, and any other new position does not. */
 export function applyFormChanges(
   values: BirthFormValues,
   changes: Partial<BirthFormValues>,
 ): BirthFormValues {
   const next = { ...values, ...changes };
-  const isSameBirth = isEqual(listOffsetDependencies(values), listOffsetDependencies(next));
-  return {
-    ...next,
-    offset: isSameBirth ? next.offset : '',
-    needsPlaceReview: isSamePosition(values.place, next.place)
-      ? next.needsPlaceReview
-      : next.place.source === 'device',
-  };
+  if (isSamePosition(values.place, next.place)) return next;
+  return { ...next, needsPlaceReview: next.place.source === 'device' };
 }

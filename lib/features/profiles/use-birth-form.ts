@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import isEqual from 'fast-deep-equal';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import {
   useForm,
   useWatch,
@@ -9,12 +9,19 @@ import {
   type UseFormSetFocus,
 } from 'react-hook-form';
 
+import type { PlaceInput } from '@/lib/features/pickers/place-input';
 import type { Zones } from '@/lib/features/pickers/use-zones';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { createBirthSchema, type ParsedBirth } from './birth-schema';
 import { createFormSchema, type ProfileDraft } from './form-schema';
-import { applyFormChanges, type BirthFormValues } from './form-values';
+import {
+  applyFormChanges,
+  EMPTY_FORM_VALUES,
+  type BirthFormValues,
+  type OffsetInput,
+} from './form-values';
+import { listOffsetSeconds } from './offset-decision';
 
 const FIELD_NAMES = ['name', 'date', 'time', 'place', 'offset', 'needsPlaceReview'] as const;
 
@@ -24,11 +31,11 @@ export interface BirthForm {
   setFocus: UseFormSetFocus<BirthFormValues>;
   values: BirthFormValues;
   changeValues: (changes: Partial<BirthFormValues>) => void;
+  /** Replaces the answer about the offset, and with it the place if one is given. */
+  answerOffset: (answer: Partial<OffsetInput>, place?: PlaceInput) => void;
   /** Null until the date, time, place and offset are each valid. */
   birth: ParsedBirth | null;
   isChanged: boolean;
-  /** True after a change of date, time or place has cleared the user's offset. */
-  isOffsetDropped: boolean;
 }
 
 export function useBirthForm(initialValues: BirthFormValues, zones: Zones): BirthForm {
@@ -45,17 +52,25 @@ export function useBirthForm(initialValues: BirthFormValues, zones: Zones): Birt
     name: FIELD_NAMES,
   });
   const values = { name, date, time, place, offset, needsPlaceReview };
-  const [isOffsetDropped, setIsOffsetDropped] = useState(false);
 
   function changeValues(changes: Partial<BirthFormValues>): void {
     const previous = { ...getValues() };
     const next = applyFormChanges(previous, changes);
-    if (next.offset !== previous.offset) setIsOffsetDropped(changes.offset === undefined);
     for (const fieldName of FIELD_NAMES) {
       if (!isEqual(next[fieldName], previous[fieldName])) setValue(fieldName, next[fieldName]);
     }
     // Rules span fields, so one change can resolve another field's error.
     if (isSubmitted) void trigger();
+  }
+
+  function answerOffset(answer: Partial<OffsetInput>, nextPlace = place): void {
+    const unanswered = { place: nextPlace, offset: EMPTY_FORM_VALUES.offset };
+    const birth = birthSchema.safeParse({ ...values, ...unanswered }).data;
+    const answeredOffsets = birth ? listOffsetSeconds(birth.offsetChoices.offsets) : null;
+    changeValues({
+      place: nextPlace,
+      offset: { ...unanswered.offset, ...answer, answeredOffsets },
+    });
   }
 
   return {
@@ -64,8 +79,8 @@ export function useBirthForm(initialValues: BirthFormValues, zones: Zones): Birt
     setFocus,
     values,
     changeValues,
+    answerOffset,
     birth: birthSchema.safeParse(values).data ?? null,
     isChanged: !isEqual(values, initialValues),
-    isOffsetDropped,
   };
 }

@@ -87,3 +87,14 @@ test.each([
 ])('getLocalDayBounds handles %s', (_description, date, place, start, end) => {
   expect(getLocalDayBounds(date, place)).toEqual({ from: new Date(start), to: new Date(end) });
 });
+
+// The tz database lists each as a change of standard time.
+test.each([
+  ['Asia/Colombo', '1996-07-10T10:00'],
+  ['Asia/Ho_Chi_Minh', '1945-06-10T10:00'],
+  ['America/Managua', '1992-06-10T10:00'],
+])('the short-lived offset of %s at %s is not daylight saving', (zone, local) => {
+  expect(listUtcOffsets({ local, zone, latitude: 0, longitude: 0 })).toMatchObject([
+    { kind: 'standard' },
+  ]);
+});

@@ -5,6 +5,7 @@ import { resolveBirthWindow } from '@/lib/features/chart/birth-window';
 import { computeProfileChart } from '@/lib/features/chart/compute-profile-chart';
 import { locale } from '@/test/support/locale';
 import { buildProfile } from '@/test/support/records';
+import { SEATTLE, SEATTLE_UNSURE } from '@/test/support/seattle-birth';
 
 const UNKNOWN_TIME = { timeCertainty: 'unknown', birthTime: null };
 const PARIS = { latitude: 48.86, longitude: 2.35, timeZoneId: 'Europe/Paris', utcOffsetMin: 60 };
@@ -103,4 +104,57 @@ describe('formatBirthplaceTime', () => {
     );
     expect(times).toEqual(['02:30 (UTC+02:00)', '02:30 (UTC+01:00)']);
   });
+});
+
+test('the seconds of a birth time are part of its instant', async () => {
+  expect((await resolveBirth({ birthSecond: 45 })).instant).toEqual(
+    new Date('1990-06-15T06:30:45+05:30'),
+  );
+});
+
+describe('a birth in Seattle in the summer of 1957', () => {
+  test('"Not sure" spans the stated time at both offsets', async () => {
+    expect(await resolveBirth(SEATTLE_UNSURE)).toMatchObject({
+      from: new Date('1957-07-10T09:00-07:00'),
+      to: new Date('1957-07-10T09:00-08:00'),
+    });
+  });
+
+  test('"Not sure" adds to the tolerance of an approximate time', async () => {
+    expect(
+      await resolveBirth({ ...SEATTLE_UNSURE, timeCertainty: 'approximate', timeToleranceMin: 15 }),
+    ).toMatchObject({
+      from: new Date('1957-07-10T08:45-07:00'),
+      to: new Date('1957-07-10T09:15-08:00'),
+    });
+  });
+
+  test('"Not sure" spans the day at both offsets when the time is unknown', async () => {
+    expect(await resolveBirth({ ...SEATTLE_UNSURE, ...UNKNOWN_TIME })).toMatchObject({
+      from: new Date('1957-07-10T00:00-07:00'),
+      to: new Date('1957-07-11T00:00-08:00'),
+    });
+  });
+
+  test.each([
+    ['sets an offset', { offsetOverrideSec: -25_200 }],
+    ['moves the birth', PARIS],
+  ])('"Not sure" lapses when a device without that field %s', async (_, changes) => {
+    const { from, to } = await resolveBirth({ ...SEATTLE_UNSURE, ...changes });
+
+    expect(to).toEqual(from);
+  });
+
+  test.each([
+    [SEATTLE, true],
+    [SEATTLE_UNSURE, false],
+    [{ ...SEATTLE, offsetOverrideSec: -25_200 }, false],
+  ])(
+    'only an unanswered question leaves the offset unconfirmed (%#)',
+    async (overrides, expected) => {
+      const { clock } = await resolveBirthWindow(buildProfile(overrides));
+
+      expect(clock.isOffsetUnconfirmed).toBe(expected);
+    },
+  );
 });

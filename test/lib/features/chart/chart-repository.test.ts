@@ -44,6 +44,8 @@ test.each([
   [{ longitude: 80 }, {}],
   [{ timeZoneId: 'Asia/Kathmandu' }, {}],
   [{ offsetOverrideSec: 0 }, {}],
+  [{ birthSecond: 45 }, {}],
+  [{ possibleOffsetsSec: [19_800, 17_460] }, {}],
   [{}, { ayanamsa: 'raman' }],
   [{}, { node: 'true' }],
 ])(

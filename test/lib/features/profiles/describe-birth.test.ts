@@ -4,9 +4,9 @@ import { buildProfile } from '@/test/support/records';
 
 const STANDARD_OFFSET = { seconds: 19_800, kind: 'standard' };
 
-test('states the weekday, time of day, offset and coordinates', () => {
+test('states the weekday, time of day, offset, place and coordinates', () => {
   expect(describeBirthInWords(buildProfile(), STANDARD_OFFSET, locale)).toBe(
-    'Friday 15 June 1990, 6:30 in the morning, UTC+05:30 · 28°37′N 77°13′E',
+    'Friday 15 June 1990, 6:30 in the morning, UTC+05:30 · Delhi · 28°37′N 77°13′E',
   );
 });
 
@@ -16,6 +16,10 @@ test.each([
   [{ birthTime: '12:05' }, '12:05 in the afternoon'],
   [{ birthTime: '18:30' }, '6:30 in the evening'],
   [{ birthTime: '23:00', timeToleranceMin: 30 }, '11:00 at night ±30 minutes'],
+  [{ birthSecond: 45 }, '6:30:45 in the morning'],
+  [{ birthDate: '1900-03-23' }, 'Friday 23 March 1900 (Gregorian)'],
+  [{ possibleOffsetsSec: [19_800, 17_460] }, 'UTC+05:30 or UTC+04:51'],
+  [{ placeLabel: '' }, 'UTC+05:30 · 28°37′N'],
   [{ birthTime: null }, 'time unknown'],
 ])('describes %j as "%s"', (overrides, expectedText) => {
   expect(describeBirthInWords(buildProfile(overrides), STANDARD_OFFSET, locale)).toContain(

@@ -13,11 +13,19 @@ const BOMBAY = { latitude: '18.96', longitude: '72.83' };
 
 const schema = createFormSchema(zones, locale);
 
-function buildValues({ date = '1990-06-15', time = {}, place = {}, ...overrides } = {}) {
+function buildValues({
+  date = '1990-06-15',
+  calendar = 'gregorian',
+  time = {},
+  place = {},
+  offset = {},
+  ...overrides
+} = {}) {
   return {
     ...EMPTY_FORM_VALUES,
     name: 'Asha',
-    date: splitDate(date),
+    date: { ...splitDate(date), calendar },
+    offset: { ...EMPTY_FORM_VALUES.offset, ...offset },
     time: { ...EMPTY_FORM_VALUES.time, clock: '6:30', ...time },
     place: { ...EMPTY_FORM_VALUES.place, latitude: '28.61', longitude: '77.21', ...place },
     ...overrides,
@@ -38,6 +46,7 @@ test('typed values become the fields of a profile', () => {
     name: 'Asha Rao',
     birthDate: '1990-06-15',
     birthTime: '06:30',
+    birthSecond: null,
     timeCertainty: 'exact',
     timeToleranceMin: null,
     placeLabel: '',
@@ -46,6 +55,8 @@ test('typed values become the fields of a profile', () => {
     timeZoneId: 'Asia/Kolkata',
     utcOffsetMin: 330,
     offsetOverrideSec: null,
+    possibleOffsetsSec: null,
+    isPositionApproximate: null,
     placeSource: 'manual',
   });
 });
@@ -67,9 +78,19 @@ test.each([
   [{ place: { zone: 'est' } }, 'place.zone', /EST can stand for more than one zone/],
   [{ place: { zone: 'UTC+5:30' } }, 'place.zone', /an offset, not a zone/],
   [{ place: BAIRGANIA }, 'place.zoneSource', /Choose the time zone/],
-  [{ date: '2021-10-31', time: { clock: '2:30' }, place: PARIS }, 'offset', /Choose an offset/],
-  [{ date: '2021-03-28', time: { clock: '2:30' }, place: PARIS }, 'offset', /Choose an offset/],
-  [{ date: '1950-01-26', place: BOMBAY }, 'offset', /Choose an offset/],
+  [
+    { date: '2021-10-31', time: { clock: '2:30' }, place: PARIS },
+    'offset.isUnsure',
+    /Choose an offset/,
+  ],
+  [
+    { date: '2021-03-28', time: { clock: '2:30' }, place: PARIS },
+    'offset.isUnsure',
+    /Choose an offset/,
+  ],
+  [{ date: '1950-01-26', place: BOMBAY }, 'offset.isUnsure', /Choose an offset/],
+  [{ place: { pendingQuery: 'Pune' } }, 'place.pendingQuery', /Choose one of the matches/],
+  [{ place: { latitude: '77.21', longitude: '28.61' } }, 'place.latitude', /Confirm or correct/],
   [{ needsPlaceReview: true }, 'needsPlaceReview', /confirm/],
 ])('%j has one issue, at %s', (overrides, path, expectedMessage) => {
   expect(listIssues(buildValues(overrides))).toEqual([
@@ -102,8 +123,21 @@ test.each([
   ],
   [{ date: '1943-06-15' }, { utcOffsetMin: 390 }],
   [{ date: '1935-01-15', place: { latitude: '52.37', longitude: '4.89' } }, { utcOffsetMin: 20 }],
-  [{ place: BAIRGANIA, offset: '+5:30' }, { offsetOverrideSec: 19_800 }],
-  [{ offset: '+5:53:20' }, { utcOffsetMin: 353, offsetOverrideSec: 21_200 }],
+  [{ place: BAIRGANIA, offset: { text: '+5:30' } }, { offsetOverrideSec: 19_800 }],
+  [{ offset: { text: '+5:53:20' } }, { utcOffsetMin: 353, offsetOverrideSec: 21_200 }],
+  [{ time: { clock: '6:30:45' } }, { birthTime: '06:30', birthSecond: 45 }],
+  [{ date: '1900-03-10', calendar: 'julian' }, { birthDate: '1900-03-23' }],
+  [{ date: '1924-03-10', calendar: 'julian' }, { birthDate: '1924-03-10' }],
+  [
+    { place: { latitude: '78.22', longitude: '15.63', isPositionConfirmed: true } },
+    { latitude: 78.22 },
+  ],
+  [
+    { date: '1950-01-26', place: BOMBAY, offset: { isUnsure: true } },
+    { utcOffsetMin: 330, offsetOverrideSec: null, possibleOffsetsSec: [19_800, 17_460] },
+  ],
+  [{ place: BAIRGANIA, offset: { isUnsure: true } }, { possibleOffsetsSec: [19_800, 20_700] }],
+  [{ offset: { isUnsure: true } }, { possibleOffsetsSec: null }],
 ])('%j is accepted as %j', (overrides, expectedFields) => {
   expect(schema.parse(buildValues(overrides))).toMatchObject(expectedFields);
 });
@@ -114,10 +148,55 @@ test.each([
   { timeCertainty: 'approximate', timeToleranceMin: 45, placeSource: 'device' },
   { timeZoneId: 'Asia/Kathmandu', utcOffsetMin: 345 },
   { offsetOverrideSec: -1172, utcOffsetMin: -20 },
+  { birthSecond: 45 },
+  { placeSource: 'search', isPositionApproximate: true },
+  {
+    birthDate: '1950-01-26',
+    latitude: 18.96,
+    longitude: 72.83,
+    possibleOffsetsSec: [19_800, 17_460],
+  },
+  { latitude: 26.74, longitude: 85.27, possibleOffsetsSec: [19_800, 20_700] },
 ])('opening and saving a profile with %j changes nothing', (overrides) => {
   const profile = buildProfile(overrides);
 
   const draft = schema.parse(createFormValues(profile, zones));
 
   expect(profileSchema.parse({ ...profile, ...draft })).toEqual(profile);
+});
+
+describe('a stored fixed offset', () => {
+  const profile = buildProfile({
+    latitude: 48.85,
+    longitude: 2.35,
+    timeZoneId: 'Europe/Paris',
+    utcOffsetMin: 0,
+    offsetOverrideSec: 0,
+  });
+  const values = createFormValues(profile, zones);
+  const changeField = (fieldName, changes) => ({
+    ...values,
+    [fieldName]: { ...values[fieldName], ...changes },
+  });
+
+  test.each([
+    ['time', { clock: '06:32' }],
+    ['time', { certainty: 'unknown' }],
+    ['date', { day: '16' }],
+    ['place', { latitude: '48.86' }],
+  ])('is kept when the %s changes to %j', (fieldName, changes) => {
+    expect(schema.parse(changeField(fieldName, changes)).offsetOverrideSec).toBe(0);
+  });
+
+  test.each([
+    ['date', { month: '1' }],
+    ['place', BOMBAY],
+  ])(
+    'is questioned when the %s changes to %j, where the zone’s offset differs',
+    (fieldName, changes) => {
+      expect(listIssues(changeField(fieldName, changes))).toMatchObject([
+        { path: 'offset.isUnsure' },
+      ]);
+    },
+  );
 });
