@@ -6,7 +6,9 @@ import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { Place } from '@/lib/contract/places';
 import { useProfilePlaces } from '@/lib/features/pickers/use-profile-places';
+import { describeConnectionFailure } from '@/lib/platform/api-client/describe-failure';
 import { BackendError } from '@/lib/platform/services/backend';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { PlaceList } from './PlaceList';
 
@@ -20,6 +22,7 @@ interface Props {
 /** Says why the search failed, and offers the places that are stored on the device. */
 export function PlaceSearchFailure({ query, error, onRetry, onSelect }: Props): ReactElement {
   const { t } = useTranslation(['pickers', 'common']);
+  const locale = useLocale();
   const places = useProfilePlaces(query);
   const kind = error instanceof BackendError ? error.kind : 'unreachable';
   return (
@@ -30,7 +33,9 @@ export function PlaceSearchFailure({ query, error, onRetry, onSelect }: Props): 
         <Notice
           tone="warning"
           icon="cloud-offline-outline"
-          message={kind === 'refused' ? t('search.refused') : t('common:needsConnection')}
+          message={
+            kind === 'refused' ? t('search.refused') : describeConnectionFailure(error, locale)
+          }
         >
           <Text variant="muted" className="-mt-3 pl-7">
             {t('search.manualHint')}

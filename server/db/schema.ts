@@ -5,6 +5,7 @@ import {
   doublePrecision,
   index,
   integer,
+  json,
   pgTable,
   primaryKey,
   real,
@@ -82,14 +83,19 @@ export const throttles = pgTable('throttles', {
   expire: bigint({ mode: 'number' }),
 });
 
+/** One row for each version of the gazetteer that was loaded. */
+export const gazetteerVersions = pgTable('gazetteer_versions', { version: integer().primaryKey() });
+
 export const places = pgTable('places', {
   id: integer().primaryKey(),
   label: text().notNull(),
   latitude: doublePrecision().notNull(),
   longitude: doublePrecision().notNull(),
   timeZoneId: text().notNull(),
-  /** Normalised district, state and country words, with a space before and after each. */
+  /** The words and phonetic keys of its regions and its PIN code, with a space around each. */
   regionWords: text().notNull(),
+  /** `{ name, distanceKm }`. Set only for an approximate position. */
+  nearestTown: json(),
 });
 
 export const placeNames = pgTable(
@@ -98,15 +104,32 @@ export const placeNames = pgTable(
     name: text().notNull(),
     placeId: integer().notNull(),
     weight: real().notNull(),
-    /** Whether the name is also matched by misspellings and by very short prefixes. */
+    /** Whether the name is matched by misspellings that keep its first three letters. */
     isProminent: boolean().notNull(),
-    /** True for the name of the place's state, which matches only in full. */
+    /** True for the name of the place's state or district, which matches only in full. */
     isStateName: boolean().notNull(),
+    /** Whether the name is matched by any of its prefixes, and by misspellings of its start. */
+    isMajor: boolean().notNull().default(false),
+    countryCode: text().notNull().default(''),
+    /** Set for the Latin names of Indian and Nepali places. */
+    phoneticKey: text(),
   },
-  (table) => [
-    index('place_names_by_prefix').on(table.name.op('text_pattern_ops')),
-    index('place_names_by_trigram')
-      .using('gin', table.name.op('gin_trgm_ops'))
+  ({ name, phoneticKey }) => [
+    index('place_names_by_prefix').on(name.op('text_pattern_ops')),
+    index('place_names_by_phonetic_key')
+      .on(phoneticKey)
+      .where(sql`phonetic_key IS NOT NULL`),
+    index('prominent_names_by_start')
+      .on(sql`left(name, 3)`, sql`length(name)`)
       .where(sql`is_prominent`),
+    index('major_names_by_prefix')
+      .on(name.op('text_pattern_ops'))
+      .where(sql`is_major`),
+    index('major_names_by_initial')
+      .on(sql`left(name, 1)`, sql`length(name)`)
+      .where(sql`is_major`),
+    index('major_names_by_end')
+      .on(sql`right(name, 3)`, sql`length(name)`)
+      .where(sql`is_major`),
   ],
 );

@@ -4,27 +4,29 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
 
 import type { Api, ServerContext } from '../context';
-import { hasPlaces } from './place-store';
+import { isGazetteerCurrent } from './place-store';
 
 const LOAD_COMMAND_PATH = path.join(__dirname, '../commands/load-places.ts');
+// Without the heap limit, V8 defers garbage collection on a host with spare memory.
+const NODE_ARGUMENTS = ['--max-old-space-size=1280', '--require', 'tsx/cjs', LOAD_COMMAND_PATH];
 const RETRY_DELAY_MS = 30_000;
 
 /** A child process keeps the event loop free, and returns the source data's memory on exit. */
 export async function runPlaceLoader(databaseUrl: string, signal?: AbortSignal): Promise<void> {
-  await promisify(execFile)(process.execPath, ['--require', 'tsx/cjs', LOAD_COMMAND_PATH], {
+  await promisify(execFile)(process.execPath, NODE_ARGUMENTS, {
     env: { ...process.env, DATABASE_URL: databaseUrl },
     signal,
   });
 }
 
-/** Fills an empty gazetteer once the server listens. Every other route works in the meantime. */
+/** Loads a missing or outdated gazetteer once the server listens. The old one serves meanwhile. */
 export function loadPlacesInBackground(app: Api, { config, db }: ServerContext): void {
   const shutdown = new AbortController();
 
   async function loadWithRetries(): Promise<void> {
     while (!shutdown.signal.aborted) {
       try {
-        if (await hasPlaces(db)) return;
+        if (await isGazetteerCurrent(db)) return;
         app.log.info('Loading places');
         await runPlaceLoader(config.DATABASE_URL, shutdown.signal);
         app.log.info('Places loaded');

@@ -1,72 +1,79 @@
 import type { Pool } from 'pg';
 
-import { MAX_PLACE_RESULTS, MIN_PLACE_QUERY_LENGTH, type Place } from '@/lib/contract/places';
-
-import { normalizePlaceName } from './normalize-name';
 import {
-  findByPrefix,
-  findInRegion,
-  findLargeCities,
-  findMisspelled,
+  MAX_PLACE_RESULTS,
+  MIN_PLACE_QUERY_LENGTH,
+  type Place,
+  type PlaceQuery,
+} from '@/lib/contract/places';
+
+import { findByName, findByPrefix, findLargeCities, MIN_CITY_WEIGHT } from './name-queries';
+import {
+  isSpellCheckable,
+  listPhrases,
+  listQuerySplits,
+  listQueryWords,
   type QuerySplit,
-  type ScoredPlace,
-} from './place-queries';
+} from './parse-query';
+import { hasDevanagari } from './phonetic-key';
+import type { ScoredPlace, SearchContext } from './scored-place';
+import { findByPhoneticKey, findMisspelled, type SpellingTolerance } from './spelling-queries';
 
-/** An exact match on the primary name of a town of 1,000 people reaches this score. */
-const CONFIDENT_SCORE = 6;
-const MAX_NAME_WORD_COUNT = 4;
-const REGION_STEM_LENGTH = 3;
+/** An exact match on the primary name of a town of 10,000 people reaches this score. */
+const CONFIDENT_SCORE = 7;
+const ANY_PLACE: SpellingTolerance = { maxEditCount: 2, minWeight: 0 };
+const LARGE_CITIES: SpellingTolerance = { maxEditCount: 1, minWeight: MIN_CITY_WEIGHT };
 
-function listRegionSplits(query: string): QuerySplit[] {
-  const words = query.split(' ');
-  const splitCount = Math.min(words.length - 1, MAX_NAME_WORD_COUNT);
-  return Array.from({ length: splitCount }, (_, index) => ({
-    name: words.slice(0, index + 1).join(' '),
-    regionWords: words.slice(index + 1),
-  }));
+/** Matches before guesses, then by score. Of a place's duplicates, the first is kept. */
+function rankPlaces(places: ScoredPlace[], limit = MAX_PLACE_RESULTS): ScoredPlace[] {
+  const sorted = [...places].sort(
+    (left, right) => Number(left.isGuess) - Number(right.isGuess) || right.score - left.score,
+  );
+  const labels = sorted.map(({ label }) => label);
+  return sorted.filter(({ label }, index) => labels.indexOf(label) === index).slice(0, limit);
 }
 
-/** Every run of up to MAX_NAME_WORD_COUNT consecutive words. */
-function listPhrases(query: string): string[] {
-  const words = query.split(' ');
-  const phrases: string[] = [];
-  for (let start = 0; start < words.length; start++) {
-    const maxEnd = Math.min(words.length, start + MAX_NAME_WORD_COUNT);
-    for (let end = start + 1; end <= maxEnd; end++) phrases.push(words.slice(start, end).join(' '));
-  }
-  return phrases;
+/** Places whose name is spelled as in `split`, inside or outside its region. */
+async function findNamesakes(context: SearchContext, split: QuerySplit): Promise<ScoredPlace[]> {
+  const places =
+    split.regionWords.length === 0
+      ? await findByPrefix(context, split.name)
+      : await findByName(context, split);
+  if (hasDevanagari(split.name)) places.push(...(await findByPhoneticKey(context, split)));
+  return places;
 }
 
-function rankMatches(matches: ScoredPlace[]): Place[] {
-  const sorted = [...matches].sort((left, right) => right.score - left.score);
-  const placesByLabel = new Map(sorted.map(({ score: _score, ...place }) => [place.label, place]));
-  return [...placesByLabel.values()].slice(0, MAX_PLACE_RESULTS);
+/** Places inside the region of `split` whose name is spelled differently. */
+async function findSimilar(context: SearchContext, split: QuerySplit): Promise<ScoredPlace[]> {
+  const places = await findMisspelled(context, split, ANY_PLACE);
+  if (!hasDevanagari(split.name)) places.push(...(await findByPhoneticKey(context, split)));
+  return places;
 }
 
-export async function searchGazetteer(pool: Pool, rawQuery: string): Promise<Place[]> {
-  const query = normalizePlaceName(rawQuery);
+export async function searchGazetteer(pool: Pool, { q, region }: PlaceQuery): Promise<Place[]> {
+  const words = listQueryWords(q);
+  const query = words.join(' ');
   if (query.length < MIN_PLACE_QUERY_LENGTH) return [];
 
-  const regionSplits = listRegionSplits(query);
-  const matches = await findByPrefix(pool, query);
-  for (const split of regionSplits) matches.push(...(await findInRegion(pool, split)));
+  const context = { pool, preferredCountryCode: region ?? '' };
+  const splits = listQuerySplits(words);
+  const namesakes: ScoredPlace[] = [];
+  for (const split of splits) namesakes.push(...(await findNamesakes(context, split)));
 
-  if (!matches.some(({ score }) => score >= CONFIDENT_SCORE)) {
-    for (const split of [{ name: query, regionWords: [] }, ...regionSplits]) {
-      matches.push(...(await findMisspelled(pool, split)));
-    }
-  }
-  if (matches.length === 0) {
-    // The region may be the misspelled part, which its first letters rarely are.
-    for (const { name, regionWords } of regionSplits) {
-      const stems = regionWords.map((word) => word.slice(0, REGION_STEM_LENGTH));
-      matches.push(...(await findInRegion(pool, { name, regionWords: stems })));
-    }
-  }
-  if (matches.length === 0) {
-    // The gazetteer has few neighbourhoods and no hospitals, but the query may name their city.
-    matches.push(...(await findLargeCities(pool, listPhrases(query))));
+  const matches = namesakes.filter(({ isGuess }) => !isGuess);
+  if (matches.some(({ score }) => score >= CONFIDENT_SCORE)) return rankPlaces(matches);
+  if (matches.length > 0) {
+    // A misspelled city is often the start of a village's name, so the best one keeps a row.
+    const cities = await findMisspelled(context, { name: query, regionWords: [] }, LARGE_CITIES);
+    const matchLimit = MAX_PLACE_RESULTS - Math.min(cities.length, 1);
+    return rankPlaces([...rankPlaces(matches, matchLimit), ...cities]);
   }
 
-  return rankMatches(matches);
+  const guesses: ScoredPlace[] = [];
+  for (const split of splits.filter(isSpellCheckable)) {
+    guesses.push(...(await findSimilar(context, split)));
+  }
+  // The gazetteer has no streets or hospitals, but the query may name their city.
+  if (guesses.length === 0) guesses.push(...(await findLargeCities(context, listPhrases(words))));
+  return rankPlaces([...namesakes, ...guesses]);
 }

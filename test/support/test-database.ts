@@ -6,6 +6,7 @@ import { connectAsAdmin, createEmptyDatabase, getDatabaseUrl } from '@/dev/local
 import { createPool } from '@/server/db/database';
 import { runMigrations } from '@/server/db/run-migrations';
 import { runPlaceLoader } from '@/server/places/background-load';
+import { GAZETTEER_VERSION } from '@/server/places/place-store';
 
 const SERVER_DIRECTORY = path.join(__dirname, '../../server');
 const TEMPLATE_LOCK_ID = 7_262_100;
@@ -23,6 +24,8 @@ function getTemplateName() {
     ...listFiles('db/migrations', '.sql'),
     ...listFiles('places/gazetteer', '.ts'),
     'places/normalize-name.ts',
+    'places/phonetic-key.ts',
+    'places/place-store.ts',
     '../lib/contract/search-text.ts',
     'package.json',
   ]) {
@@ -84,7 +87,8 @@ export async function createTestDatabase({ withGazetteer = false } = {}) {
 
   const database = await createTemporaryDatabase();
   await runMigrations(database.url);
-  // One row keeps the server from loading the whole gazetteer.
+  // These rows keep the server from loading the whole gazetteer.
+  await database.pool.query('INSERT INTO gazetteer_versions VALUES ($1)', [GAZETTEER_VERSION]);
   await database.pool.query(`INSERT INTO places VALUES (0, 'Test town', 0, 0, 'Etc/UTC', ' ')`);
   return database;
 }

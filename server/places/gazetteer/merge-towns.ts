@@ -1,6 +1,6 @@
 import { normalizePlaceName } from '../normalize-name';
 
-const DUPLICATE_RADIUS_KM = 10;
+export const DUPLICATE_RADIUS_KM = 10;
 const KM_PER_DEGREE = 111.2;
 
 export interface Town {
@@ -16,12 +16,14 @@ export interface Town {
   timeZoneId?: string;
 }
 
-/** Equirectangular approximation, which is adequate at DUPLICATE_RADIUS_KM. */
-function isNearby(left: Town, right: Town): boolean {
+export type Position = Pick<Town, 'latitude' | 'longitude'>;
+
+/** Equirectangular approximation, which is adequate within a district. */
+export function estimateDistanceKm(left: Position, right: Position): number {
   const northDegrees = left.latitude - right.latitude;
   const eastDegrees =
     (left.longitude - right.longitude) * Math.cos((left.latitude * Math.PI) / 180);
-  return Math.hypot(northDegrees, eastDegrees) * KM_PER_DEGREE <= DUPLICATE_RADIUS_KM;
+  return Math.hypot(northDegrees, eastDegrees) * KM_PER_DEGREE;
 }
 
 function hasSameName(left: Town, right: Town): boolean {
@@ -49,7 +51,9 @@ export class TownIndex {
   /** Nearby towns that have `town.name` as their primary or an alternate name. */
   listNamesakes(town: Town): Town[] {
     const namesakes = this.byName.get(`${town.countryCode} ${normalizePlaceName(town.name)}`) ?? [];
-    return namesakes.filter((namesake) => isNearby(namesake, town));
+    return namesakes.filter(
+      (namesake) => estimateDistanceKm(namesake, town) <= DUPLICATE_RADIUS_KM,
+    );
   }
 }
 

@@ -1,7 +1,8 @@
 import { sql, type Table } from 'drizzle-orm';
 
 import type { Database } from '../../db/database';
-import { placeNames, places } from '../../db/schema';
+import { gazetteerVersions, placeNames, places } from '../../db/schema';
+import { GAZETTEER_VERSION } from '../place-store';
 import type { GazetteerEntry } from './read-gazetteer';
 
 const BATCH_SIZE = 20_000;
@@ -27,22 +28,39 @@ export async function storeGazetteer(db: Database, entries: GazetteerEntry[]): P
     latitude: entry.latitude,
     longitude: entry.longitude,
     time_zone_id: entry.timeZoneId,
-    region_words: ` ${entry.regionWords.join(' ')} `,
+    region_words: entry.regionWords,
+    nearest_town: entry.nearestTown,
   }));
   // Sorted, so that the rows of one prefix are on adjacent pages.
   const nameRows = entries
-    .flatMap(({ names }, id) =>
-      names.map(({ name, weight, isProminent, isStateName }) => ({
-        name,
-        weight,
-        place_id: id,
-        is_prominent: isProminent,
-        is_state_name: isStateName,
-      })),
+    .flatMap(({ names, countryCode }, id) =>
+      names.map(
+        ({
+          name,
+          weight,
+          isProminent = false,
+          isMajor = false,
+          isStateName = false,
+          phoneticKey,
+        }) => ({
+          name,
+          weight,
+          place_id: id,
+          is_prominent: isProminent,
+          is_major: isMajor,
+          is_state_name: isStateName,
+          country_code: countryCode,
+          phonetic_key: phoneticKey,
+        }),
+      ),
     )
     .sort((left, right) => Number(left.name > right.name) - Number(left.name < right.name));
 
   await db.transaction(async (transaction) => {
+    // Unlike TRUNCATE, DELETE lets searches read the old rows until the commit.
+    await transaction.delete(placeNames);
+    await transaction.delete(places);
+    await transaction.insert(gazetteerVersions).values({ version: GAZETTEER_VERSION });
     await insertRows(transaction, places, placeRows);
     await insertRows(transaction, placeNames, nameRows);
   });

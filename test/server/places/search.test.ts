@@ -5,14 +5,16 @@ import { startTestServer } from '@/test/support/test-server';
 const TOLERANCE_KM = 10;
 const KM_PER_DEGREE = 111.2;
 // The first run on a PostgreSQL server loads the gazetteer.
-const SETUP_TIMEOUT_MS = 300_000;
+const SETUP_TIMEOUT_MS = 600_000;
 
 let server;
 beforeAll(async () => (server = await startTestServer({ withGazetteer: true })), SETUP_TIMEOUT_MS);
 afterAll(() => server?.close());
 
-const searchPlaces = (query) => createHttpBackend(server.url).searchPlaces(query);
-const searchLabels = async (query) => (await searchPlaces(query)).map(({ label }) => label);
+const searchPlaces = (query, region = undefined) =>
+  createHttpBackend(server.url).searchPlaces(query, { region });
+const searchLabels = async (query, region = undefined) =>
+  (await searchPlaces(query, region)).map(({ label }) => label);
 
 test.each(cases)(
   'reference: $kind "$query" finds $place',
@@ -33,7 +35,6 @@ test.each([
   ['Cawnpore', 'Kanpur, Uttar Pradesh, India'],
   ['Peking', 'Beijing, China'],
   ['Mubmai', 'Mumbai, Maharashtra, India'],
-  ['Jaipr', 'Jaipur, Rajasthan, India'],
   ['Sydeny', 'Sydney, New South Wales, Australia'],
   ['Banglore Karnataka', 'Bengaluru, Karnataka, India'],
   ['Udaipur Rajastan', 'Udaipur, Rajasthan, India'],
@@ -54,10 +55,89 @@ test.each([
   ['New Delhi, India', 'New Delhi, Delhi, India'],
   ['NYC', 'New York City, New York, United States'],
   ['Rajasthan', 'Jaipur, Rajasthan, India'],
-  ['Andheri Mumbai', 'Mumbai, Maharashtra, India'],
+  ['Saifai', 'Saifai, Etawah, Uttar Pradesh, India'],
+  ['Kainakary', 'Kainakary, Alappuzha, Kerala, India'],
+  ['Kainakari', 'Kainakary, Alappuzha, Kerala, India'],
+  ['Andheri', 'Andheri, Mumbai, Maharashtra, India'],
+  ['Andheri West Mumbai', 'Andheri, Mumbai, Maharashtra, India'],
+  ['Andheri Sirmaur', 'Andheri, Sirmaur, Himachal Pradesh, India'],
+  ['173023 Andheri', 'Andheri, Sirmaur, Himachal Pradesh, India'],
+  ['Village Andheri, Distt. Sirmaur, PIN 173023', 'Andheri, Sirmaur, Himachal Pradesh, India'],
+  ['206130', 'Saifai, Etawah, Uttar Pradesh, India'],
+  ['२०६ १३०', 'Saifai, Etawah, Uttar Pradesh, India'],
+  ['मलिहाबाद', 'Malihabad, Uttar Pradesh, India'],
+  ['सैफई इटावा', 'Saifai, Etawah, Uttar Pradesh, India'],
+  ['Raipur, Madhya Pradesh', 'Raipur, Chhattisgarh, India'],
+  ['Ranchi Bihar', 'Ranchi, Jharkhand, India'],
+  ['Lahore, India', 'Lahore, Punjab, Pakistan'],
+  ['Takeshiken', 'Takeshiken, Xinjiang, China'],
+  ['Dunhuang', 'Dunhuang, Gansu, China'],
   ['Lilavati Hospital, Bombay, Maharashtra', 'Mumbai, Maharashtra, India'],
 ])('"%s" ranks %s first', async (query, expectedLabel) => {
   expect((await searchLabels(query))[0]).toBe(expectedLabel);
+});
+
+test.each([
+  ['Saifai', false],
+  ['मलिहाबाद लखनऊ', false],
+  ['Raipur, Madhya Pradesh', false],
+  ['Mubmai', true],
+  ['Lahore, India', true],
+  ['Lilavati Hospital, Bombay', true],
+])('the first result of "%s" has isGuess %s', async (query, isGuess) => {
+  expect((await searchPlaces(query))[0]).toMatchObject({ isGuess });
+});
+
+test('a village is not followed by foreign towns of a similar name', async () => {
+  expect(await searchLabels('Saifai')).toEqual(['Saifai, Etawah, Uttar Pradesh, India']);
+});
+
+test('a misspelled city is guessed beside a village whose name starts alike', async () => {
+  const guesses = (await searchPlaces('Jaipr')).filter(({ isGuess }) => isGuess);
+  expect(guesses[0].label).toBe('Jaipur, Rajasthan, India');
+});
+
+test('a postal locality is approximate, and names its nearest town', async () => {
+  expect((await searchPlaces('Kainakary'))[0]).toMatchObject({
+    isPositionApproximate: true,
+    nearestTown: { name: expect.any(String), distanceKm: expect.any(Number) },
+  });
+});
+
+test('a postal locality that is a known town gives only the town', async () => {
+  expect(await searchPlaces('Malihabad 226102')).toMatchObject([
+    { label: 'Malihabad, Uttar Pradesh, India', isPositionApproximate: false },
+  ]);
+});
+
+test.each([
+  ['Hyderabad', 'PK', /Pakistan$/],
+  ['Saifi', 'IN', /India$/],
+  ['Saifi', 'JP', /Japan$/],
+  ['Delhi', 'US', /India$/],
+])('"%s" from region %s ranks %s first', async (query, region, expectedPattern) => {
+  expect((await searchLabels(query, region))[0]).toMatch(expectedPattern);
+});
+
+test.each([
+  ['Meilu Guangdong', 'Asia/Shanghai'],
+  ['Hue Vietnam', 'Asia/Ho_Chi_Minh'],
+  ['Urumqi', 'Asia/Urumqi'],
+  ['Coyhaique', 'America/Coyhaique'],
+  ['Moyale Kenya', 'Africa/Nairobi'],
+])('"%s" has the zone %s', async (query, timeZoneId) => {
+  expect((await searchPlaces(query))[0]).toMatchObject({ timeZoneId });
+});
+
+test('no town west of 100°E is labelled Heilongjiang', async () => {
+  const { rows } = await server.pool.query(
+    `SELECT label FROM places WHERE longitude < 100 AND label LIKE '%Heilongjiang%'`,
+  );
+  expect(rows).toEqual([]);
+});
+
+test('a district that no town is named after gives its towns', async () => {
+  expect(await searchLabels('Sirmaur')).toContain('Nahan, Himachal Pradesh, India');
 });
 
 test('towns of one name in one state are told apart by district', async () => {
@@ -82,6 +162,9 @@ test('a common name returns ten results', async () => {
   expect(await searchPlaces('Springfield')).toHaveLength(10);
 });
 
-test.each(['', 'a', '%%', '__', 'qqqqxxxxzzzz'])('"%s" matches nothing', async (query) => {
-  expect(await searchPlaces(query)).toEqual([]);
-});
+test.each(['', 'a', '%%', '__', 'qqqqxxxxzzzz', '999999', 'क्ष'.repeat(33)])(
+  '"%s" matches nothing',
+  async (query) => {
+    expect(await searchPlaces(query)).toEqual([]);
+  },
+);

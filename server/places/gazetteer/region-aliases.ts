@@ -1,0 +1,86 @@
+/** Abbreviations and other names that are neither initials nor a prefix of the region's name. */
+const OTHER_NAMES: Record<string, string> = {
+  India: 'Bharat',
+  'United States': 'USA of America',
+  'United Kingdom': 'Great Britain',
+  Netherlands: 'Holland',
+  Türkiye: 'Turkey',
+  Czechia: 'Czech Republic',
+  Germany: 'East West',
+  'Sri Lanka': 'Ceylon',
+  Malaysia: 'Malaya',
+  Tanzania: 'Tanganyika',
+  Guyana: 'British Guiana',
+  Zambia: 'Northern Rhodesia',
+  Zimbabwe: 'Southern Rhodesia',
+  Bihar: 'BR',
+  Chhattisgarh: 'CG',
+  Gujarat: 'GJ',
+  Haryana: 'HR',
+  Karnataka: 'Mysore',
+  Kerala: 'KL',
+  'Madhya Pradesh': 'एमपी',
+  Maharashtra: 'MH',
+  Odisha: 'Orissa',
+  Puducherry: 'Pondicherry',
+  Punjab: 'PB पंजाब',
+  'Tamil Nadu': 'Tamilnadu',
+  Telangana: 'TS TG',
+  'Uttar Pradesh': 'यूपी',
+  Uttarakhand: 'UK Uttaranchal',
+  'West Bengal': 'पश्चिम बंगाल',
+  Alberta: 'AB',
+  Manitoba: 'MB',
+  Quebec: 'QC',
+  Saskatchewan: 'SK',
+  Queensland: 'QLD',
+};
+
+/** A birth record names the state or country of its year. Each is listed with its successors. */
+const SUCCESSORS_BY_FORMER_REGION: Record<string, string[]> = {
+  'Andhra Pradesh AP': ['Telangana'],
+  Assam: ['Arunachal Pradesh', 'Meghalaya', 'Mizoram', 'Nagaland'],
+  Bihar: ['Jharkhand'],
+  Bombay: ['Gujarat', 'Maharashtra'],
+  'Jammu and Kashmir JK': ['Ladakh'],
+  'Madhya Pradesh MP': ['Chhattisgarh'],
+  Madras: ['Andhra Pradesh', 'Tamil Nadu'],
+  Punjab: ['Chandigarh', 'Haryana', 'Himachal Pradesh'],
+  'Uttar Pradesh UP': ['Uttarakhand'],
+  'East Pakistan': ['Bangladesh'],
+  Czechoslovakia: ['Czechia', 'Slovakia'],
+  Yugoslavia: [
+    'Bosnia & Herzegovina',
+    'Croatia',
+    'Kosovo',
+    'Montenegro',
+    'North Macedonia',
+    'Serbia',
+    'Slovenia',
+  ],
+  'Soviet Union USSR': [
+    'Armenia',
+    'Azerbaijan',
+    'Belarus',
+    'Estonia',
+    'Georgia',
+    'Kazakhstan',
+    'Kyrgyzstan',
+    'Latvia',
+    'Lithuania',
+    'Moldova',
+    'Russia',
+    'Tajikistan',
+    'Turkmenistan',
+    'Ukraine',
+    'Uzbekistan',
+  ],
+};
+
+/** `regionName` is the English name of a state or a country. */
+export function listRegionAliases(regionName: string): string[] {
+  const formerRegions = Object.keys(SUCCESSORS_BY_FORMER_REGION).filter((formerRegion) =>
+    SUCCESSORS_BY_FORMER_REGION[formerRegion].includes(regionName),
+  );
+  return [OTHER_NAMES[regionName] ?? '', ...formerRegions];
+}
