@@ -12,7 +12,7 @@ async function startServerOrWarn(port: number, metroPort: number): Promise<Runni
     const server = await startDevServer(port, metroPort);
     console.log(`Server:  http://localhost:${port}`);
     console.log(
-      '         Its mail is printed here. On a new database, place search needs a minute.',
+      '         Its mail is printed here. On a new database, place search needs a minute or two.',
     );
     return server;
   } catch (error) {
