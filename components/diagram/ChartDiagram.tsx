@@ -24,7 +24,9 @@ interface Props extends DiagramContent {
   /** Rings this body and outlines the houses that it aspects. */
   selectedBody?: Body | null;
   /** `marks` leaves out the key to the abbreviations. */
-  legend?: 'full' | 'marks';
+  legend?: 'full' | 'marks' | 'none';
+  /** The side of the square, in points. Defaults to the available width. */
+  size?: number;
   onPressHouse?: (house: number) => void;
   onPressBody?: (body: Body) => void;
   onClearSelection?: () => void;
@@ -39,6 +41,7 @@ export function ChartDiagram({
   fixedStyle,
   selectedBody,
   legend = 'full',
+  size,
   onPressHouse,
   onPressBody,
   onClearSelection,
@@ -54,7 +57,13 @@ export function ChartDiagram({
 
   return (
     <View className="w-full max-w-sheet gap-2 self-center">
-      <View testID="chart-diagram" role="group" aria-label={title} className="aspect-square w-full">
+      <View
+        testID="chart-diagram"
+        role="group"
+        aria-label={title}
+        className="aspect-square self-center"
+        style={{ width: size ?? '100%' }}
+      >
         <DiagramArtwork
           title={title}
           chartStyle={chartStyle}
@@ -86,12 +95,14 @@ export function ChartDiagram({
           onClear={onClearSelection}
         />
       )}
-      <MarkLegend
-        hasRetrograde={labels.some((label) => label.retrograde)}
-        hasUncertainty={labels.some((label) => label.uncertain)}
-        hasUncertainHouses={Boolean(content.ascendant.uncertain)}
-        hasTransits={labels.some((label) => label.kind === 'transit')}
-      />
+      {legend !== 'none' && (
+        <MarkLegend
+          hasRetrograde={labels.some((label) => label.retrograde)}
+          hasUncertainty={labels.some((label) => label.uncertain)}
+          hasUncertainHouses={Boolean(content.ascendant.uncertain)}
+          hasTransits={labels.some((label) => label.kind === 'transit')}
+        />
+      )}
       {legend === 'full' && <BodyKey selectedBody={selectedBody} onPress={onPressBody} />}
     </View>
   );

@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ChartSectionView } from '@/components/chart/section/ChartSectionView';
 import { ChartDiagram } from '@/components/diagram/ChartDiagram';
 import { openRoute } from '@/components/navigation/open-route';
 import { ChipGroup } from '@/components/ui/ChipGroup';
@@ -9,13 +10,16 @@ import { Text } from '@/components/ui/Text';
 import { TwoColumns } from '@/components/ui/TwoColumns';
 import { getSignOfHouse, PLANETS, resolveAshtakavarga } from '@/lib/domain/astrology';
 import { buildNatalDiagram } from '@/lib/domain/diagram';
+import { ASHTAKAVARGA_SECTION } from '@/lib/features/analysis/ashtakavarga/ashtakavarga-section';
+import {
+  getPointsTitle,
+  selectPointCounts,
+} from '@/lib/features/analysis/ashtakavarga/points-figures';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { useChoice } from '@/lib/platform/settings/use-choice';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
-import { PointsTable } from './PointsTable';
 import { SignPointsSheet } from './SignPointsSheet';
-import { UncertainSignsNotice } from './UncertainSignsNotice';
 
 export function AshtakavargaContent({
   profileChart,
@@ -23,7 +27,8 @@ export function AshtakavargaContent({
   profileChart: ProfileChart;
 }): ReactElement {
   const { t } = useTranslation('ashtakavarga');
-  const { getBodyName } = useLocale().names;
+  const locale = useLocale();
+  const { getBodyName } = locale.names;
   const [source, setSource] = useChoice('ashtakavargaSource');
   const [openSign, setOpenSign] = useState<number | null>(null);
   const { profile, chartWindow } = profileChart;
@@ -44,15 +49,13 @@ export function AshtakavargaContent({
     );
   }
 
-  const isTotal = source === 'total';
-  const counts = isTotal ? points.total : points.byBody[source];
   const diagram = (
     <>
       <ChartDiagram
-        title={isTotal ? t('totalTitle') : t('planetTitle', { name: getBodyName(source) })}
+        title={getPointsTitle(source, locale)}
         ascendant={ascendant}
         bodies={[]}
-        signValues={counts.map(({ value, certain }) => ({
+        signValues={selectPointCounts(points, source).map(({ value, certain }) => ({
           text: String(value),
           uncertain: !certain,
         }))}
@@ -69,15 +72,17 @@ export function AshtakavargaContent({
         onChange={setSource}
       />
       <Text variant="muted">
-        {isTotal ? t('totalHint') : t('planetHint', { name: getBodyName(source) })}
+        {source === 'total' ? t('totalHint') : t('planetHint', { name: getBodyName(source) })}
       </Text>
     </>
   );
   const table = (
-    <>
-      <UncertainSignsNotice profileChart={profileChart} />
-      <PointsTable points={points} ascendantSign={ascendant.uncertain ? null : ascendant.sign} />
-    </>
+    <ChartSectionView
+      isHalfWidth
+      section={ASHTAKAVARGA_SECTION}
+      profileChart={profileChart}
+      onPressRow={(_row, sign) => setOpenSign(sign)}
+    />
   );
   return (
     <>

@@ -2,18 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { UncertainText } from '@/components/chart/UncertainText';
+import { FigureText } from '@/components/chart/section/FigureText';
 import { BodyGlyph } from '@/components/glyphs/BodyGlyph';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import {
   ASHTAKAVARGA_CONTRIBUTORS,
-  mapUncertain,
   PLANETS,
   type AshtakavargaPoints,
   type Uncertain,
 } from '@/lib/domain/astrology';
+import { buildPointsFigure } from '@/lib/features/analysis/ashtakavarga/points-figures';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 import { mergeClasses } from '@/lib/platform/theme/merge-classes';
@@ -44,7 +44,8 @@ interface Props {
 export function SignPointsSheet({ profileChart, points, sign, onClose }: Props): ReactElement {
   const { t } = useTranslation('ashtakavarga');
   const isLargeText = useIsLargeText();
-  const { getBodyName, getSignName } = useLocale().names;
+  const locale = useLocale();
+  const { getBodyName, getSignName } = locale.names;
   return (
     <Sheet title={t('sheetTitle', { sign: getSignName(sign) })} onClose={onClose}>
       <View>
@@ -54,10 +55,10 @@ export function SignPointsSheet({ profileChart, points, sign, onClose }: Props):
             <Text className="flex-1">{getBodyName(planet)}</Text>
             {!isLargeText && <PointDots count={points.byBody[planet][sign].value} />}
             <View className="ml-3 min-w-target">
-              <UncertainText
+              <FigureText
                 profileChart={profileChart}
-                subject={t('planetTitle', { name: getBodyName(planet) })}
-                uncertain={mapUncertain(points.byBody[planet][sign], String)}
+
+                figure={buildPointsFigure(points, planet, sign, locale)}
                 variant="label"
               />
             </View>
@@ -67,10 +68,10 @@ export function SignPointsSheet({ profileChart, points, sign, onClose }: Props):
       <View className="flex-row items-center justify-between border-t border-border pt-3">
         <Text variant="subheading">{t('table.total')}</Text>
         <View className="ml-3 min-w-target">
-          <UncertainText
+          <FigureText
             profileChart={profileChart}
-            subject={t('totalTitle')}
-            uncertain={mapUncertain(points.total[sign], String)}
+
+            figure={buildPointsFigure(points, 'total', sign, locale)}
             variant="subheading"
           />
         </View>

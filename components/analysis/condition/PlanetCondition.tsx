@@ -1,17 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { RuleNote } from '@/components/analysis/RuleNote';
-import { UncertainText } from '@/components/chart/UncertainText';
-import { GlossaryTerm } from '@/components/glossary/GlossaryTerm';
-import { LabeledValue } from '@/components/ui/LabeledValue';
+import { ChartSectionView } from '@/components/chart/section/ChartSectionView';
 import { Text } from '@/components/ui/Text';
 import type { Body } from '@/lib/domain/astrology';
-import {
-  buildConditionRows,
-  describeConditionRule,
-} from '@/lib/features/analysis/condition/condition-rows';
+import { createConditionSection } from '@/lib/features/analysis/condition/condition-section';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
@@ -21,31 +14,14 @@ interface Props {
 }
 
 export function PlanetCondition({ profileChart, body }: Props): ReactElement {
-  const { t } = useTranslation('condition');
   const locale = useLocale();
-  const rows = useMemo(
-    () => buildConditionRows(profileChart.chartWindow, body, locale),
-    [profileChart, body, locale],
-  );
+  const section = useMemo(() => createConditionSection(body), [body]);
   return (
     <View className="pt-2">
       <Text variant="eyebrow" role="heading" aria-level={3}>
-        {t('title')}
+        {section.getTitle(locale)}
       </Text>
-      {rows.map(({ label, term, text }) => (
-        <LabeledValue
-          key={label}
-          label={<GlossaryTerm term={term} label={label} variant="muted" />}
-          value={
-            <UncertainText
-              profileChart={profileChart}
-              subject={t('subject', { name: locale.names.getBodyName(body), label })}
-              uncertain={text}
-            />
-          }
-        />
-      ))}
-      <RuleNote rule={describeConditionRule(body, locale)} />
+      <ChartSectionView section={section} profileChart={profileChart} />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,13 +7,12 @@ import { MissingBirthTimeNotice } from '@/components/profiles/MissingBirthTimeNo
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import type { ResolvedDivision } from '@/lib/domain/astrology';
 import {
-  getNearChangeMinutes,
-  isNearAscendantChange,
-  type ResolvedDivision,
-} from '@/lib/domain/astrology';
-import { describeAscendantInterval } from '@/lib/features/analysis/divisions/division-text';
-import { formatBirthplaceTime } from '@/lib/features/chart/birth-clock';
+  describeAscendantInterval,
+  describeNearbyDivisionChange,
+} from '@/lib/features/analysis/divisions/division-text';
+import { formatSpanBounds } from '@/lib/features/chart/birth-clock';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
@@ -31,12 +31,9 @@ export function AscendantNotice({ profileChart, resolved }: Props): ReactElement
     return <MissingBirthTimeNotice profileId={profile.id} message={t('ascendant.noBirthTime')} />;
   }
 
-  const minutes = getNearChangeMinutes(profile.isPositionApproximate);
-  const warningKey = profile.isPositionApproximate ? 'nearChangeApproximate' : 'nearChange';
-  const isBorderline =
-    profile.timeCertainty === 'exact' &&
-    interval &&
-    isNearAscendantChange(interval, chartWindow.instant, minutes);
+  const warning = describeNearbyDivisionChange(profileChart, interval, locale);
+  // Not `profile.timeToleranceMin`: an unsure UTC offset also widens the window.
+  const toleranceMinutes = Math.ceil(differenceInMinutes(chartWindow.to, chartWindow.from) / 2);
   return (
     <Card className="flex-row gap-2 bg-accentTint p-3">
       <Icon name="time-outline" />
@@ -44,16 +41,11 @@ export function AscendantNotice({ profileChart, resolved }: Props): ReactElement
         <Text variant="label">{describeAscendantInterval(interval, locale)}</Text>
         {interval && (
           <Text variant="muted">
-            {t('ascendant.interval', {
-              from: formatBirthplaceTime(profileChart, interval.from, locale),
-              to: formatBirthplaceTime(profileChart, interval.to, locale),
-            })}
+            {t('ascendant.interval', formatSpanBounds(profileChart, interval, locale))}
           </Text>
         )}
-        {isBorderline && <Text>{t(`ascendant.${warningKey}`, { minutes })}</Text>}
-        {!hasAscendant && (
-          <Text>{t('ascendant.tooVague', { minutes: profile.timeToleranceMin })}</Text>
-        )}
+        {warning !== null && <Text>{warning}</Text>}
+        {!hasAscendant && <Text>{t('ascendant.tooVague', { minutes: toleranceMinutes })}</Text>}
       </View>
     </Card>
   );

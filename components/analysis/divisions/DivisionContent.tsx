@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { ChartSectionView } from '@/components/chart/section/ChartSectionView';
 import { ChartDiagram } from '@/components/diagram/ChartDiagram';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { TwoColumns } from '@/components/ui/TwoColumns';
 import { resolveDivision, type Division } from '@/lib/domain/astrology';
 import { buildNatalDiagram } from '@/lib/domain/diagram';
+import { createDivisionSection } from '@/lib/features/analysis/divisions/division-section';
 import { getDivisionLabel } from '@/lib/features/analysis/divisions/division-text';
 import { buildDivisionDiagram } from '@/lib/features/analysis/divisions/divisional-chart';
 import type { ProfileChart } from '@/lib/features/chart/types';
@@ -16,19 +17,10 @@ import { useChoice } from '@/lib/platform/settings/use-choice';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { AscendantNotice } from './AscendantNotice';
-import { DivisionTable } from './DivisionTable';
+import { DiagramComparison } from './DiagramComparison';
 
 /** The division that is the birth chart itself. */
 const RASHI = 1;
-
-/** Tells two diagrams apart where they are side by side. */
-function ComparisonCaption({ label }: { label: string }): ReactElement {
-  return (
-    <View className="hidden items-center md:flex">
-      <Text variant="eyebrow">{label}</Text>
-    </View>
-  );
-}
 
 interface Props {
   profileChart: ProfileChart;
@@ -43,37 +35,44 @@ export function DivisionContent({ profileChart, division }: Props): ReactElement
   const resolved = useMemo(() => resolveDivision(chartWindow, division), [chartWindow, division]);
   const diagram = buildDivisionDiagram(chartWindow, resolved);
   const natalDiagram = diagram && division !== RASHI ? buildNatalDiagram(chartWindow) : null;
-  const hasTwoDiagrams = isComparing && natalDiagram !== null;
+  const section = useMemo(() => createDivisionSection(division, resolved), [division, resolved]);
+  const title = getDivisionLabel(division, locale);
+  const hasTwoDiagrams = isComparing && diagram !== null && natalDiagram !== null;
   return (
-    <TwoColumns
-      start={
-        <>
-          {hasTwoDiagrams && <ComparisonCaption label={getDivisionLabel(division, locale)} />}
-          {diagram && (
-            <ChartDiagram title={getDivisionLabel(division, locale)} legend="marks" {...diagram} />
-          )}
-          <AscendantNotice profileChart={profileChart} resolved={resolved} />
-          {natalDiagram && (
-            <RowGroup>
-              <SwitchRow label={t('compare')} value={isComparing} onChange={setIsComparing} />
-            </RowGroup>
-          )}
-        </>
-      }
-      end={
-        <>
-          {hasTwoDiagrams && (
-            <>
-              <ComparisonCaption label={t('chart:diagram.title')} />
-              <ChartDiagram title={t('chart:diagram.title')} legend="marks" {...natalDiagram} />
+    <>
+      {hasTwoDiagrams && (
+        <DiagramComparison
+          diagrams={[
+            { title: t('chart:diagram.title'), content: natalDiagram },
+            { title, content: diagram },
+          ]}
+        />
+      )}
+      <TwoColumns
+        start={
+          <>
+            {diagram && !hasTwoDiagrams && (
+              <ChartDiagram title={title} legend="marks" {...diagram} />
+            )}
+            <AscendantNotice profileChart={profileChart} resolved={resolved} />
+            {natalDiagram && (
+              <RowGroup>
+                <SwitchRow label={t('compare')} value={isComparing} onChange={setIsComparing} />
+              </RowGroup>
+            )}
+          </>
+        }
+        end={
+          <>
+            {hasTwoDiagrams && (
               <Text variant="eyebrow" role="heading" aria-level={2}>
-                {t('table.label', { name: t(`charts.${division}.name`) })}
+                {section.getTitle(locale)}
               </Text>
-            </>
-          )}
-          <DivisionTable profileChart={profileChart} division={division} resolved={resolved} />
-        </>
-      }
-    />
+            )}
+            <ChartSectionView isHalfWidth section={section} profileChart={profileChart} />
+          </>
+        }
+      />
+    </>
   );
 }

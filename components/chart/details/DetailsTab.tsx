@@ -1,29 +1,26 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
-import { BirthPanchangaPanel } from '@/components/panchanga/BirthPanchangaPanel';
 import { MissingBirthTimeNotice } from '@/components/profiles/MissingBirthTimeNotice';
 import { Notice } from '@/components/ui/Notice';
-import { Text } from '@/components/ui/Text';
 import type { ChartPoint } from '@/lib/domain/astrology';
-import { describeNearbyAscendantChange } from '@/lib/features/chart/ascendant-note';
 import { describeHiddenDasha } from '@/lib/features/chart/dasha-text';
-import { buildDetailsRows } from '@/lib/features/chart/details-rows';
+import { DETAILS_SECTION } from '@/lib/features/chart/sections/details-section';
 import type { ProfileChart } from '@/lib/features/chart/types';
+import { BIRTH_PANCHANGA_SECTION } from '@/lib/features/panchanga/birth-panchanga-section';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { ExplorerLink } from '../ExplorerLink';
 import { PointFactsSheet } from '../facts/PointFactsSheet';
+import { ChartSectionView } from '../section/ChartSectionView';
+import { SectionDisclosure } from '../section/SectionDisclosure';
 import { CalculationPanel } from './CalculationPanel';
-import { PlacementsTable } from './PlacementsTable';
 
 export function DetailsTab({ profileChart }: { profileChart: ProfileChart }): ReactElement {
   const { t } = useTranslation('chart');
   const locale = useLocale();
   const [selectedPoint, setSelectedPoint] = useState<ChartPoint | null>(null);
-  const rows = useMemo(() => buildDetailsRows(profileChart, locale), [profileChart, locale]);
-  const ascendantNote = describeNearbyAscendantChange(profileChart, locale);
   const { profile, chartWindow, dashas } = profileChart;
   return (
     <>
@@ -33,10 +30,17 @@ export function DetailsTab({ profileChart }: { profileChart: ProfileChart }): Re
       {chartWindow.hasBirthTime && !dashas && (
         <Notice message={describeHiddenDasha(profileChart, locale)} />
       )}
-      {ascendantNote !== null && <Text variant="caption">{ascendantNote}</Text>}
-      <PlacementsTable profileChart={profileChart} rows={rows} onSelectPoint={setSelectedPoint} />
+      <ChartSectionView
+        section={DETAILS_SECTION}
+        profileChart={profileChart}
+        onPressRow={({ point }) => setSelectedPoint(point ?? null)}
+      />
       <ExplorerLink chartWindow={chartWindow} />
-      <BirthPanchangaPanel profileChart={profileChart} />
+      <SectionDisclosure
+        icon="sunny-outline"
+        section={BIRTH_PANCHANGA_SECTION}
+        profileChart={profileChart}
+      />
       <CalculationPanel profileChart={profileChart} />
       <GlossaryLinks terms={['planet', 'sign', 'degree', 'nakshatra', 'pada', 'retrograde']} />
       {selectedPoint && (

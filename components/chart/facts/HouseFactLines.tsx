@@ -1,12 +1,9 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type ReactElement, useMemo } from 'react';
 
-import { buildHouseFacts } from '@/lib/features/chart/house-facts';
+import { createHouseSection } from '@/lib/features/chart/sections/house-section';
 import type { ProfileChart } from '@/lib/features/chart/types';
-import { useLocale } from '@/lib/platform/settings/use-locale';
 
-import { ChartFactLine } from './ChartFactLine';
+import { ChartSectionView } from '../section/ChartSectionView';
 
 interface Props {
   profileChart: ProfileChart;
@@ -15,21 +12,6 @@ interface Props {
 
 /** The sign, occupants and ruler of a natal house. `profileChart` must have a birth time. */
 export function HouseFactLines({ profileChart, house }: Props): ReactElement {
-  const { t } = useTranslation('chart');
-  const locale = useLocale();
-  return (
-    <View className="self-stretch">
-      {buildHouseFacts(profileChart.chartWindow, house, locale).map((fact) => (
-        <ChartFactLine
-          key={fact.label}
-          {...fact}
-          profileChart={profileChart}
-          subject={t('facts.houseSubject', {
-            house: locale.names.getHouseName(house),
-            fact: fact.label,
-          })}
-        />
-      ))}
-    </View>
-  );
+  const section = useMemo(() => createHouseSection(house), [house]);
+  return <ChartSectionView section={section} profileChart={profileChart} />;
 }

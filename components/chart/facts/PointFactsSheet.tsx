@@ -6,11 +6,11 @@ import { InterpretationLinks } from '@/components/interpretations/Interpretation
 import { Sheet } from '@/components/ui/Sheet';
 import type { ChartPoint } from '@/lib/domain/astrology';
 import { listSubjectsOfPoint } from '@/lib/domain/readings/interpretations';
-import { buildDetailsRow } from '@/lib/features/chart/details-rows';
+import { createPlacementSection } from '@/lib/features/chart/sections/details-section';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
-import { PlacementFacts } from './PlacementFacts';
+import { ChartSectionView } from '../section/ChartSectionView';
 import { TermIntroduction } from './TermIntroduction';
 
 interface Props {
@@ -22,16 +22,13 @@ interface Props {
 
 export function PointFactsSheet({ profileChart, point, onClose, footer }: Props): ReactElement {
   const locale = useLocale();
-  const row = useMemo(
-    () => buildDetailsRow(profileChart, point, locale),
-    [profileChart, point, locale],
-  );
+  const section = useMemo(() => createPlacementSection(point), [point]);
   return (
-    <Sheet title={row.name} onClose={onClose} footer={footer}>
+    <Sheet title={section.getTitle(locale)} onClose={onClose} footer={footer}>
       <TermIntroduction term={point}>
         <BodyGlyph body={point} />
       </TermIntroduction>
-      <PlacementFacts profileChart={profileChart} row={row} />
+      <ChartSectionView section={section} profileChart={profileChart} />
       <InterpretationLinks subjects={listSubjectsOfPoint(profileChart.chartWindow, point)} />
       {point !== 'ascendant' && <PlanetCondition profileChart={profileChart} body={point} />}
     </Sheet>

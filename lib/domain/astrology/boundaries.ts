@@ -1,4 +1,4 @@
-import { normalizeDegrees } from './angles';
+import { divideCircle, normalizeDegrees } from './angles';
 import type { Body } from './zodiac';
 import type { ChartPoint } from './zodiac-position';
 
@@ -18,12 +18,12 @@ function normalizeEdges(edges: readonly number[]): number[] {
   return [...distinctEdges].sort((left, right) => left - right);
 }
 
-/** `edges` are sidereal longitudes of `point`, in any order. */
+/** `edges` are sidereal longitudes of `point`, in any order. The signs' edges are added to them. */
 export function createLongitudeBoundary(point: ChartPoint, edges: readonly number[]): Boundary {
   return {
     points: [point],
     getAngle: (getLongitude) => getLongitude(point),
-    edges: normalizeEdges(edges),
+    edges: normalizeEdges([...divideCircle(12), ...edges]),
   };
 }
 

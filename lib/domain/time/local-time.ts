@@ -19,3 +19,9 @@ export function convertToInstant(local: string, offsetSeconds: number): Date {
   }
   return new Date(clockTime.getTime() - offsetSeconds * 1000);
 }
+
+/** The first whole minute, on a clock `offsetSeconds` east of UTC, at or after `instant`. */
+export function ceilToMinute(instant: Date, offsetSeconds: number): Date {
+  const clockMinutes = Math.ceil((instant.getTime() + offsetSeconds * 1000) / 60_000);
+  return new Date(clockMinutes * 60_000 - offsetSeconds * 1000);
+}

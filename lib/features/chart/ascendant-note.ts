@@ -3,7 +3,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { findPointCrossings, getNearChangeMinutes, isExactWindow } from '@/lib/domain/astrology';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
-import { formatBirthplaceTime } from './birth-clock';
+import { formatChangeTime } from './birth-clock';
 import type { ProfileChart } from './types';
 
 /** A note for an exact birth time close to a change of the ascendant's sign; otherwise null. */
@@ -29,7 +29,7 @@ export function describeNearbyAscendantChange(
   return t(`chart:details.${key}`, {
     from: names.getSignName(crossing.from),
     to: names.getSignName(crossing.to),
-    time: formatBirthplaceTime(profileChart, crossing.instant, locale),
+    time: formatChangeTime(profileChart, crossing.instant, locale),
     minutes,
   });
 }

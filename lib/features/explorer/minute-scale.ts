@@ -5,7 +5,7 @@ import type { BirthWindow } from '@/lib/domain/astrology';
 
 import type { ChartElement } from './explorer-elements';
 
-/** The slider's values, in whole minutes from the start of the birth window. */
+/** The slider's values count from 0. Each is a whole number of minutes from the stated time. */
 export interface MinuteScale {
   lastMinute: number;
   /** The stated birth time, or noon. */
@@ -16,22 +16,28 @@ export interface MinuteScale {
 
 export type MinuteStep = 'previousChange' | 'earlier' | 'later' | 'nextChange';
 
+function getStatedMinute({ instant, from }: BirthWindow): number {
+  return differenceInMinutes(instant, from);
+}
+
 export function getMinuteInstant(chartWindow: BirthWindow, minute: number): Date {
-  return addMinutes(chartWindow.from, minute);
+  return addMinutes(chartWindow.instant, minute - getStatedMinute(chartWindow));
 }
 
 export function buildMinuteScale(chartWindow: BirthWindow, elements: ChartElement[]): MinuteScale {
+  const origin = getMinuteInstant(chartWindow, 0);
   const getMinute = (instant: Date): number =>
-    differenceInMinutes(instant, chartWindow.from, { roundingMethod: 'ceil' });
+    differenceInMinutes(instant, origin, { roundingMethod: 'ceil' });
 
   // A whole day's window ends at midnight, which belongs to the next date.
-  const lastMinute = getMinute(chartWindow.to) - (chartWindow.hasBirthTime ? 0 : 1);
+  const lastMinute =
+    differenceInMinutes(chartWindow.to, origin) - (chartWindow.hasBirthTime ? 0 : 1);
   const changeMinutes = elements
     .flatMap(({ values }) => values.candidates.slice(1))
     .map(({ from }) => Math.min(getMinute(from), lastMinute));
   return {
     lastMinute,
-    statedMinute: getMinute(chartWindow.instant),
+    statedMinute: getStatedMinute(chartWindow),
     changeMinutes: [...new Set(changeMinutes)].sort((left, right) => left - right),
   };
 }

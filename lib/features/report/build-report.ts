@@ -1,13 +1,23 @@
+import { CALCULATION_SECTION } from '@/lib/features/chart/sections/calculation-section';
+import { DETAILS_SECTION } from '@/lib/features/chart/sections/details-section';
+
 import { buildPdfFileName } from './file-name';
-import { html, trustMarkup } from './html';
+import { html, type SafeHtml, trustMarkup } from './html';
 import type { ReportInput } from './report-input';
-import { renderCalculation } from './sections/calculation';
+import { renderChartSection } from './sections/chart-section';
 import { renderDashas } from './sections/dashas';
-import { renderDetails } from './sections/details';
 import { renderDiagrams } from './sections/diagrams';
 import { renderInterpretations } from './sections/interpretations';
 import { renderTitleBlock } from './sections/title-block';
 import { REPORT_STYLESHEET } from './stylesheet';
+
+/** The disclaimer shares a section with the calculation, so it is never alone on the last page. */
+function renderClosing(input: ReportInput): SafeHtml {
+  return html`<section>
+    ${renderChartSection(CALCULATION_SECTION, input)}
+    <footer class="muted">${input.locale.t('disclaimer')}</footer>
+  </section>`;
+}
 
 /** A self-contained HTML document, with no scripts or remote resources, and its file name. */
 export function buildReport(input: ReportInput): { html: string; fileName: string } {
@@ -25,10 +35,10 @@ export function buildReport(input: ReportInput): { html: string; fileName: strin
         ${[
           renderTitleBlock(input),
           renderDiagrams(input),
-          renderDetails(input),
+          renderChartSection(DETAILS_SECTION, input),
           renderDashas(input),
           renderInterpretations(input),
-          renderCalculation(input),
+          renderClosing(input),
         ]}
       </body>
     </html>`;

@@ -87,6 +87,16 @@ describe('PlanetCondition', () => {
     ).toBeVisible();
   });
 
+  test('combustion opens the distance from the Sun, as a range for an approximate time', async () => {
+    await renderWithProfile('/', APPROXIMATE_TIME);
+    await pressByRole('button', 'Moon');
+
+    await pressByRole('button', /Moon: Combustion: show the working/);
+
+    // Aquarius 15°32′ is 104°25′ from Taurus 29°57′, and the Moon closes in by 32′ an hour.
+    expect(screen.getByText(/^103°5\d′ – 104°5\d′$/)).toBeOnTheScreen();
+  });
+
   test('a dignity that changes in the window has a "?" chip', async () => {
     await renderCondition('sun', APPROXIMATE_TIME);
 
@@ -115,6 +125,19 @@ describe('Divisions', () => {
     fireEvent(await screen.findByLabelText('Compare with the birth chart'), 'valueChange', true);
 
     expect(screen.getByLabelText('1st house, Gemini: Ascendant, Jupiter')).toBeVisible();
+  });
+
+  test('a comparison captions both diagrams, and puts the division’s above its table', async () => {
+    await renderWithProfile('/divisions');
+
+    fireEvent(await screen.findByLabelText('Compare with the birth chart'), 'valueChange', true);
+
+    const headings = screen.getAllByRole('heading', { name: /Birth chart|Navamsa/ });
+    expect(headings.map(({ props }) => props.children)).toEqual([
+      'Birth chart',
+      'Navamsa (D9)',
+      'Placements in the Navamsa',
+    ]);
   });
 
   test('marks the Moon and Saturn as vargottama', async () => {
@@ -197,6 +220,14 @@ describe('Ashtakavarga', () => {
       ['Total', 48, 49, 39, 54, 56, 52, 39, 337].join(''),
       { exact: false },
     );
+  });
+
+  test('a row of the table opens the points of its sign', async () => {
+    await renderWithProfile('/ashtakavarga');
+
+    await pressByRole('button', 'Virgo');
+
+    expect(screen.getByText('Points in Virgo')).toBeOnTheScreen();
   });
 
   test('is hidden without a birth time', async () => {

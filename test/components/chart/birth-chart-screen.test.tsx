@@ -69,7 +69,7 @@ test('a "?" chip opens the candidates with their clock times', async () => {
   });
   await pressButton(/Moon’s nakshatra is uncertain/);
   expect(screen.getByText('Vishakha, pada 1')).toBeOnTheScreen();
-  expect(screen.getByText('from 18:33')).toBeOnTheScreen();
+  expect(screen.getByText('from 18:34')).toBeOnTheScreen();
 });
 
 test('aspected houses are qualified when the ascendant is uncertain', async () => {

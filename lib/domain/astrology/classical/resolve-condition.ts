@@ -1,9 +1,12 @@
+import { subtractDegrees } from '../angles';
 import { createLongitudeBoundary, createSeparationBoundary } from '../boundaries';
 import { getPlacement, type DiscreteChart } from '../cast-chart';
 import type { ChartWindow } from '../chart-window';
+import { SiderealSky } from '../ephemeris/sidereal-sky';
 import { resolveSector } from '../resolve-sector';
 import { combineUncertain, mapUncertain, resolveValue, type Uncertain } from '../uncertainty';
 import { getNakshatraRuler, getSignOfHouse, isLunarNode, type Body, type Planet } from '../zodiac';
+import { getValueRange, sampleWindow, type ValueRange } from '../value-range';
 import { getAspectDistances, getAspectedHouses, hasAspectOnSign } from './aspects';
 import { COMBUSTION_ORBS, isWithinCombustionOrb } from './combustion';
 import { getDignity, MOOLATRIKONA_RANGES, type Dignity } from './dignity';
@@ -41,6 +44,15 @@ function resolveCombustion(chartWindow: ChartWindow, body: Body): Uncertain<bool
     [resolveSector(chartWindow, boundary), direction],
     ({ middle }, retrograde) => isWithinCombustionOrb({ body, longitude: middle, retrograde }, 0),
   );
+}
+
+/** The shorter arc between `body` and the Sun, in degrees of longitude. */
+export function resolveSunDistance(chartWindow: ChartWindow, body: Body): ValueRange {
+  const separations = sampleWindow(chartWindow, ({ instant }) => {
+    const sky = new SiderealSky(instant.getTime(), chartWindow.options);
+    return subtractDegrees(sky.getBodyMotion(body).angle, sky.getBodyMotion('sun').angle);
+  });
+  return getValueRange(separations, Math.abs);
 }
 
 function listAspectedBodies(chart: DiscreteChart, body: Body): Body[] {

@@ -1,7 +1,14 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import { ASCENDANT_SEARCH_HOURS, type Division } from '@/lib/domain/astrology';
+import {
+  ASCENDANT_SEARCH_HOURS,
+  type Division,
+  getNearChangeMinutes,
+  isExactWindow,
+  isNearAscendantChange,
+} from '@/lib/domain/astrology';
 import type { TimeSpan } from '@/lib/domain/time/time-span';
+import type { ProfileChart } from '@/lib/features/chart/types';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
 /** For example "Navamsa (D9)". */
@@ -22,4 +29,17 @@ export function describeAscendantInterval(interval: TimeSpan | null, locale: Loc
   return locale.t('divisions:ascendant.summary', {
     duration: formatIntervalLength(interval, locale),
   });
+}
+
+/** A warning for an exact birth time close to either end of `interval`; otherwise null. */
+export function describeNearbyDivisionChange(
+  { profile, chartWindow }: ProfileChart,
+  interval: TimeSpan | null,
+  { t }: Locale,
+): string | null {
+  if (!interval || !isExactWindow(chartWindow)) return null;
+  const minutes = getNearChangeMinutes(profile.isPositionApproximate);
+  if (!isNearAscendantChange(interval, chartWindow.instant, minutes)) return null;
+  const key = profile.isPositionApproximate ? 'nearChangeApproximate' : 'nearChange';
+  return t(`divisions:ascendant.${key}`, { minutes });
 }

@@ -1,10 +1,4 @@
-import {
-  CHART_POINTS,
-  NAVAMSA,
-  resolveDivision,
-  type ChartWindow,
-  type ResolvedDivision,
-} from '@/lib/domain/astrology';
+import { CHART_POINTS, type ChartWindow, type ResolvedDivision } from '@/lib/domain/astrology';
 import { buildDiagramContent, type DiagramContent } from '@/lib/domain/diagram';
 
 /** Null when the birth time cannot support the division's ascendant. */
@@ -14,13 +8,4 @@ export function buildDivisionDiagram(
 ): DiagramContent | null {
   if (!hasAscendant) return null;
   return buildDiagramContent(chartWindow, (point) => placements[CHART_POINTS.indexOf(point)].sign);
-}
-
-/** The Navamsa as the Divisions screen draws it, or null where that screen hides it. */
-export function getNavamsaDiagram({
-  chartWindow,
-}: {
-  chartWindow: ChartWindow;
-}): DiagramContent | null {
-  return buildDivisionDiagram(chartWindow, resolveDivision(chartWindow, NAVAMSA));
 }

@@ -1,11 +1,12 @@
-import { CHART_POINTS, isExactWindow } from '@/lib/domain/astrology';
+import { CHART_POINTS, isExactWindow, NAVAMSA, resolveDivision } from '@/lib/domain/astrology';
 import {
   buildNatalDiagram,
   LABEL_MARKS,
   renderDiagramSvg,
   type DiagramContent,
 } from '@/lib/domain/diagram';
-import { getNavamsaDiagram } from '@/lib/features/analysis/divisions/divisional-chart';
+import { describeNearbyDivisionChange } from '@/lib/features/analysis/divisions/division-text';
+import { buildDivisionDiagram } from '@/lib/features/analysis/divisions/divisional-chart';
 import { PALETTES } from '@/lib/platform/theme/tokens';
 
 import { html, trustMarkup, type SafeHtml } from '../html';
@@ -26,7 +27,10 @@ function renderLegendEntry(symbol: string, meaning: string): SafeHtml {
   return html`<p><strong>${symbol}</strong> ${meaning}</p>`;
 }
 
-function renderLegend({ profileChart, locale }: ReportInput): SafeHtml {
+function renderLegend(
+  { profileChart, locale }: ReportInput,
+  hasUncertainHouses: boolean,
+): SafeHtml {
   const entries = [
     ...CHART_POINTS.map((point) =>
       renderLegendEntry(locale.names.getBodyAbbreviation(point), locale.names.getBodyName(point)),
@@ -34,18 +38,27 @@ function renderLegend({ profileChart, locale }: ReportInput): SafeHtml {
     renderLegendEntry(LABEL_MARKS.retrograde, locale.t('diagram:legend.retrograde')),
     !isExactWindow(profileChart.chartWindow) &&
       renderLegendEntry(LABEL_MARKS.uncertain, locale.t('diagram:legend.uncertain')),
+    hasUncertainHouses &&
+      renderLegendEntry(
+        locale.names.getBodyAbbreviation('ascendant') + LABEL_MARKS.uncertain,
+        locale.t('diagram:legend.uncertainHouses'),
+      ),
     html`<p>${locale.t('diagram:legend.signNumbers')}</p>`,
   ];
   return html`<div class="legend muted">${entries}</div>`;
 }
 
 export function renderDiagrams(input: ReportInput): SafeHtml {
-  const { locale } = input;
-  const natal = buildNatalDiagram(input.profileChart.chartWindow);
+  const { profileChart, locale } = input;
+  const { chartWindow } = profileChart;
+  const natal = buildNatalDiagram(chartWindow);
   if (!natal)
     return html`<section class="note">${locale.t('chart:details.needsBirthTime')}</section>`;
 
-  const navamsa = getNavamsaDiagram(input.profileChart);
+  const division = resolveDivision(chartWindow, NAVAMSA);
+  const navamsa = buildDivisionDiagram(chartWindow, division);
+  const warning = describeNearbyDivisionChange(profileChart, division.ascendantInterval, locale);
+  const hasUncertainHouses = [natal, navamsa].some((diagram) => diagram?.ascendant.uncertain);
   const natalTitle = locale.t('chart:diagram.title');
   const navamsaTitle = locale.t('report:navamsaTitle');
   const navamsaFigure = navamsa
@@ -59,9 +72,9 @@ export function renderDiagrams(input: ReportInput): SafeHtml {
       </div>
       <div>
         <h2>${navamsaTitle}</h2>
-        ${navamsaFigure}
+        ${navamsaFigure} ${warning !== null && html`<p class="legend muted">${warning}</p>`}
       </div>
     </div>
-    ${renderLegend(input)}
+    ${renderLegend(input, hasUncertainHouses)}
   </section>`;
 }

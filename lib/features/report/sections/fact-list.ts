@@ -1,6 +1,8 @@
 import { html, type SafeHtml } from '../html';
 
-export function renderFactList(facts: readonly { label: string; value: string }[]): SafeHtml {
+export function renderFactList(
+  facts: readonly { label: string; value: SafeHtml | string }[],
+): SafeHtml {
   const items = facts.map(
     ({ label, value }) =>
       html`<div>

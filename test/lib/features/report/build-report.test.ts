@@ -66,6 +66,16 @@ describe('an exact time', () => {
     expect((await renderReport()).text).not.toContain('Depends on the birth time');
   });
 
+  test.each([
+    'The ascendant changes from Scorpio to Sagittarius at 02:36, within 2 minutes',
+    'This division’s ascendant changes within 2 minutes',
+  ])('near a change of the ascendant, warns: %s', async (expected) => {
+    // In windows.json, Sagittarius rises in Delhi at 02:35:11 on 1991-02-24.
+    const { text } = await renderReport({ birthDate: '1991-02-24', birthTime: '02:35' });
+
+    expect(text).toContain(expected);
+  });
+
   test('has no uncertainty marks', async () => {
     expect((await renderReport()).html).not.toContain('class="badge uncertain"');
   });

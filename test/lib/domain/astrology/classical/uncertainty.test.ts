@@ -13,7 +13,7 @@ import {
   resolveYogas,
 } from '@/lib/domain/astrology';
 import { buildNatalDiagram } from '@/lib/domain/diagram';
-import { getNavamsaDiagram } from '@/lib/features/analysis/divisions/divisional-chart';
+import { buildDivisionDiagram } from '@/lib/features/analysis/divisions/divisional-chart';
 
 const birthArbitrary = fc.noBias(
   fc.record({
@@ -119,7 +119,7 @@ test.each(DIVISIONS)('D%d placements shown without "?" hold across a random wind
 
 test.each([
   ['natal', buildNatalDiagram],
-  ['Navamsa', (chartWindow) => getNavamsaDiagram({ chartWindow })],
+  ['Navamsa', (chartWindow) => buildDivisionDiagram(chartWindow, resolveDivision(chartWindow, 9))],
 ])('%s diagram labels drawn without "?" hold across a random window', (_name, buildDiagram) => {
   const listLabels = ({ ascendant, bodies }) => [ascendant, ...bodies];
   fc.assert(

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { Uncertain } from '@/lib/domain/astrology';
 import { describeTimeSpan, formatBirthplaceTime } from '@/lib/features/chart/birth-clock';
@@ -12,30 +11,20 @@ import type { ProfileChart } from '@/lib/features/chart/types';
 import { describeUnsureOffset } from '@/lib/features/chart/unsure-offset';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
-export interface UncertainValueProps {
+interface Props {
   profileChart: ProfileChart;
-  /** What the value is, for example "Moon’s nakshatra". */
-  subject: string;
   uncertain: Uncertain<string>;
 }
 
-interface Props extends UncertainValueProps {
-  onClose: () => void;
-}
-
-export function CandidatesSheet({
-  profileChart,
-  subject,
-  uncertain,
-  onClose,
-}: Props): ReactElement {
+/** Each value that the birth window allows, with the clock times at which it holds. */
+export function CandidateList({ profileChart, uncertain }: Props): ReactElement {
   const { t } = useTranslation('chart');
   const locale = useLocale();
   const { instant } = profileChart.chartWindow;
   const time = formatBirthplaceTime(profileChart, instant, locale);
   const offsetNote = describeUnsureOffset(profileChart, locale);
   return (
-    <Sheet title={subject} onClose={onClose}>
+    <>
       <Text variant="muted">{offsetNote ?? t('uncertainty.explanation')}</Text>
       <RowGroup>
         {uncertain.candidates.map((candidate) => (
@@ -54,6 +43,6 @@ export function CandidatesSheet({
           </View>
         ))}
       </RowGroup>
-    </Sheet>
+    </>
   );
 }

@@ -1,0 +1,81 @@
+import type { ChartPoint, Uncertain } from '@/lib/domain/astrology';
+import type { TermId } from '@/lib/features/glossary/term-ids';
+import type { Locale } from '@/lib/platform/i18n/locale';
+
+import type { ProfileChart } from '../types';
+
+/** One value about a chart. */
+export interface Figure {
+  /** Names the value outside its table, for example "Moon’s nakshatra". */
+  subject: string;
+  /** A plain string must hold for the whole birth window: a constant, or a formatted range. */
+  text: Uncertain<string> | string;
+  /** Replaces `text` in the sheet of candidates, for example "Swati, pada 4" for "4". */
+  qualifiedText?: Uncertain<string>;
+  /** The glossary entry that a certain figure opens, unless it has a working. */
+  term?: TermId;
+  font?: 'mono' | 'strong';
+  /** Called only when the user opens the figure. */
+  getWorking?: () => Working;
+}
+
+/** How a figure was reached. Its facts can have workings of their own. */
+export interface Working {
+  facts: Fact[];
+  rule?: string;
+}
+
+export interface Fact {
+  label: string;
+  term?: TermId;
+  figure: Figure;
+}
+
+export interface TableColumn {
+  id: string;
+  label: string;
+  term?: TermId;
+  /** Relative to the other columns. `narrowWidth` replaces it on phones. */
+  width: number;
+  narrowWidth?: number;
+  align?: 'center' | 'flex-end';
+  /** On phones, this column is a second line in another: `under` is its id, or 'header'. */
+  caption?: { under: string; format?: (text: string) => string };
+}
+
+export interface TableRow {
+  /** Unique in its table. */
+  label: string;
+  /** Gives the row a glyph. */
+  point?: ChartPoint;
+  /** By column id. A column with no figure in any row is not drawn. */
+  figures: Record<string, Figure | null>;
+  isHighlighted?: boolean;
+  isTotal?: boolean;
+}
+
+export interface TableBlock {
+  kind: 'table';
+  /** The accessible name. */
+  label: string;
+  /** The column of the rows' labels. */
+  header: Pick<TableColumn, 'label' | 'width' | 'narrowWidth'>;
+  columns: TableColumn[];
+  rows: TableRow[];
+  /** The cells are narrower than a touch target, so the screen opens whole rows instead. */
+  isGrid?: boolean;
+}
+
+export type SectionBlock =
+  | TableBlock
+  | { kind: 'facts'; facts: Fact[] }
+  | { kind: 'notice'; text: string; facts: Fact[] }
+  | { kind: 'caption' | 'rule' | 'missingBirthTime'; text: string };
+
+/** A table or list about one chart, which both a screen and the PDF can draw. */
+export interface ChartSection {
+  getTitle: (locale: Locale) => string;
+  getDescription?: (locale: Locale) => string;
+  /** Does all of the section's calculation. Called only when the section is drawn. */
+  buildBlocks: (profileChart: ProfileChart, locale: Locale) => SectionBlock[];
+}
