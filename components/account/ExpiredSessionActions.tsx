@@ -9,6 +9,8 @@ import type { User } from '@/lib/contract/auth';
 import { releaseAccount } from '@/lib/features/account/session';
 import { useSyncSummary } from '@/lib/features/account/use-sync-summary';
 import { useServices } from '@/lib/platform/services/services-context';
+import { useLocale } from '@/lib/platform/settings/use-locale';
+import { describeStorageError } from '@/lib/platform/storage/database-damage';
 
 import { SignOutSheet } from './sheets/SignOutSheet';
 
@@ -19,6 +21,7 @@ interface Props {
 /** The two alternatives to signing in again after a 401. */
 export function ExpiredSessionActions({ account: { uid, email } }: Props): ReactElement {
   const { t } = useTranslation(['account', 'common']);
+  const locale = useLocale();
   const services = useServices();
   const pendingCounts = useSyncSummary(uid).data?.pendingCounts ?? [];
   const release = useMutation({ mutationFn: () => releaseAccount(services, uid) });
@@ -49,7 +52,11 @@ export function ExpiredSessionActions({ account: { uid, email } }: Props): React
           message={t('expired.keepMessage', { email })}
           confirmLabel={t('expired.keep')}
           isBusy={release.isPending}
-          error={release.isError ? t('common:errors.saveFailed') : undefined}
+          error={
+            release.isError
+              ? describeStorageError(release.error, t('common:errors.saveFailed'), locale)
+              : undefined
+          }
           onConfirm={() => release.mutate()}
           onCancel={closeSheet}
         />

@@ -13,6 +13,8 @@ import type { Zones } from '@/lib/features/pickers/use-zones';
 import { createFormValues, EMPTY_FORM_VALUES } from '@/lib/features/profiles/form-values';
 import { useBirthForm } from '@/lib/features/profiles/use-birth-form';
 import { useSaveProfile } from '@/lib/features/profiles/use-save-profile';
+import { useLocale } from '@/lib/platform/settings/use-locale';
+import { describeStorageError } from '@/lib/platform/storage/database-damage';
 
 import { BirthDateFields } from './BirthDateFields';
 import { BirthEcho } from './BirthEcho';
@@ -31,6 +33,7 @@ interface Props {
 
 export function BirthProfileForm({ profile, zones }: Props): ReactElement {
   const { t } = useTranslation(['profiles', 'common']);
+  const locale = useLocale();
   const [initialValues] = useState(() =>
     profile ? createFormValues(profile, zones) : EMPTY_FORM_VALUES,
   );
@@ -77,7 +80,12 @@ export function BirthProfileForm({ profile, zones }: Props): ReactElement {
       <FixedOffsetField form={form} />
       {!opensWithQuestion && <OffsetQuestions form={form} />}
       <BirthEcho birth={form.birth} />
-      {saveProfile.isError && <Notice tone="danger" message={t('editor.saveFailed')} />}
+      {saveProfile.isError && (
+        <Notice
+          tone="danger"
+          message={describeStorageError(saveProfile.error, t('editor.saveFailed'), locale)}
+        />
+      )}
       {form.values.needsPlaceReview && (
         <Text variant="muted" className="text-center">
           {t('editor.confirmToSave')}

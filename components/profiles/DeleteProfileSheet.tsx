@@ -10,6 +10,7 @@ import { deleteBirthProfile } from '@/lib/features/profiles/profile-repository';
 import { useProfileDependents } from '@/lib/features/profiles/use-birth-profiles';
 import { useLocalMutation } from '@/lib/platform/query/use-local-mutation';
 import { useLocale } from '@/lib/platform/settings/use-locale';
+import { describeStorageError } from '@/lib/platform/storage/database-damage';
 
 interface Props {
   profile: BirthProfile;
@@ -29,7 +30,11 @@ export function DeleteProfileSheet({ profile, onDeleted, onCancel }: Props): Rea
       confirmLabel={t('common:actions.delete')}
       isConfirmDisabled={!dependents.isSuccess}
       isBusy={deletion.isPending}
-      error={deletion.isError ? t('delete.failed') : undefined}
+      error={
+        deletion.isError
+          ? describeStorageError(deletion.error, t('delete.failed'), locale)
+          : undefined
+      }
       onConfirm={() => deletion.mutate(profile.id, { onSuccess: onDeleted })}
       onCancel={onCancel}
     >

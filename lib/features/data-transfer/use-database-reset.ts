@@ -14,8 +14,9 @@ export function useDatabaseReset(): UseMutationResult<void, Error, void> {
       // A running sync would write its cursor to the empty database, which would then skip records.
       stopSync();
       await store.archiveDatabase();
-      const { user } = useSession.getState();
-      if (user) await store.write((database) => registerAccount(database, user));
+      const { user, expiredAccount } = useSession.getState();
+      const account = user ?? expiredAccount;
+      if (account) await store.write((database) => registerAccount(database, account));
       await reloadAppAsync();
     },
   });
