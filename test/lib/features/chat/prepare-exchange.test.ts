@@ -199,6 +199,20 @@ describe("a conversation that holds Asha's chart", () => {
   });
 });
 
+test("a guest's question does not continue a signed-out account's conversation", async () => {
+  const services = createTestServices();
+  const conversation = buildConversation();
+  await services.store.write((database) =>
+    saveRecord(database, 'conversation', conversation, 'account'),
+  );
+  openConversation(conversation.id);
+  const input = { question: { text: 'Hello' }, connection: TEST_CONNECTION, userId: null };
+
+  const { request } = await prepareExchange(services, input);
+
+  expect(request.conversationId).not.toBe(conversation.id);
+});
+
 describe('history', () => {
   const buildPair = (question, reply) => [
     { role: 'user', text: question },

@@ -50,8 +50,8 @@ const selectMessages = () =>
   services.store.read((database) => selectRecentMessages(database, conversationId, 100));
 const describeMessages = async () =>
   (await selectMessages()).map(({ text, status }) => `${text}: ${status}`);
-const storeRecord = (kind, content, ownerId = null) =>
-  services.store.write((database) => saveRecord(database, kind, content, ownerId));
+const storeRecord = (kind, content) =>
+  services.store.write((database) => saveRecord(database, kind, content, null));
 
 describe('outcomes', () => {
   test('a finished reply completes both messages', async () => {
@@ -303,10 +303,10 @@ test('new messages sort after one from a device whose clock is ahead', async () 
   ]);
 });
 
-test('messages sent while signed out belong to the owner of their conversation', async () => {
-  await storeRecord('conversation', buildConversation({ id: conversationId }), 'owner');
+test("an account's messages in a guest conversation stay guest records", async () => {
+  await storeRecord('conversation', buildConversation({ id: conversationId }));
 
-  await completeExchange({ userId: null });
+  await completeExchange({ userId: 'account' });
 
-  expect((await selectMessages()).map(({ ownerId }) => ownerId)).toEqual(['owner', 'owner']);
+  expect((await selectMessages()).map(({ ownerId }) => ownerId)).toEqual([null, null]);
 });
