@@ -72,3 +72,15 @@ test('a damaged file is kept until all local data is deleted', async ({ page }) 
 
   await expectReplacement(page, DAMAGED_MAGIC, 0);
 });
+
+test('the app offers Reload when SQLite’s worker fails to load', async ({ context, page }) => {
+  await context.route('**/worker-*.js', (route) => route.abort());
+  await page.clock.install();
+
+  await page.goto('/');
+
+  await expect(async () => {
+    await page.clock.fastForward('01:00');
+    await expect(page.getByRole('button', { name: 'Reload' })).toBeVisible({ timeout: 500 });
+  }).toPass();
+});

@@ -28,27 +28,36 @@ export interface GlossaryEntry {
   articleId: ArticleId;
 }
 
+function createEntryBuilder(glossary: Glossary, locale: Locale): (id: TermId) => GlossaryEntry {
+  const styledLocales = NAME_STYLES.map((style) => ({
+    ...locale,
+    names: createAstrologyNames(style, locale.t),
+  }));
+  return (id) => {
+    const content: DefinitionContent = glossary[id];
+    const { definition, article = id, sanskrit, devanagari, aliases = [] } = content;
+    const name = getTermName(id, locale);
+    const catalogueNames = styledLocales.map((styledLocale) => getTermName(id, styledLocale));
+    const otherNames = [...catalogueNames, sanskrit, devanagari]
+      .filter((otherName) => otherName !== undefined)
+      .filter((otherName) => otherName !== name);
+    // JSON strings are not typed as ids; the content tests check that each one resolves.
+    return { id, name, otherNames, aliases, definition, articleId: article as ArticleId };
+  };
+}
+
 export function getGlossaryEntry(id: TermId, glossary: Glossary, locale: Locale): GlossaryEntry {
-  const content: DefinitionContent = glossary[id];
-  const { definition, article = id, sanskrit, devanagari, aliases = [] } = content;
-  const name = getTermName(id, locale);
-  const catalogueNames = NAME_STYLES.map((style) =>
-    getTermName(id, { ...locale, names: createAstrologyNames(style, locale.t) }),
-  );
-  const otherNames = [...catalogueNames, sanskrit, devanagari]
-    .filter((otherName) => otherName !== undefined)
-    .filter((otherName) => otherName !== name);
-  // JSON strings are not typed as ids; the content tests check that each one resolves.
-  return { id, name, otherNames, aliases, definition, articleId: article as ArticleId };
+  return createEntryBuilder(glossary, locale)(id);
 }
 
 /** Every entry in alphabetical order, with the twelve houses in sequence after "House". */
 export function listGlossaryEntries(glossary: Glossary, locale: Locale): GlossaryEntry[] {
   const collator = new Intl.Collator(locale.language);
-  const houseEntries = HOUSE_IDS.map((id) => getGlossaryEntry(id, glossary, locale));
+  const buildEntry = createEntryBuilder(glossary, locale);
+  const houseEntries = HOUSE_IDS.map(buildEntry);
   return (Object.keys(glossary) as TermId[])
     .filter((id) => !houseEntries.some((entry) => entry.id === id))
-    .map((id) => getGlossaryEntry(id, glossary, locale))
+    .map(buildEntry)
     .sort((first, second) => collator.compare(first.name, second.name))
     .flatMap((entry) => (entry.id === 'house' ? [entry, ...houseEntries] : [entry]));
 }
