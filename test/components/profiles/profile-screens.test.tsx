@@ -92,7 +92,9 @@ describe('Profiles', () => {
   });
 
   test('a profile that waits for upload is marked', async () => {
-    const { store } = await renderApp('/profiles');
+    const { store } = await renderApp('/profiles', {
+      user: { uid: 'uid', email: 'asha@example.com' },
+    });
 
     await act(() => store.write((database) => saveRecord(database, 'profile', profiles[0], 'uid')));
 
