@@ -17,6 +17,12 @@ const importZones = [
   { target: './server', from: './content' },
   { target: './server', from: './lib', except: ['./contract'] },
   { target: './content', from: './lib' },
+  {
+    target: ['./index.ts', './app', './components', './lib', './scripts', './dev'],
+    from: './content',
+    except: ['./languages.ts', './interpolation.ts'],
+    message: 'Load text through the Locale, so that it follows the language.',
+  },
   ...LAYERS.slice(0, -1).map((target, index) => ({ target, from: LAYERS.slice(index + 1) })),
 ];
 
