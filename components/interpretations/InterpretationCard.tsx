@@ -12,8 +12,9 @@ import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { getSubjectId, type InterpretationSubject } from '@/lib/domain/readings/interpretations';
+import type { InterpretationSubject } from '@/lib/domain/readings/interpretations';
 import { formatSubjectTitle } from '@/lib/features/interpretations/subject-labels';
+import { buildSubjectPath } from '@/lib/features/interpretations/subject-path';
 import { getSubjectTerm } from '@/lib/features/interpretations/subject-term';
 import { getPassage, type Passages } from '@/lib/features/interpretations/passages';
 import { useLocale } from '@/lib/platform/settings/use-locale';
@@ -24,6 +25,8 @@ interface Props {
   passages: Passages;
   /** True when the birth time allows other subjects in this one's place. */
   isCandidate?: boolean;
+  /** Whose chart has the subject. `name` is absent once the profile is deleted or hidden. */
+  profile?: { id: string; name?: string };
   headingLevel?: number;
   className?: string;
 }
@@ -32,13 +35,18 @@ export function InterpretationCard({
   subject,
   passages,
   isCandidate = false,
+  profile,
   headingLevel = 3,
   className,
 }: Props): ReactElement {
   const { t } = useTranslation('interpretations');
   const title = formatSubjectTitle(subject, useLocale());
+  const qualifiedTitle = isCandidate ? t('uncertain.cardTitle', { title }) : title;
   const { headline, text, question } = getPassage(subject, passages);
-  const refId = `/interpretation/${getSubjectId(subject)}`;
+  const refId = buildSubjectPath(subject, { profileId: profile?.id, isCandidate });
+  const savedTitle = profile?.name
+    ? t('savedTitle', { title: qualifiedTitle, name: profile.name })
+    : qualifiedTitle;
 
   function openChat(): void {
     const draft = t(isCandidate ? 'ask.possibleDraft' : 'ask.draft', { title });
@@ -48,7 +56,7 @@ export function InterpretationCard({
   return (
     <Card
       role="article"
-      aria-label={isCandidate ? t('uncertain.cardTitle', { title }) : title}
+      aria-label={qualifiedTitle}
       className={mergeClasses('pb-1', isCandidate && 'border-dashed border-actionText', className)}
     >
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2">
@@ -81,7 +89,9 @@ export function InterpretationCard({
         </Text>
       </View>
       <View className="-mx-2 mt-auto flex-row flex-wrap justify-between">
-        <SaveToggle item={{ sourceType: 'editorial', refId, title, text: `${text} ${question}` }} />
+        <SaveToggle
+          item={{ sourceType: 'editorial', refId, title: savedTitle, text: `${text} ${question}` }}
+        />
         <Button
           variant="plain"
           icon="chatbubble-outline"

@@ -6,28 +6,27 @@ import { openRoute } from '@/components/navigation/open-route';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useCloseModalLayers } from '@/components/ui/use-close-modal-layers';
-import {
-  getSubjectId,
-  type InterpretationSubject,
-  type PossibleSubject,
-} from '@/lib/domain/readings/interpretations';
+import { getSubjectId, type PossibleSubject } from '@/lib/domain/readings/interpretations';
 import { formatSubjectTitle } from '@/lib/features/interpretations/subject-labels';
+import { buildSubjectPath } from '@/lib/features/interpretations/subject-path';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
-/** A row for each subject, which opens its card. Renders nothing when `subjects` is empty. */
-export function InterpretationLinks({
-  subjects,
-}: {
+interface Props {
+  /** The profile whose chart has `subjects`. */
+  profileId: string;
   subjects: PossibleSubject[];
-}): ReactElement | null {
+}
+
+/** A row for each subject, which opens its card. Renders nothing when `subjects` is empty. */
+export function InterpretationLinks({ profileId, subjects }: Props): ReactElement | null {
   const { t } = useTranslation('interpretations');
   const locale = useLocale();
   const closeModalLayers = useCloseModalLayers();
   if (subjects.length === 0) return null;
 
-  function openInterpretation(subject: InterpretationSubject): void {
+  function openInterpretation({ subject, isCertain }: PossibleSubject): void {
     closeModalLayers();
-    openRoute(`/interpretation/${getSubjectId(subject)}`);
+    openRoute(buildSubjectPath(subject, { profileId, isCandidate: !isCertain }));
   }
 
   return (
@@ -39,7 +38,7 @@ export function InterpretationLinks({
             key={getSubjectId(subject)}
             leading={<BodyGlyph body={subject.point} size={20} />}
             label={isCertain ? title : t('uncertain.cardTitle', { title })}
-            onPress={() => openInterpretation(subject)}
+            onPress={() => openInterpretation({ subject, isCertain })}
           />
         );
       })}

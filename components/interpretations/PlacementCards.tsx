@@ -39,6 +39,7 @@ export function PlacementCards({
       key={getSubjectId(subject)}
       subject={subject}
       passages={passages}
+      profile={profileChart.profile}
       isCandidate={!placement.certain}
       className="md:grow md:basis-2/5"
     />

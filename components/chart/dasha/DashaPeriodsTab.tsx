@@ -25,7 +25,7 @@ export function DashaPeriodsTab({
   return (
     <>
       <DashaTimelineView profileChart={profileChart} timeline={dashas}>
-        <InterpretationLinks subjects={subjects} />
+        <InterpretationLinks profileId={profileChart.profile.id} subjects={subjects} />
       </DashaTimelineView>
       <MethodCaption options={chartWindow.options} />
       <GlossaryLinks terms={['dasha', 'vimshottari', 'dasha-balance', 'dasha-year']} />

@@ -27,7 +27,10 @@ export function HouseFactsSheet({ profileChart, house, onClose }: Props): ReactE
         </Text>
       </TermIntroduction>
       <HouseFactLines profileChart={profileChart} house={house} />
-      <InterpretationLinks subjects={listSubjectsOfHouse(profileChart.chartWindow, house)} />
+      <InterpretationLinks
+        profileId={profileChart.profile.id}
+        subjects={listSubjectsOfHouse(profileChart.chartWindow, house)}
+      />
     </Sheet>
   );
 }

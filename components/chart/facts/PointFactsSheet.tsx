@@ -29,7 +29,10 @@ export function PointFactsSheet({ profileChart, point, onClose, footer }: Props)
         <BodyGlyph body={point} />
       </TermIntroduction>
       <ChartSectionView section={section} profileChart={profileChart} />
-      <InterpretationLinks subjects={listSubjectsOfPoint(profileChart.chartWindow, point)} />
+      <InterpretationLinks
+        profileId={profileChart.profile.id}
+        subjects={listSubjectsOfPoint(profileChart.chartWindow, point)}
+      />
       {point !== 'ascendant' && <PlanetCondition profileChart={profileChart} body={point} />}
     </Sheet>
   );

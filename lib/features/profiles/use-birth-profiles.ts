@@ -42,6 +42,17 @@ export function useActiveProfile(): UseQueryResult<BirthProfile | null> {
   return useLocalQuery(createActiveProfileQuery(activeProfileId));
 }
 
+/** The data is null without `profileId`, and when that profile is deleted or hidden. */
+export function useBirthProfile(
+  profileId: string | undefined,
+): UseQueryResult<BirthProfile | null> {
+  return useLocalQuery({
+    key: ['profile', profileId],
+    tables: [profiles],
+    read: async (database, userId) => (profileId ? findProfile(database, profileId, userId) : null),
+  });
+}
+
 /**
  * Reads a profile once for an editor: never from the cache, which can be stale, and never again
  * after a write, so that a sync cannot close or reset the form. The data is null if it is not found.

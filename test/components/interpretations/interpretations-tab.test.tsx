@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { buildProfile } from '@/test/support/records';
@@ -56,6 +56,42 @@ test('an unknown time shows no ascendant, house or mahadasha card', async () => 
 
   expect(screen.queryAllByText(/^Ascendant in|in the \d+\w\w house$|mahadasha$/)).toEqual([]);
   expect(screen.getByText(/the houses needs a birth time/)).toBeVisible();
+});
+
+describe('a candidate for the Sun’s sign', () => {
+  const UNKNOWN_TIME = { timeCertainty: 'unknown', birthTime: null };
+
+  async function saveCandidate() {
+    await renderInterpretations(UNKNOWN_TIME);
+    fireEvent.press(screen.getByLabelText(/^Save Possibly Sun in Taurus/));
+    act(() => router.replace('/saved'));
+  }
+
+  test('is listed in Saved as possible, with the name of its profile', async () => {
+    await saveCandidate();
+
+    expect(await screen.findByText('Possibly Sun in Taurus · Asha’s chart')).toBeVisible();
+  });
+
+  test('reopens from Saved as possible, and as saved', async () => {
+    await saveCandidate();
+
+    fireEvent.press(await screen.findByLabelText(/^Open.*Sun in Taurus/));
+
+    await screen.findByText(/^From Asha’s chart, where/);
+    await waitFor(() =>
+      expect(screen.getByLabelText('Possibly Sun in Taurus')).toHaveTextContent(/Possible.*Saved/),
+    );
+  });
+
+  test('opens from the Sun’s sheet as possible', async () => {
+    await renderApp('/', { records: { profile: [buildProfile(UNKNOWN_TIME)] } });
+    fireEvent.press(await screen.findByRole('button', { name: 'Sun' }));
+
+    fireEvent.press(screen.getByText('Possibly Sun in Taurus'));
+
+    expect(await screen.findByText('Possible')).toBeVisible();
+  });
 });
 
 test('a saved card reopens from Saved', async () => {

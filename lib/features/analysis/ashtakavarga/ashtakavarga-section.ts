@@ -54,7 +54,7 @@ function buildPointsTable(
     kind: 'table',
     isGrid: true,
     label: t('ashtakavarga:table.label'),
-    header: { label: t('ashtakavarga:table.sign'), width: 3.6 },
+    header: { label: t('ashtakavarga:table.sign'), width: 3.4 },
     columns: POINTS_SOURCES.map((id) =>
       id === 'total'
         ? { id, label: totalLabel, width: 1.6, align: 'flex-end' }

@@ -54,7 +54,7 @@ export function createDivisionSection(
         {
           kind: 'table',
           label: getTitle(locale),
-          header: { label: t('divisions:table.planet'), width: 2 },
+          header: { label: t('divisions:table.planet'), width: 2.1 },
           columns: [
             { id: 'sign', label: t('divisions:table.sign'), width: 2 },
             { id: 'house', label: t('divisions:table.house'), width: 1 },

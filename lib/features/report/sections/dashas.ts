@@ -73,7 +73,7 @@ function renderMahadashas(
 }
 
 /** The mahadashas and antardashas of any system. */
-function renderDashaTimeline(timeline: DashaTimeline, input: ReportInput): SafeHtml {
+export function renderDashaTimeline(timeline: DashaTimeline, input: ReportInput): SafeHtml {
   const { t } = input.locale;
   const balance = describeDashaBalance(timeline, input.locale);
   const antardashas = listDashaPeriods(timeline).map((period) =>
