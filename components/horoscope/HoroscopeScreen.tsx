@@ -1,8 +1,9 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useRoute } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AdPlacement } from '@/components/ads/AdPlacement';
+import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { openRoute } from '@/components/navigation/open-route';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryContent } from '@/components/ui/QueryContent';
@@ -10,13 +11,18 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Text } from '@/components/ui/Text';
 import { useActiveChart } from '@/lib/features/chart/use-profile-chart';
+import type { TermId } from '@/lib/features/glossary/term-ids';
 import { horoscopeParamsSchema } from '@/lib/features/horoscope/horoscope-params';
 
 import { SignHoroscope } from './SignHoroscope';
 
+const SCREEN_TERMS: TermId[] = ['sun-sign', 'moon-sign', 'lucky-guide'];
+
 export function HoroscopeScreen(): ReactElement {
   const { t } = useTranslation(['common', 'horoscope']);
   const { data: params } = horoscopeParamsSchema.safeParse(useLocalSearchParams());
+  // The tab stays mounted. Every link creates a new `route.params`, even for the same reading.
+  const route = useRoute();
   const activeChart = useActiveChart();
   if (!params) {
     return (
@@ -26,17 +32,21 @@ export function HoroscopeScreen(): ReactElement {
           icon="compass-outline"
           title={t('errors.notFoundTitle')}
           message={t('errors.notFoundMessage')}
-          action={{ label: t('horoscope:backToToday'), onPress: () => openRoute('/horoscope') }}
+          action={{
+            label: t('horoscope:backToToday'),
+            onPress: () => openRoute('/horoscope?period=day'),
+          }}
         />
       </Screen>
     );
   }
 
   return (
-    <Screen width="page">
+    <Screen width="page" scrollResetKey={route.params}>
       <QueryContent query={activeChart} skeletonHeight={480}>
         {(profileChart) => <SignHoroscope params={params} profileChart={profileChart} />}
       </QueryContent>
+      <GlossaryLinks terms={SCREEN_TERMS} />
       <AdPlacement />
       <Text variant="caption" className="max-w-column self-center px-2 pt-2 text-center">
         {t('disclaimer')}

@@ -6,9 +6,11 @@ import { GradientCard } from '@/components/ui/GradientCard';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import type { EditorialReading } from '@/lib/domain/readings';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 export function LuckyGuideCard({ reading }: { reading: EditorialReading }): ReactElement {
   const { t } = useTranslation('horoscope', { keyPrefix: 'luckyGuide' });
+  const { names } = useLocale();
   return (
     <GradientCard>
       <View>
@@ -37,9 +39,14 @@ export function LuckyGuideCard({ reading }: { reading: EditorialReading }): Reac
             className="h-7 w-7 rounded-full border-2 border-onHero"
             style={{ backgroundColor: reading.luckyColorHex }}
           />
-          <Text variant="prose" className="flex-1 pt-[2px] text-onHero">
-            {reading.luckyColor}
-          </Text>
+          <View className="flex-1">
+            <Text variant="prose" className="text-onHero">
+              {reading.luckyColor}
+            </Text>
+            <Text variant="caption" className="text-onHero">
+              {t(`colorReasons.${reading.period}`, { body: names.getBodyName(reading.colorRuler) })}
+            </Text>
+          </View>
         </View>
       </View>
       <View className="gap-1">

@@ -1,46 +1,49 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SaveToggle } from '@/components/saved/SaveToggle';
 import { SourceBadge } from '@/components/saved/SourceBadge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import type { EditorialReading } from '@/lib/domain/readings';
+import type { EditorialReading, ReadingKey } from '@/lib/domain/readings';
 import { buildReadingPath } from '@/lib/features/horoscope/horoscope-params';
 import { formatReadingDates, formatSavedReading } from '@/lib/features/horoscope/reading-labels';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
-import { ReadingHeader, type ReadingHeaderProps } from './ReadingHeader';
+import { FactorChips } from './FactorChips';
 
-interface Props extends ReadingHeaderProps {
+interface Props {
+  readingKey: ReadingKey;
   reading: EditorialReading;
+  hero: ReactNode;
 }
 
-export function ReadingCard({ request, reading, onDateChange }: Props): ReactElement {
-  const { t } = useTranslation('horoscope');
+export function ReadingCard({ readingKey, reading, hero }: Props): ReactElement {
   const locale = useLocale();
-  const signName = useLocale().names.getSignName(reading.sign);
+  const { t, names } = locale;
+  const sign = names.getSignName(reading.sign);
+  const dates = formatReadingDates(readingKey, locale);
   return (
     <Card className="gap-0 overflow-hidden p-0">
-      <ReadingHeader request={request} onDateChange={onDateChange} />
-      <View className="gap-3 px-4 pt-3">
+      {hero}
+      <View className="gap-2 px-4 pt-3">
         {reading.text.split('\n\n').map((paragraph) => (
           <Text key={paragraph} variant="prose" selectable>
             {paragraph}
           </Text>
         ))}
       </View>
-      <View className="flex-row flex-wrap items-center justify-between py-1 pl-4 pr-2">
+      <FactorChips reading={reading} />
+      <View className="flex-row flex-wrap items-center gap-x-2 border-t border-border pl-4 pr-2">
         <SourceBadge source="editorial" />
+        <Text variant="caption" className="min-w-24 flex-1 pt-[2px]">
+          {t('horoscope:houseOrigin', { sign })}
+        </Text>
         <SaveToggle
           item={{
             sourceType: 'editorial',
-            refId: buildReadingPath(request),
-            title: t('readingTitle', {
-              sign: signName,
-              dates: formatReadingDates(request, locale),
-            }),
+            refId: buildReadingPath(readingKey),
+            title: t('horoscope:readingTitle', { sign, dates }),
             text: formatSavedReading(reading, locale),
           }}
         />

@@ -1,99 +1,46 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { SignGlyph } from '@/components/glyphs/SignGlyph';
-import { ChoicePressable } from '@/components/ui/ChoicePressable';
 import { Icon } from '@/components/ui/Icon';
-import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useFontScale } from '@/components/ui/use-font-scale';
-import { SIGN_IDS } from '@/lib/domain/astrology/zodiac';
+import { useSettings } from '@/lib/platform/settings/settings-store';
 import { useLocale } from '@/lib/platform/settings/use-locale';
-import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
-import { ProfileSignControls, type ProfileSignControlsProps } from './ProfileSignControls';
+import { SignSheet, type SignProps } from './SignSheet';
 
-/** Three tiles fit in a row, and fewer with enlarged text. */
-const TILE_WIDTH_PERCENT = 30;
-
-interface SignTilesProps {
-  sign: number;
-  onChange: (sign: number) => void;
-}
-
-interface Props extends SignTilesProps {
-  profileControlProps: ProfileSignControlsProps;
-}
-
-function SignTiles({ sign: selectedSign, onChange }: SignTilesProps): ReactElement {
-  const { t } = useTranslation('horoscope');
-  const { names } = useLocale();
-  const fontScale = useFontScale();
-  return (
-    <View role="radiogroup" aria-label={t('chooseSign')} className="flex-row flex-wrap gap-2">
-      {SIGN_IDS.map((signId, sign) => (
-        <ChoicePressable
-          key={signId}
-          role="radio"
-          aria-checked={sign === selectedSign}
-          onPress={() => onChange(sign)}
-          style={{ flexBasis: `${TILE_WIDTH_PERCENT * Math.max(1, fontScale)}%` }}
-          className={mergeClasses(
-            'max-w-full grow items-center gap-1 rounded-card border px-1 pb-2 pt-3 active:opacity-70',
-            sign === selectedSign ? 'border-accent bg-accent' : 'border-border bg-page',
-          )}
-        >
-          <SignGlyph sign={sign} size={28} color={sign === selectedSign ? 'onAccent' : 'accent'} />
-          <Text className={sign === selectedSign ? 'text-onAccent' : 'text-foreground'}>
-            {names.getSignName(sign)}
-          </Text>
-        </ChoicePressable>
-      ))}
-    </View>
-  );
-}
-
-/** A pill with the current sign, which opens a sheet of all twelve. */
-export function SignSelector({ sign, profileControlProps, onChange }: Props): ReactElement {
-  const { t } = useTranslation('horoscope');
-  const signName = useLocale().names.getSignName(sign);
+/** The reading's sign and whose it is, in a hero's colours. It opens the sign sheet. */
+export function SignSelector(props: SignProps): ReactElement {
+  const { t, names } = useLocale();
+  const basis = useSettings((settings) => settings.horoscopeBasis);
   const [isOpen, setIsOpen] = useState(false);
-
-  function selectSign(selectedSign: number): void {
-    setIsOpen(false);
-    onChange(selectedSign);
-  }
-
+  const { sign, followedChart } = props;
+  const signName = names.getSignName(sign);
+  const source = followedChart
+    ? t(`horoscope:profileSign.${basis}`, { name: followedChart.profile.name })
+    : t('horoscope:generalReading');
   return (
     <>
       <Pressable
         role="button"
-        aria-label={t('changeSign', { sign: signName })}
+        aria-label={t('horoscope:changeSign', { sign: signName, source })}
         onPress={() => setIsOpen(true)}
-        className="min-h-target flex-row items-center gap-2 rounded-full border border-line bg-card px-3 active:opacity-70"
+        className="min-h-target max-w-full flex-row items-center gap-2.5 self-start active:opacity-70"
       >
-        <SignGlyph sign={sign} size={20} />
-        <Text variant="label" className="pt-[2px]">
-          {signName}
-        </Text>
-        <Icon name="chevron-down-outline" size={16} color="muted" />
+        <SignGlyph sign={sign} size={30} color="onHeroAccent" />
+        <View className="shrink">
+          <View className="flex-row items-center gap-1">
+            <Text variant="subheading" className="shrink pt-[2px] text-onHeroAccent">
+              {signName}
+            </Text>
+            <Icon name="chevron-down-outline" size={16} color="onHeroAccent" />
+          </View>
+          <Text variant="caption" className="text-onHero">
+            {source}
+          </Text>
+        </View>
       </Pressable>
-      {isOpen && (
-        <Sheet title={t('chooseSign')} onClose={() => setIsOpen(false)}>
-          {profileControlProps.hasProfile && (
-            <ProfileSignControls
-              {...profileControlProps}
-              onFollowProfile={(basis) => {
-                setIsOpen(false);
-                profileControlProps.onFollowProfile(basis);
-              }}
-            />
-          )}
-          <SignTiles sign={sign} onChange={selectSign} />
-          <Text variant="caption">{t('sidereal.note')}</Text>
-        </Sheet>
-      )}
+      {isOpen && <SignSheet {...props} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

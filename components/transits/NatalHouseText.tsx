@@ -4,8 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { UncertainText } from '@/components/chart/UncertainText';
 import type { TextVariant } from '@/components/ui/Text';
 import { mapUncertain, type Body } from '@/lib/domain/astrology';
+import { useBirthSign } from '@/lib/features/chart/selected-birth-sign';
 import type { ProfileChart } from '@/lib/features/chart/types';
-import { resolveTransitHouse, type HouseOrigin } from '@/lib/features/transits/transit-houses';
+import {
+  describeTransitHouse,
+  resolveTransitHouse,
+  type HouseOrigin,
+} from '@/lib/features/transits/transit-houses';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
 interface Props {
@@ -20,15 +25,13 @@ interface Props {
 /** The natal house of a transit, with a "?" when the sign of `origin` is uncertain. */
 export function NatalHouseText({ body, sign, origin, ...props }: Props): ReactElement {
   const { t } = useTranslation('transits');
-  const { names } = useLocale();
-  const house = resolveTransitHouse(props.profileChart.chartWindow, sign, origin);
+  const locale = useLocale();
+  const house = resolveTransitHouse(sign, useBirthSign(props.profileChart, origin));
   return (
     <UncertainText
       {...props}
-      subject={t(`houses.${origin}.subject`, { body: names.getBodyName(body) })}
-      uncertain={mapUncertain(house, (value) =>
-        t(`houses.${origin}.label`, { position: names.getOrdinal(value) }),
-      )}
+      subject={t(`houses.${origin}.subject`, { body: locale.names.getBodyName(body) })}
+      uncertain={mapUncertain(house, (value) => describeTransitHouse(value, origin, locale))}
     />
   );
 }

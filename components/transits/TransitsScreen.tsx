@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BirthSignChoice } from '@/components/chart/BirthSignChoice';
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { useSection } from '@/components/navigation/use-section';
 import { FirstProfilePrompt } from '@/components/profiles/FirstProfilePrompt';
@@ -44,13 +45,17 @@ export function TransitsScreen(): ReactElement {
       width="page"
       title={<ScreenTitle title={t('title')} subtitle={chartQuery.data?.profile.name} />}
       tabs={
-        <ChipGroup
-          role="tab"
-          label={t('tabs.label')}
-          options={TRANSIT_TABS.map((tab) => ({ value: tab, label: t(`tabs.${tab}`) }))}
-          value={activeTab}
-          onChange={setActiveTab}
-        />
+        <>
+          {' '}
+          <ChipGroup
+            role="tab"
+            label={t('tabs.label')}
+            options={TRANSIT_TABS.map((tab) => ({ value: tab, label: t(`tabs.${tab}`) }))}
+            value={activeTab}
+            onChange={setActiveTab}
+          />
+          {chartQuery.data && <BirthSignChoice profileChart={chartQuery.data} luminary="moon" />}
+        </>
       }
       footer={<GlossaryLinks terms={TAB_TERMS[activeTab]} />}
     >

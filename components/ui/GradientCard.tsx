@@ -2,15 +2,21 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 import { usePalette } from '@/lib/platform/theme/use-palette';
 
+interface Props extends PropsWithChildren {
+  className?: string;
+  contentClassName?: string;
+}
+
 /** Its text must use the `onHero` and `onHeroAccent` colours. */
-export function GradientCard({ children }: PropsWithChildren): ReactElement {
+export function GradientCard({ className, contentClassName, children }: Props): ReactElement {
   const { heroStart, heroEnd } = usePalette();
   return (
-    <View className="overflow-hidden rounded-card border border-border">
+    <View className={mergeClasses('overflow-hidden rounded-card border border-border', className)}>
       <LinearGradient colors={[heroStart, heroEnd]} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }}>
-        <View className="gap-4 p-4">{children}</View>
+        <View className={mergeClasses('gap-4 p-4', contentClassName)}>{children}</View>
       </LinearGradient>
     </View>
   );

@@ -11,6 +11,7 @@ export const ENGLISH = {
     credits: () => import('./information/credits.json'),
     glossary: async () => (await import('./learn/glossary')).GLOSSARY,
     guidance: () => import('./guidance'),
+    horoscope: () => import('./horoscope'),
     interpretations: () => import('./interpretations'),
     privacy: () => import('./information/privacy.json'),
     transitNotes: () => import('./interpretations/transit-notes.json'),

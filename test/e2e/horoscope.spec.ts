@@ -3,7 +3,7 @@ import { expect, test } from '@playwright/test';
 import { openDrawerTile, openTab, switchProfile } from './support/navigation';
 import { createProfile } from './support/profiles';
 
-const getSignHeading = (page, name) => page.getByRole('heading', { name, exact: true });
+const getSignButton = (page, name) => page.getByRole('button', { name: `${name}, change sign` });
 
 test('acceptance check 11: "Use active profile" shows the second profile’s Sun sign', async ({
   page,
@@ -11,15 +11,14 @@ test('acceptance check 11: "Use active profile" shows the second profile’s Sun
   await createProfile(page, { name: 'Ravi', date: '1985-11-01' });
   await createProfile(page, { name: 'Asha', date: '1990-06-01' });
   await openTab(page, 'Horoscope');
-  await expect(getSignHeading(page, 'Taurus')).toBeVisible();
-  await page.getByRole('button', { name: 'Taurus, change sign' }).click();
+  await getSignButton(page, 'Taurus').click();
   await page.getByRole('radio', { name: 'Leo' }).click();
 
   await switchProfile(page, 'Ravi');
   await page.getByRole('button', { name: 'Use active profile' }).click();
 
   await expect(page.getByText('Ravi’s Sun sign')).toBeVisible();
-  await expect(getSignHeading(page, 'Libra')).toBeVisible();
+  await expect(getSignButton(page, 'Libra')).toBeVisible();
 });
 
 test('Saved reopens a reading at its sign, period and date', async ({ page }) => {
@@ -30,29 +29,57 @@ test('Saved reopens a reading at its sign, period and date', async ({ page }) =>
 
   await page.getByRole('button', { name: 'Open original of Leo, April 2024' }).click();
 
-  await expect(getSignHeading(page, 'Leo')).toBeVisible();
+  await expect(getSignButton(page, 'Leo')).toBeVisible();
   await expect(page.getByText('April 2024', { exact: true })).toBeVisible();
 });
 
+test('a saved reading opens at the top of a scrolled Horoscope', async ({ page }) => {
+  await page.goto('/horoscope?sign=4&period=month&date=2024-04-01');
+  await page.getByRole('button', { name: 'Save Leo, April 2024' }).click();
+  await page.getByText('To reflect on').scrollIntoViewIfNeeded();
+  await expect(getSignButton(page, 'Leo')).not.toBeInViewport();
+  await openDrawerTile(page, 'Saved');
+
+  await page.getByRole('button', { name: 'Open original of Leo, April 2024' }).click();
+
+  await expect(getSignButton(page, 'Leo')).toBeInViewport();
+});
+
 // In events.json Mercury stations on Thursday 10 June 2027 at 18:14 UTC, a Friday in Kiritimati.
-for (const timezoneId of ['Pacific/Kiritimati', 'Pacific/Pago_Pago']) {
+for (const [timezoneId, weekday] of [
+  ['Pacific/Kiritimati', 'Friday'],
+  ['Pacific/Pago_Pago', 'Thursday'],
+]) {
   test.describe(timezoneId, () => {
     test.use({ timezoneId });
 
-    test('the device’s zone does not change a reading', async ({ page }) => {
+    test(`a reading dates Mercury’s station on ${weekday}`, async ({ page }) => {
       await page.goto('/horoscope?sign=4&period=week&date=2027-06-07');
 
-      await expect(page.getByText(/Mercury[^.]*Thursday|Thursday[^.]*Mercury/)).toBeVisible();
+      await expect(
+        page.getByText(new RegExp(`Mercury[^.]*${weekday}|${weekday}, Mercury`)),
+      ).toBeVisible();
     });
   });
 }
 
-test('a long reading ends above the tab bar', async ({ page }) => {
-  // Leo's reading for September 2028 is the longest from 2027 to 2034.
-  await page.clock.setSystemTime('2028-09-15T12:00:00Z');
-  await page.goto('/horoscope?sign=4&period=month');
+test('a long daily reading and its chips end above the tab bar', async ({ page }) => {
+  // The tallest day measured in 2027 and 2028: a two-line headline, a full Moon and 12 lines.
+  await page.goto('/horoscope?sign=5&period=day&date=2028-10-03');
 
-  const lastParagraph = await page.getByText(/Jupiter/).boundingBox();
+  const lastChip = await page
+    .getByRole('button', { name: /^Why this reading/ })
+    .last()
+    .boundingBox();
+  const tabBar = await page.getByRole('navigation').boundingBox();
+
+  expect(lastChip.y + lastChip.height).toBeLessThan(tabBar.y);
+});
+
+test('a long monthly reading ends above the tab bar', async ({ page }) => {
+  await page.goto('/horoscope?sign=4&period=month&date=2028-09-01');
+
+  const lastParagraph = await page.getByText(/Jupiter.*\.$/).boundingBox();
   const tabBar = await page.getByRole('navigation').boundingBox();
 
   expect(lastParagraph.y + lastParagraph.height).toBeLessThan(tabBar.y);

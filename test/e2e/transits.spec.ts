@@ -70,7 +70,7 @@ test('Transits shows natal houses, the coming year and Sade Sati in local time',
   await expect(page.getByRole('group', { name: 'Transit chart' })).toBeInViewport({ ratio: 1 });
   // In events.json the Sun enters Aquarius at 04:39 UTC on 13 February, and Pisces at 01:30 on 15 March.
   await expect(page.getByRole('listitem').filter({ hasText: 'Sun in Aquarius' })).toContainText(
-    /9th house.*1st from the Moon.*12 Feb 2027, 20:(3[89]|40).*14 Mar 2027, 18:(29|3[01])/,
+    /9th house from the ascendant.*1st house from the Moon.*12 Feb 2027, 20:(3[89]|40).*14 Mar 2027, 18:(29|3[01])/,
   );
 
   await page.getByRole('tab', { name: 'Coming up' }).click();

@@ -5,8 +5,13 @@ import { View } from 'react-native';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Text } from '@/components/ui/Text';
 import type { Body } from '@/lib/domain/astrology';
+import { useBirthSign } from '@/lib/features/chart/selected-birth-sign';
 import type { ProfileChart } from '@/lib/features/chart/types';
-import { listHouseOrigins, resolveTransitHouse } from '@/lib/features/transits/transit-houses';
+import {
+  describeTransitHouse,
+  listHouseOrigins,
+  resolveTransitHouse,
+} from '@/lib/features/transits/transit-houses';
 import { useContent } from '@/lib/platform/query/use-content';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
@@ -21,16 +26,19 @@ interface Props {
 /** A transit's natal houses, and the editorial note for the primary one. */
 export const TransitHouses = memo(function TransitHouses(props: Props): ReactElement {
   const { t } = useTranslation('transits');
-  const { names } = useLocale();
+  const locale = useLocale();
   const notesQuery = useContent('transitNotes');
   const { profileChart, body, sign } = props;
   const origins = listHouseOrigins(profileChart.chartWindow);
-  const house = resolveTransitHouse(profileChart.chartWindow, sign, origins[0]);
+  const house = resolveTransitHouse(sign, useBirthSign(profileChart, origins[0]));
 
   function formatNote(notesByHouse: Record<number, string>): string {
     const note = notesByHouse[house.value];
     if (house.certain) return note;
-    return t('planets.conditionalNote', { position: names.getOrdinal(house.value), note });
+    return t('planets.conditionalNote', {
+      house: describeTransitHouse(house.value, origins[0], locale),
+      note,
+    });
   }
 
   return (

@@ -1,13 +1,11 @@
-import { z } from 'zod';
-
-import colors from '@/content/en/horoscope/colors.json';
 import { SIGN_IDS } from '@/lib/domain/astrology';
 
 import { selectDayPassages } from './day-passages';
 import type { EditorialReading } from './editorial-reading';
+import type { HoroscopeContent } from './horoscope-content';
 import { selectMonthPassages } from './month-passages';
-import { getPeriodSpan, readingRequestSchema, type ReadingRequest } from './reading-request';
-import { getPeriodIndex, selectInRotation } from './rotation';
+import { createReadingContext, type ReadingRequest } from './reading-request';
+import { selectInRotation } from './rotation';
 import { selectWeekPassages } from './week-passages';
 
 const PASSAGE_SELECTORS = {
@@ -17,30 +15,31 @@ const PASSAGE_SELECTORS = {
 };
 
 /**
- * The reading for the day, Monday-based week or month that contains `date` (`YYYY-MM-DD`, 1800 to
- * 2100). It depends on no clock, time zone or setting. Throws a RangeError for an invalid request.
+ * The reading for the local day, Monday-based week or month that contains `request.date`
+ * (`YYYY-MM-DD`, 1800 to 2100). Throws a RangeError for an invalid request.
  */
-export function composeReading(request: ReadingRequest): EditorialReading {
-  const { error } = readingRequestSchema.safeParse(request);
-  if (error) {
-    throw new RangeError(`Invalid request ${JSON.stringify(request)}\n${z.prettifyError(error)}`);
-  }
-  const { sign, period, date } = request;
-  const span = getPeriodSpan(period, date);
-  const periodIndex = getPeriodIndex(period, span.start);
-  const selection = PASSAGE_SELECTORS[period](sign, span, periodIndex);
-  const color = selectInRotation(colors[selection.colorRuler], periodIndex + sign);
+export function composeReading(
+  request: ReadingRequest,
+  content: HoroscopeContent,
+): EditorialReading {
+  const context = createReadingContext(request);
+  const { sign, period, span, periodIndex } = context;
+  const { theme, paragraphs, colorRuler } = PASSAGE_SELECTORS[period](context, content);
+  const color = selectInRotation(content.colors[colorRuler], periodIndex + sign);
+  const passages = paragraphs.flat();
   return {
     id: `${SIGN_IDS[sign]}-${period}-${span.dateKey}`,
     sign,
     period,
     dateKey: span.dateKey,
-    text: selection.paragraphs.map((passages) => passages.join(' ')).join('\n\n'),
-    luckyIntention: selection.intention,
+    headline: theme.headline,
+    text: paragraphs.map((paragraph) => paragraph.map(({ text }) => text).join(' ')).join('\n\n'),
+    passages,
+    factors: passages.map(({ factor }) => factor),
+    luckyIntention: theme.intention,
     luckyColor: color.name,
     luckyColorHex: color.hex,
-    colorRuler: selection.colorRuler,
-    prompt: selection.prompt,
-    factors: selection.factors,
+    colorRuler,
+    prompt: theme.prompt,
   };
 }

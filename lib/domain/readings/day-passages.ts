@@ -1,45 +1,39 @@
-import closings from '@/content/en/horoscope/day-closings.json';
-import nakshatraPassages from '@/content/en/horoscope/day-nakshatras.json';
-import openings from '@/content/en/horoscope/day-openings.json';
 import { getHouse, getNakshatraRuler, NAKSHATRA_IDS } from '@/lib/domain/astrology';
+import { getLocalNoon } from '@/lib/domain/time/local-clock';
 
-import type { PassageSelection } from './editorial-reading';
-import { classifyLunarPhase, type LunarPhase } from './lunar-phase';
-import type { PeriodSpan } from './reading-request';
+import type { PassageSelection, ReadingPassage } from './editorial-reading';
+import type { HoroscopeContent } from './horoscope-content';
+import { computeDailyMoon } from './lunar-phase';
+import type { ReadingContext } from './reading-request';
 import { selectInRotation } from './rotation';
-import { computePositionsByBody } from './sky-factors';
-
-const OPENINGS: Record<number, { text: string; intention: string; prompt: string }[]> = openings;
-const CLOSINGS: Record<number, Record<LunarPhase, string[]>> = closings;
+import { computePosition } from './sky-factors';
 
 /**
- * Every list rotates with `dayIndex`, and the lists' lengths are what prevents repetition.
+ * Every list rotates with `periodIndex`, and the lists' lengths are what prevents repetition.
  * Read "Why readings do not repeat" in docs/horoscopes.md before changing a length.
  */
 export function selectDayPassages(
-  sign: number,
-  span: PeriodSpan,
-  dayIndex: number,
+  { sign, date, clock, options, periodIndex }: ReadingContext,
+  { dayOpenings, dayNakshatras, dayClosings }: HoroscopeContent,
 ): PassageSelection {
-  const { sun, moon } = computePositionsByBody(span.midpoint);
+  const moon = computePosition('moon', getLocalNoon(date, clock), options);
   const house = getHouse(moon.sign, sign);
-  const phase = classifyLunarPhase(moon.longitude, sun.longitude);
-  const { text, intention, prompt } = selectInRotation(OPENINGS[house], dayIndex);
+  const { phase } = computeDailyMoon(date, clock);
+  const theme = selectInRotation(dayOpenings[house], periodIndex);
+  const passages: ReadingPassage[] = [
+    { text: theme.text, factor: { kind: 'placement', body: 'moon', sign: moon.sign, house } },
+    {
+      text: selectInRotation(dayNakshatras[NAKSHATRA_IDS[moon.nakshatra]], periodIndex),
+      factor: { kind: 'nakshatra', body: 'moon', nakshatra: moon.nakshatra },
+    },
+    {
+      text: selectInRotation(dayClosings[house][phase], periodIndex),
+      factor: { kind: 'phase', body: 'moon', phase },
+    },
+  ];
   return {
-    paragraphs: [
-      [text],
-      [
-        selectInRotation(nakshatraPassages[NAKSHATRA_IDS[moon.nakshatra]], dayIndex),
-        selectInRotation(CLOSINGS[house][phase], dayIndex),
-      ],
-    ],
-    intention,
-    prompt,
+    theme,
+    paragraphs: passages.map((passage) => [passage]),
     colorRuler: getNakshatraRuler(moon.nakshatra),
-    factors: [
-      { kind: 'placement', body: 'moon', sign: moon.sign, house },
-      { kind: 'nakshatra', body: 'moon', nakshatra: moon.nakshatra },
-      { kind: 'phase', body: 'moon', phase },
-    ],
   };
 }

@@ -1,22 +1,23 @@
 import type { Body } from '@/lib/domain/astrology/zodiac';
 
 import type { LunarPhase } from './lunar-phase';
-import type { ReadingPeriod } from './reading-request';
+import type { ReadingPeriod } from './period-span';
 
 /** `house` is counted from the reading's sign. */
-interface BodyInHouse {
+export interface BodyInHouse {
   body: Body;
   sign: number;
   house: number;
 }
 
+/** The Moon's holds at noon. Any other body's holds for the whole period. */
 export type PlacementFactor = BodyInHouse & { kind: 'placement' };
 
-/** The two stations, and a retrograde planet's return to the sign that it had left. */
-export type RetrogradeEventKind = 'retrograde' | 'direct' | 'reentry';
-
-/** For a change of sign, `sign` and `house` are the ones entered. */
-export type EventFactor = BodyInHouse & { kind: 'ingress' | RetrogradeEventKind; instant: Date };
+/** `sign` and `house` are those entered at an ingress or a re-entry, and left at a departure. */
+export interface EventFactor extends BodyInHouse {
+  kind: 'ingress' | 'reentry' | 'departure' | 'retrograde' | 'direct';
+  instant: Date;
+}
 
 export type TransitFactor = PlacementFactor | EventFactor;
 
@@ -26,21 +27,22 @@ export type ReadingFactor =
   | { kind: 'nakshatra'; body: 'moon'; nakshatra: number }
   | { kind: 'phase'; body: 'moon'; phase: LunarPhase };
 
-/** The passages that frame a weekly or monthly reading, with their Lucky Guide. */
-export interface PeriodTheme {
-  opening: string;
-  closing: string;
+export interface ReadingPassage {
+  text: string;
+  factor: ReadingFactor;
+}
+
+/** The headline and the Lucky Guide that belong to a reading's first passage. */
+export interface ReadingTheme {
+  headline: string;
   intention: string;
   prompt: string;
 }
 
-/** The passages selected for one sign and period, grouped into paragraphs. */
 export interface PassageSelection {
-  paragraphs: string[][];
-  intention: string;
-  prompt: string;
+  theme: ReadingTheme;
+  paragraphs: ReadingPassage[][];
   colorRuler: Body;
-  factors: ReadingFactor[];
 }
 
 export interface EditorialReading {
@@ -48,7 +50,12 @@ export interface EditorialReading {
   sign: number;
   period: ReadingPeriod;
   dateKey: string;
+  headline: string;
+  /** `passages` joined, with a blank line between paragraphs. */
   text: string;
+  passages: ReadingPassage[];
+  /** The factor of each passage. */
+  factors: ReadingFactor[];
   luckyIntention: string;
   /** The colour's name. */
   luckyColor: string;
@@ -56,5 +63,4 @@ export interface EditorialReading {
   /** The body that tradition links with the colour. */
   colorRuler: Body;
   prompt: string;
-  factors: ReadingFactor[];
 }

@@ -1,3 +1,6 @@
 export { composeReading } from './compose-reading';
-export type { EditorialReading, ReadingFactor } from './editorial-reading';
-export type { ReadingPeriod, ReadingRequest } from './reading-request';
+export type { EditorialReading, ReadingFactor, ReadingPassage } from './editorial-reading';
+export { loadHoroscopeContent, type HoroscopeContent } from './horoscope-content';
+export { listNotableEvents, type NotableEvent } from './notable-events';
+export type { ReadingPeriod } from './period-span';
+export type { ReadingKey, ReadingRequest } from './reading-request';

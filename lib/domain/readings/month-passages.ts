@@ -1,60 +1,53 @@
-import themes from '@/content/en/horoscope/month-themes.json';
-import { SIGN_RULERS, type Body } from '@/lib/domain/astrology';
+import { SIGN_RULERS } from '@/lib/domain/astrology';
 
-import { interpolateEvent, selectContextPassage } from './context-passages';
-import type {
-  EventFactor,
-  PassageSelection,
-  PeriodTheme,
-  TransitFactor,
-} from './editorial-reading';
-import type { PeriodSpan } from './reading-request';
+import type { EventFactor, PassageSelection, TransitFactor } from './editorial-reading';
+import type { HoroscopeContent } from './horoscope-content';
+import type { ReadingContext } from './reading-request';
 import { selectInRotation } from './rotation';
-import { computePlacement, findSignChange, isStation, listRankedEvents } from './sky-factors';
+import {
+  computePlacement,
+  isStation,
+  listRankedEvents,
+  listSignChanges,
+  selectBodyFactor,
+} from './sky-factors';
+import { interpolateEvent, selectTransitPassage } from './transit-passages';
 
-/** Keyed by the Sun's house on the first day of the month. */
-const THEMES: Record<number, PeriodTheme[]> = themes;
-
-/** Jupiter's passages are worded as the turn from the month's events to the longer term. */
-const SENTENCE_ORDER: Body[] = ['mercury', 'venus', 'mars', 'jupiter', 'saturn', 'rahu'];
-
-/** Jupiter, Saturn, and the first of: Rahu's change of sign, the rarest station, Rahu's house. */
-function listContextFactors(
-  sign: number,
-  span: PeriodSpan,
-  events: EventFactor[],
-): TransitFactor[] {
+/**
+ * Jupiter, Saturn, and the first of: Rahu's change of sign, the rarest station, Rahu's house.
+ * Events come first, by date, because placements open with phrases such as "Over the longer run".
+ */
+function listContextFactors(events: EventFactor[], context: ReadingContext): TransitFactor[] {
+  const rahuFactor = selectBodyFactor('rahu', events, context);
   const factors = [
-    findSignChange('jupiter', events) ?? computePlacement('jupiter', sign, span.midpoint),
-    findSignChange('saturn', events) ?? computePlacement('saturn', sign, span.midpoint),
-    findSignChange('rahu', events) ??
-      events.find(isStation) ??
-      computePlacement('rahu', sign, span.midpoint),
+    selectBodyFactor('jupiter', events, context),
+    selectBodyFactor('saturn', events, context),
+    rahuFactor.kind === 'placement' ? (events.find(isStation) ?? rahuFactor) : rahuFactor,
   ];
-  return factors.sort(
-    (left, right) => SENTENCE_ORDER.indexOf(left.body) - SENTENCE_ORDER.indexOf(right.body),
-  );
+  const getSortTime = (factor: TransitFactor): number =>
+    (factor.kind === 'placement' ? context.span.to : factor.instant).getTime();
+  return factors.sort((left, right) => getSortTime(left) - getSortTime(right));
 }
 
 export function selectMonthPassages(
-  sign: number,
-  span: PeriodSpan,
-  monthIndex: number,
+  context: ReadingContext,
+  content: HoroscopeContent,
 ): PassageSelection {
-  const sunPlacement = computePlacement('sun', sign, span.start);
-  const theme = selectInRotation(THEMES[sunPlacement.house], span.start.getUTCFullYear());
-  const events = listRankedEvents(sign, span);
+  const { from, firstDate } = context.span;
+  const { house } = computePlacement('sun', from, context);
+  const theme = selectInRotation(content.monthThemes[house], new Date(firstDate).getUTCFullYear());
+  const events = listRankedEvents(context);
   // From 1800 to 2100 the Sun changes sign exactly once in each calendar month, near its middle.
-  const [sunIngress] = events.filter(({ body }) => body === 'sun');
-  const contextFactors = listContextFactors(sign, span, events);
+  const [sunIngress] = listSignChanges('sun', events);
+  const opening = interpolateEvent(theme.opening, sunIngress, context, content);
   return {
+    theme,
     paragraphs: [
-      [interpolateEvent(theme.opening, sunIngress, 'month'), theme.closing],
-      contextFactors.map((factor) => selectContextPassage(factor, 'month', monthIndex)),
+      [{ text: `${opening} ${theme.closing}`, factor: sunIngress }],
+      listContextFactors(events, context).map((factor) =>
+        selectTransitPassage(factor, context, content),
+      ),
     ],
-    intention: theme.intention,
-    prompt: theme.prompt,
     colorRuler: SIGN_RULERS[sunIngress.sign],
-    factors: [sunPlacement, sunIngress, ...contextFactors],
   };
 }

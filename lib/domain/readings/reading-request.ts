@@ -1,63 +1,68 @@
-import { UTCDateMini } from '@date-fns/utc/date/mini';
-import { endOfDay } from 'date-fns/endOfDay';
-import { endOfISOWeek } from 'date-fns/endOfISOWeek';
-import { endOfMonth } from 'date-fns/endOfMonth';
-import { lightFormat } from 'date-fns/lightFormat';
-import { startOfDay } from 'date-fns/startOfDay';
-import { startOfISOWeek } from 'date-fns/startOfISOWeek';
-import { startOfMonth } from 'date-fns/startOfMonth';
+import { secondsInHour } from 'date-fns/constants';
 import { z } from 'zod';
 
-export const READING_PERIODS = ['day', 'week', 'month'] as const;
-export type ReadingPeriod = (typeof READING_PERIODS)[number];
+import {
+  DEFAULT_CALCULATION_OPTIONS,
+  type CalculationOptions,
+} from '@/lib/domain/astrology/calculation-options';
+import { assertInRange } from '@/lib/domain/astrology/input-ranges';
+import { createFixedOffsetClock, type LocalClock } from '@/lib/domain/time/local-clock';
+import {
+  FIRST_SUPPORTED_DATE,
+  isSupportedDate,
+  LAST_SUPPORTED_DATE,
+} from '@/lib/domain/time/supported-dates';
 
-export const MIN_READING_DATE = '1800-01-01';
-const MAX_READING_DATE = '2100-12-31';
+import { getPeriodSpan, READING_PERIODS, type PeriodSpan } from './period-span';
+import { getPeriodIndex } from './rotation';
 
-function isSupportedDate(date: string): boolean {
-  return date >= MIN_READING_DATE && date <= MAX_READING_DATE;
-}
+/** The largest offset on record is Manila's −15:56, before 1845. */
+const MAX_OFFSET_SECONDS = 16 * secondsInHour;
 
-export const readingRequestSchema = z.object({
+export const readingKeySchema = z.object({
   sign: z.int().min(0).max(11),
   period: z.enum(READING_PERIODS),
   date: z.iso
     .date()
-    .refine(isSupportedDate, `date must be from ${MIN_READING_DATE} to ${MAX_READING_DATE}`),
+    .refine(isSupportedDate, `date must be from ${FIRST_SUPPORTED_DATE} to ${LAST_SUPPORTED_DATE}`),
 });
-export type ReadingRequest = z.infer<typeof readingRequestSchema>;
 
-export interface PeriodSpan {
-  start: Date;
-  midpoint: Date;
-  /** The last millisecond of the period. */
-  end: Date;
-  /** `YYYY-MM-DD` of the day or of the week's Monday, or `YYYY-MM` of the month. */
-  dateKey: string;
+/** `date` is any local date within the period. */
+export type ReadingKey = z.infer<typeof readingKeySchema>;
+
+/** Local time is a fixed offset east of UTC, or a `clock` whose offset can change in the period. */
+export type ReadingRequest = ReadingKey & { options?: CalculationOptions } & (
+    { utcOffsetSeconds: number } | { clock: LocalClock }
+  );
+
+/** A validated request, with its defaults and derived values. */
+export interface ReadingContext extends ReadingKey {
+  clock: LocalClock;
+  options: CalculationOptions;
+  span: PeriodSpan;
+  periodIndex: number;
 }
 
-const PERIOD_RULES = {
-  day: { getStart: startOfDay, getEnd: endOfDay, keyPattern: 'yyyy-MM-dd' },
-  week: { getStart: startOfISOWeek, getEnd: endOfISOWeek, keyPattern: 'yyyy-MM-dd' },
-  month: { getStart: startOfMonth, getEnd: endOfMonth, keyPattern: 'yyyy-MM' },
-};
-
-/** The period that contains `date`. It is bounded in UTC, so every device reads the same sky. */
-export function getPeriodSpan(period: ReadingPeriod, date: string): PeriodSpan {
-  const { getStart, getEnd, keyPattern } = PERIOD_RULES[period];
-  const start: Date = getStart(new UTCDateMini(date));
-  const end: Date = getEnd(start);
-  const midpoint = new Date(Math.ceil((start.getTime() + end.getTime()) / 2));
-  return { start, midpoint, end, dateKey: lightFormat(start, keyPattern) };
+function getRequestClock(request: ReadingRequest): LocalClock {
+  if ('clock' in request) return request.clock;
+  const { utcOffsetSeconds } = request;
+  assertInRange('utcOffsetSeconds', utcOffsetSeconds, -MAX_OFFSET_SECONDS, MAX_OFFSET_SECONDS);
+  return createFixedOffsetClock(utcOffsetSeconds);
 }
 
-/** A date in the period before or after that of `date`, or null outside the supported range. */
-export function getAdjacentDate(
-  { period, date }: Omit<ReadingRequest, 'sign'>,
-  direction: 'previous' | 'next',
-): string | null {
-  const { start, end } = getPeriodSpan(period, date);
-  const timeMs = direction === 'previous' ? start.getTime() - 1 : end.getTime() + 1;
-  const adjacentDate = lightFormat(new UTCDateMini(timeMs), 'yyyy-MM-dd');
-  return isSupportedDate(adjacentDate) ? adjacentDate : null;
+/** Throws a RangeError for an invalid request. */
+export function createReadingContext(request: ReadingRequest): ReadingContext {
+  const { data: key, error } = readingKeySchema.safeParse(request);
+  if (error) {
+    throw new RangeError(`Invalid request ${JSON.stringify(request)}\n${z.prettifyError(error)}`);
+  }
+  const clock = getRequestClock(request);
+  const span = getPeriodSpan(key.period, key.date, clock);
+  return {
+    ...key,
+    clock,
+    options: request.options ?? DEFAULT_CALCULATION_OPTIONS,
+    span,
+    periodIndex: getPeriodIndex(key.period, new Date(span.firstDate)),
+  };
 }

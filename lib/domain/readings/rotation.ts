@@ -1,6 +1,6 @@
 import { millisecondsInDay, millisecondsInWeek, monthsInYear } from 'date-fns/constants';
 
-import type { ReadingPeriod } from './reading-request';
+import type { ReadingPeriod } from './period-span';
 
 /** Numbers periods so that consecutive ones differ by one. Days and weeks count from 1970. */
 export function getPeriodIndex(period: ReadingPeriod, start: Date): number {

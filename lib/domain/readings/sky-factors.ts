@@ -1,43 +1,67 @@
 import {
+  BODIES,
   computeBodyPositions,
-  getHouse,
-  isLunarNode,
   findSkyEvents,
+  getEventSign,
+  getHouse,
+  isReentry,
   type Body,
   type BodyPosition,
+  type CalculationOptions,
   type SkyEvent,
 } from '@/lib/domain/astrology';
 
 import type { EventFactor, PlacementFactor } from './editorial-reading';
-import type { PeriodSpan } from './reading-request';
+import type { ReadingContext } from './reading-request';
 
 /** Slowest first. Ketu is omitted because it changes sign together with Rahu. */
-const SLOW_BODIES: Body[] = ['saturn', 'rahu', 'jupiter'];
+export const SLOW_BODIES: Body[] = ['saturn', 'rahu', 'jupiter'];
 const EVENT_BODIES: Body[] = [...SLOW_BODIES, 'mars', 'venus', 'sun', 'mercury'];
 
-export function computePositionsByBody(instant: Date): Record<Body, BodyPosition> {
-  const entries = computeBodyPositions(instant).map((position) => [position.body, position]);
-  return Object.fromEntries(entries);
+export function computePosition(
+  body: Body,
+  instant: Date,
+  options: CalculationOptions,
+): BodyPosition {
+  return computeBodyPositions(instant, options)[BODIES.indexOf(body)];
 }
 
-export function computePlacement(body: Body, readingSign: number, instant: Date): PlacementFactor {
-  const { sign } = computePositionsByBody(instant)[body];
-  return { kind: 'placement', body, sign, house: getHouse(sign, readingSign) };
+export function computePlacement(
+  body: Body,
+  instant: Date,
+  context: ReadingContext,
+): PlacementFactor {
+  const { sign } = computePosition(body, instant, context.options);
+  return { kind: 'placement', body, sign, house: getHouse(sign, context.sign) };
 }
 
 export function isStation({ kind }: EventFactor): boolean {
   return kind === 'retrograde' || kind === 'direct';
 }
 
-/** A reading prefers this to the body's placement, which holds for only part of the period. */
-export function findSignChange(body: Body, events: EventFactor[]): EventFactor | undefined {
-  return events.find((event) => event.body === body && !isStation(event));
+/** In time order, for `events` from `listRankedEvents`. */
+export function listSignChanges(body: Body, events: EventFactor[]): EventFactor[] {
+  return events.filter((event) => event.body === body && !isStation(event));
+}
+
+/** The last change of sign of `body` among `events`, or else its placement for the whole period. */
+export function selectBodyFactor(
+  body: Body,
+  events: EventFactor[],
+  context: ReadingContext,
+): EventFactor | PlacementFactor {
+  return listSignChanges(body, events).pop() ?? computePlacement(body, context.span.from, context);
 }
 
 function classifyEvent(event: SkyEvent): EventFactor['kind'] {
   if (event.kind === 'station') return event.turns;
-  const isBackward = getHouse(event.to, event.from) === 12;
-  return isBackward && !isLunarNode(event.body) ? 'reentry' : 'ingress';
+  return isReentry(event) ? 'reentry' : 'ingress';
+}
+
+export function createEventFactor(event: SkyEvent, readingSign: number): EventFactor {
+  const { body, instant } = event;
+  const sign = getEventSign(event);
+  return { kind: classifyEvent(event), body, sign, house: getHouse(sign, readingSign), instant };
 }
 
 /** Lower is rarer: a slow body's change of sign, then a station, then any other change of sign. */
@@ -46,19 +70,10 @@ function getEventRank(event: EventFactor): number {
   return SLOW_BODIES.includes(event.body) ? 0 : 2;
 }
 
-/** The ingresses and stations in `span`, rarest first. */
-export function listRankedEvents(readingSign: number, { start, end }: PeriodSpan): EventFactor[] {
-  return findSkyEvents(start, end, { bodies: EVENT_BODIES })
-    .map((event): EventFactor => {
-      const sign = event.kind === 'ingress' ? event.to : event.sign;
-      return {
-        kind: classifyEvent(event),
-        body: event.body,
-        sign,
-        house: getHouse(sign, readingSign),
-        instant: event.instant,
-      };
-    })
+/** The period's ingresses and stations, rarest first. */
+export function listRankedEvents({ sign, span, options }: ReadingContext): EventFactor[] {
+  return findSkyEvents(span.from, span.to, { ...options, bodies: EVENT_BODIES })
+    .map((event) => createEventFactor(event, sign))
     .sort(
       (left, right) =>
         getEventRank(left) - getEventRank(right) ||

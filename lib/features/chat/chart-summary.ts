@@ -3,6 +3,7 @@ import {
   computeBodyPositions,
   listPossibleValues,
   resolvePlacement,
+  resolvePointSign,
   type CalculationOptions,
   type ChartPoint,
   type ChartWindow,
@@ -52,8 +53,9 @@ function describeBirthChart(chartWindow: ChartWindow, locale: Locale): string {
 function describeTransits({ chartWindow, today, options }: SummaryInput, locale: Locale): string {
   const { t, names } = locale;
   const [origin] = listHouseOrigins(chartWindow);
+  const originSign = resolvePointSign(chartWindow, origin);
   const lines = computeBodyPositions(getTransitInstant(today), options).map(({ body, sign }) => {
-    const house = resolveTransitHouse(chartWindow, sign, origin);
+    const house = resolveTransitHouse(sign, originSign);
     const houseText = describeValue('house', house, names.getHouseName, locale);
     return `${names.getBodyName(body)}: ${names.getSignName(sign)}, ${houseText}`;
   });

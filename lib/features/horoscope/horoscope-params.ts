@@ -1,24 +1,16 @@
 import { z } from 'zod';
 
-import {
-  getPeriodSpan,
-  MIN_READING_DATE,
-  readingRequestSchema,
-  type ReadingRequest,
-} from '@/lib/domain/readings/reading-request';
+import { getPeriodDates } from '@/lib/domain/readings/period-span';
+import { readingKeySchema, type ReadingKey } from '@/lib/domain/readings/reading-request';
+import { clampToSupportedDate } from '@/lib/domain/time/supported-dates';
 
-const requestFields = readingRequestSchema.shape;
-
-export const horoscopeParamsSchema = z.object({
-  sign: z.string().min(1).transform(Number).pipe(requestFields.sign).optional(),
-  period: requestFields.period.default('day'),
-  date: requestFields.date.optional(),
-});
+export const horoscopeParamsSchema = readingKeySchema
+  .extend({ sign: z.string().min(1).transform(Number).pipe(readingKeySchema.shape.sign) })
+  .partial();
 export type HoroscopeParams = z.infer<typeof horoscopeParamsSchema>;
 
 /** The path is the same for every date in one period, so that a reading is saved only once. */
-export function buildReadingPath({ sign, period, date }: ReadingRequest): string {
-  const startDate = getPeriodSpan(period, date).start.toISOString().slice(0, 10);
-  const supportedDate = startDate < MIN_READING_DATE ? MIN_READING_DATE : startDate;
-  return `/horoscope?sign=${sign}&period=${period}&date=${supportedDate}`;
+export function buildReadingPath({ sign, period, date }: ReadingKey): string {
+  const firstDate = clampToSupportedDate(getPeriodDates(period, date).firstDate);
+  return `/horoscope?sign=${sign}&period=${period}&date=${firstDate}`;
 }

@@ -1,17 +1,13 @@
-import { useState } from 'react';
-
-import { listPossibleValues, resolvePlacement, type Uncertain } from '@/lib/domain/astrology';
+import { resolveBirthSign } from '@/lib/features/chart/selected-birth-sign';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { useSettings } from '@/lib/platform/settings/settings-store';
 
 const DEFAULT_SIGN = 0;
 
-interface HoroscopeSign {
+export interface HoroscopeSign {
   sign: number;
-  /** The active profile's Sun or Moon sign, or null when the reading does not follow a profile. */
-  profileSign: Uncertain<number> | null;
-  /** Chooses among the candidates of an uncertain `profileSign`. */
-  selectCandidate: (sign: number) => void;
+  /** The chart whose Sun or Moon sign `sign` is, or null for a general reading. */
+  followedChart: ProfileChart | null;
 }
 
 /** In order of precedence: `linkedSign`, the sign picked earlier, the active profile's sign. */
@@ -21,13 +17,12 @@ export function useHoroscopeSign(
 ): HoroscopeSign {
   const basis = useSettings((settings) => settings.horoscopeBasis);
   const pickedSign = useSettings((settings) => settings.horoscopeSign);
-  const [candidate, selectCandidate] = useState<number>();
+  const selections = useSettings((settings) => settings.selectedBirthSigns);
 
   const fixedSign = linkedSign ?? pickedSign;
   if (fixedSign !== null || !profileChart) {
-    return { sign: fixedSign ?? DEFAULT_SIGN, profileSign: null, selectCandidate };
+    return { sign: fixedSign ?? DEFAULT_SIGN, followedChart: null };
   }
-  const profileSign = resolvePlacement(profileChart.chartWindow, basis).sign;
-  const selectedSign = listPossibleValues(profileSign).find((sign) => sign === candidate);
-  return { sign: selectedSign ?? profileSign.value, profileSign, selectCandidate };
+  const sign = resolveBirthSign(profileChart, basis, selections).value;
+  return { sign, followedChart: profileChart };
 }

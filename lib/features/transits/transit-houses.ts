@@ -1,10 +1,5 @@
-import {
-  getHouse,
-  getPointPosition,
-  resolveValue,
-  type ChartWindow,
-  type Uncertain,
-} from '@/lib/domain/astrology';
+import { getHouse, mapUncertain, type ChartWindow, type Uncertain } from '@/lib/domain/astrology';
+import type { Locale } from '@/lib/platform/i18n/locale';
 
 /** The natal point whose sign counts as the 1st house. */
 export type HouseOrigin = 'ascendant' | 'moon';
@@ -16,9 +11,17 @@ export function listHouseOrigins({ hasBirthTime }: ChartWindow): HouseOrigin[] {
 
 /** The natal house that a planet in `sign` passes through. */
 export function resolveTransitHouse(
-  chartWindow: ChartWindow,
   sign: number,
-  origin: HouseOrigin,
+  originSign: Uncertain<number>,
 ): Uncertain<number> {
-  return resolveValue(chartWindow, (chart) => getHouse(sign, getPointPosition(chart, origin).sign));
+  return mapUncertain(originSign, (firstSign) => getHouse(sign, firstSign));
+}
+
+/** For example "9th house from the ascendant". */
+export function describeTransitHouse(
+  house: number,
+  origin: HouseOrigin,
+  { t, names }: Locale,
+): string {
+  return t(`transits:houses.${origin}.label`, { position: names.getOrdinal(house) });
 }

@@ -14,6 +14,7 @@ const sectionField = defineField(s.nullable(s.string()), null);
 /** The open section of each screen. `useSection` checks it against the sections on offer. */
 const SECTION_FIELDS = {
   chartSection: sectionField,
+  horoscopeSection: sectionField,
   learnSection: sectionField,
   transitsSection: sectionField,
 };
@@ -28,6 +29,8 @@ export const CHOICE_FIELDS = {
   includesMoonEvents: defineField(s.boolean(), false),
   mantraBeadCount: defineField(s.enums(MANTRA_BEAD_COUNTS), 27),
   matchingProfileIds: defineField(s.object({ bride: profileId, groom: profileId }), {}),
+  /** The choice between two possible signs, keyed by profile id and then by `sun` or `moon`. */
+  selectedBirthSigns: defineField(s.record(s.string(), s.record(s.string(), s.integer())), {}),
 };
 
 export type Choices = FieldValues<typeof CHOICE_FIELDS>;

@@ -20,6 +20,7 @@ registerPersonalState('settings', useSettings, {
   horoscopeSign: SETTING_FIELDS.horoscopeSign,
   matchingProfileIds: SETTING_FIELDS.matchingProfileIds,
   panchangaPlace: SETTING_FIELDS.panchangaPlace,
+  selectedBirthSigns: SETTING_FIELDS.selectedBirthSigns,
 });
 
 /** Applies `changes` at once, and tells the user if they cannot be persisted. */

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { useSettings } from '@/lib/platform/settings/settings-store';
 import { profiles } from '@/lib/platform/storage/schema';
@@ -25,6 +25,8 @@ async function pressButton(name) {
   fireEvent.press(await screen.findByRole('button', { name }));
 }
 
+const advanceMinutes = (minutes) => act(() => jest.advanceTimersByTime(minutes * 60_000));
+
 async function expectText(text) {
   expect(await screen.findByText(text)).toBeOnTheScreen();
 }
@@ -33,8 +35,8 @@ describe('Transits', () => {
   test('a planet shows its houses from the ascendant and the Moon', async () => {
     await renderScreen('/transits');
     await expectText('Sun in Aquarius');
-    await expectText('9th house');
-    await expectText('1st from the Moon');
+    await expectText('9th house from the ascendant');
+    await expectText('1st house from the Moon');
   });
 
   test('a planet shows its nakshatra', async () => {
@@ -58,20 +60,22 @@ describe('Transits', () => {
   test('with no profile it shows signs alone', async () => {
     await renderScreen('/transits', { profile: null });
     await expectText('Saturn in Pisces');
-    expect(screen.queryByText(/^\d+\w\w (house|from the Moon)$/)).toBeNull();
+    expect(screen.queryByText(/^\d+\w\w house/)).toBeNull();
   });
 
   test('with no birth time it counts only from the Moon', async () => {
     await renderScreen('/transits', { profile: UNKNOWN_TIME });
-    await expectText('1st from the Moon');
-    expect(screen.queryByText(/^\d+\w\w house$/)).toBeNull();
+    await expectText('1st house from the Moon');
+    expect(screen.queryByText(/^\d+\w\w house from the ascendant$/)).toBeNull();
     expect(screen.queryByTestId('chart-diagram')).toBeNull();
   });
 
   test('an uncertain ascendant gives each house a "?" with its candidates', async () => {
     await renderScreen('/transits', { profile: APPROXIMATE_BIRTH });
     fireEvent.press(
-      await screen.findByLabelText('7th house. House of transiting Sun is uncertain'),
+      await screen.findByLabelText(
+        '7th house from the ascendant. House of transiting Sun is uncertain',
+      ),
     );
     await expectText('until 04:02');
   });
@@ -92,6 +96,14 @@ describe('Transits', () => {
     await expectText('2 Mar 2027');
   });
 
+  test('it follows midnight after Next and Previous', async () => {
+    await renderScreen('/transits', { profile: null, now: new Date(2027, 2, 2, 23, 58) });
+    await pressButton('Next day');
+    await pressButton('Previous day');
+    advanceMinutes(3);
+    await expectText('3 Mar 2027');
+  });
+
   test('Coming up lists the Moon only when asked to', async () => {
     await renderScreen('/transits?tab=upcoming');
     await expectText('Sun enters Pisces');
@@ -107,12 +119,15 @@ describe('Transits', () => {
     expect(screen.getAllByText('Re-entry')).toHaveLength(3);
   });
 
-  test('Sade Sati shows a timeline for each possible Moon sign', async () => {
-    const profile = { ...UNKNOWN_TIME, birthDate: '2027-02-16' };
-    await renderScreen('/transits?tab=sade-sati', { profile });
-    await expectText('If the birth Moon is in Taurus');
-    await expectText('If the birth Moon is in Gemini');
-  });
+  test.each(['Taurus', 'Gemini'])(
+    'Sade Sati has a timeline for a possible Moon in %s',
+    async (name) => {
+      const profile = { ...UNKNOWN_TIME, birthDate: '2027-02-16' };
+      await renderScreen('/transits?tab=sade-sati', { profile });
+      fireEvent.press(await screen.findByRole('radio', { name }));
+      await expectText(`If the birth Moon is in ${name}`);
+    },
+  );
 });
 
 describe('the birth-time explorer', () => {
@@ -186,7 +201,49 @@ describe('Panchanga', () => {
     const now = new Date('2029-10-10T06:00Z');
     await renderScreen('/panchanga', { now, settings: { panchangaPlace: DELHI } });
     expect(await screen.findByRole('heading', { name: 'Shukla Tritiya' })).toBeOnTheScreen();
-    await expectText('until 20:37');
+    // The nakshatra's end time is in the hero and in the day's list.
+    expect(screen.getAllByText('until 20:37')).toHaveLength(2);
+  });
+
+  // In panchanga.json Shukla Tritiya runs at sunrise on 10 October 2029, and ends at 13:41.
+  const renderInDelhi = (localTime) =>
+    renderScreen('/panchanga', {
+      now: new Date(`${localTime}+05:30`),
+      settings: { panchangaPlace: DELHI },
+    });
+
+  test.each([
+    ['07:00', 'Tithi at sunrise, until 13:41'],
+    ['23:58', 'Tithi at sunrise, ended at 13:41'],
+  ])('at %s the headline is captioned "%s"', async (time, caption) => {
+    await renderInDelhi(`2029-10-10T${time}`);
+    await expectText(caption);
+  });
+
+  test.each([
+    ['2029-10-10T07:00', 'Shukla Tritiya'],
+    ['2029-10-10T23:58', 'Shukla Chaturthi'],
+    // In eclipses.json the Moon is full at about 04:50 on this date, two hours before sunrise.
+    ['2027-02-21T03:00', 'Purnima'],
+  ])('at %s the running tithi is %s', async (localTime, tithi) => {
+    await renderInDelhi(localTime);
+    expect(await screen.findByRole('listitem', { name: 'Tithi now' })).toHaveTextContent(
+      new RegExp(tithi),
+    );
+  });
+
+  test('another date shows nothing as running', async () => {
+    await renderInDelhi('2029-10-10T11:30');
+    await pressButton('Next day');
+    expect(screen.queryByText('Tithi now')).toBeNull();
+  });
+
+  test('it follows the place’s midnight after Next and Previous', async () => {
+    await renderInDelhi('2029-10-10T23:58');
+    await pressButton('Next day');
+    await pressButton('Previous day');
+    advanceMinutes(3);
+    await expectText('11 Oct 2029');
   });
 
   test('before sunrise it says that the previous vara still runs', async () => {

@@ -5,9 +5,15 @@ import { checkSheet, getButton, seedRecords } from './flow-steps';
 export async function visitReadings(page, checkScreen) {
   await seedRecords(page);
   await openTab(page, 'Horoscope');
-  await getButton(page, /^Why this reading/).click();
+  await page.getByText('Lucky Guide').first().waitFor();
   await checkScreen('Horoscope');
+  await checkSheet(page, checkScreen, /^Why this reading\? Moon in/);
   await checkSheet(page, checkScreen, /change sign/);
+  await page.getByRole('tab', { name: 'Month' }).click();
+  await checkScreen('Monthly horoscope');
+  await page.goto('/horoscope?period=day&date=2027-08-02');
+  await page.getByText('A day that matters').waitFor();
+  await checkScreen('Horoscope on an eclipse');
 
   await openDrawerTile(page, 'Guidance');
   await checkScreen('Guidance');

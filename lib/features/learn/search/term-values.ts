@@ -27,7 +27,7 @@ export function listValuesByTerm({ t }: Locale): Partial<Record<TermId, string[]
       `D${division}`,
     ]),
     karana: Object.values(limbs.karanas).flat(),
-    'moon-phase': Object.values(t('horoscope:factors.phases', { returnObjects: true })),
+    'moon-phase': Object.values(t('horoscope:moonShapes', { returnObjects: true })),
     'nitya-yoga': limbs.yogas,
     retrograde: [t('chart:motion.direct')],
     tithi: (['waxing', 'waning'] as const).flatMap((paksha) => [

@@ -1,4 +1,4 @@
-import { getAdjacentDate } from '@/lib/domain/readings/reading-request';
+import { getAdjacentDate } from '@/lib/domain/readings/period-span';
 
 test.each([
   ['next', 'day', '2024-02-28', '2024-02-29'],

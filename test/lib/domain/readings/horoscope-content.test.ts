@@ -13,9 +13,12 @@ const FAST_BODIES = ['sun', 'mercury', 'venus', 'mars'];
 const TRANSITING_BODIES = [...FAST_BODIES, 'jupiter', 'saturn', 'rahu'];
 
 const statement = expect.stringMatching(/^[^{}]+[.”]$/);
-const datedStatement = expect.stringMatching(/^[^{}]+\{when\}[^{}]+\.$/);
-const eventStatement = expect.stringMatching(/^(?=.*\{when\})([^{}]|\{when\}|\{house\})+\.$/);
-const luckyGuide = { intention: statement, prompt: expect.stringMatching(/\?$/) };
+const datedStatement = expect.stringMatching(/^[^{}]+\{\{when\}\}[^{}]+\.$/);
+const eventStatement = expect.stringMatching(
+  /^(?=.*\{\{when\}\})([^{}]|\{\{when\}\}|\{\{house\}\})+\.$/,
+);
+const headline = expect.stringMatching(/^[^{}.]{8,28}$/);
+const readingTheme = { headline, intention: statement, prompt: expect.stringMatching(/\?$/) };
 const repeatMatcher = (matcher, count) => Array(count).fill(matcher);
 
 function expectVariants(variants, matcher) {
@@ -26,7 +29,7 @@ function expectVariants(variants, matcher) {
 // The daily list lengths (8, 5, 2 and 4) are those that docs/horoscopes.md shows to prevent repeats.
 describe.each(HOUSES)('house %i', (house) => {
   test('has eight daily openings', () => {
-    expect(dayOpenings[house]).toEqual(repeatMatcher({ text: statement, ...luckyGuide }, 8));
+    expect(dayOpenings[house]).toEqual(repeatMatcher({ text: statement, ...readingTheme }, 8));
   });
 
   test('has daily closings for every lunar phase', () => {
@@ -39,8 +42,17 @@ describe.each(HOUSES)('house %i', (house) => {
   });
 
   test('has a weekly theme for every fast body', () => {
-    const theme = { opening: statement, closing: statement, ...luckyGuide };
+    const theme = {
+      opening: statement,
+      observation: statement,
+      closing: statement,
+      ...readingTheme,
+    };
     for (const body of FAST_BODIES) expectVariants(weekThemes[body][house], theme);
+  });
+
+  test('has a departure for every fast body', () => {
+    for (const body of FAST_BODIES) expect(events.departures[body][house]).toEqual(eventStatement);
   });
 
   test('has a name for event passages', () => {
@@ -51,7 +63,7 @@ describe.each(HOUSES)('house %i', (house) => {
     expectVariants(monthThemes[house], {
       opening: datedStatement,
       closing: statement,
-      ...luckyGuide,
+      ...readingTheme,
     });
   });
 
@@ -70,13 +82,17 @@ test.each(NAKSHATRA_IDS)('%s has four daily passages', (nakshatra) => {
 });
 
 test.each(['mercury', 'venus', 'mars', 'jupiter', 'saturn'])(
-  '%s has passages for its retrograde loop',
+  '%s has passages for its stations',
   (body) => {
-    for (const kind of ['retrograde', 'direct', 'reentry']) {
-      expectVariants(events.retrogradeLoops[body][kind], eventStatement);
+    for (const kind of ['retrograde', 'direct']) {
+      expectVariants(events.stations[body][kind], eventStatement);
     }
   },
 );
+
+test.each(TRANSITING_BODIES.filter((body) => body !== 'sun'))('%s has a re-entry', (body) => {
+  expect(events.reentries[body]).toEqual(eventStatement);
+});
 
 test.each(BODIES)('%s has named colours', (body) => {
   expectVariants(colors[body], {

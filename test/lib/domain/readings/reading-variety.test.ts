@@ -1,3 +1,4 @@
+import * as content from '@/content/en/horoscope';
 import { SIGN_IDS } from '@/lib/domain/astrology';
 import { composeReading } from '@/lib/domain/readings';
 import { addCalendarDays } from '@/lib/domain/time/calendar-date';
@@ -9,10 +10,13 @@ const listDates = (firstDate, count, stepDays) =>
   Array.from({ length: count }, (_, index) => addCalendarDays(firstDate, index * stepDays));
 
 /** One series of readings for each sign. */
-const composeSeries = (period, dates) =>
-  SIGN_IDS.map((_, sign) => dates.map((date) => composeReading({ sign, period, date })));
+const composeSeries = (period, dates, sky) =>
+  SIGN_IDS.map((_, sign) =>
+    dates.map((date) => composeReading({ sign, period, date, ...sky }, content)),
+  );
 
-const listSentences = ({ text, luckyIntention, prompt }) => [
+const listSentences = ({ headline, text, luckyIntention, prompt }) => [
+  headline,
   ...text.split(/(?<=[.?]”?)\s+/),
   luckyIntention,
   prompt,
@@ -33,16 +37,50 @@ function findRepeats(series, listValues, maxDistance) {
   return repeats;
 }
 
+const INDIA = { utcOffsetSeconds: 19_800 };
+const KIRITIMATI_RAMAN = { utcOffsetSeconds: 50_400, options: { ayanamsa: 'raman', node: 'true' } };
+const PAGO_PAGO = { utcOffsetSeconds: -39_600 };
+
 describe.each([
-  { period: 'day', dates: listDates('1800-01-01', 400, 1), textGap: 366, sentenceGap: 7 },
-  { period: 'day', dates: listDates('2026-01-01', 4 * 366, 1), textGap: 366, sentenceGap: 7 },
-  { period: 'day', dates: listDates('2099-11-27', 400, 1), textGap: 366, sentenceGap: 7 },
-  { period: 'week', dates: listDates('2026-01-05', 105, 7), textGap: 3, sentenceGap: 2 },
-  { period: 'month', dates: listDates('2026-01-28', 36, 30), textGap: 12, sentenceGap: 2 },
-])('each $period from $dates.0', ({ period, dates, textGap, sentenceGap }) => {
+  {
+    period: 'day',
+    dates: listDates('1800-01-01', 400, 1),
+    sky: PAGO_PAGO,
+    textGap: 366,
+    sentenceGap: 7,
+  },
+  {
+    period: 'day',
+    dates: listDates('2026-01-01', 3 * 366, 1),
+    sky: INDIA,
+    textGap: 366,
+    sentenceGap: 7,
+  },
+  {
+    period: 'day',
+    dates: listDates('2099-11-27', 400, 1),
+    sky: KIRITIMATI_RAMAN,
+    textGap: 366,
+    sentenceGap: 7,
+  },
+  {
+    period: 'week',
+    dates: listDates('2026-01-05', 105, 7),
+    sky: INDIA,
+    textGap: 3,
+    sentenceGap: 2,
+  },
+  {
+    period: 'month',
+    dates: listDates('2026-01-28', 36, 30),
+    sky: KIRITIMATI_RAMAN,
+    textGap: 12,
+    sentenceGap: 2,
+  },
+])('each $period from $dates.0', ({ period, dates, sky, textGap, sentenceGap }) => {
   let seriesBySign;
   beforeAll(() => {
-    seriesBySign = composeSeries(period, dates);
+    seriesBySign = composeSeries(period, dates, sky);
   });
 
   test(`no text repeats within ${textGap} periods`, () => {
@@ -53,7 +91,7 @@ describe.each([
     expect(repeats).toEqual([]);
   });
 
-  test(`no sentence, intention or prompt returns within ${sentenceGap} periods`, () => {
+  test(`no headline, sentence, intention or prompt returns within ${sentenceGap} periods`, () => {
     const repeats = seriesBySign.flatMap((series) =>
       findRepeats(series, listSentences, sentenceGap),
     );

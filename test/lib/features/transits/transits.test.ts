@@ -1,4 +1,9 @@
-import { BODIES, DEFAULT_CALCULATION_OPTIONS, findSignStay } from '@/lib/domain/astrology';
+import {
+  BODIES,
+  DEFAULT_CALCULATION_OPTIONS,
+  findSignStay,
+  resolvePointSign,
+} from '@/lib/domain/astrology';
 import { splitDate } from '@/lib/domain/input/date-input';
 import { parseSelectableDate } from '@/lib/domain/input/selectable-date';
 import { searchSignStay } from '@/lib/features/transits/incremental-search';
@@ -72,12 +77,14 @@ test.each(['ascendant', 'moon'])(
   'a house from the %s without a "?" is constant across the window',
   (origin) =>
     assertForSampledBirths((approximateChart, exactCharts) => {
-      const house = resolveTransitHouse(approximateChart.chartWindow, 0, origin);
+      const house = resolveTransitHouse(0, resolvePointSign(approximateChart.chartWindow, origin));
       const shownHouses = house.certain
         ? [house.value]
         : house.candidates.map(({ value }) => value);
       for (const { chartWindow } of exactCharts) {
-        expect(shownHouses).toContain(resolveTransitHouse(chartWindow, 0, origin).value);
+        expect(shownHouses).toContain(
+          resolveTransitHouse(0, resolvePointSign(chartWindow, origin)).value,
+        );
       }
     }, 40),
 );

@@ -1,0 +1,123 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Animated } from 'react-native';
+
+import { topics } from '@/content/en/guidance';
+import { buildProfile } from '@/test/support/records';
+import { renderApp } from '@/test/support/render-app';
+
+const withProfile = (overrides) => ({ records: { profile: [buildProfile(overrides)] } });
+const UNKNOWN_TIME = { timeCertainty: 'unknown', birthTime: null };
+
+async function pressControl(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+const advanceSeconds = (seconds) => act(() => jest.advanceTimersByTime(seconds * 1000));
+
+describe('a guidance topic', () => {
+  test('shows the ruler of a linked house', async () => {
+    await renderApp('/guidance/career', withProfile());
+
+    await pressControl('button', /In your chart/);
+
+    // Gemini rises, so Pisces is the 10th house. Jupiter was in Gemini in June 1990.
+    expect(await screen.findByText('Jupiter')).toBeVisible();
+    expect(screen.getByText('1st house')).toBeVisible();
+  });
+
+  test('marks placements that an approximate time leaves uncertain', async () => {
+    await renderApp(
+      '/guidance/career',
+      withProfile({ timeCertainty: 'approximate', timeToleranceMin: 180 }),
+    );
+
+    await pressControl('button', /In your chart/);
+
+    expect(await screen.findByRole('button', { name: /10th house: Sign/ })).toBeVisible();
+  });
+
+  test('shows no placement without a birth time', async () => {
+    await renderApp('/guidance/career', withProfile(UNKNOWN_TIME));
+
+    await pressControl('button', /In your chart/);
+
+    expect(await screen.findByText(/needs a birth time/)).toBeVisible();
+    expect(screen.queryByText('Ruler')).toBeNull();
+  });
+
+  test('repeats a linked prompt at the top', async () => {
+    await renderApp('/guidance/money?prompt=3');
+
+    expect(await screen.findAllByText(topics.money.prompts[2])).toHaveLength(2);
+  });
+});
+
+describe('practices', () => {
+  const settings = { practicesOn: true };
+
+  test('the switch on Guidance reveals them', async () => {
+    await renderApp('/guidance');
+    const practicesSwitch = await screen.findByLabelText('Show practices');
+    expect(screen.queryByText('Mantra')).toBeNull();
+
+    fireEvent(practicesSwitch, 'valueChange', true);
+
+    expect(await screen.findByText('Mantra')).toBeVisible();
+  });
+
+  test('a link to a practice offers the switch while they are off', async () => {
+    await renderApp('/practice/mantra');
+
+    expect(await screen.findByLabelText('Show practices')).toBeVisible();
+    expect(screen.queryByText('Tap to count')).toBeNull();
+  });
+
+  test.each([
+    [4, 'Breathe out'],
+    [60, 'Finished. Notice how you feel.'],
+  ])('%i seconds into breathing it says "%s"', async (seconds, expectedText) => {
+    await renderApp('/practice/breathing', { settings });
+    await pressControl('button', 'Start');
+
+    advanceSeconds(seconds);
+
+    expect(screen.getByText(expectedText)).toBeVisible();
+  });
+
+  test.each([
+    [false, 1],
+    [true, 0],
+  ])('with reduced motion %s, a breath starts %i animations', async (isReduced, animationCount) => {
+    jest.spyOn(AccessibilityInfo, 'isReduceMotionEnabled').mockResolvedValue(isReduced);
+    await renderApp('/practice/breathing', { settings });
+    await screen.findByText('Ready when you are');
+    const timing = jest.spyOn(Animated, 'timing').mockClear();
+
+    await pressControl('button', 'Start');
+
+    expect(timing).toHaveBeenCalledTimes(animationCount);
+  });
+
+  test('gratitude ends after three answers', async () => {
+    await renderApp('/practice/gratitude', { settings });
+
+    for (let count = 0; count < 3; count++) await pressControl('button', 'I have one in mind');
+
+    expect(screen.getByText('Three good things')).toBeVisible();
+  });
+
+  test('the mantra counter stops at the end of the round', async () => {
+    await renderApp('/practice/mantra', { settings });
+    const counter = await screen.findByRole('button', { name: /Tap to count/ });
+
+    for (let count = 0; count < 28; count++) fireEvent.press(counter);
+
+    expect(screen.getByText('27 of 27')).toBeVisible();
+  });
+});
+
+test.each(['/guidance/fame', '/practice/fasting'])('%s is an unknown page', async (url) => {
+  await renderApp(url);
+
+  expect(await screen.findByText('This page does not exist')).toBeVisible();
+});
