@@ -16,7 +16,7 @@ import {
 import type { ProfileChart } from './types';
 
 /** Increment it when the calculation, the zone data or the stored shape changes. */
-export const METHOD_VERSION = 3;
+export const METHOD_VERSION = 2;
 
 function createFingerprint(profile: BirthProfile, options: CalculationOptions): string {
   return JSON.stringify([
