@@ -23,7 +23,8 @@ function AccountContent(): ReactElement {
   if (backend.isConfigured) {
     return (
       <>
-        <SignedOutPanel />
+        {/* The key clears the expired account's address from the form when it signs out. */}
+        <SignedOutPanel key={expiredAccount?.uid} />
         {expiredAccount && <ExpiredSessionActions account={expiredAccount} />}
       </>
     );

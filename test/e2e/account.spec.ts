@@ -1,8 +1,11 @@
+import { readFileSync } from 'node:fs';
+
 import { expect, test } from '@playwright/test';
 import { Pool } from 'pg';
 
-import { clickButton, signUp, submitCredentials } from './support/account';
-import { openDrawerTile } from './support/navigation';
+import { clickButton, signUp, submitCredentials, waitUntilSynced } from './support/account';
+import { importFile } from './support/data-import';
+import { openDrawerTile, openTab } from './support/navigation';
 import { createProfile, fillProfileForm, getSaveButton } from './support/profiles';
 
 const GAZETTEER_TABLES = ['places', 'place_names'];
@@ -97,4 +100,39 @@ test("a second account on the device neither shows nor receives the first's prof
   expect(await findUser(secondEmail)).toMatchObject({ record_count: 0 });
   await page.goto('/profiles');
   await expect(page.getByRole('button', { name: 'Create your first birth profile' })).toBeVisible();
+});
+
+test('signing out hides the chart that was open', async ({ page }) => {
+  await signUpWithUploadedProfile(page);
+  await page.goto('/');
+  await expect(page.getByRole('heading', { name: 'Asha' })).toBeVisible();
+  await openDrawerTile(page, 'Account');
+  await clickButton(page, 'Sign out');
+  await clickButton(page.getByRole('dialog'), 'Sign out');
+  await clickButton(page, 'Back');
+  await openTab(page, 'Chart');
+
+  await expect(page.getByText(/hidden until that account signs in again/)).toBeVisible();
+  await expect(page.getByText('Asha')).toHaveCount(0);
+});
+
+test('an export that is imported before signing in leaves each profile once', async ({
+  page,
+  browser,
+}) => {
+  const email = await signUpWithUploadedProfile(page);
+  await page.goto('/settings');
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Export data' }).click();
+  const secondPage = await browser.newPage();
+  await secondPage.goto('/settings');
+  await importFile(secondPage, readFileSync(await (await download).path()));
+
+  await secondPage.goto('/account');
+  await submitCredentials(secondPage, 'Sign in', email);
+  await waitUntilSynced(secondPage);
+
+  await secondPage.goto('/profiles');
+  await expect(secondPage.getByRole('radio', { name: 'Asha' })).toHaveCount(1);
+  await secondPage.close();
 });

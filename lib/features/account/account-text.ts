@@ -40,26 +40,15 @@ export function describeRecordCounts(counts: RecordCounts, { t, formatList }: Lo
   return formatList(counts.map(({ category, count }) => t(`data:counts.${category}`, { count })));
 }
 
-function getConflictOutcome({
-  kind,
-  resolution,
-}: ConflictNotice): ConflictNotice['resolution'] | 'conversationRecovered' {
-  return resolution === 'recovered' && kind === 'conversation'
-    ? 'conversationRecovered'
-    : resolution;
-}
-
 export function describeConflict(notice: ConflictNotice, { t }: Locale): string {
-  const { label, replacedLabel } = notice;
-  return t(`account:conflicts.${getConflictOutcome(notice)}`, { label, replacedLabel });
+  const { kind, resolution, label, replacedLabel } = notice;
+  const isRecoveredConversation = resolution === 'recovered' && kind === 'conversation';
+  const key = isRecoveredConversation ? 'conversationRecovered' : resolution;
+  return t(`account:conflicts.${key}`, { label, replacedLabel });
 }
 
-/** Says "Nothing was lost" only if no title or message was dropped. A null `kind` may hide one. */
+/** Only `keptBoth` loses nothing: a recovered record returns without its deleted children. */
 export function introduceConflicts(notices: ConflictNotice[], { t }: Locale): string {
-  const isLossless = notices.every(
-    (notice) => notice.kind && ['keptBoth', 'recovered'].includes(getConflictOutcome(notice)),
-  );
-  return t(
-    isLossless ? 'account:conflicts.losslessIntroduction' : 'account:conflicts.introduction',
-  );
+  const isLossless = notices.every(({ resolution }) => resolution === 'keptBoth');
+  return t(`account:conflicts.${isLossless ? 'losslessIntroduction' : 'introduction'}`);
 }

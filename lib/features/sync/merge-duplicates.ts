@@ -4,7 +4,11 @@ import type { IdMap } from '@/lib/contract/id-map';
 import { matchDuplicates } from '@/lib/contract/record-content';
 import { FIELD_REFERENCES, replaceReferences } from '@/lib/contract/record-references';
 import { RECORD_KINDS, RECORD_REGISTRY, type RecordKind } from '@/lib/contract/record-registry';
-import { replacePersonalIds } from '@/lib/platform/session/personal-state';
+import {
+  discardPersonalState,
+  GUEST_OWNER,
+  replacePersonalIds,
+} from '@/lib/platform/session/personal-state';
 import { updateReferences } from '@/lib/platform/storage/record-ids';
 import {
   getRecordColumn,
@@ -99,4 +103,6 @@ export async function mergeDuplicates(scope: AccountScope): Promise<void> {
   });
   await inheritOwners(scope);
   await replacePersonalIds(cloudIds);
+  // The import that brought these records also gave the account's settings to the guest.
+  await discardPersonalState(GUEST_OWNER);
 }

@@ -183,6 +183,29 @@ describe('signed in', () => {
     expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue(TEST_LOGIN.email);
   });
 
+  describe('after a 401', () => {
+    beforeEach(async () => {
+      await saveProfile(await renderSignedIn());
+      backend.setFault('unauthorized');
+      await pressButton('Sync now');
+    });
+
+    test('signing out fully hides the profile, and Profiles says so', async () => {
+      await pressButton(/^Sign out fully/);
+      await pressButton('Sign out');
+      act(() => router.push('/profiles'));
+      expect(await screen.findByText(/hidden until that account signs in/)).toBeOnTheScreen();
+    });
+
+    test('the profile can be kept as guest data', async () => {
+      await pressButton(/^Keep as guest data/);
+      await pressButton(/^Keep as guest data/);
+      await waitFor(() => expect(screen.queryByText(/Your sign-in has ended/)).toBeNull());
+      act(() => router.push('/profiles'));
+      expect(await screen.findByRole('radio', { name: /Asha/ })).toBeOnTheScreen();
+    });
+  });
+
   test('a conflict is shown in a toast and on the screen', async () => {
     const services = await renderSignedIn();
     const profile = buildProfile({ name: 'Asha' });

@@ -1,4 +1,4 @@
-import { describeAccountError } from '@/lib/features/account/account-text';
+import { describeAccountError, introduceConflicts } from '@/lib/features/account/account-text';
 import { BackendError } from '@/lib/platform/services/backend';
 import { locale } from '@/test/support/locale';
 
@@ -11,3 +11,16 @@ test.each([
 
   expect(describeAccountError(error, locale)).toBe(`Too many attempts. Try again in ${expected}.`);
 });
+
+test('"Nothing was lost" is said when both versions were kept', () => {
+  expect(introduceConflicts([{ resolution: 'keptBoth' }], locale)).toContain('Nothing was lost');
+});
+
+test.each(['recovered', 'renamed', 'deleted'])(
+  '"Nothing was lost" is not said of a %s record',
+  (resolution) => {
+    const notices = [{ resolution: 'keptBoth' }, { resolution }];
+
+    expect(introduceConflicts(notices, locale)).not.toContain('Nothing was lost');
+  },
+);
