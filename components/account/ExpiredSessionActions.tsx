@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ListRow } from '@/components/ui/ListRow';
@@ -28,7 +29,7 @@ export function ExpiredSessionActions({ account: { uid, email } }: Props): React
   const [openSheet, setOpenSheet] = useState<'signOut' | 'keep' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   return (
-    <>
+    <View className="w-full max-w-[440px] self-center pt-3">
       <RowGroup title={t('expired.alternatives')}>
         <ListRow
           icon="log-out-outline"
@@ -61,6 +62,6 @@ export function ExpiredSessionActions({ account: { uid, email } }: Props): React
           onCancel={closeSheet}
         />
       )}
-    </>
+    </View>
   );
 }

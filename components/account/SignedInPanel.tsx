@@ -29,8 +29,9 @@ export function SignedInPanel({ user }: { user: User }): ReactElement {
   const summaryQuery = useSyncSummary(user.uid);
   const hasGuestRecords = Boolean(summaryQuery.data?.guestCounts.length);
   const isAskingAboutUpload = shouldOfferUpload && hasGuestRecords;
+  const { isSyncing, problem } = useSyncStatus();
   // The first sync merges the guest records that the account already has, so the sheet waits for it.
-  const isFirstSyncRunning = useSyncStatus().problem === null && !summaryQuery.data?.lastSyncedAt;
+  const isFirstSyncRunning = isSyncing && !problem && !summaryQuery.data?.lastSyncedAt;
 
   return (
     <>

@@ -106,7 +106,8 @@ test('signing out hides the chart that was open', async ({ page }) => {
   await signUpWithUploadedProfile(page);
   await page.goto('/');
   await expect(page.getByRole('heading', { name: 'Asha' })).toBeVisible();
-  await openDrawerTile(page, 'Account');
+  await openDrawerTile(page, 'Settings');
+  await page.getByRole('button', { name: /^Account/ }).click();
   await clickButton(page, 'Sign out');
   await clickButton(page.getByRole('dialog'), 'Sign out');
   await clickButton(page, 'Back');

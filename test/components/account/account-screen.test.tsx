@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
 import { TEST_LOGIN } from '@/dev/backend/test-login';
+import { registerAccount } from '@/lib/features/sync/record-ownership';
 import { createHttpBackend } from '@/lib/platform/api-client/http-backend';
 import { clearPendingRequests } from '@/lib/platform/session/pending-requests';
 import { saveRecord } from '@/lib/platform/storage/records';
@@ -185,7 +186,9 @@ describe('signed in', () => {
 
   describe('after a 401', () => {
     beforeEach(async () => {
-      await saveProfile(await renderSignedIn());
+      const { store } = await renderSignedIn();
+      await act(() => store.write((database) => registerAccount(database, session.user)));
+      await saveProfile({ store });
       backend.setFault('unauthorized');
       await pressButton('Sync now');
     });

@@ -203,7 +203,9 @@ describe('export and import', () => {
 
     await pressText('Import');
     await screen.findByText('Imported 1 profile');
-    expect((await selectAllContents(store)).profile).toEqual([profile]);
+    expect((await selectAllContents(store)).profile).toEqual([
+      { ...profile, id: expect.any(String) },
+    ]);
   });
 });
 
