@@ -79,7 +79,7 @@ test('a long daily reading and its chips end above the tab bar', async ({ page }
 test('a long monthly reading ends above the tab bar', async ({ page }) => {
   await page.goto('/horoscope?sign=4&period=month&date=2028-09-01');
 
-  const lastParagraph = await page.getByText(/Jupiter.*\.$/).boundingBox();
+  const lastParagraph = await page.getByText(/^From the 19th, Mercury/).boundingBox();
   const tabBar = await page.getByRole('navigation').boundingBox();
 
   expect(lastParagraph.y + lastParagraph.height).toBeLessThan(tabBar.y);

@@ -9,6 +9,7 @@ import {
   type ChartWindow,
   type Uncertain,
 } from '@/lib/domain/astrology';
+import { clampToSupportedDate } from '@/lib/domain/time/supported-dates';
 import { listHouseOrigins, resolveTransitHouse } from '@/lib/features/transits/transit-houses';
 import { getTransitInstant } from '@/lib/features/transits/transit-instant';
 import type { Locale } from '@/lib/platform/i18n/locale';
@@ -54,7 +55,8 @@ function describeTransits({ chartWindow, today, options }: SummaryInput, locale:
   const { t, names } = locale;
   const [origin] = listHouseOrigins(chartWindow);
   const originSign = resolvePointSign(chartWindow, origin);
-  const lines = computeBodyPositions(getTransitInstant(today), options).map(({ body, sign }) => {
+  const instant = getTransitInstant(clampToSupportedDate(today));
+  const lines = computeBodyPositions(instant, options).map(({ body, sign }) => {
     const house = resolveTransitHouse(sign, originSign);
     const houseText = describeValue('house', house, names.getHouseName, locale);
     return `${names.getBodyName(body)}: ${names.getSignName(sign)}, ${houseText}`;

@@ -15,7 +15,7 @@ function renderIn2400(url) {
   jest.useFakeTimers({ now: new Date(2400, 5, 15, 12) });
   return renderApp(url, {
     records: { profile: [buildProfile()] },
-    settings: { panchangaPlace: DELHI, practicesOn: true },
+    settings: { panchangaPlace: DELHI, practicesOn: true, attachChart: true },
   });
 }
 
@@ -26,6 +26,7 @@ test.each([
   ['/panchanga', 'Through the day'],
   ['/?tab=interpretations', 'Editorial'],
   ['/?tab=dasha', /Rahu/],
+  ['/chat', /AI/],
   ['/practice/gratitude', 'I have one in mind'],
 ])('%s opens when the device’s date is past 2100', async (url, text) => {
   await renderIn2400(url);
