@@ -1,9 +1,11 @@
 import { addHours } from 'date-fns/addHours';
 import { millisecondsInHour } from 'date-fns/constants';
 
+import { getSpanParts, type TimeSpan } from '@/lib/domain/time/time-span';
+
 import { type CalculationOptions, DEFAULT_CALCULATION_OPTIONS } from './calculation-options';
-import { SiderealSky } from './ephemeris/sidereal-sky';
-import { findSunEvent, getPolarSeason } from './ephemeris/sun-horizon';
+import { Horizon } from './ephemeris/horizon';
+import { createLuminaries, type Luminaries } from './ephemeris/luminaries';
 import { assertGeoPosition, assertInRange, assertInstant, type GeoPosition } from './input-ranges';
 import { type Limb, LIMB_BOUNDARIES } from './panchanga-limbs';
 import { findCrossings } from './search/find-crossings';
@@ -25,6 +27,9 @@ export interface LimbSpan {
 export interface Almanac {
   sunrise: Date | null;
   sunset: Date | null;
+  /** The first ones between `start` and `end`. */
+  moonrise: Date | null;
+  moonset: Date | null;
   /** Set when the date has no sunrise. */
   polar: 'day' | 'night' | null;
   /** Sunrise, or 06:00 when there is none. */
@@ -48,21 +53,19 @@ const START_HOUR_WITHOUT_SUNRISE = 6;
 /** No tithi, nakshatra or yoga lasts this long. */
 const MAX_LIMB_HOURS = 29;
 
-/** Which eighth of the daylight is Rahu kaal, counted from 1, Sunday to Saturday. */
-const RAHU_KAAL_EIGHTHS = [8, 2, 7, 5, 6, 4, 3];
+/** Which eighth of the daylight each period takes, counted from 1, Sunday to Saturday. */
+export const AVOIDED_EIGHTHS = {
+  rahuKaal: [8, 2, 7, 5, 6, 4, 3],
+  yamaganda: [5, 4, 3, 2, 1, 7, 6],
+  gulika: [7, 6, 5, 4, 3, 2, 1],
+};
 
-function listLimbSpans(
-  limb: Limb,
-  start: Date,
-  end: Date,
-  options: CalculationOptions,
-): LimbSpan[] {
+/** Every value of `limb` that runs during `span`, which lasts under ten days, with its real end. */
+export function listLimbSpans(limb: Limb, span: TimeSpan, luminaries: Luminaries): LimbSpan[] {
   const boundary = LIMB_BOUNDARIES[limb];
-  const getAngle = (timestamp: number): number => {
-    const sky = new SiderealSky(timestamp, options);
-    return boundary.getAngle((body) => sky.getBodyMotion(body).angle);
-  };
-  const samples = [start, addHours(end, MAX_LIMB_HOURS)].map((instant) => ({
+  const getAngle = (timestamp: number): number =>
+    boundary.getAngle((body) => luminaries[body].getLongitude(timestamp));
+  const samples = [span.from, addHours(span.to, MAX_LIMB_HOURS)].map((instant) => ({
     timestamp: instant.getTime(),
     angle: getAngle(instant.getTime()),
   }));
@@ -70,13 +73,25 @@ function listLimbSpans(
     index: crossing.from,
     end: crossing.instant,
   }));
-  return spans.slice(0, spans.findIndex((span) => span.end >= end) + 1);
+  return spans.slice(0, spans.findIndex(({ end }) => end >= span.to) + 1);
+}
+
+/** When a date's almanac starts: at `sunrise`, or at 06:00 on a date without one. */
+export function getAlmanacStart(sunrise: Date | null, localMidnight: Date): Date {
+  return sunrise ?? addHours(localMidnight, START_HOUR_WITHOUT_SUNRISE);
+}
+
+function getNext24Hours(from: Date): TimeSpan {
+  return { from, to: addHours(from, 24) };
 }
 
 function computeRahuKaal(sunrise: Date, sunset: Date, vara: number): Almanac['rahuKaal'] {
-  const duration = (sunset.getTime() - sunrise.getTime()) / 8;
-  const end = sunrise.getTime() + RAHU_KAAL_EIGHTHS[vara] * duration;
-  return { start: new Date(end - duration), end: new Date(end) };
+  const { from, to } = getSpanParts(
+    { from: sunrise, to: sunset },
+    8,
+    AVOIDED_EIGHTHS.rahuKaal[vara],
+  );
+  return { start: from, end: to };
 }
 
 /**
@@ -101,21 +116,26 @@ export function computeDayAlmanac(
   assertGeoPosition(input);
   assertInRange('The day length in hours', dayDuration / millisecondsInHour, 0, 48);
 
-  const sunrise = findSunEvent('sunrise', input, dayStart, dayDuration);
-  const sunset = findSunEvent('sunset', input, sunrise ?? dayStart);
-  const start = sunrise ?? addHours(dayStart, START_HOUR_WITHOUT_SUNRISE);
-  const end =
-    findSunEvent('sunrise', input, dayEnd) ?? addHours(dayEnd, START_HOUR_WITHOUT_SUNRISE);
+  const luminaries = createLuminaries(options);
+  const horizon = new Horizon(luminaries, input);
+  const sunrise = horizon.findRise('sun', { from: dayStart, to: dayEnd });
+  const sunset = horizon.findSet('sun', getNext24Hours(sunrise ?? dayStart));
+  const day = {
+    from: getAlmanacStart(sunrise, dayStart),
+    to: getAlmanacStart(horizon.findRise('sun', getNext24Hours(dayEnd)), dayEnd),
+  };
   const almanac = {
     sunrise,
     sunset,
-    polar: sunrise ? null : getPolarSeason(input, start),
-    start,
-    end,
-    tithis: listLimbSpans('tithi', start, end, options),
-    nakshatras: listLimbSpans('nakshatra', start, end, options),
-    yogas: listLimbSpans('yoga', start, end, options),
-    karanas: listLimbSpans('karana', start, end, options),
+    moonrise: horizon.findRise('moon', day),
+    moonset: horizon.findSet('moon', day),
+    polar: sunrise ? null : horizon.getPolarSeason(day.from),
+    start: day.from,
+    end: day.to,
+    tithis: listLimbSpans('tithi', day, luminaries),
+    nakshatras: listLimbSpans('nakshatra', day, luminaries),
+    yogas: listLimbSpans('yoga', day, luminaries),
+    karanas: listLimbSpans('karana', day, luminaries),
   };
   if (weekday === undefined) return almanac;
 

@@ -10,3 +10,8 @@ export function getDeviceDate(instant: Date): string {
 export function addCalendarDays(date: string, dayCount: number): string {
   return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
 }
+
+/** The weekday of a `YYYY-MM-DD` date, 0 for Sunday. */
+export function getWeekday(date: string): number {
+  return new Date(date).getUTCDay();
+}

@@ -19,3 +19,32 @@ export function findSpanIndex(spans: readonly TimeSpan[], instant: Date): number
   const index = spans.findIndex(({ to }) => instant < to);
   return index === -1 ? spans.length - 1 : index;
 }
+
+export function getSpanDuration({ from, to }: TimeSpan): number {
+  return to.getTime() - from.getTime();
+}
+
+/** The inverse of `getSpanFraction`. */
+export function getInstantAtFraction(span: TimeSpan, fraction: number): Date {
+  return new Date(span.from.getTime() + Math.round(fraction * getSpanDuration(span)));
+}
+
+/** Of `partCount` equal parts of `span`, those from `first` to `last`, which count from 1. */
+export function getSpanParts(
+  span: TimeSpan,
+  partCount: number,
+  first: number,
+  last: number = first,
+): TimeSpan {
+  return {
+    from: getInstantAtFraction(span, (first - 1) / partCount),
+    to: getInstantAtFraction(span, last / partCount),
+  };
+}
+
+/** Null when the spans share no time. */
+export function intersectSpans(left: TimeSpan, right: TimeSpan): TimeSpan | null {
+  const from = left.from > right.from ? left.from : right.from;
+  const to = left.to < right.to ? left.to : right.to;
+  return from < to ? { from, to } : null;
+}

@@ -55,8 +55,8 @@ export function getVarna(sign: number): Varna {
 
 /** `count` (1 to 27) includes both nakshatras, and `tara` (1 to 9) is its position in a cycle of nine. */
 export function countTara(
-  from: MoonTraits,
-  to: MoonTraits,
+  from: Pick<MoonTraits, 'nakshatra'>,
+  to: Pick<MoonTraits, 'nakshatra'>,
 ): { count: number; tara: number; points: number } {
   const distance = (to.nakshatra - from.nakshatra + NAKSHATRA_IDS.length) % NAKSHATRA_IDS.length;
   const tara = (distance % 9) + 1;

@@ -1,9 +1,11 @@
 import {
+  type AstroTime,
   EclipticGeoMoon,
   GeoMoon,
   RAD2DEG,
   RotateVector,
   Rotation_EQJ_ECT,
+  type Spherical,
   type Vector,
 } from 'astronomy-engine';
 
@@ -20,12 +22,18 @@ const NODE_MEAN_RATE = -0.053;
 /** `GeoMoonState` differences over 1.7 s, which is too noisy to give the true node's direction. */
 const ORBIT_SAMPLE_DAYS = 0.02;
 
-export function computeMoonMotion({ time, trueAyanamsa }: SiderealFrame): AngularMotion {
+/** Geocentric, on the true ecliptic and equinox of date, in degrees and AU. */
+export function computeMoonPosition(time: AstroTime): Spherical {
   const centuries = getJulianCenturies(time);
   // Fitted to Swiss Ephemeris (DE431).
   const secularArcseconds = 0.1 + centuries * (1.01 - 1.64 * centuries);
-  const angle = EclipticGeoMoon(time).lon + secularArcseconds / 3600 - trueAyanamsa;
-  return { angle: normalizeDegrees(angle), rate: estimateMoonRate(time.tt) };
+  const { lat, lon, dist } = EclipticGeoMoon(time);
+  return { lat, lon: lon + secularArcseconds / 3600, dist };
+}
+
+export function computeMoonMotion({ time, trueAyanamsa }: SiderealFrame): AngularMotion {
+  const angle = normalizeDegrees(computeMoonPosition(time).lon - trueAyanamsa);
+  return { angle, rate: estimateMoonRate(time.tt) };
 }
 
 function computeMeanNodeMotion({ time, meanAyanamsa }: SiderealFrame): AngularMotion {

@@ -1,0 +1,80 @@
+import { Observer, SearchLocalSolarEclipse, SearchLunarEclipse } from 'astronomy-engine';
+import { addMinutes } from 'date-fns/addMinutes';
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { createAstroTime } from '@/lib/domain/astrology/ephemeris/time-scale';
+import { intersectSpans, type TimeSpan } from '@/lib/domain/time/time-span';
+
+import type { Eclipse } from './eclipses';
+import type { PlaceCalendar } from './place-calendar';
+
+export interface EclipsePhase extends TimeSpan {
+  type: Eclipse['type'];
+}
+
+export interface LocalEclipse extends Eclipse {
+  /** The place's civil date at `localPeak`. */
+  date: string;
+  /** The greatest phase at the place. It is `peak` for a lunar eclipse, and one that is not seen. */
+  localPeak: Date;
+  /** Each lies inside the one before it. Empty for a solar eclipse that misses the place. */
+  phases: EclipsePhase[];
+  /** The time above the horizon, with the deepest phase in it. Null when nothing can be seen. */
+  visible: EclipsePhase | null;
+}
+
+type Circumstances = Pick<LocalEclipse, 'localPeak' | 'phases'>;
+
+function findLunarCircumstances(peak: Date): Circumstances {
+  const eclipse = SearchLunarEclipse(createAstroTime(peak.getTime() - millisecondsInDay));
+  const halfDurations = [
+    { type: 'penumbral', minutes: eclipse.sd_penum },
+    { type: 'partial', minutes: eclipse.sd_partial },
+    { type: 'total', minutes: eclipse.sd_total },
+  ] as const;
+  const phases = halfDurations
+    .filter(({ minutes }) => minutes > 0)
+    .map(({ type, minutes }) => ({
+      type,
+      from: addMinutes(peak, -minutes),
+      to: addMinutes(peak, minutes),
+    }));
+  return { localPeak: peak, phases };
+}
+
+function findSolarCircumstances(peak: Date, { place }: PlaceCalendar): Circumstances {
+  // The library returns the next eclipse seen from the place, which can be years after `peak`.
+  const eclipse = SearchLocalSolarEclipse(
+    createAstroTime(peak.getTime() - millisecondsInDay),
+    new Observer(place.latitude, place.longitude, 0),
+  );
+  const localPeak = eclipse.peak.time.date;
+  if (localPeak.getTime() - peak.getTime() > millisecondsInDay) {
+    return { localPeak: peak, phases: [] };
+  }
+  const phases: EclipsePhase[] = [
+    { type: 'partial', from: eclipse.partial_begin.time.date, to: eclipse.partial_end.time.date },
+  ];
+  if (eclipse.total_begin && eclipse.total_end) {
+    const from = eclipse.total_begin.time.date;
+    phases.push({ type: eclipse.kind, from, to: eclipse.total_end.time.date });
+  }
+  return { localPeak, phases };
+}
+
+/** How `eclipse` appears from the calendar's place, at sea level under a clear sky. */
+export function localizeEclipse(eclipse: Eclipse, calendar: PlaceCalendar): LocalEclipse {
+  const isSolar = eclipse.kind === 'solar';
+  const { localPeak, phases } = isSolar
+    ? findSolarCircumstances(eclipse.peak, calendar)
+    : findLunarCircumstances(eclipse.peak);
+  const span = phases[0] && calendar.horizon.findVisibleSpan(isSolar ? 'sun' : 'moon', phases[0]);
+  const deepest = span && phases.findLast((phase) => intersectSpans(phase, span));
+  return {
+    ...eclipse,
+    date: calendar.getCivilDate(localPeak),
+    localPeak,
+    phases,
+    visible: deepest ? { ...span, type: deepest.type } : null,
+  };
+}
