@@ -93,7 +93,7 @@ describe('Profiles', () => {
 
   test('a profile that waits for upload is marked', async () => {
     const { store } = await renderApp('/profiles', {
-      user: { uid: 'uid', email: 'asha@example.com' },
+      user: { uid: 'uid', email: 'asha@example.com', createdAt: profiles[0].createdAt },
     });
 
     await act(() => store.write((database) => saveRecord(database, 'profile', profiles[0], 'uid')));
@@ -259,7 +259,7 @@ describe('place search', () => {
   });
 
   test.each([
-    ['unreachable', 'Needs a connection'],
+    ['unreachable', /^Needs a connection/],
     ['unconfigured', /has no server/],
     ['refused', /Wait a minute/],
   ])('a backend that is %s shows %s', async (kind, expectedText) => {
