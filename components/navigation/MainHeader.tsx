@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { Wordmark } from '@/components/branding/Wordmark';
 import { ProfileAvatar } from '@/components/profiles/ProfileAvatar';
@@ -10,6 +10,7 @@ import { useActiveProfile } from '@/lib/features/profiles/use-birth-profiles';
 import { HeaderBar } from './HeaderBar';
 import { ProfileSwitcherSheet } from './ProfileSwitcherSheet';
 import { TileDrawer } from './TileDrawer';
+import { TransitsShortcut } from './TransitsShortcut';
 
 export function MainHeader(): ReactElement {
   const { t } = useTranslation();
@@ -19,22 +20,28 @@ export function MainHeader(): ReactElement {
   return (
     <>
       <HeaderBar>
-        <IconAction
-          icon="menu-outline"
-          label={t('navigation.openMenu')}
-          onPress={() => setOpenOverlay('drawer')}
-        />
+        {/* The two sides grow equally, which centres the wordmark. */}
+        <View className="flex-1">
+          <IconAction
+            icon="menu-outline"
+            label={t('navigation.openMenu')}
+            onPress={() => setOpenOverlay('drawer')}
+          />
+        </View>
         <Wordmark />
-        <Pressable
-          role="button"
-          aria-label={
-            name ? t('profileSwitcher.openWithName', { name }) : t('profileSwitcher.open')
-          }
-          onPress={() => setOpenOverlay('profiles')}
-          className="h-target w-target items-center justify-center active:opacity-60"
-        >
-          <ProfileAvatar name={name} />
-        </Pressable>
+        <View className="min-w-[98px] flex-1 flex-row items-center justify-end">
+          <TransitsShortcut />
+          <Pressable
+            role="button"
+            aria-label={
+              name ? t('profileSwitcher.openWithName', { name }) : t('profileSwitcher.open')
+            }
+            onPress={() => setOpenOverlay('profiles')}
+            className="h-target w-target items-center justify-center active:opacity-60"
+          >
+            <ProfileAvatar name={name} />
+          </Pressable>
+        </View>
       </HeaderBar>
       {openOverlay === 'drawer' && <TileDrawer onClose={closeOverlay} />}
       {openOverlay === 'profiles' && <ProfileSwitcherSheet onClose={closeOverlay} />}

@@ -1,25 +1,21 @@
-import { usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Wordmark } from '@/components/branding/Wordmark';
 import { ThemeChips } from '@/components/settings/ThemeChips';
-import { Icon } from '@/components/ui/Icon';
 import { IconAction } from '@/components/ui/IconAction';
 import { ModalLayer } from '@/components/ui/ModalLayer';
 import { SlideIn } from '@/components/ui/SlideIn';
 import { Text } from '@/components/ui/Text';
-import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 import { MAX_WIDTHS } from '@/lib/platform/theme/tokens';
 
-import { DRAWER_DESTINATIONS } from './destinations';
-import { openRoute } from './open-route';
+import { DRAWER_GROUPS, SETTINGS_DESTINATION } from './destinations';
+import { DrawerTile } from './DrawerTile';
 
 export function TileDrawer({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const pathname = usePathname();
   const insets = useSafeAreaInsets();
   return (
     <ModalLayer label={t('navigation.menu')} onClose={onClose}>
@@ -39,33 +35,26 @@ export function TileDrawer({ onClose }: { onClose: () => void }): ReactElement {
             <IconAction icon="close-outline" label={t('actions.close')} onPress={onClose} />
           </View>
           <ScrollView contentContainerClassName="grow gap-3 p-gutter">
-            <Text variant="eyebrow">{t('navigation.explore')}</Text>
-            <View className="flex-row flex-wrap gap-[8px]">
-              {DRAWER_DESTINATIONS.map(({ name, path, icon }) => (
-                <Pressable
-                  key={name}
-                  role="button"
-                  aria-label={t(`navigation.${name}`)}
-                  aria-current={pathname === path ? 'page' : undefined}
-                  onPress={() => {
-                    onClose();
-                    openRoute(path);
-                  }}
-                  className={mergeClasses(
-                    'min-h-[91px] min-w-[91px] grow items-center justify-center gap-2 rounded-card border px-[2px] py-2 active:opacity-60',
-                    pathname === path ? 'border-accent bg-accentTint' : 'border-border bg-card',
-                  )}
-                >
-                  <Icon name={icon} size={26} />
-                  <Text variant="caption" className="text-center font-strong text-foreground">
-                    {t(`navigation.${name}`)}
-                  </Text>
-                </Pressable>
-              ))}
-            </View>
+            {DRAWER_GROUPS.map(({ name, destinations }) => (
+              <View key={name} className="gap-1.5">
+                <Text variant="eyebrow" role="heading" aria-level={2}>
+                  {t(`drawerGroups.${name}`)}
+                </Text>
+                <View className="flex-row flex-wrap gap-[8px]">
+                  {destinations.map((destination) => (
+                    <DrawerTile key={destination.name} destination={destination} onOpen={onClose} />
+                  ))}
+                </View>
+              </View>
+            ))}
             <View className="mt-auto gap-1 border-t border-border pt-4">
               <Text variant="eyebrow">{t('theme.label')}</Text>
               <ThemeChips />
+              <DrawerTile
+                destination={SETTINGS_DESTINATION}
+                className="mt-1 min-h-target flex-row"
+                onOpen={onClose}
+              />
             </View>
           </ScrollView>
         </View>

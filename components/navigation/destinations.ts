@@ -3,10 +3,10 @@ import type { Href } from 'expo-router';
 import type { IconGlyph } from '@/components/ui/Icon';
 import type { Strings } from '@/content/languages';
 
-interface Destination {
+export interface Destination {
   /** The key of the label. */
   name: keyof Strings['common']['navigation'];
-  path: Href;
+  path: Extract<Href, string>;
   icon: IconGlyph;
 }
 
@@ -18,21 +18,54 @@ export const TAB_DESTINATIONS = [
   { name: 'chat', path: '/chat', icon: 'chatbubble-ellipses-outline' },
 ] as const satisfies Destination[];
 
-export const DRAWER_DESTINATIONS = [
-  { name: 'profiles', path: '/profiles', icon: 'people-outline' },
-  { name: 'guidance', path: '/guidance', icon: 'compass-outline' },
-  { name: 'saved', path: '/saved', icon: 'bookmark-outline' },
-  { name: 'divisions', path: '/divisions', icon: 'layers-outline' },
-  { name: 'yogas', path: '/yogas', icon: 'sparkles-outline' },
-  { name: 'ashtakavarga', path: '/ashtakavarga', icon: 'grid-outline' },
-  { name: 'panchanga', path: '/panchanga', icon: 'calendar-outline' },
-  { name: 'matching', path: '/matching', icon: 'heart-outline' },
-  { name: 'settings', path: '/settings', icon: 'settings-outline' },
-] as const satisfies Destination[];
+interface DrawerGroup {
+  name: keyof Strings['common']['drawerGroups'];
+  destinations: Destination[];
+}
+
+export const DRAWER_GROUPS: DrawerGroup[] = [
+  {
+    name: 'days',
+    destinations: [
+      { name: 'transits', path: '/transits', icon: 'planet-outline' },
+      { name: 'panchanga', path: '/panchanga', icon: 'today-outline' },
+    ],
+  },
+  {
+    name: 'charts',
+    destinations: [
+      { name: 'profiles', path: '/profiles', icon: 'people-outline' },
+      { name: 'matching', path: '/matching', icon: 'heart-outline' },
+      { name: 'divisions', path: '/divisions', icon: 'layers-outline' },
+      { name: 'yogas', path: '/yogas', icon: 'sparkles-outline' },
+      { name: 'ashtakavarga', path: '/ashtakavarga', icon: 'grid-outline' },
+    ],
+  },
+  {
+    name: 'reflection',
+    destinations: [
+      { name: 'guidance', path: '/guidance', icon: 'compass-outline' },
+      { name: 'saved', path: '/saved', icon: 'bookmark-outline' },
+    ],
+  },
+];
+
+/** At the drawer's foot, with the other preferences. */
+export const SETTINGS_DESTINATION: Destination = {
+  name: 'settings',
+  path: '/settings',
+  icon: 'settings-outline',
+};
+
+export const TOP_LEVEL_DESTINATIONS: Destination[] = [
+  ...TAB_DESTINATIONS,
+  ...DRAWER_GROUPS.flatMap(({ destinations }) => destinations),
+  SETTINGS_DESTINATION,
+];
 
 /** The destination at `pathname` or above it, for example Guidance for `/guidance/career`. */
 export function findDestination(pathname: string): Destination | undefined {
-  return [...TAB_DESTINATIONS, ...DRAWER_DESTINATIONS].find(
+  return TOP_LEVEL_DESTINATIONS.find(
     ({ path }) => pathname === path || (path !== '/' && pathname.startsWith(`${path}/`)),
   );
 }

@@ -3,16 +3,12 @@ import { Keyboard } from 'react-native';
 
 import { blockSecondTap } from '@/components/ui/double-tap';
 
-import { DRAWER_DESTINATIONS, TAB_DESTINATIONS } from './destinations';
-
-const TOP_LEVEL_PATHS: string[] = [...TAB_DESTINATIONS, ...DRAWER_DESTINATIONS].map(
-  ({ path }) => path,
-);
+import { TOP_LEVEL_DESTINATIONS } from './destinations';
 
 /** Opens any route. For a top-level route it first dismisses the detail screens above the tabs. */
 export function openRoute(href: Href): void {
   const pathname = typeof href === 'string' ? href.split('?')[0] : href.pathname;
-  const isTopLevel = TOP_LEVEL_PATHS.includes(pathname);
+  const isTopLevel = TOP_LEVEL_DESTINATIONS.some(({ path }) => path === pathname);
   if (!isTopLevel) blockSecondTap();
   // The previous screen stays mounted, so its input would keep the keyboard open.
   Keyboard.dismiss();

@@ -46,7 +46,6 @@ export function TransitsScreen(): ReactElement {
       title={<ScreenTitle title={t('title')} subtitle={chartQuery.data?.profile.name} />}
       tabs={
         <>
-          {' '}
           <ChipGroup
             role="tab"
             label={t('tabs.label')}
