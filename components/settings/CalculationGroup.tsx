@@ -6,7 +6,11 @@ import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
-import { AYANAMSA_IDS, NODE_TYPES } from '@/lib/domain/astrology/calculation-options';
+import {
+  AYANAMSA_IDS,
+  DASHA_YEAR_IDS,
+  NODE_TYPES,
+} from '@/lib/domain/astrology/calculation-options';
 import { updateSettings, useCalculationOptions } from '@/lib/platform/settings/settings-store';
 
 import { StaticRow } from './StaticRow';
@@ -40,11 +44,26 @@ export function CalculationGroup(): ReactElement {
           onChange={(node) => updateSettings({ node })}
         />
       </StaticRow>
+      <StaticRow
+        icon="hourglass-outline"
+        label={t('calculation.dashaYear.label')}
+        description={t('calculation.dashaYear.description')}
+      >
+        <ChipGroup
+          label={t('calculation.dashaYear.label')}
+          options={DASHA_YEAR_IDS.map((value) => ({
+            value,
+            label: t(`chart:dashaYears.${value}`),
+          }))}
+          value={options.dashaYear}
+          onChange={(dashaYear) => updateSettings({ dashaYear })}
+        />
+      </StaticRow>
       <View className="gap-3 px-4 pb-2.5 pt-3">
         <Text variant="caption">{t('calculation.effect')}</Text>
         <GlossaryLinks
           title={t('calculation.terms')}
-          terms={['ayanamsa', 'mean-node', 'true-node']}
+          terms={['ayanamsa', 'mean-node', 'true-node', 'dasha-year']}
         />
       </View>
     </RowGroup>

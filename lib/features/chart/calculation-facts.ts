@@ -1,5 +1,5 @@
 import type { BirthProfile } from '@/lib/contract/records';
-import { DAYS_PER_DASHA_YEAR } from '@/lib/domain/astrology';
+import { DEFAULT_DASHA_YEAR } from '@/lib/domain/astrology';
 import { padTwoDigits } from '@/lib/domain/input/normalize-input';
 import { listUnsureOffsets } from '@/lib/features/profiles/birth-time';
 import { formatDegree } from '@/lib/platform/i18n/format-degree';
@@ -69,7 +69,7 @@ export function buildCalculationFacts(
     }),
     houses: t('chart:calculation.houses'),
     node: t(`chart:nodes.${chartWindow.options.node}`),
-    dashaYear: t('chart:calculation.dashaYear', { days: DAYS_PER_DASHA_YEAR }),
+    dashaYear: t(`chart:dashaYears.${chartWindow.options.dashaYear ?? DEFAULT_DASHA_YEAR}`),
   };
   const needsBirthTime = (id: CalculationFact['id']): boolean =>
     id === 'houses' || id === 'dashaYear';

@@ -23,6 +23,7 @@ function createFingerprint(profile: BirthProfile, options: CalculationOptions): 
     METHOD_VERSION,
     options.ayanamsa,
     options.node,
+    options.dashaYear,
     profile.birthDate,
     profile.birthTime,
     profile.birthSecond,

@@ -32,10 +32,14 @@ export async function updateSettings(changes: Partial<Settings>): Promise<void> 
   }
 }
 
-export function selectCalculationOptions({ ayanamsa, node }: Settings): CalculationOptions {
-  return { ayanamsa, node };
+export function selectCalculationOptions({
+  ayanamsa,
+  node,
+  dashaYear,
+}: Settings): Required<CalculationOptions> {
+  return { ayanamsa, node, dashaYear };
 }
 
-export function useCalculationOptions(): CalculationOptions {
+export function useCalculationOptions(): Required<CalculationOptions> {
   return useSettings(useShallow(selectCalculationOptions));
 }

@@ -2,7 +2,9 @@ import * as s from 'superstruct';
 
 import {
   AYANAMSA_IDS,
+  DASHA_YEAR_IDS,
   DEFAULT_CALCULATION_OPTIONS,
+  DEFAULT_DASHA_YEAR,
   NODE_TYPES,
 } from '@/lib/domain/astrology/calculation-options';
 import { NAME_STYLES } from '@/lib/platform/i18n/astrology-names';
@@ -35,6 +37,7 @@ export const PREFERENCE_FIELDS = {
   chartStyle: defineField(s.enums(CHART_STYLE_CHOICES), 'north'),
   ayanamsa: defineField(s.enums(AYANAMSA_IDS), DEFAULT_CALCULATION_OPTIONS.ayanamsa),
   node: defineField(s.enums(NODE_TYPES), DEFAULT_CALCULATION_OPTIONS.node),
+  dashaYear: defineField(s.enums(DASHA_YEAR_IDS), DEFAULT_DASHA_YEAR),
   horoscopeBasis: defineField(s.enums(['sun', 'moon']), 'sun'),
   /** The sign picked on Horoscope, or null to follow the active profile. */
   horoscopeSign: defineField(s.nullable(s.size(s.integer(), 0, 11)), null),

@@ -1,8 +1,17 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
+import { type DashaYearId, DEFAULT_DASHA_YEAR } from '../calculation-options';
 import type { DashaLord, DashaShare, DashaSystem } from './dasha-system';
 
-export const DAYS_PER_DASHA_YEAR = 365.25;
+const DAYS_PER_DASHA_YEAR: Record<DashaYearId, number> = {
+  julian: 365.25,
+  savana: 360,
+  sidereal: 365.256363,
+};
+
+export function getDashaYearDays(dashaYear: DashaYearId = DEFAULT_DASHA_YEAR): number {
+  return DAYS_PER_DASHA_YEAR[dashaYear];
+}
 
 /** The periods of one chart in one system, before they are given dates. */
 export interface DashaCycle<Lord extends DashaLord = DashaLord> {

@@ -6,7 +6,7 @@ import {
   computeCycleStart,
   type CyclePeriod,
   type DashaCycle,
-  DAYS_PER_DASHA_YEAR,
+  getDashaYearDays,
   listCyclePeriods,
 } from './dasha-cycle';
 import type { DashaLord, DashaSystem } from './dasha-system';
@@ -51,7 +51,8 @@ export function resolveDashas<Lord extends DashaLord>(
   const sequence = system.resolveSequence(chartWindow);
   if (!sequence.certain) return null;
 
-  const cycle = { system, sequence: sequence.value, daysPerYear: DAYS_PER_DASHA_YEAR };
+  const daysPerYear = getDashaYearDays(chartWindow.options.dashaYear);
+  const cycle = { system, sequence: sequence.value, daysPerYear };
   const { instant, from, to } = chartWindow;
   // The cycle's start is monotonic in the birth time, so `from` and `to` bound it.
   const starts = [instant, from, to].map((birth) => findCycleStart(cycle, chartWindow, birth));

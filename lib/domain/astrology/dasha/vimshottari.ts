@@ -6,7 +6,7 @@ import { locateInZodiac } from '../zodiac-position';
 import {
   computeCycleStart,
   type CyclePeriod,
-  DAYS_PER_DASHA_YEAR,
+  getDashaYearDays,
   listCyclePeriods,
 } from './dasha-cycle';
 import { type DashaShare, type DashaSystem, rotateShares } from './dasha-system';
@@ -45,7 +45,7 @@ export function computeDashaPeriods(
   moonLongitude: number,
   birth: Date,
   depth = 2,
-  daysPerYear = DAYS_PER_DASHA_YEAR,
+  daysPerYear = getDashaYearDays(),
 ): DashaSpan[] {
   assertInstant('birth', birth);
   assertInRange('depth', depth, 1, VIMSHOTTARI.levelCount);

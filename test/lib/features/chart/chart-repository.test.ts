@@ -48,6 +48,7 @@ test.each([
   [{ possibleOffsetsSec: [19_800, 17_460] }, {}],
   [{}, { ayanamsa: 'raman' }],
   [{}, { node: 'true' }],
+  [{}, { dashaYear: 'savana' }],
 ])(
   'the chart is recomputed for profile %j and options %j',
   async (profileChanges, optionChanges) => {
