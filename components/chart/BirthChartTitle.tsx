@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { SharePictureButton } from '@/components/picture/SharePictureButton';
 import { UnconfirmedOffsetNotice } from '@/components/profiles/UnconfirmedOffsetNotice';
 import { ExportPdfButton } from '@/components/report/ExportPdfButton';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
@@ -10,22 +11,35 @@ import { formatBirthLine } from '@/lib/features/chart/birth-line';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
-const MAX_NAME_LENGTH_BESIDE_BUTTON = 20;
+import { ChartPicture } from './ChartPicture';
+
+const MAX_NAME_LENGTH_BESIDE_ACTIONS = 20;
 
 export function BirthChartTitle({ profileChart }: { profileChart: ProfileChart }): ReactElement {
   const locale = useLocale();
   const isLargeText = useIsLargeText();
   const { profile, clock } = profileChart;
-  const isNameFullWidth = isLargeText || profile.name.length > MAX_NAME_LENGTH_BESIDE_BUTTON;
-  const exportButton = <ExportPdfButton profileChart={profileChart} />;
+  const isNameFullWidth = isLargeText || profile.name.length > MAX_NAME_LENGTH_BESIDE_ACTIONS;
+  const actions = (
+    <View className="max-w-full flex-row items-center">
+      <SharePictureButton
+        subject={locale.t('picture:chart.subject')}
+        headline={profile.name}
+        profiles={[profile]}
+      >
+        <ChartPicture profileChart={profileChart} />
+      </SharePictureButton>
+      <ExportPdfButton profileChart={profileChart} />
+    </View>
+  );
   return (
     <View>
-      <ScreenTitle title={profile.name}>{!isNameFullWidth && exportButton}</ScreenTitle>
+      <ScreenTitle title={profile.name}>{!isNameFullWidth && actions}</ScreenTitle>
       <View className={isLargeText ? 'items-start' : 'flex-row items-center justify-between gap-2'}>
         <Text variant="muted" className="shrink">
           {formatBirthLine(profile, locale)}
         </Text>
-        {isNameFullWidth && exportButton}
+        {isNameFullWidth && actions}
       </View>
       {clock.isOffsetUnconfirmed && (
         <View className="mt-2">

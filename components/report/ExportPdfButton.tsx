@@ -12,7 +12,7 @@ export function ExportPdfButton({ profileChart }: { profileChart: ProfileChart }
     <Button
       variant="plain"
       className="-mr-2 gap-1"
-      icon="share-outline"
+      icon="document-text-outline"
       label={t('export')}
       isBusy={pdfExport.isPending}
       onPress={() => pdfExport.mutate(profileChart)}

@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { mergeClasses } from '@/lib/platform/theme/merge-classes';
+
+import { FontScalingContext } from './font-scaling-context';
 
 const VARIANT_CLASSES = {
   display: 'font-strong text-display text-foreground',
@@ -37,6 +39,7 @@ export function Text({ variant = 'body', className, ...props }: TextProps): Reac
     <NativeText
       role={headingLevel ? 'heading' : undefined}
       aria-level={headingLevel}
+      allowFontScaling={use(FontScalingContext)}
       maxFontSizeMultiplier={headingLevel ? MAX_LABEL_FONT_SCALE : undefined}
       className={mergeClasses(WORD_BREAK_CLASS, VARIANT_CLASSES[variant], className)}
       {...props}

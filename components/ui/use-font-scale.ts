@@ -1,6 +1,10 @@
+import { use } from 'react';
 import { useWindowDimensions } from 'react-native';
+
+import { FontScalingContext } from './font-scaling-context';
 
 /** The user's text size as a multiple of the default. */
 export function useFontScale(): number {
-  return useWindowDimensions().fontScale;
+  const { fontScale } = useWindowDimensions();
+  return use(FontScalingContext) ? fontScale : 1;
 }

@@ -22,6 +22,7 @@ export function createTestServices(overrides = {}) {
     tokenStorage: createMemoryTokenStorage(),
     location: { getCurrentLocation: jest.fn(async () => ({ status: 'denied' })) },
     pdfExporter: { sharePdf: jest.fn(async () => {}) },
+    pictureExporter: { sharePicture: jest.fn(async () => {}) },
     clipboard: { copyText: jest.fn(async () => {}) },
     files: {
       shareJsonFile: jest.fn(async () => {}),

@@ -19,6 +19,7 @@ import matching from './matching.json';
 import names from './names.json';
 import panchanga from './panchanga.json';
 import pickers from './pickers.json';
+import picture from './picture.json';
 import profiles from './profiles.json';
 import report from './report.json';
 import saved from './saved.json';
@@ -49,6 +50,7 @@ export const ENGLISH_STRINGS = {
   names,
   panchanga,
   pickers,
+  picture,
   profiles,
   report,
   saved,

@@ -1,7 +1,7 @@
 import { CALCULATION_SECTION } from '@/lib/features/chart/sections/calculation-section';
 import { DETAILS_SECTION } from '@/lib/features/chart/sections/details-section';
+import { formatFileName } from '@/lib/platform/i18n/format-file-name';
 
-import { buildPdfFileName } from './file-name';
 import { html, type SafeHtml, trustMarkup } from './html';
 import type { ReportInput } from './report-input';
 import { renderChartSection } from './sections/chart-section';
@@ -42,5 +42,5 @@ export function buildReport(input: ReportInput): { html: string; fileName: strin
         ]}
       </body>
     </html>`;
-  return { html: document.markup, fileName: buildPdfFileName(title) };
+  return { html: document.markup, fileName: formatFileName(title, 'pdf') };
 }

@@ -8,6 +8,7 @@ import { connectivity } from './connectivity';
 import { files } from './files';
 import { location } from './location';
 import { pdfExporter } from './pdf-exporter';
+import { pictureExporter } from './picture-exporter';
 import { reminders } from './reminders';
 import { sqliteDriver } from './sqlite-driver';
 import { tokenStorage } from './token-storage';
@@ -22,6 +23,7 @@ export function createDeviceServices(): DeviceServices {
     store: new LocalStore(sqliteDriver),
     location,
     pdfExporter,
+    pictureExporter,
     files,
     reminders,
     tokenStorage,

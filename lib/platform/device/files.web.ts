@@ -2,16 +2,11 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 import type { FileService } from '@/lib/platform/services/device';
 
-/** Safari reads the object URL only after the user has confirmed the download. */
-const OBJECT_URL_LIFETIME_MS = 60_000;
+import { downloadBlob } from './download-blob';
 
 export const files: FileService = {
   async shareJsonFile({ bytes, fileName }) {
-    const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([bytes], { type: 'application/json' }));
-    link.download = fileName;
-    link.click();
-    setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
+    downloadBlob(new Blob([bytes], { type: 'application/json' }), fileName);
   },
 
   async pickFile() {

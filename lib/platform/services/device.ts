@@ -1,3 +1,5 @@
+import type { View } from 'react-native';
+
 import type { LocalStore } from '@/lib/platform/storage/local-store';
 
 export type Unsubscribe = () => void;
@@ -13,6 +15,11 @@ export interface LocationService {
 export interface PdfExporter {
   /** Resolves after the share sheet closes, also when the user cancels it. */
   sharePdf(document: { html: string; fileName: string }): Promise<void>;
+}
+
+export interface PictureExporter {
+  /** Shares a PNG of `view`, which must be laid out and have `collapsable={false}`. */
+  sharePicture(picture: { view: View; fileName: string }): Promise<void>;
 }
 
 export interface PickedFile {
@@ -78,6 +85,7 @@ export interface DeviceServices {
   store: LocalStore;
   location: LocationService;
   pdfExporter: PdfExporter;
+  pictureExporter: PictureExporter;
   files: FileService;
   reminders: ReminderScheduler;
   tokenStorage: TokenStorage;

@@ -1,7 +1,7 @@
 const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu;
 
 /** Joins the words of `title`, in any script, with hyphens. Punctuation and emoji are dropped. */
-export function buildPdfFileName(title: string): string {
+export function formatFileName(title: string, extension: string): string {
   const words = title.match(WORD_PATTERN) ?? [];
-  return `${words.join('-')}.pdf`;
+  return `${words.join('-')}.${extension}`;
 }
