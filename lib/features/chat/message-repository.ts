@@ -1,8 +1,8 @@
-import { and, desc, eq, lt } from 'drizzle-orm';
+import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/lib/platform/storage/local-store';
 import { saveRecord } from '@/lib/platform/storage/records';
-import { messages } from '@/lib/platform/storage/schema';
+import { conversations, messages } from '@/lib/platform/storage/schema';
 
 export type MessageRow = typeof messages.$inferSelect;
 
@@ -20,8 +20,17 @@ export interface MessagePage {
   laterCount: number;
 }
 
+/** Also compares owners: an interrupted pull can leave another account's messages under this id. */
+function filterConversation(database: Database, conversationId: string): SQL | undefined {
+  const ownerId = database
+    .select({ ownerId: conversations.ownerId })
+    .from(conversations)
+    .where(eq(conversations.id, conversationId));
+  return and(eq(messages.conversationId, conversationId), sql`${messages.ownerId} is ${ownerId}`);
+}
+
 async function countMessages(database: Database, conversationId: string): Promise<number> {
-  return database.$count(messages, eq(messages.conversationId, conversationId));
+  return database.$count(messages, filterConversation(database, conversationId));
 }
 
 /** Skips the newest `offset` messages and returns the `limit` before them, oldest first. */
@@ -34,7 +43,7 @@ export async function selectRecentMessages(
   const rows = await database
     .select()
     .from(messages)
-    .where(eq(messages.conversationId, conversationId))
+    .where(filterConversation(database, conversationId))
     .orderBy(desc(messages.createdAt), desc(messages.id))
     .limit(limit)
     .offset(offset);
@@ -65,7 +74,7 @@ export async function findInitialRange(
   const focusedIndex = await database.$count(
     messages,
     and(
-      eq(messages.conversationId, conversationId),
+      filterConversation(database, conversationId),
       lt(messages.createdAt, focusedMessage.createdAt),
     ),
   );

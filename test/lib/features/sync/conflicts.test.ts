@@ -78,8 +78,13 @@ describe('a profile on two devices', () => {
   test('a recovered edit survives a lost request followed by a re-upload', async () => {
     await phone.deleteRecord('profile', profile);
     await tablet.saveRecord('profile', { ...profile, name: 'Usha' });
-    await syncInOrder(phone, tablet);
-    jest.spyOn(tablet.backend, 'pushRecords').mockRejectedValueOnce(new Error('Request lost'));
+    await phone.runSync();
+    // The first push finds the conflict, the second resolves it, and the third sends the recovery.
+    jest
+      .spyOn(tablet.backend, 'pushRecords')
+      .mockImplementationOnce(phone.backend.pushRecords)
+      .mockImplementationOnce(phone.backend.pushRecords)
+      .mockRejectedValueOnce(new Error('Request lost'));
     await expect(tablet.runSync()).rejects.toThrow('Request lost');
     await tablet.store.write((database) => database.delete(syncCursors));
     await syncInOrder(tablet, phone);

@@ -1,3 +1,4 @@
+import { selectRecentMessages } from '@/lib/features/chat/message-repository';
 import { adoptGuestRecords } from '@/lib/features/sync/record-ownership';
 import { RECORD_TABLES } from '@/lib/platform/storage/records';
 import { conversations, messages, profiles, savedItems } from '@/lib/platform/storage/schema';
@@ -119,14 +120,16 @@ describe('two accounts with the same record ids', () => {
   });
 });
 
-test("a conversation does not take over another account's messages", async () => {
+test("a conversation does not show another account's messages", async () => {
   await phone.saveRecord('message', message);
   await tablet.saveRecord('conversation', conversation);
   await syncInOrder(phone, tablet);
   await syncPhoneAs(secondSession);
 
-  const [{ id }] = await selectOwnedRows(conversations, secondSession);
-  expect(id).not.toBe(message.conversationId);
+  const shownMessages = await phone.store.read((database) =>
+    selectRecentMessages(database, conversation.id, 1),
+  );
+  expect(shownMessages).toEqual([]);
 });
 
 describe('guest records with the ids of account records', () => {
