@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 
 import type { IdMap } from '@/lib/contract/id-map';
 import { matchDuplicates } from '@/lib/contract/record-content';
@@ -22,7 +22,7 @@ import {
 import { filterLocalRecords, type AccountScope } from './sync-context';
 
 function filterCloudRecords(table: RecordTable, ownerId: string): SQL | undefined {
-  return and(eq(table.ownerId, ownerId), ne(table.syncState, 'local'));
+  return and(eq(table.ownerId, ownerId), inArray(table.syncState, ['synced', 'pending']));
 }
 
 /** True when `local` holds an edit that was exported but never reached the account. */
