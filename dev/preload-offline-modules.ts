@@ -14,5 +14,6 @@ export function preloadOfflineModules(): void {
     import('@/lib/domain/readings'),
     import('@/lib/features/report/build-report'),
     import('@/lib/domain/zones'),
+    import('@/components/journal/EntryEditor'),
   ]);
 }

@@ -12,6 +12,7 @@ const BUTTON_VARIANTS = {
   primary: { className: 'border-action bg-action', color: 'onAction' },
   secondary: { className: 'border-line bg-card', color: 'foreground' },
   plain: { className: 'border-transparent px-2', color: 'accent' },
+  onHero: { className: 'border-transparent px-2', color: 'onHeroAccent' },
   danger: { className: 'border-danger bg-dangerTint', color: 'danger' },
 } satisfies Record<string, { className: string; color: ColorToken }>;
 

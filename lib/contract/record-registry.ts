@@ -80,6 +80,25 @@ export const RECORD_REGISTRY: { [Kind in RecordKind]: RecordDefinition<RecordCon
     selectKeyFields: ({ sourceType, title, text }) => ({ sourceType, title, text }),
     getLabel: ({ title }) => title,
   },
+  answer: {
+    collection: 'journal',
+    exportList: { key: 'answers', sinceVersion: 2 },
+    references: {},
+    pathField: 'refId',
+    conflictPolicy: 'keepBoth',
+    creationTimeField: 'createdAt',
+    selectKeyFields: ({ question, text, createdAt }) => ({ question, text, createdAt }),
+    getLabel: ({ question }) => question,
+  },
+  lifeEvent: {
+    collection: 'journal',
+    exportList: { key: 'lifeEvents', sinceVersion: 2 },
+    references: { profileId: { parentKind: 'profile', onDelete: 'cascade', isRequired: false } },
+    conflictPolicy: 'keepBoth',
+    creationTimeField: 'createdAt',
+    selectKeyFields: ({ id, updatedAt, ...fields }) => fields,
+    getLabel: ({ title }) => title,
+  },
 };
 
 /** In the order of RECORD_REGISTRY, which must list parents before their children. */

@@ -8,6 +8,8 @@ import { MAX_TOLERANCE_MINUTES, MIN_TOLERANCE_MINUTES } from './limits';
 export const MAX_NAME_LENGTH = 40;
 export const MAX_LABEL_LENGTH = 200;
 export const MAX_TEXT_LENGTH = 20_000;
+export const MAX_ENTRY_LENGTH = 10_000;
+export const MAX_EVENT_TITLE_LENGTH = 80;
 export const MIN_BIRTH_DATE = '1800-01-01';
 /** Fixed, so that a record's validity does not depend on a clock. The editor also refuses the future. */
 const MAX_BIRTH_DATE = '2100-12-31';
@@ -17,14 +19,20 @@ const recordId = z.uuid();
 const timestamp = z.iso.datetime();
 const label = z.string().max(MAX_LABEL_LENGTH);
 const longText = z.string().max(MAX_TEXT_LENGTH);
+const entryText = z.string().max(MAX_ENTRY_LENGTH);
+const appPath = label.regex(/^\/[a-z]/);
 const offsetSeconds = z.int().min(-86_400).max(86_400);
+
+function createDateSchema(fieldName: string): z.ZodISODate {
+  return z.iso.date().refine((date) => date >= MIN_BIRTH_DATE && date <= MAX_BIRTH_DATE, {
+    error: `${fieldName} must be from ${MIN_BIRTH_DATE} to ${MAX_BIRTH_DATE}`,
+  });
+}
 
 export const profileSchema = z.object({
   id: recordId,
   name: z.string().min(1).max(MAX_NAME_LENGTH),
-  birthDate: z.iso.date().refine((date) => date >= MIN_BIRTH_DATE && date <= MAX_BIRTH_DATE, {
-    error: `birthDate must be from ${MIN_BIRTH_DATE} to ${MAX_BIRTH_DATE}`,
-  }),
+  birthDate: createDateSchema('birthDate'),
   birthTime: z.iso.time({ precision: -1 }).nullable(),
   /** The seconds of `birthTime`, if they were recorded. */
   birthSecond: z.int().min(0).max(59).nullish(),
@@ -80,7 +88,7 @@ export const savedItemSchema = z.object({
   id: recordId,
   sourceType: z.enum(['editorial', 'guidance', 'ai']),
   /** In-app path of the source, such as `/guidance/career?prompt=3`. It identifies the item. */
-  refId: label.regex(/^\/[a-z]/),
+  refId: appPath,
   title: label,
   text: longText,
   /** Set for an AI reply that did not reach its end. */
@@ -88,6 +96,33 @@ export const savedItemSchema = z.object({
   savedAt: timestamp,
 });
 export type SavedItem = z.infer<typeof savedItemSchema>;
+
+/** A journal entry that answers one of the app's questions. A question can have many answers. */
+export const answerSchema = z.object({
+  id: recordId,
+  /** In-app path of the question. It identifies the question in every language. */
+  refId: appPath,
+  /** The title of the question's source. */
+  title: label,
+  question: longText,
+  text: entryText,
+  createdAt: timestamp,
+  updatedAt: timestamp,
+});
+export type Answer = z.infer<typeof answerSchema>;
+
+/** A journal entry about one date in a profile's life. */
+export const lifeEventSchema = z.object({
+  id: recordId,
+  /** Nullable, because an event outlives a profile that another device deleted concurrently. */
+  profileId: recordId.nullable(),
+  date: createDateSchema('date'),
+  title: z.string().max(MAX_EVENT_TITLE_LENGTH),
+  text: entryText,
+  createdAt: timestamp,
+  updatedAt: timestamp,
+});
+export type LifeEvent = z.infer<typeof lifeEventSchema>;
 
 /** Each kind also has an entry in record-registry.ts. */
 export const RECORD_SCHEMAS = {
@@ -98,4 +133,6 @@ export const RECORD_SCHEMAS = {
     error: 'status must not be "sending" or "streaming"',
   }),
   saved: savedItemSchema,
+  answer: answerSchema,
+  lifeEvent: lifeEventSchema,
 };

@@ -71,3 +71,29 @@ export function buildSavedItem(overrides = {}) {
     ...overrides,
   };
 }
+
+export function buildAnswer(overrides = {}) {
+  return {
+    id: randomUUID(),
+    refId: '/guidance/career?prompt=1',
+    title: 'Career, prompt 1',
+    question: 'Which task made the hours pass quickly?',
+    text: 'Repairing the old radio.',
+    createdAt: TIMESTAMP,
+    updatedAt: TIMESTAMP,
+    ...overrides,
+  };
+}
+
+export function buildLifeEvent(overrides = {}) {
+  return {
+    id: randomUUID(),
+    profileId: null,
+    date: '2015-03-12',
+    title: 'Moved to Pune',
+    text: '',
+    createdAt: TIMESTAMP,
+    updatedAt: TIMESTAMP,
+    ...overrides,
+  };
+}

@@ -14,6 +14,7 @@ import guidance from './guidance.json';
 import horoscope from './horoscope.json';
 import input from './input.json';
 import interpretations from './interpretations.json';
+import journal from './journal.json';
 import learn from './learn.json';
 import matching from './matching.json';
 import names from './names.json';
@@ -45,6 +46,7 @@ export const ENGLISH_STRINGS = {
   horoscope,
   input,
   interpretations,
+  journal,
   learn,
   matching,
   names,

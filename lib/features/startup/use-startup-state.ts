@@ -7,6 +7,7 @@ import { useChat } from '@/lib/features/chat/chat-store';
 import { recoverInterruptedExchanges } from '@/lib/features/chat/interrupted-exchanges';
 import { deleteLocalData } from '@/lib/features/data-transfer/delete-local-data';
 import { wasDeletionInterrupted } from '@/lib/features/data-transfer/deletion-marker';
+import { useJournalDrafts } from '@/lib/features/journal/draft-store';
 import type { Services } from '@/lib/platform/services/services';
 import { useServices } from '@/lib/platform/services/services-context';
 import { restorePendingRequests } from '@/lib/platform/session/pending-requests';
@@ -20,6 +21,7 @@ async function startApp(services: Services, queryClient: QueryClient): Promise<v
     services.store.open(),
     useSettings.persist.rehydrate(),
     useChat.persist.rehydrate(),
+    useJournalDrafts.persist.rehydrate(),
     restorePendingRequests(),
     restoreSession(services),
   ]);

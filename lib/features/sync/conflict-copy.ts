@@ -49,7 +49,7 @@ export async function addConflictCopy(
 export async function preserveUnseenVersion<Kind extends RecordKind>(
   { database, createId }: Omit<AccountScope, 'ownerId'>,
   kind: Kind,
-  original: RecordContent[Kind] & { updatedAt: string },
+  original: { id: string; updatedAt: string },
   edited: RecordContent[Kind],
 ): Promise<void> {
   const table: RecordTable = RECORD_TABLES[kind];

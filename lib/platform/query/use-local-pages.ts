@@ -8,8 +8,8 @@ import { LIST_PAGE_SIZE } from '@/lib/platform/storage/page-size';
 
 interface LocalPagesQuery<Row> {
   key: readonly unknown[];
-  /** The loaded pages are read again after a write to this table. */
-  table: Table;
+  /** The loaded pages are read again after a write to this table, or to any of these. */
+  table: Table | Table[];
   /** Reads up to `LIST_PAGE_SIZE` rows after `cursor`, the last row of the previous page. */
   readPage: (database: Database, userId: string | null, cursor?: Row) => PromiseLike<Row[]>;
 }
@@ -33,7 +33,7 @@ export function useLocalPages<Row>({
     getNextPageParam: (lastPage: Row[]) =>
       lastPage.length === LIST_PAGE_SIZE ? { cursor: lastPage.at(-1) } : undefined,
     select: (data) => data.pages.flat(),
-    meta: { tableNames: [getTableName(table)] },
+    meta: { tableNames: [table].flat().map(getTableName) },
     staleTime: Infinity,
   });
 }

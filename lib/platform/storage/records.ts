@@ -5,13 +5,23 @@ import { removeNulCharacters } from '@/lib/contract/record-content';
 import type { AnyContent, RecordContent, RecordKind } from '@/lib/contract/record-registry';
 
 import type { Database } from './local-store';
-import { conversations, messages, profiles, savedItems, tombstones } from './schema';
+import {
+  answers,
+  conversations,
+  lifeEvents,
+  messages,
+  profiles,
+  savedItems,
+  tombstones,
+} from './schema';
 
 export const RECORD_TABLES = {
   profile: profiles,
   conversation: conversations,
   message: messages,
   saved: savedItems,
+  answer: answers,
+  lifeEvent: lifeEvents,
 } satisfies { [Kind in RecordKind]: { $inferSelect: Record<keyof RecordContent[Kind], unknown> } };
 export type RecordTable = (typeof RECORD_TABLES)[RecordKind];
 export type RecordRow = RecordTable['$inferSelect'];

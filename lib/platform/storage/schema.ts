@@ -135,6 +135,45 @@ export const savedItems = sqliteTable(
   ],
 );
 
+export const answers = sqliteTable(
+  'answers',
+  {
+    id: text().primaryKey(),
+    refId: text().notNull(),
+    title: text().notNull(),
+    question: text().notNull(),
+    text: text().notNull(),
+    createdAt: text().notNull(),
+    updatedAt: text().notNull(),
+    ...syncColumns,
+  },
+  (table) => [
+    index('answers_by_ref').on(table.refId, table.createdAt, table.id),
+    index('answers_by_creation').on(table.createdAt, table.id),
+    index('answers_by_sync_state').on(table.syncState, table.ownerId, table.id),
+  ],
+);
+
+export const lifeEvents = sqliteTable(
+  'life_events',
+  {
+    id: text().primaryKey(),
+    profileId: text(),
+    date: text().notNull(),
+    title: text().notNull(),
+    text: text().notNull(),
+    createdAt: text().notNull(),
+    updatedAt: text().notNull(),
+    ...syncColumns,
+  },
+  (table) => [
+    index('life_events_by_profile').on(table.profileId, table.date, table.id),
+    index('life_events_by_date').on(table.date, table.id),
+    index('life_events_by_creation').on(table.createdAt, table.id),
+    index('life_events_by_sync_state').on(table.syncState, table.ownerId, table.id),
+  ],
+);
+
 /** Deletions of account records. `syncState` is `deleted` until the server has confirmed it. */
 export const tombstones = sqliteTable(
   'tombstones',

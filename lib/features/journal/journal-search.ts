@@ -1,0 +1,32 @@
+import { splitSearchWords } from '@/lib/contract/search-text';
+
+import type { EntryFilter, ListedEntry } from './journal-entry';
+
+export interface IndexedEntry {
+  entry: ListedEntry;
+  searchText: string;
+}
+
+function listSearchedFields(entry: ListedEntry): string[] {
+  const { title, text } = entry;
+  if (entry.kind === 'answer') return [title, text, entry.question];
+  const year = entry.date.slice(0, 4);
+  return [title, text, year, entry.profileName ?? ''];
+}
+
+export function indexEntry(entry: ListedEntry): IndexedEntry {
+  return { entry, searchText: splitSearchWords(listSearchedFields(entry).join(' ')).join(' ') };
+}
+
+/** The entries that contain every word of `query`, also inside a longer word, in `index` order. */
+export function searchEntries(
+  index: IndexedEntry[],
+  query: string,
+  filter: EntryFilter,
+): ListedEntry[] {
+  const words = splitSearchWords(query);
+  return index
+    .filter(({ entry }) => filter === 'all' || entry.kind === filter)
+    .filter(({ searchText }) => words.every((word) => searchText.includes(word)))
+    .map(({ entry }) => entry);
+}
