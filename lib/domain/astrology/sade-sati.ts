@@ -33,6 +33,10 @@ export interface SadeSatiCycle extends TimeSpan {
   stays: SadeSatiStay[];
 }
 
+export function getSadeSatiPhase(saturnSign: number, moonSign: number): SadeSatiPhase | undefined {
+  return PHASES_BY_HOUSE[getHouse(saturnSign, moonSign)];
+}
+
 /** `birthDate` is `YYYY-MM-DD`. */
 export function getLifetime(birthDate: string): TimeSpan {
   const from = parseISO(birthDate);
@@ -56,7 +60,7 @@ export function listSadeSatiCycles(
   const cycles: SadeSatiCycle[] = [];
   for (let index = 0; index < ingresses.length - 1; index++) {
     const { instant: from, to: sign } = ingresses[index];
-    const phase = PHASES_BY_HOUSE[getHouse(sign, moonSign)];
+    const phase = getSadeSatiPhase(sign, moonSign);
     if (!phase) continue;
 
     const to = ingresses[index + 1].instant;

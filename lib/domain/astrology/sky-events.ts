@@ -1,5 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
+import { intersectSpans, type TimeSpan } from '@/lib/domain/time/time-span';
+
 import { divideCircle } from './angles';
 import { type CalculationOptions, DEFAULT_CALCULATION_OPTIONS } from './calculation-options';
 import { assertInterval } from './input-ranges';
@@ -41,6 +43,9 @@ export interface SignStay {
 
 const SIGN_EDGES = divideCircle(12);
 
+/** The true node is within 2° of the mean node, which moves 2.4° in this time. */
+const TRUE_NODE_MARGIN_MS = 45 * millisecondsInDay;
+
 /** Upper bounds on one uninterrupted stay in a sign, retrograde loops included. */
 const MAX_STAY_DAYS: Record<Body, number> = {
   sun: 33,
@@ -70,6 +75,31 @@ function listIngresses(body: Body, track: Track, samples: TrackSample[]): Ingres
   );
 }
 
+function scanIngresses(body: Body, span: TimeSpan, options: CalculationOptions): IngressEvent[] {
+  const track = createBodyTrack(body, options);
+  return listIngresses(body, track, scanTrack(track, span.from, span.to, SIGN_EDGES));
+}
+
+function addTrueNodeMargin({ from, to }: TimeSpan): TimeSpan {
+  return {
+    from: new Date(from.getTime() - TRUE_NODE_MARGIN_MS),
+    to: new Date(to.getTime() + TRUE_NODE_MARGIN_MS),
+  };
+}
+
+/** The true node is sampled daily, so it is scanned only around the mean node's ingresses. */
+function scanTrueNodeIngresses(
+  body: Body,
+  span: TimeSpan,
+  options: CalculationOptions,
+): IngressEvent[] {
+  const meanIngresses = scanIngresses(body, addTrueNodeMargin(span), { ...options, node: 'mean' });
+  return meanIngresses.flatMap(({ instant }) => {
+    const nearbySpan = intersectSpans(span, addTrueNodeMargin({ from: instant, to: instant }));
+    return nearbySpan ? scanIngresses(body, nearbySpan, options) : [];
+  });
+}
+
 /** The sign changes of one body in time order. Faster than `findSkyEvents`: it skips most stations. */
 export function findIngresses(
   body: Body,
@@ -78,8 +108,9 @@ export function findIngresses(
   options: CalculationOptions = DEFAULT_CALCULATION_OPTIONS,
 ): IngressEvent[] {
   assertInterval(from, to);
-  const track = createBodyTrack(body, options);
-  return listIngresses(body, track, scanTrack(track, from, to, SIGN_EDGES));
+  return isLunarNode(body) && options.node === 'true'
+    ? scanTrueNodeIngresses(body, { from, to }, options)
+    : scanIngresses(body, { from, to }, options);
 }
 
 function findBodyEvents(body: Body, from: Date, to: Date, options: CalculationOptions): SkyEvent[] {

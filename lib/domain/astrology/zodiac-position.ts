@@ -5,6 +5,9 @@ import { BODIES } from './zodiac';
 export const CHART_POINTS = ['ascendant', ...BODIES] as const;
 export type ChartPoint = (typeof CHART_POINTS)[number];
 
+/** The natal point whose sign counts as the 1st house of a transit. */
+export type HouseOrigin = 'ascendant' | 'moon';
+
 export interface ZodiacPosition {
   /** Sidereal degrees, in [0, 360). */
   longitude: number;

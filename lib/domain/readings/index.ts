@@ -3,4 +3,5 @@ export type { EditorialReading, ReadingFactor, ReadingPassage } from './editoria
 export { loadHoroscopeContent, type HoroscopeContent } from './horoscope-content';
 export { listNotableEvents, type NotableEvent } from './notable-events';
 export type { ReadingPeriod } from './period-span';
+export { listPersonalFactors, type PersonalFactor } from './personal';
 export type { ReadingKey, ReadingRequest } from './reading-request';

@@ -6,8 +6,9 @@ import { findSyzygies, type Syzygy } from '@/lib/domain/calendar/syzygies';
 import { containsInstant } from '@/lib/domain/time/time-span';
 
 import type { BodyInHouse, EventFactor } from './editorial-reading';
+import { SLOW_BODIES } from './personal/slow-stays';
 import { createReadingContext, type ReadingContext, type ReadingRequest } from './reading-request';
-import { computePlacement, createEventFactor, SLOW_BODIES } from './sky-factors';
+import { computePlacement, createEventFactor } from './sky-factors';
 
 /** `sign` and `house` are the Moon's at `instant`, which for an eclipse is its peak. */
 type MoonEvent = BodyInHouse & { instant: Date } & (

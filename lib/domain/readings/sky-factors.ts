@@ -12,10 +12,9 @@ import {
 } from '@/lib/domain/astrology';
 
 import type { EventFactor, PlacementFactor } from './editorial-reading';
+import { isSlowBody, SLOW_BODIES } from './personal/slow-stays';
 import type { ReadingContext } from './reading-request';
 
-/** Slowest first. Ketu is omitted because it changes sign together with Rahu. */
-export const SLOW_BODIES: Body[] = ['saturn', 'rahu', 'jupiter'];
 const EVENT_BODIES: Body[] = [...SLOW_BODIES, 'mars', 'venus', 'sun', 'mercury'];
 
 export function computePosition(
@@ -67,7 +66,7 @@ export function createEventFactor(event: SkyEvent, readingSign: number): EventFa
 /** Lower is rarer: a slow body's change of sign, then a station, then any other change of sign. */
 function getEventRank(event: EventFactor): number {
   if (isStation(event)) return 1;
-  return SLOW_BODIES.includes(event.body) ? 0 : 2;
+  return isSlowBody(event.body) ? 0 : 2;
 }
 
 /** The period's ingresses and stations, rarest first. */

@@ -1,8 +1,13 @@
-import { getHouse, mapUncertain, type ChartWindow, type Uncertain } from '@/lib/domain/astrology';
+import {
+  getHouse,
+  mapUncertain,
+  type ChartWindow,
+  type HouseOrigin,
+  type Uncertain,
+} from '@/lib/domain/astrology';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
-/** The natal point whose sign counts as the 1st house. */
-export type HouseOrigin = 'ascendant' | 'moon';
+export type { HouseOrigin };
 
 /** The origins that the birth data supports, the primary one first. */
 export function listHouseOrigins({ hasBirthTime }: ChartWindow): HouseOrigin[] {

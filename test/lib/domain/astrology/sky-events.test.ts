@@ -114,3 +114,16 @@ describe('findSignStay', () => {
     expect(signs).toEqual([exit.from, exit.to]);
   });
 });
+
+test('the true node’s ingresses account for its sign on every third day of 20 years', () => {
+  const options = { ayanamsa: 'lahiri', node: 'true' };
+  const instants = Array.from({ length: 2435 }, (_, index) => addHours(FROM, 72 * index));
+
+  const ingresses = findIngresses('rahu', FROM, instants.at(-1), options);
+
+  const getSign = (instant) =>
+    ingresses.findLast((ingress) => ingress.instant <= instant)?.to ?? ingresses[0].from;
+  expect(instants.map(getSign)).toEqual(
+    instants.map((instant) => computeBodyPositions(instant, options)[BODIES.indexOf('rahu')].sign),
+  );
+});
