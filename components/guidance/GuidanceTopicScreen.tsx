@@ -4,22 +4,24 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { UnknownRouteScreen } from '@/components/errors/UnknownRouteScreen';
+import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { DetailFrame } from '@/components/navigation/DetailFrame';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import type { GuidanceTopic } from '@/lib/features/guidance/guidance-content';
+import type { GuidanceTopic, PeriodNotes } from '@/lib/features/guidance/guidance-content';
 import { topicParamsSchema } from '@/lib/features/guidance/guidance-params';
 import { useContent } from '@/lib/platform/query/use-content';
 
 import { FeaturedPrompt } from './FeaturedPrompt';
 import { IntroductionCard } from './IntroductionCard';
-import { LinkedHouses } from './LinkedHouses';
 import { PromptSaveToggle } from './PromptSaveToggle';
+import { TopicReading } from './TopicReading';
 
 interface TopicSectionsProps {
   topic: GuidanceTopic;
+  periodNotes: PeriodNotes;
   path: string;
   title: string;
   linkedPromptNumber: number | undefined;
@@ -27,6 +29,7 @@ interface TopicSectionsProps {
 
 function TopicSections({
   topic,
+  periodNotes,
   path,
   title,
   linkedPromptNumber,
@@ -36,8 +39,8 @@ function TopicSections({
   return (
     <>
       {linkedPrompt ? <FeaturedPrompt label={t('savedPrompt')} text={linkedPrompt} /> : null}
+      <TopicReading houses={topic.houses} periodNotes={periodNotes} />
       <IntroductionCard path={path} title={title} paragraphs={[topic.introduction]} />
-      <LinkedHouses houses={topic.houses} />
       <RowGroup title={t('promptsTitle')}>
         {topic.prompts.map((prompt, index) => (
           <View key={prompt} className="px-4 pt-3 md:flex-row md:items-center md:gap-3 md:py-2">
@@ -50,6 +53,7 @@ function TopicSections({
           </View>
         ))}
       </RowGroup>
+      <GlossaryLinks terms={['house', 'house-ruler', 'mahadasha', 'antardasha']} />
     </>
   );
 }
@@ -64,9 +68,10 @@ export function GuidanceTopicScreen(): ReactElement {
     <DetailFrame title={title}>
       <Screen width="column">
         <QueryContent query={content}>
-          {({ topics }) => (
+          {({ topics, periodNotes }) => (
             <TopicSections
               topic={topics[params.topic]}
+              periodNotes={periodNotes[params.topic]}
               path={`/guidance/${params.topic}`}
               title={title}
               linkedPromptNumber={params.prompt}

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useCloseModalLayers } from '@/components/ui/use-close-modal-layers';
 import { getSubjectId, type PossibleSubject } from '@/lib/domain/readings/interpretations';
-import { formatSubjectTitle } from '@/lib/features/interpretations/subject-labels';
+import { formatQualifiedTitle } from '@/lib/features/interpretations/subject-labels';
 import { buildSubjectPath } from '@/lib/features/interpretations/subject-path';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
@@ -31,17 +31,14 @@ export function InterpretationLinks({ profileId, subjects }: Props): ReactElemen
 
   return (
     <RowGroup title={t('linksTitle')}>
-      {subjects.map(({ subject, isCertain }) => {
-        const title = formatSubjectTitle(subject, locale);
-        return (
-          <ListRow
-            key={getSubjectId(subject)}
-            leading={<BodyGlyph body={subject.point} size={20} />}
-            label={isCertain ? title : t('uncertain.cardTitle', { title })}
-            onPress={() => openInterpretation({ subject, isCertain })}
-          />
-        );
-      })}
+      {subjects.map((possible) => (
+        <ListRow
+          key={getSubjectId(possible.subject)}
+          leading={<BodyGlyph body={possible.subject.point} size={20} />}
+          label={formatQualifiedTitle(possible, locale)}
+          onPress={() => openInterpretation(possible)}
+        />
+      ))}
     </RowGroup>
   );
 }

@@ -43,6 +43,7 @@ export function InterpretationScreen(): ReactElement {
             />
           )}
         </QueryContent>
+        <Text variant="muted">{t('attribution')}</Text>
         <GlossaryLinks terms={[subject.point, getSubjectTerm(subject)]} />
       </Screen>
     </DetailFrame>

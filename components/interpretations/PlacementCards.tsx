@@ -20,20 +20,14 @@ interface Props {
   profileChart: ProfileChart;
   placement: UncertainSubject;
   passages: Passages;
-  /** Applies only to an uncertain placement. A certain one always shows its card. */
-  isInitiallyExpanded: boolean;
 }
 
 /** One card for each value that the placement may have, under a summary row when there are several. */
-export function PlacementCards({
-  profileChart,
-  placement,
-  passages,
-  isInitiallyExpanded,
-}: Props): ReactElement {
+export function PlacementCards({ profileChart, placement, passages }: Props): ReactElement {
   const { t } = useTranslation('interpretations');
   const locale = useLocale();
-  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  // An uncertain ascendant gives each of the nine bodies two or more candidate houses.
+  const [isExpanded, setIsExpanded] = useState(placement.value.kind !== 'house');
   const cards = listPossibleValues(placement).map((subject) => (
     <InterpretationCard
       key={getSubjectId(subject)}

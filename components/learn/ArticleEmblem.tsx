@@ -21,6 +21,7 @@ const GUIDE_ICONS = {
   'vimshottari-dasha': 'hourglass-outline',
   'divisional-charts': 'layers-outline',
   'planet-condition': 'eye-outline',
+  'chart-portrait': 'person-outline',
   yogas: 'link-outline',
   ashtakavarga: 'keypad-outline',
   panchanga: 'calendar-outline',

@@ -2,11 +2,13 @@ import * as interpretations from '@/content/en/interpretations';
 import notesByBody from '@/content/en/interpretations/transit-notes.json';
 import { BODIES } from '@/lib/domain/astrology';
 import { getSubjectId, listAllSubjects } from '@/lib/domain/readings/interpretations';
+import { countMatchingBirths, TRAITS } from '@/lib/domain/readings/portrait';
 import { getPassage } from '@/lib/features/interpretations/passages';
 
 import { splitWords } from './support/near-copies';
 
-const PASSAGE_COUNT = 12 + 27 + 108 + 108 + 9;
+// Ascendants, nakshatras, signs, houses, mahadashas, rulers and overrides for houses from the Moon.
+const PASSAGE_COUNT = 12 + 27 + 108 + 108 + 9 + 144 + 9;
 const HOUSES = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 
 const passages = listAllSubjects().map((subject) => ({
@@ -19,7 +21,11 @@ function findPassageIds(predicate) {
   return passages.filter(predicate).map(({ id }) => id);
 }
 
-test.each(['id', 'headline', 'text', 'question'])('every subject has its own %s', (field) => {
+test('every subject has its own id', () => {
+  expect(new Set(passages.map(({ id }) => id)).size).toBe(passages.length);
+});
+
+test.each(['headline', 'text', 'question'])('every passage has its own %s', (field) => {
   const values = passages.map((passage) => passage[field]).filter(Boolean);
 
   expect(new Set(values).size).toBe(PASSAGE_COUNT);
@@ -49,7 +55,36 @@ test.each([
   const planets = ['sun', 'moon', 'mars', 'mercury', 'jupiter', 'venus', 'saturn'];
   const expectedIds = planets.map((planet, index) => `${planet}-in-${positions[index]}`);
 
-  expect(findPassageIds(({ text }) => text.includes(stem))).toEqual(expectedIds);
+  expect(findPassageIds(({ text }) => text.includes(stem)).sort()).toEqual(expectedIds.sort());
+});
+
+test('no passage attributes its reading, which each screen does once', () => {
+  const attribution = /tradition|\bthe texts\b|\b(is|are) said to\b/i;
+
+  expect(findPassageIds(({ text }) => attribution.test(text))).toEqual([]);
+});
+
+test('no passage on a house from the Moon implies a time of birth', () => {
+  const impliesBirthTime = ({ id, text }) =>
+    id.endsWith('-from-moon') && /ascendant|\brising|sunrise|sunset|of the chart/.test(text);
+
+  expect(findPassageIds(impliesBirthTime)).toEqual([]);
+});
+
+test('every trait that occurs in the birth sample has a portrait line', () => {
+  const missingLines = BODIES.flatMap((body) =>
+    TRAITS.filter((trait) => countMatchingBirths(body, [trait]) > 0)
+      .filter((trait) => !interpretations.portraitLines[trait][body])
+      .map((trait) => `${body} ${trait}`),
+  );
+
+  expect(missingLines).toEqual([]);
+});
+
+test('every portrait line has at most 90 characters, so that the portrait fits one screen', () => {
+  const lines = Object.values(interpretations.portraitLines).flatMap(Object.values);
+
+  expect(lines.filter(({ text }) => text.length > 90)).toEqual([]);
 });
 
 test('every body has its own transit note for every house', () => {

@@ -46,6 +46,7 @@ export const ARTICLE_IDS_BY_CATEGORY = {
     'south-indian-chart',
     'divisional-charts',
     'planet-condition',
+    'chart-portrait',
     'yogas',
     'ashtakavarga',
     'panchanga',

@@ -1,5 +1,5 @@
 import type { Content } from '@/content/languages';
-import { NAKSHATRA_IDS, SIGN_IDS } from '@/lib/domain/astrology';
+import { NAKSHATRA_IDS, SIGN_IDS, type Body } from '@/lib/domain/astrology';
 import type { InterpretationSubject } from '@/lib/domain/readings/interpretations';
 
 export type Passages = Content['interpretations'];
@@ -9,6 +9,8 @@ interface Passage {
   text: string;
   question: string;
 }
+
+type PassagesByHouse = Record<number, Passage>;
 
 export function getPassage(subject: InterpretationSubject, passages: Passages): Passage {
   switch (subject.kind) {
@@ -20,8 +22,16 @@ export function getPassage(subject: InterpretationSubject, passages: Passages): 
     case 'nakshatra':
       return passages.moonNakshatras[NAKSHATRA_IDS[subject.nakshatra]];
     case 'house': {
-      const byHouse: Record<number, Passage> = passages.bodiesInHouses[subject.point];
-      return byHouse[subject.house];
+      const { point, house, isFromMoon } = subject;
+      const byHouse: PassagesByHouse = passages.bodiesInHouses[point];
+      // These replace the passages that are true only from the ascendant, such as a noon birth.
+      const moonOverrides: Partial<Record<Body, PassagesByHouse>> = passages.bodiesFromMoon;
+      const override = isFromMoon ? moonOverrides[point]?.[house] : undefined;
+      return override ?? byHouse[house];
+    }
+    case 'ruler': {
+      const byRuledHouse: Record<number, PassagesByHouse> = passages.rulersInHouses;
+      return byRuledHouse[subject.ruledHouse][subject.house];
     }
     case 'mahadasha':
       return passages.mahadashas[subject.point];

@@ -1,4 +1,4 @@
-import type { InterpretationSubject } from '@/lib/domain/readings/interpretations';
+import type { InterpretationSubject, PossibleSubject } from '@/lib/domain/readings/interpretations';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
 /** The part of a subject that differs between candidates: "Aries", "Swati" or "7th house". */
@@ -9,6 +9,7 @@ export function formatSubjectValue(subject: InterpretationSubject, { names }: Lo
     case 'nakshatra':
       return names.getNakshatraName(subject.nakshatra);
     case 'house':
+    case 'ruler':
       return names.getHouseName(subject.house);
     case 'mahadasha':
       return names.getBodyName(subject.point);
@@ -17,14 +18,29 @@ export function formatSubjectValue(subject: InterpretationSubject, { names }: Lo
 
 /** For example "Mars in the 7th house". */
 export function formatSubjectTitle(subject: InterpretationSubject, locale: Locale): string {
-  return locale.t(`interpretations:titles.${subject.kind}`, {
-    point: locale.names.getBodyName(subject.point),
+  const { t, names } = locale;
+  const values = {
+    point: names.getBodyName(subject.point),
     value: formatSubjectValue(subject, locale),
-  });
+    ruledHouse: subject.kind === 'ruler' ? names.getOrdinal(subject.ruledHouse) : '',
+  };
+  return 'house' in subject && subject.isFromMoon
+    ? t(`interpretations:titlesFromMoon.${subject.kind}`, values)
+    : t(`interpretations:titles.${subject.kind}`, values);
+}
+
+/** The title, with "Possibly" when the birth time allows other subjects. */
+export function formatQualifiedTitle(
+  { subject, isCertain }: PossibleSubject,
+  locale: Locale,
+): string {
+  const title = formatSubjectTitle(subject, locale);
+  return isCertain ? title : locale.t('interpretations:uncertain.cardTitle', { title });
 }
 
 /** The element that a subject's candidates have in common, for example "Moon’s nakshatra". */
 export function formatSubjectElement(subject: InterpretationSubject, { t, names }: Locale): string {
   if (subject.kind === 'mahadasha') return t('interpretations:uncertain.mahadashaElement');
-  return t(`chart:subjects.${subject.kind}`, { name: names.getBodyName(subject.point) });
+  const element = subject.kind === 'ruler' ? 'house' : subject.kind;
+  return t(`chart:subjects.${element}`, { name: names.getBodyName(subject.point) });
 }

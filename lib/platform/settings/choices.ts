@@ -15,6 +15,7 @@ const sectionField = defineField(s.nullable(s.string()), null);
 const SECTION_FIELDS = {
   chartSection: sectionField,
   horoscopeSection: sectionField,
+  interpretationsSection: sectionField,
   learnSection: sectionField,
   transitsSection: sectionField,
 };

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Animated } from 'react-native';
 
 import { topics } from '@/content/en/guidance';
+import { rulersInHouses } from '@/content/en/interpretations';
 import { buildProfile } from '@/test/support/records';
 import { renderApp } from '@/test/support/render-app';
 
@@ -15,34 +16,49 @@ async function pressControl(role, name) {
 const advanceSeconds = (seconds) => act(() => jest.advanceTimersByTime(seconds * 1000));
 
 describe('a guidance topic', () => {
-  test('shows the ruler of a linked house', async () => {
+  test('opens with the passage on the ruler of its main house', async () => {
     await renderApp('/guidance/career', withProfile());
 
-    await pressControl('button', /In your chart/);
-
     // Gemini rises, so Pisces is the 10th house. Jupiter was in Gemini in June 1990.
-    expect(await screen.findByText('Jupiter')).toBeVisible();
-    expect(screen.getByText('1st house')).toBeVisible();
+    expect(await screen.findByText('Jupiter, ruler of the 10th, in the 1st house')).toBeVisible();
+    expect(screen.getByText(rulersInHouses[10][1].text)).toBeVisible();
   });
 
-  test('marks placements that an approximate time leaves uncertain', async () => {
+  test('expands the passage of another house', async () => {
+    await renderApp('/guidance/career', withProfile());
+
+    await pressControl('button', /Mars, ruler of the 6th, in the 10th house/);
+
+    expect(screen.getByText(rulersInHouses[6][10].text)).toBeVisible();
+  });
+
+  test('names the house through which the present period touches it', async () => {
+    await renderApp('/guidance', withProfile());
+    // Jupiter's mahadasha runs from 1996 to 2012.
+    jest.setSystemTime(new Date('2005-01-01T12:00Z'));
+
+    await pressControl('button', /Career/);
+
+    expect(await screen.findByText('Rules your 10th house')).toBeVisible();
+  });
+
+  test('reads another possible ascendant when it is selected', async () => {
     await renderApp(
       '/guidance/career',
-      withProfile({ timeCertainty: 'approximate', timeToleranceMin: 180 }),
+      withProfile({ timeCertainty: 'approximate', timeToleranceMin: 120 }),
     );
 
-    await pressControl('button', /In your chart/);
+    await pressControl('radio', 'Cancer');
 
-    expect(await screen.findByRole('button', { name: /10th house: Sign/ })).toBeVisible();
+    // Aries is the 10th sign from Cancer, and Mars was in Pisces.
+    expect(screen.getByText('Possibly Mars, ruler of the 10th, in the 9th house')).toBeVisible();
   });
 
-  test('shows no placement without a birth time', async () => {
+  test('counts from the Moon and names no period without a birth time', async () => {
     await renderApp('/guidance/career', withProfile(UNKNOWN_TIME));
 
-    await pressControl('button', /In your chart/);
-
-    expect(await screen.findByText(/needs a birth time/)).toBeVisible();
-    expect(screen.queryByText('Ruler')).toBeNull();
+    expect(await screen.findByText('10th house from the Moon · Scorpio')).toBeVisible();
+    expect(screen.queryByText('The present period')).toBeNull();
   });
 
   test('repeats a linked prompt at the top', async () => {

@@ -10,14 +10,42 @@ async function renderInterpretations(overrides) {
     records: { profile: [profile] },
     settings: { activeProfileId: profile.id },
   });
-  await screen.findByText('Moon in Aquarius');
+  await screen.findByText('Portrait');
 }
 
-test('an exact time shows a card for each placement and for the mahadasha', async () => {
+function selectTheme(name) {
+  fireEvent.press(screen.getByText(name));
+}
+
+/** The accessible name of each card's Ask button, across all five themes. */
+function listCardLabels() {
+  return ['Self', 'Feeling', 'Love', 'Work', 'Growth'].flatMap((theme) => {
+    selectTheme(theme);
+    return screen
+      .getAllByRole('button', { name: /^Ask about this/ })
+      .map(({ props }) => props.accessibilityLabel);
+  });
+}
+
+test('the portrait gives the Western Sun sign where it differs', async () => {
+  await renderInterpretations();
+
+  expect(screen.getByText('Your Western sign is Gemini')).toBeVisible();
+});
+
+test('a feature of the portrait opens its reason', async () => {
+  await renderInterpretations();
+
+  fireEvent.press(screen.getByText(/^Saturn in its own sign and retrograde/));
+
+  expect(screen.getByText('It is in Capricorn, which it rules.')).toBeOnTheScreen();
+});
+
+test('the themes hold one card for each placement and for the mahadasha', async () => {
   await renderInterpretations();
 
   // The ascendant, the Moon's nakshatra, nine signs, nine houses and one mahadasha.
-  expect(screen.getAllByText('Ask about this')).toHaveLength(21);
+  expect(listCardLabels()).toHaveLength(21);
 });
 
 test('each candidate of an uncertain placement is marked', async () => {
@@ -33,6 +61,7 @@ test('each candidate of an uncertain placement is marked', async () => {
 test('the candidates of an uncertain house open from its summary row', async () => {
   await renderInterpretations({ timeCertainty: 'approximate', timeToleranceMin: 120 });
 
+  selectTheme('Feeling');
   fireEvent.press(screen.getByText('Moon’s house depends on the time'));
 
   // Aquarius is the 10th house from Taurus, the 9th from Gemini and the 8th from Cancer.
@@ -54,7 +83,7 @@ test('a card’s title opens a definition', async () => {
 test('an unknown time shows no ascendant, house or mahadasha card', async () => {
   await renderInterpretations({ timeCertainty: 'unknown', birthTime: null });
 
-  expect(screen.queryAllByText(/^Ascendant in|in the \d+\w\w house$|mahadasha$/)).toEqual([]);
+  expect(listCardLabels().filter((label) => /Ascendant|house|mahadasha/.test(label))).toEqual([]);
   expect(screen.getByText(/the houses needs a birth time/)).toBeVisible();
 });
 

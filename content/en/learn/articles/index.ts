@@ -3,6 +3,7 @@ import dashas from './dashas.json';
 import houses from './houses.json';
 import nakshatras from './nakshatras.json';
 import planets from './planets.json';
+import portrait from './portrait.json';
 import signs from './signs.json';
 import techniques from './techniques.json';
 
@@ -12,6 +13,7 @@ export const ARTICLES = {
   ...houses,
   ...nakshatras,
   ...planets,
+  ...portrait,
   ...signs,
   ...techniques,
 };

@@ -4,6 +4,7 @@ export * from './aspects';
 export * from './chart-signs';
 export * from './combustion';
 export * from './dignity';
+export * from './directional-houses';
 export * from './divisions';
 export * from './house-groups';
 export * from './koota-tables';

@@ -17,8 +17,8 @@ import type { InterpretationSubject } from './subjects';
 
 export type UncertainSubject = Uncertain<InterpretationSubject>;
 
-export interface PossibleSubject {
-  subject: InterpretationSubject;
+export interface PossibleSubject<Subject = InterpretationSubject> {
+  subject: Subject;
   /** False when the birth time also allows other subjects for the same placement. */
   isCertain: boolean;
 }
@@ -64,6 +64,15 @@ export function resolveHouseSubjects(chartWindow: ChartWindow): UncertainSubject
   );
 }
 
+/** Every sign, nakshatra and house placement that has a passage. */
+export function resolveNatalSubjects(chartWindow: ChartWindow): UncertainSubject[] {
+  return [
+    ...resolveLeadingSubjects(chartWindow),
+    ...resolveSignSubjects(chartWindow),
+    ...resolveHouseSubjects(chartWindow),
+  ];
+}
+
 /** The mahadasha running at `now`. Empty when dashas are hidden or their cycle may have ended. */
 export function resolveMahadashaSubjects(
   chartWindow: ChartWindow,
@@ -87,11 +96,9 @@ export function listSubjectsOfPoint(
   chartWindow: ChartWindow,
   point: ChartPoint,
 ): PossibleSubject[] {
-  return listPossibleSubjects([
-    ...resolveLeadingSubjects(chartWindow),
-    ...resolveSignSubjects(chartWindow),
-    ...resolveHouseSubjects(chartWindow),
-  ]).filter(({ subject }) => subject.point === point);
+  return listPossibleSubjects(resolveNatalSubjects(chartWindow)).filter(
+    ({ subject }) => subject.point === point,
+  );
 }
 
 /** One subject for each body that may occupy `house`. */

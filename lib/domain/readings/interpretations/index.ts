@@ -1,2 +1,3 @@
 export * from './chart-subjects';
 export * from './subjects';
+export * from './themes';

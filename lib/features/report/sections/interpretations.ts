@@ -46,6 +46,7 @@ export function renderInterpretations(input: ReportInput): SafeHtml {
   const [firstRow, ...otherRows] = rows;
   return html`<section>
       <h2>${locale.t('interpretations:sections.leading')}</h2>
+      <p class="muted">${locale.t('interpretations:attribution')}</p>
       ${hasCandidates && html`<p class="muted">${locale.t('report:candidatesExplanation')}</p>`}
       ${firstRow}
     </section>

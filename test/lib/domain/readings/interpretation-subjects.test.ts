@@ -1,32 +1,14 @@
-import { addMinutes } from 'date-fns/addMinutes';
-
-import {
-  castChartWindow,
-  listPossibleValues,
-  resolveDashas,
-  VIMSHOTTARI,
-} from '@/lib/domain/astrology';
+import { listPossibleValues, resolveDashas, VIMSHOTTARI } from '@/lib/domain/astrology';
 import {
   findSubject,
+  getPlacementTheme,
   getSubjectId,
   resolveHouseSubjects,
   resolveLeadingSubjects,
   resolveMahadashaSubjects,
   resolveSignSubjects,
 } from '@/lib/domain/readings/interpretations';
-
-/** Delhi, 1990-06-15 06:30 IST: Gemini rising, the Moon in Shatabhisha, the Sun late in Taurus. */
-function castDelhiWindow({ toleranceMinutes = 0, hasBirthTime = true } = {}) {
-  const instant = new Date('1990-06-15T01:00Z');
-  return castChartWindow({
-    instant,
-    from: addMinutes(instant, -toleranceMinutes),
-    to: addMinutes(instant, toleranceMinutes),
-    latitude: 28.61,
-    longitude: 77.21,
-    hasBirthTime,
-  });
-}
+import { castDelhiWindow } from '@/test/support/chart-windows';
 
 function listCandidateIds(placement) {
   return listPossibleValues(placement).map(getSubjectId);
@@ -99,6 +81,31 @@ test('an unknown time has no mahadasha subject', () => {
 
 test('there is no mahadasha subject after the 120-year cycle', () => {
   expect(listMahadashaIds(castDelhiWindow(), '2111-01-01')).toEqual([]);
+});
+
+test('a sign takes the theme of its point', () => {
+  const themes = resolveLeadingSubjects(castDelhiWindow()).map(getPlacementTheme);
+
+  expect(themes).toEqual(['self', 'feeling', 'feeling', 'self']);
+});
+
+test.each([
+  ['a certain house takes the theme of the house', 0, 'growth'],
+  ['an uncertain house takes the theme of its body', 120, 'feeling'],
+])('%s', (_name, toleranceMinutes, expectedTheme) => {
+  const [, moonInNinthHouse] = resolveHouseSubjects(castDelhiWindow({ toleranceMinutes }));
+
+  expect(getPlacementTheme(moonInNinthHouse)).toBe(expectedTheme);
+});
+
+test('findSubject resolves a ruler counted from the Moon', () => {
+  expect(findSubject('mars-ruling-10-in-house-2-from-moon')).toEqual({
+    kind: 'ruler',
+    point: 'mars',
+    ruledHouse: 10,
+    house: 2,
+    isFromMoon: true,
+  });
 });
 
 test('findSubject resolves a stored id', () => {

@@ -1,0 +1,83 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { GlossaryTerm } from '@/components/glossary/GlossaryTerm';
+import { PassageBody, type PassageProps } from '@/components/interpretations/PassageBody';
+import { SourceBadge } from '@/components/saved/SourceBadge';
+import { Card } from '@/components/ui/Card';
+import { DisclosureButton } from '@/components/ui/DisclosureButton';
+import { Text } from '@/components/ui/Text';
+import { getSubjectId } from '@/lib/domain/readings/interpretations';
+import type { FirstHouse, HouseReading } from '@/lib/domain/readings/interpretations/house-reading';
+import { getHouseId } from '@/lib/features/glossary/term-ids';
+import { getPassage } from '@/lib/features/interpretations/passages';
+import { formatQualifiedTitle } from '@/lib/features/interpretations/subject-labels';
+import { useLocale } from '@/lib/platform/settings/use-locale';
+
+interface Props extends Pick<PassageProps, 'profile' | 'passages'> {
+  reading: HouseReading;
+  meaning: string;
+  origin: FirstHouse['origin'];
+  /** The main house's passages start expanded. */
+  isMainHouse: boolean;
+}
+
+function PassageDisclosure({
+  isInitiallyExpanded,
+  ...passageProps
+}: PassageProps & { isInitiallyExpanded: boolean }): ReactElement {
+  const locale = useLocale();
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const { subject, passages, isCandidate } = passageProps;
+  return (
+    <View className="border-t border-border">
+      <DisclosureButton
+        label={getPassage(subject, passages).headline}
+        description={formatQualifiedTitle({ subject, isCertain: !isCandidate }, locale)}
+        isExpanded={isExpanded}
+        onChange={setIsExpanded}
+      />
+      {isExpanded && (
+        <View className="gap-3 px-4 pb-1">
+          <PassageBody {...passageProps} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function HouseReadingCard({
+  reading,
+  meaning,
+  origin,
+  isMainHouse,
+  ...passageProps
+}: Props): ReactElement {
+  const { t, names } = useLocale();
+  const houseLabel = t(`guidance:houses.labels.${origin}`, {
+    house: names.getHouseName(reading.house),
+    sign: names.getSignName(reading.sign),
+  });
+  return (
+    <Card role="article" aria-label={houseLabel} className="gap-0 p-0">
+      <View className="rounded-t-card bg-stripe px-4 pt-3">
+        <Text variant="subheading" role="heading" aria-level={2}>
+          {meaning}
+        </Text>
+        <View className="-mt-1.5 flex-row flex-wrap items-center justify-between gap-x-2">
+          <GlossaryTerm term={getHouseId(reading.house)} label={houseLabel} variant="muted" />
+          <SourceBadge source="editorial" />
+        </View>
+      </View>
+      {reading.subjects.map(({ subject, isCertain }) => (
+        <PassageDisclosure
+          key={getSubjectId(subject)}
+          {...passageProps}
+          subject={subject}
+          isCandidate={!isCertain}
+          isInitiallyExpanded={isMainHouse}
+        />
+      ))}
+    </Card>
+  );
+}

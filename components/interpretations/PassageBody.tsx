@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { openRoute } from '@/components/navigation/open-route';
+import { SaveToggle } from '@/components/saved/SaveToggle';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import type { InterpretationSubject } from '@/lib/domain/readings/interpretations';
+import { getPassage, type Passages } from '@/lib/features/interpretations/passages';
+import {
+  formatQualifiedTitle,
+  formatSubjectTitle,
+} from '@/lib/features/interpretations/subject-labels';
+import { buildSubjectPath } from '@/lib/features/interpretations/subject-path';
+import { useLocale } from '@/lib/platform/settings/use-locale';
+
+export interface PassageProps {
+  subject: InterpretationSubject;
+  passages: Passages;
+  /** True when the birth time allows other subjects for the same placement. */
+  isCandidate: boolean;
+  /** Whose chart has the subject. `name` is absent once the profile is deleted or hidden. */
+  profile?: { id: string; name?: string };
+}
+
+/** A passage's text, question and actions. The caller renders its headline. */
+export function PassageBody({
+  subject,
+  passages,
+  isCandidate,
+  profile,
+}: PassageProps): ReactElement {
+  const { t } = useTranslation('interpretations');
+  const locale = useLocale();
+  const title = formatSubjectTitle(subject, locale);
+  const qualifiedTitle = formatQualifiedTitle({ subject, isCertain: !isCandidate }, locale);
+  const { text, question } = getPassage(subject, passages);
+  const refId = buildSubjectPath(subject, { profileId: profile?.id, isCandidate });
+  const savedTitle = profile?.name
+    ? t('savedTitle', { title: qualifiedTitle, name: profile.name })
+    : qualifiedTitle;
+
+  function openChat(): void {
+    const draft = t(isCandidate ? 'ask.possibleDraft' : 'ask.draft', { title });
+    openRoute({ pathname: '/chat', params: { draft } });
+  }
+
+  return (
+    <>
+      <Text variant="prose" selectable>
+        {text}
+      </Text>
+      <View className="border-l-2 border-line pl-3">
+        <Text variant="prose" className="text-accent" selectable>
+          {question}
+        </Text>
+      </View>
+      <View className="-mx-2 mt-auto flex-row flex-wrap justify-between">
+        <SaveToggle
+          item={{ sourceType: 'editorial', refId, title: savedTitle, text: `${text} ${question}` }}
+        />
+        <Button
+          variant="plain"
+          icon="chatbubble-outline"
+          label={t('ask.label')}
+          aria-label={t('ask.accessibleLabel', { title })}
+          onPress={openChat}
+        />
+      </View>
+    </>
+  );
+}

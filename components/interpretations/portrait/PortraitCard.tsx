@@ -1,0 +1,49 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SourceBadge } from '@/components/saved/SourceBadge';
+import { GradientCard } from '@/components/ui/GradientCard';
+import { Text } from '@/components/ui/Text';
+import { isExactWindow } from '@/lib/domain/astrology';
+import { selectPortraitFeatures } from '@/lib/domain/readings/portrait';
+import type { ProfileChart } from '@/lib/features/chart/types';
+import type { Passages } from '@/lib/features/interpretations/passages';
+
+import { FeatureRow } from './FeatureRow';
+import { SunSignsRow } from './SunSignsRow';
+
+interface Props {
+  profileChart: ProfileChart;
+  passages: Passages;
+}
+
+export function PortraitCard({ profileChart, passages }: Props): ReactElement {
+  const { t } = useTranslation('interpretations');
+  const { chartWindow } = profileChart;
+  const features = useMemo(() => selectPortraitFeatures(chartWindow), [chartWindow]);
+  return (
+    <GradientCard contentClassName="gap-0 py-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text variant="eyebrow" role="heading" aria-level={2} className="text-onHeroAccent">
+          {t('portrait.title')}
+        </Text>
+        <SourceBadge source="editorial" />
+      </View>
+      <SunSignsRow profileChart={profileChart} />
+      <View className="md:flex-row md:gap-6">
+        {features.map((feature) => (
+          <FeatureRow
+            key={feature.body}
+            feature={feature}
+            profileChart={profileChart}
+            passages={passages}
+          />
+        ))}
+      </View>
+      <Text variant="caption" className="pt-1 text-onHero">
+        {t(isExactWindow(chartWindow) ? 'portrait.rule' : 'portrait.uncertainRule')}
+      </Text>
+    </GradientCard>
+  );
+}

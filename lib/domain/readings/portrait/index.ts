@@ -1,0 +1,3 @@
+export * from './select-features';
+export * from './traits';
+export * from './western-sun-sign';
