@@ -3,13 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { Notice } from '@/components/ui/Notice';
+import { QueryContent } from '@/components/ui/QueryContent';
 import { TwoColumns } from '@/components/ui/TwoColumns';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { describeUnsureOffset } from '@/lib/features/chart/unsure-offset';
+import { buildEventTracks } from '@/lib/features/explorer/event-tracks';
 import { buildExplorerContent } from '@/lib/features/explorer/explorer-elements';
+import { useLifeEvents } from '@/lib/features/journal/use-life-events';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { FindingList } from './FindingList';
+import { LifeEventsNotice } from './LifeEventsNotice';
 import { WindowScrubber } from './WindowScrubber';
 
 export function BirthTimeExplorer({ profileChart }: { profileChart: ProfileChart }): ReactElement {
@@ -20,10 +24,18 @@ export function BirthTimeExplorer({ profileChart }: { profileChart: ProfileChart
     [profileChart, locale],
   );
   const { profile, chartWindow } = profileChart;
+  const events = useLifeEvents(profile.id);
+  const eventTracks = useMemo(
+    () => buildEventTracks(profileChart, events.data ?? [], locale),
+    [profileChart, events.data, locale],
+  );
   const offsetNote = describeUnsureOffset(profileChart, locale);
   return (
     <>
-      <WindowScrubber profileChart={profileChart} tracks={tracks} />
+      <WindowScrubber profileChart={profileChart} tracks={tracks} eventTracks={eventTracks} />
+      <QueryContent query={events} skeletonHeight={70}>
+        {({ length }) => <LifeEventsNotice profileChart={profileChart} hasEvents={length > 0} />}
+      </QueryContent>
       {offsetNote && <Notice icon="time-outline" message={offsetNote} />}
       <Notice icon="lock-closed-outline" message={t('profileUnchanged', { name: profile.name })} />
       {!chartWindow.hasBirthTime && <Notice message={t('needsBirthTime')} />}

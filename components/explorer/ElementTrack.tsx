@@ -2,11 +2,11 @@ import { memo, type ReactElement } from 'react';
 
 import { LabeledTrack } from '@/components/timeline/LabeledTrack';
 import type { TimeSpan } from '@/lib/domain/time/time-span';
-import type { ChartElement } from '@/lib/features/explorer/explorer-elements';
+import type { WindowTrack } from '@/lib/features/explorer/explorer-elements';
 
 interface Props {
   range: TimeSpan;
-  element: ChartElement;
+  element: WindowTrack;
   /** The index of the candidate under the slider's thumb. */
   selectedIndex: number;
 }

@@ -10,7 +10,8 @@ import { findSpanIndex } from '@/lib/domain/time/time-span';
 import { formatBirthplaceTime } from '@/lib/features/chart/birth-clock';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { describeExploredInstant } from '@/lib/features/explorer/describe-instant';
-import type { ChartElement } from '@/lib/features/explorer/explorer-elements';
+import type { EventTrack } from '@/lib/features/explorer/event-tracks';
+import type { WindowTrack } from '@/lib/features/explorer/explorer-elements';
 import { buildMinuteScale, getMinuteInstant } from '@/lib/features/explorer/minute-scale';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
@@ -22,20 +23,31 @@ import { ScrubberFooter } from './ScrubberFooter';
 
 interface Props {
   profileChart: ProfileChart;
-  tracks: ChartElement[];
+  tracks: WindowTrack[];
+  eventTracks: EventTrack[];
 }
 
 /** Holds the explored minute. The chart and the tracks re-render only when it crosses a change. */
-export function WindowScrubber({ profileChart, tracks }: Props): ReactElement {
+export function WindowScrubber({ profileChart, tracks, eventTracks }: Props): ReactElement {
   const isLargeText = useIsLargeText();
   const locale = useLocale();
   const { chartWindow } = profileChart;
-  const scale = useMemo(() => buildMinuteScale(chartWindow, tracks), [chartWindow, tracks]);
+  const scale = useMemo(
+    () => buildMinuteScale(chartWindow, [...tracks, ...eventTracks]),
+    [chartWindow, tracks, eventTracks],
+  );
   const [minute, setMinute] = useState(scale.statedMinute);
   const instant = getMinuteInstant(chartWindow, minute);
   const time = formatBirthplaceTime(profileChart, instant, locale);
   const description = describeExploredInstant(chartWindow, instant, locale);
   const { chart } = chartWindow.segments[findSpanIndex(chartWindow.segments, instant)];
+
+  function renderTrack(track: WindowTrack, key: string): ReactElement {
+    const selectedIndex = findSpanIndex(track.values.candidates, instant);
+    return (
+      <ElementTrack key={key} range={chartWindow} element={track} selectedIndex={selectedIndex} />
+    );
+  }
 
   const exploredChart = <ExploredChart chartWindow={chartWindow} chart={chart} />;
   const controls = (
@@ -55,14 +67,13 @@ export function WindowScrubber({ profileChart, tracks }: Props): ReactElement {
         style={{ marginHorizontal: SLIDER_TRACK_INSET, pointerEvents: 'none' }}
       >
         <TimelineCursor range={chartWindow} instant={instant} />
-        {tracks.map((element) => (
-          <ElementTrack
-            key={element.subject}
-            range={chartWindow}
-            element={element}
-            selectedIndex={findSpanIndex(element.values.candidates, instant)}
-          />
-        ))}
+        {tracks.map((track) => renderTrack(track, track.subject))}
+        {eventTracks.length > 0 && (
+          <Text variant="label" role="heading" aria-level={2} className="mt-1 self-start bg-card">
+            {locale.t('explorer:events.title')}
+          </Text>
+        )}
+        {eventTracks.map((track) => renderTrack(track, track.eventId))}
       </View>
       <ScrubberFooter
         profileChart={profileChart}

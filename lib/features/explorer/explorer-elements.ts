@@ -10,12 +10,16 @@ type PlacementField = (typeof PLACEMENT_FIELDS)[number];
 /** Beyond this many candidates, a list gives the number of changes in place of their times. */
 const MAX_LISTED_CANDIDATES = 5;
 
-/** One element of one point across the birth window, such as the Moon's nakshatra. */
-export interface ChartElement {
-  point: ChartPoint;
-  kind: PlacementField;
+/** A value across the birth window, drawn as bands under the slider. */
+export interface WindowTrack {
   subject: string;
   values: Uncertain<string>;
+}
+
+/** One element of one point, such as the Moon's nakshatra. */
+export interface ChartElement extends WindowTrack {
+  point: ChartPoint;
+  kind: PlacementField;
 }
 
 export interface ExplorerFinding {

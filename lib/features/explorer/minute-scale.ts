@@ -3,14 +3,14 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import type { BirthWindow } from '@/lib/domain/astrology';
 
-import type { ChartElement } from './explorer-elements';
+import type { WindowTrack } from './explorer-elements';
 
 /** The slider's values count from 0. Each is a whole number of minutes from the stated time. */
 export interface MinuteScale {
   lastMinute: number;
   /** The stated birth time, or noon. */
   statedMinute: number;
-  /** The first minute of each new value of any element, ascending. */
+  /** The first minute of each new value of any track, ascending. */
   changeMinutes: number[];
 }
 
@@ -24,7 +24,7 @@ export function getMinuteInstant(chartWindow: BirthWindow, minute: number): Date
   return addMinutes(chartWindow.instant, minute - getStatedMinute(chartWindow));
 }
 
-export function buildMinuteScale(chartWindow: BirthWindow, elements: ChartElement[]): MinuteScale {
+export function buildMinuteScale(chartWindow: BirthWindow, tracks: WindowTrack[]): MinuteScale {
   const origin = getMinuteInstant(chartWindow, 0);
   const getMinute = (instant: Date): number =>
     differenceInMinutes(instant, origin, { roundingMethod: 'ceil' });
@@ -32,7 +32,7 @@ export function buildMinuteScale(chartWindow: BirthWindow, elements: ChartElemen
   // A whole day's window ends at midnight, which belongs to the next date.
   const lastMinute =
     differenceInMinutes(chartWindow.to, origin) - (chartWindow.hasBirthTime ? 0 : 1);
-  const changeMinutes = elements
+  const changeMinutes = tracks
     .flatMap(({ values }) => values.candidates.slice(1))
     .map(({ from }) => Math.min(getMinute(from), lastMinute));
   return {
