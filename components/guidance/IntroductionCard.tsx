@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SharePassageButton } from '@/components/picture/SharePassageButton';
 import { SaveToggle } from '@/components/saved/SaveToggle';
 import { SourceBadge } from '@/components/saved/SourceBadge';
 import { Card } from '@/components/ui/Card';
@@ -12,14 +14,18 @@ interface Props {
   paragraphs: string[];
 }
 
-/** The text that introduces a topic or a practice, with its label and Save. */
+/** The text that introduces a topic or a practice, with its label and actions. */
 export function IntroductionCard({ path, title, paragraphs }: Props): ReactElement {
+  const { t } = useTranslation();
   const text = paragraphs.join('\n\n');
   return (
     <Card className="gap-2 pt-2">
       <View className="-mr-2 flex-row flex-wrap items-center justify-between">
         <SourceBadge source="editorial" />
-        <SaveToggle item={{ sourceType: 'guidance', refId: path, title, text }} />
+        <View className="flex-row items-center">
+          <SaveToggle item={{ sourceType: 'guidance', refId: path, title, text }} />
+          <SharePassageButton subject={t('navigation.guidance')} headline={title} text={text} />
+        </View>
       </View>
       {paragraphs.map((paragraph) => (
         <Text key={paragraph} variant="prose">

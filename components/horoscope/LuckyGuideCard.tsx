@@ -2,17 +2,28 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AnswerControl } from '@/components/journal/AnswerControl';
+import { SharePassageButton } from '@/components/picture/SharePassageButton';
 import { GradientCard } from '@/components/ui/GradientCard';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import type { EditorialReading } from '@/lib/domain/readings';
+import type { EditorialReading, ReadingKey } from '@/lib/domain/readings';
+import { buildReadingPath } from '@/lib/features/horoscope/horoscope-params';
+import { formatReadingTitle } from '@/lib/features/horoscope/reading-labels';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
-export function LuckyGuideCard({ reading }: { reading: EditorialReading }): ReactElement {
+interface Props {
+  readingKey: ReadingKey;
+  reading: EditorialReading;
+}
+
+export function LuckyGuideCard({ readingKey, reading }: Props): ReactElement {
   const { t } = useTranslation('horoscope', { keyPrefix: 'luckyGuide' });
-  const { names } = useLocale();
+  const locale = useLocale();
+  const { names } = locale;
+  const title = t('fullTitle', { reading: formatReadingTitle(readingKey, locale) });
   return (
-    <GradientCard>
+    <GradientCard contentClassName="pb-1">
       <View>
         <View className="flex-row items-center gap-2">
           <Text variant="heading" className="flex-1 text-onHero">
@@ -56,6 +67,21 @@ export function LuckyGuideCard({ reading }: { reading: EditorialReading }): Reac
         <Text variant="prose" className="text-onHero">
           {reading.prompt}
         </Text>
+        <AnswerControl
+          isOnHero
+          refId={buildReadingPath(readingKey)}
+          title={title}
+          question={reading.prompt}
+        >
+          <SharePassageButton
+            isOnHero
+            subject={title}
+            headline={reading.luckyIntention}
+            text={t('colorLine', { color: reading.luckyColor })}
+            question={reading.prompt}
+            note={t('note')}
+          />
+        </AnswerControl>
       </View>
     </GradientCard>
   );

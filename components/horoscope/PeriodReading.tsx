@@ -43,7 +43,7 @@ export function PeriodReading({
       end={
         <>
           <NotableEventList readingKey={readingKey} events={notableEvents} />
-          <LuckyGuideCard reading={reading} />
+          <LuckyGuideCard readingKey={readingKey} reading={reading} />
         </>
       }
     />

@@ -1,13 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { SharePassageButton } from '@/components/picture/SharePassageButton';
 import { SaveToggle } from '@/components/saved/SaveToggle';
 import { SourceBadge } from '@/components/saved/SourceBadge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import type { EditorialReading, ReadingKey } from '@/lib/domain/readings';
 import { buildReadingPath } from '@/lib/features/horoscope/horoscope-params';
-import { formatReadingDates, formatSavedReading } from '@/lib/features/horoscope/reading-labels';
+import { formatReadingTitle, formatSavedReading } from '@/lib/features/horoscope/reading-labels';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { FactorChips } from './FactorChips';
@@ -21,8 +22,8 @@ interface Props {
 export function ReadingCard({ readingKey, reading, hero }: Props): ReactElement {
   const locale = useLocale();
   const { t, names } = locale;
-  const sign = names.getSignName(reading.sign);
-  const dates = formatReadingDates(readingKey, locale);
+  const title = formatReadingTitle(readingKey, locale);
+  const houseOrigin = t('horoscope:houseOrigin', { sign: names.getSignName(reading.sign) });
   return (
     <Card className="gap-0 overflow-hidden p-0">
       {hero}
@@ -34,19 +35,27 @@ export function ReadingCard({ readingKey, reading, hero }: Props): ReactElement 
         ))}
       </View>
       <FactorChips reading={reading} />
-      <View className="flex-row flex-wrap items-center gap-x-2 border-t border-border pl-4 pr-2">
+      <View className="flex-row flex-wrap items-center gap-x-2 border-t border-border pl-4 pr-1">
         <SourceBadge source="editorial" />
         <Text variant="caption" className="min-w-24 flex-1 pt-[2px]">
-          {t('horoscope:houseOrigin', { sign })}
+          {houseOrigin}
         </Text>
-        <SaveToggle
-          item={{
-            sourceType: 'editorial',
-            refId: buildReadingPath(readingKey),
-            title: t('horoscope:readingTitle', { sign, dates }),
-            text: formatSavedReading(reading, locale),
-          }}
-        />
+        <View className="flex-row items-center">
+          <SaveToggle
+            item={{
+              sourceType: 'editorial',
+              refId: buildReadingPath(readingKey),
+              title,
+              text: formatSavedReading(reading, locale),
+            }}
+          />
+          <SharePassageButton
+            subject={title}
+            headline={reading.headline}
+            text={reading.text}
+            note={houseOrigin}
+          />
+        </View>
       </View>
     </Card>
   );

@@ -24,7 +24,7 @@ export function AnswerPreview({ answer, onPress }: Props): ReactElement {
   return (
     <Pressable
       role="button"
-      className="mt-2 gap-0.5 rounded-control bg-fill px-3 py-2 active:opacity-70"
+      className="mt-2 gap-0.5 rounded-control border border-border bg-page px-3 py-2 active:opacity-70"
       onPress={onPress}
     >
       <View className="flex-row items-center gap-2">

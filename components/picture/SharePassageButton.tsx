@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { QuestionText } from '@/components/ui/QuestionText';
 import { Text } from '@/components/ui/Text';
 
-import type { PictureContent } from './PictureFrame';
-import { SharePictureButton } from './SharePictureButton';
+import { SharePictureButton, type SharePictureProps } from './SharePictureButton';
 
-interface Props extends Pick<PictureContent, 'subject' | 'headline'> {
+interface Props extends Pick<SharePictureProps, 'subject' | 'headline' | 'isOnHero'> {
   /** Paragraphs are separated by blank lines. */
   text: string;
   question?: string;
@@ -15,9 +14,9 @@ interface Props extends Pick<PictureContent, 'subject' | 'headline'> {
 }
 
 /** Shares editorial text as a picture. */
-export function SharePassageButton({ text, question, note, ...titles }: Props): ReactElement {
+export function SharePassageButton({ text, question, note, ...props }: Props): ReactElement {
   return (
-    <SharePictureButton {...titles} isEditorial>
+    <SharePictureButton {...props} isEditorial>
       {text.split('\n\n').map((paragraph) => (
         <Text key={paragraph} variant="prose">
           {paragraph}

@@ -5,13 +5,13 @@ import { IconAction } from '@/components/ui/IconAction';
 
 import { PictureSheet, type PictureProps } from './PictureSheet';
 
-interface Props extends PictureProps {
+export interface SharePictureProps extends PictureProps {
   /** True inside a `GradientCard`. */
   isOnHero?: boolean;
 }
 
 /** Opens the preview of a picture. `children` are rendered only while it is open. */
-export function SharePictureButton({ isOnHero, ...picture }: Props): ReactElement {
+export function SharePictureButton({ isOnHero, ...picture }: SharePictureProps): ReactElement {
   const { t } = useTranslation('picture');
   const [isOpen, setIsOpen] = useState(false);
   return (

@@ -18,6 +18,14 @@ export function formatReadingDates(
   });
 }
 
+/** For example "Taurus, January 2027". */
+export function formatReadingTitle(readingKey: ReadingKey, locale: Locale): string {
+  return locale.t('horoscope:readingTitle', {
+    sign: locale.names.getSignName(readingKey.sign),
+    dates: formatReadingDates(readingKey, locale),
+  });
+}
+
 /** States the origin of the houses, the clock, the ayanamsa and the node. */
 export function describeReadingBasis(
   { sign, period }: EditorialReading,

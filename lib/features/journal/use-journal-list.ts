@@ -26,9 +26,9 @@ async function readSearchIndex(database: Database, userId: string | null): Promi
   return (await selectEntries(database, request, userId)).map(indexEntry);
 }
 
-/** Reads a page at a time. A non-blank `query` reads the whole journal, once until its next change. */
+/** Reads a page at a time. A non-empty `query` reads the whole journal, once until its next change. */
 export function useJournalList(filter: EntryFilter, query: string): JournalList {
-  const isSearching = query.trim() !== '';
+  const isSearching = query !== '';
   const pages = useLocalPages<ListedEntry>({
     key: ['journal', filter],
     table: LISTED_TABLES,
