@@ -11,6 +11,7 @@ import type {
   PeriodInfluence,
 } from '@/lib/domain/readings/interpretations/period-influence';
 import type { PeriodNotes } from '@/lib/features/guidance/guidance-content';
+import type { Locale } from '@/lib/platform/i18n/locale';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
 interface Props {
@@ -18,10 +19,21 @@ interface Props {
   notes: PeriodNotes;
 }
 
-function LordNote({ lord, levels, links, note }: LordInfluence & { note: string }): ReactElement {
-  const { t, names, formatList } = useLocale();
-  const name = names.getBodyName(lord);
-  const linkLabels = links.map(({ kind, house, isCertain }) =>
+/** For example "Rahu mahadasha and Venus antardasha". */
+function formatPeriodNames(lords: LordInfluence[], { t, names, formatList }: Locale): string {
+  return formatList(
+    lords.flatMap(({ lord, levels }) =>
+      levels.map((level) =>
+        t(`chart:dasha.periodNames.${level}`, { name: names.getBodyName(lord) }),
+      ),
+    ),
+  );
+}
+
+function LordNote({ influence, note }: { influence: LordInfluence; note: string }): ReactElement {
+  const locale = useLocale();
+  const { t, names } = locale;
+  const linkLabels = influence.links.map(({ kind, house, isCertain }) =>
     t(`guidance:period.${isCertain ? 'links' : 'possibleLinks'}.${kind}`, {
       house: names.getHouseName(house),
     }),
@@ -29,9 +41,9 @@ function LordNote({ lord, levels, links, note }: LordInfluence & { note: string 
   return (
     <View>
       <Text variant="label" className="text-onHeroAccent">
-        {formatList(levels.map((level) => t(`chart:dasha.periodNames.${level}`, { name })))}
+        {formatPeriodNames([influence], locale)}
       </Text>
-      <Text className="text-onHero">{links.length > 0 ? note : t('guidance:period.unlinked')}</Text>
+      <Text className="text-onHero">{note}</Text>
       <View className="flex-row flex-wrap gap-x-1.5">
         {linkLabels.map((label) => (
           <Badge key={label} label={label} className="mt-1.5" />
@@ -44,7 +56,10 @@ function LordNote({ lord, levels, links, note }: LordInfluence & { note: string 
 /** Whether the running mahadasha and antardasha touch a topic, and through which houses. */
 export function PeriodInfluenceCard({ influence, notes }: Props): ReactElement {
   const { t } = useTranslation('guidance');
+  const locale = useLocale();
   const { emphasis, lords, uncertainLevels } = influence;
+  const linkedLords = lords.filter(({ links }) => links.length > 0);
+  const unlinkedLords = lords.filter(({ links }) => links.length === 0);
   return (
     <GradientCard contentClassName="gap-3 pt-3">
       <View>
@@ -59,9 +74,21 @@ export function PeriodInfluenceCard({ influence, notes }: Props): ReactElement {
         </Text>
         {emphasis === 'untouched' && <Text className="text-onHero">{notes.untouched}</Text>}
       </View>
-      {lords.map((lordInfluence) => (
-        <LordNote key={lordInfluence.lord} {...lordInfluence} note={notes[lordInfluence.lord]} />
+      {linkedLords.map((lordInfluence) => (
+        <LordNote
+          key={lordInfluence.lord}
+          influence={lordInfluence}
+          note={notes[lordInfluence.lord]}
+        />
       ))}
+      {unlinkedLords.length > 0 && (
+        <Text variant="caption" className="text-onHero">
+          {t('period.unlinked', {
+            periods: formatPeriodNames(unlinkedLords, locale),
+            count: unlinkedLords.length,
+          })}
+        </Text>
+      )}
       {uncertainLevels.map((level) => (
         <Text key={level} variant="caption" className="text-onHero">
           {t(`period.uncertain.${level}`)}

@@ -27,8 +27,9 @@ const THEMES_BY_HOUSE: Record<number, Theme> = {
   8: 'growth', 9: 'growth',
 };
 
-/** A certain house decides the theme. Every other placement takes the theme of its point. */
+/** A natal placement takes the theme of its house when that is certain, and else of its point. */
 export function getPlacementTheme({ value: subject, certain }: UncertainSubject): Theme {
+  if (subject.kind === 'mahadasha') return 'growth';
   return subject.kind === 'house' && certain
     ? THEMES_BY_HOUSE[subject.house]
     : THEMES_BY_POINT[subject.point];
