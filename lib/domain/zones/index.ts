@@ -1,4 +1,5 @@
 // This module evaluates about 1 MB of zone data. App code reaches it only through `import()`.
+export { listAlternativeOffsets } from './alternative-offsets';
 export {
   listBirthOffsets,
   listOffsetChoices,
@@ -12,4 +13,4 @@ export { listPositionCorrections, type PositionCorrection } from './position-cor
 export type { LocalTimeAtPlace, OffsetKind, UtcOffset, ZonedPlace } from './types';
 export { getLocalDayBounds, getOffsetAt, listUtcOffsets } from './utc-offsets';
 export { findZoneId } from './zone-names';
-export { getZoneCountry, searchZones } from './zone-search';
+export { getZoneCityPosition, getZoneCountry, searchZones } from './zone-search';

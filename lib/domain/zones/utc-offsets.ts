@@ -17,7 +17,7 @@ function getPlaceHistory(place: ZonedPlace): OffsetPeriod[] {
 }
 
 /** Replaces the mean time of the zone's city with that of `longitude`, on the same calendar day. */
-function getPeriodOffset({ seconds, kind }: OffsetPeriod, longitude: number): UtcOffset {
+export function getPeriodOffset({ seconds, kind }: UtcOffset, longitude: number): UtcOffset {
   if (kind !== 'localMeanTime') return { seconds, kind };
   const meanSeconds = Math.round(longitude * SECONDS_PER_DEGREE);
   const dayCount = Math.round((seconds - meanSeconds) / secondsInDay);

@@ -9,7 +9,7 @@ import type { BirthClock, ProfileChart } from './types';
 
 type ClockPrecision = 'minute' | 'second';
 
-function getClockOffset({ offset, transition }: BirthClock, instant: Date): number {
+export function getClockOffset({ offset, transition }: BirthClock, instant: Date): number {
   if (!transition) return offset.seconds;
   return instant.getTime() < transition.timestamp
     ? transition.secondsBefore
