@@ -6,7 +6,7 @@ import { useFontScale } from '@/components/ui/use-font-scale';
 import { getSpanFraction, type TimeSpan } from '@/lib/domain/time/time-span';
 import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
-const BAND_TONES = {
+export const BAND_TONES = {
   quiet: { background: 'bg-border', text: 'text-foreground' },
   medium: { background: 'bg-line', text: 'text-onAction' },
   selected: { background: 'bg-accent', text: 'text-onAccent' },
@@ -19,6 +19,8 @@ const TRACK_HEIGHT = 28;
 const CHARACTER_WIDTH = 7.3;
 const LABEL_PADDING = 8;
 
+const THIN_TRACK_HEIGHT = 12;
+
 export interface Band extends TimeSpan {
   tone: keyof typeof BAND_TONES;
   /** Omitted from a band that is too narrow for it. */
@@ -29,17 +31,18 @@ interface Props {
   range: TimeSpan;
   /** Clipped to `range`. A later band covers an earlier one. */
   bands: readonly Band[];
+  /** For bands without labels. */
+  isThin?: boolean;
 }
 
 /** Time spans drawn to scale. Decorative: the caller states the same facts in text. */
-export function BandTrack({ range, bands }: Props): ReactElement {
+export function BandTrack({ range, bands, isThin }: Props): ReactElement {
   const fontScale = useFontScale();
   const [trackWidth, setTrackWidth] = useState(0);
   return (
     <View
       aria-hidden
-      className="h-7"
-      style={{ minHeight: TRACK_HEIGHT * fontScale }}
+      style={{ height: isThin ? THIN_TRACK_HEIGHT : TRACK_HEIGHT * Math.max(fontScale, 1) }}
       onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
     >
       {bands.map(({ from, to, tone, label = '' }, index) => {

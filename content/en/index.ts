@@ -8,6 +8,7 @@ export const ENGLISH = {
   /** Long text, which loads on first use. */
   contentLoaders: {
     articles: async () => (await import('./learn/articles')).ARTICLES,
+    calendar: () => import('./calendar'),
     credits: () => import('./information/credits.json'),
     glossary: async () => (await import('./learn/glossary')).GLOSSARY,
     guidance: () => import('./guidance'),

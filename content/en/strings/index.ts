@@ -1,6 +1,7 @@
 import account from './account.json';
 import ads from './ads.json';
 import ashtakavarga from './ashtakavarga.json';
+import calendar from './calendar.json';
 import chart from './chart.json';
 import chat from './chat.json';
 import common from './common.json';
@@ -33,6 +34,7 @@ export const ENGLISH_STRINGS = {
   account,
   ads,
   ashtakavarga,
+  calendar,
   chart,
   chat,
   common,

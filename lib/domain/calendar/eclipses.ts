@@ -8,6 +8,9 @@ import {
 } from 'astronomy-engine';
 import { millisecondsInDay } from 'date-fns/constants';
 
+import { normalizeDegrees } from '@/lib/domain/astrology/angles';
+import { DEFAULT_CALCULATION_OPTIONS } from '@/lib/domain/astrology/calculation-options';
+import { SiderealSky } from '@/lib/domain/astrology/ephemeris/sidereal-sky';
 import { createAstroTime } from '@/lib/domain/astrology/ephemeris/time-scale';
 import { assertInterval } from '@/lib/domain/astrology/input-ranges';
 
@@ -24,6 +27,22 @@ const ECLIPSE_SEARCHES = {
   lunar: { findFirst: SearchLunarEclipse, findNext: NextLunarEclipse },
 };
 
+/** No eclipse occurs with the Sun further than this from the mean line of nodes. */
+const MAX_NODE_DISTANCE_DEGREES = 22;
+/** The Sun's greatest daily motion relative to the mean node. */
+const MAX_DEGREES_PER_DAY = 1.08;
+
+function overlapsEclipseSeason(from: Date, to: Date): boolean {
+  const sky = new SiderealSky(from.getTime(), DEFAULT_CALCULATION_OPTIONS);
+  const nodeDistance = sky.getBodyMotion('sun').angle - sky.getBodyMotion('rahu').angle;
+  const degreesIntoSeason = normalizeDegrees(nodeDistance + MAX_NODE_DISTANCE_DEGREES) % 180;
+  const dayCount = (to.getTime() - from.getTime()) / millisecondsInDay;
+  return (
+    degreesIntoSeason < 2 * MAX_NODE_DISTANCE_DEGREES ||
+    degreesIntoSeason + dayCount * MAX_DEGREES_PER_DAY >= 180
+  );
+}
+
 function findEclipsesOfKind(kind: Eclipse['kind'], start: AstroTime, to: Date): Eclipse[] {
   const { findFirst, findNext } = ECLIPSE_SEARCHES[kind];
   const eclipses: Eclipse[] = [];
@@ -39,6 +58,8 @@ function findEclipsesOfKind(kind: Eclipse['kind'], start: AstroTime, to: Date): 
  */
 export function findEclipses(fromInstant: Date, toInstant: Date): Eclipse[] {
   assertInterval(fromInstant, toInstant);
+  // The library's search has no end date, and would run on to the next season.
+  if (!overlapsEclipseSeason(fromInstant, toInstant)) return [];
   // The library searches from the next new or full Moon, which can precede its eclipse's peak.
   const start = createAstroTime(fromInstant.getTime() - millisecondsInDay);
   return (['solar', 'lunar'] as const)

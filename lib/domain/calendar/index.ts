@@ -8,6 +8,7 @@ export * from './local-eclipses';
 export * from './lunar-months';
 export * from './moon-strength';
 export * from './observances/definitions';
+export * from './observances/evidence';
 export * from './observances/find-observances';
 export { findTithiDay } from './observances/tithi-day';
 export type * from './observances/types';

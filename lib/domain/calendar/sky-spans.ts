@@ -11,7 +11,7 @@ export const MEAN_LUNATION_MS = 29.530588853 * millisecondsInDay;
 
 export const TITHIS_PER_MONTH = 30;
 export const TITHIS_PER_PAKSHA = 15;
-const DEGREES_PER_TITHI = 360 / TITHIS_PER_MONTH;
+export const DEGREES_PER_TITHI = 360 / TITHIS_PER_MONTH;
 const DEGREES_PER_NAKSHATRA = 360 / 27;
 
 /** Degrees of sidereal longitude per day. */

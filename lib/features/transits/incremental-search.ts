@@ -10,15 +10,10 @@ import {
   type IngressEvent,
 } from '@/lib/domain/astrology';
 import type { TimeSpan } from '@/lib/domain/time/time-span';
+import { yieldToEventLoop } from '@/lib/platform/query/yield-to-event-loop';
 
 const SATURN_SLICE_MS = 1800 * millisecondsInDay;
 const TRUE_NODE_SLICE_MS = 20 * millisecondsInDay;
-
-/** Resolves in a later task. Rejects if `signal` has been aborted by then. */
-export async function yieldToEventLoop(signal?: AbortSignal): Promise<void> {
-  await new Promise((resolve) => setTimeout(resolve, 0));
-  if (signal?.aborted) throw new Error('The search was aborted');
-}
 
 export async function searchSaturnIngresses(
   { from, to }: TimeSpan,

@@ -2,9 +2,8 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { BODIES, findSkyEvents, type SkyEvent } from '@/lib/domain/astrology';
 import type { TimeSpan } from '@/lib/domain/time/time-span';
+import { yieldToEventLoop } from '@/lib/platform/query/yield-to-event-loop';
 import { useCalculationOptions } from '@/lib/platform/settings/settings-store';
-
-import { yieldToEventLoop } from './incremental-search';
 
 export function useMonthEvents(month: TimeSpan, includesMoon: boolean): UseQueryResult<SkyEvent[]> {
   const options = useCalculationOptions();

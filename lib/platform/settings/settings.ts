@@ -7,6 +7,7 @@ import {
   DEFAULT_DASHA_YEAR,
   NODE_TYPES,
 } from '@/lib/domain/astrology/calculation-options';
+import { MONTH_RECKONINGS, OPTIONAL_GROUPS, TRADITIONS } from '@/lib/domain/calendar/customs';
 import { NAME_STYLES } from '@/lib/platform/i18n/astrology-names';
 import {
   defineField,
@@ -42,6 +43,12 @@ export const PREFERENCE_FIELDS = {
   /** The sign picked on Horoscope, or null to follow the active profile. */
   horoscopeSign: defineField(s.nullable(s.size(s.integer(), 0, 11)), null),
   panchangaPlace: defineField(s.nullable(place), null),
+  monthReckoning: defineField(s.enums(MONTH_RECKONINGS), 'purnimanta'),
+  fastingTradition: defineField(s.enums(TRADITIONS), 'smarta'),
+  observanceGroups: defineField(
+    s.size(s.array(s.enums(OPTIONAL_GROUPS)), 0, OPTIONAL_GROUPS.length),
+    ['ekadashi', 'purnima', 'amavasya', 'pradosha', 'sankashti', 'sankranti'],
+  ),
   remindersOn: defineField(s.boolean(), false),
   reminderTime: defineField(clockTime, '08:00'),
   practicesOn: defineField(s.boolean(), false),

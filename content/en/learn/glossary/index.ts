@@ -1,8 +1,10 @@
+import calendar from './calendar.json';
 import concepts from './concepts.json';
 import portrait from './portrait.json';
 import subjects from './subjects.json';
 
 export const GLOSSARY = {
+  ...calendar,
   ...concepts,
   ...portrait,
   ...subjects,

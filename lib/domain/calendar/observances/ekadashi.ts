@@ -26,15 +26,16 @@ export function decideSmartaEkadashi(ekadashi: TithiOccurrence, calendar: PlaceC
   const lastDay = second ?? first ?? startDay;
   const dwadashi = findLaterTithi(ekadashi, TITHIS_TO_DWADASHI, calendar);
   const dwadashiDays = listSunriseDays(dwadashi, calendar);
+  const related = { kind: 'dwadashi', ...dwadashi } as const;
 
   if (dwadashiDays.length === 0) {
     const day = calendar.getPreviousDay(lastDay);
-    return { day, part, reason: 'shortDwadashi', otherDay: lastDay };
+    return { day, part, reason: 'shortDwadashi', otherDay: lastDay, related };
   }
   if (second) return { day: second, part, reason: 'secondOfBoth', otherDay: first };
   if (first) return { day: first, part, reason: 'onlyDay' };
   return dwadashiDays.length > 1
-    ? { day: dwadashiDays[0], part, reason: 'longDwadashi', otherDay: startDay }
+    ? { day: dwadashiDays[0], part, reason: 'longDwadashi', otherDay: startDay, related }
     : { day: startDay, part, reason: 'noSunrise', otherDay: dwadashiDays[0] };
 }
 
@@ -54,11 +55,17 @@ export function decideVaishnavaEkadashi(
   if (span.to > nextDay.from) return { ...postponed, reason: 'secondOfBoth' };
 
   const dwadashi = findLaterTithi(ekadashi, TITHIS_TO_DWADASHI, calendar);
-  if (dwadashi.to > nextDay.to) return { ...postponed, reason: 'longDwadashi' };
+  if (dwadashi.to > nextDay.to) {
+    return { ...postponed, reason: 'longDwadashi', related: { kind: 'dwadashi', ...dwadashi } };
+  }
 
   const fortnightEnd = findLaterTithi(ekadashi, TITHIS_TO_FORTNIGHT_END, calendar);
   if (dwadashi.to > nextDay.from && listSunriseDays(fortnightEnd, calendar).length > 1) {
-    return { ...postponed, reason: 'longFortnight' };
+    return {
+      ...postponed,
+      reason: 'longFortnight',
+      related: { kind: 'fortnightEnd', ...fortnightEnd },
+    };
   }
   return { day, part: 'arunodaya', reason: 'onlyDay' };
 }

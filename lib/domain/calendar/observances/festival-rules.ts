@@ -46,11 +46,22 @@ export function decideHolikaDahan(purnima: TithiOccurrence, calendar: PlaceCalen
   const rule = createPartRule('pradosha', 'second', 'first');
   const decision = decideByPart(rule, purnima.span, calendar);
   const nextDay = calendar.getNextDay(decision.day);
+  const related = {
+    kind: 'bhadra',
+    from: purnima.span.from,
+    to: findBhadraEnd(purnima, calendar),
+  } as const;
   const isPostponed =
-    findBhadraEnd(purnima, calendar) > getMidnight(decision.day) &&
+    related.to > getMidnight(decision.day) &&
     getCoverage(purnima.span, getDaylight(nextDay)) >= 7 / 8;
   return isPostponed
-    ? { day: nextDay, part: rule.part, reason: 'bhadraPastMidnight', otherDay: decision.day }
+    ? {
+        day: nextDay,
+        part: rule.part,
+        reason: 'bhadraPastMidnight',
+        otherDay: decision.day,
+        related,
+      }
     : decision;
 }
 
@@ -66,7 +77,8 @@ export function decideHoli(purnima: TithiOccurrence, calendar: PlaceCalendar): D
 
 export function decideJanmashtami({ span }: TithiOccurrence, calendar: PlaceCalendar): Decision {
   const byTithi = decideByPart(createPartRule('nishita', 'second', 'second'), span, calendar);
-  const overlap = intersectSpans(span, findNakshatraSpan(ROHINI, span.from, calendar.luminaries));
+  const rohini = findNakshatraSpan(ROHINI, span.from, calendar.luminaries);
+  const overlap = intersectSpans(span, rohini);
   if (!overlap) return byTithi;
 
   const choose = (day: CalendarDay, reason: Decision['reason']): Decision => ({
@@ -74,6 +86,7 @@ export function decideJanmashtami({ span }: TithiOccurrence, calendar: PlaceCale
     part: byTithi.part,
     reason,
     otherDay: day.date === byTithi.day.date ? byTithi.otherDay : byTithi.day,
+    related: { kind: 'rohini', ...rohini },
   });
   const midnightDay = listTouchedDays(overlap, calendar).find((day) =>
     containsInstant(overlap, getMidnight(day)),
@@ -96,8 +109,9 @@ export function decideDussehra({ span }: TithiOccurrence, calendar: PlaceCalenda
     containsInstant(shravana, nextDay.from) &&
     hasShravana(nextDay) &&
     !hasShravana(decision.day);
+  const related = { kind: 'shravana', ...shravana } as const;
   return isPostponed
-    ? { day: nextDay, part, reason: 'shravanaOnSecondDay', otherDay: decision.day }
+    ? { day: nextDay, part, reason: 'shravanaOnSecondDay', otherDay: decision.day, related }
     : decision;
 }
 

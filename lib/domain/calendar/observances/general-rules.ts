@@ -53,9 +53,10 @@ export function decideBySunrise(
   const [startDay, first, second] = listTouchedDays(span, calendar);
   if (!first) return { day: startDay, part, reason: 'noSunrise' };
   if (second) return { day: first, part, reason: 'firstOfBoth', otherDay: second };
-  return span.to > getDayMuhurtas(first, 1, muhurtas).to
+  const related = { kind: 'minimum', ...getDayMuhurtas(first, 1, muhurtas) } as const;
+  return span.to > related.to
     ? { day: first, part, reason: 'onlyDay' }
-    : { day: startDay, part, reason: 'tooShortAfterSunrise', otherDay: first };
+    : { day: startDay, part, reason: 'tooShortAfterSunrise', otherDay: first, related };
 }
 
 export function decideByPart(rule: PartRule, span: TimeSpan, calendar: PlaceCalendar): Decision {

@@ -119,6 +119,10 @@ export interface Decision {
   part: DayPart;
   /** The day that lost a close call, which some almanacs give. */
   otherDay?: CalendarDay;
+  /** A second span that `reason` depends on. */
+  related?: TimeSpan & {
+    kind: 'minimum' | 'dwadashi' | 'fortnightEnd' | 'bhadra' | 'rohini' | 'shravana';
+  };
 }
 
 /** When the observance is kept. For an instant, such as moonrise, `from` equals `to`. */

@@ -1,3 +1,5 @@
+import { addHours } from 'date-fns/addHours';
+
 import { findEclipses } from '@/lib/domain/calendar';
 import reference from '@/test/fixtures/reference/eclipses.json';
 
@@ -46,4 +48,12 @@ test.each([
   ['not a date', '2027-01-01'],
 ])('the interval from %s to %s throws a RangeError', (from, to) => {
   expect(() => findEclipses(new Date(from), new Date(to))).toThrow(RangeError);
+});
+
+test('every reference eclipse is found in an interval of two hours around it', () => {
+  const counts = reference.cases.map(
+    ({ peak }) => findEclipses(addHours(peak, -1), addHours(peak, 1)).length,
+  );
+
+  expect(new Set(counts)).toEqual(new Set([1]));
 });

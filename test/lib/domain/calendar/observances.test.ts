@@ -12,6 +12,7 @@ import {
 import { addCalendarDays } from '@/lib/domain/time/calendar-date';
 import festivals from '@/test/fixtures/reference/festivals.json';
 import timings from '@/test/fixtures/reference/timings.json';
+import { getSecondsError } from '@/test/support/tolerances';
 
 const DELHI = festivals.places['New Delhi'];
 const LUCKNOW = { latitude: 26.85, longitude: 80.95, zone: 'Asia/Kolkata' };
@@ -141,4 +142,18 @@ test.each([
   const request = { from: '2027-01-01', to: '2027-01-31', place: DELHI, ...overrides };
 
   expect(() => listObservances(request)).toThrow(RangeError);
+});
+
+// Drik Panchang, as quoted by Hindustan Times on 30 October 2023.
+test.each([
+  ['New Delhi', '20:15'],
+  ['Mumbai', '20:59'],
+  ['Chennai', '20:43'],
+  ['Kolkata', '19:46'],
+  ['Jaipur', '20:26'],
+  ['Patna', '19:51'],
+])('the moonrise of Karwa Chauth 2023 in %s is within a minute of %s', (name, time) => {
+  const { hour } = findOnDate('karwa-chauth', '2023-11-01', festivals.places[name]);
+
+  expect(getSecondsError(hour.from, `2023-11-01T${time}+05:30`)).toBeLessThan(60);
 });
