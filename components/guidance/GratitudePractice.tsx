@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { blockSecondTap } from '@/components/ui/double-tap';
@@ -9,11 +8,11 @@ import { getFirstPromptIndex, PROMPTS_PER_ROUND } from '@/lib/features/guidance/
 import { useDeviceDate } from '@/lib/platform/clock/use-device-date';
 
 import { FeaturedPrompt } from './FeaturedPrompt';
-import { PromptSaveToggle } from './PromptSaveToggle';
+import { PromptActions } from './PromptActions';
 
 interface Props {
   prompts: string[];
-  /** A prompt opened from Saved, which starts the first round. */
+  /** A prompt opened from Saved or Journal, which starts the first round. */
   linkedPromptNumber: number | undefined;
 }
 
@@ -40,23 +39,20 @@ export function GratitudePractice({ prompts, linkedPromptNumber }: Props): React
         label={isComplete ? t('gratitude.completeTitle') : progress}
         text={isComplete ? t('gratitude.complete') : prompt}
       />
-      <View className="flex-row flex-wrap gap-2">
-        {/* One button serves both states, so that it keeps the focus when the round ends. */}
-        <Button
-          variant={isComplete ? 'secondary' : 'primary'}
-          label={t(isComplete ? 'gratitude.more' : 'gratitude.next')}
-          className="max-w-full grow"
-          onPress={showNextCard}
+      {!isComplete && (
+        <PromptActions
+          path="/practice/gratitude"
+          subject={t('practices.gratitude.title')}
+          number={prompts.indexOf(prompt) + 1}
+          text={prompt}
         />
-        {!isComplete && (
-          <PromptSaveToggle
-            path="/practice/gratitude"
-            subject={t('practices.gratitude.title')}
-            number={prompts.indexOf(prompt) + 1}
-            text={prompt}
-          />
-        )}
-      </View>
+      )}
+      {/* One button serves both states, so that it keeps the focus when the round ends. */}
+      <Button
+        variant={isComplete ? 'secondary' : 'primary'}
+        label={t(isComplete ? 'gratitude.more' : 'gratitude.next')}
+        onPress={showNextCard}
+      />
     </>
   );
 }

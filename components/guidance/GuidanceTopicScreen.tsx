@@ -16,7 +16,7 @@ import { useContent } from '@/lib/platform/query/use-content';
 
 import { FeaturedPrompt } from './FeaturedPrompt';
 import { IntroductionCard } from './IntroductionCard';
-import { PromptSaveToggle } from './PromptSaveToggle';
+import { PromptActions } from './PromptActions';
 import { TopicReading } from './TopicReading';
 
 interface TopicSectionsProps {
@@ -38,18 +38,24 @@ function TopicSections({
   const linkedPrompt = linkedPromptNumber && topic.prompts[linkedPromptNumber - 1];
   return (
     <>
-      {linkedPrompt ? <FeaturedPrompt label={t('savedPrompt')} text={linkedPrompt} /> : null}
+      {linkedPrompt ? (
+        <View>
+          <FeaturedPrompt label={t('savedPrompt')} text={linkedPrompt} />
+          <PromptActions
+            path={path}
+            subject={title}
+            number={linkedPromptNumber}
+            text={linkedPrompt}
+          />
+        </View>
+      ) : null}
       <TopicReading houses={topic.houses} periodNotes={periodNotes} />
       <IntroductionCard path={path} title={title} paragraphs={[topic.introduction]} />
       <RowGroup title={t('promptsTitle')}>
         {topic.prompts.map((prompt, index) => (
-          <View key={prompt} className="px-4 pt-3 md:flex-row md:items-center md:gap-3 md:py-2">
-            <Text variant="prose" className="md:flex-1">
-              {prompt}
-            </Text>
-            <View className="-mr-2 self-end md:self-center">
-              <PromptSaveToggle path={path} subject={title} number={index + 1} text={prompt} />
-            </View>
+          <View key={prompt} className="px-4 pt-3">
+            <Text variant="prose">{prompt}</Text>
+            <PromptActions path={path} subject={title} number={index + 1} text={prompt} />
           </View>
         ))}
       </RowGroup>

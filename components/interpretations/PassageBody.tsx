@@ -2,9 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AnswerControl } from '@/components/journal/AnswerControl';
 import { openRoute } from '@/components/navigation/open-route';
+import { SharePassageButton } from '@/components/picture/SharePassageButton';
 import { SaveToggle } from '@/components/saved/SaveToggle';
 import { Button } from '@/components/ui/Button';
+import { QuestionText } from '@/components/ui/QuestionText';
 import { Text } from '@/components/ui/Text';
 import type { InterpretationSubject } from '@/lib/domain/readings/interpretations';
 import { getPassage, type Passages } from '@/lib/features/interpretations/passages';
@@ -35,7 +38,7 @@ export function PassageBody({
   const locale = useLocale();
   const title = formatSubjectTitle(subject, locale);
   const qualifiedTitle = formatQualifiedTitle({ subject, isCertain: !isCandidate }, locale);
-  const { text, question } = getPassage(subject, passages);
+  const { headline, text, question } = getPassage(subject, passages);
   const refId = buildSubjectPath(subject, { profileId: profile?.id, isCandidate });
   const savedTitle = profile?.name
     ? t('savedTitle', { title: qualifiedTitle, name: profile.name })
@@ -51,21 +54,26 @@ export function PassageBody({
       <Text variant="prose" selectable>
         {text}
       </Text>
-      <View className="border-l-2 border-line pl-3">
-        <Text variant="prose" className="text-accent" selectable>
-          {question}
-        </Text>
-      </View>
-      <View className="-mx-2 mt-auto flex-row flex-wrap justify-between">
+      <QuestionText question={question}>
+        <AnswerControl refId={refId} title={savedTitle} question={question} />
+      </QuestionText>
+      <View className="-mx-2 mt-auto flex-row flex-wrap items-center">
         <SaveToggle
           item={{ sourceType: 'editorial', refId, title: savedTitle, text: `${text} ${question}` }}
         />
         <Button
           variant="plain"
+          className="ml-auto max-w-full"
           icon="chatbubble-outline"
           label={t('ask.label')}
           aria-label={t('ask.accessibleLabel', { title })}
           onPress={openChat}
+        />
+        <SharePassageButton
+          subject={qualifiedTitle}
+          headline={headline}
+          text={text}
+          question={question}
         />
       </View>
     </>

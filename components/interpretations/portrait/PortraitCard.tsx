@@ -11,6 +11,7 @@ import type { ProfileChart } from '@/lib/features/chart/types';
 import type { Passages } from '@/lib/features/interpretations/passages';
 
 import { FeatureRow } from './FeatureRow';
+import { SharePortraitButton } from './SharePortraitButton';
 import { SunSignsRow } from './SunSignsRow';
 
 interface Props {
@@ -28,7 +29,14 @@ export function PortraitCard({ profileChart, passages }: Props): ReactElement {
         <Text variant="eyebrow" role="heading" aria-level={2} className="text-onHeroAccent">
           {t('portrait.title')}
         </Text>
-        <SourceBadge source="editorial" />
+        <View className="z-10 -my-2.5 -mr-3 flex-row items-center">
+          <SourceBadge source="editorial" />
+          <SharePortraitButton
+            features={features}
+            profileChart={profileChart}
+            passages={passages}
+          />
+        </View>
       </View>
       <SunSignsRow profileChart={profileChart} />
       <View className="md:flex-row md:gap-6">

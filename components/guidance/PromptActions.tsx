@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AnswerControl } from '@/components/journal/AnswerControl';
 import { SaveToggle } from '@/components/saved/SaveToggle';
 
 interface Props {
@@ -11,10 +12,13 @@ interface Props {
   text: string;
 }
 
-export function PromptSaveToggle({ path, subject, number, text }: Props): ReactElement {
+export function PromptActions({ path, subject, number, text }: Props): ReactElement {
   const { t } = useTranslation('guidance');
   const title = t('promptTitle', { subject, number });
+  const refId = `${path}?prompt=${number}`;
   return (
-    <SaveToggle item={{ sourceType: 'guidance', refId: `${path}?prompt=${number}`, title, text }} />
+    <AnswerControl refId={refId} title={title} question={text}>
+      <SaveToggle item={{ sourceType: 'guidance', refId, title, text }} />
+    </AnswerControl>
   );
 }

@@ -1,0 +1,23 @@
+import { indexEntry, searchEntries } from '@/lib/features/journal/journal-search';
+import { buildAnswer, buildLifeEvent } from '@/test/support/records';
+
+const index = [
+  buildAnswer({ kind: 'answer', id: 'cafe', text: 'Tea at the CAFÉ with Élodie, 100% calm.' }),
+  buildAnswer({ kind: 'answer', id: 'hindi', text: 'नई नौकरी', question: 'What is beginning?' }),
+  buildLifeEvent({ kind: 'lifeEvent', id: 'move', profileName: 'Asha' }),
+].map(indexEntry);
+
+test.each([
+  ['elodie cafe', ['cafe']],
+  ['नौकरी', ['hindi']],
+  ['beginn', ['hindi']],
+  ['asha 2015', ['move']],
+  ['100%', ['cafe']],
+  ['tea pune', []],
+])('the query "%s" finds %j', (query, expected) => {
+  expect(searchEntries(index, query, 'all').map(({ id }) => id)).toEqual(expected);
+});
+
+test('a filter excludes matches of the other kind', () => {
+  expect(searchEntries(index, 'pune', 'answer')).toEqual([]);
+});
