@@ -29,7 +29,7 @@ export async function registerWebApp(app: FastifyInstance, directory: string): P
     setHeaders: (reply, filePath) => reply.header('Cache-Control', getCacheControl(filePath)),
   });
 
-  // A hook, not a fallback route: /profiles, /saved and /account are both pages and API paths.
+  // A hook, not a fallback route: paths such as /profiles are both pages and API paths.
   app.addHook('onRequest', async (request, reply) => {
     if (isPageNavigation(request)) return reply.header('Vary', 'Accept').sendFile('index.html');
   });

@@ -140,7 +140,7 @@ describe('size limits', () => {
 describe('web build', () => {
   const headers = { Accept: 'text/html,*/*;q=0.8' };
 
-  test.each(['/', '/profiles', '/saved', '/account', '/chat?draft=a.b', '/learn/moon'])(
+  test.each(['/', '/profiles', '/saved', '/journal', '/account', '/chat?draft=a.b', '/learn/moon'])(
     'a browser navigation to %s gets the app',
     async (url) => {
       const reply = await callApi(server, `GET ${url}`, { headers });
@@ -148,7 +148,7 @@ describe('web build', () => {
     },
   );
 
-  test.each(['/profiles', '/conversations', '/saved', '/account'])(
+  test.each(['/profiles', '/conversations', '/saved', '/journal', '/account'])(
     'an API request to %s without a token gets 401',
     async (url) => {
       expect((await callApi(server, `GET ${url}`)).status).toBe(401);

@@ -3,7 +3,13 @@ import { router } from 'expo-router';
 
 import { resetChat } from '@/lib/features/chat/reset-chat';
 import { BackendError } from '@/lib/platform/services/backend';
-import { buildConversation, buildMessage, buildProfile } from '@/test/support/records';
+import {
+  buildAnswer,
+  buildConversation,
+  buildLifeEvent,
+  buildMessage,
+  buildProfile,
+} from '@/test/support/records';
 import { renderApp } from '@/test/support/render-app';
 import { createScriptedChat, TEST_CONNECTION } from '@/test/support/scripted-chat';
 
@@ -297,4 +303,22 @@ test('a truncated reply is marked in Saved', async () => {
   act(() => router.navigate('/saved'));
 
   expect(await screen.findByText('cut short')).toBeVisible();
+});
+
+test('a request with the chart attached contains no journal text', async () => {
+  const profile = buildProfile();
+  const entry = { title: 'Private title', text: 'Private text' };
+  const { chat } = await renderChat({
+    settings: { attachChart: true },
+    records: {
+      profile: [profile],
+      answer: [buildAnswer(entry)],
+      lifeEvent: [buildLifeEvent({ ...entry, profileId: profile.id })],
+    },
+  });
+
+  const { request } = await sendFirstMessage(chat);
+
+  expect(JSON.stringify(request)).toContain('Gemini');
+  expect(JSON.stringify(request)).not.toContain('Private');
 });
