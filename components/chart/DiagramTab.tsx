@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { StudyLink } from '@/components/analysis/StudyLink';
 import { ChartDiagram } from '@/components/diagram/ChartDiagram';
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { Button } from '@/components/ui/Button';
@@ -56,6 +57,7 @@ export function DiagramTab({ profileChart }: { profileChart: ProfileChart }): Re
           <DeferredMount>
             <ExplorerLink chartWindow={profileChart.chartWindow} />
             <ChartSummary profileChart={profileChart} />
+            <StudyLink />
             <MethodCaption options={profileChart.chartWindow.options} />
             <GlossaryLinks
               terms={[`${chartStyle}-indian`, 'house', 'retrograde', 'aspect', 'sidereal']}

@@ -7,7 +7,7 @@ import { useExportPdf } from '@/lib/features/report/use-export-pdf';
 
 export function ExportPdfButton({ profileChart }: { profileChart: ProfileChart }): ReactElement {
   const { t } = useTranslation('report');
-  const pdfExport = useExportPdf();
+  const pdfExport = useExportPdf('short');
   return (
     <Button
       variant="plain"

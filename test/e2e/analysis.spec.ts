@@ -1,12 +1,12 @@
 import { expect, test } from '@playwright/test';
 
-import { openDrawerTile } from './support/navigation';
+import { openDrawerTile, openStudyEntry } from './support/navigation';
 import { createProfile } from './support/profiles';
 
 test.beforeEach(({ page }) => createProfile(page));
 
 test('a division chosen from the list replaces the Navamsa', async ({ page }) => {
-  await openDrawerTile(page, 'Divisions');
+  await openStudyEntry(page, 'Divisional charts');
   await page.getByRole('button', { name: 'Choose a division, now Navamsa (D9)' }).click();
 
   await page.getByRole('radio', { name: /^Dashamsha/ }).click();
@@ -16,14 +16,14 @@ test('a division chosen from the list replaces the Navamsa', async ({ page }) =>
 });
 
 test('Yogas shows the placements that form a yoga', async ({ page }) => {
-  await openDrawerTile(page, 'Yogas');
+  await openStudyEntry(page, 'Yogas');
 
   await expect(page.getByRole('heading', { name: 'Durudhara' })).toBeVisible();
   await expect(page.getByText('Mars in Pisces, 2nd from Moon')).toBeVisible();
 });
 
 test('an Ashtakavarga house opens the points of its sign', async ({ page }) => {
-  await openDrawerTile(page, 'Ashtakavarga');
+  await openStudyEntry(page, 'Ashtakavarga');
   await expect(page.getByRole('table', { name: 'Points by sign and planet' })).toBeVisible();
 
   await page.getByRole('button', { name: /^4th house, Virgo: \d+ points/ }).click();

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { openDrawerTile } from './support/navigation';
+import { openDrawerTile, openStudyEntry } from './support/navigation';
 import { createProfile, fillProfileForm, getSaveButton } from './support/profiles';
 
 test('a pair completed through “Add a profile” survives a restart', async ({ page }) => {
@@ -25,7 +25,7 @@ test('a pair completed through “Add a profile” survives a restart', async ({
 
 test('the division survives a restart', async ({ page }) => {
   await createProfile(page);
-  await openDrawerTile(page, 'Divisions');
+  await openStudyEntry(page, 'Divisional charts');
   await page.getByRole('button', { name: 'Next division' }).click();
 
   await page.reload();

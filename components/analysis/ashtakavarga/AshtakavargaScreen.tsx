@@ -10,7 +10,6 @@ export function AshtakavargaScreen(): ReactElement {
   return (
     <ChartStudyScreen
       title={t('title')}
-      rule={t('rule')}
       terms={['ashtakavarga', 'sarvashtakavarga', 'bindu']}
     >
       {(profileChart) => <AshtakavargaContent profileChart={profileChart} />}

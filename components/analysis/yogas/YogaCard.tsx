@@ -11,9 +11,8 @@ import {
   listPossibleValues,
   mapUncertain,
   type ResolvedYoga,
-  type YogaPlacement,
 } from '@/lib/domain/astrology';
-import { describeYogaPlacement } from '@/lib/features/analysis/yogas/describe-placement';
+import { describeYogaPlacement, describeYogaPlacements } from '@/lib/features/analysis/yogas/describe-placement';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 import { mergeClasses } from '@/lib/platform/theme/merge-classes';
@@ -31,8 +30,6 @@ export function YogaCard({ yoga: { id, status, placements }, profileChart }: Pro
   const shownPlacements = [placements.value, ...listPossibleValues(placements)].find(
     (list) => list.length > 0,
   );
-  const describeCandidate = (list: YogaPlacement[]): string =>
-    list.map((placement) => describeYogaPlacement(placement, locale)).join('\n') || t('notFormed');
 
   return (
     <Card
@@ -49,7 +46,7 @@ export function YogaCard({ yoga: { id, status, placements }, profileChart }: Pro
           <UncertaintyChip
             profileChart={profileChart}
             subject={t('subject', { name })}
-            uncertain={mapUncertain(placements, describeCandidate)}
+            uncertain={mapUncertain(placements, (list) => describeYogaPlacements(list, locale))}
           />
           <View className="ml-auto">
             <SourceBadge source="editorial" />

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { StudyLink } from '@/components/analysis/StudyLink';
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { MissingBirthTimeNotice } from '@/components/profiles/MissingBirthTimeNotice';
 import { Notice } from '@/components/ui/Notice';
@@ -42,6 +43,7 @@ export function DetailsTab({ profileChart }: { profileChart: ProfileChart }): Re
         profileChart={profileChart}
       />
       <CalculationPanel profileChart={profileChart} />
+      <StudyLink />
       <GlossaryLinks terms={['planet', 'sign', 'degree', 'nakshatra', 'pada', 'retrograde']} />
       {selectedPoint && (
         <PointFactsSheet

@@ -1,13 +1,16 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { RuleNote } from '@/components/analysis/RuleNote';
+import { ChartDiagram } from '@/components/diagram/ChartDiagram';
 import { MissingBirthTimeNotice } from '@/components/profiles/MissingBirthTimeNotice';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { TwoColumns } from '@/components/ui/TwoColumns';
 import type { ChartSection, SectionBlock } from '@/lib/features/chart/sections/chart-section';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
+import { DashaTimelineView } from '../dasha/DashaTimelineView';
 import { FactList } from './FigureText';
 import { SectionTable, type SectionTableOptions } from './SectionTable';
 
@@ -19,6 +22,10 @@ function BlockView({
   switch (block.kind) {
     case 'table':
       return <SectionTable {...options} table={block} />;
+    case 'diagram':
+      return <ChartDiagram {...block.content} title={block.title} legend="marks" />;
+    case 'dashas':
+      return <DashaTimelineView profileChart={profileChart} timeline={block.timeline} />;
     case 'facts':
       return <FactList profileChart={profileChart} facts={block.facts} />;
     case 'notice':
@@ -44,12 +51,18 @@ interface Props extends SectionTableOptions {
 }
 
 /** Computes a section when mounted, and draws its blocks. The caller draws the title. */
-export function ChartSectionView({ section, ...options }: Props): ReactElement[] {
+export function ChartSectionView({ section, ...options }: Props): ReactNode {
   const locale = useLocale();
   const { profileChart } = options;
   const blocks = useMemo(
     () => section.buildBlocks(profileChart, locale),
     [section, profileChart, locale],
   );
-  return blocks.map((block, index) => <BlockView key={index} {...options} block={block} />);
+  // On wide screens a leading diagram takes one column, and the other blocks take the second.
+  const hasTwoColumns = blocks[0]?.kind === 'diagram';
+  const isHalfWidth = hasTwoColumns || options.isHalfWidth;
+  const views = blocks.map((block, index) => (
+    <BlockView key={index} {...options} isHalfWidth={isHalfWidth} block={block} />
+  ));
+  return hasTwoColumns ? <TwoColumns start={views[0]} end={views.slice(1)} /> : views;
 }

@@ -14,9 +14,11 @@ export const REPORT_STYLESHEET = `
   }
   h1 { font-size: 26px; margin: 14px 0 4px; }
   h2 { font-size: 15px; color: ${colors.accent}; margin-bottom: 6px; }
+  h3 { font-size: 13px; }
   h1, h2, h3, th, strong { font-weight: 600; }
   section { margin-top: 18px; }
-  section, article, tr { break-inside: avoid; }
+  .frame, .note, .figure, .diagrams, dl, tr, section:last-child { break-inside: avoid; }
+  h2, h3, h2 + p, h3 + p { break-after: avoid; }
   section > * + * { margin-top: 8px; }
   svg { display: block; }
 
@@ -43,6 +45,9 @@ export const REPORT_STYLESHEET = `
 
   .diagrams { gap: 18px; }
   .diagrams svg { width: 100%; }
+  .figure { grid-template-columns: 250px minmax(0, 1fr); gap: 14px; align-items: start; }
+  .figure svg { width: 100%; }
+  .figure th, .figure td { padding: 2px 8px; }
   .legend { display: flex; flex-wrap: wrap; gap: 0 16px; font-size: 10px; }
 
   table { width: 100%; border-collapse: collapse; }
@@ -54,6 +59,7 @@ export const REPORT_STYLESHEET = `
   .value { white-space: nowrap; }
   .compact { font-size: 11px; }
   .compact th, .compact td { padding: 1px 8px; }
+  .compact .highlighted { font-weight: 600; }
   .compact thead th { padding: 3px 8px; }
   .compact td:last-child { text-align: right; padding-left: 0; }
 
@@ -65,7 +71,7 @@ export const REPORT_STYLESHEET = `
   article { padding: 10px 12px; }
   article.candidate { border: 1px dashed ${colors.actionText}; }
   article header { display: flex; align-items: center; gap: 4px; }
-  article h3 { flex: 1; font-size: 13px; }
+  article h3 { flex: 1; }
   article p + p { margin-top: 6px; }
   .question { padding-left: 8px; border-left: 2px solid ${colors.line}; color: ${colors.accent}; }
 

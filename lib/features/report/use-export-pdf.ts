@@ -8,8 +8,10 @@ import { useSettings } from '@/lib/platform/settings/settings-store';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 import { showToast } from '@/lib/platform/toast/toast-store';
 
+import type { ReportLength } from './report-input';
+
 /** Builds a chart's report and opens the share sheet. Shows a toast if either step fails. */
-export function useExportPdf(): UseMutationResult<void, Error, ProfileChart> {
+export function useExportPdf(length: ReportLength): UseMutationResult<void, Error, ProfileChart> {
   const { t } = useTranslation('report');
   const { pdfExporter } = useServices();
   const locale = useLocale();
@@ -21,7 +23,8 @@ export function useExportPdf(): UseMutationResult<void, Error, ProfileChart> {
         import('./build-report'),
         locale.loadContent('interpretations'),
       ]);
-      await pdfExporter.sharePdf(buildReport({ profileChart, locale, chartStyle, passages, now }));
+      const input = { profileChart, locale, chartStyle, passages, now };
+      await pdfExporter.sharePdf(buildReport(input, length));
     },
     onError: () => showToast({ message: t('exportFailed') }),
   });

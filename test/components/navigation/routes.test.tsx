@@ -30,6 +30,8 @@ const ROUTE_CASES = {
   '/profiles': { text: 'Asha' },
   '/saved': { text: 'Saved' },
   '/settings': { text: 'Delete all local data' },
+  '/study': { text: 'Full report' },
+  '/study/[id]': { text: 'This page does not exist', segment: 'unknown' },
   '/transits': { text: 'Positions and notes' },
   '/yogas': { text: 'Yogas' },
 };

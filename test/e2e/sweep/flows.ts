@@ -1,6 +1,7 @@
 import { visitFirstLaunch, visitSettings } from './account-flows';
 import { visitCharts, visitStudies } from './chart-flows';
 import { visitChat, visitReadings } from './reading-flows';
+import { visitStudyIndex } from './study-flows';
 
 /** Each flow navigates inside the app, and calls `checkScreen` on every one of its `routes`. */
 export const FLOWS = [
@@ -13,7 +14,12 @@ export const FLOWS = [
   {
     name: 'studies',
     visitScreens: visitStudies,
-    routes: ['/transits', '/panchanga', '/divisions', '/ashtakavarga', '/matching', '/yogas'],
+    routes: ['/transits', '/panchanga', '/matching'],
+  },
+  {
+    name: 'study index',
+    visitScreens: visitStudyIndex,
+    routes: ['/study', '/study/[id]', '/divisions', '/ashtakavarga', '/yogas'],
   },
   {
     name: 'readings',

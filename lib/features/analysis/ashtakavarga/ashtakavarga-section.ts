@@ -90,6 +90,6 @@ export const ASHTAKAVARGA_SECTION: ChartSection = {
       const sign = names.getSignName(ascendant.value);
       blocks.push({ kind: 'caption', text: t('ashtakavarga:tableCaption', { sign }) });
     }
-    return blocks;
+    return [...blocks, { kind: 'rule', text: t('ashtakavarga:rule') }];
   },
 };

@@ -21,3 +21,9 @@ export function describeYogaPlacement(
     },
   );
 }
+
+/** One placement a line, or "Not formed" for none. */
+export function describeYogaPlacements(placements: YogaPlacement[], locale: Locale): string {
+  const lines = placements.map((placement) => describeYogaPlacement(placement, locale));
+  return lines.join('\n') || locale.t('yogas:notFormed');
+}

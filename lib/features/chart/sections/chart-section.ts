@@ -1,4 +1,5 @@
-import type { ChartPoint, Uncertain } from '@/lib/domain/astrology';
+import type { ChartPoint, DashaTimeline, Uncertain } from '@/lib/domain/astrology';
+import type { DiagramContent } from '@/lib/domain/diagram';
 import type { TermId } from '@/lib/features/glossary/term-ids';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
@@ -68,6 +69,8 @@ export interface TableBlock {
 
 export type SectionBlock =
   | TableBlock
+  | { kind: 'diagram'; title: string; content: DiagramContent }
+  | { kind: 'dashas'; timeline: DashaTimeline }
   | { kind: 'facts'; facts: Fact[] }
   | { kind: 'notice'; text: string; facts: Fact[] }
   | { kind: 'caption' | 'rule' | 'missingBirthTime'; text: string };

@@ -1,4 +1,3 @@
-import { describeCandidates } from '@/lib/features/chart/birth-clock';
 import type {
   ChartSection,
   Fact,
@@ -10,19 +9,21 @@ import {
   getFigureCandidates,
   getFigureText,
   listFilledColumns,
-  listRowFacts,
 } from '@/lib/features/chart/sections/figures';
-import { describeUnsureOffset } from '@/lib/features/chart/unsure-offset';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
 import { html, type SafeHtml } from '../html';
 import type { ReportInput } from '../report-input';
+import { renderCandidates } from './candidates';
+import { renderDashaTimeline } from './dashas';
+import { renderDiagram } from './diagrams';
 import { renderFactList } from './fact-list';
 import { renderReportTable } from './table';
 
 function renderFigure(figure: Figure | null | undefined, { t }: Locale): SafeHtml | string {
   if (!figure) return '';
-  const text = getFigureText(figure);
+  const [firstLine, ...otherLines] = getFigureText(figure).split('\n');
+  const text = html`${firstLine}${otherLines.map((line) => html`<br />${line}`)}`;
   if (!getFigureCandidates(figure)) return text;
   const mark = html`<span class="badge uncertain">${t('chart:uncertainty.mark')}</span>`;
   return html`<span class="value">${text} ${mark}</span>`;
@@ -46,10 +47,15 @@ function renderTable(table: TableBlock, locale: Locale): SafeHtml {
   );
 }
 
-function renderBlock(block: SectionBlock, locale: Locale): SafeHtml {
+function renderBlock(block: SectionBlock, input: ReportInput): SafeHtml {
+  const { locale } = input;
   switch (block.kind) {
     case 'table':
       return renderTable(block, locale);
+    case 'diagram':
+      return renderDiagram(block.content, block.title, input);
+    case 'dashas':
+      return renderDashaTimeline(block.timeline, input);
     case 'facts':
       return renderFacts(block.facts, locale);
     case 'notice':
@@ -62,33 +68,11 @@ function renderBlock(block: SectionBlock, locale: Locale): SafeHtml {
   }
 }
 
-/** A grid is left out: its section names the few causes of its many marks. */
-function listBlockFacts(block: SectionBlock): Fact[] {
-  if (block.kind !== 'table') return 'facts' in block ? block.facts : [];
-  return block.isGrid ? [] : block.rows.flatMap((row) => listRowFacts(block.columns, row));
-}
-
-function renderCandidates(
-  blocks: SectionBlock[],
-  { profileChart, locale }: ReportInput,
-): SafeHtml | null {
-  const rows = blocks.flatMap(listBlockFacts).flatMap(({ figure: { subject, text } }) => {
-    if (typeof text === 'string' || text.certain) return [];
-    return html`<tr>
-      <th scope="row" class="value">${subject}</th>
-      <td>${describeCandidates(profileChart, text, locale)}</td>
-    </tr>`;
-  });
-  if (rows.length === 0) return null;
-  return html`<section class="candidates">
-    <h2>${locale.t('report:uncertaintyTitle')}</h2>
-    <p class="muted">
-      ${locale.t('report:uncertaintyExplanation')} ${describeUnsureOffset(profileChart, locale)}
-    </p>
-    <table>
-      ${rows}
-    </table>
-  </section>`;
+/** A leading diagram shares a row with the block after it. */
+function renderBlocks(blocks: SectionBlock[], input: ReportInput): SafeHtml[] {
+  const rendered = blocks.map((block) => renderBlock(block, input));
+  if (blocks[0]?.kind !== 'diagram') return rendered;
+  return [html`<div class="columns figure">${rendered.slice(0, 2)}</div>`, ...rendered.slice(2)];
 }
 
 /** Any `ChartSection`, followed by the candidates of each "?" in it. Workings are not printed. */
@@ -99,7 +83,7 @@ export function renderChartSection(section: ChartSection, input: ReportInput): S
   return html`<section>
       <h2>${section.getTitle(locale)}</h2>
       ${description !== undefined && html`<p class="muted">${description}</p>`}
-      ${blocks.map((block) => renderBlock(block, locale))}
+      ${renderBlocks(blocks, input)}
     </section>
     ${renderCandidates(blocks, input)}`;
 }

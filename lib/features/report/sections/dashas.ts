@@ -17,18 +17,20 @@ import {
 
 import { html, type SafeHtml } from '../html';
 import type { ReportInput } from '../report-input';
+import { renderRunningPeriods } from './running-periods';
 import { renderReportTable } from './table';
 
 function renderAntardashas(
   timeline: DashaTimeline,
   mahadasha: DashaRange,
-  { profileChart, locale }: ReportInput,
+  { profileChart, locale, now }: ReportInput,
 ): SafeHtml {
+  const instant = clampToBirth(now, profileChart.chartWindow);
   const rows = listDashaPeriods(timeline, mahadasha).map(
-    ({ lord, start }) =>
-      html`<tr>
-        <td>${getDashaLordName(timeline, lord, locale)}</td>
-        <td>${formatDashaDate(profileChart, start, locale)}</td>
+    (period) =>
+      html`<tr class="${isPossiblyRunning(period, instant) && 'highlighted'}">
+        <td>${getDashaLordName(timeline, period.lord, locale)}</td>
+        <td>${formatDashaDate(profileChart, period.start, locale)}</td>
       </tr>`,
   );
   return html`<div class="frame">
@@ -72,21 +74,18 @@ function renderMahadashas(
   );
 }
 
-/** The mahadashas and antardashas of any system. */
+/** The mahadashas and antardashas of any system. The caller prints the title. */
 export function renderDashaTimeline(timeline: DashaTimeline, input: ReportInput): SafeHtml {
   const { t } = input.locale;
   const balance = describeDashaBalance(timeline, input.locale);
   const antardashas = listDashaPeriods(timeline).map((period) =>
     renderAntardashas(timeline, period, input),
   );
-  return html`<section>
-      <h2>${t(`chart:dasha.systems.${timeline.system.id}.title`)}</h2>
-      ${balance !== null && html`<p><strong>${t('chart:dasha.balanceTitle')}</strong> · ${balance}</p>`}
+  return html`${balance !== null && html`<p><strong>${t('chart:dasha.balanceTitle')}</strong> · ${balance}</p>`}
       ${hasDateRanges(timeline) && html`<p class="muted">${t('chart:dasha.rangesNote')}</p>`}
-      ${renderMahadashas(timeline, input)}
-    </section>
+      ${renderMahadashas(timeline, input)} ${renderRunningPeriods(timeline, input)}
     <section>
-      <h2>${t('report:dasha.antardashasTitle')}</h2>
+      <h3>${t('report:dasha.antardashasTitle')}</h3>
       <div class="columns three">${antardashas}</div>
     </section>`;
 }
@@ -95,7 +94,11 @@ export function renderDashas(input: ReportInput): SafeHtml | null {
   const { profileChart, locale } = input;
   // The note that replaces the diagrams already says that dashas need a birth time.
   if (!profileChart.chartWindow.hasBirthTime) return null;
-  return profileChart.dashas
-    ? renderDashaTimeline(profileChart.dashas, input)
-    : html`<section class="note">${describeHiddenDasha(profileChart, locale)}</section>`;
+  if (!profileChart.dashas) {
+    return html`<section class="note">${describeHiddenDasha(profileChart, locale)}</section>`;
+  }
+  return html`<section>
+    <h2>${locale.t('chart:dasha.systems.vimshottari.title')}</h2>
+    ${renderDashaTimeline(profileChart.dashas, input)}
+  </section>`;
 }

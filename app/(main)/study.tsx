@@ -1,0 +1,1 @@
+export { StudyIndexScreen as default } from '@/components/analysis/StudyIndexScreen';

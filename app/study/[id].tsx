@@ -1,0 +1,1 @@
+export { StudySectionScreen as default } from '@/components/analysis/StudySectionScreen';

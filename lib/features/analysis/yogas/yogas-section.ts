@@ -1,0 +1,44 @@
+import { mapUncertain, type ResolvedYoga, resolveYogas } from '@/lib/domain/astrology';
+import type { ChartSection, TableRow } from '@/lib/features/chart/sections/chart-section';
+import type { Locale } from '@/lib/platform/i18n/locale';
+
+import { describeYogaPlacements } from './describe-placement';
+
+function buildYogaRow({ id, placements }: ResolvedYoga, locale: Locale): TableRow {
+  const name = locale.t(`yogas:definitions.${id}.name`);
+  const subject = locale.t('yogas:subject', { name });
+  return {
+    label: name,
+    figures: {
+      rule: { subject, text: locale.t(`yogas:definitions.${id}.rule`) },
+      placements: {
+        subject,
+        text: mapUncertain(placements, (list) => describeYogaPlacements(list, locale)),
+      },
+    },
+  };
+}
+
+/** The yogas that are formed in any part of the birth window. */
+export const YOGAS_SECTION: ChartSection = {
+  getTitle: ({ t }) => t('yogas:title'),
+  getDescription: ({ t }) => t('yogas:introduction'),
+  buildBlocks({ chartWindow }, locale) {
+    const { t } = locale;
+    const yogas = resolveYogas(chartWindow).filter(({ status }) => status !== 'absent');
+    if (yogas.length === 0) return [{ kind: 'caption', text: t('yogas:noneFormed') }];
+    return [
+      {
+        kind: 'table',
+        label: t('yogas:sections.formed'),
+        header: { label: t('yogas:sections.formed'), width: 1 },
+        columns: [
+          { id: 'rule', label: t('condition:ruleTitle'), width: 2 },
+          { id: 'placements', label: t('yogas:placementsLabel'), width: 2 },
+        ],
+        rows: yogas.map((yoga) => buildYogaRow(yoga, locale)),
+      },
+      { kind: 'rule', text: t('yogas:rule') },
+    ];
+  },
+};

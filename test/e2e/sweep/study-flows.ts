@@ -1,0 +1,23 @@
+import { openDrawerTile, switchProfile } from '../support/navigation';
+import { checkSheet, getButton, seedRecords } from './flow-steps';
+
+/** Each entry's title, and the name of a button on its screen that opens a sheet. */
+const ENTRIES = [
+  ['Divisional charts', /^Choose a division/],
+  ['Yogas', null],
+  ['Ashtakavarga', /^4th house/],
+];
+
+export async function visitStudyIndex(page, checkScreen) {
+  await seedRecords(page);
+  await openDrawerTile(page, 'Study');
+  await checkScreen('Study');
+  // An approximate time adds ranges and "?" marks, which take the most room.
+  await switchProfile(page, 'Dev');
+  for (const [title, sheetButtonName] of ENTRIES) {
+    await getButton(page, new RegExp(`^${title}`)).click();
+    await checkScreen(title);
+    if (sheetButtonName) await checkSheet(page, checkScreen, sheetButtonName);
+    await getButton(page, 'Back').click();
+  }
+}
