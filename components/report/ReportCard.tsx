@@ -33,7 +33,11 @@ function ReportRow({ profileChart, length }: Props & { length: ReportLength }): 
         label={t(`lengths.${length}.label`)}
         description={t(`lengths.${length}.description`)}
       />
-      {isPending ? <ActivityIndicator color={muted} /> : <Icon name="share-outline" color="muted" />}
+      {isPending ? (
+        <ActivityIndicator color={muted} />
+      ) : (
+        <Icon name="share-outline" color="muted" />
+      )}
     </Pressable>
   );
 }

@@ -8,10 +8,7 @@ import { AshtakavargaContent } from './AshtakavargaContent';
 export function AshtakavargaScreen(): ReactElement {
   const { t } = useTranslation('ashtakavarga');
   return (
-    <ChartStudyScreen
-      title={t('title')}
-      terms={['ashtakavarga', 'sarvashtakavarga', 'bindu']}
-    >
+    <ChartStudyScreen title={t('title')} terms={['ashtakavarga', 'sarvashtakavarga', 'bindu']}>
       {(profileChart) => <AshtakavargaContent profileChart={profileChart} />}
     </ChartStudyScreen>
   );

@@ -7,12 +7,11 @@ import { BodyGlyph } from '@/components/glyphs/BodyGlyph';
 import { SourceBadge } from '@/components/saved/SourceBadge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { listPossibleValues, mapUncertain, type ResolvedYoga } from '@/lib/domain/astrology';
 import {
-  listPossibleValues,
-  mapUncertain,
-  type ResolvedYoga,
-} from '@/lib/domain/astrology';
-import { describeYogaPlacement, describeYogaPlacements } from '@/lib/features/analysis/yogas/describe-placement';
+  describeYogaPlacement,
+  describeYogaPlacements,
+} from '@/lib/features/analysis/yogas/describe-placement';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 import { mergeClasses } from '@/lib/platform/theme/merge-classes';

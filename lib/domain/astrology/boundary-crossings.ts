@@ -4,6 +4,7 @@ import type { TimeSpan } from '@/lib/domain/time/time-span';
 
 import { divideCircle } from './angles';
 import { type CalculationOptions, DEFAULT_CALCULATION_OPTIONS } from './calculation-options';
+import { createSkyCache, type GetSky } from './ephemeris/sidereal-sky';
 import { assertGeoPosition, assertInRange, assertInterval, type GeoPosition } from './input-ranges';
 import { findCrossings } from './search/find-crossings';
 import { createWindowTrack } from './search/point-tracks';
@@ -47,8 +48,9 @@ export function findPointCrossings(
   point: ChartPoint,
   input: CrossingsInput,
   options: CalculationOptions,
+  getSky?: GetSky,
 ): BoundaryCrossing[] {
-  const track = createWindowTrack(point, input, options);
+  const track = createWindowTrack(point, input, options, getSky);
   const samples = scanTrack(track, input.from, input.to);
   const getAngle = (timestamp: number): number => track.getMotion(timestamp).angle;
   const partitions = point === 'ascendant' ? [SIGN_PARTITION] : BODY_PARTITIONS;
@@ -64,9 +66,17 @@ export function findPointCrossings(
 }
 
 /** The instants at which any body changes direction, grouped by body. */
-export function findStationInstants(input: CrossingsInput, options: CalculationOptions): Date[] {
+export function findStationInstants(
+  input: CrossingsInput,
+  options: CalculationOptions,
+  getSky: GetSky,
+): Date[] {
   return BODIES.flatMap((body) => {
-    const samples = scanTrack(createWindowTrack(body, input, options), input.from, input.to);
+    const samples = scanTrack(
+      createWindowTrack(body, input, options, getSky),
+      input.from,
+      input.to,
+    );
     return listStations(samples).map((station) => new Date(station.timestamp));
   });
 }
@@ -75,12 +85,13 @@ export function findStationInstants(input: CrossingsInput, options: CalculationO
 export function findBoundaryCrossings(
   input: CrossingsInput,
   options: CalculationOptions = DEFAULT_CALCULATION_OPTIONS,
+  getSky: GetSky = createSkyCache(options),
 ): BoundaryCrossing[] {
   assertInterval(input.from, input.to);
   assertGeoPosition(input);
   const dayCount = (input.to.getTime() - input.from.getTime()) / millisecondsInDay;
   assertInRange('The window length in days', dayCount, 0, MAX_WINDOW_DAYS);
-  return CHART_POINTS.flatMap((point) => findPointCrossings(point, input, options)).sort(
+  return CHART_POINTS.flatMap((point) => findPointCrossings(point, input, options, getSky)).sort(
     (left, right) => left.instant.getTime() - right.instant.getTime(),
   );
 }

@@ -3,6 +3,7 @@ import type { TimeSpan } from '@/lib/domain/time/time-span';
 import { findBoundaryCrossings, findStationInstants } from './boundary-crossings';
 import { type CalculationOptions, DEFAULT_CALCULATION_OPTIONS } from './calculation-options';
 import { castChart, type Chart } from './cast-chart';
+import { createSkyCache } from './ephemeris/sidereal-sky';
 import { assertInRange, type GeoPosition } from './input-ranges';
 import { ROOT_MARGIN_MS } from './search/track';
 
@@ -64,8 +65,12 @@ export function castChartWindow(
   const chartWindow = { ...birth, options, chart, segments: [{ from, to, chart }] };
   if (isExactWindow(birth)) return chartWindow;
 
-  const crossings = findBoundaryCrossings(birth, options).map((crossing) => crossing.instant);
-  const spans = splitSpan(birth, [...crossings, ...findStationInstants(birth, options)]);
+  // Both searches scan the same instants, and Ketu's scan repeats Rahu's.
+  const getSky = createSkyCache(options);
+  const crossings = findBoundaryCrossings(birth, options, getSky).map(
+    (crossing) => crossing.instant,
+  );
+  const spans = splitSpan(birth, [...crossings, ...findStationInstants(birth, options, getSky)]);
   if (spans.length === 1) return chartWindow;
   const segments = spans.map((span) => {
     const middle = getMiddleInstant(span.from, span.to);

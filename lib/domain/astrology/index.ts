@@ -9,6 +9,7 @@ export * from './chart-window';
 export * from './classical';
 export * from './dasha';
 export * from './day-almanac';
+export * from './houses';
 export * from './longitude-range';
 export * from './panchanga-limbs';
 export * from './resolve-placement';

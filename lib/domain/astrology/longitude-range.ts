@@ -1,7 +1,6 @@
 import { subtractDegrees } from './angles';
-import type { ChartWindow } from './chart-window';
-import { createWindowTrack } from './search/point-tracks';
-import { scanTrack } from './search/track';
+import { type ChartWindow, getInnerBounds } from './chart-window';
+import { createPointAngle, type WindowAngle } from './window-angle';
 import { type ChartPoint, locateInZodiac, type ZodiacPosition } from './zodiac-position';
 
 /** The arc from `start` forward through the zodiac to `end`. */
@@ -12,17 +11,23 @@ export interface LongitudeRange {
   length: number;
 }
 
-/** An arc that holds every longitude of `point` in the window, turning points included. */
-export function resolveLongitudeRange(chartWindow: ChartWindow, point: ChartPoint): LongitudeRange {
-  const track = createWindowTrack(point, chartWindow, chartWindow.options);
-  const samples = scanTrack(track, chartWindow.from, chartWindow.to);
-  const unwrappedAngles = [samples[0].angle];
-  for (let index = 1; index < samples.length; index++) {
-    // Measuring from 90° ahead counts a polar jump of 180° in the direction of travel.
-    const origin = unwrappedAngles[index - 1] + (samples[index - 1].rate < 0 ? -90 : 90);
-    unwrappedAngles.push(origin + subtractDegrees(samples[index].angle, origin));
-  }
+/** An arc that holds every value of an angle in its window. Its length is 0 for an exact time. */
+export function resolveAngleRange({ getAngle, spans }: WindowAngle): LongitudeRange {
+  const timestamps = [...spans.flatMap(getInnerBounds), spans[spans.length - 1].to.getTime()];
+  const unwrappedAngles = [getAngle(spans[0].from.getTime())];
+  let step = 0;
+  timestamps.forEach((timestamp, index) => {
+    // Measuring from 90° ahead counts a polar jump of 180° in the direction of the previous step.
+    const lead = step < 0 ? -90 : 90;
+    step = lead + subtractDegrees(getAngle(timestamp) - unwrappedAngles[index], lead);
+    unwrappedAngles.push(unwrappedAngles[index] + step);
+  });
   const min = Math.min(...unwrappedAngles);
   const max = Math.max(...unwrappedAngles);
   return { start: locateInZodiac(min), end: locateInZodiac(max), length: max - min };
+}
+
+/** An arc that holds every longitude of `point` in the window, turning points included. */
+export function resolveLongitudeRange(chartWindow: ChartWindow, point: ChartPoint): LongitudeRange {
+  return resolveAngleRange(createPointAngle(chartWindow, point));
 }

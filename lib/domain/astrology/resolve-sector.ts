@@ -1,12 +1,9 @@
-import type { TimeSpan } from '@/lib/domain/time/time-span';
-
 import { getSectorIndex, normalizeDegrees } from './angles';
 import type { Boundary } from './boundaries';
-import { getPlacement, getPointPosition } from './cast-chart';
 import { type ChartWindow, getInnerBounds } from './chart-window';
-import { SiderealSky } from './ephemeris/sidereal-sky';
 import { findCrossings } from './search/find-crossings';
-import { resolveStepFunction, resolveValue, type Uncertain } from './uncertainty';
+import { resolveStepFunction, type Uncertain } from './uncertainty';
+import { createBoundaryAngle, type WindowAngle } from './window-angle';
 
 /** The arc between two neighbouring edges of a `Boundary`. */
 export interface Sector {
@@ -22,35 +19,46 @@ function locateSector(angle: number, edges: readonly number[]): Sector {
   return { index, middle: normalizeDegrees(edges[index] + length / 2) };
 }
 
-/** Spans in which each of `points` keeps its sign and direction. A polar jump changes the sign. */
-function listMonotonicSpans(chartWindow: ChartWindow, { points }: Boundary): TimeSpan[] {
-  return resolveValue(chartWindow, (chart) =>
-    points.map((point) => [
-      getPointPosition(chart, point).sign,
-      point !== 'ascendant' && getPlacement(chart, point).retrograde,
-    ]),
-  ).candidates;
-}
-
-/** The sector of `boundary` that holds its angle, across a window. */
-export function resolveSector(chartWindow: ChartWindow, boundary: Boundary): Uncertain<Sector> {
-  function getAngle(timestamp: number): number {
-    if (timestamp === chartWindow.instant.getTime()) {
-      return boundary.getAngle((point) => getPointPosition(chartWindow.chart, point).longitude);
-    }
-    const sky = new SiderealSky(timestamp, chartWindow.options);
-    return boundary.getAngle((point) => sky.getPointMotion(point, chartWindow).angle);
-  }
-
-  const steps = listMonotonicSpans(chartWindow, boundary).flatMap((span) => {
+/** Every instant at which the angle can change sector: its crossings, and the starts of its spans. */
+export function findEdgeInstants(
+  { getAngle, spans }: WindowAngle,
+  edges: readonly number[],
+): Date[] {
+  return spans.flatMap((span) => {
     const samples = getInnerBounds(span).map((timestamp) => ({
       timestamp,
       angle: getAngle(timestamp),
     }));
-    const crossings = findCrossings(getAngle, samples, boundary.edges);
-    return [span.from, ...crossings.map(({ instant }) => instant)];
+    return [span.from, ...findCrossings(getAngle, samples, edges).map(({ instant }) => instant)];
   });
-  return resolveStepFunction(chartWindow, steps, (instant) =>
-    locateSector(getAngle(instant.getTime()), boundary.edges),
+}
+
+/** The instants of `findEdgeInstants` for all of `boundaries`, in no order. */
+export function findBoundaryInstants(
+  chartWindow: ChartWindow,
+  boundaries: readonly Boundary[],
+): Date[] {
+  return boundaries.flatMap((boundary) =>
+    findEdgeInstants(createBoundaryAngle(chartWindow, boundary), boundary.edges),
+  );
+}
+
+/** The sector between `edges` (two or more, ascending) that holds `angle`, across a window. */
+export function resolveAngleSector(
+  chartWindow: ChartWindow,
+  angle: WindowAngle,
+  edges: readonly number[],
+): Uncertain<Sector> {
+  return resolveStepFunction(chartWindow, findEdgeInstants(angle, edges), (instant) =>
+    locateSector(angle.getAngle(instant.getTime()), edges),
+  );
+}
+
+/** The sector of `boundary` that holds its angle, across a window. */
+export function resolveSector(chartWindow: ChartWindow, boundary: Boundary): Uncertain<Sector> {
+  return resolveAngleSector(
+    chartWindow,
+    createBoundaryAngle(chartWindow, boundary),
+    boundary.edges,
   );
 }

@@ -46,6 +46,13 @@ export function isLunarNode(body: Body): body is Exclude<Body, Planet> {
   return body === 'rahu' || body === 'ketu';
 }
 
+/** Each unordered pair of `bodies`, once. */
+export function listPairs<Item extends Body>(bodies: readonly Item[]): [Item, Item][] {
+  return bodies.flatMap((first, index) =>
+    bodies.slice(index + 1).map((second): [Item, Item] => [first, second]),
+  );
+}
+
 export function getNakshatraRuler(nakshatra: number): Body {
   return VIMSHOTTARI_SEQUENCE[nakshatra % VIMSHOTTARI_SEQUENCE.length].lord;
 }

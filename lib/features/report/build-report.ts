@@ -27,9 +27,14 @@ function renderClosing(input: ReportInput): SafeHtml {
 }
 
 /** A self-contained HTML document, with no scripts or remote resources, and its file name. */
-export function buildReport(input: ReportInput, length: ReportLength = 'short'): { html: string; fileName: string } {
+export function buildReport(
+  input: ReportInput,
+  length: ReportLength = 'short',
+): { html: string; fileName: string } {
   const { locale } = input;
-  const title = locale.t(`report:lengths.${length}.documentTitle`, { name: input.profileChart.profile.name });
+  const title = locale.t(`report:lengths.${length}.documentTitle`, {
+    name: input.profileChart.profile.name,
+  });
   const document = html`<!doctype html>
     <html lang="${locale.language}">
       <head>

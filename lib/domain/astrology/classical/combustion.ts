@@ -1,4 +1,4 @@
-import { subtractDegrees } from '../angles';
+import { getArcDistance } from '../angles';
 import type { Body } from '../zodiac';
 
 /** Degrees of longitude from the Sun. The Sun and the nodes have no orb. */
@@ -17,6 +17,6 @@ export function isWithinCombustionOrb(
 ): boolean {
   const orbs = COMBUSTION_ORBS[body];
   if (!orbs) return false;
-  const separation = Math.abs(subtractDegrees(longitude, sunLongitude));
+  const separation = getArcDistance(longitude, sunLongitude);
   return separation < (retrograde ? orbs.retrograde : orbs.direct);
 }

@@ -43,3 +43,15 @@ export function getDignity(planet: Planet, longitude: number): Dignity {
   if (sign === getDebilitationSign(planet)) return 'debilitated';
   return SIGN_RULERS[sign] === planet ? 'own' : getRelationship(planet, SIGN_RULERS[sign]);
 }
+
+/** The degrees of `sign` over which `planet` has `dignity`. */
+export function getDignityDegrees(
+  planet: Planet,
+  sign: number,
+  dignity: Dignity,
+): { from: number; to: number } {
+  const { sign: moolatrikonaSign, from, to } = MOOLATRIKONA_RANGES[planet];
+  if (sign !== moolatrikonaSign) return { from: 0, to: 30 };
+  if (dignity === 'moolatrikona') return { from, to };
+  return dignity === 'exalted' ? { from: 0, to: from } : { from: to, to: 30 };
+}

@@ -1,5 +1,5 @@
 import { divideCircle, getSectorIndex } from '../angles';
-import { locateInZodiac } from '../zodiac-position';
+import { locateInZodiac, type ZodiacPosition } from '../zodiac-position';
 import { getSignModality, type SignModality } from './sign-attributes';
 
 /** Parashara's sixteen divisions (shodashavarga). */
@@ -51,30 +51,63 @@ const PART_RULES: Record<Division, PartRule> = {
 /** The degrees at which the five unequal parts start. */
 const TRIMSHAMSHA_STARTS = { odd: [0, 5, 10, 18, 25], even: [0, 5, 12, 20, 25] };
 
+/** The part (from 0) of its sign that holds a position. */
+function getPartIndex({ sign, degree }: ZodiacPosition, division: Division): number {
+  return division === TRIMSHAMSHA
+    ? getSectorIndex(degree, selectByParity(sign, TRIMSHAMSHA_STARTS))
+    : Math.min(Math.floor((degree * division) / 30), division - 1);
+}
+
+/** The degrees of `sign` at which its parts start. */
+function listPartDegrees(sign: number, division: Division): number[] {
+  return division === TRIMSHAMSHA
+    ? selectByParity(sign, TRIMSHAMSHA_STARTS)
+    : Array.from({ length: division }, (_, part) => (30 * part) / division);
+}
+
 /** The sign (0 to 11) of a sidereal `longitude` in one of `DIVISIONS`. */
 export function getDivisionalSign(longitude: number, division: Division): number {
   if (!DIVISIONS.includes(division)) {
     throw new RangeError(`division must be one of ${DIVISIONS.join(', ')}, received ${division}`);
   }
-  const { sign, degree } = locateInZodiac(longitude);
-  const part =
-    division === TRIMSHAMSHA
-      ? getSectorIndex(degree, selectByParity(sign, TRIMSHAMSHA_STARTS))
-      : Math.min(Math.floor((degree * division) / 30), division - 1);
-  return PART_RULES[division](sign, part) % 12;
+  const position = locateInZodiac(longitude);
+  return PART_RULES[division](position.sign, getPartIndex(position, division)) % 12;
+}
+
+/** One part of a sign. `from` and `to` are degrees in that sign. */
+export interface DivisionPart {
+  /** Counted from 1. */
+  number: number;
+  from: number;
+  to: number;
+}
+
+export function getDivisionPart(longitude: number, division: Division): DivisionPart {
+  const position = locateInZodiac(longitude);
+  const starts = listPartDegrees(position.sign, division);
+  const index = getPartIndex(position, division);
+  return { number: index + 1, from: starts[index], to: starts[index + 1] ?? 30 };
+}
+
+/** Degrees in the divisional sign: the position within the part, scaled to 30°. */
+export function getDivisionalDegree(longitude: number, division: Division): number {
+  const { from, to } = getDivisionPart(longitude, division);
+  // Rounding can put a longitude on an edge just below `from`.
+  return (30 * Math.max(locateInZodiac(longitude).degree - from, 0)) / (to - from);
+}
+
+/** The ascending longitudes at which the parts of `division` start. */
+export function listPartStarts(division: Division): number[] {
+  return divideCircle(12).flatMap((signStart, sign) =>
+    listPartDegrees(sign, division).map((degree) => signStart + degree),
+  );
 }
 
 /** The ascending longitudes at which `getDivisionalSign` changes. */
 export function listDivisionEdges(division: Division): number[] {
-  const partStarts =
-    division === TRIMSHAMSHA
-      ? divideCircle(12).flatMap((signStart, sign) =>
-          selectByParity(sign, TRIMSHAMSHA_STARTS).map((degree) => signStart + degree),
-        )
-      : divideCircle(12 * division);
   // The last part of a sign can map to the same sign as the first part of the next.
   const margin = 0.01;
-  return partStarts.filter(
+  return listPartStarts(division).filter(
     (start) =>
       getDivisionalSign(start - margin, division) !== getDivisionalSign(start + margin, division),
   );

@@ -1,12 +1,13 @@
-import { subtractDegrees } from '../angles';
+import { getArcDistance, normalizeDegrees } from '../angles';
 import { createLongitudeBoundary, createSeparationBoundary } from '../boundaries';
 import { getPlacement, type DiscreteChart } from '../cast-chart';
 import type { ChartWindow } from '../chart-window';
-import { SiderealSky } from '../ephemeris/sidereal-sky';
+import { resolveAngleRange } from '../longitude-range';
 import { resolveSector } from '../resolve-sector';
 import { combineUncertain, mapUncertain, resolveValue, type Uncertain } from '../uncertainty';
 import { getNakshatraRuler, getSignOfHouse, isLunarNode, type Body, type Planet } from '../zodiac';
-import { getValueRange, sampleWindow, type ValueRange } from '../value-range';
+import type { ValueRange } from '../value-range';
+import { createBoundaryAngle } from '../window-angle';
 import { getAspectDistances, getAspectedHouses, hasAspectOnSign } from './aspects';
 import { COMBUSTION_ORBS, isWithinCombustionOrb } from './combustion';
 import { getDignity, MOOLATRIKONA_RANGES, type Dignity } from './dignity';
@@ -48,11 +49,17 @@ function resolveCombustion(chartWindow: ChartWindow, body: Body): Uncertain<bool
 
 /** The shorter arc between `body` and the Sun, in degrees of longitude. */
 export function resolveSunDistance(chartWindow: ChartWindow, body: Body): ValueRange {
-  const separations = sampleWindow(chartWindow, ({ instant }) => {
-    const sky = new SiderealSky(instant.getTime(), chartWindow.options);
-    return subtractDegrees(sky.getBodyMotion(body).angle, sky.getBodyMotion('sun').angle);
-  });
-  return getValueRange(separations, Math.abs);
+  const separation = createBoundaryAngle(chartWindow, createSeparationBoundary(body, 'sun', []));
+  const { start, end, length } = resolveAngleRange(separation);
+  const extremes = [0, 180].filter((angle) => normalizeDegrees(angle - start.longitude) < length);
+  const distances = [start.longitude, end.longitude, ...extremes].map((angle) =>
+    getArcDistance(angle, 0),
+  );
+  return {
+    value: getArcDistance(separation.getAngle(chartWindow.instant.getTime()), 0),
+    min: Math.min(...distances),
+    max: Math.max(...distances),
+  };
 }
 
 function listAspectedBodies(chart: DiscreteChart, body: Body): Body[] {

@@ -2,27 +2,32 @@ import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 import type { TimeSpan } from '@/lib/domain/time/time-span';
 
-import { divideCircle, getSectorIndex } from '../angles';
-import { createLongitudeBoundary } from '../boundaries';
+import { getSectorIndex } from '../angles';
 import type { ChartWindow } from '../chart-window';
-import { resolveSector } from '../resolve-sector';
+import { resolveAngleSector } from '../resolve-sector';
 import { findCrossings } from '../search/find-crossings';
 import { createWindowTrack } from '../search/point-tracks';
 import { scanTrack } from '../search/track';
 import { combineUncertain, mapUncertain, type Uncertain } from '../uncertainty';
+import { createPointAngle } from '../window-angle';
 import { BODIES, getHouse } from '../zodiac';
 import { CHART_POINTS, type ChartPoint } from '../zodiac-position';
 import {
   getDivisionalSign,
+  getDivisionPart,
   isVargottama,
   listDivisionEdges,
+  listPartStarts,
   NAVAMSA,
   type Division,
+  type DivisionPart,
 } from './divisions';
 
 export interface DivisionPlacement {
   point: ChartPoint;
   sign: Uncertain<number>;
+  /** The part of the birth chart's sign that gives `sign`. */
+  part: Uncertain<DivisionPart>;
   /** Null when the division has no ascendant. */
   house: Uncertain<number> | null;
   /** Null in divisions other than the two that define it, D1 and D9. */
@@ -96,8 +101,9 @@ function hasEnoughOverlap({ from, to }: TimeSpan, chartWindow: ChartWindow): boo
 }
 
 export function resolveVargottama(chartWindow: ChartWindow, point: ChartPoint): Uncertain<boolean> {
-  const boundary = createLongitudeBoundary(point, divideCircle(12 * NAVAMSA));
-  return mapUncertain(resolveSector(chartWindow, boundary), ({ middle }) => isVargottama(middle));
+  const angle = createPointAngle(chartWindow, point);
+  const sector = resolveAngleSector(chartWindow, angle, listPartStarts(NAVAMSA));
+  return mapUncertain(sector, ({ middle }) => isVargottama(middle));
 }
 
 export function resolveDivision(chartWindow: ChartWindow, division: Division): ResolvedDivision {
@@ -109,16 +115,18 @@ export function resolveDivision(chartWindow: ChartWindow, division: Division): R
     chartWindow.hasBirthTime &&
     (division === 1 || hasEnoughOverlap(ascendantInterval ?? chartWindow, chartWindow));
   const points = hasAscendant ? CHART_POINTS : BODIES;
-  const edges = listDivisionEdges(division);
-  const signs = points.map((point) =>
-    mapUncertain(resolveSector(chartWindow, createLongitudeBoundary(point, edges)), ({ middle }) =>
-      getDivisionalSign(middle, division),
-    ),
+  const edges = listPartStarts(division);
+  const sectors = points.map((point) =>
+    resolveAngleSector(chartWindow, createPointAngle(chartWindow, point), edges),
+  );
+  const signs = sectors.map((sector) =>
+    mapUncertain(sector, ({ middle }) => getDivisionalSign(middle, division)),
   );
 
   const placements = points.map((point, index) => ({
     point,
     sign: signs[index],
+    part: mapUncertain(sectors[index], ({ middle }) => getDivisionPart(middle, division)),
     house: hasAscendant ? combineUncertain([signs[index], signs[0]], getHouse) : null,
     vargottama:
       division === 1 || division === NAVAMSA ? resolveVargottama(chartWindow, point) : null,

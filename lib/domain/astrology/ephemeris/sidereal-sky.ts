@@ -19,12 +19,12 @@ import { createSiderealFrame, type SiderealFrame } from './sidereal-frame';
 
 const DIFFERENCE_MS = millisecondsInHour;
 
-/** Sidereal longitudes at one instant. Work that bodies share is done once, on first use. */
+/** Sidereal longitudes at one instant. Each is computed once, on first use. */
 export class SiderealSky {
   readonly frame: SiderealFrame;
   private readonly options: CalculationOptions;
   private geocenter?: Geocenter;
-  private rahu?: AngularMotion;
+  private readonly motions: Partial<Record<Body, AngularMotion>> = {};
 
   constructor(timestamp: number, options: CalculationOptions) {
     this.frame = createSiderealFrame(timestamp, options.ayanamsa);
@@ -32,12 +32,22 @@ export class SiderealSky {
   }
 
   getBodyMotion(body: Body): AngularMotion {
+    this.motions[body] ??= this.computeBodyMotion(body);
+    return this.motions[body];
+  }
+
+  getPointMotion(point: ChartPoint, position: GeoPosition): AngularMotion {
+    return point === 'ascendant'
+      ? computeAscendantMotion(this.frame, position)
+      : this.getBodyMotion(point);
+  }
+
+  private computeBodyMotion(body: Body): AngularMotion {
     switch (body) {
       case 'moon':
         return computeMoonMotion(this.frame);
       case 'rahu':
-        this.rahu ??= computeRahuMotion(this.frame, this.options.node);
-        return this.rahu;
+        return computeRahuMotion(this.frame, this.options.node);
       case 'ketu': {
         const { angle, rate } = this.getBodyMotion('rahu');
         return { angle: normalizeDegrees(angle + 180), rate };
@@ -45,12 +55,6 @@ export class SiderealSky {
       default:
         return this.getPlanetMotion(body);
     }
-  }
-
-  getPointMotion(point: ChartPoint, position: GeoPosition): AngularMotion {
-    return point === 'ascendant'
-      ? computeAscendantMotion(this.frame, position)
-      : this.getBodyMotion(point);
   }
 
   private getPlanetMotion(planet: SunOrPlanet): AngularMotion {
@@ -67,4 +71,16 @@ export class SiderealSky {
     const rate = (subtractDegrees(later, earlier) / (2 * DIFFERENCE_MS)) * millisecondsInDay;
     return { angle: motion.angle, rate };
   }
+}
+
+export type GetSky = (timestamp: number) => SiderealSky;
+
+/** Keeps the sky of every timestamp, for searches that evaluate several points at the same ones. */
+export function createSkyCache(options: CalculationOptions): GetSky {
+  const skies = new Map<number, SiderealSky>();
+  return (timestamp) => {
+    const sky = skies.get(timestamp) ?? new SiderealSky(timestamp, options);
+    skies.set(timestamp, sky);
+    return sky;
+  };
 }

@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import type { CalculationOptions } from '../calculation-options';
 import { computeSiderealAngle, SIDEREAL_DEGREES_PER_DAY } from '../ephemeris/ascendant';
-import { SiderealSky } from '../ephemeris/sidereal-sky';
+import { createSkyCache, type GetSky, SiderealSky } from '../ephemeris/sidereal-sky';
 import { createAstroTime } from '../ephemeris/time-scale';
 import type { GeoPosition } from '../input-ranges';
 import { type Body, isLunarNode } from '../zodiac';
@@ -30,16 +30,19 @@ const TRUE_NODE_STEP_DAYS = { ingress: 1, birthWindow: 1 / 48 };
 
 const ASCENDANT_STEP_DEGREES = 15;
 
-export function createBodyTrack(
+function getStepDuration(
   body: Body,
-  options: CalculationOptions,
-  trueNodeStepDays = TRUE_NODE_STEP_DAYS.ingress,
-): Track {
-  const isTrueNode = isLunarNode(body) && options.node === 'true';
-  const stepDays = isTrueNode ? trueNodeStepDays : SCAN_STEP_DAYS[body];
+  { node }: CalculationOptions,
+  search: keyof typeof TRUE_NODE_STEP_DAYS,
+): number {
+  const isTrueNode = isLunarNode(body) && node === 'true';
+  return (isTrueNode ? TRUE_NODE_STEP_DAYS[search] : SCAN_STEP_DAYS[body]) * millisecondsInDay;
+}
+
+export function createBodyTrack(body: Body, options: CalculationOptions): Track {
   return {
     getMotion: (timestamp) => new SiderealSky(timestamp, options).getBodyMotion(body),
-    getStepEnd: (timestamp) => timestamp + stepDays * millisecondsInDay,
+    getStepEnd: (timestamp) => timestamp + getStepDuration(body, options, 'ingress'),
   };
 }
 
@@ -60,11 +63,13 @@ export function createWindowTrack(
   point: ChartPoint,
   position: GeoPosition,
   options: CalculationOptions,
+  getSky: GetSky = createSkyCache(options),
 ): Track {
-  if (point !== 'ascendant')
-    return createBodyTrack(point, options, TRUE_NODE_STEP_DAYS.birthWindow);
   return {
-    getMotion: (timestamp) => new SiderealSky(timestamp, options).getPointMotion(point, position),
-    getStepEnd: (timestamp) => getAscendantStepEnd(timestamp, position.longitude),
+    getMotion: (timestamp) => getSky(timestamp).getPointMotion(point, position),
+    getStepEnd: (timestamp) =>
+      point === 'ascendant'
+        ? getAscendantStepEnd(timestamp, position.longitude)
+        : timestamp + getStepDuration(point, options, 'birthWindow'),
   };
 }

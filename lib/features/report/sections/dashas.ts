@@ -82,8 +82,8 @@ export function renderDashaTimeline(timeline: DashaTimeline, input: ReportInput)
     renderAntardashas(timeline, period, input),
   );
   return html`${balance !== null && html`<p><strong>${t('chart:dasha.balanceTitle')}</strong> · ${balance}</p>`}
-      ${hasDateRanges(timeline) && html`<p class="muted">${t('chart:dasha.rangesNote')}</p>`}
-      ${renderMahadashas(timeline, input)} ${renderRunningPeriods(timeline, input)}
+    ${hasDateRanges(timeline) && html`<p class="muted">${t('chart:dasha.rangesNote')}</p>`}
+    ${renderMahadashas(timeline, input)} ${renderRunningPeriods(timeline, input)}
     <section>
       <h3>${t('report:dasha.antardashasTitle')}</h3>
       <div class="columns three">${antardashas}</div>

@@ -12,7 +12,11 @@ import { PALETTES } from '@/lib/platform/theme/tokens';
 import { html, trustMarkup, type SafeHtml } from '../html';
 import type { ReportInput } from '../report-input';
 
-export function renderDiagram(content: DiagramContent, title: string, input: ReportInput): SafeHtml {
+export function renderDiagram(
+  content: DiagramContent,
+  title: string,
+  input: ReportInput,
+): SafeHtml {
   return trustMarkup(
     renderDiagramSvg(content, {
       title,

@@ -3,13 +3,18 @@ import {
   DIVISIONS,
   getDignity,
   getDivisionalSign,
+  getDivisionPart,
+  getKpLord,
   getMoonTraits,
   getPlacement,
+  hasQuadrantHouses,
   isVargottama,
   isWithinCombustionOrb,
+  KP_LEVELS,
   PLANETS,
   resolveCondition,
   resolveDivision,
+  resolveKp,
   resolveMatch,
 } from '@/lib/domain/astrology';
 import reference from '@/test/fixtures/reference/charts.json';
@@ -54,6 +59,25 @@ test('the Moon’s resolved traits for matching are those of its longitude', () 
     const { moons } = resolveMatch({ bride: chartWindow, groom: chartWindow });
     expect(moons.bride.value).toEqual(
       getMoonTraits(getPlacement(chartWindow.chart, 'moon').longitude),
+    );
+  }
+});
+
+test.each(DIVISIONS)('the resolved parts in D%d are those of the longitudes', (division) => {
+  for (const chartWindow of WINDOWS.slice(0, 5)) {
+    const { ascendant, bodies } = chartWindow.chart;
+    expect(resolveDivision(chartWindow, division).placements.map(({ part }) => part.value)).toEqual(
+      [ascendant, ...bodies].map(({ longitude }) => getDivisionPart(longitude, division)),
+    );
+  }
+});
+
+test.each(KP_LEVELS)('the resolved KP %s lords are those of the longitudes', (level) => {
+  for (const chartWindow of WINDOWS.filter(hasQuadrantHouses).slice(0, 50)) {
+    const { cusps, bodies } = resolveKp(chartWindow);
+    const points = [...cusps, ...bodies];
+    expect(points.map((point) => point[level].value.lord)).toEqual(
+      points.map(({ position }) => getKpLord(level, position.start.longitude)),
     );
   }
 });

@@ -1,0 +1,4 @@
+export * from './cusps';
+export * from './gulika';
+export * from './kp';
+export * from './sripati';
