@@ -26,6 +26,7 @@ import profiles from './profiles.json';
 import report from './report.json';
 import saved from './saved.json';
 import settings from './settings.json';
+import study from './study.json';
 import transits from './transits.json';
 import yogas from './yogas.json';
 
@@ -59,6 +60,7 @@ export const ENGLISH_STRINGS = {
   report,
   saved,
   settings,
+  study,
   transits,
   yogas,
 };
