@@ -43,7 +43,10 @@ export function MatchingContent({ profiles }: { profiles: BirthProfile[] }): Rea
         icon="people-outline"
         title={t('needsSecondProfile.title')}
         message={t('needsSecondProfile.message')}
-        action={{ label: t('needsSecondProfile.action'), onPress: () => openRoute('/profile/new') }}
+        action={{
+          label: t('needsSecondProfile.action'),
+          onPress: () => openRoute('/profile/new?matchRole=groom'),
+        }}
       />
     );
   }

@@ -2,9 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
+import { openRoute } from '@/components/navigation/open-route';
+import { ProfilePickerSheet } from '@/components/profiles/picker/ProfilePickerSheet';
 import { ProfileAvatar } from '@/components/profiles/ProfileAvatar';
-import { ProfileRadioList } from '@/components/profiles/ProfileRadioList';
-import { Sheet } from '@/components/ui/Sheet';
+import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import type { BirthProfile } from '@/lib/contract/records';
@@ -18,10 +19,16 @@ interface Props {
 }
 
 export function RolePicker({ matchRole, profile, onSelect }: Props): ReactElement {
-  const { t } = useTranslation('matching');
+  const { t } = useTranslation(['matching', 'common']);
   const isLargeText = useIsLargeText();
   const [isListOpen, setIsListOpen] = useState(false);
   const title = t(`roles.${matchRole}`);
+
+  function addProfile(): void {
+    setIsListOpen(false);
+    openRoute(`/profile/new?matchRole=${matchRole}`);
+  }
+
   return (
     <>
       <Pressable
@@ -42,16 +49,19 @@ export function RolePicker({ matchRole, profile, onSelect }: Props): ReactElemen
         </Text>
       </Pressable>
       {isListOpen && (
-        <Sheet title={title} isScrollable={false} onClose={() => setIsListOpen(false)}>
-          <ProfileRadioList
-            label={title}
-            selectedId={profile?.id}
-            onSelect={(selectedProfile) => {
-              onSelect(matchRole, selectedProfile);
-              setIsListOpen(false);
-            }}
-          />
-        </Sheet>
+        <ProfilePickerSheet
+          title={title}
+          selectedId={profile?.id}
+          footer={
+            <Button
+              variant="secondary"
+              label={t('common:profileSwitcher.add')}
+              onPress={addProfile}
+            />
+          }
+          onSelect={(selectedProfile) => onSelect(matchRole, selectedProfile)}
+          onClose={() => setIsListOpen(false)}
+        />
       )}
     </>
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FirstProfilePrompt } from '@/components/profiles/FirstProfilePrompt';
-import { ProfileRadioList } from '@/components/profiles/ProfileRadioList';
+import { ProfilePickerSheet } from '@/components/profiles/picker/ProfilePickerSheet';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { useActiveProfile } from '@/lib/features/profiles/use-birth-profiles';
@@ -45,20 +45,12 @@ export function ProfileSwitcherSheet({ onClose }: { onClose: () => void }): Reac
     </View>
   );
   return (
-    <Sheet
+    <ProfilePickerSheet
       title={t('profileSwitcher.open')}
-      onClose={onClose}
+      selectedId={activeProfile?.id}
       footer={actions}
-      isScrollable={false}
-    >
-      <ProfileRadioList
-        label={t('navigation.profiles')}
-        selectedId={activeProfile?.id}
-        onSelect={(profile) => {
-          void updateSettings({ activeProfileId: profile.id });
-          onClose();
-        }}
-      />
-    </Sheet>
+      onSelect={({ id }) => updateSettings({ activeProfileId: id })}
+      onClose={onClose}
+    />
   );
 }

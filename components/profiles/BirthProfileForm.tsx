@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
@@ -20,9 +21,10 @@ import { BirthDateFields } from './BirthDateFields';
 import { BirthEcho } from './BirthEcho';
 import { BirthplaceFields } from './BirthplaceFields';
 import { BirthTimeFields } from './BirthTimeFields';
+import { closeProfileEditor } from './close-profile-editor';
 import { FixedOffsetField } from './FixedOffsetField';
+import { GroupAndNoteFields } from './GroupAndNoteFields';
 import { OffsetQuestions } from './OffsetQuestions';
-import { openProfileChart } from './open-profile-chart';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 
 interface Props {
@@ -34,6 +36,7 @@ interface Props {
 export function BirthProfileForm({ profile, zones }: Props): ReactElement {
   const { t } = useTranslation(['profiles', 'common']);
   const locale = useLocale();
+  const { matchRole } = useLocalSearchParams<{ matchRole?: string }>();
   const [initialValues] = useState(() =>
     profile ? createFormValues(profile, zones) : EMPTY_FORM_VALUES,
   );
@@ -46,8 +49,8 @@ export function BirthProfileForm({ profile, zones }: Props): ReactElement {
 
   // Navigating from an effect lets the guard switch off first.
   useEffect(() => {
-    if (savedProfileId) openProfileChart(savedProfileId);
-  }, [savedProfileId]);
+    if (savedProfileId) closeProfileEditor(savedProfileId, matchRole);
+  }, [savedProfileId, matchRole]);
 
   function submitForm(): void {
     // Focusing the first invalid input scrolls to it, unless it still has the focus.
@@ -78,6 +81,7 @@ export function BirthProfileForm({ profile, zones }: Props): ReactElement {
         </View>
       </View>
       <FixedOffsetField form={form} />
+      <GroupAndNoteFields form={form} />
       {!opensWithQuestion && <OffsetQuestions form={form} />}
       <BirthEcho birth={form.birth} />
       {saveProfile.isError && (

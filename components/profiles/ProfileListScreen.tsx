@@ -2,21 +2,22 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { openRoute } from '@/components/navigation/open-route';
-import { Button } from '@/components/ui/Button';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ScreenList } from '@/components/ui/ScreenList';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import type { BirthProfile } from '@/lib/contract/records';
 import { findNextProfileId } from '@/lib/features/profiles/next-profile';
-import { useActiveProfile, useBirthProfiles } from '@/lib/features/profiles/use-birth-profiles';
+import { useActiveProfile } from '@/lib/features/profiles/use-birth-profiles';
+import { useProfileLibrary } from '@/lib/features/profiles/use-profile-library';
 import { loadNextPage } from '@/lib/platform/query/use-local-pages';
 import { updateSettings } from '@/lib/platform/settings/settings-store';
 import { MIN_SCREEN_WIDTHS } from '@/lib/platform/theme/tokens';
 
 import { DeleteProfileSheet } from './DeleteProfileSheet';
 import { FirstProfilePrompt } from './FirstProfilePrompt';
-import { ProfileListItem } from './ProfileListItem';
+import { LibraryHeader } from './library/LibraryHeader';
+import { NoMatchingProfiles } from './library/NoMatchingProfiles';
+import { ProfileListItem } from './library/ProfileListItem';
 
 /** Cancels the padding of the outer cells. */
 const GRID_ROW_STYLE = { marginHorizontal: -6 };
@@ -24,9 +25,11 @@ const GRID_ROW_STYLE = { marginHorizontal: -6 };
 export function ProfileListScreen(): ReactElement {
   const { t } = useTranslation('profiles');
   const columnCount = useWindowDimensions().width >= MIN_SCREEN_WIDTHS.md ? 2 : 1;
-  const profilesQuery = useBirthProfiles();
-  const profiles = profilesQuery.data ?? [];
-  const activeProfileId = useActiveProfile().data?.id;
+  const library = useProfileLibrary();
+  const profiles = library.query.data ?? [];
+  const activeProfile = useActiveProfile().data;
+  const activeProfileId = activeProfile?.id;
+  const isLibraryEmpty = activeProfile === null;
   const [profileToDelete, setProfileToDelete] = useState<BirthProfile | null>(null);
 
   function finishDeletion(profileId: string): void {
@@ -47,9 +50,9 @@ export function ProfileListScreen(): ReactElement {
         data={profiles}
         initialNumToRender={6}
         windowSize={5}
-        onEndReached={() => loadNextPage(profilesQuery)}
+        onEndReached={() => loadNextPage(library.query)}
         renderItem={({ item: profile }) => (
-          <View className="mt-3 md:w-1/2 md:px-[6px]">
+          <View className="mt-2 md:w-1/2 md:px-[6px]">
             <ProfileListItem
               profile={profile}
               isActive={profile.id === activeProfileId}
@@ -58,22 +61,19 @@ export function ProfileListScreen(): ReactElement {
           </View>
         )}
         ListHeaderComponent={
-          profiles.length === 0 ? (
+          isLibraryEmpty ? (
             <ScreenTitle title={t('list.title')} />
           ) : (
-            <ScreenTitle title={t('list.title')} subtitle={t('list.subtitle')}>
-              <Button
-                icon="add-outline"
-                label={t('list.add')}
-                aria-label={t('list.addProfile')}
-                onPress={() => openRoute('/profile/new')}
-              />
-            </ScreenTitle>
+            <LibraryHeader library={library} />
           )
         }
         ListEmptyComponent={
           <View className="mt-3">
-            <QueryContent query={profilesQuery}>{() => <FirstProfilePrompt />}</QueryContent>
+            <QueryContent query={library.query}>
+              {() =>
+                isLibraryEmpty ? <FirstProfilePrompt /> : <NoMatchingProfiles library={library} />
+              }
+            </QueryContent>
           </View>
         }
       />

@@ -39,7 +39,8 @@ export const RECORD_REGISTRY: { [Kind in RecordKind]: RecordDefinition<RecordCon
     references: {},
     conflictPolicy: 'keepBoth',
     creationTimeField: 'createdAt',
-    selectKeyFields: ({ id, updatedAt, ...fields }) => fields,
+    // Omits `markedAsMeAt`, so that marking one profile on two devices makes no copy.
+    selectKeyFields: ({ id, updatedAt, markedAsMeAt, ...fields }) => fields,
     getLabel: ({ name }) => name,
   },
   conversation: {

@@ -12,8 +12,9 @@ export const MAX_ENTRY_LENGTH = 10_000;
 export const MAX_EVENT_TITLE_LENGTH = 80;
 export const MIN_BIRTH_DATE = '1800-01-01';
 /** Fixed, so that a record's validity does not depend on a clock. The editor also refuses the future. */
-const MAX_BIRTH_DATE = '2100-12-31';
-const MAX_POSSIBLE_OFFSETS = 16;
+export const MAX_BIRTH_DATE = '2100-12-31';
+export const MAX_POSSIBLE_OFFSETS = 16;
+export const MAX_PROFILE_NOTE_LENGTH = 1000;
 
 const recordId = z.uuid();
 const timestamp = z.iso.datetime();
@@ -50,6 +51,10 @@ export const profileSchema = z.object({
   /** The offsets of a question that the user answered with "Not sure". The chart covers them all. */
   possibleOffsetsSec: z.array(offsetSeconds).min(2).max(MAX_POSSIBLE_OFFSETS).nullish(),
   placeSource: z.enum(['search', 'manual', 'device']),
+  groupName: z.string().max(MAX_NAME_LENGTH).nullish(),
+  note: z.string().max(MAX_PROFILE_NOTE_LENGTH).nullish(),
+  /** Among one owner's profiles, the one with the latest value is "Me". */
+  markedAsMeAt: timestamp.nullish(),
   createdAt: timestamp,
   updatedAt: timestamp,
 });

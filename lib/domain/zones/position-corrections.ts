@@ -3,7 +3,7 @@ import type { GeoPosition } from '@/lib/domain/astrology/input-ranges';
 import { findNearbyZones } from './nearby-zones';
 import { isNauticalZone } from './zone-ranking';
 
-const POLAR_CIRCLE_LATITUDE = 66.5;
+export const POLAR_CIRCLE_LATITUDE = 66.5;
 
 export interface PositionCorrection extends GeoPosition {
   kind: 'swapped' | 'latitudeSign' | 'longitudeSign';

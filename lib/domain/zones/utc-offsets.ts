@@ -9,7 +9,7 @@ import { getZoneHistory, type OffsetPeriod } from './zone-history';
 
 // In this file a `clockTime` is a local time in epoch milliseconds, as if the clock showed UTC.
 
-const SECONDS_PER_DEGREE = 240;
+export const SECONDS_PER_DEGREE = 240;
 
 function getPlaceHistory(place: ZonedPlace): OffsetPeriod[] {
   assertGeoPosition(place);

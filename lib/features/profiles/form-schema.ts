@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
-import { MAX_NAME_LENGTH, type BirthProfile } from '@/lib/contract/records';
+import {
+  MAX_NAME_LENGTH,
+  MAX_PROFILE_NOTE_LENGTH,
+  type BirthProfile,
+} from '@/lib/contract/records';
 import { normalizeLabelText } from '@/lib/domain/input/normalize-input';
 import { convertToInstant, convertToLocal, getBirthLocalTime } from '@/lib/domain/time/local-time';
 import type { Zones } from '@/lib/features/pickers/use-zones';
@@ -52,9 +56,24 @@ export function createFormSchema(
         .overwrite(normalizeLabelText)
         .min(1, t('profiles:errors.nameEmpty'))
         .max(MAX_NAME_LENGTH, t('profiles:errors.nameTooLong', { max: MAX_NAME_LENGTH })),
+      groupName: z
+        .string()
+        .overwrite(normalizeLabelText)
+        .max(MAX_NAME_LENGTH, t('profiles:errors.groupTooLong', { max: MAX_NAME_LENGTH })),
+      note: z
+        .string()
+        .trim()
+        .max(
+          MAX_PROFILE_NOTE_LENGTH,
+          t('profiles:errors.noteTooLong', { max: MAX_PROFILE_NOTE_LENGTH }),
+        ),
       needsPlaceReview: z.literal(false, t('profiles:editor.confirmToSave')),
     })
-    .transform(({ name }) => ({ name }));
+    .transform(({ name, groupName, note }) => ({
+      name,
+      groupName: groupName || null,
+      note: note || null,
+    }));
   // An intersection validates both sides, so that a bad name does not hide the birth's issues.
   return identitySchema.and(
     createBirthSchema(zones, locale).transform((birth, context) =>

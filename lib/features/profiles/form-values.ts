@@ -38,6 +38,8 @@ export interface OffsetInput extends Omit<OffsetAnswer, 'seconds'> {
 /** The Profile Editor's fields as typed. */
 export interface BirthFormValues {
   name: string;
+  groupName: string;
+  note: string;
   date: BirthDateInput;
   time: BirthTimeInput;
   place: PlaceInput;
@@ -48,6 +50,8 @@ export interface BirthFormValues {
 
 export const EMPTY_FORM_VALUES: BirthFormValues = {
   name: '',
+  groupName: '',
+  note: '',
   date: { ...EMPTY_DATE_PARTS, calendar: 'gregorian' },
   time: { certainty: 'exact', clock: '', tolerance: '' },
   place: EMPTY_PLACE_INPUT,
@@ -75,6 +79,8 @@ export function createFormValues(profile: BirthProfile, zones: Zones): BirthForm
   const choiceSeconds = listOffsetSeconds(zones.listBirthOffsets(profile));
   return {
     name: profile.name,
+    groupName: profile.groupName ?? '',
+    note: profile.note ?? '',
     date: { ...splitDate(profile.birthDate), calendar: 'gregorian' },
     time: {
       certainty: profile.timeCertainty,

@@ -1,35 +1,28 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, count, desc, eq, ne, sql } from 'drizzle-orm';
 
 import type { BirthProfile } from '@/lib/contract/records';
 import { deleteWithDependents } from '@/lib/platform/storage/dependent-records';
 import type { Database } from '@/lib/platform/storage/local-store';
-import { LIST_PAGE_SIZE } from '@/lib/platform/storage/page-size';
 import { filterVisible } from '@/lib/platform/storage/records';
 import { profiles } from '@/lib/platform/storage/schema';
 
 import { reconcileBirthTime } from './birth-time';
 
-export type ProfileRow = typeof profiles.$inferSelect;
+const MAX_LISTED_GROUPS = 30;
 
-/** One page, oldest first. `cursor` is the last row of the previous page. */
-export async function selectProfiles(
+/** The largest groups first. Search finds the others. */
+export async function selectGroupNames(
   database: Database,
   userId: string | null,
-  cursor?: Pick<ProfileRow, 'createdAt' | 'id'>,
-): Promise<ProfileRow[]> {
-  const rows = await database
-    .select()
+): Promise<string[]> {
+  const groups = await database
+    .select({ name: sql<string>`${profiles.groupName}` })
     .from(profiles)
-    .where(
-      and(
-        filterVisible(profiles, userId),
-        cursor &&
-          sql`(${profiles.createdAt}, ${profiles.id}) > (${cursor.createdAt}, ${cursor.id})`,
-      ),
-    )
-    .orderBy(profiles.createdAt, profiles.id)
-    .limit(LIST_PAGE_SIZE);
-  return rows.map(reconcileBirthTime);
+    .where(and(ne(profiles.groupName, ''), filterVisible(profiles, userId)))
+    .groupBy(profiles.groupName)
+    .orderBy(desc(count()), profiles.groupName)
+    .limit(MAX_LISTED_GROUPS);
+  return groups.map(({ name }) => name);
 }
 
 export async function findProfile(

@@ -23,7 +23,16 @@ import {
 } from './form-values';
 import { listOffsetSeconds } from './offset-decision';
 
-const FIELD_NAMES = ['name', 'date', 'time', 'place', 'offset', 'needsPlaceReview'] as const;
+const FIELD_NAMES = [
+  'name',
+  'groupName',
+  'note',
+  'date',
+  'time',
+  'place',
+  'offset',
+  'needsPlaceReview',
+] as const;
 
 export interface BirthForm {
   control: Control<BirthFormValues, unknown, ProfileDraft>;
@@ -47,11 +56,11 @@ export function useBirthForm(initialValues: BirthFormValues, zones: Zones): Birt
     resolver,
   });
   const { isSubmitted } = formState;
-  const [name, date, time, place, offset, needsPlaceReview] = useWatch({
+  const [name, groupName, note, date, time, place, offset, needsPlaceReview] = useWatch({
     control,
     name: FIELD_NAMES,
   });
-  const values = { name, date, time, place, offset, needsPlaceReview };
+  const values = { name, groupName, note, date, time, place, offset, needsPlaceReview };
 
   function changeValues(changes: Partial<BirthFormValues>): void {
     const previous = { ...getValues() };

@@ -11,19 +11,26 @@ import type { RecordCounts } from '@/lib/platform/storage/record-counts';
 import { RECORD_TABLES } from '@/lib/platform/storage/records';
 import { profiles } from '@/lib/platform/storage/schema';
 
-import {
-  findActiveProfile,
-  findProfile,
-  selectProfiles,
-  type ProfileRow,
-} from './profile-repository';
+import { selectProfiles, type ProfileListOptions, type ProfileRow } from './profile-pages';
+import { findActiveProfile, findProfile, selectGroupNames } from './profile-repository';
 
-export function useBirthProfiles(): UseInfiniteQueryResult<ProfileRow[]> {
+/** The data holds only the pages loaded so far. Read a chosen profile with `useBirthProfile`. */
+export function useBirthProfiles(
+  options?: ProfileListOptions,
+): UseInfiniteQueryResult<ProfileRow[]> {
   return useLocalPages<ProfileRow>({
-    key: ['profiles'],
+    key: ['profiles', options],
     table: profiles,
-    readPage: selectProfiles,
+    readPage: (database, userId, cursor) => selectProfiles(database, userId, cursor, options),
+    keepsPreviousRows: true,
   });
+}
+
+export function useGroupNames(): string[] {
+  return (
+    useLocalQuery({ key: ['profile-groups'], tables: [profiles], read: selectGroupNames }).data ??
+    []
+  );
 }
 
 export function createActiveProfileQuery(

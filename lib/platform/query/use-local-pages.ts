@@ -12,6 +12,8 @@ interface LocalPagesQuery<Row> {
   table: Table | Table[];
   /** Reads up to `LIST_PAGE_SIZE` rows after `cursor`, the last row of the previous page. */
   readPage: (database: Database, userId: string | null, cursor?: Row) => PromiseLike<Row[]>;
+  /** Shows the previous key's rows while the next key loads, unless the owner has changed. */
+  keepsPreviousRows?: boolean;
 }
 
 /** A local list that is read a page at a time. The data holds the rows of all loaded pages. */
@@ -19,6 +21,7 @@ export function useLocalPages<Row>({
   key,
   table,
   readPage,
+  keepsPreviousRows,
 }: LocalPagesQuery<Row>): UseInfiniteQueryResult<Row[]> {
   const { store } = useServices();
   const userId = useUserId();
@@ -32,6 +35,8 @@ export function useLocalPages<Row>({
     initialPageParam: {} as { cursor?: Row },
     getNextPageParam: (lastPage: Row[]) =>
       lastPage.length === LIST_PAGE_SIZE ? { cursor: lastPage.at(-1) } : undefined,
+    placeholderData: (previousData, previousQuery) =>
+      keepsPreviousRows && previousQuery?.queryKey[1] === userId ? previousData : undefined,
     select: (data) => data.pages.flat(),
     meta: { tableNames: [table].flat().map(getTableName) },
     staleTime: Infinity,

@@ -7,6 +7,7 @@ import { defineField, type FieldValues } from '@/lib/platform/storage/persisted-
 export const BREATHING_MINUTES = [1, 3, 5] as const;
 /** A quarter, a half and the whole of a traditional string of beads. */
 export const MANTRA_BEAD_COUNTS = [27, 54, 108] as const;
+export const PROFILE_SORT_ORDERS = ['name', 'birthDate', 'newest'] as const;
 
 const profileId = s.optional(s.string());
 const sectionField = defineField(s.nullable(s.string()), null);
@@ -30,6 +31,7 @@ export const CHOICE_FIELDS = {
   includesMoonEvents: defineField(s.boolean(), false),
   mantraBeadCount: defineField(s.enums(MANTRA_BEAD_COUNTS), 27),
   matchingProfileIds: defineField(s.object({ bride: profileId, groom: profileId }), {}),
+  profileSortOrder: defineField(s.enums(PROFILE_SORT_ORDERS), 'name'),
   /** The choice between two possible signs, keyed by profile id and then by `sun` or `moon`. */
   selectedBirthSigns: defineField(s.record(s.string(), s.record(s.string(), s.integer())), {}),
 };

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { RecordKind } from '@/lib/contract/record-registry';
@@ -46,11 +47,22 @@ export const profiles = sqliteTable(
     offsetOverrideSec: integer(),
     possibleOffsetsSec: text({ mode: 'json' }).$type<number[]>(),
     placeSource: text().$type<BirthProfile['placeSource']>().notNull(),
+    groupName: text(),
+    note: text(),
+    markedAsMeAt: text(),
     createdAt: text().notNull(),
     updatedAt: text().notNull(),
     ...syncColumns,
   },
-  (table) => [index('profiles_by_sync_state').on(table.syncState, table.ownerId, table.id)],
+  (table) => [
+    index('profiles_by_sync_state').on(table.syncState, table.ownerId, table.id),
+    index('profiles_by_name').on(sql`lower(${table.name})`, table.id),
+    index('profiles_by_birth_date').on(table.birthDate, table.id),
+    index('profiles_by_creation').on(table.createdAt, table.id),
+    index('profiles_by_me_mark')
+      .on(table.markedAsMeAt, table.id)
+      .where(sql`marked_as_me_at is not null`),
+  ],
 );
 
 /** Derived from a profile and recomputed when `fingerprint` differs. Never synced. */

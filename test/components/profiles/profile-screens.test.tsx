@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { TextInput } from 'react-native';
 
-import { selectProfiles } from '@/lib/features/profiles/profile-repository';
+import { selectProfiles } from '@/lib/features/profiles/profile-pages';
 import { BackendError } from '@/lib/platform/services/backend';
 import { useSettings } from '@/lib/platform/settings/settings-store';
 import { saveRecord } from '@/lib/platform/storage/records';
@@ -55,6 +55,7 @@ describe('Profiles', () => {
   test('"Open chart" shows the chart of that profile', async () => {
     await renderApp('/profiles', { records: { profile: profiles } });
 
+    await pressButton('More about Bina');
     await pressButton('Open chart of Bina');
 
     expect(await screen.findByRole('heading', { name: 'Bina' })).toBeVisible();
@@ -67,6 +68,7 @@ describe('Profiles', () => {
       settings: { activeProfileId: profiles[1].id },
     });
 
+    await pressButton('More about Bina');
     await pressButton('Delete Bina');
     await pressButton('Delete');
 
@@ -81,6 +83,7 @@ describe('Profiles', () => {
       records: { profile: [profiles[0]], conversation },
     });
 
+    await pressButton('More about Asha');
     await pressButton('Delete Asha');
     await screen.findByText(/its 2 conversations/);
     await pressButton('Delete');

@@ -6,6 +6,7 @@ import m0001 from './0001_add_birth_precision.sql';
 import m0002 from './0002_add_reply_details.sql';
 import m0003 from './0003_replace_id_aliases.sql';
 import m0004 from './0004_add_journal.sql';
+import m0005 from './0005_add_profile_library.sql';
 
   export default {
     journal,
@@ -14,7 +15,8 @@ import m0004 from './0004_add_journal.sql';
 m0001,
 m0002,
 m0003,
-m0004
+m0004,
+m0005
     }
   }
   

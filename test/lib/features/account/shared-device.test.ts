@@ -11,7 +11,7 @@ import {
   uploadGuestRecords,
 } from '@/lib/features/account/session';
 import { setDraft, useChat } from '@/lib/features/chat/chat-store';
-import { selectProfiles } from '@/lib/features/profiles/profile-repository';
+import { selectProfiles } from '@/lib/features/profiles/profile-pages';
 import { stopSync, waitForSync } from '@/lib/features/sync/sync-runner';
 import { resetPersonalState } from '@/lib/platform/session/personal-state';
 import { getUserId, SIGNED_OUT_SESSION, useSession } from '@/lib/platform/session/session-store';

@@ -44,6 +44,8 @@ afterAll(() => jest.useRealTimers());
 test('typed values become the fields of a profile', () => {
   expect(schema.parse(buildValues({ name: ' Asha\n Rao ' }))).toEqual({
     name: 'Asha Rao',
+    groupName: null,
+    note: null,
     birthDate: '1990-06-15',
     birthTime: '06:30',
     birthSecond: null,

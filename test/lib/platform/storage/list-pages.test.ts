@@ -1,5 +1,5 @@
 import { selectConversations } from '@/lib/features/chat/conversation-repository';
-import { selectProfiles } from '@/lib/features/profiles/profile-repository';
+import { selectProfiles } from '@/lib/features/profiles/profile-pages';
 import { LIST_PAGE_SIZE } from '@/lib/platform/storage/page-size';
 import { insertRecords } from '@/lib/platform/storage/records';
 import { createMemoryStore } from '@/test/support/memory-store';

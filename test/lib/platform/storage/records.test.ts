@@ -1,4 +1,5 @@
-import { deleteBirthProfile, selectProfiles } from '@/lib/features/profiles/profile-repository';
+import { selectProfiles } from '@/lib/features/profiles/profile-pages';
+import { deleteBirthProfile } from '@/lib/features/profiles/profile-repository';
 import { deleteRecords, saveRecord } from '@/lib/platform/storage/records';
 import { conversations, messages, tombstones } from '@/lib/platform/storage/schema';
 import { createMemoryStore } from '@/test/support/memory-store';

@@ -1,0 +1,71 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { updateSettings, useSettings } from '@/lib/platform/settings/settings-store';
+import { enterNameAndBirthTime, enterText, pressButton } from '@/test/support/profile-editor';
+import { buildProfile } from '@/test/support/records';
+import { renderApp } from '@/test/support/render-app';
+
+const [asha, bina] = ['Asha', 'Bina'].map((name, index) =>
+  buildProfile({ name, createdAt: new Date(index).toISOString() }),
+);
+const records = { profile: [asha, bina] };
+
+test('a row names the Moon’s sign and nakshatra in the chosen style', async () => {
+  await renderApp('/profiles', { records: { profile: [asha] } });
+  await screen.findByLabelText('Moon in Aquarius, Shatabhisha');
+
+  await act(() => updateSettings({ nameStyle: 'sanskrit' }));
+
+  expect(await screen.findByLabelText('Moon in Kumbha, Shatabhisha')).toBeVisible();
+});
+
+test('a nakshatra that changes during an unknown birth time is marked', async () => {
+  const profile = buildProfile({
+    birthDate: '1990-06-17',
+    birthTime: null,
+    timeCertainty: 'unknown',
+  });
+
+  await renderApp('/profiles', { records: { profile: [profile] } });
+
+  expect(await screen.findByLabelText(/^Moon in Pisces, .* \(uncertain\)$/)).toBeVisible();
+});
+
+test('marking a profile as "Me" moves it to the top', async () => {
+  await renderApp('/profiles', { records });
+  await pressButton('More about Bina');
+
+  fireEvent(screen.getByLabelText('This is me'), 'valueChange', true);
+  await screen.findByText('Me');
+
+  expect(screen.getAllByRole('radio')[0]).toHaveTextContent(/^BinaMe/);
+});
+
+test('the switcher filters its list by the search text', async () => {
+  await renderApp('/saved', { records });
+  await pressButton('Switch profile, now Asha');
+  await screen.findByRole('radio', { name: /Asha/ });
+
+  await enterText('Search profiles', 'bi');
+
+  await waitFor(() =>
+    expect(screen.getByRole('radio', { name: /1990/ })).toHaveTextContent(/Bina/),
+  );
+});
+
+test('a profile added from Matching takes its role and does not become active', async () => {
+  await renderApp('/profile/new?matchRole=groom', {
+    records,
+    settings: { activeProfileId: bina.id },
+  });
+  await enterNameAndBirthTime();
+  await enterText('Latitude', '28.61, 77.21');
+
+  await pressButton('Save');
+
+  await waitFor(() => expect(screen).toHavePathname('/matching'));
+  expect(useSettings.getState()).toMatchObject({
+    activeProfileId: bina.id,
+    matchingProfileIds: { groom: expect.any(String) },
+  });
+});
