@@ -6,16 +6,16 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { type ChartWindow, isExactWindow } from '@/lib/domain/astrology';
 
-/** Renders nothing for an exact birth time. */
-export function ExplorerLink({ chartWindow }: { chartWindow: ChartWindow }): ReactElement | null {
-  const { t } = useTranslation('chart');
-  if (isExactWindow(chartWindow)) return null;
+export function ExplorerLink({ chartWindow }: { chartWindow: ChartWindow }): ReactElement {
+  const { t } = useTranslation(['chart', 'explorer']);
   return (
     <RowGroup>
       <ListRow
         icon="time-outline"
         label={t('uncertainty.explore')}
-        description={t('uncertainty.exploreDescription')}
+        description={t(
+          isExactWindow(chartWindow) ? 'explorer:exact.link' : 'uncertainty.exploreDescription',
+        )}
         onPress={() => openRoute('/explorer')}
       />
     </RowGroup>

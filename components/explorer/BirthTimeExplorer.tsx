@@ -5,9 +5,14 @@ import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { Notice } from '@/components/ui/Notice';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { TwoColumns } from '@/components/ui/TwoColumns';
+import { isExactWindow } from '@/lib/domain/astrology';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { describeUnsureOffset } from '@/lib/features/chart/unsure-offset';
 import { buildEventTracks } from '@/lib/features/explorer/event-tracks';
+import {
+  EXACT_TIME_MARGIN_MINUTES,
+  widenExactWindow,
+} from '@/lib/features/explorer/explored-chart';
 import { buildExplorerContent } from '@/lib/features/explorer/explorer-elements';
 import { useLifeEvents } from '@/lib/features/journal/use-life-events';
 import { useLocale } from '@/lib/platform/settings/use-locale';
@@ -19,25 +24,29 @@ import { WindowScrubber } from './WindowScrubber';
 export function BirthTimeExplorer({ profileChart }: { profileChart: ProfileChart }): ReactElement {
   const { t } = useTranslation('explorer');
   const locale = useLocale();
+  const widenedChart = useMemo(() => widenExactWindow(profileChart), [profileChart]);
   const { tracks, constantFindings, changingFindings } = useMemo(
-    () => buildExplorerContent(profileChart, locale),
-    [profileChart, locale],
+    () => buildExplorerContent(widenedChart, locale),
+    [widenedChart, locale],
   );
   const { profile, chartWindow } = profileChart;
   const events = useLifeEvents(profile.id);
   const eventTracks = useMemo(
-    () => buildEventTracks(profileChart, events.data ?? [], locale),
-    [profileChart, events.data, locale],
+    () => buildEventTracks(widenedChart, events.data ?? [], locale),
+    [widenedChart, events.data, locale],
   );
   const offsetNote = describeUnsureOffset(profileChart, locale);
+  const profileNote = isExactWindow(chartWindow)
+    ? t('exact.note', { name: profile.name, minutes: EXACT_TIME_MARGIN_MINUTES })
+    : t('profileUnchanged', { name: profile.name });
   return (
     <>
-      <WindowScrubber profileChart={profileChart} tracks={tracks} eventTracks={eventTracks} />
+      <WindowScrubber profileChart={widenedChart} tracks={tracks} eventTracks={eventTracks} />
       <QueryContent query={events} skeletonHeight={70}>
         {({ length }) => <LifeEventsNotice profileChart={profileChart} hasEvents={length > 0} />}
       </QueryContent>
       {offsetNote && <Notice icon="time-outline" message={offsetNote} />}
-      <Notice icon="lock-closed-outline" message={t('profileUnchanged', { name: profile.name })} />
+      <Notice icon="lock-closed-outline" message={profileNote} />
       {!chartWindow.hasBirthTime && <Notice message={t('needsBirthTime')} />}
       <TwoColumns
         start={
@@ -59,7 +68,9 @@ export function BirthTimeExplorer({ profileChart }: { profileChart: ProfileChart
           />
         }
       />
-      <GlossaryLinks terms={['uncertainty', 'ascendant', 'nakshatra', 'pada']} />
+      <GlossaryLinks
+        terms={['uncertainty', 'ascendant', 'nakshatra', 'pada', 'divisional-chart', 'dasha']}
+      />
     </>
   );
 }

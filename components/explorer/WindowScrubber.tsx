@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { TimelineCursor } from '@/components/timeline/TimelineCursor';
@@ -17,6 +17,7 @@ import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { ElementTrack } from './ElementTrack';
 import { ExploredChart } from './ExploredChart';
+import { ExploredDashas } from './ExploredDashas';
 import { MinuteSlider, SLIDER_TRACK_INSET } from './MinuteSlider';
 import { MinuteStepper } from './MinuteStepper';
 import { ScrubberFooter } from './ScrubberFooter';
@@ -37,6 +38,8 @@ export function WindowScrubber({ profileChart, tracks, eventTracks }: Props): Re
     [chartWindow, tracks, eventTracks],
   );
   const [minute, setMinute] = useState(scale.statedMinute);
+  // The dasha dates render at a lower priority than the slider.
+  const deferredMinute = useDeferredValue(minute);
   const instant = getMinuteInstant(chartWindow, minute);
   const time = formatBirthplaceTime(profileChart, instant, locale);
   const description = describeExploredInstant(chartWindow, instant, locale);
@@ -87,5 +90,17 @@ export function WindowScrubber({ profileChart, tracks, eventTracks }: Props): Re
   // With large text the nine planet tiles would push the slider several screens down.
   if (isLargeText && !chartWindow.hasBirthTime)
     return <TwoColumns start={controls} end={exploredChart} />;
-  return <TwoColumns start={exploredChart} end={controls} />;
+  return (
+    <TwoColumns
+      start={exploredChart}
+      end={
+        <>
+          {controls}
+          {chartWindow.hasBirthTime && (
+            <ExploredDashas profileChart={profileChart} minute={deferredMinute} />
+          )}
+        </>
+      }
+    />
+  );
 }

@@ -1,4 +1,13 @@
-import { mapUncertain, type ChartPoint, type Uncertain } from '@/lib/domain/astrology';
+import {
+  createLongitudeBoundary,
+  getDivisionalSign,
+  listDivisionEdges,
+  mapUncertain,
+  resolveSector,
+  type ChartPoint,
+  type ChartWindow,
+  type Uncertain,
+} from '@/lib/domain/astrology';
 import { describeCandidates } from '@/lib/features/chart/birth-clock';
 import { buildDetailsRows, type DetailsRow } from '@/lib/features/chart/details-rows';
 import type { ProfileChart } from '@/lib/features/chart/types';
@@ -6,6 +15,8 @@ import type { Locale } from '@/lib/platform/i18n/locale';
 
 const PLACEMENT_FIELDS = ['sign', 'nakshatra', 'pada', 'house', 'motion'] as const;
 type PlacementField = (typeof PLACEMENT_FIELDS)[number];
+
+const EXPLORED_DIVISIONS = [9, 10] as const;
 
 /** Beyond this many candidates, a list gives the number of changes in place of their times. */
 const MAX_LISTED_CANDIDATES = 5;
@@ -19,7 +30,7 @@ export interface WindowTrack {
 /** One element of one point, such as the Moon's nakshatra. */
 export interface ChartElement extends WindowTrack {
   point: ChartPoint;
-  kind: PlacementField;
+  kind: PlacementField | 'divisionalSign';
 }
 
 export interface ExplorerFinding {
@@ -29,7 +40,7 @@ export interface ExplorerFinding {
 }
 
 export interface ExplorerContent {
-  /** The elements drawn as bands: the ascendant, the Moon's nakshatra, then all that change. */
+  /** The elements drawn as bands: the ascendant, the Moon's nakshatra, D9, D10, then all that change. */
   tracks: ChartElement[];
   constantFindings: ExplorerFinding[];
   changingFindings: ExplorerFinding[];
@@ -42,6 +53,21 @@ function listElements(row: DetailsRow, { t }: Locale): ChartElement[] {
     if (!values || (row.point === 'ascendant' && kind === 'house')) return [];
     const subject = t(`chart:subjects.${kind}`, { name: row.name });
     return [{ point: row.point, kind, subject, values }];
+  });
+}
+
+function listDivisionAscendants(chartWindow: ChartWindow, { t, names }: Locale): ChartElement[] {
+  if (!chartWindow.hasBirthTime) return [];
+  return EXPLORED_DIVISIONS.map((division) => {
+    const boundary = createLongitudeBoundary('ascendant', listDivisionEdges(division));
+    return {
+      point: 'ascendant',
+      kind: 'divisionalSign',
+      subject: t('explorer:divisionAscendant', { division }),
+      values: mapUncertain(resolveSector(chartWindow, boundary), ({ middle }) =>
+        names.getSignName(getDivisionalSign(middle, division)),
+      ),
+    };
   });
 }
 
@@ -85,7 +111,10 @@ function describeChanges(
 export function buildExplorerContent(profileChart: ProfileChart, locale: Locale): ExplorerContent {
   const rows = buildDetailsRows(profileChart, locale);
   const elements = rows.flatMap((row) => listElements(row, locale));
-  const uncertainElements = elements.filter(({ values }) => !values.certain);
+  const divisionAscendants = listDivisionAscendants(profileChart.chartWindow, locale);
+  const uncertainElements = [...elements, ...divisionAscendants].filter(
+    ({ values }) => !values.certain,
+  );
 
   // A change of ascendant moves all nine bodies' houses at once, which makes a single finding.
   const doAllHousesShift = uncertainElements.some(isAscendantSign);
@@ -100,11 +129,9 @@ export function buildExplorerContent(profileChart: ProfileChart, locale: Locale)
     return { point: element.point, label: element.subject, description };
   });
 
+  const mainElements = [...elements.filter(isAlwaysTracked), ...divisionAscendants];
   return {
-    tracks: [
-      ...elements.filter(isAlwaysTracked),
-      ...changingElements.filter((element) => !isAlwaysTracked(element)),
-    ],
+    tracks: [...new Set([...mainElements, ...changingElements])],
     constantFindings: listConstantFindings(rows, locale),
     changingFindings,
   };

@@ -167,9 +167,12 @@ describe('the birth-time explorer', () => {
     expect(screen.queryByTestId('chart-diagram')).toBeNull();
   });
 
-  test('an exact time has nothing to explore', async () => {
+  test('the dasha balance of an exact time follows the thumb', async () => {
     await renderScreen('/explorer');
-    await expectText('This birth time is exact');
+    const statedBalance = (await screen.findByText(/^Rahu, \d+ years/)).props.children;
+    await dragSlider(0);
+    await expectText(/^30 min earlier/);
+    expect(screen.getByText(/^Rahu, \d+ years/)).not.toHaveTextContent(statedBalance);
   });
 });
 

@@ -25,10 +25,12 @@ describe('Delhi on 2023-09-15 at 04:39 ±60 minutes', () => {
     });
   });
 
-  test('has a track for each element that changes, the two main ones first', () => {
+  test('has a track for each element that changes, the four main ones first', () => {
     expect(explorer.tracks.map(({ subject }) => subject)).toEqual([
       'Ascendant’s sign',
       'Moon’s nakshatra',
+      'D9 ascendant',
+      'D10 ascendant',
       'Ascendant’s nakshatra',
       'Ascendant’s pada',
       'Moon’s pada',
@@ -43,6 +45,16 @@ describe('Delhi on 2023-09-15 at 04:39 ±60 minutes', () => {
         'Pada 4 until 04:54, then Pada 1',
       ]),
     );
+  });
+
+  // Leo starts D9 at Aries, as a fire sign, and D10 at itself, as an odd sign.
+  test.each([
+    ['D9 ascendant', 'Aries'],
+    ['D10 ascendant', 'Leo'],
+  ])('the %s is %s just after Leo rises', (subject, expectedSign) => {
+    const { candidates } = explorer.tracks.find((track) => track.subject === subject).values;
+    const instant = new Date('2023-09-15T04:03:00+05:30');
+    expect(candidates.find(({ to }) => instant < to).value).toBe(expectedSign);
   });
 
   test('lists only the Moon’s sign as constant for the Moon', () => {
