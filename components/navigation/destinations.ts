@@ -45,6 +45,7 @@ export const DRAWER_GROUPS: DrawerGroup[] = [
     name: 'reflection',
     destinations: [
       { name: 'guidance', path: '/guidance', icon: 'compass-outline' },
+      { name: 'journal', path: '/journal', icon: 'create-outline' },
       { name: 'saved', path: '/saved', icon: 'bookmark-outline' },
     ],
   },

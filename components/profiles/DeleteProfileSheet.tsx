@@ -6,6 +6,7 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { Text } from '@/components/ui/Text';
 import type { BirthProfile } from '@/lib/contract/records';
 import { describeRecordCounts } from '@/lib/features/account/account-text';
+import { discardEventDrafts } from '@/lib/features/journal/draft-store';
 import { deleteBirthProfile } from '@/lib/features/profiles/profile-repository';
 import { useProfileDependents } from '@/lib/features/profiles/use-birth-profiles';
 import { useLocalMutation } from '@/lib/platform/query/use-local-mutation';
@@ -23,6 +24,12 @@ export function DeleteProfileSheet({ profile, onDeleted, onCancel }: Props): Rea
   const locale = useLocale();
   const dependents = useProfileDependents(profile.id);
   const deletion = useLocalMutation(deleteBirthProfile);
+
+  function finishDeletion(): void {
+    discardEventDrafts(profile.id);
+    onDeleted();
+  }
+
   return (
     <ConfirmSheet
       isDestructive
@@ -35,7 +42,7 @@ export function DeleteProfileSheet({ profile, onDeleted, onCancel }: Props): Rea
           ? describeStorageError(deletion.error, t('delete.failed'), locale)
           : undefined
       }
-      onConfirm={() => deletion.mutate(profile.id, { onSuccess: onDeleted })}
+      onConfirm={() => deletion.mutate(profile.id, { onSuccess: finishDeletion })}
       onCancel={onCancel}
     >
       <QueryContent query={dependents} skeletonHeight={70}>

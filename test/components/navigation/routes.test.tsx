@@ -19,6 +19,7 @@ const ROUTE_CASES = {
   '/guidance/[topic]': { text: 'Career', segment: 'career' },
   '/horoscope': { text: 'Lucky Guide' },
   '/interpretation/[id]': { text: 'Editorial', segment: 'moon-in-shatabhisha' },
+  '/journal': { text: 'Your journal is empty' },
   '/learn': { text: 'Nakshatras' },
   '/learn/[id]': { text: 'Aries', segment: 'aries' },
   '/matching': { text: 'Matching' },

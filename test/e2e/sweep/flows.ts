@@ -1,5 +1,6 @@
 import { visitFirstLaunch, visitSettings } from './account-flows';
 import { visitCharts, visitStudies } from './chart-flows';
+import { visitJournal } from './journal-flows';
 import { visitChat, visitReadings } from './reading-flows';
 import { visitStudyIndex } from './study-flows';
 
@@ -35,6 +36,7 @@ export const FLOWS = [
       '/interpretation/[id]',
     ],
   },
+  { name: 'journal', visitScreens: visitJournal, routes: ['/journal'] },
   { name: 'chat', visitScreens: visitChat, routes: ['/chat', '/saved'] },
   {
     name: 'settings',
