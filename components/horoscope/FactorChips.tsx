@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
+import { FactChip } from '@/components/ui/FactChip';
 import { Text } from '@/components/ui/Text';
 import type { EditorialReading } from '@/lib/domain/readings';
 import { describeFactor } from '@/lib/features/horoscope/factor-labels';
@@ -22,19 +23,12 @@ export function FactorChips({ reading }: { reading: EditorialReading }): ReactEl
         {reading.factors.map((factor, index) => {
           const fact = describeFactor(factor, reading.sign, 'short', locale);
           return (
-            <Pressable
+            <FactChip
               key={fact}
-              role="button"
+              label={fact}
               aria-label={locale.t('horoscope:factors.chip', { fact })}
               onPress={() => setOpenIndex(index)}
-              className="min-h-target min-w-target max-w-full justify-center active:opacity-60"
-            >
-              <View className="rounded-sheet border border-line px-2 pb-[5px] pt-[7px]">
-                <Text variant="caption" className="font-strong text-accent">
-                  {fact}
-                </Text>
-              </View>
-            </Pressable>
+            />
           );
         })}
       </View>

@@ -25,6 +25,7 @@ const GUIDE_ICONS = {
   yogas: 'link-outline',
   ashtakavarga: 'keypad-outline',
   panchanga: 'calendar-outline',
+  'planetary-returns': 'repeat-outline',
   'sade-sati': 'footsteps-outline',
   matching: 'people-outline',
   'ayanamsas-and-nodes': 'options-outline',

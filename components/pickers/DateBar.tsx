@@ -14,18 +14,27 @@ import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { DateSheet } from './DateSheet';
 
-interface DayButtonsProps extends Omit<DateSelection, 'date'> {
-  hasPreviousDay: boolean;
-  hasNextDay: boolean;
+interface DateSteps {
+  previousLabel: string;
+  nextLabel: string;
+  hasPrevious: boolean;
+  hasNext: boolean;
 }
 
-const DayButtons = memo(function DayButtons({
+interface Props extends DateSelection {
+  /** For a `shiftDate` that steps by something other than a day. */
+  steps?: DateSteps;
+}
+
+const StepButtons = memo(function StepButtons({
   isToday,
-  hasPreviousDay,
-  hasNextDay,
+  previousLabel,
+  nextLabel,
+  hasPrevious,
+  hasNext,
   selectDate,
   shiftDate,
-}: DayButtonsProps): ReactElement {
+}: DateSteps & Omit<DateSelection, 'date'>): ReactElement {
   const { t } = useTranslation('pickers');
   return (
     <View className="flex-row items-center">
@@ -37,21 +46,21 @@ const DayButtons = memo(function DayButtons({
       />
       <IconAction
         icon="chevron-back-outline"
-        label={t('dateBar.previous')}
-        disabled={!hasPreviousDay}
+        label={previousLabel}
+        disabled={!hasPrevious}
         onPress={() => shiftDate(-1)}
       />
       <IconAction
         icon="chevron-forward-outline"
-        label={t('dateBar.next')}
-        disabled={!hasNextDay}
+        label={nextLabel}
+        disabled={!hasNext}
         onPress={() => shiftDate(1)}
       />
     </View>
   );
 });
 
-export function DateBar({ date, ...controls }: DateSelection): ReactElement {
+export function DateBar({ date, steps, ...controls }: Props): ReactElement {
   const { t } = useTranslation('pickers');
   const { formatCalendarDate } = useLocale();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -71,10 +80,13 @@ export function DateBar({ date, ...controls }: DateSelection): ReactElement {
         </View>
       </Pressable>
       <Announcement message={fullDate} />
-      <DayButtons
+      <StepButtons
         {...controls}
-        hasPreviousDay={date > FIRST_SUPPORTED_DATE}
-        hasNextDay={date < LAST_SUPPORTED_DATE}
+        previousLabel={t('dateBar.previous')}
+        nextLabel={t('dateBar.next')}
+        hasPrevious={date > FIRST_SUPPORTED_DATE}
+        hasNext={date < LAST_SUPPORTED_DATE}
+        {...steps}
       />
       {isSheetOpen && (
         <DateSheet

@@ -9,6 +9,7 @@ const BADGE_TONES = {
   neutral: { background: 'bg-fill', text: 'text-muted' },
   accent: { background: 'bg-accentTint', text: 'text-accent' },
   action: { background: 'bg-actionTint', text: 'text-actionText' },
+  onHero: { background: 'bg-onHeroAccent', text: 'text-onAction' },
   danger: { background: 'bg-dangerTint', text: 'text-danger' },
 };
 

@@ -10,6 +10,7 @@ export const ENGLISH = {
     articles: async () => (await import('./learn/articles')).ARTICLES,
     calendar: () => import('./calendar'),
     credits: () => import('./information/credits.json'),
+    forYou: () => import('./for-you'),
     glossary: async () => (await import('./learn/glossary')).GLOSSARY,
     guidance: () => import('./guidance'),
     horoscope: () => import('./horoscope'),

@@ -11,18 +11,8 @@ import { Text } from '@/components/ui/Text';
 import type { SadeSatiCycle } from '@/lib/domain/astrology/sade-sati';
 import { containsInstant, type TimeSpan } from '@/lib/domain/time/time-span';
 import { describeCycleAges } from '@/lib/features/transits/sade-sati-text';
-import type { DateStyle } from '@/lib/platform/i18n/format-date';
-import { formatTextRange } from '@/lib/platform/i18n/format-range';
-import type { Locale } from '@/lib/platform/i18n/locale';
+import { formatTimeSpan } from '@/lib/platform/i18n/format-range';
 import { useLocale } from '@/lib/platform/settings/use-locale';
-
-function formatSpan({ from, to }: TimeSpan, style: DateStyle, locale: Locale): string {
-  return formatTextRange(
-    locale.formatDeviceTime(from, style),
-    locale.formatDeviceTime(to, style),
-    locale,
-  );
-}
 
 interface Props {
   cycle: SadeSatiCycle;
@@ -42,7 +32,7 @@ export function SadeSatiCycleCard({ cycle, lifetime, instant }: Props): ReactEle
   }));
   return (
     <Disclosure
-      label={formatSpan(cycle, 'shortMonthYear', locale)}
+      label={formatTimeSpan(cycle, 'shortMonthYear', locale)}
       description={describeCycleAges(cycle, lifetime, locale)}
       isInitiallyExpanded={isRunning}
     >
@@ -61,7 +51,7 @@ export function SadeSatiCycleCard({ cycle, lifetime, instant }: Props): ReactEle
                   sign: locale.names.getSignName(stay.sign),
                 })}
               </Text>
-              <Text variant="caption">{formatSpan(stay, 'medium', locale)}</Text>
+              <Text variant="caption">{formatTimeSpan(stay, 'medium', locale)}</Text>
             </View>
             {stay.isReentry && <Badge label={t('sadeSati.reentry')} />}
           </View>

@@ -11,6 +11,7 @@ import data from './data.json';
 import diagram from './diagram.json';
 import divisions from './divisions.json';
 import explorer from './explorer.json';
+import forYou from './for-you.json';
 import guidance from './guidance.json';
 import horoscope from './horoscope.json';
 import input from './input.json';
@@ -45,6 +46,7 @@ export const ENGLISH_STRINGS = {
   diagram,
   divisions,
   explorer,
+  forYou,
   guidance,
   horoscope,
   input,

@@ -51,6 +51,7 @@ export const ARTICLE_IDS_BY_CATEGORY = {
     'ashtakavarga',
     'panchanga',
     'sade-sati',
+    'planetary-returns',
     'matching',
     'ayanamsas-and-nodes',
   ],

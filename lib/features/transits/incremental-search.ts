@@ -9,22 +9,24 @@ import {
   type CalculationOptions,
   type IngressEvent,
 } from '@/lib/domain/astrology';
+import type { SlowBody } from '@/lib/domain/readings/personal';
 import type { TimeSpan } from '@/lib/domain/time/time-span';
 import { yieldToEventLoop } from '@/lib/platform/query/yield-to-event-loop';
 
-const SATURN_SLICE_MS = 1800 * millisecondsInDay;
+const SLOW_BODY_SLICE_MS = 1800 * millisecondsInDay;
 const TRUE_NODE_SLICE_MS = 20 * millisecondsInDay;
 
-export async function searchSaturnIngresses(
+export async function searchSlowIngresses(
+  body: SlowBody,
   { from, to }: TimeSpan,
   options: CalculationOptions,
   signal?: AbortSignal,
 ): Promise<IngressEvent[]> {
   const ingresses: IngressEvent[] = [];
-  for (let start = from.getTime(); start < to.getTime(); start += SATURN_SLICE_MS) {
+  for (let start = from.getTime(); start < to.getTime(); start += SLOW_BODY_SLICE_MS) {
     await yieldToEventLoop(signal);
-    const end = Math.min(start + SATURN_SLICE_MS, to.getTime());
-    ingresses.push(...findIngresses('saturn', new Date(start), new Date(end), options));
+    const end = Math.min(start + SLOW_BODY_SLICE_MS, to.getTime());
+    ingresses.push(...findIngresses(body, new Date(start), new Date(end), options));
   }
   return ingresses;
 }

@@ -1,5 +1,7 @@
 import type { ValueRange } from '@/lib/domain/astrology';
+import type { TimeSpan } from '@/lib/domain/time/time-span';
 
+import type { DateStyle } from './format-date';
 import type { Locale } from './locale';
 
 /** "start – end", or a single value when the two read the same. */
@@ -13,4 +15,13 @@ export function formatValueRange(
   locale: Locale,
 ): string {
   return formatTextRange(formatBound(min), formatBound(max), locale);
+}
+
+/** On the device's clock. */
+export function formatTimeSpan({ from, to }: TimeSpan, style: DateStyle, locale: Locale): string {
+  return formatTextRange(
+    locale.formatDeviceTime(from, style),
+    locale.formatDeviceTime(to, style),
+    locale,
+  );
 }

@@ -8,6 +8,7 @@ export const BREATHING_MINUTES = [1, 3, 5] as const;
 /** A quarter, a half and the whole of a traditional string of beads. */
 export const MANTRA_BEAD_COUNTS = [27, 54, 108] as const;
 export const PROFILE_SORT_ORDERS = ['name', 'birthDate', 'newest'] as const;
+export const TIMELINE_SCALES = ['life', 'decade'] as const;
 
 const profileId = s.optional(s.string());
 const sectionField = defineField(s.nullable(s.string()), null);
@@ -34,6 +35,7 @@ export const CHOICE_FIELDS = {
   profileSortOrder: defineField(s.enums(PROFILE_SORT_ORDERS), 'name'),
   /** The choice between two possible signs, keyed by profile id and then by `sun` or `moon`. */
   selectedBirthSigns: defineField(s.record(s.string(), s.record(s.string(), s.integer())), {}),
+  timelineScale: defineField(s.enums(TIMELINE_SCALES), 'life'),
 };
 
 export type Choices = FieldValues<typeof CHOICE_FIELDS>;

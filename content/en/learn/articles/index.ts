@@ -4,6 +4,7 @@ import houses from './houses.json';
 import nakshatras from './nakshatras.json';
 import planets from './planets.json';
 import portrait from './portrait.json';
+import returns from './returns.json';
 import signs from './signs.json';
 import techniques from './techniques.json';
 
@@ -14,6 +15,7 @@ export const ARTICLES = {
   ...nakshatras,
   ...planets,
   ...portrait,
+  ...returns,
   ...signs,
   ...techniques,
 };

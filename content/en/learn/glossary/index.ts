@@ -1,11 +1,13 @@
 import calendar from './calendar.json';
 import concepts from './concepts.json';
 import portrait from './portrait.json';
+import returns from './returns.json';
 import subjects from './subjects.json';
 
 export const GLOSSARY = {
   ...calendar,
   ...concepts,
   ...portrait,
+  ...returns,
   ...subjects,
 };

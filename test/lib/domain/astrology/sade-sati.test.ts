@@ -9,7 +9,7 @@ import {
   getSaturnSearchRange,
   listSadeSatiCycles,
 } from '@/lib/domain/astrology/sade-sati';
-import { searchSaturnIngresses } from '@/lib/features/transits/incremental-search';
+import { searchSlowIngresses } from '@/lib/features/transits/incremental-search';
 import { describeCycleAges, describeSadeSatiStatus } from '@/lib/features/transits/sade-sati-text';
 import reference from '@/test/fixtures/reference/events.json';
 import { locale } from '@/test/support/locale';
@@ -22,7 +22,7 @@ const SIGNS = Array.from({ length: 12 }, (_, sign) => sign);
 async function computeCycles(birthDate, moonSign) {
   const lifetime = getLifetime(birthDate);
   const range = getSaturnSearchRange(lifetime);
-  const ingresses = await searchSaturnIngresses(range, DEFAULT_CALCULATION_OPTIONS);
+  const ingresses = await searchSlowIngresses('saturn', range, DEFAULT_CALCULATION_OPTIONS);
   return listSadeSatiCycles(ingresses, moonSign, lifetime);
 }
 
@@ -41,7 +41,7 @@ test.each(SIGNS)(
       .filter(({ entry }) => signs.includes(entry.to));
 
     const range = { from: new Date('1950-01-01'), to: new Date('2060-01-01') };
-    const ingresses = await searchSaturnIngresses(range, DEFAULT_CALCULATION_OPTIONS);
+    const ingresses = await searchSlowIngresses('saturn', range, DEFAULT_CALCULATION_OPTIONS);
     const stays = listSadeSatiCycles(ingresses, moonSign, range).flatMap((cycle) => cycle.stays);
 
     expect(stays.map(({ phase }) => phase)).toEqual(
