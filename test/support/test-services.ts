@@ -25,8 +25,9 @@ export function createTestServices(overrides = {}) {
     pictureExporter: { sharePicture: jest.fn(async () => {}) },
     clipboard: { copyText: jest.fn(async () => {}) },
     files: {
-      shareJsonFile: jest.fn(async () => {}),
+      shareFile: jest.fn(async () => {}),
       pickFile: jest.fn(async () => null),
+      pickFiles: jest.fn(async () => []),
       deleteCachedFiles: jest.fn(async () => {}),
     },
     reminders: {

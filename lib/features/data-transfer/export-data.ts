@@ -1,5 +1,5 @@
 import { getDeviceDate } from '@/lib/domain/time/calendar-date';
-import type { JsonFile } from '@/lib/platform/services/device';
+import type { SharedFile } from '@/lib/platform/services/device';
 import type { Settings } from '@/lib/platform/settings/settings';
 import type { LocalStore } from '@/lib/platform/storage/local-store';
 
@@ -17,11 +17,12 @@ interface ExportRequest {
 export async function buildExportFile(
   store: LocalStore,
   { settings, userId, onProgress }: ExportRequest,
-): Promise<JsonFile> {
+): Promise<SharedFile> {
   const now = new Date();
   const records = await store.read((database) => readVisibleRecords(database, userId, onProgress));
   const activeProfileId = records.profile.find(({ id }) => id === settings.activeProfileId)?.id;
   return {
+    mimeType: 'application/json',
     fileName: `taravali-${getDeviceDate(now)}.json`,
     bytes: serializeExport({
       exportedAt: now.toISOString(),

@@ -23,7 +23,7 @@ export function useDataExport(): DataExport {
   return useProgressMutation(async (onProgress) => {
     const settings = useSettings.getState();
     const file = await buildExportFile(store, { settings, userId, onProgress });
-    await files.shareJsonFile(file);
+    await files.shareFile(file);
     return { isImportable: file.bytes.length <= MAX_IMPORT_BYTES };
   });
 }

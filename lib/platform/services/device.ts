@@ -28,20 +28,25 @@ export interface PickedFile {
 }
 
 export interface PickedCopy extends PickedFile {
+  name: string;
   /** Deletes the picker's temporary copy, never the user's own file. */
   deleteCopy(): void;
 }
 
-export interface JsonFile {
+export interface SharedFile {
   fileName: string;
+  /** Android chooses the receiving apps by it. iOS uses the extension of `fileName`. */
+  mimeType: string;
   /** UTF-8. */
   bytes: Uint8Array<ArrayBuffer>;
 }
 
 export interface FileService {
-  shareJsonFile(file: JsonFile): Promise<void>;
+  shareFile(file: SharedFile): Promise<void>;
   /** Resolves with null when the user cancels the picker. */
   pickFile(): Promise<PickedCopy | null>;
+  /** Resolves with an empty list when the user cancels the picker. */
+  pickFiles(): Promise<PickedCopy[]>;
   /** Deletes every file that sharing or picking left in the app's own storage. */
   deleteCachedFiles(): Promise<void>;
 }

@@ -168,14 +168,14 @@ describe('export and import', () => {
 
     await pressText('Export data');
 
-    await waitFor(() => expect(files.shareJsonFile).toHaveBeenCalled());
-    const [{ bytes }] = files.shareJsonFile.mock.lastCall;
+    await waitFor(() => expect(files.shareFile).toHaveBeenCalled());
+    const [{ bytes }] = files.shareFile.mock.lastCall;
     expect(JSON.parse(Buffer.from(bytes).toString()).profiles).toEqual([profile]);
   });
 
   test('a failed export is reported', async () => {
     const { files } = await renderApp('/settings');
-    files.shareJsonFile.mockRejectedValue(new Error('ENOSPC'));
+    files.shareFile.mockRejectedValue(new Error('ENOSPC'));
 
     await pressText('Export data');
 

@@ -19,8 +19,9 @@ function createCachedFile(directoryName) {
 }
 
 async function shareText(text) {
-  await files.shareJsonFile({
+  await files.shareFile({
     fileName: 'taravali.json',
+    mimeType: 'application/json',
     bytes: Uint8Array.from(Buffer.from(text)),
   });
   return new File(shareAsync.mock.lastCall[0]);
@@ -52,6 +53,16 @@ test('reads the picker’s copy', async () => {
   expect(Buffer.from(await pickedFile.readBytes()).toString()).toBe('{}');
 });
 
+test('pickFiles returns each file under its original name', async () => {
+  const { uri } = createCachedFile('DocumentPicker');
+  getDocumentAsync.mockResolvedValue({
+    assets: ['Asha.jhd', 'Ravi.jhd'].map((name) => ({ name, uri })),
+  });
+
+  expect(await files.pickFiles()).toMatchObject([{ name: 'Asha.jhd' }, { name: 'Ravi.jhd' }]);
+  expect(getDocumentAsync.mock.lastCall[0].multiple).toBe(true);
+});
+
 test('deleteCopy deletes the picker’s copy', async () => {
   const copy = createCachedFile('DocumentPicker');
   const pickedFile = await pickFile(copy);
@@ -65,6 +76,7 @@ test('only Android asks the picker for a copy in the cache', async () => {
   await pickFile(createCachedFile('DocumentPicker'));
 
   expect(getDocumentAsync).toHaveBeenLastCalledWith({
+    multiple: false,
     copyToCacheDirectory: Platform.OS === 'android',
   });
 });
