@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { usePalette } from '@/lib/platform/theme/use-palette';
+import { usePalette, useResolvedColorScheme } from '@/lib/platform/theme/use-palette';
 
 const RADIUS = 28;
 const HALO_RADIUS = 33;
@@ -50,5 +50,17 @@ export function MoonDisc({ elongation, size }: Props): ReactElement {
         ))}
       </Svg>
     </View>
+  );
+}
+
+/** The same phase at the size of an icon, for a card. Decorative. */
+export function MoonPhaseIcon({ elongation, size }: Props): ReactElement {
+  const { onHeroAccent, heroStart, page, line } = usePalette();
+  const unlitColor = useResolvedColorScheme() === 'dark' ? page : heroStart;
+  return (
+    <Svg width={size} height={size} viewBox={VIEW_BOX}>
+      <Circle r={RADIUS + 2} fill={unlitColor} stroke={line} strokeWidth={4} />
+      <Path d={buildLitPath(elongation)} fill={onHeroAccent} />
+    </Svg>
   );
 }

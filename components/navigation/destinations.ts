@@ -13,7 +13,7 @@ export interface Destination {
 export const TAB_DESTINATIONS = [
   { name: 'chart', path: '/', icon: 'diamond-outline' },
   { name: 'horoscope', path: '/horoscope', icon: 'sunny-outline' },
-  { name: 'transits', path: '/transits', icon: 'planet-outline' },
+  { name: 'calendar', path: '/calendar', icon: 'calendar-outline' },
   { name: 'learn', path: '/learn', icon: 'book-outline' },
   { name: 'chat', path: '/chat', icon: 'chatbubble-ellipses-outline' },
 ] as const satisfies Destination[];

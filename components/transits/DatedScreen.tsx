@@ -1,12 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { useLinkedDate } from '@/components/navigation/use-linked-date';
 import { DateBar } from '@/components/pickers/DateBar';
 import { UnsupportedDateNotice } from '@/components/pickers/UnsupportedDateNotice';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { useScreenContentStyle, type ScreenWidth } from '@/components/ui/use-screen-content-style';
 import { clampToSupportedDate } from '@/lib/domain/time/supported-dates';
-import { useDateSelection } from '@/lib/features/pickers/use-date-selection';
 
 const STICKY_CHILD_INDICES = [1];
 
@@ -24,9 +24,16 @@ interface Props {
 export function DatedScreen({ today, width, title, tabs, footer, children }: Props): ReactElement {
   const isLargeText = useIsLargeText();
   const contentStyle = useScreenContentStyle(width);
-  const selection = useDateSelection(clampToSupportedDate(today));
+  const { linkedDate, ...selection } = useLinkedDate(clampToSupportedDate(today));
+  const scrollRef = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    if (linkedDate) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [linkedDate]);
+
   return (
     <ScrollView
+      ref={scrollRef}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       // With large text a sticky bar would cover a third of the screen.

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { openTab } from './support/navigation';
+import { openDrawerTile } from './support/navigation';
 
 const TRANSITS_SCRIPT = /\/transits-\w+\.js$/;
 
@@ -12,7 +12,7 @@ test('a route is loaded before it is opened', async ({ page }) => {
   await response.finished();
   await page.context().setOffline(true);
 
-  await openTab(page, 'Transits');
+  await openDrawerTile(page, 'Transits');
 
   await expect(page.getByRole('button', { name: 'Next day' })).toBeVisible();
 });
@@ -25,7 +25,7 @@ test('a route whose script fails to load opens after Reload', async ({ page }) =
 
   await page.getByRole('button', { name: 'Reload' }).click();
   await page.getByRole('button', { name: 'Continue as guest' }).click();
-  await openTab(page, 'Transits');
+  await openDrawerTile(page, 'Transits');
 
   await expect(page.getByRole('button', { name: 'Next day' })).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { openDrawerTile, openTab } from './support/navigation';
+import { openDrawerTile } from './support/navigation';
 import { createProfile, getEditorField } from './support/profiles';
 
 test.use({ timezoneId: 'America/Los_Angeles' });
@@ -29,7 +29,7 @@ async function startAsGuest(page) {
 
 test('stepping across a clock change never repeats or skips a day', async ({ page }) => {
   await startAsGuest(page);
-  await openTab(page, 'Transits');
+  await openDrawerTile(page, 'Transits');
 
   await selectDate(page, '2024-03-09');
   await expect(page.getByText('At 12:00 local time (UTC−08:00)')).toBeVisible();
@@ -48,7 +48,7 @@ test('stepping across a clock change never repeats or skips a day', async ({ pag
 
 test('dates stop at 1800 and 2100', async ({ page }) => {
   await startAsGuest(page);
-  await openTab(page, 'Transits');
+  await openDrawerTile(page, 'Transits');
 
   await selectDate(page, '1800-01-01');
   await expect(getButton(page, 'Previous day')).toBeDisabled();
@@ -65,7 +65,7 @@ test('Transits shows natal houses, the coming year and Sade Sati in local time',
   page,
 }) => {
   await createProfile(page);
-  await openTab(page, 'Transits');
+  await openDrawerTile(page, 'Transits');
   await selectDate(page, '2027-03-02');
   await expect(page.getByRole('group', { name: 'Transit chart' })).toBeInViewport({ ratio: 1 });
   // In events.json the Sun enters Aquarius at 04:39 UTC on 13 February, and Pisces at 01:30 on 15 March.

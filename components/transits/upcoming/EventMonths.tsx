@@ -2,13 +2,13 @@ import { memo, type ReactElement } from 'react';
 
 import { QueryContent } from '@/components/ui/QueryContent';
 import { RowGroup } from '@/components/ui/RowGroup';
-import type { SkyEvent } from '@/lib/domain/astrology';
 import { containsInstant, type TimeSpan } from '@/lib/domain/time/time-span';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { getCalendarMonth } from '@/lib/features/transits/upcoming-events';
-import { useMonthEvents } from '@/lib/features/transits/use-month-events';
+import { useMonthEvents, type UpcomingEvent } from '@/lib/features/transits/use-month-events';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
+import { EclipseEventRow } from './EclipseEventRow';
 import { SkyEventRow } from './SkyEventRow';
 
 interface Props {
@@ -27,18 +27,19 @@ export const EventMonths = memo(function EventMonths(props: Props): ReactElement
   const month = getCalendarMonth(range.from);
   const eventsQuery = useMonthEvents(month, includesMoon);
 
-  function renderMonth(monthEvents: SkyEvent[]): ReactElement | null {
+  function renderMonth(monthEvents: UpcomingEvent[]): ReactElement | null {
     const events = monthEvents.filter(({ instant }) => containsInstant(range, instant));
     if (events.length === 0) return null;
     return (
       <RowGroup title={formatDeviceTime(month.from, 'monthYear')}>
-        {events.map((event) => (
-          <SkyEventRow
-            key={`${event.body}-${event.instant.getTime()}`}
-            event={event}
-            profileChart={profileChart}
-          />
-        ))}
+        {events.map((event) => {
+          const key = `${event.body}-${event.instant.getTime()}`;
+          return event.kind === 'eclipse' ? (
+            <EclipseEventRow key={key} event={event} profileChart={profileChart} />
+          ) : (
+            <SkyEventRow key={key} event={event} profileChart={profileChart} />
+          );
+        })}
       </RowGroup>
     );
   }

@@ -16,8 +16,3 @@ export function listLimbPeriods(almanac: Almanac, limb: Limb): LimbPeriod[] {
     to: end,
   }));
 }
-
-/** When the almanac's daylight ends: at once in polar night, and never in polar day. */
-export function getDaylightEnd({ polar, sunset, start, end }: Almanac): Date {
-  return polar === 'night' ? start : (sunset ?? end);
-}

@@ -8,7 +8,6 @@ import type { Locale } from '@/lib/platform/i18n/locale';
 
 /** One date's almanac, with the clock of its place. */
 export interface PlaceAlmanac extends Almanac {
-  formatClockTime: (instant: Date) => string;
   /** The clock time, followed by its date when that is not the almanac's. */
   formatTime: (instant: Date) => string;
   /** The zone and its offset, or both offsets when the clocks change. */
@@ -19,9 +18,17 @@ function getPlaceOffset(instant: Date, place: StoredPlace, zones: Zones): UtcOff
   return zones.getOffsetAt(instant, { ...place, zone: place.timeZoneId });
 }
 
-/** The date at `place` at `instant`, as `YYYY-MM-DD`. */
-export function getPlaceDate(instant: Date, place: StoredPlace, zones: Zones): string {
-  return convertToLocal(instant, getPlaceOffset(instant, place, zones).seconds).slice(0, 10);
+/** The time on a clock `offsetSeconds` east of UTC, followed by its date unless that is `date`. */
+export function formatTimeOnDate(
+  instant: Date,
+  offsetSeconds: number,
+  date: string | null,
+  { t, formatTimeAtOffset }: Locale,
+): string {
+  const time = formatTimeAtOffset(instant, offsetSeconds, 'time');
+  if (convertToLocal(instant, offsetSeconds).slice(0, 10) === date) return time;
+  const otherDate = formatTimeAtOffset(instant, offsetSeconds, 'dayMonth');
+  return t('chart:uncertainty.timeOnDate', { time, date: otherDate });
 }
 
 export function getPlaceName(
@@ -50,21 +57,8 @@ export function computePlaceAlmanac(
     options,
   );
 
-  function formatClockTime(instant: Date): string {
-    return locale.formatTimeAtOffset(
-      instant,
-      getPlaceOffset(instant, place, zones).seconds,
-      'time',
-    );
-  }
-
-  function formatTime(instant: Date): string {
-    const { seconds } = getPlaceOffset(instant, place, zones);
-    const time = formatClockTime(instant);
-    if (convertToLocal(instant, seconds).startsWith(date)) return time;
-    const otherDate = locale.formatTimeAtOffset(instant, seconds, 'dayMonth');
-    return t('chart:uncertainty.timeOnDate', { time, date: otherDate });
-  }
+  const formatTime = (instant: Date): string =>
+    formatTimeOnDate(instant, getPlaceOffset(instant, place, zones).seconds, date, locale);
 
   const offset = describeUtcOffset(getPlaceOffset(almanac.start, place, zones), locale);
   const nextOffset = describeUtcOffset(getPlaceOffset(almanac.end, place, zones), locale);
@@ -72,5 +66,5 @@ export function computePlaceAlmanac(
     offset === nextOffset
       ? t('panchanga:clock.fixed', { zone, offset })
       : t('panchanga:clock.changing', { zone, offset, nextOffset });
-  return { ...almanac, formatClockTime, formatTime, clockDescription };
+  return { ...almanac, formatTime, clockDescription };
 }

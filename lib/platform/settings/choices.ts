@@ -2,6 +2,7 @@ import * as s from 'superstruct';
 
 import { DIVISIONS, NAVAMSA } from '@/lib/domain/astrology/classical/divisions';
 import { PLANETS } from '@/lib/domain/astrology/zodiac';
+import { OPTIONAL_GROUPS } from '@/lib/domain/calendar/customs';
 import { defineField, type FieldValues } from '@/lib/platform/storage/persisted-fields';
 
 export const BREATHING_MINUTES = [1, 3, 5] as const;
@@ -15,6 +16,7 @@ const sectionField = defineField(s.nullable(s.string()), null);
 
 /** The open section of each screen. `useSection` checks it against the sections on offer. */
 const SECTION_FIELDS = {
+  calendarSection: sectionField,
   chartSection: sectionField,
   horoscopeSection: sectionField,
   interpretationsSection: sectionField,
@@ -29,6 +31,7 @@ export const CHOICE_FIELDS = {
   breathingMinutes: defineField(s.enums(BREATHING_MINUTES), 1),
   comparesDivision: defineField(s.boolean(), false),
   division: defineField(s.enums(DIVISIONS), NAVAMSA),
+  fastGroup: defineField(s.enums(OPTIONAL_GROUPS), 'ekadashi'),
   includesMoonEvents: defineField(s.boolean(), false),
   mantraBeadCount: defineField(s.enums(MANTRA_BEAD_COUNTS), 27),
   matchingProfileIds: defineField(s.object({ bride: profileId, groom: profileId }), {}),

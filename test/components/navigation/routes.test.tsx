@@ -11,6 +11,7 @@ const ROUTE_CASES = {
   '/about': { text: /GeoNames/ },
   '/account': { text: 'Sign in' },
   '/ashtakavarga': { text: 'Ashtakavarga' },
+  '/calendar': { text: 'Where are you?' },
   '/chat': { text: /AI/ },
   '/divisions': { text: /Navamsa/ },
   '/explorer': { text: /06:30/ },

@@ -203,9 +203,10 @@ describe('Panchanga', () => {
   test('it shows the reference day on the place’s clock', async () => {
     const now = new Date('2029-10-10T06:00Z');
     await renderScreen('/panchanga', { now, settings: { panchangaPlace: DELHI } });
-    expect(await screen.findByRole('heading', { name: 'Shukla Tritiya' })).toBeOnTheScreen();
-    // The nakshatra's end time is in the hero and in the day's list.
-    expect(screen.getAllByText('until 20:37')).toHaveLength(2);
+    expect(
+      await screen.findByRole('heading', { name: 'Ashvina Shukla Tritiya' }),
+    ).toBeOnTheScreen();
+    expect(screen.getByRole('listitem', { name: 'Vishakha' })).toHaveTextContent(/until 20:37/);
   });
 
   // In panchanga.json Shukla Tritiya runs at sunrise on 10 October 2029, and ends at 13:41.
@@ -216,11 +217,13 @@ describe('Panchanga', () => {
     });
 
   test.each([
-    ['07:00', 'Tithi at sunrise, until 13:41'],
-    ['23:58', 'Tithi at sunrise, ended at 13:41'],
-  ])('at %s the headline is captioned "%s"', async (time, caption) => {
+    ['07:00', 'until 13:41'],
+    ['23:58', 'ended at 13:41'],
+  ])('at %s the sunrise’s tithi is captioned "%s"', async (time, caption) => {
     await renderInDelhi(`2029-10-10T${time}`);
-    await expectText(caption);
+    expect(await screen.findByRole('listitem', { name: 'Shukla Tritiya' })).toHaveTextContent(
+      new RegExp(caption),
+    );
   });
 
   test.each([
@@ -230,15 +233,13 @@ describe('Panchanga', () => {
     ['2027-02-21T03:00', 'Purnima'],
   ])('at %s the running tithi is %s', async (localTime, tithi) => {
     await renderInDelhi(localTime);
-    expect(await screen.findByRole('listitem', { name: 'Tithi now' })).toHaveTextContent(
-      new RegExp(tithi),
-    );
+    expect(await screen.findByRole('listitem', { name: tithi })).toHaveTextContent(/now/i);
   });
 
   test('another date shows nothing as running', async () => {
     await renderInDelhi('2029-10-10T11:30');
     await pressButton('Next day');
-    expect(screen.queryByText('Tithi now')).toBeNull();
+    expect(screen.queryByText('Now')).toBeNull();
   });
 
   test('it follows the place’s midnight after Next and Previous', async () => {
@@ -264,6 +265,17 @@ describe('Panchanga', () => {
       settings: { panchangaPlace: TROMSO },
     });
     await expectText(new RegExp(`no sunrise .* polar ${season}`));
+  });
+
+  test('the day on which the Sun rises and does not set says so', async () => {
+    await renderScreen('/panchanga?date=2027-05-18', { settings: { panchangaPlace: TROMSO } });
+    await expectText(/does not set again/);
+  });
+
+  test('tarabala counts from the active profile’s nakshatra', async () => {
+    // Vishakha is the 20th nakshatra from Shatabhisha, and so the second tara.
+    await renderInDelhi('2029-10-10T07:00');
+    await expectText('Sampat: favoured');
   });
 });
 

@@ -1,4 +1,5 @@
 import { visitFirstLaunch, visitSettings } from './account-flows';
+import { visitCalendar } from './calendar-flows';
 import { visitCharts, visitStudies } from './chart-flows';
 import { visitJournal } from './journal-flows';
 import { visitChat, visitReadings } from './reading-flows';
@@ -37,6 +38,7 @@ export const FLOWS = [
     ],
   },
   { name: 'journal', visitScreens: visitJournal, routes: ['/journal'] },
+  { name: 'calendar', visitScreens: visitCalendar, routes: ['/calendar'] },
   { name: 'chat', visitScreens: visitChat, routes: ['/chat', '/saved'] },
   {
     name: 'settings',

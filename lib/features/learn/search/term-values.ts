@@ -21,15 +21,18 @@ export function listValuesByTerm({ t }: Locale): Partial<Record<TermId, string[]
     ...Object.fromEntries(kootaValues),
     aspect: [t('condition:labels.aspectingBodies')],
     ayanamsa: AYANAMSA_IDS.map((id) => t(`chart:ayanamsas.${id}`)),
+    choghadiya: Object.values(t('panchanga:choghadiya.names', { returnObjects: true })),
     dignity: Object.values(t('condition:dignities', { returnObjects: true })),
     'divisional-chart': DIVISIONS.flatMap((division) => [
       t(`divisions:charts.${division}.name`),
       `D${division}`,
     ]),
     karana: Object.values(limbs.karanas).flat(),
+    'lunar-month': t('calendar:months', { returnObjects: true }),
     'moon-phase': Object.values(t('horoscope:moonShapes', { returnObjects: true })),
     'nitya-yoga': limbs.yogas,
     retrograde: [t('chart:motion.direct')],
+    tarabala: t('panchanga:strength.taras', { returnObjects: true }),
     tithi: (['waxing', 'waning'] as const).flatMap((paksha) => [
       ...limbs.tithis.map((name) => t(`panchanga:pakshas.${paksha}.tithi`, { name })),
       t(`panchanga:pakshas.${paksha}.last`),

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Text } from '@/components/ui/Text';
+import type { LocalEclipse } from '@/lib/domain/calendar/local-eclipses';
+import { useCalendarContext } from '@/lib/features/calendar/calendar-context';
+import { formatPlaceSpan, formatPlaceTime } from '@/lib/features/calendar/place-time';
+
+import { TimeRow } from '../TimeRow';
+import { EclipseFigure } from './EclipseFigure';
+
+/** `title` is for a card. A sheet has the eclipse's name in its own header. */
+export function EclipseFacts({
+  eclipse,
+  title,
+}: {
+  eclipse: LocalEclipse;
+  title?: string;
+}): ReactElement {
+  const context = useCalendarContext();
+  const { t, formatCalendarDate } = context.locale;
+  const { kind, date, visible, phases, localPeak } = eclipse;
+  return (
+    <>
+      <View className="flex-row items-center gap-3">
+        <EclipseFigure eclipse={eclipse} />
+        <View className="flex-1 items-start">
+          {title ? (
+            <Text variant="subheading" role="heading" aria-level={2}>
+              {title}
+            </Text>
+          ) : null}
+          <Text>{formatCalendarDate(date, 'full')}</Text>
+          <Badge
+            className="mt-1"
+            tone={visible ? 'action' : 'neutral'}
+            label={t(visible ? 'calendar:eclipses.visible' : 'calendar:eclipses.notVisible')}
+          />
+        </View>
+      </View>
+      <Text>
+        {visible
+          ? t(`calendar:eclipses.seenAs.${visible.type}`, {
+              time: formatPlaceSpan(visible, date, context),
+            })
+          : t(`calendar:eclipses.unseen.${kind}`)}
+      </Text>
+      <View role="list" className="gap-1.5 border-t border-border pt-3">
+        {phases.map((phase) => (
+          <TimeRow
+            key={phase.type}
+            label={t(`calendar:eclipses.phases.${phase.type}`)}
+            time={formatPlaceSpan(phase, date, context)}
+          />
+        ))}
+        <TimeRow
+          label={t('calendar:eclipses.peak')}
+          time={formatPlaceTime(localPeak, date, context)}
+        />
+      </View>
+      {visible && kind === 'solar' && (
+        <Text className="text-danger">{t('calendar:eclipses.safety')}</Text>
+      )}
+    </>
+  );
+}

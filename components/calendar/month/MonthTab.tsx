@@ -1,0 +1,56 @@
+import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { DeferredMount } from '@/components/ui/DeferredMount';
+import { Text } from '@/components/ui/Text';
+import { getMonthEnd, getMonthStart } from '@/lib/domain/time/calendar-month';
+import { useCalendarContext } from '@/lib/features/calendar/calendar-context';
+import { listLunarMonthRuns, listMonthDays } from '@/lib/features/calendar/month-days';
+import { useLocalEclipses } from '@/lib/features/calendar/use-local-eclipses';
+import { MIN_SCREEN_WIDTHS, SPACING } from '@/lib/platform/theme/tokens';
+
+import { PeriodBar, type PeriodSelection } from '../PeriodBar';
+import { GridLegend } from './GridLegend';
+import { MonthGrid } from './MonthGrid';
+import { MonthLists } from './MonthLists';
+import { TodayHero } from './TodayHero';
+
+/** Seven 44-point targets and the card's border. */
+const MIN_GRID_WIDTH = 7 * SPACING.target + 2;
+
+export const MonthTab = memo(function MonthTab(period: PeriodSelection): ReactElement {
+  const context = useCalendarContext();
+  const { width } = useWindowDimensions();
+  const monthStart = getMonthStart(period.date);
+  const days = useMemo(() => listMonthDays(monthStart, context), [monthStart, context]);
+  const eclipses = useLocalEclipses(monthStart, getMonthEnd(monthStart)).data;
+  // The grid paints first, and the lists follow in an interruptible render.
+  const deferredDays = useDeferredValue(days);
+  const isWide = width >= MIN_SCREEN_WIDTHS.lg;
+  // On the narrowest phones the grid takes part of the gutters.
+  const marginHorizontal = Math.min(0, (width - MIN_GRID_WIDTH) / 2 - SPACING.gutter);
+  const lunarMonthNames = [...new Set(listLunarMonthRuns(days, context).map(({ name }) => name))];
+  const hero = <TodayHero today={period.today} />;
+  return (
+    <View className="gap-3 lg:flex-row lg:items-start lg:gap-4">
+      {!isWide && hero}
+      <View
+        className="overflow-hidden rounded-card border border-border bg-card lg:flex-[2]"
+        style={{ marginHorizontal }}
+      >
+        <PeriodBar unit="month" {...period} />
+        <Text variant="caption" className="pointer-events-none -mt-3 px-3 pb-1.5">
+          {context.locale.formatList(lunarMonthNames)}
+        </Text>
+        <MonthGrid days={days} eclipses={eclipses} today={period.today} />
+        <GridLegend hasEclipse={Boolean(eclipses?.length)} />
+      </View>
+      <View className="gap-3 lg:flex-1">
+        {isWide && hero}
+        <DeferredMount>
+          <MonthLists days={deferredDays} />
+        </DeferredMount>
+      </View>
+    </View>
+  );
+});

@@ -1,0 +1,37 @@
+import { memo, useState, type ReactElement } from 'react';
+
+import type { Observance } from '@/lib/domain/calendar/observances/find-observances';
+import { useCalendarContext } from '@/lib/features/calendar/calendar-context';
+import { describeObservanceHour, getObservanceName } from '@/lib/features/calendar/observance-text';
+
+import { EventRow } from './EventRow';
+import { ObservanceSheet } from './ObservanceSheet';
+
+export const ObservanceRow = memo(function ObservanceRow({
+  observance,
+}: {
+  observance: Observance;
+}): ReactElement {
+  const context = useCalendarContext();
+  const { t, formatCalendarDate } = context.locale;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { otherDay } = observance.decision;
+  return (
+    <>
+      <EventRow
+        kind={observance.group === 'festival' ? 'festival' : 'fast'}
+        date={observance.date}
+        name={getObservanceName(observance, context)}
+        description={describeObservanceHour(observance, context)}
+        caveat={
+          otherDay &&
+          t('calendar:why.otherDayShort', { date: formatCalendarDate(otherDay.date, 'dayMonth') })
+        }
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <ObservanceSheet observance={observance} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </>
+  );
+});

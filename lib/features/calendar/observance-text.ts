@@ -1,0 +1,87 @@
+import type { Content } from '@/content/languages';
+import { SIGN_IDS } from '@/lib/domain/astrology/zodiac';
+import type { Observance } from '@/lib/domain/calendar/observances/find-observances';
+import type { ObservanceBasis, Occurrence } from '@/lib/domain/calendar/observances/types';
+import type { Locale } from '@/lib/platform/i18n/locale';
+
+import type { CalendarContext } from './calendar-context';
+import { describeLunarDate, getPaksha, getTithiNameInPaksha } from './lunar-date-text';
+import { formatPlaceSpan, formatPlaceTime } from './place-time';
+
+type ObservanceEntries = Content['calendar']['observances'];
+
+/** Both Ekadashis share one entry, as do the fifteen Shraddhas. */
+export function getObservanceEntry(
+  { id, group }: Observance,
+  { observances }: Content['calendar'],
+): ObservanceEntries[keyof ObservanceEntries] {
+  const isShared = group === 'ekadashi' || group === 'shraddha';
+  return observances[isShared ? group : (id as keyof ObservanceEntries)];
+}
+
+export function getObservanceName(observance: Observance, context: CalendarContext): string {
+  const { content, locale, reckoning } = context;
+  const { t } = locale;
+  const { group, basis } = observance;
+  if (basis.kind === 'ingress' && group === 'sankranti') {
+    const sign = t(`names:sanskrit.signs.${SIGN_IDS[basis.sign]}`);
+    return t('calendar:names.sankranti', { sign });
+  }
+  if (basis.kind === 'tithi') {
+    const { month, tithi } = basis;
+    if (group === 'purnima' || group === 'amavasya') {
+      return describeLunarDate(basis, reckoning, locale);
+    }
+    if (group === 'shraddha') {
+      return t('calendar:names.shraddha', { tithi: getTithiNameInPaksha(tithi, locale) });
+    }
+    if (group === 'ekadashi') {
+      const { adhika, regular } = content.ekadashis;
+      const names = month.isAdhika ? adhika : regular[month.index];
+      return t('calendar:names.ekadashi', { name: names[getPaksha(tithi)] });
+    }
+  }
+  return getObservanceEntry(observance, content).name;
+}
+
+/** The name of the tithi, the sign or the nakshatra. */
+export function getBasisName(basis: ObservanceBasis, locale: Locale): string {
+  switch (basis.kind) {
+    case 'tithi':
+      return getTithiNameInPaksha(basis.tithi, locale);
+    case 'ingress':
+      return locale.names.getSignName(basis.sign);
+    case 'nakshatra':
+      return locale.names.getNakshatraName(basis.nakshatra);
+  }
+}
+
+/** For example "Moonrise 20:15". Without an hour of its own, the span of its tithi. */
+export function describeObservanceHour(
+  { basis, decision, hour }: Occurrence,
+  context: CalendarContext,
+): string {
+  const { calendar, content, locale } = context;
+  const { t } = locale;
+  const { date } = decision.day;
+  if (!hour) {
+    const name = getBasisName(basis, locale);
+    const from = formatPlaceTime(basis.span.from, date, context);
+    const to = formatPlaceTime(basis.span.to, date, context);
+    if (basis.kind === 'ingress') return t('calendar:hours.ingress', { name, time: from });
+    return basis.span.from <= decision.day.from
+      ? t('calendar:hours.spanEnd', { name, to })
+      : t('calendar:hours.span', { name, from, to });
+  }
+  if (hour.kind === 'parana') {
+    const paranaDate = calendar.getCivilDate(hour.from);
+    return t('calendar:hours.parana', {
+      date: locale.formatCalendarDate(paranaDate, 'dayMonth'),
+      time: formatPlaceSpan(hour, paranaDate, context),
+    });
+  }
+  const time = formatPlaceSpan(hour, date, context);
+  return hour.kind === 'afterBhadra' || hour.kind === 'bonfire'
+    ? t(`calendar:hours.${hour.kind}`, { time })
+    : t('calendar:hours.part', { part: content.explanations.parts[hour.kind].name, time });
+}

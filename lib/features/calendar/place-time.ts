@@ -1,0 +1,28 @@
+import type { TimeSpan } from '@/lib/domain/time/time-span';
+import { formatTimeOnDate } from '@/lib/features/panchanga/place-almanac';
+import { formatTextRange } from '@/lib/platform/i18n/format-range';
+
+import type { CalendarContext } from './calendar-context';
+
+/** The place's clock time, followed by its date unless that is `date`. */
+export function formatPlaceTime(
+  instant: Date,
+  date: string | null,
+  { calendar, locale }: CalendarContext,
+): string {
+  return formatTimeOnDate(instant, calendar.getOffsetSeconds(instant), date, locale);
+}
+
+/** Like `formatPlaceTime`. A date that both ends share is written once. */
+export function formatPlaceSpan(
+  { from, to }: TimeSpan,
+  date: string | null,
+  context: CalendarContext,
+): string {
+  const { calendar, locale } = context;
+  const end = formatPlaceTime(to, date, context);
+  if (from >= to) return end;
+  const endDate = calendar.getCivilDate(to);
+  const impliedStartDate = calendar.getCivilDate(from) === endDate ? endDate : date;
+  return formatTextRange(formatPlaceTime(from, impliedStartDate, context), end, locale);
+}

@@ -1,0 +1,23 @@
+import type { Observance } from '@/lib/domain/calendar/observances/find-observances';
+import { foldSpelling, splitWords } from '@/lib/features/learn/search/spelling';
+
+import type { CalendarContext } from './calendar-context';
+import { getObservanceEntry, getObservanceName } from './observance-text';
+
+function listFoldedWords(text: string): string[] {
+  return splitWords(text).map(foldSpelling);
+}
+
+/** Those for which each word of `query` starts a word of the name or of another name. */
+export function searchObservances(
+  observances: Observance[],
+  query: string,
+  context: CalendarContext,
+): Observance[] {
+  const prefixes = listFoldedWords(query);
+  return observances.filter((observance) => {
+    const { aliases } = getObservanceEntry(observance, context.content);
+    const words = listFoldedWords([getObservanceName(observance, context), ...aliases].join(' '));
+    return prefixes.every((prefix) => words.some((word) => word.startsWith(prefix)));
+  });
+}

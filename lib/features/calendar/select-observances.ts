@@ -1,0 +1,51 @@
+import {
+  findObservances,
+  type Observance,
+} from '@/lib/domain/calendar/observances/find-observances';
+import { addCalendarDays } from '@/lib/domain/time/calendar-date';
+
+import type { CalendarContext } from './calendar-context';
+
+const LOOKAHEAD_DAYS = 15;
+
+const MONTHLY_EQUIVALENTS: Partial<Record<Observance['id'], Observance['id']>> = {
+  'ganesh-chaturthi': 'vinayaka-chaturthi',
+  'kartika-purnima': 'purnima',
+  'karwa-chauth': 'sankashti',
+  'maha-shivaratri': 'masik-shivaratri',
+  'makar-sankranti': 'sankranti',
+  'sarva-pitru-amavasya': 'amavasya',
+};
+
+/** Whether a yearly festival already stands for this monthly observance, as Karwa Chauth does. */
+function isReplacedByFestival({ id, date }: Observance, observances: Observance[]): boolean {
+  return observances.some(
+    (festival) => festival.date === date && MONTHLY_EQUIVALENTS[festival.id] === id,
+  );
+}
+
+export function isInTradition({ tradition }: Observance, context: CalendarContext): boolean {
+  return tradition === undefined || tradition === context.tradition;
+}
+
+/** The observances that the user has chosen to see, from `from` to `to` inclusive. */
+export function listVisibleObservances(
+  from: string,
+  to: string,
+  context: CalendarContext,
+): Observance[] {
+  const observances = findObservances(from, to, context.calendar);
+  return observances.filter(
+    (observance) =>
+      isInTradition(observance, context) &&
+      (observance.group === 'festival' || context.visibleGroups.includes(observance.group)) &&
+      !isReplacedByFestival(observance, observances),
+  );
+}
+
+/** The first visible observance on or after `date`. No two festivals are three months apart. */
+export function findNextObservance(date: string, context: CalendarContext): Observance {
+  const lastDate = addCalendarDays(date, LOOKAHEAD_DAYS);
+  const [next] = listVisibleObservances(date, lastDate, context);
+  return next ?? findNextObservance(addCalendarDays(lastDate, 1), context);
+}

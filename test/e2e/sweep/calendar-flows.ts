@@ -1,0 +1,18 @@
+import { openTab } from '../support/navigation';
+import { checkSheet, getButton, seedRecords, selectSection } from './flow-steps';
+
+export async function visitCalendar(page, checkScreen) {
+  // This month has six weeks, two eclipses and several festivals.
+  await page.clock.setSystemTime('2027-08-10T09:00:00Z');
+  await seedRecords(page);
+  await openTab(page, 'Calendar');
+  await getButton(page, /^Total solar eclipse/).waitFor();
+  await checkScreen('Month');
+  for (const buttonName of [/^Raksha Bandhan/, /^Change month/, 'Calendar options']) {
+    await checkSheet(page, checkScreen, buttonName);
+  }
+  for (const section of ['Fasts', 'Eclipses']) {
+    await selectSection(page, section);
+    await checkScreen(section);
+  }
+}
