@@ -2,6 +2,7 @@ import account from './account.json';
 import ads from './ads.json';
 import ashtakavarga from './ashtakavarga.json';
 import calendar from './calendar.json';
+import chartFiles from './chart-files.json';
 import chart from './chart.json';
 import chat from './chat.json';
 import common from './common.json';
@@ -38,6 +39,7 @@ export const ENGLISH_STRINGS = {
   ashtakavarga,
   calendar,
   chart,
+  chartFiles,
   chat,
   common,
   condition,
