@@ -1,21 +1,38 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { AT_A_GLANCE_SECTION } from '@/lib/features/chart/sections/at-a-glance-section';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
+import { listSummaryFacts } from '@/lib/features/chart/summary-facts';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
-import { ChartSectionView } from './section/ChartSectionView';
+import { FigureText } from './section/FigureText';
 
+/** Four facts in one row, which fits between the diagram and the tab bar on a 390 by 844 screen. */
 export function ChartSummary({ profileChart }: { profileChart: ProfileChart }): ReactElement {
   const locale = useLocale();
+  const isLargeText = useIsLargeText();
   return (
-    <Card className="gap-0 pb-2">
+    <Card className="gap-1 px-3 pb-0 pt-2.5">
       <Text variant="eyebrow" role="heading" aria-level={2}>
-        {AT_A_GLANCE_SECTION.getTitle(locale)}
+        {locale.t('chart:summary.title')}
       </Text>
-      <ChartSectionView section={AT_A_GLANCE_SECTION} profileChart={profileChart} />
+      <View className="flex-row flex-wrap justify-between">
+        {listSummaryFacts(profileChart.chartWindow, locale).map(({ label, figure }) => (
+          <View
+            key={label}
+            className={isLargeText ? 'w-full' : 'w-1/2 min-[375px]:w-auto min-[375px]:max-w-[29%]'}
+          >
+            {/* The negative margin overlaps the padding of the value's 44-point target. */}
+            <Text variant="caption" className="-mb-3">
+              {label}
+            </Text>
+            <FigureText profileChart={profileChart} figure={figure} variant="label" />
+          </View>
+        ))}
+      </View>
     </Card>
   );
 }

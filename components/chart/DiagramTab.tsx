@@ -2,6 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StudyLink } from '@/components/analysis/StudyLink';
+import { BodyKey } from '@/components/diagram/BodyKey';
 import { ChartDiagram } from '@/components/diagram/ChartDiagram';
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { Button } from '@/components/ui/Button';
@@ -47,6 +48,7 @@ export function DiagramTab({ profileChart }: { profileChart: ProfileChart }): Re
           <ChartDiagram
             {...diagram}
             title={t('diagram.title')}
+            legend="marks"
             selectedBody={selectedBody}
             onPressHouse={(house) => setSubject({ house })}
             onPressBody={selectBody}
@@ -55,12 +57,21 @@ export function DiagramTab({ profileChart }: { profileChart: ProfileChart }): Re
         }
         end={
           <DeferredMount>
-            <ExplorerLink chartWindow={profileChart.chartWindow} />
             <ChartSummary profileChart={profileChart} />
             <StudyLink />
+            <BodyKey selectedBody={selectedBody} onPress={selectBody} />
+            <ExplorerLink chartWindow={profileChart.chartWindow} />
             <MethodCaption options={profileChart.chartWindow.options} />
             <GlossaryLinks
-              terms={[`${chartStyle}-indian`, 'house', 'retrograde', 'aspect', 'sidereal']}
+              terms={[
+                `${chartStyle}-indian`,
+                'ascendant',
+                'nakshatra',
+                'house',
+                'retrograde',
+                'aspect',
+                'sidereal',
+              ]}
             />
           </DeferredMount>
         }

@@ -103,7 +103,7 @@ export function ChartDiagram({
           hasTransits={labels.some((label) => label.kind === 'transit')}
         />
       )}
-      {legend === 'full' && <BodyKey selectedBody={selectedBody} onPress={onPressBody} />}
+      {legend === 'full' && <BodyKey />}
     </View>
   );
 }

@@ -10,3 +10,32 @@ test('interpretation cards are labelled Editorial', async ({ page }) => {
   await expect(page.getByRole('article', { name: 'Possibly Sun in Gemini' })).toBeVisible();
   await expect(page.getByRole('article').filter({ hasNotText: 'Editorial' })).toHaveCount(0);
 });
+
+test.describe('at 390 by 844', () => {
+  test.use({ viewport: { width: 390, height: 844 } });
+
+  async function expectAboveTabBar(page, locator) {
+    const { y, height } = await locator.boundingBox();
+    const tabBox = await page.getByRole('tab', { name: 'Horoscope' }).boundingBox();
+    expect(y + height).toBeLessThan(tabBox.y);
+  }
+
+  test('"At a glance" shows without scrolling', async ({ page }) => {
+    await createProfile(page, { certainty: 'approximate' });
+
+    await expectAboveTabBar(page, page.getByRole('button', { name: 'Shatabhisha' }));
+  });
+
+  test('the whole portrait shows without scrolling', async ({ page }) => {
+    await createProfile(page, {
+      date: '1999-10-08',
+      time: '19:42',
+      latitude: 43.65,
+      longitude: -79.38,
+    });
+
+    await page.getByRole('tab', { name: 'Interpretations' }).click();
+
+    await expectAboveTabBar(page, page.getByText(/^Chosen by rarity/));
+  });
+});

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { BodyGlyph } from '@/components/glyphs/BodyGlyph';
 import { Text } from '@/components/ui/Text';
 import { describeFeature } from '@/lib/features/interpretations/portrait-text';
 import { useLocale } from '@/lib/platform/settings/use-locale';
@@ -18,13 +17,15 @@ export function FeatureRow(props: FeatureProps): ReactElement {
     <View className="md:flex-1">
       <View className="h-px bg-onHero opacity-20" />
       <ReasonButton
-        glyph={<BodyGlyph body={feature.body} size={28} color="onHeroAccent" />}
+        body={feature.body}
+        headline={
+          <Text variant="subheading" className="text-onHero">
+            {headline}
+          </Text>
+        }
         sheetTitle={locale.names.getBodyName(feature.body)}
         reason={<FeatureReason {...props} />}
       >
-        <Text variant="subheading" className="text-onHero">
-          {headline}
-        </Text>
         <Text className="text-onHero">{text}</Text>
         <Text variant="caption" className="pt-0.5 text-onHeroAccent">
           {caption}

@@ -2,10 +2,8 @@ import { useMemo, type ReactElement } from 'react';
 
 import { FactList } from '@/components/chart/section/FigureText';
 import { ArticleLink } from '@/components/glossary/ArticleLink';
-import { SignGlyph } from '@/components/glyphs/SignGlyph';
 import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
-import { getPlacement } from '@/lib/domain/astrology';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { describeSunSigns } from '@/lib/features/interpretations/sun-signs-text';
 import { useLocale } from '@/lib/platform/settings/use-locale';
@@ -23,12 +21,11 @@ export function SunSignsRow({ profileChart }: { profileChart: ProfileChart }): R
   );
   return (
     <ReasonButton
-      glyph={
-        <SignGlyph
-          sign={getPlacement(chartWindow.chart, 'sun').sign}
-          size={28}
-          color="onHeroAccent"
-        />
+      body="sun"
+      headline={
+        <Text variant={isLargeText ? 'subheading' : 'display'} className="text-onHero">
+          {title}
+        </Text>
       }
       sheetTitle={t('interpretations:portrait.sun.sheetTitle')}
       reason={
@@ -42,9 +39,6 @@ export function SunSignsRow({ profileChart }: { profileChart: ProfileChart }): R
         </>
       }
     >
-      <Text variant={isLargeText ? 'subheading' : 'display'} className="text-onHero">
-        {title}
-      </Text>
       <Text className="text-onHero">{comparison}</Text>
     </ReasonButton>
   );

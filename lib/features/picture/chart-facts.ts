@@ -1,6 +1,6 @@
 import { buildDetailsRows } from '@/lib/features/chart/details-rows';
-import { AT_A_GLANCE_SECTION } from '@/lib/features/chart/sections/at-a-glance-section';
 import type { Fact } from '@/lib/features/chart/sections/chart-section';
+import { listSummaryFacts } from '@/lib/features/chart/summary-facts';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
@@ -18,7 +18,5 @@ function listPlacementFacts(profileChart: ProfileChart, locale: Locale): Fact[] 
 /** The facts on a chart's picture. Without a birth time there is no diagram, so all bodies are listed. */
 export function listChartFacts(profileChart: ProfileChart, locale: Locale): Fact[] {
   if (!profileChart.chartWindow.hasBirthTime) return listPlacementFacts(profileChart, locale);
-  return AT_A_GLANCE_SECTION.buildBlocks(profileChart, locale).flatMap((block) =>
-    block.kind === 'facts' ? block.facts : [],
-  );
+  return listSummaryFacts(profileChart.chartWindow, locale);
 }

@@ -11,6 +11,8 @@ export async function visitCharts(page, checkScreen) {
     await selectSection(page, section);
     await checkScreen(section);
   }
+  await selectSection(page, 'Interpretations');
+  await checkSheet(page, checkScreen, /1 in [\d,]+ births/);
 
   await switchProfile(page, 'Dev');
   await selectSection(page, 'Details');
