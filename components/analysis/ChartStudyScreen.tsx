@@ -6,6 +6,7 @@ import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { DetailFrame } from '@/components/navigation/DetailFrame';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import type { CalculationOptions } from '@/lib/domain/astrology';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import type { TermId } from '@/lib/features/glossary/term-ids';
 
@@ -15,11 +16,19 @@ interface Props {
   title: string;
   rule?: string;
   terms: TermId[];
+  /** The options that the technique fixes for itself, which the method caption then names. */
+  optionOverrides?: Partial<CalculationOptions>;
   children: (profileChart: ProfileChart) => ReactNode;
 }
 
 /** A screen that applies one classical technique to the active profile's chart. */
-export function ChartStudyScreen({ title, rule, terms, children }: Props): ReactElement {
+export function ChartStudyScreen({
+  title,
+  rule,
+  terms,
+  optionOverrides,
+  children,
+}: Props): ReactElement {
   return (
     <DetailFrame title={title}>
       <Screen width="page">
@@ -31,7 +40,9 @@ export function ChartStudyScreen({ title, rule, terms, children }: Props): React
               </Text>
               {children(profileChart)}
               {rule !== undefined && <RuleNote rule={rule} />}
-              <MethodCaption options={profileChart.chartWindow.options} />
+              <MethodCaption
+                options={{ ...profileChart.chartWindow.options, ...optionOverrides }}
+              />
             </>
           )}
         </ActiveChartContent>

@@ -14,9 +14,13 @@ export function StudySectionScreen(): ReactElement {
   const entry = findSectionEntry(useLocalSearchParams().id);
   if (!entry) return <UnknownRouteScreen />;
 
-  const { section, terms } = entry;
+  const { section, terms, ayanamsa } = entry;
   return (
-    <ChartStudyScreen title={section.getTitle(locale)} terms={terms}>
+    <ChartStudyScreen
+      title={section.getTitle(locale)}
+      terms={terms}
+      optionOverrides={ayanamsa && { ayanamsa }}
+    >
       {(profileChart) => (
         <>
           {section.getDescription && <Text>{section.getDescription(locale)}</Text>}

@@ -14,6 +14,7 @@ import {
   type Uncertain,
 } from '@/lib/domain/astrology';
 import { buildPointsFigure } from '@/lib/features/analysis/ashtakavarga/points-figures';
+import { buildPointsWorking } from '@/lib/features/analysis/ashtakavarga/points-working';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 import { mergeClasses } from '@/lib/platform/theme/merge-classes';
@@ -57,8 +58,11 @@ export function SignPointsSheet({ profileChart, points, sign, onClose }: Props):
             <View className="ml-3 min-w-target">
               <FigureText
                 profileChart={profileChart}
-
-                figure={buildPointsFigure(points, planet, sign, locale)}
+                figure={{
+                  ...buildPointsFigure(points, planet, sign, locale),
+                  getWorking: () =>
+                    buildPointsWorking(profileChart.chartWindow, planet, sign, locale),
+                }}
                 variant="label"
               />
             </View>
@@ -70,7 +74,6 @@ export function SignPointsSheet({ profileChart, points, sign, onClose }: Props):
         <View className="ml-3 min-w-target">
           <FigureText
             profileChart={profileChart}
-
             figure={buildPointsFigure(points, 'total', sign, locale)}
             variant="subheading"
           />

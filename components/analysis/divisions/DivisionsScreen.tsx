@@ -11,11 +11,7 @@ export function DivisionsScreen(): ReactElement {
   const { t } = useTranslation('divisions');
   const [division, setDivision] = useChoice('division');
   return (
-    <ChartStudyScreen
-      title={t('title')}
-      rule={t('rule')}
-      terms={['divisional-chart', 'navamsa', 'vargottama']}
-    >
+    <ChartStudyScreen title={t('title')} terms={['divisional-chart', 'navamsa', 'vargottama']}>
       {(profileChart) => (
         <>
           <DivisionPicker

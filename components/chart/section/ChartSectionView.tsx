@@ -12,6 +12,7 @@ import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { DashaTimelineView } from '../dasha/DashaTimelineView';
 import { FactList } from './FigureText';
+import { SectionBars } from './SectionBars';
 import { SectionTable, type SectionTableOptions } from './SectionTable';
 
 function BlockView({
@@ -22,6 +23,8 @@ function BlockView({
   switch (block.kind) {
     case 'table':
       return <SectionTable {...options} table={block} />;
+    case 'bars':
+      return <SectionBars profileChart={profileChart} bars={block.bars} />;
     case 'diagram':
       return <ChartDiagram {...block.content} title={block.title} legend="marks" />;
     case 'dashas':
@@ -29,6 +32,7 @@ function BlockView({
     case 'facts':
       return <FactList profileChart={profileChart} facts={block.facts} />;
     case 'notice':
+      if (block.facts.length === 0) return <Notice message={block.text} />;
       return (
         <Notice icon="time-outline" message={block.text}>
           <View className="-my-2 pl-7">

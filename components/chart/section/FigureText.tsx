@@ -74,7 +74,7 @@ export function FigureText({
   );
 }
 
-function WorkingFacts({
+export function WorkingFacts({
   profileChart,
   getWorking,
 }: ChartProps & { getWorking: () => Working }): ReactElement {

@@ -34,6 +34,7 @@ export function SectionTable({
   const { header, rows, isGrid } = table;
   const renderHeader = (row: TableRow): ReactNode => (
     <RowHeader
+      profileChart={profileChart}
       row={row}
       textClassName={textClassName}
       hasGlyph={hasGlyphs}
@@ -41,6 +42,7 @@ export function SectionTable({
     />
   );
 
+  if (table.isWideOnly && mode !== 'wide') return null;
   if (mode === 'cards') {
     return rows.map((row) => (
       <Card key={row.label} className="gap-0 py-2">
@@ -67,7 +69,7 @@ export function SectionTable({
     ),
   };
   const figureColumns = listFilledColumns(table)
-    .filter((column) => !captionColumns.includes(column))
+    .filter((column) => !captionColumns.includes(column) && !(isNarrow && column.isWideOnly))
     .map((column): ColumnDefinition<TableRow> => ({
       header: column.label,
       flex: getFlex(column),

@@ -5,8 +5,8 @@ import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import type { TableBlock } from '@/lib/features/chart/sections/chart-section';
 import { MIN_SCREEN_WIDTHS } from '@/lib/platform/theme/tokens';
 
-/** A table with more columns needs the widths below, and has no room for glyphs on phones. */
-const MAX_SPARSE_COLUMN_COUNT = 3;
+/** Captions aside, a table with more columns needs the widths below, and has no glyphs on phones. */
+const MAX_SPARSE_COLUMN_COUNT = 2;
 /** Screen widths, at normal text size, from which the longest names fit four columns unbroken. */
 const MIN_WIDTH_FOR_SMALL_TEXT = 320;
 const MIN_WIDTH_FOR_BODY_TEXT = 375;
@@ -21,7 +21,7 @@ interface TableLayout {
 export function useTableLayout({ columns, isGrid }: TableBlock, isHalfWidth: boolean): TableLayout {
   const scaledWidth = useWindowDimensions().width / useFontScale();
   const isLargeText = useIsLargeText();
-  const isSparse = columns.length <= MAX_SPARSE_COLUMN_COUNT;
+  const isSparse = columns.filter(({ caption }) => !caption).length <= MAX_SPARSE_COLUMN_COUNT;
   const isOverflowing = isSparse ? isLargeText : scaledWidth < MIN_WIDTH_FOR_SMALL_TEXT;
   // For large text, `Table` wraps a grid's short figures more compactly than cards would.
   if (isOverflowing && !isGrid)

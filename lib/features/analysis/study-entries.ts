@@ -2,11 +2,20 @@ import type Ionicons from '@expo/vector-icons/Ionicons';
 import type { Href } from 'expo-router';
 
 import type { Strings } from '@/content/languages';
+import { type AyanamsaId, KP_AYANAMSA } from '@/lib/domain/astrology';
 import type { ChartSection } from '@/lib/features/chart/sections/chart-section';
 import type { TermId } from '@/lib/features/glossary/term-ids';
 
 import { ASHTAKAVARGA_SECTION } from './ashtakavarga/ashtakavarga-section';
+import { CONDITIONS_SECTION } from './condition/conditions-table-section';
+import { FRIENDSHIP_SECTION } from './condition/friendship-section';
 import { listDivisionReportSections } from './divisions/division-report-sections';
+import { CHALIT_SECTION } from './houses/chalit-section';
+import { KP_SECTION } from './houses/kp-section';
+import { ARUDHAS_SECTION } from './points/arudhas-section';
+import { GULIKA_SECTION } from './points/gulika-section';
+import { KARAKAS_SECTION } from './points/karakas-section';
+import { SHADBALA_SECTION } from './shadbala/shadbala-section';
 import { YOGAS_SECTION } from './yogas/yogas-section';
 
 export const STUDY_GROUPS = ['planets', 'houses', 'patterns', 'timing'] as const;
@@ -22,6 +31,8 @@ interface EntryHeading {
 export interface SectionEntry extends EntryHeading {
   section: ChartSection;
   terms: TermId[];
+  /** Set when the technique prescribes an ayanamsa, whatever the user's setting. */
+  ayanamsa?: AyanamsaId;
 }
 
 /** Has controls, and so a screen of its own. `now` is the date of the report. */
@@ -34,6 +45,73 @@ export type StudyEntry = SectionEntry | ScreenEntry;
 
 /** In the order of the study index and of the full report. */
 export const STUDY_ENTRIES: readonly StudyEntry[] = [
+  {
+    id: 'conditions',
+    group: 'planets',
+    icon: 'eye-outline',
+    section: CONDITIONS_SECTION,
+    terms: ['dignity', 'combustion', 'aspect', 'vargottama'],
+  },
+  {
+    id: 'shadbala',
+    group: 'planets',
+    icon: 'bar-chart-outline',
+    section: SHADBALA_SECTION,
+    terms: [
+      'shadbala',
+      'rupa',
+      'sthana-bala',
+      'directional-strength',
+      'kala-bala',
+      'cheshta-bala',
+      'naisargika-bala',
+      'drik-bala',
+      'planetary-war',
+    ],
+  },
+  {
+    id: 'friendship',
+    group: 'planets',
+    icon: 'people-outline',
+    section: FRIENDSHIP_SECTION,
+    terms: ['compound-friendship', 'friendship'],
+  },
+  {
+    id: 'chalit',
+    group: 'houses',
+    icon: 'diamond-outline',
+    section: CHALIT_SECTION,
+    terms: ['bhava-chalit', 'midheaven', 'whole-sign-houses'],
+  },
+  {
+    id: 'kp',
+    group: 'houses',
+    icon: 'pie-chart-outline',
+    section: KP_SECTION,
+    terms: ['kp', 'cusp', 'placidus', 'nakshatra-lord', 'sub-lord'],
+    ayanamsa: KP_AYANAMSA,
+  },
+  {
+    id: 'karakas',
+    group: 'houses',
+    icon: 'podium-outline',
+    section: KARAKAS_SECTION,
+    terms: ['chara-karaka', 'atmakaraka'],
+  },
+  {
+    id: 'arudhas',
+    group: 'houses',
+    icon: 'copy-outline',
+    section: ARUDHAS_SECTION,
+    terms: ['arudha-pada', 'upapada', 'co-lord'],
+  },
+  {
+    id: 'gulika',
+    group: 'houses',
+    icon: 'contrast-outline',
+    section: GULIKA_SECTION,
+    terms: ['gulika', 'mandi', 'sunrise'],
+  },
   {
     id: 'divisions',
     group: 'patterns',

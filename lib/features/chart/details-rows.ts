@@ -9,12 +9,11 @@ import {
   resolveLongitudeRange,
   resolvePlacement,
   type Uncertain,
-  type ZodiacPosition,
 } from '@/lib/domain/astrology';
 import { formatDegree } from '@/lib/platform/i18n/format-degree';
-import { formatTextRange } from '@/lib/platform/i18n/format-range';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
+import { formatDegreeRange } from './position-text';
 import type { ProfileChart } from './types';
 
 export interface DetailsRow {
@@ -34,23 +33,10 @@ export interface DetailsRow {
 }
 
 function describeDegree(chartWindow: ChartWindow, point: ChartPoint, locale: Locale): string {
-  const { t, names } = locale;
   if (isExactWindow(chartWindow)) {
     return formatDegree(getPointPosition(chartWindow.chart, point).degree, 'second');
   }
-  const { start, end, length } = resolveLongitudeRange(chartWindow, point);
-  if (length >= 360) return t('chart:details.anyDegree');
-
-  if (start.degree + length < 30) {
-    const bounds = { start: formatDegree(start.degree), end: formatDegree(end.degree) };
-    return bounds.start === bounds.end ? bounds.start : t('chart:details.degreeRange', bounds);
-  }
-  const formatBound = ({ degree, sign }: ZodiacPosition): string =>
-    t('chart:details.degreeInSign', {
-      degree: formatDegree(degree),
-      sign: names.getSignName(sign),
-    });
-  return formatTextRange(formatBound(start), formatBound(end), locale);
+  return formatDegreeRange(resolveLongitudeRange(chartWindow, point), locale);
 }
 
 function describeMotion(isRetrograde: boolean, { t }: Locale): string {

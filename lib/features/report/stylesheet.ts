@@ -57,11 +57,19 @@ export const REPORT_STYLESHEET = `
   tbody tr.highlighted { background: ${colors.actionTint}; }
   .highlighted th { color: ${colors.actionText}; }
   .value { white-space: nowrap; }
+  .dense { font-size: 10px; }
+  .dense th, .dense td { padding: 3px 6px; }
   .compact { font-size: 11px; }
   .compact th, .compact td { padding: 1px 8px; }
   .compact .highlighted { font-weight: 600; }
   .compact thead th { padding: 3px 8px; }
   .compact td:last-child { text-align: right; padding-left: 0; }
+
+  .bar { width: 100%; }
+  .track { position: relative; height: 8px; border-radius: 4px; background: ${colors.border}; }
+  .track div { position: absolute; height: 100%; border-radius: inherit; background: ${colors.accent}; }
+  .track .possible { opacity: 0.4; }
+  .track .mark { top: -3px; width: 2px; height: 14px; background: ${colors.foreground}; outline: 1px solid ${colors.card}; }
 
   .candidates td, .candidates th { padding: 2px 10px 2px 0; vertical-align: top; border-top: 1px solid ${colors.border}; }
   .candidates th { width: 25%; }

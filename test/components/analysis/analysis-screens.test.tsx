@@ -144,7 +144,7 @@ describe('Divisions', () => {
     await renderWithProfile('/divisions');
     const table = await screen.findByLabelText('Placements in the Navamsa');
 
-    expect(table).toHaveTextContent(/MoonAquariusVargottama.*SaturnCapricornVargottama/);
+    expect(table).toHaveTextContent(/MoonVargottama.?Aquarius.*SaturnVargottama.?Capricorn/);
   });
 
   test('warns that the D60 ascendant is fragile even for an exact time', async () => {

@@ -3,6 +3,14 @@ import { checkSheet, getButton, seedRecords } from './flow-steps';
 
 /** Each entry's title, and the name of a button on its screen that opens a sheet. */
 const ENTRIES = [
+  ['Planets’ conditions', /Moon: Dignity/],
+  ['Shadbala', /rupas\. Moon/],
+  ['Compound friendship', /How Moon regards/],
+  ['Bhava chalit', /Moon’s bhava/],
+  ['KP cusps and planets', /Moon in KP/],
+  ['Chara karakas', /Atmakaraka, of eight/],
+  ['Arudha padas', /Upapada’s sign/],
+  ['Gulika and Mandi', /Mandi’s position/],
   ['Divisional charts', /^Choose a division/],
   ['Yogas', null],
   ['Ashtakavarga', /^4th house/],

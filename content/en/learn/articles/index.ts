@@ -6,6 +6,7 @@ import planets from './planets.json';
 import portrait from './portrait.json';
 import returns from './returns.json';
 import signs from './signs.json';
+import study from './study.json';
 import techniques from './techniques.json';
 
 export const ARTICLES = {
@@ -17,5 +18,6 @@ export const ARTICLES = {
   ...portrait,
   ...returns,
   ...signs,
+  ...study,
   ...techniques,
 };

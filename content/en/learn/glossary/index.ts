@@ -2,6 +2,7 @@ import calendar from './calendar.json';
 import concepts from './concepts.json';
 import portrait from './portrait.json';
 import returns from './returns.json';
+import study from './study.json';
 import subjects from './subjects.json';
 
 export const GLOSSARY = {
@@ -9,5 +10,6 @@ export const GLOSSARY = {
   ...concepts,
   ...portrait,
   ...returns,
+  ...study,
   ...subjects,
 };

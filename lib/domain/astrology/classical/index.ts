@@ -6,6 +6,7 @@ export * from './chart-signs';
 export * from './combustion';
 export * from './dignity';
 export * from './directional-houses';
+export * from './divisional-position';
 export * from './divisions';
 export * from './house-groups';
 export * from './karakas';

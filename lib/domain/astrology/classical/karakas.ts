@@ -1,8 +1,10 @@
 import { divideCircle, normalizeDegrees } from '../angles';
 import { type Boundary, createLongitudeBoundary } from '../boundaries';
 import type { ChartWindow } from '../chart-window';
+import { type LongitudeRange, resolveAngleRange } from '../longitude-range';
 import { findBoundaryInstants } from '../resolve-sector';
 import { resolveStepFunction, type Uncertain } from '../uncertainty';
+import { createPointAngle } from '../window-angle';
 import { getWindowLongitude } from '../window-sky';
 import { listPairs, PLANETS } from '../zodiac';
 
@@ -55,4 +57,13 @@ export function resolveDegreeRanking(chartWindow: ChartWindow): Uncertain<Karaka
   return resolveStepFunction(chartWindow, steps, (instant) =>
     rankByDegree((body) => getWindowLongitude(chartWindow, body, instant.getTime())),
   );
+}
+
+/** The `degree` of each bound is the one by which `rankByDegree` ranks `body`. */
+export function resolveProgressRange(chartWindow: ChartWindow, body: KarakaBody): LongitudeRange {
+  const { getAngle, spans } = createPointAngle(chartWindow, body);
+  return resolveAngleRange({
+    getAngle: (timestamp) => getProgress(body, getAngle(timestamp)),
+    spans,
+  });
 }

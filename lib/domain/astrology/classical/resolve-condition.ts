@@ -11,7 +11,7 @@ import { createBoundaryAngle } from '../window-angle';
 import { getAspectDistances, getAspectedHouses, hasAspectOnSign } from './aspects';
 import { COMBUSTION_ORBS, isWithinCombustionOrb } from './combustion';
 import { getDignity, MOOLATRIKONA_RANGES, type Dignity } from './dignity';
-import { resolveVargottama } from './resolve-division';
+import { resolveVargottama } from './divisional-position';
 import { getRuledHouses } from './sign-attributes';
 
 /** A field is null when its rule does not apply to the body, or needs a missing birth time. */
@@ -27,7 +27,7 @@ export interface ResolvedCondition {
   vargottama: Uncertain<boolean>;
 }
 
-function resolveDignity(chartWindow: ChartWindow, planet: Planet): Uncertain<Dignity> {
+export function resolveDignity(chartWindow: ChartWindow, planet: Planet): Uncertain<Dignity> {
   const { sign, from, to } = MOOLATRIKONA_RANGES[planet];
   const boundary = createLongitudeBoundary(planet, [30 * sign + from, 30 * sign + to]);
   return mapUncertain(resolveSector(chartWindow, boundary), ({ middle }) =>

@@ -4,30 +4,21 @@ import type { TimeSpan } from '@/lib/domain/time/time-span';
 
 import { getSectorIndex } from '../angles';
 import type { ChartWindow } from '../chart-window';
-import { resolveAngleSector } from '../resolve-sector';
 import { findCrossings } from '../search/find-crossings';
 import { createWindowTrack } from '../search/point-tracks';
 import { scanTrack } from '../search/track';
-import { combineUncertain, mapUncertain, type Uncertain } from '../uncertainty';
-import { createPointAngle } from '../window-angle';
+import { combineUncertain, type Uncertain } from '../uncertainty';
 import { BODIES, getHouse } from '../zodiac';
 import { CHART_POINTS, type ChartPoint } from '../zodiac-position';
 import {
-  getDivisionalSign,
-  getDivisionPart,
-  isVargottama,
-  listDivisionEdges,
-  listPartStarts,
-  NAVAMSA,
-  type Division,
-  type DivisionPart,
-} from './divisions';
+  type DivisionalPosition,
+  resolveDivisionalPosition,
+  resolveVargottama,
+} from './divisional-position';
+import { listDivisionEdges, NAVAMSA, type Division } from './divisions';
 
-export interface DivisionPlacement {
+export interface DivisionPlacement extends DivisionalPosition {
   point: ChartPoint;
-  sign: Uncertain<number>;
-  /** The part of the birth chart's sign that gives `sign`. */
-  part: Uncertain<DivisionPart>;
   /** Null when the division has no ascendant. */
   house: Uncertain<number> | null;
   /** Null in divisions other than the two that define it, D1 and D9. */
@@ -100,12 +91,6 @@ function hasEnoughOverlap({ from, to }: TimeSpan, chartWindow: ChartWindow): boo
   return overlap >= MIN_WINDOW_SHARE * (windowEnd - windowStart);
 }
 
-export function resolveVargottama(chartWindow: ChartWindow, point: ChartPoint): Uncertain<boolean> {
-  const angle = createPointAngle(chartWindow, point);
-  const sector = resolveAngleSector(chartWindow, angle, listPartStarts(NAVAMSA));
-  return mapUncertain(sector, ({ middle }) => isVargottama(middle));
-}
-
 export function resolveDivision(chartWindow: ChartWindow, division: Division): ResolvedDivision {
   const ascendantInterval = chartWindow.hasBirthTime
     ? findAscendantInterval(chartWindow, division)
@@ -115,19 +100,14 @@ export function resolveDivision(chartWindow: ChartWindow, division: Division): R
     chartWindow.hasBirthTime &&
     (division === 1 || hasEnoughOverlap(ascendantInterval ?? chartWindow, chartWindow));
   const points = hasAscendant ? CHART_POINTS : BODIES;
-  const edges = listPartStarts(division);
-  const sectors = points.map((point) =>
-    resolveAngleSector(chartWindow, createPointAngle(chartWindow, point), edges),
-  );
-  const signs = sectors.map((sector) =>
-    mapUncertain(sector, ({ middle }) => getDivisionalSign(middle, division)),
-  );
+  const positions = points.map((point) => resolveDivisionalPosition(chartWindow, point, division));
 
   const placements = points.map((point, index) => ({
     point,
-    sign: signs[index],
-    part: mapUncertain(sectors[index], ({ middle }) => getDivisionPart(middle, division)),
-    house: hasAscendant ? combineUncertain([signs[index], signs[0]], getHouse) : null,
+    ...positions[index],
+    house: hasAscendant
+      ? combineUncertain([positions[index].sign, positions[0].sign], getHouse)
+      : null,
     vargottama:
       division === 1 || division === NAVAMSA ? resolveVargottama(chartWindow, point) : null,
   }));

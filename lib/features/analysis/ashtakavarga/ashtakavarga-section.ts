@@ -1,7 +1,5 @@
 import {
   ASHTAKAVARGA_CONTRIBUTORS,
-  type ChartWindow,
-  mapUncertain,
   PLANETS,
   resolveAshtakavarga,
   resolvePointSign,
@@ -10,14 +8,13 @@ import {
 } from '@/lib/domain/astrology';
 import type {
   ChartSection,
-  Fact,
   Figure,
-  SectionBlock,
   TableBlock,
   TableRow,
 } from '@/lib/features/chart/sections/chart-section';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
+import { buildUncertainSignBlocks } from '../working-facts';
 import {
   buildPointsFigure,
   getPointsTitle,
@@ -64,16 +61,6 @@ function buildPointsTable(
   };
 }
 
-/** The changes of sign behind the table's "?" marks. */
-function listUncertainSigns(chartWindow: ChartWindow, { t, names }: Locale): Fact[] {
-  return ASHTAKAVARGA_CONTRIBUTORS.flatMap((point) => {
-    const name = names.getBodyName(point);
-    const text = mapUncertain(resolvePointSign(chartWindow, point), names.getSignName);
-    const figure = { subject: t('ashtakavarga:signSubject', { name }), text };
-    return text.certain ? [] : [{ label: name, figure }];
-  });
-}
-
 export const ASHTAKAVARGA_SECTION: ChartSection = {
   getTitle: ({ t }) => t('ashtakavarga:title'),
   buildBlocks({ chartWindow }, locale) {
@@ -82,9 +69,7 @@ export const ASHTAKAVARGA_SECTION: ChartSection = {
     if (!points) return [{ kind: 'missingBirthTime', text: t('ashtakavarga:noBirthTime.title') }];
 
     const ascendant = resolvePointSign(chartWindow, 'ascendant');
-    const facts = listUncertainSigns(chartWindow, locale);
-    const blocks: SectionBlock[] = [];
-    if (facts.length > 0) blocks.push({ kind: 'notice', text: t('ashtakavarga:uncertain'), facts });
+    const blocks = buildUncertainSignBlocks(chartWindow, ASHTAKAVARGA_CONTRIBUTORS, locale);
     blocks.push(buildPointsTable(points, ascendant, locale));
     if (ascendant.certain) {
       const sign = names.getSignName(ascendant.value);

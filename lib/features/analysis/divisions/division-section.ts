@@ -1,4 +1,5 @@
 import {
+  type ChartWindow,
   type Division,
   type DivisionPlacement,
   listPossibleValues,
@@ -6,16 +7,28 @@ import {
   resolveDivision,
   type ResolvedDivision,
 } from '@/lib/domain/astrology';
+import { formatDegreeRange } from '@/lib/features/chart/position-text';
 import type { ChartSection, TableRow } from '@/lib/features/chart/sections/chart-section';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
+import { buildVargottamaWorking } from '../condition/condition-workings';
+import { buildDivisionHouseWorking, buildDivisionSignWorking } from './division-working';
+
+interface RowContext {
+  chartWindow: ChartWindow;
+  division: Division;
+  placements: DivisionPlacement[];
+}
+
 function buildPlacementRow(
-  { point, sign, house, vargottama }: DivisionPlacement,
-  division: Division,
-  { t, names }: Locale,
+  placement: DivisionPlacement,
+  { chartWindow, division, placements }: RowContext,
+  locale: Locale,
 ): TableRow {
+  const { t, names } = locale;
+  const { point, sign, range, house, vargottama } = placement;
   const name = names.getBodyName(point);
-  const getSubject = (element: 'sign' | 'house' | 'vargottama'): string =>
+  const getSubject = (element: 'sign' | 'degree' | 'house' | 'vargottama'): string =>
     t(`divisions:subjects.${element}`, { name, division });
   const describeVargottama = (isVargottama: boolean): string =>
     t(isVargottama ? 'divisions:vargottama' : 'divisions:notVargottama');
@@ -25,13 +38,23 @@ function buildPlacementRow(
     point,
     isHighlighted: point === 'ascendant',
     figures: {
-      sign: { subject: getSubject('sign'), text: mapUncertain(sign, names.getSignName) },
-      house: house && { subject: getSubject('house'), text: mapUncertain(house, String) },
+      sign: {
+        subject: getSubject('sign'),
+        text: mapUncertain(sign, names.getSignName),
+        getWorking: () => buildDivisionSignWorking(chartWindow, placement, division, locale),
+      },
+      degree: { subject: getSubject('degree'), text: formatDegreeRange(range, locale) },
+      house: house && {
+        subject: getSubject('house'),
+        text: mapUncertain(house, String),
+        getWorking: () => buildDivisionHouseWorking([placements[0], placement], division, locale),
+      },
       vargottama: canBeVargottama
         ? {
             subject: getSubject('vargottama'),
             text: mapUncertain(vargottama, describeVargottama),
             font: 'strong',
+            getWorking: () => buildVargottamaWorking(chartWindow, point, locale),
           }
         : null,
     },
@@ -56,17 +79,26 @@ export function createDivisionSection(
           label: getTitle(locale),
           header: { label: t('divisions:table.planet'), width: 2.1 },
           columns: [
-            { id: 'sign', label: t('divisions:table.sign'), width: 2 },
-            { id: 'house', label: t('divisions:table.house'), width: 1 },
+            { id: 'sign', label: t('divisions:table.sign'), width: 2.2 },
+            {
+              id: 'degree',
+              label: t('chart:elements.degree'),
+              width: 2,
+              caption: { under: 'sign' },
+            },
+            { id: 'house', label: t('divisions:table.house'), width: 1.1 },
             {
               id: 'vargottama',
               label: t('divisions:vargottama'),
               width: 2,
-              caption: { under: 'sign' },
+              caption: { under: 'header' },
             },
           ],
-          rows: placements.map((placement) => buildPlacementRow(placement, division, locale)),
+          rows: placements.map((placement) =>
+            buildPlacementRow(placement, { chartWindow, division, placements }, locale),
+          ),
         },
+        { kind: 'rule', text: t(`divisions:charts.${division}.rule`) },
       ];
     },
   };

@@ -42,6 +42,8 @@ export interface TableColumn {
   align?: 'center' | 'flex-end';
   /** On phones, this column is a second line in another: `under` is its id, or 'header'. */
   caption?: { under: string; format?: (text: string) => string };
+  /** Left out on phones, where the row's `sheet` has the same figure. */
+  isWideOnly?: boolean;
 }
 
 export interface TableRow {
@@ -53,6 +55,8 @@ export interface TableRow {
   figures: Record<string, Figure | null>;
   isHighlighted?: boolean;
   isTotal?: boolean;
+  /** Opened by the row's label. */
+  sheet?: { title: string; getWorking: () => Working };
 }
 
 export interface TableBlock {
@@ -65,10 +69,22 @@ export interface TableBlock {
   rows: TableRow[];
   /** The cells are narrower than a touch target, so the screen opens whole rows instead. */
   isGrid?: boolean;
+  /** Left out on phones, where the workings of another block have the same figures. */
+  isWideOnly?: boolean;
+}
+
+export interface Bar {
+  label: string;
+  point: ChartPoint;
+  figure: Figure;
+  caption: string;
+  /** Of the full length. The bar is solid up to `min`, pale up to `max`, and has a tick at `mark`. */
+  percents: { min: number; max: number; mark: number };
 }
 
 export type SectionBlock =
   | TableBlock
+  | { kind: 'bars'; bars: Bar[] }
   | { kind: 'diagram'; title: string; content: DiagramContent }
   | { kind: 'dashas'; timeline: DashaTimeline }
   | { kind: 'facts'; facts: Fact[] }

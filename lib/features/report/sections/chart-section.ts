@@ -14,6 +14,7 @@ import type { Locale } from '@/lib/platform/i18n/locale';
 
 import { html, type SafeHtml } from '../html';
 import type { ReportInput } from '../report-input';
+import { renderBars } from './bars';
 import { renderCandidates } from './candidates';
 import { renderDashaTimeline } from './dashas';
 import { renderDiagram } from './diagrams';
@@ -52,6 +53,8 @@ function renderBlock(block: SectionBlock, input: ReportInput): SafeHtml {
   switch (block.kind) {
     case 'table':
       return renderTable(block, locale);
+    case 'bars':
+      return renderBars(block.bars);
     case 'diagram':
       return renderDiagram(block.content, block.title, input);
     case 'dashas':

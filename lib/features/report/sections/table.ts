@@ -6,6 +6,9 @@ interface ReportRow {
   isHighlighted: boolean;
 }
 
+/** A table with more columns is set in smaller type. */
+const MAX_REGULAR_COLUMN_COUNT = 7;
+
 function renderTableRow({ header, cells, isHighlighted }: ReportRow): SafeHtml {
   return html`<tr class="${isHighlighted && 'highlighted'}">
     <th scope="row" class="value">${header}</th>
@@ -14,7 +17,7 @@ function renderTableRow({ header, cells, isHighlighted }: ReportRow): SafeHtml {
 }
 
 export function renderReportTable(columnLabels: string[], rows: ReportRow[]): SafeHtml {
-  return html`<div class="frame">
+  return html`<div class="frame ${columnLabels.length > MAX_REGULAR_COLUMN_COUNT && 'dense'}">
     <table>
       <thead>
         <tr>

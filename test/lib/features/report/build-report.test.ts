@@ -56,6 +56,15 @@ describe('an exact time', () => {
     );
   });
 
+  test('names the running antardasha', async () => {
+    // Saturn's own, Mercury's and Ketu's antardashas take 6.8 years, and Venus's the next 3.2.
+    expect((await renderReport()).text).toMatch(/Antardasha Venus, until \d+ \w+ 2022/);
+  });
+
+  test('prints the birth panchanga', async () => {
+    expect((await renderReport()).text).toMatch(/Panchanga at birth.* Vara .*Friday/);
+  });
+
   test('marks the first mahadasha for a birth later on the same day', async () => {
     const { text } = await renderReport({}, { now: new Date('1990-06-15T00:00:00Z') });
 

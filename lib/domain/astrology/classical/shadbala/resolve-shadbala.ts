@@ -17,6 +17,8 @@ import { SAPTAVARGA_DIVISIONS } from './sthana';
 import { WAR_ORB_DEGREES } from './yuddha';
 
 export interface ResolvedShadbala {
+  /** True when the window touches a day without a sunrise or a sunset. */
+  isPolar: boolean;
   /** In virupas. */
   getStrengthRange: (planet: Planet, id: StrengthId) => ValueRange;
   /** For a continuous quantity behind a strength, such as a distance. */
@@ -67,6 +69,7 @@ export function resolveShadbala(chartWindow: ChartWindow, offsetSeconds: number)
     discontinuities,
   );
   return {
+    isPolar: halfDays.some(({ isPolar }) => isPolar),
     getStrengthRange(planet, id) {
       const index = PLANETS.indexOf(planet);
       return getValueRange(samples, ({ strengths }) => strengths[index][id]);
