@@ -30,8 +30,9 @@ export function JournalScreen(): ReactElement {
   const { data: profile } = useActiveProfile();
   const [filter, setFilter] = useState<EntryFilter>('all');
   const [searchText, setSearchText] = useState('');
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
   const query = useDeferredValue(searchText.trim());
-  const entries = useJournalList(filter, query);
+  const entries = useJournalList({ filter, query, isSearchFocused });
   // The sheets are outside the list, which unmounts a card that scrolls away or stops matching.
   const [openDraft, setOpenDraft] = useState<EntryDraft | null>(null);
   const [entryToDelete, setEntryToDelete] = useState<JournalEntry | null>(null);
@@ -52,7 +53,13 @@ export function JournalScreen(): ReactElement {
           />
         )}
       </ScreenTitle>
-      <SearchInput label={t('search.label')} value={searchText} onChangeText={setSearchText} />
+      <SearchInput
+        label={t('search.label')}
+        value={searchText}
+        onChangeText={setSearchText}
+        onFocus={() => setIsSearchFocused(true)}
+        onBlur={() => setIsSearchFocused(false)}
+      />
       <ChipGroup
         role="tab"
         label={t('filters.label')}

@@ -26,9 +26,17 @@ async function readSearchIndex(database: Database, userId: string | null): Promi
   return (await selectEntries(database, request, userId)).map(indexEntry);
 }
 
-/** Reads a page at a time. A non-empty `query` reads the whole journal, once until its next change. */
-export function useJournalList(filter: EntryFilter, query: string): JournalList {
+interface ListRequest {
+  filter: EntryFilter;
+  query: string;
+  /** Starts reading the search index while the keyboard opens. */
+  isSearchFocused: boolean;
+}
+
+/** Reads a page at a time. Search reads the whole journal, once until its next change. */
+export function useJournalList({ filter, query, isSearchFocused }: ListRequest): JournalList {
   const isSearching = query !== '';
+  const needsIndex = isSearching || isSearchFocused;
   const pages = useLocalPages<ListedEntry>({
     key: ['journal', filter],
     table: LISTED_TABLES,
@@ -36,9 +44,9 @@ export function useJournalList(filter: EntryFilter, query: string): JournalList 
       selectEntries(database, { filter, cursor, limit: LIST_PAGE_SIZE }, userId),
   });
   const index = useLocalQuery({
-    key: ['journal-search-index', isSearching],
+    key: ['journal-search-index', needsIndex],
     tables: LISTED_TABLES,
-    read: async (database, userId) => (isSearching ? readSearchIndex(database, userId) : []),
+    read: async (database, userId) => (needsIndex ? readSearchIndex(database, userId) : []),
   });
   const matches = useMemo(
     () => index.data && searchEntries(index.data, query, filter),
