@@ -36,11 +36,13 @@ export function ReadingCard({ readingKey, reading, hero }: Props): ReactElement 
       </View>
       <FactorChips reading={reading} />
       <View className="flex-row flex-wrap items-center gap-x-2 border-t border-border pl-4 pr-1">
-        <SourceBadge source="editorial" />
-        <Text variant="caption" className="min-w-24 flex-1 pt-[2px]">
-          {houseOrigin}
-        </Text>
-        <View className="flex-row items-center">
+        <View className="shrink grow basis-48 flex-row flex-wrap items-center gap-x-2 py-1 min-h-9">
+          <SourceBadge source="editorial" />
+          <Text variant="caption" className="min-w-24 flex-1 pt-[2px]">
+            {houseOrigin}
+          </Text>
+        </View>
+        <View className="ml-auto flex-row items-center">
           <SaveToggle
             item={{
               sourceType: 'editorial',

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
-import { buildProfile } from '@/test/support/records';
+import { buildAnswer, buildProfile } from '@/test/support/records';
 import { renderApp } from '@/test/support/render-app';
 
 const BIRTH_DETAILS = /1990|06:30|Delhi/;
@@ -76,5 +76,28 @@ describe('the picture of a chart', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Share picture' }));
 
     expect(await screen.findByText(/The picture could not be made/)).toBeOnTheScreen();
+  });
+});
+
+describe('the picture of a possible passage', () => {
+  const refId = '/interpretation/sun-in-aries?possible=1';
+  const answer = buildAnswer({ refId });
+
+  beforeEach(async () => {
+    await renderApp(refId, { records: { answer: [answer] } });
+    await screen.findByText(answer.text);
+  });
+
+  test('keeps its uncertainty and the Editorial label', async () => {
+    const picture = await openPreview('Possibly');
+
+    expect(picture.getByText('Possibly Sun in Aries')).toBeOnTheScreen();
+    expect(picture.getByText('Editorial')).toBeOnTheScreen();
+  });
+
+  test('omits the user’s answer', async () => {
+    const picture = await openPreview('Possibly');
+
+    expect(picture.queryByText(answer.text)).toBeNull();
   });
 });

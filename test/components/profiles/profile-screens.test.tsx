@@ -8,7 +8,7 @@ import { useSettings } from '@/lib/platform/settings/settings-store';
 import { saveRecord } from '@/lib/platform/storage/records';
 import { conversations } from '@/lib/platform/storage/schema';
 import { enterNameAndBirthTime, enterText, pressButton } from '@/test/support/profile-editor';
-import { buildConversation, buildProfile } from '@/test/support/records';
+import { buildConversation, buildLifeEvent, buildProfile } from '@/test/support/records';
 import { renderApp } from '@/test/support/render-app';
 import { createTestBackend } from '@/test/support/test-backend';
 
@@ -73,6 +73,16 @@ describe('Profiles', () => {
     await pressButton('Delete');
 
     expect(await screen.findByLabelText('Switch profile, now Chetan')).toBeVisible();
+  });
+
+  test('the confirmation of a deletion counts life events', async () => {
+    const lifeEvent = [buildLifeEvent({ profileId: profiles[0].id })];
+    await renderApp('/profiles', { records: { profile: [profiles[0]], lifeEvent } });
+
+    await pressButton('More about Asha');
+    await pressButton('Delete Asha');
+
+    expect(await screen.findByText(/its 1\slife event/)).toBeOnTheScreen();
   });
 
   test('deletion removes as many conversations as the confirmation states', async () => {
