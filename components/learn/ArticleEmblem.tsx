@@ -34,7 +34,10 @@ const GUIDE_ICONS = {
   panchanga: 'calendar-outline',
   'planetary-returns': 'repeat-outline',
   'sade-sati': 'footsteps-outline',
+  'birth-summary': 'happy-outline',
   matching: 'people-outline',
+  poruthams: 'git-compare-outline',
+  'old-kundli': 'reader-outline',
   'ayanamsas-and-nodes': 'options-outline',
 } satisfies Partial<Record<ArticleId, IconGlyph>>;
 

@@ -1,4 +1,4 @@
-import { type ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,25 +6,25 @@ import { openRoute } from '@/components/navigation/open-route';
 import { FirstProfilePrompt } from '@/components/profiles/FirstProfilePrompt';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconAction } from '@/components/ui/IconAction';
-import { QueryContent } from '@/components/ui/QueryContent';
 import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import type { BirthProfile } from '@/lib/contract/records';
 import type { MatchRole } from '@/lib/domain/astrology';
-import { useProfileChart } from '@/lib/features/chart/use-profile-chart';
+import { useBirthProfile } from '@/lib/features/profiles/use-birth-profiles';
 import { useChoice } from '@/lib/platform/settings/use-choice';
 
-import { MatchResult } from './MatchResult';
 import { RolePicker } from './RolePicker';
 
-export function MatchingContent({ profiles }: { profiles: BirthProfile[] }): ReactElement {
+/** The role pickers, above `children`. `profiles` is the first page, and only its length is read. */
+export function MatchingContent({
+  profiles,
+  children,
+}: PropsWithChildren<{ profiles: BirthProfile[] }>): ReactElement {
   const { t } = useTranslation('matching');
   const isLargeText = useIsLargeText();
   const [profileIds, setProfileIds] = useChoice('matchingProfileIds');
-  const brideProfile = profiles.find(({ id }) => id === profileIds.bride);
-  const groomProfile = profiles.find(({ id }) => id === profileIds.groom);
-  const brideQuery = useProfileChart(brideProfile);
-  const groomQuery = useProfileChart(groomProfile);
+  const brideProfile = useBirthProfile(profileIds.bride).data ?? undefined;
+  const groomProfile = useBirthProfile(profileIds.groom).data ?? undefined;
 
   function swapRoles(): void {
     setProfileIds({ bride: profileIds.groom, groom: profileIds.bride });
@@ -65,18 +65,8 @@ export function MatchingContent({ profiles }: { profiles: BirthProfile[] }): Rea
         />
         <RolePicker matchRole="groom" profile={groomProfile} onSelect={assignRole} />
       </View>
-      <Text variant="caption" className="text-center">
-        {t('rolesHint')}
-      </Text>
-      {brideProfile && groomProfile && (
-        <QueryContent query={brideQuery}>
-          {(bride) => (
-            <QueryContent query={groomQuery}>
-              {(groom) => bride && groom && <MatchResult bride={bride} groom={groom} />}
-            </QueryContent>
-          )}
-        </QueryContent>
-      )}
+      {children}
+      <Text variant="caption">{t('rolesHint')}</Text>
     </>
   );
 }

@@ -1,23 +1,50 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { Text } from '@/components/ui/Text';
+import { MATCH_ROLES } from '@/lib/domain/astrology';
+import { matchProfiles } from '@/lib/features/matching/profile-match';
+import { useProfileCharts } from '@/lib/features/matching/use-profile-charts';
 import { useBirthProfiles } from '@/lib/features/profiles/use-birth-profiles';
+import { useSettings } from '@/lib/platform/settings/settings-store';
 
 import { MatchingContent } from './MatchingContent';
+import { MatchShareActions } from './MatchShareActions';
+import { MatchTabs } from './MatchTabs';
+import { useLinkedPair } from './use-linked-pair';
 
 export function MatchingScreen(): ReactElement {
   const { t } = useTranslation('matching');
+  useLinkedPair();
+  const profileIds = useSettings((settings) => settings.matchingProfileIds);
+  const chartsQuery = useProfileCharts(MATCH_ROLES.flatMap((role) => profileIds[role] ?? []));
+  const [bride, groom] = MATCH_ROLES.map((role) =>
+    chartsQuery.data?.find(({ profile }) => profile.id === profileIds[role]),
+  );
+  const match = useMemo(() => bride && groom && matchProfiles({ bride, groom }), [bride, groom]);
   return (
     <Screen width="page">
-      <ScreenTitle title={t('title')} subtitle={t('subtitle')} />
+      <View>
+        <ScreenTitle title={t('title')}>{match && <MatchShareActions match={match} />}</ScreenTitle>
+        <Text variant="muted">{t('subtitle')}</Text>
+      </View>
       <QueryContent query={useBirthProfiles()}>
-        {(profiles) => <MatchingContent profiles={profiles} />}
+        {(profiles) => (
+          <MatchingContent profiles={profiles}>
+            <QueryContent query={chartsQuery}>
+              {() => <MatchTabs charts={{ bride, groom }} match={match} />}
+            </QueryContent>
+          </MatchingContent>
+        )}
       </QueryContent>
-      <GlossaryLinks terms={['ashtakoota', 'nakshatra', 'moon-sign', 'mangal']} />
+      <GlossaryLinks
+        terms={['ashtakoota', 'koota-exception', 'porutham', 'mangal', 'nakshatra', 'moon-sign']}
+      />
     </Screen>
   );
 }

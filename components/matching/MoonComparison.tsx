@@ -4,25 +4,22 @@ import { View } from 'react-native';
 
 import { UncertainText } from '@/components/chart/UncertainText';
 import { Text } from '@/components/ui/Text';
-import {
-  mapUncertain,
-  MATCH_ROLES,
-  type MatchRole,
-  type MoonTraits,
-  type ResolvedMatch,
-} from '@/lib/domain/astrology';
-import type { ProfileChart } from '@/lib/features/chart/types';
+import { mapUncertain, MATCH_ROLES, type MoonTraits } from '@/lib/domain/astrology';
+import type { ProfileMatch } from '@/lib/features/matching/profile-match';
 
 interface Props {
-  charts: Record<MatchRole, ProfileChart>;
-  moons: ResolvedMatch['moons'];
+  match: ProfileMatch;
   /** What is compared, for example "Gana". */
   title: string;
   describeMoon: (moon: MoonTraits) => string;
 }
 
 /** One fact about each person's Moon, side by side. */
-export function MoonComparison({ charts, moons, title, describeMoon }: Props): ReactElement {
+export function MoonComparison({
+  match: { charts, moons },
+  title,
+  describeMoon,
+}: Props): ReactElement {
   const { t } = useTranslation('matching');
   return (
     <View className="flex-row flex-wrap gap-2">

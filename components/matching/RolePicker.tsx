@@ -4,7 +4,6 @@ import { Pressable } from 'react-native';
 
 import { openRoute } from '@/components/navigation/open-route';
 import { ProfilePickerSheet } from '@/components/profiles/picker/ProfilePickerSheet';
-import { ProfileAvatar } from '@/components/profiles/ProfileAvatar';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
@@ -35,7 +34,7 @@ export function RolePicker({ matchRole, profile, onSelect }: Props): ReactElemen
         role="button"
         onPress={() => setIsListOpen(true)}
         className={mergeClasses(
-          'items-center gap-1.5 rounded-card border bg-card px-2 py-3 active:opacity-60',
+          'items-center justify-center rounded-card border bg-card px-2 pb-1 pt-2 active:opacity-60',
           !isLargeText && 'flex-1',
           profile ? 'border-solid border-border' : 'border-dashed border-line',
         )}
@@ -43,7 +42,6 @@ export function RolePicker({ matchRole, profile, onSelect }: Props): ReactElemen
         <Text variant="eyebrow" className="text-center">
           {title}
         </Text>
-        <ProfileAvatar name={profile?.name} />
         <Text variant="label" className="max-w-full text-center text-accent">
           {profile?.name ?? t('chooseProfile')}
         </Text>

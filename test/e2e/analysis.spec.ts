@@ -31,7 +31,7 @@ test('an Ashtakavarga house opens the points of its sign', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Points in Virgo' })).toBeVisible();
 });
 
-test('Matching gives a range for an uncertain Moon', async ({ page }) => {
+test('Matching gives each total of an uncertain Moon', async ({ page }) => {
   await createProfile(page, {
     name: 'Dev',
     date: '2000-01-01',
@@ -45,5 +45,5 @@ test('Matching gives a range for an uncertain Moon', async ({ page }) => {
   await page.getByRole('button', { name: /Groom’s role/ }).click();
   await page.getByRole('radio', { name: /Dev/ }).click();
 
-  await expect(page.getByText('20–26')).toBeVisible();
+  await expect(page.getByText('20 or 26 of 36 points')).toBeVisible();
 });

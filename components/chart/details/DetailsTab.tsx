@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StudyLink } from '@/components/analysis/StudyLink';
+import { BirthSummary } from '@/components/birth-summary/BirthSummary';
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { MissingBirthTimeNotice } from '@/components/profiles/MissingBirthTimeNotice';
 import { Notice } from '@/components/ui/Notice';
@@ -9,13 +10,11 @@ import type { ChartPoint } from '@/lib/domain/astrology';
 import { describeHiddenDasha } from '@/lib/features/chart/dasha-text';
 import { DETAILS_SECTION } from '@/lib/features/chart/sections/details-section';
 import type { ProfileChart } from '@/lib/features/chart/types';
-import { BIRTH_PANCHANGA_SECTION } from '@/lib/features/panchanga/birth-panchanga-section';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { ExplorerLink } from '../ExplorerLink';
 import { PointFactsSheet } from '../facts/PointFactsSheet';
 import { ChartSectionView } from '../section/ChartSectionView';
-import { SectionDisclosure } from '../section/SectionDisclosure';
 import { CalculationPanel } from './CalculationPanel';
 
 export function DetailsTab({ profileChart }: { profileChart: ProfileChart }): ReactElement {
@@ -37,11 +36,7 @@ export function DetailsTab({ profileChart }: { profileChart: ProfileChart }): Re
         onPressRow={({ point }) => setSelectedPoint(point ?? null)}
       />
       <ExplorerLink chartWindow={chartWindow} />
-      <SectionDisclosure
-        icon="sunny-outline"
-        section={BIRTH_PANCHANGA_SECTION}
-        profileChart={profileChart}
-      />
+      <BirthSummary profileChart={profileChart} />
       <CalculationPanel profileChart={profileChart} />
       <StudyLink />
       <GlossaryLinks terms={['planet', 'sign', 'degree', 'nakshatra', 'pada', 'retrograde']} />

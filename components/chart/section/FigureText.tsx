@@ -13,7 +13,12 @@ import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 import { UncertaintyChip } from '../UncertaintyChip';
 import { WorkingButton } from './WorkingButton';
 
-export const FIGURE_FONT_CLASSES = { mono: 'font-mono', strong: 'font-strong' };
+export const FIGURE_FONT_CLASSES = {
+  mono: 'font-mono',
+  strong: 'font-strong',
+  // A line height under 1.62 clips the vowel marks.
+  devanagari: 'font-strong text-prose leading-[1.625rem]',
+};
 
 interface ChartProps {
   profileChart: ProfileChart;

@@ -18,17 +18,20 @@ import horoscope from './horoscope.json';
 import input from './input.json';
 import interpretations from './interpretations.json';
 import journal from './journal.json';
+import kundli from './kundli.json';
 import learn from './learn.json';
 import matching from './matching.json';
 import names from './names.json';
 import panchanga from './panchanga.json';
 import pickers from './pickers.json';
 import picture from './picture.json';
+import printout from './printout.json';
 import profiles from './profiles.json';
 import report from './report.json';
 import saved from './saved.json';
 import settings from './settings.json';
 import study from './study.json';
+import summary from './summary.json';
 import transits from './transits.json';
 import yogas from './yogas.json';
 
@@ -54,17 +57,20 @@ export const ENGLISH_STRINGS = {
   input,
   interpretations,
   journal,
+  kundli,
   learn,
   matching,
   names,
   panchanga,
   pickers,
   picture,
+  printout,
   profiles,
   report,
   saved,
   settings,
   study,
+  summary,
   transits,
   yogas,
 };

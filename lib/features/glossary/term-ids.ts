@@ -59,7 +59,10 @@ export const ARTICLE_IDS_BY_CATEGORY = {
     'panchanga',
     'sade-sati',
     'planetary-returns',
+    'birth-summary',
     'matching',
+    'poruthams',
+    'old-kundli',
     'ayanamsas-and-nodes',
   ],
 } as const;

@@ -11,14 +11,8 @@ import {
   type MoonPair,
   type MoonTraits,
   type Planet,
-  type PointRange,
 } from '@/lib/domain/astrology';
 import type { Locale } from '@/lib/platform/i18n/locale';
-
-/** For example "28" or "21.5–28". */
-export function formatPointRange({ min, max }: PointRange, { t }: Locale): string {
-  return min === max ? String(min) : t('matching:range', { min, max });
-}
 
 /** What a koota reads from one Moon, for example "Horse" for Yoni. */
 export function describeKootaInput(

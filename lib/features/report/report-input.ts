@@ -1,3 +1,4 @@
+import type { MonthReckoning } from '@/lib/domain/calendar/customs';
 import type { DiagramStyle } from '@/lib/domain/diagram';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import type { Passages } from '@/lib/features/interpretations/passages';
@@ -10,6 +11,7 @@ export interface ReportInput {
   profileChart: ProfileChart;
   locale: Locale;
   chartStyle: DiagramStyle;
+  monthReckoning: MonthReckoning;
   passages: Passages;
   /** The date printed on the report, which also decides the running periods. */
   now: Date;

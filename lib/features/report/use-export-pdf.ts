@@ -16,6 +16,7 @@ export function useExportPdf(length: ReportLength): UseMutationResult<void, Erro
   const { pdfExporter } = useServices();
   const locale = useLocale();
   const chartStyle = useSettings((settings) => settings.chartStyle);
+  const monthReckoning = useSettings((settings) => settings.monthReckoning);
   const now = useDeviceNoon();
   return useMutation({
     mutationFn: async (profileChart: ProfileChart) => {
@@ -23,7 +24,7 @@ export function useExportPdf(length: ReportLength): UseMutationResult<void, Erro
         import('./build-report'),
         locale.loadContent('interpretations'),
       ]);
-      const input = { profileChart, locale, chartStyle, passages, now };
+      const input = { profileChart, locale, chartStyle, monthReckoning, passages, now };
       await pdfExporter.sharePdf(buildReport(input, length));
     },
     onError: () => showToast({ message: t('exportFailed') }),

@@ -1,6 +1,7 @@
 import * as s from 'superstruct';
 
 import { DIVISIONS, NAVAMSA } from '@/lib/domain/astrology/classical/divisions';
+import { MATCH_ROLES } from '@/lib/domain/astrology/classical/kootas';
 import { PLANETS } from '@/lib/domain/astrology/zodiac';
 import { OPTIONAL_GROUPS } from '@/lib/domain/calendar/customs';
 import { defineField, type FieldValues } from '@/lib/platform/storage/persisted-fields';
@@ -21,6 +22,7 @@ const SECTION_FIELDS = {
   horoscopeSection: sectionField,
   interpretationsSection: sectionField,
   learnSection: sectionField,
+  matchingSection: sectionField,
   transitsSection: sectionField,
 };
 
@@ -29,6 +31,9 @@ export const CHOICE_FIELDS = {
   ...SECTION_FIELDS,
   ashtakavargaSource: defineField(s.enums(['total', ...PLANETS]), 'total'),
   breathingMinutes: defineField(s.enums(BREATHING_MINUTES), 1),
+  comparedProfileIds: defineField(s.array(s.string()), []),
+  /** The role of the one person whom Matching compares with `comparedProfileIds`. */
+  comparedRole: defineField(s.enums(MATCH_ROLES), 'bride'),
   comparesDivision: defineField(s.boolean(), false),
   division: defineField(s.enums(DIVISIONS), NAVAMSA),
   fastGroup: defineField(s.enums(OPTIONAL_GROUPS), 'ekadashi'),

@@ -17,6 +17,7 @@ export const useSettings = create<Settings>()(
 registerPersonalState('settings', useSettings, {
   activeProfileId: SETTING_FIELDS.activeProfileId,
   attachChart: SETTING_FIELDS.attachChart,
+  comparedProfileIds: SETTING_FIELDS.comparedProfileIds,
   horoscopeSign: SETTING_FIELDS.horoscopeSign,
   matchingProfileIds: SETTING_FIELDS.matchingProfileIds,
   panchangaPlace: SETTING_FIELDS.panchangaPlace,

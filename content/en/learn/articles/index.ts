@@ -1,5 +1,6 @@
 import basics from './basics.json';
 import dashas from './dashas.json';
+import family from './family.json';
 import houses from './houses.json';
 import nakshatras from './nakshatras.json';
 import planets from './planets.json';
@@ -12,6 +13,7 @@ import techniques from './techniques.json';
 export const ARTICLES = {
   ...basics,
   ...dashas,
+  ...family,
   ...houses,
   ...nakshatras,
   ...planets,

@@ -1,5 +1,6 @@
 import calendar from './calendar.json';
 import concepts from './concepts.json';
+import family from './family.json';
 import portrait from './portrait.json';
 import returns from './returns.json';
 import study from './study.json';
@@ -8,6 +9,7 @@ import subjects from './subjects.json';
 export const GLOSSARY = {
   ...calendar,
   ...concepts,
+  ...family,
   ...portrait,
   ...returns,
   ...study,

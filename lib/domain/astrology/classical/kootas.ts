@@ -12,7 +12,7 @@ import {
   type Vashya,
 } from './koota-tables';
 import { getGana, getNadi, getYoni, YONIS } from './nakshatra-attributes';
-import { getRelationship } from './relationships';
+import { getRelationship, type Relationship } from './relationships';
 import { getSignElement } from './sign-attributes';
 
 export const KOOTA_MAX_POINTS = {
@@ -28,14 +28,17 @@ export const KOOTA_MAX_POINTS = {
 export type KootaId = keyof typeof KOOTA_MAX_POINTS;
 export const KOOTA_IDS = Object.keys(KOOTA_MAX_POINTS) as KootaId[];
 export const MAX_KOOTA_TOTAL = 36;
+/** The total that families customarily look for. */
+export const CUSTOMARY_KOOTA_TOTAL = 18;
 
 export const MATCH_ROLES = ['bride', 'groom'] as const;
 export type MatchRole = (typeof MATCH_ROLES)[number];
 
-/** All that the kootas read from a Moon's position. */
+/** All that matching reads from a Moon's position. */
 export interface MoonTraits {
   sign: number;
   nakshatra: number;
+  pada: number;
   vashya: Vashya;
 }
 
@@ -45,8 +48,8 @@ const UNSCORED_TARAS = [3, 5, 7];
 const UNSCORED_BHAKOOT_HOUSES = [2, 12, 5, 9, 6, 8];
 
 export function getMoonTraits(moonLongitude: number): MoonTraits {
-  const { sign, degree, nakshatra } = locateInZodiac(moonLongitude);
-  return { sign, nakshatra, vashya: VASHYA_BY_HALF_SIGN[sign][degree < 15 ? 0 : 1] };
+  const { sign, degree, nakshatra, pada } = locateInZodiac(moonLongitude);
+  return { sign, nakshatra, pada, vashya: VASHYA_BY_HALF_SIGN[sign][degree < 15 ? 0 : 1] };
 }
 
 export function getVarna(sign: number): Varna {
@@ -63,7 +66,13 @@ export function countTara(
   return { count: distance + 1, tara, points: UNSCORED_TARAS.includes(tara) ? 0 : 1.5 };
 }
 
-/** No cancellation rule is applied to Bhakoot or Nadi. */
+/** How the ruler of each Moon sign regards the other, the groom's first. */
+export function listRulerRelationships({ bride, groom }: MoonPair): [Relationship, Relationship] {
+  const [groomRuler, brideRuler] = [SIGN_RULERS[groom.sign], SIGN_RULERS[bride.sign]];
+  return [getRelationship(groomRuler, brideRuler), getRelationship(brideRuler, groomRuler)];
+}
+
+/** The exceptions of `findKootaException` do not change the points. */
 export function scoreKoota(id: KootaId, { bride, groom }: MoonPair): number {
   const maxPoints = KOOTA_MAX_POINTS[id];
   switch (id) {
@@ -78,8 +87,8 @@ export function scoreKoota(id: KootaId, { bride, groom }: MoonPair): number {
     case 'yoni':
       return YONI_POINTS[getYoni(groom.nakshatra)][YONIS.indexOf(getYoni(bride.nakshatra))];
     case 'graha-maitri': {
-      const [first, second] = [SIGN_RULERS[groom.sign], SIGN_RULERS[bride.sign]];
-      return MAITRI_POINTS[getRelationship(first, second)][getRelationship(second, first)];
+      const [groomView, brideView] = listRulerRelationships({ bride, groom });
+      return MAITRI_POINTS[groomView][brideView];
     }
     case 'gana':
       return GANA_POINTS[getGana(groom.nakshatra)][getGana(bride.nakshatra)];

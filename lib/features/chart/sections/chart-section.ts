@@ -15,7 +15,7 @@ export interface Figure {
   qualifiedText?: Uncertain<string>;
   /** The glossary entry that a certain figure opens, unless it has a working. */
   term?: TermId;
-  font?: 'mono' | 'strong';
+  font?: 'mono' | 'strong' | 'devanagari';
   /** Called only when the user opens the figure. */
   getWorking?: () => Working;
 }

@@ -3,13 +3,13 @@ import { html, type SafeHtml } from '../html';
 interface ReportRow {
   header: SafeHtml | string;
   cells: (SafeHtml | string | null)[];
-  isHighlighted: boolean;
+  isHighlighted?: boolean;
 }
 
 /** A table with more columns is set in smaller type. */
 const MAX_REGULAR_COLUMN_COUNT = 7;
 
-function renderTableRow({ header, cells, isHighlighted }: ReportRow): SafeHtml {
+function renderTableRow({ header, cells, isHighlighted = false }: ReportRow): SafeHtml {
   return html`<tr class="${isHighlighted && 'highlighted'}">
     <th scope="row" class="value">${header}</th>
     ${cells.map((cell) => html`<td>${cell}</td>`)}

@@ -26,17 +26,21 @@ function renderBirthFacts(profile: BirthProfile, hasBirthTime: boolean, locale: 
   ]);
 }
 
+export function renderMasthead(now: Date, locale: Locale): SafeHtml {
+  return html`<div class="masthead">
+    ${trustMarkup(renderMarkSvg({ background: 'none' }))}
+    <div>
+      <strong>${locale.t('app.nameStart')}<span>${locale.t('app.nameEnd')}</span></strong>
+      <p>${locale.t('app.tagline')}</p>
+    </div>
+    <p>${locale.t('report:preparedOn', { date: locale.formatDeviceTime(now, 'long') })}</p>
+  </div>`;
+}
+
 export function renderTitleBlock({ profileChart, now, locale }: ReportInput): SafeHtml {
   const { profile, chartWindow } = profileChart;
   return html`<header>
-    <div class="masthead">
-      ${trustMarkup(renderMarkSvg({ background: 'none' }))}
-      <div>
-        <strong>${locale.t('app.nameStart')}<span>${locale.t('app.nameEnd')}</span></strong>
-        <p>${locale.t('app.tagline')}</p>
-      </div>
-      <p>${locale.t('report:preparedOn', { date: locale.formatDeviceTime(now, 'long') })}</p>
-    </div>
+    ${renderMasthead(now, locale)}
     <h1>${profile.name}</h1>
     ${renderBirthFacts(profile, chartWindow.hasBirthTime, locale)}
   </header>`;

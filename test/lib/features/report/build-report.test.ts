@@ -19,6 +19,7 @@ async function renderReport(
   const { html } = buildReport({
     profileChart,
     locale,
+    monthReckoning: 'amanta',
     chartStyle,
     passages,
     now,
@@ -62,7 +63,7 @@ describe('an exact time', () => {
   });
 
   test('prints the birth panchanga', async () => {
-    expect((await renderReport()).text).toMatch(/Panchanga at birth.* Vara .*Friday/);
+    expect((await renderReport()).text).toMatch(/Birth summary.* Vara .*Friday/);
   });
 
   test('marks the first mahadasha for a birth later on the same day', async () => {

@@ -1,8 +1,8 @@
 import { ASHTAKAVARGA_SECTION } from '@/lib/features/analysis/ashtakavarga/ashtakavarga-section';
 import { createConditionSection } from '@/lib/features/analysis/condition/condition-section';
 import { createDivisionSection } from '@/lib/features/analysis/divisions/division-section';
+import { createBirthSummarySection } from '@/lib/features/birth-summary/birth-summary-section';
 import { computeProfileChart } from '@/lib/features/chart/compute-profile-chart';
-import { BIRTH_PANCHANGA_SECTION } from '@/lib/features/panchanga/birth-panchanga-section';
 import { renderChartSection } from '@/lib/features/report/sections/chart-section';
 import { locale } from '@/test/support/locale';
 import { buildProfile } from '@/test/support/records';
@@ -17,7 +17,7 @@ async function renderText(section, overrides) {
 }
 
 test('a list prints each label with its figure', async () => {
-  expect(await renderText(BIRTH_PANCHANGA_SECTION)).toContain('Nakshatra Shatabhisha');
+  expect(await renderText(createBirthSummarySection('amanta'))).toContain('Nakshatra Shatabhisha');
 });
 
 test('a table prints a phone’s captions as columns', async () => {

@@ -138,12 +138,12 @@ test.each([
   );
 });
 
-test('matching ranges contain the points for random instants of both windows', () => {
-  const listRanges = ({ total, kootas }) => [total, ...kootas.map(({ points }) => points)];
+test('the possible points of a match include those of random instants of both windows', () => {
+  const listPoints = ({ totals, kootas }) => [totals, ...kootas.map(({ points }) => points)];
   fc.assert(
     fc.property(birthArbitrary, birthArbitrary, (...births) => {
       const [bride, groom] = births.map(castSampledWindow);
-      const ranges = listRanges(
+      const possiblePoints = listPoints(
         resolveMatch({ bride: bride.chartWindow, groom: groom.chartWindow }),
       );
       bride.exactWindows.forEach((brideWindow, sampleIndex) => {
@@ -151,9 +151,8 @@ test('matching ranges contain the points for random instants of both windows', (
           bride: brideWindow,
           groom: groom.exactWindows[sampleIndex],
         });
-        listRanges(exactMatch).forEach(({ min: points }, rangeIndex) => {
-          expect(points).toBeGreaterThanOrEqual(ranges[rangeIndex].min);
-          expect(points).toBeLessThanOrEqual(ranges[rangeIndex].max);
+        listPoints(exactMatch).forEach(([points], index) => {
+          expect(possiblePoints[index]).toContain(points);
         });
       });
     }),

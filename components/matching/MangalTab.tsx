@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+
+import { RuleNote } from '@/components/analysis/RuleNote';
+import { FactList } from '@/components/chart/section/FigureText';
+import { MissingBirthTimeNotice } from '@/components/profiles/MissingBirthTimeNotice';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { TwoColumns } from '@/components/ui/TwoColumns';
+import { MANGAL_ORIGINS, type MatchRole } from '@/lib/domain/astrology';
+import { describeMangal } from '@/lib/features/matching/mangal-text';
+import type { ProfileMatch } from '@/lib/features/matching/profile-match';
+import { useLocale } from '@/lib/platform/settings/use-locale';
+
+import { ExceptionLines } from './ExceptionLines';
+
+function MangalCard({
+  match,
+  matchRole,
+}: {
+  match: ProfileMatch;
+  matchRole: MatchRole;
+}): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
+  const profileChart = match.charts[matchRole];
+  const { profile, chartWindow } = profileChart;
+  const facts = MANGAL_ORIGINS.map((origin) => ({
+    label: t(`matching:mangal.origins.${origin}`),
+    figure: {
+      subject: t(`matching:mangal.subjects.${origin}`, { name: profile.name }),
+      text: describeMangal(chartWindow, origin, locale),
+    },
+  }));
+  return (
+    <Card className="gap-1.5">
+      <Text variant="heading">{profile.name}</Text>
+      <FactList profileChart={profileChart} facts={facts} />
+      <ExceptionLines exceptions={match.mangal[matchRole].exceptions} />
+      {!chartWindow.hasBirthTime && (
+        <MissingBirthTimeNotice profileId={profile.id} message={t('matching:mangal.moonOnly')} />
+      )}
+    </Card>
+  );
+}
+
+export function MangalTab({ match }: { match: ProfileMatch }): ReactElement {
+  const { t } = useLocale();
+  return (
+    <>
+      <Text>{t('matching:mangal.meaning')}</Text>
+      <TwoColumns
+        start={<MangalCard match={match} matchRole="bride" />}
+        end={<MangalCard match={match} matchRole="groom" />}
+      />
+      <RuleNote rule={t('matching:mangal.rule')} />
+    </>
+  );
+}

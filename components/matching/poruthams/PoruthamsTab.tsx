@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { RuleNote } from '@/components/analysis/RuleNote';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { TwoColumns } from '@/components/ui/TwoColumns';
+import { describePoruthamCount } from '@/lib/features/matching/match-text';
+import type { ProfileMatch } from '@/lib/features/matching/profile-match';
+import { useLocale } from '@/lib/platform/settings/use-locale';
+
+import { PoruthamRow } from './PoruthamRow';
+
+export function PoruthamsTab({ match }: { match: ProfileMatch }): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
+  const isUncertain = match.poruthams.some(({ occurrence }) => occurrence === 'sometimes');
+  return (
+    <TwoColumns
+      start={
+        <Card className="gap-0 p-0">
+          <View className="gap-1 p-4">
+            <Text variant="heading">{describePoruthamCount(match, locale)}</Text>
+            <Text variant="muted">{t('matching:poruthams.note')}</Text>
+            {isUncertain && <Text className="text-actionText">{t('matching:uncertain')}</Text>}
+          </View>
+          {match.poruthams.map((porutham) => (
+            <PoruthamRow key={porutham.id} {...porutham} match={match} />
+          ))}
+        </Card>
+      }
+      end={<RuleNote rule={t('matching:poruthams.rule')} />}
+    />
+  );
+}

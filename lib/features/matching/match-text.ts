@@ -1,0 +1,93 @@
+import {
+  KOOTA_MAX_POINTS,
+  type KootaException,
+  listPossibleValues,
+  listTotalSpans,
+  type MangalException,
+  mapUncertain,
+  MATCH_ROLES,
+  MAX_KOOTA_TOTAL,
+  type MoonTraits,
+  PORUTHAM_IDS,
+  type ResolvedException,
+  type ResolvedKoota,
+  type Uncertain,
+} from '@/lib/domain/astrology';
+import { describeTimeSpan } from '@/lib/features/chart/birth-clock';
+import type { Locale } from '@/lib/platform/i18n/locale';
+
+import type { ProfileMatch } from './profile-match';
+
+/** For example "28" or "0 or 8". A range would suggest that the values between can occur. */
+export function formatPoints(points: number[], { formatList }: Locale): string {
+  return formatList(points.map(String), 'or');
+}
+
+export function formatKootaScore({ id, points }: ResolvedKoota, locale: Locale): string {
+  return locale.t('matching:score', {
+    points: formatPoints(points, locale),
+    max: KOOTA_MAX_POINTS[id],
+  });
+}
+
+export function describeTotal({ totals }: ProfileMatch, locale: Locale): string {
+  return locale.t('matching:total.points', {
+    points: formatPoints(totals, locale),
+    max: MAX_KOOTA_TOTAL,
+  });
+}
+
+export function describePoruthamCount({ poruthamCounts }: ProfileMatch, locale: Locale): string {
+  return locale.t('matching:poruthams.count', {
+    points: formatPoints(poruthamCounts, locale),
+    max: PORUTHAM_IDS.length,
+  });
+}
+
+export function describeException(
+  { id, isCertain }: ResolvedException<KootaException | MangalException>,
+  { t }: Locale,
+): string {
+  const reason = t(`matching:exceptions.reasons.${id}`);
+  return t(`matching:exceptions.${isCertain ? 'certain' : 'uncertain'}`, { reason });
+}
+
+/** For example "Libra, Swati". */
+export function describeMoonPosition(
+  { sign, nakshatra }: MoonTraits,
+  { t, names }: Locale,
+): string {
+  return t('matching:moonPosition', {
+    sign: names.getSignName(sign),
+    nakshatra: names.getNakshatraName(nakshatra),
+  });
+}
+
+/** Every description that a Moon can have, for example "Deva or Rakshasa". */
+export function describePossibleMoons(
+  moon: Uncertain<MoonTraits>,
+  describeMoon: (traits: MoonTraits) => string,
+  { formatList }: Locale,
+): string {
+  return formatList(listPossibleValues(mapUncertain(moon, describeMoon)), 'or');
+}
+
+/** Each total with the birth times that give it, such as "Dev: until 18:33". Empty for one total. */
+export function listTotalHours(
+  match: ProfileMatch,
+  locale: Locale,
+): { total: string; hours: string[] }[] {
+  if (match.totals.length === 1) return [];
+  const { t } = locale;
+  return listTotalSpans(match).map((totalSpan) => ({
+    total: t('matching:score', { points: totalSpan.total, max: MAX_KOOTA_TOTAL }),
+    hours: MATCH_ROLES.flatMap((role) => {
+      const [chart, span] = [match.charts[role], totalSpan[role]];
+      if (!span) return [];
+      return t('matching:total.born', {
+        name: chart.profile.name,
+        hours: describeTimeSpan(chart, span, locale),
+      });
+    }),
+  }));
+}
