@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
@@ -74,6 +74,14 @@ export function BirthProfileForm({ profile, zones }: Props): ReactElement {
           />
           <BirthDateFields form={form} />
           <BirthTimeFields form={form} onNext={() => form.setFocus('place.pendingQuery')} />
+          {profile?.birthTime === null && !form.isChanged && (
+            <Button
+              variant="secondary"
+              label={locale.t('kundli:link')}
+              // Replaces the editor, whose values would be outdated once a time is saved.
+              onPress={() => router.replace(`/kundli-time/${profile.id}`)}
+            />
+          )}
         </View>
         <View className="gap-2 border-t border-border pt-4 md:flex-1 md:border-l md:border-t-0 md:pl-6 md:pt-0">
           <Text variant="heading">{t('editor.place')}</Text>

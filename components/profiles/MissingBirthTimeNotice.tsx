@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { openRoute } from '@/components/navigation/open-route';
 import { Button } from '@/components/ui/Button';
@@ -10,17 +11,25 @@ interface Props {
   message: string;
 }
 
-/** Says what is hidden for lack of a birth time, and links to the Profile Editor. */
+/** Says what is hidden for lack of a birth time, and links to both ways of adding one. */
 export function MissingBirthTimeNotice({ profileId, message }: Props): ReactElement {
-  const { t } = useTranslation('chart');
+  const { t } = useTranslation(['chart', 'kundli']);
   return (
     <Notice icon="time-outline" message={message}>
-      <Button
-        variant="plain"
-        label={t('details.addBirthTime')}
-        onPress={() => openRoute(`/profile/${profileId}`)}
-        className="-mb-2 -mt-3 max-w-full self-start pl-7"
-      />
+      <View className="-mb-2 -mt-3 flex-row flex-wrap gap-x-2 pl-5">
+        <Button
+          variant="plain"
+          label={t('details.addBirthTime')}
+          onPress={() => openRoute(`/profile/${profileId}`)}
+          className="max-w-full"
+        />
+        <Button
+          variant="plain"
+          label={t('kundli:link')}
+          onPress={() => openRoute(`/kundli-time/${profileId}`)}
+          className="max-w-full"
+        />
+      </View>
     </Notice>
   );
 }

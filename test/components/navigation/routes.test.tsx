@@ -4,6 +4,8 @@ import { listAppRoutes } from '@/test/support/app-routes';
 import { buildProfile } from '@/test/support/records';
 import { renderApp } from '@/test/support/render-app';
 
+const PROFILE_ID = buildProfile().id;
+
 /** A text that only the loaded screen shows, and a value for the route's dynamic segment. */
 const ROUTE_CASES = {
   '/': { text: 'At a glance' },
@@ -21,12 +23,14 @@ const ROUTE_CASES = {
   '/horoscope': { text: 'Lucky Guide' },
   '/interpretation/[id]': { text: 'Editorial', segment: 'moon-in-shatabhisha' },
   '/journal': { text: 'Your journal is empty' },
+  '/kundli-time/[id]': { text: 'Ascendant’s sign', segment: PROFILE_ID },
   '/learn': { text: 'Nakshatras' },
   '/learn/[id]': { text: 'Aries', segment: 'aries' },
   '/matching': { text: 'Matching' },
   '/onboarding': { text: 'Continue as guest' },
   '/panchanga': { text: 'Panchanga' },
   '/practice/[id]': { text: 'Gratitude', segment: 'gratitude' },
+  '/printout': { text: 'Find the difference' },
   '/privacy': { text: 'Privacy' },
   '/profile/[id]': { text: 'Use current location', segment: 'new' },
   '/profiles': { text: 'Asha' },
@@ -41,6 +45,7 @@ const ROUTE_CASES = {
 test.each(listAppRoutes())('a link to %s opens its screen', async (route) => {
   const { text, segment } = ROUTE_CASES[route];
   const profile = buildProfile({
+    id: PROFILE_ID,
     name: 'Asha',
     timeCertainty: 'approximate',
     timeToleranceMin: 60,

@@ -1,6 +1,7 @@
 import { visitFirstLaunch, visitSettings } from './account-flows';
 import { visitCalendar } from './calendar-flows';
 import { visitCharts, visitStudies } from './chart-flows';
+import { visitFamilyTools } from './family-flows';
 import { visitJournal } from './journal-flows';
 import { visitChat, visitReadings } from './reading-flows';
 import { visitStudyIndex } from './study-flows';
@@ -22,6 +23,11 @@ export const FLOWS = [
     name: 'study index',
     visitScreens: visitStudyIndex,
     routes: ['/study', '/study/[id]', '/divisions', '/ashtakavarga', '/yogas'],
+  },
+  {
+    name: 'family tools',
+    visitScreens: visitFamilyTools,
+    routes: ['/printout', '/kundli-time/[id]'],
   },
   {
     name: 'readings',

@@ -1,0 +1,1 @@
+export { KundliTimeScreen as default } from '@/components/kundli-time/KundliTimeScreen';

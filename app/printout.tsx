@@ -1,0 +1,1 @@
+export { PrintoutScreen as default } from '@/components/printout/PrintoutScreen';

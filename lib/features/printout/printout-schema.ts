@@ -1,0 +1,40 @@
+import { z } from 'zod';
+
+import { parsePrintedDasha } from '@/lib/domain/printout/parse-dasha';
+import { parsePrintedLongitude } from '@/lib/domain/printout/parse-longitude';
+import { PRINTED_POINTS, type Printout, type PrintoutResult } from '@/lib/domain/printout/printout';
+import type { Locale } from '@/lib/platform/i18n/locale';
+
+import type { PrintoutVocabulary } from './vocabulary';
+
+export const PRINTOUT_FIELDS = [...PRINTED_POINTS, 'dasha'] as const;
+export const MAX_PRINTED_TEXT_LENGTH = 100;
+
+/** The form's fields as typed. Any of them can be empty. */
+export type PrintoutTexts = Record<keyof Printout, string>;
+
+export function createPrintoutSchema(
+  vocabulary: PrintoutVocabulary,
+  { t }: Locale,
+): z.ZodType<Printout, PrintoutTexts> {
+  function createField<Value>(
+    parseText: (text: string) => PrintoutResult<Value>,
+  ): z.ZodType<Value | undefined, string> {
+    return z.string().transform((text, context) => {
+      if (text.trim() === '') return undefined;
+      const result = parseText(text);
+      if ('value' in result) return result.value;
+      context.addIssue({ code: 'custom', message: t(`printout:errors.${result.error}`) });
+      return z.NEVER;
+    });
+  }
+
+  const longitude = createField((text) => parsePrintedLongitude(text, vocabulary.findSign));
+  const dasha = createField((text) => parsePrintedDasha(text, vocabulary));
+  return z
+    .object({ ascendant: longitude, moon: longitude, rahu: longitude, dasha })
+    .refine((printout) => PRINTOUT_FIELDS.some((field) => printout[field]), {
+      path: ['ascendant'],
+      error: t('printout:errors.empty'),
+    });
+}
