@@ -58,9 +58,9 @@ export function DiagramTab({ profileChart }: { profileChart: ProfileChart }): Re
         end={
           <DeferredMount>
             <ChartSummary profileChart={profileChart} />
-            <StudyLink />
             <BodyKey selectedBody={selectedBody} onPress={selectBody} />
             <ExplorerLink chartWindow={profileChart.chartWindow} />
+            <StudyLink />
             <MethodCaption options={profileChart.chartWindow.options} />
             <GlossaryLinks
               terms={[

@@ -36,7 +36,7 @@ export function ReasonButton({
         onPress={() => setIsOpen(true)}
         className="min-h-target py-2.5 active:opacity-60"
       >
-        <View className="flex-row items-center gap-2">
+        <View className="flex-row items-center gap-2 pb-0.5">
           {!isLargeText && <BodyGlyph body={body} color="onHeroAccent" />}
           <View className="flex-1 pt-[2px]">{headline}</View>
           <Icon name="chevron-forward-outline" size={16} color="onHero" />
