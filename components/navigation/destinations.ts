@@ -36,9 +36,7 @@ export const DRAWER_GROUPS: DrawerGroup[] = [
     destinations: [
       { name: 'profiles', path: '/profiles', icon: 'people-outline' },
       { name: 'matching', path: '/matching', icon: 'heart-outline' },
-      { name: 'divisions', path: '/divisions', icon: 'layers-outline' },
-      { name: 'yogas', path: '/yogas', icon: 'sparkles-outline' },
-      { name: 'ashtakavarga', path: '/ashtakavarga', icon: 'grid-outline' },
+      { name: 'study', path: '/study', icon: 'school-outline' },
     ],
   },
   {
@@ -64,9 +62,18 @@ export const TOP_LEVEL_DESTINATIONS: Destination[] = [
   SETTINGS_DESTINATION,
 ];
 
+type NamedPath = Omit<Destination, 'icon'>;
+
+/** Pushed from the study index, at paths that are not under `/study`. */
+const STUDY_SCREENS: NamedPath[] = [
+  { name: 'divisions', path: '/divisions' },
+  { name: 'yogas', path: '/yogas' },
+  { name: 'ashtakavarga', path: '/ashtakavarga' },
+];
+
 /** The destination at `pathname` or above it, for example Guidance for `/guidance/career`. */
-export function findDestination(pathname: string): Destination | undefined {
-  return TOP_LEVEL_DESTINATIONS.find(
+export function findDestination(pathname: string): NamedPath | undefined {
+  return [...TOP_LEVEL_DESTINATIONS, ...STUDY_SCREENS].find(
     ({ path }) => pathname === path || (path !== '/' && pathname.startsWith(`${path}/`)),
   );
 }
