@@ -3,37 +3,45 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { UncertaintyChip } from '@/components/chart/UncertaintyChip';
-import { BodyGlyph } from '@/components/glyphs/BodyGlyph';
+import { AnswerControl } from '@/components/journal/AnswerControl';
+import { SharePassageButton } from '@/components/picture/SharePassageButton';
 import { SourceBadge } from '@/components/saved/SourceBadge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { listPossibleValues, mapUncertain, type ResolvedYoga } from '@/lib/domain/astrology';
 import {
-  describeYogaPlacement,
-  describeYogaPlacements,
-} from '@/lib/features/analysis/yogas/describe-placement';
+  isYogaFormed,
+  listPossibleValues,
+  mapUncertain,
+  type ResolvedYoga,
+} from '@/lib/domain/astrology';
+import { describeYogaEvidence } from '@/lib/features/analysis/yogas/describe-placement';
+import { describeYogaFrequency } from '@/lib/features/analysis/yogas/yoga-frequency';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
+import { YogaPlacementList } from './YogaPlacementList';
+
 interface Props {
+  /** Its status must not be `absent`. */
   yoga: ResolvedYoga;
   profileChart: ProfileChart;
 }
 
-export function YogaCard({ yoga: { id, status, placements }, profileChart }: Props): ReactElement {
+export function YogaCard({ yoga: { id, status, evidence }, profileChart }: Props): ReactElement {
   const { t } = useTranslation('yogas');
   const locale = useLocale();
-  const name = t(`definitions.${id}.name`);
-  // A possible yoga may be formed only at other times than the stated one.
-  const shownPlacements = [placements.value, ...listPossibleValues(placements)].find(
-    (list) => list.length > 0,
-  );
+  const { name, rule, meaning, question } = t(`definitions.${id}`, { returnObjects: true });
+  const subject = t('subject', { name });
+  // The pattern may occur only at other times than the stated one.
+  const candidates = [evidence.value, ...listPossibleValues(evidence)];
+  const occurrences = candidates.filter(({ placements }) => placements.length > 0);
+  const shown = occurrences.find(isYogaFormed) ?? occurrences[0];
 
   return (
     <Card
       className={mergeClasses(
-        'md:grow md:basis-2/5',
+        'pb-2 md:grow md:basis-2/5',
         status === 'possible' && 'border-dashed border-line',
       )}
     >
@@ -44,29 +52,36 @@ export function YogaCard({ yoga: { id, status, placements }, profileChart }: Pro
           </Text>
           <UncertaintyChip
             profileChart={profileChart}
-            subject={t('subject', { name })}
-            uncertain={mapUncertain(placements, (list) => describeYogaPlacements(list, locale))}
+            subject={subject}
+            uncertain={mapUncertain(evidence, (value) => describeYogaEvidence(value, locale))}
           />
           <View className="ml-auto">
             <SourceBadge source="editorial" />
           </View>
         </View>
-        <Text variant="muted">{t(`definitions.${id}.rule`)}</Text>
-      </View>
-      <View className="gap-1.5 rounded-control bg-stripe p-3">
-        <Text variant="eyebrow">
-          {t(status === 'possible' ? 'possiblePlacementsLabel' : 'placementsLabel')}
+        <Text variant="caption" className="font-strong text-accent">
+          {describeYogaFrequency(id, locale)}
         </Text>
-        {shownPlacements?.map((placement) => (
-          <View key={placement.planet} className="flex-row gap-2">
-            <BodyGlyph body={placement.planet} size={18} />
-            <Text variant="label" className="flex-1">
-              {describeYogaPlacement(placement, locale)}
-            </Text>
-          </View>
-        ))}
+        <Text variant="muted">{rule}</Text>
       </View>
-      <Text>{t(`definitions.${id}.meaning`)}</Text>
+      <YogaPlacementList
+        title={t(evidence.certain ? 'placementsLabel' : 'possiblePlacementsLabel')}
+        placements={shown.placements}
+      />
+      <YogaPlacementList title={t('cancellationsLabel')} placements={shown.cancellations} />
+      <Text>{meaning}</Text>
+      <View>
+        <Text className="text-accent">{question}</Text>
+        <AnswerControl refId={`/yogas?yoga=${id}`} title={subject} question={question}>
+          <SharePassageButton
+            subject={t('title')}
+            headline={name}
+            text={meaning}
+            question={question}
+            note={rule}
+          />
+        </AnswerControl>
+      </View>
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,7 +6,9 @@ import { Disclosure } from '@/components/ui/Disclosure';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { resolveYogas, YOGA_IDS, type ResolvedYoga, type YogaId } from '@/lib/domain/astrology';
+import { describeYogaFrequency } from '@/lib/features/analysis/yogas/yoga-frequency';
 import type { ProfileChart } from '@/lib/features/chart/types';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { YogaCard } from './YogaCard';
 
@@ -34,6 +36,7 @@ function YogaCardSection({ title, yogas, profileChart }: CardSectionProps): Reac
 
 function YogaRuleSection({ title, ids }: { title: string; ids: YogaId[] }): ReactElement | null {
   const { t } = useTranslation('yogas');
+  const locale = useLocale();
   if (ids.length === 0) return null;
   return (
     <Disclosure label={title} description={t('count', { count: ids.length })}>
@@ -41,6 +44,7 @@ function YogaRuleSection({ title, ids }: { title: string; ids: YogaId[] }): Reac
         <View key={id} accessible>
           <Text variant="label">{t(`definitions.${id}.name`)}</Text>
           <Text variant="muted">{t(`definitions.${id}.rule`)}</Text>
+          <Text variant="caption">{describeYogaFrequency(id, locale)}</Text>
         </View>
       ))}
     </Disclosure>
@@ -49,7 +53,7 @@ function YogaRuleSection({ title, ids }: { title: string; ids: YogaId[] }): Reac
 
 export function YogaSections({ profileChart }: { profileChart: ProfileChart }): ReactElement {
   const { t } = useTranslation('yogas');
-  const yogas = resolveYogas(profileChart.chartWindow);
+  const yogas = useMemo(() => resolveYogas(profileChart.chartWindow), [profileChart.chartWindow]);
   const filterYogas = (status: ResolvedYoga['status']): ResolvedYoga[] =>
     yogas.filter((yoga) => yoga.status === status);
   const absentIds = filterYogas('absent').map((yoga) => yoga.id);
@@ -58,7 +62,7 @@ export function YogaSections({ profileChart }: { profileChart: ProfileChart }): 
     <>
       <Text>{t('introduction')}</Text>
       {absentIds.length === yogas.length && <Notice message={t('noneFormed')} />}
-      {(['formed', 'possible'] as const).map((status) => (
+      {(['formed', 'possible', 'cancelled'] as const).map((status) => (
         <YogaCardSection
           key={status}
           title={t(`sections.${status}`)}

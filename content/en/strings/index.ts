@@ -1,5 +1,6 @@
 import account from './account.json';
 import ads from './ads.json';
+import annual from './annual.json';
 import ashtakavarga from './ashtakavarga.json';
 import calendar from './calendar.json';
 import chartFiles from './chart-files.json';
@@ -8,6 +9,7 @@ import chat from './chat.json';
 import common from './common.json';
 import condition from './condition.json';
 import connection from './connection.json';
+import dashas from './dashas.json';
 import data from './data.json';
 import diagram from './diagram.json';
 import divisions from './divisions.json';
@@ -39,6 +41,7 @@ import yogas from './yogas.json';
 export const ENGLISH_STRINGS = {
   account,
   ads,
+  annual,
   ashtakavarga,
   calendar,
   chart,
@@ -47,6 +50,7 @@ export const ENGLISH_STRINGS = {
   common,
   condition,
   connection,
+  dashas,
   data,
   diagram,
   divisions,

@@ -1,5 +1,6 @@
 export * from './almanac-periods';
 export * from './angles';
+export * from './annual-chart';
 export * from './birth-panchanga';
 export * from './boundaries';
 export * from './boundary-crossings';

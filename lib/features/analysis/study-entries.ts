@@ -3,12 +3,16 @@ import type { Href } from 'expo-router';
 
 import type { Strings } from '@/content/languages';
 import { type AyanamsaId, KP_AYANAMSA } from '@/lib/domain/astrology';
+import { ASHTOTTARI, VIMSHOTTARI, YOGINI } from '@/lib/domain/astrology';
 import type { ChartSection } from '@/lib/features/chart/sections/chart-section';
 import type { TermId } from '@/lib/features/glossary/term-ids';
 
+import { createRunningAnnualSection } from './annual/annual-section';
 import { ASHTAKAVARGA_SECTION } from './ashtakavarga/ashtakavarga-section';
 import { CONDITIONS_SECTION } from './condition/conditions-table-section';
 import { FRIENDSHIP_SECTION } from './condition/friendship-section';
+import { CHARA_SECTION } from './dashas/chara-section';
+import { createNakshatraDashaSection } from './dashas/nakshatra-dasha-section';
 import { listDivisionReportSections } from './divisions/division-report-sections';
 import { CHALIT_SECTION } from './houses/chalit-section';
 import { KP_SECTION } from './houses/kp-section';
@@ -132,6 +136,41 @@ export const STUDY_ENTRIES: readonly StudyEntry[] = [
     icon: 'grid-outline',
     path: '/ashtakavarga',
     listReportSections: () => [ASHTAKAVARGA_SECTION],
+  },
+  {
+    id: 'vimshottari',
+    group: 'timing',
+    icon: 'hourglass-outline',
+    section: createNakshatraDashaSection(VIMSHOTTARI),
+    terms: ['vimshottari', 'dasha-balance', 'dasha-year'],
+  },
+  {
+    id: 'yogini',
+    group: 'timing',
+    icon: 'flower-outline',
+    section: createNakshatraDashaSection(YOGINI),
+    terms: ['yogini', 'dasha-balance', 'dasha-year'],
+  },
+  {
+    id: 'ashtottari',
+    group: 'timing',
+    icon: 'aperture-outline',
+    section: createNakshatraDashaSection(ASHTOTTARI),
+    terms: ['ashtottari', 'dasha-balance', 'dasha-year'],
+  },
+  {
+    id: 'chara',
+    group: 'timing',
+    icon: 'compass-outline',
+    section: CHARA_SECTION,
+    terms: ['chara', 'sign-ruler', 'dasha-year'],
+  },
+  {
+    id: 'annual',
+    group: 'timing',
+    icon: 'sunny-outline',
+    path: '/annual-chart',
+    listReportSections: (now) => [createRunningAnnualSection(now)],
   },
 ];
 

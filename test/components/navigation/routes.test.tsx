@@ -12,6 +12,7 @@ const ROUTE_CASES = {
   '/+not-found': { text: 'This page does not exist' },
   '/about': { text: /GeoNames/ },
   '/account': { text: 'Sign in' },
+  '/annual-chart': { text: 'The year begins' },
   '/ashtakavarga': { text: 'Ashtakavarga' },
   '/calendar': { text: 'Where are you?' },
   '/chat': { text: /AI/ },

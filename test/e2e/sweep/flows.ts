@@ -22,7 +22,7 @@ export const FLOWS = [
   {
     name: 'study index',
     visitScreens: visitStudyIndex,
-    routes: ['/study', '/study/[id]', '/divisions', '/ashtakavarga', '/yogas'],
+    routes: ['/study', '/study/[id]', '/divisions', '/ashtakavarga', '/yogas', '/annual-chart'],
   },
   {
     name: 'family tools',

@@ -14,6 +14,9 @@ const ENTRIES = [
   ['Divisional charts', /^Choose a division/],
   ['Yogas', null],
   ['Ashtakavarga', /^4th house/],
+  ['Yogini dasha', /First period: show/],
+  ['Chara dasha', /Scorpio: years/],
+  ['Annual chart', /^Choose a year/],
 ];
 
 export async function visitStudyIndex(page, checkScreen) {

@@ -9,6 +9,8 @@ import returns from './returns.json';
 import signs from './signs.json';
 import study from './study.json';
 import techniques from './techniques.json';
+import timing from './timing.json';
+import yogaFamilies from './yoga-families.json';
 
 export const ARTICLES = {
   ...basics,
@@ -22,4 +24,6 @@ export const ARTICLES = {
   ...signs,
   ...study,
   ...techniques,
+  ...timing,
+  ...yogaFamilies,
 };

@@ -5,6 +5,8 @@ import portrait from './portrait.json';
 import returns from './returns.json';
 import study from './study.json';
 import subjects from './subjects.json';
+import timing from './timing.json';
+import yogaFamilies from './yoga-families.json';
 
 export const GLOSSARY = {
   ...calendar,
@@ -14,4 +16,6 @@ export const GLOSSARY = {
   ...returns,
   ...study,
   ...subjects,
+  ...timing,
+  ...yogaFamilies,
 };

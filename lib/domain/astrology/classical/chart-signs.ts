@@ -1,8 +1,9 @@
 import { getPlacement, type DiscreteChart } from '../cast-chart';
 import { PLANETS, type Planet } from '../zodiac';
+import type { ChartPoint } from '../zodiac-position';
 
-/** The sign (0 to 11) of the ascendant and of each of the seven planets. */
-export type ChartSigns = Record<Planet | 'ascendant', number>;
+/** The sign (0 to 11) of the ascendant and of each of the nine bodies. */
+export type ChartSigns = Record<ChartPoint, number>;
 
 export function mapPlanets<Value>(getValue: (planet: Planet) => Value): Record<Planet, Value> {
   const entries = PLANETS.map((planet) => [planet, getValue(planet)]);
@@ -13,5 +14,7 @@ export function getChartSigns(chart: DiscreteChart): ChartSigns {
   return {
     ascendant: chart.ascendant.sign,
     ...mapPlanets((planet) => getPlacement(chart, planet).sign),
+    rahu: getPlacement(chart, 'rahu').sign,
+    ketu: getPlacement(chart, 'ketu').sign,
   };
 }

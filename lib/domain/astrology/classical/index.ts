@@ -21,7 +21,6 @@ export * from './relationships';
 export * from './resolve-condition';
 export * from './resolve-division';
 export * from './resolve-match';
-export * from './resolve-yogas';
 export * from './shadbala';
 export * from './sign-attributes';
-export * from './yoga-rules';
+export * from './yogas';

@@ -2,7 +2,7 @@ import type { ChartWindow } from '../chart-window';
 import type { Uncertain } from '../uncertainty';
 import { type Body, SIGN_IDS, type SignId } from '../zodiac';
 
-export type DashaSystemId = 'vimshottari';
+export type DashaSystemId = 'vimshottari' | 'yogini' | 'ashtottari' | 'chara';
 
 /** The ruler of a period. */
 export type DashaLord = Body | SignId;

@@ -1,6 +1,4 @@
-import { getPlacement } from '../cast-chart';
 import { assertInRange, assertInstant } from '../input-ranges';
-import { resolveValue } from '../uncertainty';
 import { type Body, getNakshatraRuler, VIMSHOTTARI_SEQUENCE } from '../zodiac';
 import { locateInZodiac } from '../zodiac-position';
 import {
@@ -9,7 +7,7 @@ import {
   getDashaYearDays,
   listCyclePeriods,
 } from './dasha-cycle';
-import { type DashaShare, type DashaSystem, rotateShares } from './dasha-system';
+import { createNakshatraSystem } from './nakshatra-system';
 
 export interface DashaSpan {
   lord: Body;
@@ -19,23 +17,12 @@ export interface DashaSpan {
   periods: DashaSpan[];
 }
 
-function listMahadashaShares(nakshatra: number): DashaShare<Body>[] {
-  return rotateShares(VIMSHOTTARI_SEQUENCE, getNakshatraRuler(nakshatra));
-}
-
-export const VIMSHOTTARI: DashaSystem<Body> = {
+export const VIMSHOTTARI = createNakshatraSystem({
   id: 'vimshottari',
-  levelCount: 3,
-  resolveSequence: (chartWindow) =>
-    resolveValue(chartWindow, (chart) =>
-      listMahadashaShares(getPlacement(chart, 'moon').nakshatra),
-    ),
-  listSubPeriodShares: (lord) => rotateShares(VIMSHOTTARI_SEQUENCE, lord),
-  getElapsedFraction(moonLongitude) {
-    const { longitude, nakshatra } = locateInZodiac(moonLongitude);
-    return (longitude * 27) / 360 - nakshatra;
-  },
-};
+  shares: VIMSHOTTARI_SEQUENCE,
+  roundCount: 1,
+  getArc: (nakshatra) => ({ lord: getNakshatraRuler(nakshatra), nakshatras: [nakshatra] }),
+});
 
 /**
  * The nine Vimshottari mahadashas from `birth`, for a sidereal `moonLongitude` in degrees.
@@ -49,7 +36,7 @@ export function computeDashaPeriods(
 ): DashaSpan[] {
   assertInstant('birth', birth);
   assertInRange('depth', depth, 1, VIMSHOTTARI.levelCount);
-  const sequence = listMahadashaShares(locateInZodiac(moonLongitude).nakshatra);
+  const sequence = VIMSHOTTARI.listMahadashaShares(locateInZodiac(moonLongitude).nakshatra);
   const cycle = { system: VIMSHOTTARI, sequence, daysPerYear };
   const cycleStart = computeCycleStart(cycle, moonLongitude, birth);
   const birthOffset = birth.getTime() - cycleStart;

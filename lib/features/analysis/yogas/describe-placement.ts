@@ -1,29 +1,44 @@
-import type { YogaPlacement } from '@/lib/domain/astrology';
+import type { YogaEvidence, YogaPlacement } from '@/lib/domain/astrology';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
-/** For example "Jupiter in Cancer, 4th from Moon". */
-export function describeYogaPlacement(
+function describePosition(
   { planet, sign, position, ruledHouse }: YogaPlacement,
   { t, names }: Locale,
 ): string {
-  const values = { planet: names.getBodyName(planet), sign: names.getSignName(sign) };
-  if (ruledHouse)
-    return t('yogas:placement.ruler', { ...values, position: names.getOrdinal(ruledHouse) });
-  if (!position) return t('yogas:placement.sign', values);
-  return t(
-    position.origin === 'ascendant'
-      ? 'yogas:placement.fromAscendant'
-      : 'yogas:placement.fromPlanet',
-    {
-      ...values,
-      position: names.getOrdinal(position.house),
-      origin: names.getBodyName(position.origin),
-    },
-  );
+  const values = {
+    planet: names.getBodyName(planet),
+    sign: names.getSignName(sign),
+    ruledHouse: ruledHouse && names.getOrdinal(ruledHouse),
+  };
+  const role = ruledHouse ? 'ruler' : 'planet';
+  if (!position) return t(`yogas:placement.${role}.sign`, values);
+  const count = position.origin === 'ascendant' ? 'fromAscendant' : 'fromPlanet';
+  return t(`yogas:placement.${role}.${count}`, {
+    ...values,
+    position: names.getOrdinal(position.house),
+    origin: names.getBodyName(position.origin),
+  });
 }
 
-/** One placement a line, or "Not formed" for none. */
-export function describeYogaPlacements(placements: YogaPlacement[], locale: Locale): string {
-  const lines = placements.map((placement) => describeYogaPlacement(placement, locale));
+/** For example "Jupiter in Cancer, 4th house (exalted)". */
+export function describeYogaPlacement(placement: YogaPlacement, locale: Locale): string {
+  const { note } = placement;
+  const text = describePosition(placement, locale);
+  if (!note) return text;
+  const other = 'other' in note ? locale.names.getBodyName(note.other) : undefined;
+  return locale.t(`yogas:notes.${note.kind}`, { placement: text, other });
+}
+
+/** One placement or cancellation a line, or "Not formed" for none. */
+export function describeYogaEvidence(
+  { placements, cancellations }: YogaEvidence,
+  locale: Locale,
+): string {
+  const lines = [
+    ...placements.map((placement) => describeYogaPlacement(placement, locale)),
+    ...cancellations.map((placement) =>
+      locale.t('yogas:cancelledBy', { placement: describeYogaPlacement(placement, locale) }),
+    ),
+  ];
   return lines.join('\n') || locale.t('yogas:notFormed');
 }

@@ -2,18 +2,20 @@ import { mapUncertain, type ResolvedYoga, resolveYogas } from '@/lib/domain/astr
 import type { ChartSection, TableRow } from '@/lib/features/chart/sections/chart-section';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
-import { describeYogaPlacements } from './describe-placement';
+import { describeYogaEvidence } from './describe-placement';
+import { describeYogaFrequency, describeYogaMethod } from './yoga-frequency';
 
-function buildYogaRow({ id, placements }: ResolvedYoga, locale: Locale): TableRow {
-  const name = locale.t(`yogas:definitions.${id}.name`);
+function buildYogaRow({ id, evidence }: ResolvedYoga, locale: Locale): TableRow {
+  const { name, rule, meaning } = locale.t(`yogas:definitions.${id}`, { returnObjects: true });
   const subject = locale.t('yogas:subject', { name });
   return {
     label: name,
     figures: {
-      rule: { subject, text: locale.t(`yogas:definitions.${id}.rule`) },
+      rule: { subject, text: `${rule}\n${describeYogaFrequency(id, locale)}` },
+      meaning: { subject, text: meaning },
       placements: {
         subject,
-        text: mapUncertain(placements, (list) => describeYogaPlacements(list, locale)),
+        text: mapUncertain(evidence, (value) => describeYogaEvidence(value, locale)),
       },
     },
   };
@@ -35,10 +37,11 @@ export const YOGAS_SECTION: ChartSection = {
         columns: [
           { id: 'rule', label: t('condition:ruleTitle'), width: 2 },
           { id: 'placements', label: t('yogas:placementsLabel'), width: 2 },
+          { id: 'meaning', label: t('yogas:meaningLabel'), width: 2 },
         ],
         rows: yogas.map((yoga) => buildYogaRow(yoga, locale)),
       },
-      { kind: 'rule', text: t('yogas:rule') },
+      { kind: 'rule', text: describeYogaMethod(locale) },
     ];
   },
 };

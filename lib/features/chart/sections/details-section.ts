@@ -56,18 +56,22 @@ function buildTableRow(row: DetailsRow, { chartWindow }: ProfileChart, { t }: Lo
   };
 }
 
+export function buildDetailsTable(profileChart: ProfileChart, locale: Locale): TableBlock {
+  return {
+    kind: 'table',
+    label: locale.t('chart:details.tableLabel'),
+    header: { label: locale.t('chart:elements.body'), width: 90, narrowWidth: 69 },
+    columns: listColumns(locale),
+    rows: buildDetailsRows(profileChart, locale).map((row) =>
+      buildTableRow(row, profileChart, locale),
+    ),
+  };
+}
+
 export const DETAILS_SECTION: ChartSection = {
   getTitle: ({ t }) => t('chart:details.tableLabel'),
   buildBlocks(profileChart, locale) {
-    const table: TableBlock = {
-      kind: 'table',
-      label: locale.t('chart:details.tableLabel'),
-      header: { label: locale.t('chart:elements.body'), width: 90, narrowWidth: 69 },
-      columns: listColumns(locale),
-      rows: buildDetailsRows(profileChart, locale).map((row) =>
-        buildTableRow(row, profileChart, locale),
-      ),
-    };
+    const table = buildDetailsTable(profileChart, locale);
     const warning = describeNearbyAscendantChange(profileChart, locale);
     return warning === null ? [table] : [{ kind: 'caption', text: warning }, table];
   },

@@ -11,11 +11,14 @@ import {
   isVargottama,
   isWithinCombustionOrb,
   KP_LEVELS,
+  normalizeDegrees,
   PLANETS,
+  resolveCharaLengths,
   resolveCondition,
   resolveDivision,
   resolveKp,
   resolveMatch,
+  resolveYogas,
 } from '@/lib/domain/astrology';
 import reference from '@/test/fixtures/reference/charts.json';
 
@@ -80,4 +83,25 @@ test.each(KP_LEVELS)('the resolved KP %s lords are those of the longitudes', (le
       points.map(({ position }) => getKpLord(level, position.start.longitude)),
     );
   }
+});
+
+test('the resolved Kala Sarpa is that of the longitudes', () => {
+  for (const chartWindow of WINDOWS) {
+    const getLongitude = (body) => getPlacement(chartWindow.chart, body).longitude;
+    const sides = PLANETS.map(
+      (planet) => normalizeDegrees(getLongitude(planet) - getLongitude('rahu')) < 180,
+    );
+    const { status } = resolveYogas(chartWindow).find(({ id }) => id === 'kala-sarpa');
+    expect(status === 'formed').toBe(new Set(sides).size === 1);
+  }
+});
+
+test('a Chara co-lord that wins by degree has the higher degree', () => {
+  const margins = WINDOWS.flatMap((chartWindow) => {
+    const getDegree = (body) => getPlacement(chartWindow.chart, body).degree;
+    return resolveCharaLengths(chartWindow)
+      .value.filter(({ contest }) => contest?.criterion === 'degree')
+      .map(({ lord, contest }) => getDegree(lord) - getDegree(contest.otherLord));
+  });
+  expect(new Set(margins.map(Math.sign))).toEqual(new Set([1]));
 });

@@ -6,6 +6,7 @@ import {
   DIVISIONS,
   MANGAL_ORIGINS,
   resolveAshtakavarga,
+  resolveCharaLengths,
   resolveCondition,
   resolveDivision,
   resolveMangal,
@@ -93,6 +94,7 @@ const OPTIONS = { seed: 108, numRuns: 60 };
 test.each([
   ['planet conditions', (chartWindow) => BODIES.map((body) => resolveCondition(chartWindow, body))],
   ['yogas', resolveYogas],
+  ['Chara lengths', resolveCharaLengths],
   ['Ashtakavarga points', resolveAshtakavarga],
   [
     'Mangal results',
@@ -176,4 +178,18 @@ test('the Moon’s condition and matching traits hold in each six-hour window of
       samplePermilles: [-600, -200, 200, 600],
     });
   }
+});
+
+// With the other six planets on one side, the Moon passes Ketu early on 2020-04-13.
+test('Kala Sarpa holds at each sampled instant of a window in which the Moon passes a node', () => {
+  const birth = {
+    timestamp: Date.parse('2020-04-13T05:30Z'),
+    toleranceMinutes: 180,
+    latitude: 28.61,
+    longitude: 77.21,
+    samplePermilles: Array.from({ length: 39 }, (_, index) => index * 50 - 950),
+  };
+  const yogas = resolveYogas(castSampledWindow(birth).chartWindow);
+  expect(yogas.find(({ id }) => id === 'kala-sarpa').status).toBe('possible');
+  expectAgreementAcrossWindow(resolveYogas, birth);
 });

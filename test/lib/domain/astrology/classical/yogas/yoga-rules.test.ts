@@ -9,6 +9,8 @@ const BASE_CHART = {
   jupiter: 'leo',
   venus: 'leo',
   saturn: 'leo',
+  rahu: 'gemini',
+  ketu: 'sagittarius',
 };
 
 function findYogaPlacements(id, changes) {
@@ -38,6 +40,25 @@ test.each([
   ['vesi', { venus: 'virgo' }, ['venus']],
   ['vasi', { mercury: 'cancer' }, ['mercury']],
   ['ubhayachari', { mercury: 'cancer', venus: 'virgo' }, ['mercury', 'venus']],
+  ['guru-mangala', { mars: 'aquarius' }, ['jupiter', 'mars']],
+  ['raja', { moon: 'virgo', mars: 'aries', venus: 'gemini', jupiter: 'cancer' }, ['saturn', 'sun']],
+  ['yogakaraka', { ascendant: 'libra' }, ['saturn', 'saturn']],
+  ['dhana', { venus: 'virgo', saturn: 'virgo' }, ['saturn', 'venus']],
+  ['vimala', { jupiter: 'scorpio' }, ['jupiter']],
+  ['chamara', { mars: 'capricorn', jupiter: 'virgo' }, ['mars', 'jupiter']],
+  ['lakshmi', { jupiter: 'cancer' }, ['jupiter', 'mars']],
+  ['kahala', { moon: 'scorpio' }, ['jupiter', 'moon', 'mars']],
+  ['shankha', { mars: 'scorpio' }, ['sun', 'mercury', 'mars']],
+  ['parvata', { venus: 'libra' }, ['venus']],
+  [
+    'chatussagara',
+    { mars: 'aries', moon: 'cancer', venus: 'libra', saturn: 'capricorn' },
+    ['mars', 'moon', 'venus', 'saturn'],
+  ],
+  ['vasumati', { moon: 'gemini' }, ['mercury', 'jupiter', 'venus']],
+  ['shubha-kartari', { venus: 'taurus', jupiter: 'pisces' }, ['venus', 'jupiter']],
+  ['papa-kartari', { rahu: 'taurus', saturn: 'pisces' }, ['rahu', 'saturn']],
+  ['grahana', { moon: 'sagittarius' }, ['moon', 'ketu']],
 ])('%s is formed by %j', (id, changes, expectedPlanets) => {
   expect(findYogaPlacements(id, changes).map(({ planet }) => planet)).toEqual(expectedPlanets);
 });
@@ -55,6 +76,22 @@ test.each([
   ['sunapha', 'planets on both sides', { moon: 'aries', mars: 'taurus', saturn: 'pisces' }],
   ['vesi', 'the Moon', { moon: 'virgo' }],
   ['ubhayachari', 'a planet on one side', { venus: 'virgo' }],
+  ['guru-mangala', 'a square', { mars: 'taurus' }],
+  ['yogakaraka', 'an Aries ascendant', {}],
+  ['dhana', 'unlinked rulers', { venus: 'virgo', saturn: 'aries' }],
+  ['harsha', 'the 6th ruler in a trine', {}],
+  ['neecha-bhanga', 'the Moon counted from itself', { mars: 'cancer', moon: 'gemini' }],
+  ['chamara', 'a ruler in its own sign', { mars: 'aries' }],
+  ['lakshmi', 'a debilitated ascendant ruler', { jupiter: 'cancer', mars: 'cancer' }],
+  ['kahala', 'Jupiter ruling the 4th', { ascendant: 'sagittarius' }],
+  ['shankha', 'an ascendant ruler in the 6th', { mars: 'virgo' }],
+  ['saraswati', 'Jupiter in an enemy’s sign', { jupiter: 'libra' }],
+  ['parvata', 'a malefic in the 8th', { venus: 'libra', mars: 'scorpio' }],
+  ['chatussagara', 'a node', { mars: 'aries', moon: 'cancer', venus: 'libra', rahu: 'capricorn' }],
+  ['adhi', 'one benefic', { jupiter: 'aquarius' }],
+  ['amala', 'a benefic with a malefic', { venus: 'capricorn', saturn: 'capricorn' }],
+  ['vasumati', 'two benefics', { moon: 'gemini', venus: 'libra' }],
+  ['shubha-kartari', 'one side', { venus: 'taurus' }],
 ])('%s is not formed by %s', (id, _description, changes) => {
   expect(findYogaPlacements(id, changes)).toEqual([]);
 });

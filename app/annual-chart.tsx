@@ -1,0 +1,1 @@
+export { AnnualChartScreen as default } from '@/components/analysis/annual/AnnualChartScreen';

@@ -1,0 +1,111 @@
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+
+import {
+  type ChartWindow,
+  computeDateShiftRate,
+  type DashaTimeline,
+  getPlacement,
+  locateInZodiac,
+  NAKSHATRA_IDS,
+  type NakshatraDashaSystem,
+  resolveLongitudeRange,
+  YOGINI_NAKSHATRA_OFFSET,
+} from '@/lib/domain/astrology';
+import { describeDashaBalance, getDashaLordName } from '@/lib/features/chart/dasha-text';
+import { formatPosition } from '@/lib/features/chart/position-text';
+import type { Fact } from '@/lib/features/chart/sections/chart-section';
+import { formatDegree } from '@/lib/platform/i18n/format-degree';
+import { formatTextRange } from '@/lib/platform/i18n/format-range';
+import type { Locale } from '@/lib/platform/i18n/locale';
+
+import { createFact, createPositionFact } from '../working-facts';
+
+interface DashaSubject {
+  system: NakshatraDashaSystem;
+  timeline: DashaTimeline;
+  chartWindow: ChartWindow;
+}
+
+function convertToDegrees(nakshatraCount: number): number {
+  return (nakshatraCount * 360) / NAKSHATRA_IDS.length;
+}
+
+function buildFirstPeriodFact(
+  { system, timeline, chartWindow }: DashaSubject,
+  locale: Locale,
+): Fact {
+  const { t, names } = locale;
+  const { nakshatra } = getPlacement(chartWindow.chart, 'moon');
+  const [{ lord }] = timeline.sequence;
+  const name = getDashaLordName(timeline, lord, locale);
+  return createFact(t('dashas:firstPeriod'), name, () => ({
+    facts: [
+      createPositionFact(chartWindow, 'moon', locale),
+      createFact(t('chart:elements.nakshatra'), names.getNakshatraName(nakshatra)),
+    ],
+    rule: t(`dashas:${system.id}.firstPeriodRule`, {
+      name,
+      nakshatra: names.getNakshatraName(nakshatra),
+      number: nakshatra + 1,
+      sum: nakshatra + 1 + YOGINI_NAKSHATRA_OFFSET,
+      position: names.getOrdinal(system.shares.findIndex((share) => share.lord === lord) + 1),
+    }),
+  }));
+}
+
+function buildElapsedFact({ system, timeline, chartWindow }: DashaSubject, locale: Locale): Fact {
+  const { t, names } = locale;
+  const { nakshatras } = system.getArc(getPlacement(chartWindow.chart, 'moon').nakshatra);
+  const moonRange = resolveLongitudeRange(chartWindow, 'moon');
+  const formatElapsed = (format: (fraction: number) => string): string =>
+    formatTextRange(
+      format(system.getElapsedFraction(moonRange.start.longitude)),
+      format(system.getElapsedFraction(moonRange.end.longitude)),
+      locale,
+    );
+  const arcLength = convertToDegrees(nakshatras.length);
+  const percent = formatElapsed((fraction) => (fraction * 100).toFixed(1));
+  return createFact(t('dashas:elapsed.label'), t('dashas:elapsed.percent', { percent }), () => ({
+    facts: [
+      createFact(
+        t('dashas:elapsed.arc'),
+        locale.formatList(nakshatras.map(names.getNakshatraName)),
+      ),
+      createFact(
+        t('dashas:elapsed.arcStart'),
+        formatPosition(locateInZodiac(convertToDegrees(nakshatras[0])), locale),
+      ),
+      createPositionFact(chartWindow, 'moon', locale),
+      createFact(
+        t('dashas:elapsed.crossed'),
+        t('dashas:elapsed.crossedValue', {
+          part: formatElapsed((fraction) => formatDegree(fraction * arcLength)),
+          whole: formatDegree(arcLength),
+        }),
+      ),
+      createFact(
+        t('dashas:elapsed.fullLength'),
+        t('chart:dasha.years', { count: timeline.sequence[0].years }),
+      ),
+    ],
+    rule: t('dashas:elapsed.rule', { balance: describeDashaBalance(timeline, locale) }),
+  }));
+}
+
+function formatShift(milliseconds: number, { t }: Locale): string {
+  return milliseconds < 2 * millisecondsInDay
+    ? t('dashas:shift.hours', { hours: Math.round(milliseconds / millisecondsInHour) })
+    : t('dashas:shift.days', { days: (milliseconds / millisecondsInDay).toFixed(1) });
+}
+
+function buildShiftFact({ system, chartWindow }: DashaSubject, locale: Locale): Fact {
+  const shift = computeDateShiftRate(system, chartWindow) * millisecondsInMinute;
+  return createFact(locale.t('dashas:shift.label'), formatShift(shift, locale));
+}
+
+/** Why this period is first, how much of it preceded birth, and how the birth time moves the dates. */
+export function buildNakshatraDashaFacts(subject: DashaSubject, locale: Locale): Fact[] {
+  return [buildFirstPeriodFact, buildElapsedFact, buildShiftFact].map((buildFact) =>
+    buildFact(subject, locale),
+  );
+}
