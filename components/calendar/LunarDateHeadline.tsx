@@ -37,7 +37,7 @@ export function LunarDateHeadline({
         {!isLargeText && (
           <MoonDisc elongation={(lunarDate.tithi * DEGREES_PER_TITHI) % 360} size={52} />
         )}
-      </View>{' '}
+      </View>
       <Text variant="caption" className="text-onHero">
         {describeReckoningAndYears(lunarDate.month, reckoning, locale)}
       </Text>

@@ -16,7 +16,9 @@ export function EclipseRow({ eclipse }: { eclipse: LocalEclipse }): ReactElement
   const { date, visible } = eclipse;
   const name = getEclipseName(eclipse, context.locale);
   const description = visible
-    ? t('calendar:eclipses.visibleSpan', { time: formatPlaceSpan(visible, date, context) })
+    ? t(`calendar:eclipses.visibleSpan.${visible.type}`, {
+        time: formatPlaceSpan(visible, date, context),
+      })
     : t('calendar:eclipses.notVisible');
   return (
     <>

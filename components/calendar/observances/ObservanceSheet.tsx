@@ -27,7 +27,7 @@ interface Props {
 export function ObservanceSheet({ observance, onClose }: Props): ReactElement {
   const context = useCalendarContext();
   const { content, locale, reckoning } = context;
-  const { basis, date } = observance;
+  const { basis, date, decision } = observance;
   const isDayOpen = usePathname() === '/panchanga';
 
   function showDay(): void {
@@ -51,7 +51,7 @@ export function ObservanceSheet({ observance, onClose }: Props): ReactElement {
       }
     >
       <GradientCard contentClassName="gap-0 py-3">
-        {basis.kind === 'tithi' && (
+        {basis.kind === 'tithi' && decision.reason !== 'fridayBeforePurnima' && (
           <Text variant="caption" className="text-onHeroAccent">
             {describeLunarDate(basis, reckoning, locale)}
           </Text>
@@ -65,7 +65,7 @@ export function ObservanceSheet({ observance, onClose }: Props): ReactElement {
         <SourceBadge source="editorial" />
         <Text>{getObservanceEntry(observance, content).note}</Text>
       </View>
-      <DayExplanation basis={basis} decision={observance.decision} />
+      <DayExplanation basis={basis} decision={decision} />
     </Sheet>
   );
 }

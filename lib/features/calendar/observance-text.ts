@@ -81,7 +81,7 @@ export function describeObservanceHour(
     });
   }
   const time = formatPlaceSpan(hour, date, context);
-  return hour.kind === 'afterBhadra' || hour.kind === 'bonfire'
+  return hour.kind === 'afterBhadra' || hour.kind === 'bonfire' || hour.kind === 'daylight'
     ? t(`calendar:hours.${hour.kind}`, { time })
     : t('calendar:hours.part', { part: content.explanations.parts[hour.kind].name, time });
 }

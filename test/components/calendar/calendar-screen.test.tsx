@@ -66,7 +66,7 @@ test('Diwali 2024 explains its day and names the other one', async () => {
   await pressLabel(/^Diwali, Friday 1 November 2024/);
 
   await expectText('Partly within Amavasya');
-  await expectText(/almanacs may differ\. Some give Thursday 31 October 2024/);
+  await expectText(/almanacs may differ\. Some may give Thursday 31 October 2024/);
 });
 
 test('a hidden fast leaves the grid', async () => {

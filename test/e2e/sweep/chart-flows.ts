@@ -30,10 +30,9 @@ export async function visitCharts(page, checkScreen) {
 
 export async function visitStudies(page, checkScreen) {
   // The layout of Transits and Panchanga depends on the date and the time of day.
-  // On this date, a Panchanga band is slightly too narrow for its label.
   await page.clock.setSystemTime('2027-05-06T09:00:00Z');
   await seedRecords(page);
-  await openTab(page, 'Transits');
+  await openDrawerTile(page, 'Transits');
   await checkScreen('Transits');
   await checkSheet(page, checkScreen, /^Change date/);
   for (const section of ['Coming up', 'Sade Sati']) {

@@ -34,7 +34,7 @@ const DEFINITIONS = {
   'guru-purnima': { month: 3, tithis: [15], rule: SUNRISE_RULE },
   'hariyali-teej': { month: 4, tithis: [3], rule: TEEJ_RULE },
   'nag-panchami': { month: 4, tithis: [5], rule: createSunriseRule(3) },
-  'varalakshmi-vrat': { month: 4, tithis: [15], rule: { kind: 'varalakshmi' } },
+  'varalakshmi-vrat': { month: 4, tithis: [15], rule: { kind: 'varalakshmi' }, hour: 'daylight' },
   'raksha-bandhan': { month: 4, tithis: [15], rule: createSunriseRule(3), hour: 'afterBhadra' },
   janmashtami: { month: 4, tithis: [23], rule: { kind: 'janmashtami' }, tradition: 'smarta', hour: 'nishita' },
   'janmashtami-vaishnava': { month: 4, tithis: [23], rule: createPartRule('sunrise', 'first', 'second'), tradition: 'vaishnava', hour: 'nishita' },
@@ -66,7 +66,7 @@ const DEFINITIONS = {
   'vasant-panchami': { month: 10, tithis: [5], rule: createPartRule('purvahna', 'first', 'first'), hour: 'purvahna' },
   'maha-shivaratri': { month: 10, tithis: [29], rule: NISHITA_RULE, hour: 'nishita' },
   'holika-dahan': { month: 11, tithis: [15], rule: { kind: 'holikaDahan' }, hour: 'bonfire' },
-  holi: { month: 11, tithis: [15], rule: { kind: 'holi' } },
+  holi: { month: 11, tithis: [15], rule: { kind: 'holi' }, hour: 'daylight' },
 
   'makar-sankranti': { sign: 9, ingressRule: 'sankranti' },
   vaisakhi: { sign: 0, ingressRule: 'civilDate' },

@@ -67,7 +67,7 @@ export function decideVaishnavaEkadashi(
       related: { kind: 'fortnightEnd', ...fortnightEnd },
     };
   }
-  return { day, part: 'arunodaya', reason: 'onlyDay' };
+  return { day, part: 'sunrise', reason: span.to > day.from ? 'onlyDay' : 'secondOfNeither' };
 }
 
 /** When to end a fast kept on `fastDay`: after Dwadashi's first quarter, and before its end. */

@@ -2,7 +2,7 @@ import { max as getLatest } from 'date-fns/max';
 
 import { containsInstant, intersectSpans, type TimeSpan } from '@/lib/domain/time/time-span';
 
-import { getDayPart, getMidnight } from '../day-parts';
+import { getDaylight, getDayPart, getMidnight } from '../day-parts';
 import type { CalendarDay, PlaceCalendar } from '../place-calendar';
 import { findParana } from './ekadashi';
 import { findBhadraEnd } from './festival-rules';
@@ -17,6 +17,8 @@ function findHourSpan(
   switch (kind) {
     case 'parana':
       return findParana(occurrence, day, calendar);
+    case 'daylight':
+      return getDaylight(day);
     case 'afterBhadra': {
       const from = getLatest([day.from, findBhadraEnd(occurrence, calendar)]);
       return { from, to: occurrence.span.to };
@@ -44,6 +46,6 @@ export function findObservanceHour(
   calendar: PlaceCalendar,
 ): ObservanceHour | null {
   if (kind === 'moonrise' && !calendar.horizon.findRise('moon', day)) return null;
-  if (kind === 'sunset' && day.isPolar) return null;
+  if ((kind === 'sunset' || kind === 'daylight') && day.isPolar) return null;
   return { kind, ...findHourSpan(kind, occurrence, day, calendar) };
 }

@@ -37,7 +37,7 @@ export type TithiRule = SunriseRule | PartRule | SpecialRule;
 /** Chooses the civil day of the Sun's entry into a sign. */
 export type IngressRule = 'sankranti' | 'sunset' | 'civilDate' | 'firstSunrise' | 'afterSankranti';
 
-export type HourKind = DayPart | 'parana' | 'afterBhadra' | 'bonfire';
+export type HourKind = DayPart | 'parana' | 'afterBhadra' | 'bonfire' | 'daylight';
 
 interface CommonFields {
   /** Defaults to `festival`. */

@@ -5,6 +5,7 @@ import {
   findObservances,
   findTithiDay,
   getLunarDate,
+  listExaminedDays,
   listObservances,
   OBSERVANCE_IDS,
   SHRADDHA_RULE,
@@ -156,4 +157,16 @@ test.each([
   const { hour } = findOnDate('karwa-chauth', '2023-11-01', festivals.places[name]);
 
   expect(getSecondsError(hour.from, `2023-11-01T${time}+05:30`)).toBeLessThan(60);
+});
+
+test('whenever the reason is "onlyDay", the evidence has exactly one covered day', () => {
+  const calendar = createPlaceCalendar(DELHI);
+
+  const coveredDayCounts = findObservances('2020-01-01', '2029-12-31', calendar)
+    .filter(({ decision }) => decision.reason === 'onlyDay')
+    .map(
+      (found) => listExaminedDays(found, calendar).filter(({ coverage }) => coverage > 0).length,
+    );
+
+  expect(new Set(coveredDayCounts)).toEqual(new Set([1]));
 });

@@ -105,9 +105,7 @@ test.each([
 test('the hour of an Ekadashi is its parana on the next date', () => {
   const [ekadashi] = listVisibleObservances('2026-06-25', '2026-06-25', delhi);
 
-  expect(describeObservanceHour(ekadashi, delhi)).toMatch(
-    /^End the fast on 26 Jun, 05:\d\d – 08:\d\d$/,
-  );
+  expect(describeObservanceHour(ekadashi, delhi)).toMatch(/^Fast ends 26 Jun, 05:\d\d – 08:\d\d$/);
 });
 
 test('Amavasya covers the whole dusk of 31 October 2024 in Delhi, and part of the next', () => {
