@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AdPlacement } from '@/components/ads/AdPlacement';
-import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { openRoute } from '@/components/navigation/open-route';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryContent } from '@/components/ui/QueryContent';
@@ -11,12 +10,9 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Text } from '@/components/ui/Text';
 import { useActiveChart } from '@/lib/features/chart/use-profile-chart';
-import type { TermId } from '@/lib/features/glossary/term-ids';
 import { horoscopeParamsSchema } from '@/lib/features/horoscope/horoscope-params';
 
-import { SignHoroscope } from './SignHoroscope';
-
-const SCREEN_TERMS: TermId[] = ['sun-sign', 'moon-sign', 'lucky-guide'];
+import { HoroscopeSections } from './HoroscopeSections';
 
 export function HoroscopeScreen(): ReactElement {
   const { t } = useTranslation(['common', 'horoscope']);
@@ -44,9 +40,8 @@ export function HoroscopeScreen(): ReactElement {
   return (
     <Screen width="page" scrollResetKey={route.params}>
       <QueryContent query={activeChart} skeletonHeight={480}>
-        {(profileChart) => <SignHoroscope params={params} profileChart={profileChart} />}
+        {(profileChart) => <HoroscopeSections params={params} profileChart={profileChart} />}
       </QueryContent>
-      <GlossaryLinks terms={SCREEN_TERMS} />
       <AdPlacement />
       <Text variant="caption" className="max-w-column self-center px-2 pt-2 text-center">
         {t('disclaimer')}

@@ -74,7 +74,7 @@ test('Transits shows natal houses, the coming year and Sade Sati in local time',
   );
 
   await page.getByRole('tab', { name: 'Coming up' }).click();
-  await expect(page.getByText('Saturn returns to Pisces')).toBeVisible();
+  await expect(page.getByText('Saturn re-enters Pisces')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'February 2028' })).toBeVisible();
 
   await page.getByRole('tab', { name: 'Sade Sati' }).click();

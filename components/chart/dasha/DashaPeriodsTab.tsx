@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { MethodCaption } from '@/components/chart/MethodCaption';
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { InterpretationLinks } from '@/components/interpretations/InterpretationLinks';
+import { LazyLifeTimeline } from '@/components/life-timeline/LazyLifeTimeline';
 import {
   listPossibleSubjects,
   resolveMahadashaSubjects,
@@ -17,6 +19,7 @@ export function DashaPeriodsTab({
 }: {
   profileChart: ProfileChart;
 }): ReactElement | null {
+  const { t } = useTranslation('forYou');
   const now = useDeviceNoon();
   const { chartWindow, dashas } = profileChart;
   if (!dashas) return null;
@@ -24,6 +27,7 @@ export function DashaPeriodsTab({
   const subjects = listPossibleSubjects(resolveMahadashaSubjects(chartWindow, dashas, now));
   return (
     <>
+      <LazyLifeTimeline isCompact title={t('timeline.title')} profileChart={profileChart} />
       <DashaTimelineView profileChart={profileChart} timeline={dashas}>
         <InterpretationLinks profileId={profileChart.profile.id} subjects={subjects} />
       </DashaTimelineView>

@@ -4,10 +4,12 @@ import { View } from 'react-native';
 import { BodyGlyph } from '@/components/glyphs/BodyGlyph';
 import { Text } from '@/components/ui/Text';
 import { getEventSign, type SkyEvent } from '@/lib/domain/astrology';
+import { isSlowBody } from '@/lib/domain/readings/personal';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { listHouseOrigins } from '@/lib/features/transits/transit-houses';
 import { describeSkyEvent } from '@/lib/features/transits/upcoming-events';
 import { useLocale } from '@/lib/platform/settings/use-locale';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 import { NatalHouseText } from '../NatalHouseText';
 
@@ -18,11 +20,17 @@ interface Props {
 
 export const SkyEventRow = memo(function SkyEventRow({ event, profileChart }: Props): ReactElement {
   const locale = useLocale();
+  const isMajor = event.kind === 'ingress' && isSlowBody(event.body);
   return (
-    <View className="flex-row items-center gap-3 p-3">
+    <View
+      className={mergeClasses(
+        'flex-row items-center gap-3 px-3 py-2',
+        isMajor && 'm-1 rounded-control bg-accentTint px-2 py-3',
+      )}
+    >
       <BodyGlyph body={event.body} color={event.kind === 'station' ? 'actionText' : 'accent'} />
       <View className="flex-1">
-        <Text variant="label">{describeSkyEvent(event, locale)}</Text>
+        <Text variant={isMajor ? 'subheading' : 'body'}>{describeSkyEvent(event, locale)}</Text>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="caption">{locale.formatDeviceTime(event.instant, 'dateTime')}</Text>
           {profileChart && (

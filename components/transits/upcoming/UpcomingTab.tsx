@@ -2,6 +2,7 @@ import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MajorChanges } from '@/components/for-you/MajorChanges';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
@@ -32,6 +33,7 @@ export function UpcomingTab({ date, profileChart }: Props): ReactElement {
       <Text variant="caption" className="text-center">
         {t('upcoming.basis', { method: describeMethod(options, locale) })}
       </Text>
+      {profileChart && <MajorChanges range={range} profileChart={profileChart} />}
       <RowGroup>
         <SwitchRow
           icon="moon-outline"

@@ -1,11 +1,16 @@
 import { z } from 'zod';
 
-import { getPeriodDates } from '@/lib/domain/readings/period-span';
+import { getPeriodDates, READING_PERIODS } from '@/lib/domain/readings/period-span';
 import { readingKeySchema, type ReadingKey } from '@/lib/domain/readings/reading-request';
 import { clampToSupportedDate } from '@/lib/domain/time/supported-dates';
 
+export const HOROSCOPE_SECTIONS = [...READING_PERIODS, 'for-you'] as const;
+
 export const horoscopeParamsSchema = readingKeySchema
-  .extend({ sign: z.string().min(1).transform(Number).pipe(readingKeySchema.shape.sign) })
+  .extend({
+    sign: z.string().min(1).transform(Number).pipe(readingKeySchema.shape.sign),
+    period: z.enum(HOROSCOPE_SECTIONS),
+  })
   .partial();
 export type HoroscopeParams = z.infer<typeof horoscopeParamsSchema>;
 

@@ -135,7 +135,7 @@ describe('a reading', () => {
     await renderApp('/horoscope?period=month&date=2027-02-01', { settings: { ayanamsa: 'raman' } });
 
     expect(
-      await screen.findByLabelText('Why this reading? Jupiter returns to Cancer'),
+      await screen.findByLabelText('Why this reading? Jupiter re-enters Cancer'),
     ).toBeVisible();
   });
 

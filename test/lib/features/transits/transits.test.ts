@@ -56,7 +56,7 @@ describe('searchSignStay', () => {
 
 test.each([
   ['Sun enters Aries', { kind: 'ingress', body: 'sun', from: 11, to: 0 }],
-  ['Saturn returns to Pisces', { kind: 'ingress', body: 'saturn', from: 0, to: 11 }],
+  ['Saturn re-enters Pisces', { kind: 'ingress', body: 'saturn', from: 0, to: 11 }],
   ['Rahu enters Capricorn', { kind: 'ingress', body: 'rahu', from: 10, to: 9 }],
   ['Mars turns direct in Cancer', { kind: 'station', body: 'mars', turns: 'direct', sign: 3 }],
 ])('an event is described as "%s"', (expected, event) => {

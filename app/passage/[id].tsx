@@ -1,0 +1,1 @@
+export { PassageScreen as default } from '@/components/for-you/PassageScreen';

@@ -1,0 +1,1 @@
+export { LifeTimelineScreen as default } from '@/components/life-timeline/LifeTimelineScreen';
