@@ -97,7 +97,13 @@ export function FactList({ profileChart, facts }: ChartProps & { facts: Fact[] }
   return (
     <View className="self-stretch">
       {facts.map(({ label, term, figure }) => (
-        <View key={label} className="min-h-target justify-center">
+        <View
+          key={label}
+          className={mergeClasses(
+            'min-h-target justify-center',
+            !term && !isFigurePressable(figure) && 'py-1.5',
+          )}
+        >
           <LabeledValue
             label={term ? <GlossaryTerm term={term} label={label} variant="muted" /> : label}
             value={<FigureText profileChart={profileChart} figure={figure} />}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { BodyGlyph } from '@/components/glyphs/BodyGlyph';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import type { Bar } from '@/lib/features/chart/sections/chart-section';
 import type { ProfileChart } from '@/lib/features/chart/types';
 
@@ -32,13 +33,14 @@ interface Props {
 }
 
 export function SectionBars({ profileChart, bars }: Props): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <RowGroup>
       {bars.map(({ label, point, figure, caption, percents }) => (
         <View key={label} className="gap-1 px-3 pb-3.5 pt-1.5 xs:px-4">
           <View className="flex-row flex-wrap items-center gap-x-2">
             <BodyGlyph body={point} size={22} />
-            <View className="shrink grow">
+            <View className={isLargeText ? 'shrink grow' : 'flex-1'}>
               <Text variant="label">{label}</Text>
               <Text variant="caption">{caption}</Text>
             </View>

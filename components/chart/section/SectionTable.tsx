@@ -97,7 +97,7 @@ export function SectionTable({
       rows={rows}
       getRowKey={(row) => row.label}
       isRowHighlighted={(row) => Boolean(row.isHighlighted)}
-      rowClassName={captionColumns.length > 0 ? 'items-start py-0' : 'py-0'}
+      rowClassName={captionColumns.length > 0 && !isGrid ? 'items-start py-0' : 'py-0'}
     />
   );
 }

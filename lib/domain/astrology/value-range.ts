@@ -16,8 +16,8 @@ export interface WindowSamples<Value> {
   samples: Value[];
 }
 
-/** 15 minutes a step at the widest tolerance, ±180 minutes. */
-const SAMPLE_STEP_COUNT = 24;
+/** 30 minutes a step at the widest tolerance, ±180 minutes. */
+const SAMPLE_STEP_COUNT = 12;
 
 function listSampleTimestamps(
   chartWindow: ChartWindow,

@@ -6,7 +6,12 @@ import {
   resolvePointSign,
 } from '@/lib/domain/astrology';
 import { formatPositionRange } from '@/lib/features/chart/position-text';
-import type { Fact, Figure, SectionBlock } from '@/lib/features/chart/sections/chart-section';
+import type {
+  Fact,
+  Figure,
+  SectionBlock,
+  Working,
+} from '@/lib/features/chart/sections/chart-section';
 import { getFigureCandidates } from '@/lib/features/chart/sections/figures';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
@@ -39,6 +44,18 @@ export function createPositionFact(
     locale.t('study:positionOf', { name: locale.names.getBodyName(point) }),
     formatPositionRange(resolveLongitudeRange(chartWindow, point), locale),
   );
+}
+
+/** The working of the whole-sign house of a point whose sign `signFact` states. */
+export function buildHouseWorking(
+  chartWindow: ChartWindow,
+  signFact: Fact,
+  locale: Locale,
+): Working {
+  return {
+    facts: [createSignFact(chartWindow, 'ascendant', locale), signFact],
+    rule: locale.t('condition:rules.houses'),
+  };
 }
 
 /** A notice of the changes of sign behind a grid's "?" marks, or no block when there are none. */

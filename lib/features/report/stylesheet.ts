@@ -17,7 +17,8 @@ export const REPORT_STYLESHEET = `
   h3 { font-size: 13px; }
   h1, h2, h3, th, strong { font-weight: 600; }
   section { margin-top: 18px; }
-  .frame, .note, .figure, .diagrams, dl, tr, section:last-child { break-inside: avoid; }
+  section, .frame, .note, tr { break-inside: avoid; }
+  section:has(> section) { break-inside: auto; }
   h2, h3, h2 + p, h3 + p { break-after: avoid; }
   section > * + * { margin-top: 8px; }
   svg { display: block; }
@@ -45,9 +46,9 @@ export const REPORT_STYLESHEET = `
 
   .diagrams { gap: 18px; }
   .diagrams svg { width: 100%; }
-  .figure { grid-template-columns: 250px minmax(0, 1fr); gap: 14px; align-items: start; }
+  .figure { grid-template-columns: 220px minmax(0, 1fr); gap: 14px; align-items: start; }
   .figure svg { width: 100%; }
-  .figure th, .figure td { padding: 2px 8px; }
+  .figure th, .figure td { padding: 2px 8px; font-size: 11px; }
   .legend { display: flex; flex-wrap: wrap; gap: 0 16px; font-size: 10px; }
 
   table { width: 100%; border-collapse: collapse; }
@@ -72,6 +73,7 @@ export const REPORT_STYLESHEET = `
   .track .mark { top: -3px; width: 2px; height: 14px; background: ${colors.foreground}; outline: 1px solid ${colors.card}; }
 
   .candidates td, .candidates th { padding: 2px 10px 2px 0; vertical-align: top; border-top: 1px solid ${colors.border}; }
+  .candidates ~ .candidates > p { display: none; }
   .candidates th { width: 25%; }
   .candidates tbody tr { background: none; }
 

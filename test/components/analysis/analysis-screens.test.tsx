@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, renderAsync, screen } from '@testing-library/react-native';
 
 import { PlanetCondition } from '@/components/analysis/condition/PlanetCondition';
 import { ChartDiagram } from '@/components/diagram/ChartDiagram';
@@ -68,7 +68,7 @@ describe('ChartDiagram', () => {
 describe('PlanetCondition', () => {
   async function renderCondition(body, overrides) {
     const profileChart = await computeProfileChart(buildProfile(overrides));
-    render(<PlanetCondition profileChart={profileChart} body={body} />);
+    await renderAsync(<PlanetCondition profileChart={profileChart} body={body} />);
   }
 
   test('Jupiter in a Gemini ascendant shows its dignity, houses and aspects', async () => {

@@ -1,6 +1,5 @@
 import {
   type Body,
-  type ChartPoint,
   type ChartWindow,
   COMBUSTION_ORBS,
   getAspectDistances,
@@ -99,15 +98,15 @@ export function buildNakshatraRulerWorking(
 
 export function buildVargottamaWorking(
   chartWindow: ChartWindow,
-  point: ChartPoint,
+  body: Body,
   locale: Locale,
 ): Working {
   const { t, names } = locale;
-  const label = t('divisions:subjects.sign', { name: names.getBodyName(point), division: NAVAMSA });
-  const { sign } = resolveDivisionalPosition(chartWindow, point, NAVAMSA);
+  const label = t('divisions:subjects.sign', { name: names.getBodyName(body), division: NAVAMSA });
+  const { sign } = resolveDivisionalPosition(chartWindow, body, NAVAMSA);
   const navamsaSign = mapUncertain(sign, names.getSignName);
   return {
-    facts: [createSignFact(chartWindow, point, locale), createFact(label, navamsaSign)],
+    facts: [createSignFact(chartWindow, body, locale), createFact(label, navamsaSign)],
     rule: t('condition:rules.vargottama'),
   };
 }

@@ -1,5 +1,5 @@
 import { type Division, DIVISIONS, resolveDivision } from '@/lib/domain/astrology';
-import type { ChartSection, SectionBlock } from '@/lib/features/chart/sections/chart-section';
+import type { ChartSection } from '@/lib/features/chart/sections/chart-section';
 
 import { createDivisionSection } from './division-section';
 import {
@@ -17,17 +17,18 @@ function createDivisionReportSection(division: Division): ChartSection {
       const { chartWindow } = profileChart;
       const resolved = resolveDivision(chartWindow, division);
       const content = buildDivisionDiagram(chartWindow, resolved);
-      const blocks: SectionBlock[] = content
-        ? [{ kind: 'diagram', title: getDivisionLabel(division, locale), content }]
-        : [];
-      blocks.push(...createDivisionSection(division, resolved).buildBlocks(profileChart, locale));
-      if (chartWindow.hasBirthTime) {
-        const text =
-          describeNearbyDivisionChange(profileChart, resolved.ascendantInterval, locale) ??
-          describeAscendantInterval(resolved.ascendantInterval, locale);
-        blocks.push({ kind: 'caption', text });
-      }
-      return blocks;
+      const blocks = createDivisionSection(division, resolved).buildBlocks(profileChart, locale);
+      if (!content)
+        return [...blocks, { kind: 'caption', text: locale.t('divisions:diagramLeftOut') }];
+
+      const ascendantNote =
+        describeNearbyDivisionChange(profileChart, resolved.ascendantInterval, locale) ??
+        describeAscendantInterval(resolved.ascendantInterval, locale);
+      return [
+        { kind: 'diagram', title: getDivisionLabel(division, locale), content },
+        ...blocks,
+        { kind: 'caption', text: ascendantNote },
+      ];
     },
   };
 }

@@ -11,7 +11,6 @@ import { formatDegreeRange } from '@/lib/features/chart/position-text';
 import type { ChartSection, TableRow } from '@/lib/features/chart/sections/chart-section';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
-import { buildVargottamaWorking } from '../condition/condition-workings';
 import { buildDivisionHouseWorking, buildDivisionSignWorking } from './division-working';
 
 interface RowContext {
@@ -54,7 +53,6 @@ function buildPlacementRow(
             subject: getSubject('vargottama'),
             text: mapUncertain(vargottama, describeVargottama),
             font: 'strong',
-            getWorking: () => buildVargottamaWorking(chartWindow, point, locale),
           }
         : null,
     },

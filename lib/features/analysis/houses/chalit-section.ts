@@ -1,26 +1,16 @@
 import {
   BODIES,
   type ChartWindow,
-  getPlacement,
   getSignOfHouse,
-  HOUSE_NUMBERS,
   mapUncertain,
   type ResolvedSripati,
   resolvePointSign,
   resolveSripati,
-  resolveValue,
 } from '@/lib/domain/astrology';
 import { buildDiagramContent, type DiagramContent } from '@/lib/domain/diagram';
-import { formatPositionRange } from '@/lib/features/chart/position-text';
-import type {
-  ChartSection,
-  Figure,
-  TableBlock,
-  Working,
-} from '@/lib/features/chart/sections/chart-section';
-import type { Locale } from '@/lib/platform/i18n/locale';
+import type { ChartSection } from '@/lib/features/chart/sections/chart-section';
 
-import { createFact, createPositionFact } from '../working-facts';
+import { buildBhavaTable, buildPlanetTable } from './chalit-tables';
 import { buildMissingHousesBlock } from './missing-houses';
 
 /** A diagram places bodies by sign, so each body takes the sign that stands for its bhava. */
@@ -36,84 +26,6 @@ function buildChalitDiagram(
           getSignOfHouse(house, ascendant.value),
         ),
   );
-}
-
-function buildPlanetTable(
-  chartWindow: ChartWindow,
-  { starts, bodyHouses }: ResolvedSripati,
-  locale: Locale,
-): TableBlock {
-  const { t, names } = locale;
-  const formatStart = (index: number): string => formatPositionRange(starts[index % 12], locale);
-  const rows = BODIES.map((body, index) => {
-    const name = names.getBodyName(body);
-    const bhava = bodyHouses[index];
-    const getWorking = (): Working => ({
-      facts: [
-        createPositionFact(chartWindow, body, locale),
-        createFact(
-          t('study:chalit.bhavaStart'),
-          mapUncertain(bhava, (house) => formatStart(house - 1)),
-        ),
-        createFact(t('study:chalit.bhavaEnd'), mapUncertain(bhava, formatStart)),
-      ],
-      rule: t('study:chalit.rule'),
-    });
-    const house = resolveValue(chartWindow, (chart) => String(getPlacement(chart, body).house));
-    const figures = {
-      house: { subject: t('chart:subjects.house', { name }), text: house },
-      bhava: {
-        subject: t('study:chalit.subject', { name }),
-        text: mapUncertain(bhava, String),
-        getWorking,
-      },
-    };
-    return {
-      label: name,
-      point: body,
-      figures,
-      isHighlighted: house.value !== figures.bhava.text.value,
-    };
-  });
-  return {
-    kind: 'table',
-    label: t('study:chalit.planetsLabel'),
-    header: { label: t('study:planet'), width: 1.4 },
-    columns: [
-      { id: 'house', label: t('study:chalit.wholeSignHouse'), width: 1.2 },
-      { id: 'bhava', label: t('study:chalit.bhava'), width: 1 },
-    ],
-    rows,
-  };
-}
-
-function buildBhavaTable({ starts, middles }: ResolvedSripati, locale: Locale): TableBlock {
-  const { t, names } = locale;
-  const getWorking = (): Working => ({
-    facts: [
-      createFact(names.getBodyName('ascendant'), formatPositionRange(middles[0], locale)),
-      createFact(t('study:chalit.midheaven'), formatPositionRange(middles[9], locale)),
-    ],
-    rule: t('study:chalit.rule'),
-  });
-  const buildFigure = (id: 'start' | 'middle', house: number): Figure => ({
-    subject: t(`study:chalit.${id}Subject`, { position: names.getOrdinal(house) }),
-    text: formatPositionRange((id === 'start' ? starts : middles)[house - 1], locale),
-    getWorking,
-  });
-  return {
-    kind: 'table',
-    label: t('study:chalit.bhavasLabel'),
-    header: { label: t('study:chalit.bhava'), width: 1 },
-    columns: [
-      { id: 'start', label: t('study:chalit.start'), width: 2.9 },
-      { id: 'middle', label: t('study:chalit.middle'), width: 2.9 },
-    ],
-    rows: HOUSE_NUMBERS.map((house) => ({
-      label: names.getOrdinal(house),
-      figures: { start: buildFigure('start', house), middle: buildFigure('middle', house) },
-    })),
-  };
 }
 
 export const CHALIT_SECTION: ChartSection = {

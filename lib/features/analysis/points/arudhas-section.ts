@@ -1,5 +1,6 @@
 import {
   type Arudha,
+  type ChartWindow,
   getHouse,
   HOUSE_NUMBERS,
   mapUncertain,
@@ -9,7 +10,7 @@ import {
 import type { ChartSection, TableRow, Working } from '@/lib/features/chart/sections/chart-section';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
-import { createFact } from '../working-facts';
+import { buildHouseWorking, createFact } from '../working-facts';
 
 const NAMED_PADAS: Partial<Record<number, 'lagna' | 'upapada'>> = { 1: 'lagna', 12: 'upapada' };
 const WORKING_STEPS = ['houseSign', 'lord', 'count', 'landing'] as const;
@@ -43,7 +44,12 @@ function describeStep(
   }
 }
 
-function buildArudhaRow(arudhas: Uncertain<Arudha[]>, house: number, locale: Locale): TableRow {
+function buildArudhaRow(
+  chartWindow: ChartWindow,
+  arudhas: Uncertain<Arudha[]>,
+  house: number,
+  locale: Locale,
+): TableRow {
   const { t, names } = locale;
   const name = t(`study:arudhas.names.${NAMED_PADAS[house] ?? 'other'}`, { house });
   const arudha = mapUncertain(arudhas, (list) => list[house - 1]);
@@ -56,19 +62,21 @@ function buildArudhaRow(arudhas: Uncertain<Arudha[]>, house: number, locale: Loc
     ),
     rule: t('study:arudhas.countRule'),
   });
+  const signFact = createFact(
+    t('chart:subjects.sign', { name }),
+    mapUncertain(arudha, ({ sign }) => names.getSignName(sign)),
+    getWorking,
+  );
   return {
     label: name,
     figures: {
-      sign: {
-        subject: t('chart:subjects.sign', { name }),
-        text: mapUncertain(arudha, ({ sign }) => names.getSignName(sign)),
-        getWorking,
-      },
+      sign: signFact.figure,
       house: {
         subject: t('chart:subjects.house', { name }),
         text: mapUncertain(arudhas, (list) =>
           String(getHouse(list[house - 1].sign, list[0].houseSign)),
         ),
+        getWorking: () => buildHouseWorking(chartWindow, signFact, locale),
       },
     },
   };
@@ -92,7 +100,7 @@ export const ARUDHAS_SECTION: ChartSection = {
           { id: 'sign', label: t('chart:elements.sign'), width: 2.3 },
           { id: 'house', label: t('chart:elements.house'), width: 1 },
         ],
-        rows: HOUSE_NUMBERS.map((house) => buildArudhaRow(arudhas, house, locale)),
+        rows: HOUSE_NUMBERS.map((house) => buildArudhaRow(chartWindow, arudhas, house, locale)),
       },
       { kind: 'rule', text: t('study:arudhas.rule') },
     ];

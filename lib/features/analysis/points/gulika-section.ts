@@ -16,7 +16,7 @@ import type { ProfileChart } from '@/lib/features/chart/types';
 import { formatTextRange } from '@/lib/platform/i18n/format-range';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
-import { createFact } from '../working-facts';
+import { buildHouseWorking, createFact } from '../working-facts';
 
 const WORKING_STEPS = ['halfDay', 'span', 'eighth', 'instant'] as const;
 
@@ -63,16 +63,21 @@ function buildPointRow(
     [position, resolvePointSign(chartWindow, 'ascendant')],
     ({ sign }, ascendantSign) => String(getHouse(sign, ascendantSign)),
   );
+  const positionFact = createFact(
+    t('study:positionOf', { name }),
+    mapUncertain(position, (value) => formatPosition(value, locale)),
+    () => buildPortionWorking(profileChart, portion, point, locale),
+  );
   return {
     label: name,
     figures: {
-      position: {
-        subject: t('study:positionOf', { name }),
-        text: mapUncertain(position, (value) => formatPosition(value, locale)),
-        getWorking: () => buildPortionWorking(profileChart, portion, point, locale),
-      },
+      position: positionFact.figure,
       house: chartWindow.hasBirthTime
-        ? { subject: t('chart:subjects.house', { name }), text: house }
+        ? {
+            subject: t('chart:subjects.house', { name }),
+            text: house,
+            getWorking: () => buildHouseWorking(chartWindow, positionFact, locale),
+          }
         : null,
     },
   };

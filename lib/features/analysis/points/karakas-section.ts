@@ -73,7 +73,7 @@ export const KARAKAS_SECTION: ChartSection = {
       {
         kind: 'table',
         label: t('study:entries.karakas.title'),
-        header: { label: t('study:karakas.header'), width: 1.1 },
+        header: { label: t('study:karakas.header'), width: 1.4 },
         columns: [
           {
             id: 'topic',
