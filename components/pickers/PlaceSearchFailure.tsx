@@ -5,8 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { Place } from '@/lib/contract/places';
+import { describeSearchFailure } from '@/lib/features/pickers/search-failure';
 import { useProfilePlaces } from '@/lib/features/pickers/use-profile-places';
-import { describeConnectionFailure } from '@/lib/platform/api-client/describe-failure';
 import { BackendError } from '@/lib/platform/services/backend';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
@@ -24,19 +24,13 @@ export function PlaceSearchFailure({ query, error, onRetry, onSelect }: Props): 
   const { t } = useTranslation(['pickers', 'common']);
   const locale = useLocale();
   const places = useProfilePlaces(query);
-  const kind = error instanceof BackendError ? error.kind : 'unreachable';
+  const message = describeSearchFailure(error, locale);
   return (
     <>
-      {kind === 'unconfigured' ? (
-        <Notice message={t('search.notConfigured')} />
+      {error instanceof BackendError && error.kind === 'unconfigured' ? (
+        <Notice message={message} />
       ) : (
-        <Notice
-          tone="warning"
-          icon="cloud-offline-outline"
-          message={
-            kind === 'refused' ? t('search.refused') : describeConnectionFailure(error, locale)
-          }
-        >
+        <Notice tone="warning" icon="cloud-offline-outline" message={message}>
           <Text variant="muted" className="-mt-3 pl-7">
             {t('search.manualHint')}
           </Text>

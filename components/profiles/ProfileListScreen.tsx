@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { ImportChartsButton } from '@/components/chart-files/ChartFileButtons';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ScreenList } from '@/components/ui/ScreenList';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
@@ -68,12 +69,13 @@ export function ProfileListScreen(): ReactElement {
           )
         }
         ListEmptyComponent={
-          <View className="mt-3">
+          <View className="mt-3 gap-2">
             <QueryContent query={library.query}>
               {() =>
                 isLibraryEmpty ? <FirstProfilePrompt /> : <NoMatchingProfiles library={library} />
               }
             </QueryContent>
+            {isLibraryEmpty && <ImportChartsButton />}
           </View>
         }
       />

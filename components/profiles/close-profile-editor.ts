@@ -1,8 +1,8 @@
-import { router, type Href } from 'expo-router';
+import type { Href } from 'expo-router';
 
 import { findDestination } from '@/components/navigation/destinations';
-import { openRoute } from '@/components/navigation/open-route';
 import { getPreviousPath } from '@/components/navigation/previous-path';
+import { replaceDetailScreen } from '@/components/navigation/replace-detail-screen';
 import { updateSettings, useSettings } from '@/lib/platform/settings/settings-store';
 
 /** From these destinations the chart is the expected result of Save, so it needs no link back. */
@@ -14,16 +14,10 @@ function buildChartHref(from: string | undefined): Href {
   return { pathname: '/', params: { from } };
 }
 
-function replaceEditor(href: Href): void {
-  // After a deep link the editor is the only screen, and must not stay under `href`.
-  if (router.canDismiss()) openRoute(href);
-  else router.replace(href);
-}
-
 /** Opens a saved profile's diagram, with a link to the screen that opened the editor. */
 function openProfileChart(profileId: string): void {
   void updateSettings({ activeProfileId: profileId, hasOnboarded: true, chartSection: 'diagram' });
-  replaceEditor(buildChartHref(getPreviousPath()));
+  replaceDetailScreen(buildChartHref(getPreviousPath()));
 }
 
 /** Called after Save. With a `matchRole`, the profile takes that role and does not become active. */
@@ -31,5 +25,5 @@ export function closeProfileEditor(profileId: string, matchRole: string | undefi
   if (matchRole !== 'bride' && matchRole !== 'groom') return openProfileChart(profileId);
   const { matchingProfileIds } = useSettings.getState();
   void updateSettings({ matchingProfileIds: { ...matchingProfileIds, [matchRole]: profileId } });
-  replaceEditor('/matching');
+  replaceDetailScreen('/matching');
 }

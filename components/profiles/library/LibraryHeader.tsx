@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ExportCsvButton, ImportChartsButton } from '@/components/chart-files/ChartFileButtons';
 import { openRoute } from '@/components/navigation/open-route';
 import { Button } from '@/components/ui/Button';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
@@ -12,7 +13,7 @@ import { ProfileFilters } from './ProfileFilters';
 export function LibraryHeader({ library }: { library: ProfileLibrary }): ReactElement {
   const { t } = useTranslation('profiles');
   return (
-    <View className="gap-1 pb-1">
+    <View className="pb-1">
       <ScreenTitle title={t('list.title')} subtitle={t('list.subtitle')}>
         <Button
           icon="add-outline"
@@ -21,6 +22,10 @@ export function LibraryHeader({ library }: { library: ProfileLibrary }): ReactEl
           onPress={() => openRoute('/profile/new')}
         />
       </ScreenTitle>
+      <View className="-mx-2 flex-row flex-wrap">
+        <ImportChartsButton />
+        <ExportCsvButton />
+      </View>
       <ProfileFilters library={library} />
     </View>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ExportJhdButton } from '@/components/chart-files/ChartFileButtons';
 import { openRoute } from '@/components/navigation/open-route';
 import { Button } from '@/components/ui/Button';
 import { IconAction } from '@/components/ui/IconAction';
@@ -46,6 +47,7 @@ export function ProfileDetails({ profile, onDelete }: Props): ReactElement {
           aria-label={t('list.openChartOf', { name })}
           onPress={openChart}
         />
+        <ExportJhdButton profile={profile} />
         <IconAction
           icon="trash-outline"
           color="danger"

@@ -1,3 +1,4 @@
+import { findMeProfileId, setMeProfile } from '@/lib/features/profiles/me-profile';
 import type { Services } from '@/lib/platform/services/services';
 import { updateSettings, useSettings } from '@/lib/platform/settings/settings-store';
 import type { Database } from '@/lib/platform/storage/local-store';
@@ -55,7 +56,10 @@ export async function applyImport(
   try {
     return await services.store.write(async (database) => {
       const changes = await planChanges(database, services, { ...request, onProgress: () => {} });
+      const guestMeId = await findMeProfileId(database, null);
       await insertAdditions(database, changes.records.additions, request.onProgress);
+      // Additions are guest records, and the file can hold another person's "Me".
+      if (guestMeId) await setMeProfile(database, guestMeId, null);
       // Settings are stored outside SQLite. A failure here still rolls the records back.
       if (includesSettings) await useSettings.setState(changes.settings.values);
       return changes;

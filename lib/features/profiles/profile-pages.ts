@@ -46,7 +46,7 @@ export async function selectProfiles(
   const applyDirection = sort.isDescending ? desc : asc;
   const isListed = and(
     filterVisible(profiles, userId),
-    groupName ? eq(profiles.groupName, groupName) : undefined,
+    groupName ? sql`lower(${profiles.groupName}) = lower(${groupName})` : undefined,
     rowIds && inArray(ROW_ID, sql`(select value from json_each(${JSON.stringify(rowIds)}))`),
   );
 

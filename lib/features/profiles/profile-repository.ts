@@ -19,10 +19,23 @@ export async function selectGroupNames(
     .select({ name: sql<string>`${profiles.groupName}` })
     .from(profiles)
     .where(and(ne(profiles.groupName, ''), filterVisible(profiles, userId)))
-    .groupBy(profiles.groupName)
+    .groupBy(sql`lower(${profiles.groupName})`)
     .orderBy(desc(count()), profiles.groupName)
     .limit(MAX_LISTED_GROUPS);
   return groups.map(({ name }) => name);
+}
+
+/** Oldest first. Screens read pages instead, with `selectProfiles`. */
+export async function selectAllProfiles(
+  database: Database,
+  userId: string | null,
+): Promise<BirthProfile[]> {
+  const rows = await database
+    .select()
+    .from(profiles)
+    .where(filterVisible(profiles, userId))
+    .orderBy(profiles.createdAt, profiles.id);
+  return rows.map(reconcileBirthTime);
 }
 
 export async function findProfile(

@@ -22,6 +22,7 @@ const ROUTE_CASES = {
   '/guidance': { text: 'Career' },
   '/guidance/[topic]': { text: 'Career', segment: 'career' },
   '/horoscope': { text: 'Lucky Guide' },
+  '/import-charts': { text: 'Choose files' },
   '/interpretation/[id]': { text: 'Editorial', segment: 'moon-in-shatabhisha' },
   '/journal': { text: 'Your journal is empty' },
   '/kundli-time/[id]': { text: 'Ascendant’s sign', segment: PROFILE_ID },

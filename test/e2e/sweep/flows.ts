@@ -3,6 +3,7 @@ import { visitCalendar } from './calendar-flows';
 import { visitCharts, visitStudies } from './chart-flows';
 import { visitFamilyTools } from './family-flows';
 import { visitJournal } from './journal-flows';
+import { visitChartImport } from './library-flows';
 import { visitChat, visitReadings } from './reading-flows';
 import { visitStudyIndex } from './study-flows';
 
@@ -45,6 +46,7 @@ export const FLOWS = [
   },
   { name: 'journal', visitScreens: visitJournal, routes: ['/journal'] },
   { name: 'calendar', visitScreens: visitCalendar, routes: ['/calendar'] },
+  { name: 'chart import', visitScreens: visitChartImport, routes: ['/import-charts'] },
   { name: 'chat', visitScreens: visitChat, routes: ['/chat', '/saved'] },
   {
     name: 'settings',

@@ -1,0 +1,1 @@
+export { ChartImportScreen as default } from '@/components/chart-files/ChartImportScreen';

@@ -1,0 +1,74 @@
+import { detectDateOrder } from '../cells/date-cell';
+import { normalizeCells } from '../cells/normalize-cells';
+import { splitDateCell } from '../cells/timestamp-cells';
+import type { BirthField, Cells, ColumnFields, SourceRow } from '../types';
+
+import { recognizeHeaders } from './csv-headers';
+import { splitCsv } from './split-csv';
+
+export interface CsvColumn {
+  /** Empty in a file without a header. */
+  header: string;
+  /** The column's first value. */
+  sample: string;
+  field: BirthField | null;
+}
+
+/** Columns of the same field are joined: a first and last name, a town and country, a time and "pm". */
+function collectCells(values: string[], fields: ColumnFields): Cells {
+  const cells: Cells = {};
+  fields.forEach((field, index) => {
+    if (!field || !values[index]) return;
+    const separator = field === 'place' || field === 'note' ? ', ' : ' ';
+    cells[field] = cells[field] ? cells[field] + separator + values[index] : values[index];
+  });
+  return normalizeCells(cells);
+}
+
+/** True if a required field has no column. */
+export function lacksRequiredColumn(columns: CsvColumn[]): boolean {
+  const hasFields = (...names: BirthField[]): boolean =>
+    names.every((name) => columns.some(({ field }) => field === name));
+  const hasDate = hasFields('date') || hasFields('day', 'month', 'year');
+  const hasPlace =
+    hasFields('place') || hasFields('coordinates') || hasFields('latitude', 'longitude');
+  return !hasFields('name') || !hasDate || !hasPlace;
+}
+
+/** True if every birth would lose its time because that column's header is not recognised. */
+export function hasUnassignedTimes(columns: CsvColumn[]): boolean {
+  const holdsTime = ({ sample }: CsvColumn): boolean => /\d:\d\d|\d ?[ap]m\b/i.test(sample);
+  const hasTimeColumn = columns.some(
+    (column) =>
+      column.field === 'time' ||
+      column.field === 'hour' ||
+      (column.field === 'date' && holdsTime(column)),
+  );
+  return (
+    !hasTimeColumn &&
+    columns.some((column) => !column.field && (holdsTime(column) || /time/i.test(column.header)))
+  );
+}
+
+export function readCsv(
+  text: string,
+  assignedFields?: ColumnFields,
+): { rows: SourceRow[]; columns: CsvColumn[] } {
+  // Papa accepts only one kind of line ending in a file.
+  const { headers, records } = splitCsv(text.replace(/\r\n?/g, '\n'));
+  const fields = assignedFields ?? recognizeHeaders(headers ?? []);
+  const columnCount = headers?.length ?? Math.max(0, ...records.map(({ values }) => values.length));
+  const columns = Array.from({ length: columnCount }, (_, index) => ({
+    header: headers?.[index] ?? '',
+    sample: records.find(({ values }) => values[index])?.values[index] ?? '',
+    field: fields[index] ?? null,
+  }));
+
+  const rows = records.map(({ rowNumber, values }) => ({
+    rowNumber,
+    cells: collectCells(values, fields),
+    hasExtraCells: values.slice(columnCount).some(Boolean),
+  }));
+  const dateOrder = detectDateOrder(rows.map(({ cells }) => splitDateCell(cells).date));
+  return { rows: rows.map((row) => ({ ...row, dateOrder })), columns };
+}

@@ -1,0 +1,76 @@
+import { parseChartFile } from '@/lib/domain/chart-files';
+import { MAX_BIRTH_COUNT } from '@/lib/domain/chart-files/limits';
+import { createChartFile } from '@/test/support/chart-files';
+
+const HEADER = 'Name,Date,Time,Lat,Lon';
+const ROW = 'Asha Rao,1990-06-15,06:30,28.61,77.21';
+const BIRTH = {
+  name: 'Asha Rao',
+  date: '1990-06-15',
+  time: '06:30:00',
+  offsetSeconds: 19_800,
+  latitude: 28.61,
+  longitude: 77.21,
+};
+
+const parseCsv = (content, options) => parseChartFile(createChartFile('a.csv', content), options);
+
+test.each([
+  ['a byte order mark and mixed line endings', `\ufeff${HEADER}\r\n\n${ROW}\r`],
+  [
+    'a title, semicolons and decimal commas',
+    'Births, 2026\n;;\nName;DOB;TOB;Lat;Lng\nAsha Rao;15.06.1990;6:30;28,61;77,21',
+  ],
+  ['tabs', `${HEADER}\n${ROW}`.replaceAll(',', '\t')],
+  ['a repeated header', `${HEADER}\n${ROW}\n${HEADER}`],
+  [
+    'decorated headers',
+    `FULL_NAME,Date of Birth (yyyy-mm-dd),birthTime,Latitude [°],Long.\n${ROW}`,
+  ],
+  [
+    'split fields',
+    'First name,Surname,Date,Month,Year,Hour,Min,Coordinates\nAsha,Rao,15,June,1990,6,30,"28.61, 77.21"',
+  ],
+])('a file with %s is read', (_, text) => {
+  expect(parseCsv(text)).toMatchObject({ births: [BIRTH], problems: [] });
+});
+
+test('assigned columns read a file without a header', () => {
+  const columnFields = ['name', 'date', 'time', 'latitude', 'longitude'];
+
+  expect(parseCsv(`${ROW.replaceAll(',', ';')}\n`, { columnFields }).births).toMatchObject([BIRTH]);
+});
+
+test('one unambiguous date decides the order for the file', () => {
+  const { births } = parseCsv(`${HEADER}\nA,03/04/1990,,28,77\nB,06/15/1990,,28,77`);
+
+  expect(births.map(({ date }) => date)).toEqual(['1990-03-04', '1990-06-15']);
+});
+
+test('dates in both orders decide nothing', () => {
+  const text = `${HEADER}\nA,03/04/1990,,28,77\nB,06/15/1990,,28,77\nC,15/06/1990,,28,77`;
+
+  expect(parseCsv(text).problems).toMatchObject([{ code: 'dateOrder', name: 'A' }]);
+});
+
+test('a problem has the row number that a spreadsheet shows', () => {
+  const text = `${HEADER},Note\n${ROW},"two\nlines"\n\nRavi,never,,28,77`;
+
+  expect(parseCsv(text).problems).toMatchObject([{ rowNumber: 4, value: 'never' }]);
+});
+
+test.each([
+  ['no births', HEADER, 'empty'],
+  ['a ZIP signature', 'PK\x03\x04', 'workbook'],
+  ['Windows-1252 text', Buffer.from(`${HEADER}\nZoë${ROW}`, 'latin1'), 'encoding'],
+  ['UTF-16 text', Buffer.from(`${HEADER}\n${ROW}`, 'utf16le'), 'encoding'],
+  ['JSON', '{"format":"taravali"}', 'json'],
+  ['no header', ROW, 'columns'],
+  ['times under an unknown header', `Name,Date,Uhrzeit,Lat,Lon\n${ROW}`, 'columns'],
+  ['times in UTC', `Name,Date,Time (UTC),Lat,Lon\n${ROW}`, 'columns'],
+  ['an unclosed quote', `${HEADER}\n"${ROW}\n${ROW}`, 'quotes'],
+  ['an unquoted comma', `${HEADER}\nAsha,1990-06-15,06:30,28,61,77,21`, 'extraCells'],
+  ['too many rows', HEADER + `\n${ROW}`.repeat(MAX_BIRTH_COUNT + 1), 'tooManyBirths'],
+])('a file with %s gives no birth', (_, content, code) => {
+  expect(parseCsv(content)).toMatchObject({ births: [], problems: [{ code }] });
+});

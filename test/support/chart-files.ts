@@ -1,0 +1,23 @@
+import { readFileSync } from 'node:fs';
+
+export function createChartFile(name, text) {
+  return { name, bytes: Uint8Array.from(Buffer.from(text)) };
+}
+
+export function readChartFixture(name) {
+  return createChartFile(name, readFileSync(`test/fixtures/chart-files/${name}`));
+}
+
+/** A CSV file of `count` distinct births across northern India. One in 11 has no time. */
+export function generateBirthCsv(count) {
+  const givenNames = 'Asha Bina Chetan Deepa Farid Gita Hari Indira Kiran Meera'.split(' ');
+  const surnames = 'Rao Nair Shah Das Gill'.split(' ');
+  const rows = Array.from({ length: count }, (_, index) => {
+    const name = `${givenNames[index % 10]} ${surnames[Math.floor(index / 10) % 5]} ${index}`;
+    const instant = new Date(Date.UTC(1960, 0, 1, 0, (index * 7_919_003) % 31_000_000));
+    const [date, time] = instant.toISOString().slice(0, 16).split('T');
+    const position = [20 + (index % 71) / 10, 75 + (index % 53) / 10];
+    return [name, date, index % 11 === 0 ? '' : time, ...position, 5.5].join();
+  });
+  return ['Name,Date,Time,Latitude,Longitude,Offset', ...rows].join('\n');
+}
