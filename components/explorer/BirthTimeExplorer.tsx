@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
+import { MissingBirthTimeNotice } from '@/components/profiles/MissingBirthTimeNotice';
 import { Notice } from '@/components/ui/Notice';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { TwoColumns } from '@/components/ui/TwoColumns';
@@ -47,7 +48,9 @@ export function BirthTimeExplorer({ profileChart }: { profileChart: ProfileChart
       </QueryContent>
       {offsetNote && <Notice icon="time-outline" message={offsetNote} />}
       <Notice icon="lock-closed-outline" message={profileNote} />
-      {!chartWindow.hasBirthTime && <Notice message={t('needsBirthTime')} />}
+      {!chartWindow.hasBirthTime && (
+        <MissingBirthTimeNotice profileId={profile.id} message={t('needsBirthTime')} />
+      )}
       <TwoColumns
         start={
           changingFindings.length > 0 ? (

@@ -29,15 +29,17 @@ export function ComparisonTab({ charts, onOpenMatch }: Props): ReactElement {
   );
   return (
     <>
-      <View>
-        <Text variant="label">{t('comparison.person')}</Text>
-        <ChipGroup
-          label={t('comparison.person')}
-          options={options}
-          value={role}
-          onChange={setSelectedRole}
-        />
-      </View>
+      {options.length > 1 && (
+        <View>
+          <Text variant="label">{t('comparison.person')}</Text>
+          <ChipGroup
+            label={t('comparison.person')}
+            options={options}
+            value={role}
+            onChange={setSelectedRole}
+          />
+        </View>
+      )}
       <QueryContent query={partnersQuery}>
         {(partners) =>
           person && (

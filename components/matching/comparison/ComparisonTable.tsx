@@ -18,8 +18,8 @@ export function ComparisonTable({ label, rows, onOpenMatch }: Props): ReactEleme
   const columns: ColumnDefinition<ComparisonRow>[] = [
     {
       header: t('comparison.columns.name'),
-      flex: 8,
-      renderCell: ({ profile, nakshatra }) => (
+      flex: 10.5,
+      renderCell: ({ profile, nakshatra, mangal }) => (
         <Pressable
           role="button"
           onPress={() => onOpenMatch(profile.id)}
@@ -29,12 +29,13 @@ export function ComparisonTable({ label, rows, onOpenMatch }: Props): ReactEleme
             {profile.name}
           </Text>
           <Text variant="caption">{nakshatra}</Text>
+          <Text variant="caption">{t('comparison.mangal', { result: mangal })}</Text>
         </Pressable>
       ),
     },
     {
       header: t('comparison.columns.points'),
-      flex: 6.5,
+      flex: 7,
       renderCell: ({ points, zeroKootas }) => (
         <>
           <Text variant="label">{points}</Text>
@@ -50,11 +51,6 @@ export function ComparisonTable({ label, rows, onOpenMatch }: Props): ReactEleme
       header: t('comparison.columns.poruthams'),
       flex: 7,
       renderCell: ({ poruthams }) => <Text>{poruthams}</Text>,
-    },
-    {
-      header: t('comparison.columns.mangal'),
-      flex: 4.75,
-      renderCell: ({ mangal }) => <Text>{mangal}</Text>,
     },
   ];
   return (

@@ -4,25 +4,29 @@ import { useTranslation } from 'react-i18next';
 
 import { ChartDiagram } from '@/components/diagram/ChartDiagram';
 import { openRoute } from '@/components/navigation/open-route';
+import { MissingBirthTimeNotice } from '@/components/profiles/MissingBirthTimeNotice';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import type { ChartWindow } from '@/lib/domain/astrology';
 import { buildNatalDiagram, type DiagramBody } from '@/lib/domain/diagram';
+import type { ProfileChart } from '@/lib/features/chart/types';
 
 interface Props {
-  /** Undefined when no profile exists. */
-  chartWindow: ChartWindow | undefined;
+  /** Null when no profile exists. */
+  profileChart: ProfileChart | null;
   transits: DiagramBody[];
 }
 
 /** The transits over the birth chart, or the reason why there is no chart to draw. */
 export const NatalOverlay = memo(function NatalOverlay({
-  chartWindow,
+  profileChart,
   transits,
 }: Props): ReactElement {
   const { t } = useTranslation(['transits', 'common']);
-  const natalDiagram = useMemo(() => chartWindow && buildNatalDiagram(chartWindow), [chartWindow]);
-  if (!chartWindow) {
+  const natalDiagram = useMemo(
+    () => profileChart && buildNatalDiagram(profileChart.chartWindow),
+    [profileChart],
+  );
+  if (!profileChart) {
     return (
       <Notice message={t('planets.needsProfile')}>
         <Button
@@ -34,7 +38,14 @@ export const NatalOverlay = memo(function NatalOverlay({
     );
   }
 
-  if (!natalDiagram) return <Notice message={t('planets.needsBirthTime')} />;
+  if (!natalDiagram) {
+    return (
+      <MissingBirthTimeNotice
+        profileId={profileChart.profile.id}
+        message={t('planets.needsBirthTime')}
+      />
+    );
+  }
   return (
     <ChartDiagram
       {...natalDiagram}

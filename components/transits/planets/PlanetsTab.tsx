@@ -45,7 +45,7 @@ export function PlanetsTab({ date, profileChart }: Props): ReactElement {
     <>
       <BasisLine offsetSeconds={getTransitOffsetSeconds(date)} />
       <NatalOverlay
-        chartWindow={profileChart?.chartWindow}
+        profileChart={profileChart}
         transits={drawnPositions.map(({ body, sign, retrograde }) => ({ body, sign, retrograde }))}
       />
     </>

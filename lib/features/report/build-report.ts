@@ -1,5 +1,4 @@
 import { listEntrySections, STUDY_ENTRIES } from '@/lib/features/analysis/study-entries';
-import { createBirthSummarySection } from '@/lib/features/birth-summary/birth-summary-section';
 import { CALCULATION_SECTION } from '@/lib/features/chart/sections/calculation-section';
 import { DETAILS_SECTION } from '@/lib/features/chart/sections/details-section';
 
@@ -34,7 +33,7 @@ export function buildReport(input: ReportInput, length: ReportLength = 'short'):
     renderTitleBlock(input),
     renderDiagrams(input),
     renderChartSection(DETAILS_SECTION, input),
-    renderChartSection(createBirthSummarySection(input.monthReckoning), input),
+    renderChartSection(input.birthSummary, input),
     renderDashas(input),
     renderInterpretations(input),
     length === 'full' && renderStudySections(input),

@@ -20,11 +20,13 @@ export function useExportPdf(length: ReportLength): UseMutationResult<void, Erro
   const now = useDeviceNoon();
   return useMutation({
     mutationFn: async (profileChart: ProfileChart) => {
-      const [{ buildReport }, passages] = await Promise.all([
+      const [{ buildReport }, { createBirthSummarySection }, passages] = await Promise.all([
         import('./build-report'),
+        import('@/lib/features/birth-summary/birth-summary-section'),
         locale.loadContent('interpretations'),
       ]);
-      const input = { profileChart, locale, chartStyle, monthReckoning, passages, now };
+      const birthSummary = createBirthSummarySection(monthReckoning);
+      const input = { profileChart, locale, chartStyle, birthSummary, passages, now };
       await pdfExporter.sharePdf(buildReport(input, length));
     },
     onError: () => showToast({ message: t('exportFailed') }),

@@ -282,6 +282,6 @@ describe('Panchanga', () => {
 test('Details shows the birth’s panchanga', async () => {
   const profile = { birthDate: '2024-03-05', birthTime: '03:00' };
   await renderScreen('/?tab=details', { profile });
-  fireEvent.press(await screen.findByText('Panchanga at birth'));
+  fireEvent.press(await screen.findByText('Birth summary'));
   await expectText('Somavara (Monday)');
 });

@@ -27,8 +27,8 @@ test('a birth in Shatabhisha 3, after the full Moon of Jyeshtha, has that padaâ€
     Gana: ['Rakshasa'],
     Nadi: ['Adi'],
     Yoni: ['Horse'],
-    'Mangal from the ascendant': ['No, Mars in the 10th'],
-    'Mangal from the Moon': ['Yes, Mars in the 2nd'],
+    'Mangal (ascendant)': ['No, Mars in the 10th'],
+    'Mangal (Moon)': ['Yes, Mars in the 2nd'],
     'Ganda Mula': ['No'],
   });
 });

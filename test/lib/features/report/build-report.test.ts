@@ -1,4 +1,5 @@
 import * as passages from '@/content/en/interpretations';
+import { createBirthSummarySection } from '@/lib/features/birth-summary/birth-summary-section';
 import { computeProfileChart } from '@/lib/features/chart/compute-profile-chart';
 import { buildDetailsRows } from '@/lib/features/chart/details-rows';
 import { buildReport } from '@/lib/features/report/build-report';
@@ -19,7 +20,7 @@ async function renderReport(
   const { html } = buildReport({
     profileChart,
     locale,
-    monthReckoning: 'amanta',
+    birthSummary: createBirthSummarySection('amanta'),
     chartStyle,
     passages,
     now,
