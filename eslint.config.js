@@ -59,6 +59,20 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['app/**', 'components/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          // Prettier inserts these, and neither the web build nor Jest rejects them.
+          selector:
+            ':matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > JSXExpressionContainer > Literal[value=" "]',
+          message: 'React Native cannot render a space outside Text.',
+        },
+      ],
+    },
+  },
+  {
     files: ['*.js', 'dev/**', 'scripts/**', 'bench/**', 'server/**', 'test/**'],
     languageOptions: { globals: globals.node },
   },

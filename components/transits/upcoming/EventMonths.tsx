@@ -8,7 +8,6 @@ import { getCalendarMonth } from '@/lib/features/transits/upcoming-events';
 import { useMonthEvents, type UpcomingEvent } from '@/lib/features/transits/use-month-events';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
-import { EclipseEventRow } from './EclipseEventRow';
 import { SkyEventRow } from './SkyEventRow';
 
 interface Props {
@@ -32,14 +31,13 @@ export const EventMonths = memo(function EventMonths(props: Props): ReactElement
     if (events.length === 0) return null;
     return (
       <RowGroup title={formatDeviceTime(month.from, 'monthYear')}>
-        {events.map((event) => {
-          const key = `${event.body}-${event.instant.getTime()}`;
-          return event.kind === 'eclipse' ? (
-            <EclipseEventRow key={key} event={event} profileChart={profileChart} />
-          ) : (
-            <SkyEventRow key={key} event={event} profileChart={profileChart} />
-          );
-        })}
+        {events.map((event) => (
+          <SkyEventRow
+            key={`${event.body}-${event.instant.getTime()}`}
+            event={event}
+            profileChart={profileChart}
+          />
+        ))}
       </RowGroup>
     );
   }

@@ -2,25 +2,34 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { BodyGlyph } from '@/components/glyphs/BodyGlyph';
+import { openRoute } from '@/components/navigation/open-route';
+import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { getEventSign, type SkyEvent } from '@/lib/domain/astrology';
+import { getEventSign } from '@/lib/domain/astrology';
 import { isSlowBody } from '@/lib/domain/readings/personal';
+import { getDeviceDate } from '@/lib/domain/time/calendar-date';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { listHouseOrigins } from '@/lib/features/transits/transit-houses';
 import { describeSkyEvent } from '@/lib/features/transits/upcoming-events';
+import type { UpcomingEvent } from '@/lib/features/transits/use-month-events';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 import { NatalHouseText } from '../NatalHouseText';
 
 interface Props {
-  event: SkyEvent;
+  event: UpcomingEvent;
   profileChart: ProfileChart | null;
+}
+
+function openEclipses(instant: Date): void {
+  openRoute({ pathname: '/calendar', params: { tab: 'eclipses', date: getDeviceDate(instant) } });
 }
 
 export const SkyEventRow = memo(function SkyEventRow({ event, profileChart }: Props): ReactElement {
   const locale = useLocale();
-  const isMajor = event.kind === 'ingress' && isSlowBody(event.body);
+  const isEclipse = event.kind === 'eclipse';
+  const isMajor = isEclipse || (event.kind === 'ingress' && isSlowBody(event.body));
   return (
     <View
       className={mergeClasses(
@@ -39,7 +48,7 @@ export const SkyEventRow = memo(function SkyEventRow({ event, profileChart }: Pr
               <NatalHouseText
                 profileChart={profileChart}
                 body={event.body}
-                sign={getEventSign(event)}
+                sign={isEclipse ? event.sign : getEventSign(event)}
                 origin={listHouseOrigins(profileChart.chartWindow)[0]}
                 variant="caption"
                 className="font-strong text-accent"
@@ -47,6 +56,14 @@ export const SkyEventRow = memo(function SkyEventRow({ event, profileChart }: Pr
             </View>
           )}
         </View>
+        {isEclipse && (
+          <Button
+            variant="plain"
+            label={locale.t('calendar:eclipses.localTimes')}
+            className="-mb-3 -ml-2 mt-1 max-w-full self-start"
+            onPress={() => openEclipses(event.instant)}
+          />
+        )}
       </View>
     </View>
   );

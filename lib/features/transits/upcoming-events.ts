@@ -3,9 +3,12 @@ import { addYears } from 'date-fns/addYears';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
 
-import { getEventSign, isReentry, type SkyEvent } from '@/lib/domain/astrology';
+import { getEventSign, isReentry } from '@/lib/domain/astrology';
 import type { TimeSpan } from '@/lib/domain/time/time-span';
+import { getEclipseName } from '@/lib/features/calendar/eclipse-text';
 import type { Locale } from '@/lib/platform/i18n/locale';
+
+import type { UpcomingEvent } from './use-month-events';
 
 /** The twelve months from the start of `date` (`YYYY-MM-DD`), on the device's clock. */
 export function getUpcomingRange(date: string): TimeSpan {
@@ -19,7 +22,12 @@ export function getCalendarMonth(instant: Date): TimeSpan {
   return { from, to: startOfMonth(addMonths(from, 1)) };
 }
 
-export function describeSkyEvent(event: SkyEvent, { t, names }: Locale): string {
+export function describeSkyEvent(event: UpcomingEvent, locale: Locale): string {
+  const { t, names } = locale;
+  if (event.kind === 'eclipse') {
+    const eclipse = getEclipseName(event.eclipse, locale);
+    return t('calendar:eclipses.inSign', { eclipse, sign: names.getSignName(event.sign) });
+  }
   const values = {
     body: names.getBodyName(event.body),
     sign: names.getSignName(getEventSign(event)),
