@@ -61,41 +61,39 @@ export function LifeTimelineView({
   return (
     <TwoColumns
       start={
-        <Card className="gap-1 pb-3 pt-1.5">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-            <Text variant="heading" className="shrink pt-[2px]">
-              {title}
-            </Text>
-            <ChipGroup
-              label={t('scale')}
-              options={scaleOptions}
-              value={scale}
-              onChange={setScale}
-            />
-          </View>
-          <TimelineCanvas
-            range={range}
-            ticks={listYearTicks(range, scale)}
-            today={noon}
-            cursor={instant}
-            onTap={(fraction) =>
-              selectDate(getTappedDate(fraction, range, lifetime, eventInstants))
-            }
-          >
-            <LifeTracks
-              range={range}
-              scale={scale}
-              dashas={profileChart.dashas}
-              context={context}
-              eventInstants={eventInstants}
-              cursor={instant}
-            />
-          </TimelineCanvas>
-          <Text variant="caption">{t('hint')}</Text>
-        </Card>
-      }
-      end={
         <>
+          <Card className="gap-1 pb-3 pt-1.5">
+            <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+              <Text variant="heading" className="shrink pt-[2px]">
+                {title}
+              </Text>
+              <ChipGroup
+                label={t('scale')}
+                options={scaleOptions}
+                value={scale}
+                onChange={setScale}
+              />
+            </View>
+            <TimelineCanvas
+              range={range}
+              ticks={listYearTicks(range, scale)}
+              today={noon}
+              cursor={instant}
+              onTap={(fraction) =>
+                selectDate(getTappedDate(fraction, range, lifetime, eventInstants))
+              }
+            >
+              <LifeTracks
+                range={range}
+                scale={scale}
+                dashas={profileChart.dashas}
+                context={context}
+                eventInstants={eventInstants}
+                cursor={instant}
+              />
+            </TimelineCanvas>
+            <Text variant="caption">{t('hint')}</Text>
+          </Card>
           <DateBar
             {...selection}
             shiftDate={(step) => selectDate(step < 0 ? previousDate : nextDate)}
@@ -106,6 +104,10 @@ export function LifeTimelineView({
               hasNext: nextDate !== null,
             }}
           />
+        </>
+      }
+      end={
+        <>
           <RunningFactors
             profileChart={profileChart}
             context={context}

@@ -35,6 +35,8 @@ export const FLOWS = [
     visitScreens: visitReadings,
     routes: [
       '/horoscope',
+      '/timeline',
+      '/passage/[id]',
       '/guidance',
       '/guidance/[topic]',
       '/practice/[id]',

@@ -14,6 +14,17 @@ export async function visitReadings(page, checkScreen) {
   await page.goto('/horoscope?period=day&date=2027-08-02');
   await page.getByText('A day that matters').waitFor();
   await checkScreen('Horoscope on an eclipse');
+  await page.getByRole('tab', { name: 'For you' }).click();
+  await page.getByText('What changes next').waitFor();
+  await checkScreen('For you');
+  await checkSheet(page, checkScreen, /^Why\? /);
+  await getButton(page, /^Life timeline/).click();
+  await page.getByText('Saturn returns', { exact: true }).waitFor();
+  await checkScreen('Life timeline');
+  await getButton(page, /^\w+ sub-period of/).click();
+  await getButton(page, /^Why\? /).waitFor();
+  await checkScreen('Passage');
+  await page.goto('/horoscope');
 
   await openDrawerTile(page, 'Guidance');
   await checkScreen('Guidance');
