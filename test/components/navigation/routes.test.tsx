@@ -31,6 +31,7 @@ const ROUTE_CASES = {
   '/matching': { text: 'Matching' },
   '/onboarding': { text: 'Continue as guest' },
   '/panchanga': { text: 'Panchanga' },
+  '/passage/[id]': { text: /no longer applies/, segment: 'saturn-return?profile=deleted' },
   '/practice/[id]': { text: 'Gratitude', segment: 'gratitude' },
   '/printout': { text: 'Find the difference' },
   '/privacy': { text: 'Privacy' },
@@ -40,6 +41,7 @@ const ROUTE_CASES = {
   '/settings': { text: 'Delete all local data' },
   '/study': { text: 'Full report' },
   '/study/[id]': { text: 'This page does not exist', segment: 'unknown' },
+  '/timeline': { text: 'Saturn returns' },
   '/transits': { text: 'Positions and notes' },
   '/yogas': { text: 'Yogas' },
 };
