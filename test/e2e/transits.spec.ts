@@ -92,7 +92,8 @@ test('the explorer follows the keyboard, the step buttons and the pointer', asyn
   await expect(slider).toHaveAttribute('aria-valuetext', /^03:40/);
   await expect(page.getByRole('img', { name: /^1st house, Cancer/ })).toBeVisible();
 
-  // The ascendant changes pada once before it enters Leo at 04:02:34.
+  // The ascendant changes its pada and its D10 sign before it enters Leo at 04:02:34.
+  await getButton(page, 'Next change').click();
   await getButton(page, 'Next change').click();
   await getButton(page, 'Next change').click();
   await expect(slider).toHaveAttribute('aria-valuetext', /^04:03.*Leo/);

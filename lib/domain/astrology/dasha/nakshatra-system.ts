@@ -61,6 +61,6 @@ export function computeDateShiftRate(
   const { rate } = getWindowSky(chartWindow, instant.getTime()).getBodyMotion('moon');
   const arcDegrees = (system.getArc(nakshatra).nakshatras.length * 360) / NAKSHATRA_IDS.length;
   const [{ years }] = system.listMahadashaShares(nakshatra);
-  // The 1 is the later birth itself, from which the shorter balance is counted.
+  // Subtract 1, because the balance is counted from a birth that is itself later.
   return (years * getDashaYearDays(options.dashaYear) * rate) / arcDegrees - 1;
 }

@@ -122,7 +122,9 @@ export const CHARA_SECTION: ChartSection = {
     const timeline = resolveDashas(chartWindow, CHARA);
     const facts = buildOrderFacts(chartWindow, locale);
     const table = buildLengthTable(chartWindow, locale);
-    if (!timeline) return [{ kind: 'notice', text: t('dashas:chara.uncertain'), facts }, table];
+    const rule = { kind: 'rule', text: t('dashas:chara.rule') } as const;
+    if (!timeline)
+      return [{ kind: 'notice', text: t('dashas:chara.uncertain'), facts }, table, rule];
     return [
       {
         kind: 'facts',
@@ -130,7 +132,7 @@ export const CHARA_SECTION: ChartSection = {
       },
       { kind: 'dashas', timeline },
       table,
-      { kind: 'rule', text: t('dashas:chara.rule') },
+      rule,
     ];
   },
 };
