@@ -54,7 +54,7 @@ export function MoonDisc({ elongation, size }: Props): ReactElement {
 }
 
 /** The same phase at the size of an icon, for a card. Decorative. */
-export function MoonPhaseIcon({ elongation, size }: Props): ReactElement {
+export function SmallMoonDisc({ elongation, size }: Props): ReactElement {
   const { onHeroAccent, heroStart, page, line } = usePalette();
   const unlitColor = useResolvedColorScheme() === 'dark' ? page : heroStart;
   return (

@@ -5,14 +5,14 @@ import { TimeRow } from '@/components/calendar/TimeRow';
 import { Notice } from '@/components/ui/Notice';
 import { LIMBS, listLimbSpans } from '@/lib/domain/astrology';
 import { createLuminaries } from '@/lib/domain/astrology/ephemeris/luminaries';
-import type { CalendarDay } from '@/lib/domain/calendar/place-calendar';
+import type { SunriseDay } from '@/lib/domain/calendar/place-calendar';
 import { useCalendarContext } from '@/lib/features/calendar/calendar-context';
 import { formatPlaceTime } from '@/lib/features/calendar/place-time';
 import { getLimbName } from '@/lib/features/panchanga/limb-names';
 import { useCalculationOptions } from '@/lib/platform/settings/settings-store';
 
 /** What is running at `now`, which is after midnight but before `day` starts. */
-export function BeforeSunriseNotice({ day, now }: { day: CalendarDay; now: Date }): ReactElement {
+export function BeforeSunriseNotice({ day, now }: { day: SunriseDay; now: Date }): ReactElement {
   const context = useCalendarContext();
   const { calendar, locale } = context;
   const { t } = locale;

@@ -6,7 +6,7 @@ import type { Band } from '@/components/timeline/BandTrack';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { Text } from '@/components/ui/Text';
 import { listChoghadiyas, listHoras, type DayHalf } from '@/lib/domain/calendar/day-hours';
-import type { CalendarDay } from '@/lib/domain/calendar/place-calendar';
+import type { SunriseDay } from '@/lib/domain/calendar/place-calendar';
 import { containsInstant, type TimeSpan } from '@/lib/domain/time/time-span';
 import { useCalendarContext } from '@/lib/features/calendar/calendar-context';
 import { formatPlaceSpan, formatPlaceTime } from '@/lib/features/calendar/place-time';
@@ -23,13 +23,13 @@ interface Division extends TimeSpan {
 }
 
 interface Props {
-  day: CalendarDay;
+  day: SunriseDay;
   now: Date;
 }
 
 function listDivisions(
   kind: DivisionKind,
-  day: CalendarDay,
+  day: SunriseDay,
   half: DayHalf,
   { t, names }: Locale,
 ): Division[] {

@@ -6,12 +6,12 @@ import { TimeRow } from '@/components/calendar/TimeRow';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { listNamedHours } from '@/lib/domain/calendar/day-hours';
-import type { CalendarDay } from '@/lib/domain/calendar/place-calendar';
+import type { SunriseDay } from '@/lib/domain/calendar/place-calendar';
 import { containsInstant } from '@/lib/domain/time/time-span';
 import { useCalendarContext } from '@/lib/features/calendar/calendar-context';
 import { formatPlaceSpan } from '@/lib/features/calendar/place-time';
 
-export function NamedHoursCard({ day, now }: { day: CalendarDay; now: Date }): ReactElement {
+export function NamedHoursCard({ day, now }: { day: SunriseDay; now: Date }): ReactElement {
   const { t } = useTranslation('panchanga');
   const context = useCalendarContext();
   const hours = listNamedHours(day, context.calendar);

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { MoonPhaseIcon } from '@/components/glyphs/MoonDisc';
+import { SmallMoonDisc } from '@/components/glyphs/MoonDisc';
 import { Text } from '@/components/ui/Text';
 import type { LocalEclipse } from '@/lib/domain/calendar/local-eclipses';
 import { DEGREES_PER_TITHI } from '@/lib/domain/calendar/sky-spans';
@@ -77,7 +77,7 @@ export const DayCell = memo(function DayCell({
       </View>
       <View className="my-[2px] w-full flex-row items-center gap-[3px]">
         <View className="flex-1 items-end">{hasFestival && <DayMark kind="festival" />}</View>
-        <MoonPhaseIcon elongation={(tithi * DEGREES_PER_TITHI) % 360} size={15} />
+        <SmallMoonDisc elongation={(tithi * DEGREES_PER_TITHI) % 360} size={15} />
         <View className="flex-1">{hasFast && <DayMark kind="fast" />}</View>
       </View>
       <View className="flex-row items-center gap-[2px]">

@@ -3,7 +3,7 @@ import { type Planet, PLANETS } from '@/lib/domain/astrology/zodiac';
 import { getSpanParts, type TimeSpan } from '@/lib/domain/time/time-span';
 
 import { getDaylight, getDayMuhurtas, getNight, getNightMuhurtas } from './day-parts';
-import type { CalendarDay, PlaceCalendar } from './place-calendar';
+import type { SunriseDay, PlaceCalendar } from './place-calendar';
 
 export type DayHalf = 'day' | 'night';
 
@@ -36,7 +36,7 @@ const CHOGHADIYA_COUNT = 8;
 const CHOGHADIYA_STEPS: Record<DayHalf, number> = { day: 1, night: 5 };
 
 /** In time order. Brahma muhurta is the one before `day.from`, and Wednesday has no Abhijit. */
-export function listNamedHours(day: CalendarDay, calendar: PlaceCalendar): NamedHour[] {
+export function listNamedHours(day: SunriseDay, calendar: PlaceCalendar): NamedHour[] {
   const hours: NamedHour[] = [
     { id: 'brahma', isFavorable: true, ...getNightMuhurtas(calendar.getPreviousDay(day), 14) },
     { id: 'abhijit', isFavorable: true, ...getDayMuhurtas(day, 8) },
@@ -53,7 +53,7 @@ export function listNamedHours(day: CalendarDay, calendar: PlaceCalendar): Named
 
 /** Equal parts of a half, each with its index in the cycle of seven that the weekday's lord starts. */
 function divideHalf(
-  day: CalendarDay,
+  day: SunriseDay,
   half: DayHalf,
   partCount: number,
   step: number,
@@ -66,14 +66,14 @@ function divideHalf(
   }));
 }
 
-export function listHoras(day: CalendarDay, half: DayHalf): Hora[] {
+export function listHoras(day: SunriseDay, half: DayHalf): Hora[] {
   return divideHalf(day, half, HORA_COUNT, 1).map(({ cycleIndex, span }) => ({
     ...span,
     lord: HORA_LORDS[cycleIndex],
   }));
 }
 
-export function listChoghadiyas(day: CalendarDay, half: DayHalf): Choghadiya[] {
+export function listChoghadiyas(day: SunriseDay, half: DayHalf): Choghadiya[] {
   return divideHalf(day, half, CHOGHADIYA_COUNT, CHOGHADIYA_STEPS[half]).map(
     ({ cycleIndex, span }) => {
       const id = CHOGHADIYAS[cycleIndex];

@@ -2,36 +2,38 @@ import { addMinutes } from 'date-fns/addMinutes';
 
 import { getInstantAtFraction, getSpanParts, type TimeSpan } from '@/lib/domain/time/time-span';
 
-import type { CalendarDay, PlaceCalendar } from './place-calendar';
+import type { SunriseDay, PlaceCalendar } from './place-calendar';
 
 const MUHURTA_COUNT = 15;
 const ARUNODAYA_MINUTES = 96;
+/** Degrees: the upper limb's apparent altitude when the centre is on the geometric horizon. */
+const MOONRISE_END_ALTITUDE = 50 / 60;
 
 /** A span without duration, for the parts of a day that are instants. */
 export function createInstantSpan(instant: Date): TimeSpan {
   return { from: instant, to: instant };
 }
 
-export function getDaylight({ from, sunset }: CalendarDay): TimeSpan {
+export function getDaylight({ from, sunset }: SunriseDay): TimeSpan {
   return { from, to: sunset };
 }
 
-export function getNight({ sunset, to }: CalendarDay): TimeSpan {
+export function getNight({ sunset, to }: SunriseDay): TimeSpan {
   return { from: sunset, to };
 }
 
 /** The daylight's muhurtas from `first` to `last`, which count from 1 to 15. */
-export function getDayMuhurtas(day: CalendarDay, first: number, last: number = first): TimeSpan {
+export function getDayMuhurtas(day: SunriseDay, first: number, last: number = first): TimeSpan {
   return getSpanParts(getDaylight(day), MUHURTA_COUNT, first, last);
 }
 
 /** The night's muhurtas from `first` to `last`, which count from 1 to 15. */
-export function getNightMuhurtas(day: CalendarDay, first: number, last: number = first): TimeSpan {
+export function getNightMuhurtas(day: SunriseDay, first: number, last: number = first): TimeSpan {
   return getSpanParts(getNight(day), MUHURTA_COUNT, first, last);
 }
 
 /** Halfway from sunset to the next sunrise. */
-export function getMidnight(day: CalendarDay): Date {
+export function getMidnight(day: SunriseDay): Date {
   return getInstantAtFraction(getNight(day), 1 / 2);
 }
 
@@ -48,7 +50,7 @@ export type DayPart =
   | 'moonrise';
 
 /** Arunodaya is the dawn that ends at `day.from`. Every other part lies inside `day`. */
-export function getDayPart(part: DayPart, day: CalendarDay, { horizon }: PlaceCalendar): TimeSpan {
+export function getDayPart(part: DayPart, day: SunriseDay, { horizon }: PlaceCalendar): TimeSpan {
   switch (part) {
     case 'arunodaya':
       return { from: addMinutes(day.from, -ARUNODAYA_MINUTES), to: day.from };
@@ -68,7 +70,10 @@ export function getDayPart(part: DayPart, day: CalendarDay, { horizon }: PlaceCa
       return getNightMuhurtas(day, 8);
     case 'midnight':
       return createInstantSpan(getMidnight(day));
-    case 'moonrise':
-      return createInstantSpan(horizon.findRise('moon', day) ?? day.sunset);
+    case 'moonrise': {
+      const from = horizon.findRise('moon', day) ?? day.sunset;
+      const to = horizon.findRise('moon', { from, to: day.to }, MOONRISE_END_ALTITUDE);
+      return { from, to: to ?? from };
+    }
   }
 }

@@ -7,7 +7,7 @@ import { getInstantAtFraction, type TimeSpan } from '@/lib/domain/time/time-span
 import type { getLocalDayBounds, getOffsetAt, ZonedPlace } from '@/lib/domain/zones';
 
 /** From a date's sunrise to the next date's. */
-export interface CalendarDay extends TimeSpan {
+export interface SunriseDay extends TimeSpan {
   /** `YYYY-MM-DD`. */
   date: string;
   /** 0 for Sunday. */
@@ -37,7 +37,7 @@ export class PlaceCalendar {
   readonly place: ZonedPlace;
   private readonly zones: ZoneRules;
   private readonly starts = new Map<string, DayStart>();
-  private readonly days = new Map<string, CalendarDay>();
+  private readonly days = new Map<string, SunriseDay>();
 
   constructor(place: ZonedPlace, zones: ZoneRules) {
     this.horizon = new Horizon(this.luminaries, place);
@@ -64,24 +64,24 @@ export class PlaceCalendar {
   }
 
   /** For a date that the place skipped when it crossed the date line, the day after it. */
-  getDay(date: string): CalendarDay {
+  getDay(date: string): SunriseDay {
     let day = this.days.get(date);
     if (!day) this.days.set(date, (day = this.computeDay(date)));
     return day;
   }
 
   /** The day that contains `instant`, which before sunrise is the previous date's. */
-  getDayAt(instant: Date): CalendarDay {
+  getDayAt(instant: Date): SunriseDay {
     let date = this.getCivilDate(instant);
     while (instant < this.getStart(date).start) date = addCalendarDays(date, -1);
     return this.getDay(date);
   }
 
-  getNextDay({ date }: CalendarDay): CalendarDay {
+  getNextDay({ date }: SunriseDay): SunriseDay {
     return this.getDay(addCalendarDays(date, 1));
   }
 
-  getPreviousDay({ from }: CalendarDay): CalendarDay {
+  getPreviousDay({ from }: SunriseDay): SunriseDay {
     return this.getDayAt(new Date(from.getTime() - 1));
   }
 
@@ -98,7 +98,7 @@ export class PlaceCalendar {
     return { date, start: getAlmanacStart(sunrise, bounds.from), hasSunrise: sunrise !== null };
   }
 
-  private computeDay(requestedDate: string): CalendarDay {
+  private computeDay(requestedDate: string): SunriseDay {
     const { date, start, hasSunrise } = this.getStart(requestedDate);
     const span = { from: start, to: this.getStart(addCalendarDays(date, 1)).start };
     const sunset = hasSunrise ? this.horizon.findSet('sun', span) : null;

@@ -1,4 +1,4 @@
-import { listLunarMonths, type LunarDate } from '@/lib/domain/calendar/lunar-months';
+import { getMonthIndex, listLunarMonths, type LunarDate } from '@/lib/domain/calendar/lunar-months';
 import type { Observance } from '@/lib/domain/calendar/observances/find-observances';
 import { getTithi } from '@/lib/domain/calendar/sky-spans';
 import { getMonthEnd, listMonthDates } from '@/lib/domain/time/calendar-month';
@@ -44,12 +44,15 @@ export function listLunarMonthRuns(
   days: MonthDay[],
   { reckoning, locale }: CalendarContext,
 ): LunarMonthRun[] {
+  const getRunKey = (day: MonthDay): string => {
+    const { isAdhika, kshayaIndex, shakaYear } = day.month;
+    return [getMonthIndex(day, reckoning), isAdhika, kshayaIndex, shakaYear].join();
+  };
   const runs: LunarMonthRun[] = [];
   for (const day of days) {
-    const name = getLunarMonthName(day, reckoning, locale);
     const run = runs.at(-1);
-    if (run?.name === name && run.last.month.shakaYear === day.month.shakaYear) run.last = day;
-    else runs.push({ name, first: day, last: day });
+    if (run && getRunKey(run.last) === getRunKey(day)) run.last = day;
+    else runs.push({ name: getLunarMonthName(day, reckoning, locale), first: day, last: day });
   }
   return runs;
 }

@@ -8,8 +8,8 @@ import type { GeoPosition } from '../input-ranges';
 import { findRoot } from '../search/find-root';
 import type { Luminaries, Luminary } from './luminaries';
 
-/** The Sun's radius in Earth radii: its semidiameter divided by its parallax. */
-const SUN_RADIUS = 109.076;
+/** In Earth radii: a body's semidiameter divided by its parallax. */
+const RADII: Record<Luminary, number> = { sun: 109.076, moon: 0.2725 };
 const REFRACTION_DEGREES = 34 / 60;
 
 /** Mean rates of the hour angle, in degrees per day. */
@@ -18,10 +18,7 @@ const HOUR_ANGLE_RATES: Record<Luminary, number> = { sun: 360, moon: 347.81 };
 /** A step at the mean rate can end short of its culmination by up to this many degrees. */
 const CULMINATION_TOLERANCE = { sun: 0.2, moon: 3 };
 
-/**
- * Risings and settings at one place, at sea level, as Indian almanacs print them: the Sun's upper
- * limb with 34′ of refraction, and the Moon's centre without refraction.
- */
+/** Risings and settings at one place: the upper limb, with 34′ of refraction, at sea level. */
 export class Horizon {
   private readonly luminaries: Luminaries;
   private readonly position: GeoPosition;
@@ -31,9 +28,9 @@ export class Horizon {
     this.position = position;
   }
 
-  /** The first rising in `span`. */
-  findRise(body: Luminary, span: TimeSpan): Date | null {
-    return this.findCrossing(body, 1, span);
+  /** The first rising in `span`, through `altitude` degrees above the horizon. */
+  findRise(body: Luminary, span: TimeSpan, altitude = 0): Date | null {
+    return this.findCrossing(body, 1, span, altitude);
   }
 
   /** The first setting in `span`. */
@@ -65,7 +62,7 @@ export class Horizon {
       Math.sin(latitude) * Math.sin(declination) +
       Math.cos(latitude) * Math.cos(declination) * Math.cos(hourAngle);
     const altitude = Math.asin(sine) * RAD2DEG - parallax;
-    return body === 'sun' ? altitude + SUN_RADIUS * parallax + REFRACTION_DEGREES : altitude;
+    return altitude + RADII[body] * parallax + REFRACTION_DEGREES;
   }
 
   /** The next upper or lower culmination. The altitude is monotonic between two of them. */
@@ -76,8 +73,14 @@ export class Horizon {
     return timestamp + Math.round((remainingDegrees / HOUR_ANGLE_RATES[body]) * millisecondsInDay);
   }
 
-  private findCrossing(body: Luminary, direction: 1 | -1, { from, to }: TimeSpan): Date | null {
-    const evaluate = (timestamp: number): number => direction * this.getAltitude(body, timestamp);
+  private findCrossing(
+    body: Luminary,
+    direction: 1 | -1,
+    { from, to }: TimeSpan,
+    altitude = 0,
+  ): Date | null {
+    const evaluate = (timestamp: number): number =>
+      direction * (this.getAltitude(body, timestamp) - altitude);
     let start = { timestamp: from.getTime(), value: evaluate(from.getTime()) };
     while (start.timestamp < to.getTime()) {
       const timestamp = Math.min(this.estimateNextCulmination(body, start.timestamp), to.getTime());

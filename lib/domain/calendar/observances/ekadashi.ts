@@ -3,7 +3,7 @@ import { max as getLatest } from 'date-fns/max';
 import { getInstantAtFraction, type TimeSpan } from '@/lib/domain/time/time-span';
 
 import { getDayMuhurtas, getDayPart } from '../day-parts';
-import type { CalendarDay, PlaceCalendar } from '../place-calendar';
+import type { SunriseDay, PlaceCalendar } from '../place-calendar';
 import { findTithiSpan } from '../sky-spans';
 import { listSunriseDays, listTouchedDays } from './general-rules';
 import type { Decision, TithiOccurrence } from './types';
@@ -73,7 +73,7 @@ export function decideVaishnavaEkadashi(
 /** When to end a fast kept on `fastDay`: after Dwadashi's first quarter, and before its end. */
 export function findParana(
   ekadashi: TithiOccurrence,
-  fastDay: CalendarDay,
+  fastDay: SunriseDay,
   calendar: PlaceCalendar,
 ): TimeSpan {
   const day = calendar.getNextDay(fastDay);

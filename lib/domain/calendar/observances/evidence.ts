@@ -1,12 +1,12 @@
 import type { TimeSpan } from '@/lib/domain/time/time-span';
 
 import { getDayPart } from '../day-parts';
-import type { CalendarDay, PlaceCalendar } from '../place-calendar';
+import type { SunriseDay, PlaceCalendar } from '../place-calendar';
 import { getCoverage, listTouchedDays } from './general-rules';
 import type { DecisionReason, Occurrence } from './types';
 
 export interface ExaminedDay {
-  day: CalendarDay;
+  day: SunriseDay;
   /** The deciding part of `day`. */
   part: TimeSpan;
   /** The fraction of `part` that the tithi or nakshatra covers. */

@@ -5,7 +5,7 @@ import { addCalendarDays } from '@/lib/domain/time/calendar-date';
 import { containsInstant, intersectSpans } from '@/lib/domain/time/time-span';
 
 import { getDaylight, getDayMuhurtas, getDayPart, getMidnight } from '../day-parts';
-import type { CalendarDay, PlaceCalendar } from '../place-calendar';
+import type { SunriseDay, PlaceCalendar } from '../place-calendar';
 import { findNakshatraSpan, findTithiEnd } from '../sky-spans';
 import {
   createPartRule,
@@ -81,7 +81,7 @@ export function decideJanmashtami({ span }: TithiOccurrence, calendar: PlaceCale
   const overlap = intersectSpans(span, rohini);
   if (!overlap) return byTithi;
 
-  const choose = (day: CalendarDay, reason: Decision['reason']): Decision => ({
+  const choose = (day: SunriseDay, reason: Decision['reason']): Decision => ({
     day,
     part: byTithi.part,
     reason,
@@ -102,7 +102,7 @@ export function decideDussehra({ span }: TithiOccurrence, calendar: PlaceCalenda
   const decision = decideByPart(createPartRule(part, 'first', 'first'), span, calendar);
   const nextDay = calendar.getNextDay(decision.day);
   const shravana = findNakshatraSpan(SHRAVANA, span.from, calendar.luminaries);
-  const hasShravana = (day: CalendarDay): boolean =>
+  const hasShravana = (day: SunriseDay): boolean =>
     getCoverage(shravana, getDayPart(part, day, calendar)) > 0;
   const isPostponed =
     span.to >= getDayMuhurtas(nextDay, 3).to &&

@@ -6,7 +6,7 @@ import {
 } from '@/lib/domain/time/time-span';
 
 import { getDayMuhurtas, getDayPart } from '../day-parts';
-import type { CalendarDay, PlaceCalendar } from '../place-calendar';
+import type { SunriseDay, PlaceCalendar } from '../place-calendar';
 import type { Decision, PartRule, SunriseRule } from './types';
 
 export function createSunriseRule(muhurtas = 0): SunriseRule {
@@ -29,8 +29,8 @@ export function getCoverage(span: TimeSpan, part: TimeSpan): number {
 }
 
 /** The days whose sunrise falls in `span`: none, one or two for a tithi. */
-export function listSunriseDays(span: TimeSpan, calendar: PlaceCalendar): CalendarDay[] {
-  const days: CalendarDay[] = [];
+export function listSunriseDays(span: TimeSpan, calendar: PlaceCalendar): SunriseDay[] {
+  const days: SunriseDay[] = [];
   let day = calendar.getDayAt(span.from);
   while (day.to < span.to) {
     day = calendar.getNextDay(day);
@@ -40,7 +40,7 @@ export function listSunriseDays(span: TimeSpan, calendar: PlaceCalendar): Calend
 }
 
 /** Every day that `span` overlaps. */
-export function listTouchedDays(span: TimeSpan, calendar: PlaceCalendar): CalendarDay[] {
+export function listTouchedDays(span: TimeSpan, calendar: PlaceCalendar): SunriseDay[] {
   return [calendar.getDayAt(span.from), ...listSunriseDays(span, calendar)];
 }
 
@@ -61,7 +61,7 @@ export function decideBySunrise(
 
 export function decideByPart(rule: PartRule, span: TimeSpan, calendar: PlaceCalendar): Decision {
   const { part, ifBoth, ifNeither } = rule;
-  const getPart = (day: CalendarDay): TimeSpan => getDayPart(part, day, calendar);
+  const getPart = (day: SunriseDay): TimeSpan => getDayPart(part, day, calendar);
 
   let day = calendar.getDayAt(span.from);
   while (getPart(day).to < span.from) day = calendar.getNextDay(day);
@@ -70,7 +70,7 @@ export function decideByPart(rule: PartRule, span: TimeSpan, calendar: PlaceCale
     coverage > 0 ? [day, calendar.getNextDay(day)] : [calendar.getPreviousDay(day), day];
 
   // Above 61° of latitude the Moon can stay up or down all day, and the evening stands in for it.
-  const hasMoonrise = (candidate: CalendarDay): boolean =>
+  const hasMoonrise = (candidate: SunriseDay): boolean =>
     calendar.horizon.findRise('moon', candidate) !== null;
   if (part === 'moonrise' && ![first, second].every(hasMoonrise)) {
     return decideByPart({ ...rule, part: 'pradosha' }, span, calendar);

@@ -2,8 +2,8 @@ import { max as getLatest } from 'date-fns/max';
 
 import { containsInstant, intersectSpans, type TimeSpan } from '@/lib/domain/time/time-span';
 
-import { getDaylight, getDayPart, getMidnight } from '../day-parts';
-import type { CalendarDay, PlaceCalendar } from '../place-calendar';
+import { createInstantSpan, getDaylight, getDayPart, getMidnight } from '../day-parts';
+import type { SunriseDay, PlaceCalendar } from '../place-calendar';
 import { findParana } from './ekadashi';
 import { findBhadraEnd } from './festival-rules';
 import type { HourKind, ObservanceHour, TithiOccurrence } from './types';
@@ -11,7 +11,7 @@ import type { HourKind, ObservanceHour, TithiOccurrence } from './types';
 function findHourSpan(
   kind: HourKind,
   occurrence: TithiOccurrence,
-  day: CalendarDay,
+  day: SunriseDay,
   calendar: PlaceCalendar,
 ): TimeSpan {
   switch (kind) {
@@ -42,10 +42,13 @@ function findHourSpan(
 export function findObservanceHour(
   kind: HourKind,
   occurrence: TithiOccurrence,
-  day: CalendarDay,
+  day: SunriseDay,
   calendar: PlaceCalendar,
 ): ObservanceHour | null {
-  if (kind === 'moonrise' && !calendar.horizon.findRise('moon', day)) return null;
+  if (kind === 'moonrise') {
+    const moonrise = calendar.horizon.findRise('moon', day);
+    return moonrise && { kind, ...createInstantSpan(moonrise) };
+  }
   if ((kind === 'sunset' || kind === 'daylight') && day.isPolar) return null;
   return { kind, ...findHourSpan(kind, occurrence, day, calendar) };
 }

@@ -3,7 +3,7 @@ import type { TimeSpan } from '@/lib/domain/time/time-span';
 import type { ObservanceGroup, Tradition } from '../customs';
 import type { DayPart } from '../day-parts';
 import type { LunarDate, LunarMonth } from '../lunar-months';
-import type { CalendarDay } from '../place-calendar';
+import type { SunriseDay } from '../place-calendar';
 
 /** The first day whose sunrise the tithi outlasts by `muhurtas`, or else the day it begins. */
 export interface SunriseRule {
@@ -113,12 +113,12 @@ export type DecisionReason =
 
 /** The day that a rule chose, and why. */
 export interface Decision {
-  day: CalendarDay;
+  day: SunriseDay;
   reason: DecisionReason;
   /** The part of the day that the rule examined. */
   part: DayPart;
   /** The day that lost a close call, which some almanacs give. */
-  otherDay?: CalendarDay;
+  otherDay?: SunriseDay;
   /** A second span that `reason` depends on. */
   related?: TimeSpan & {
     kind: 'minimum' | 'dwadashi' | 'fortnightEnd' | 'bhadra' | 'rohini' | 'shravana';

@@ -1,4 +1,4 @@
-import { Body, Observer, SearchAltitude, SearchRiseSet } from 'astronomy-engine';
+import { Body, Observer, SearchRiseSet } from 'astronomy-engine';
 import { addHours } from 'date-fns/addHours';
 
 import { DEFAULT_CALCULATION_OPTIONS } from '@/lib/domain/astrology';
@@ -35,10 +35,13 @@ test.each([
 ])('%s: %s (direction %d) is within %d s of astronomy-engine', (body, method, direction, limit) => {
   const errors = samples.map(({ instant, latitude, longitude }) => {
     const observer = new Observer(latitude, longitude, 0);
-    const expected =
-      body === 'sun'
-        ? SearchRiseSet(Body.Sun, observer, direction, instant, 1)
-        : SearchAltitude(Body.Moon, observer, direction, instant, 1, 0);
+    const expected = SearchRiseSet(
+      body === 'sun' ? Body.Sun : Body.Moon,
+      observer,
+      direction,
+      instant,
+      1,
+    );
     const span = { from: instant, to: addHours(instant, 24) };
     const actual = new Horizon(luminaries, { latitude, longitude })[method](body, span);
     // Two nulls differ by 0, and a null differs from an instant by decades.
