@@ -30,8 +30,11 @@ export function FactorHero({
   return (
     <GradientCard className="rounded-none border-0" contentClassName="gap-1.5">
       <View className="flex-row items-center gap-2.5">
-        <BodyGlyph body={body} size={28} color="onHeroAccent" />
-        <Text variant="subheading" className="flex-1 pt-[2px] text-onHeroAccent">
+        {!isLargeText && <BodyGlyph body={body} size={28} color="onHeroAccent" />}
+        <Text
+          variant={isLargeText ? 'label' : 'subheading'}
+          className="flex-1 pt-[2px] text-onHeroAccent"
+        >
           {eyebrow}
         </Text>
       </View>
