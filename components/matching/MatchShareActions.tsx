@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SharePictureButton } from '@/components/picture/SharePictureButton';
-import { Button } from '@/components/ui/Button';
+import { PdfButton } from '@/components/report/PdfButton';
 import { MATCH_ROLES } from '@/lib/domain/astrology';
 import { getMatchNames, type ProfileMatch } from '@/lib/features/matching/profile-match';
 import { useExportMatchPdf } from '@/lib/features/report/use-export-match-pdf';
@@ -11,7 +11,7 @@ import { useExportMatchPdf } from '@/lib/features/report/use-export-match-pdf';
 import { MatchPicture } from './MatchPicture';
 
 export function MatchShareActions({ match }: { match: ProfileMatch }): ReactElement {
-  const { t } = useTranslation(['matching', 'report']);
+  const { t } = useTranslation('matching');
   const pdfExport = useExportMatchPdf();
   return (
     <View className="-my-2 max-w-full flex-row items-center">
@@ -22,14 +22,7 @@ export function MatchShareActions({ match }: { match: ProfileMatch }): ReactElem
       >
         <MatchPicture match={match} />
       </SharePictureButton>
-      <Button
-        variant="plain"
-        className="-mr-2 shrink gap-1"
-        icon="document-text-outline"
-        label={t('report:export')}
-        isBusy={pdfExport.isPending}
-        onPress={() => pdfExport.mutate(match)}
-      />
+      <PdfButton isBusy={pdfExport.isPending} onPress={() => pdfExport.mutate(match)} />
     </View>
   );
 }

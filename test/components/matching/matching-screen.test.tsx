@@ -73,7 +73,7 @@ test('a row of the comparison opens its match', async () => {
   await pressByRole('checkbox', /Kiran/);
   await pressByRole('button', 'Done');
 
-  await pressByRole('button', /Kiran.*Vishakha/);
+  await pressByRole('button', 'Vishakha');
 
   expect(await screen.findByText('26 of 36 points')).toBeVisible();
 });
