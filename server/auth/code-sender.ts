@@ -5,6 +5,7 @@ import type { AttemptRow } from '../db/schema';
 import { ApiError } from '../http/api-error';
 import { getAddressKey } from '../http/client-address';
 import { createThrottle } from '../http/throttle';
+import { getMailboxKey } from '../mail/mailbox-key';
 import { composeAttemptMail } from './attempt-mail';
 import { generateCode } from './attempts';
 import { findUserByEmail } from './users';
@@ -24,17 +25,17 @@ export function createCodeSender({ db, pool, mailer }: ServerContext): SendCode 
   return async function sendCode(request, attempt) {
     if (!mailer) throw new ApiError('mail_not_configured', 'Mail is not set up on this server');
     const addressKey = getAddressKey(request.ip);
-    await clientThrottle.consume(attempt.email, addressKey);
-    await recipientThrottle.consume(attempt.email);
+    const mailboxKey = getMailboxKey(attempt.email);
+    await clientThrottle.consume(mailboxKey, addressKey);
+    await recipientThrottle.consume(mailboxKey);
 
     const code = generateCode();
     const hasAccount = (await findUserByEmail(db, attempt.email)) !== undefined;
     try {
-      await mailer.sendMail(composeAttemptMail(attempt, code, hasAccount));
-    } catch (error) {
-      request.log.error({ err: error }, 'Sending mail failed');
-      await clientThrottle.refund(attempt.email, addressKey);
-      await recipientThrottle.refund(attempt.email);
+      await mailer.sendMail(composeAttemptMail(attempt, code, hasAccount), request.log);
+    } catch {
+      await clientThrottle.refund(mailboxKey, addressKey);
+      await recipientThrottle.refund(mailboxKey);
       throw new ApiError('mail_failed', 'The mail server did not accept the message');
     }
     return code;

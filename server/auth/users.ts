@@ -7,6 +7,7 @@ import { runTransaction, type Database } from '../db/database';
 import { attempts, sessions, users, type UserRow } from '../db/schema';
 import { ApiError } from '../http/api-error';
 import { deleteCounters } from '../http/throttle';
+import { getMailboxKey } from '../mail/mailbox-key';
 import { createSession } from './sessions';
 
 /** Starts the name of each throttle that counts wrong passwords. */
@@ -84,6 +85,7 @@ export function deleteUser(pool: Pool, user: UserRow): Promise<void> {
     await transaction.delete(users).where(eq(users.id, user.id));
     await transaction.delete(attempts).where(eq(attempts.email, user.email));
     await deleteCounters(transaction, user.email);
+    await deleteCounters(transaction, getMailboxKey(user.email));
     await deleteCounters(transaction, user.id);
   });
 }

@@ -30,14 +30,14 @@ export function registerReportRoute(app: Api, context: ServerContext): void {
     await totalThrottle.consume('all');
 
     const { provider, model, text } = request.body;
+    const mail = {
+      to: config.AI_REPORT_EMAIL,
+      subject: 'Taravali: an AI reply was reported',
+      text: `${MAIL_INTRODUCTION}\n\nProvider: ${provider}\nModel: ${model}\n\n${text}`,
+    };
     try {
-      await mailer.sendMail({
-        to: config.AI_REPORT_EMAIL,
-        subject: 'Taravali: an AI reply was reported',
-        text: `${MAIL_INTRODUCTION}\n\nProvider: ${provider}\nModel: ${model}\n\n${text}`,
-      });
-    } catch (error) {
-      request.log.error({ err: error }, 'Sending a report failed');
+      await mailer.sendMail(mail, request.log);
+    } catch {
       throw new ApiError('mail_failed', 'The mail server did not accept the report');
     }
     return reply.code(204).send();

@@ -137,6 +137,13 @@ describe('a code', () => {
     );
     expect(replies.map(({ status }) => status).sort()).toEqual([...Array(8).fill(200), 429]);
   });
+
+  test('counts against one limit for all +tag addresses of a mailbox', async () => {
+    const email = generateEmail();
+    const aliases = Array.from({ length: 9 }, (_, index) => email.replace('@', `+${index}@`));
+    const replies = await Promise.all(aliases.map((email) => postJson('/auth/reset', { email })));
+    expect(replies.map(({ status }) => status).sort()).toEqual([...Array(8).fill(200), 429]);
+  });
 });
 
 describe('password reset', () => {
