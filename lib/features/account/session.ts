@@ -18,6 +18,7 @@ import {
 import { isUnauthorizedError } from '@/lib/platform/services/backend';
 import type { TokenStorage } from '@/lib/platform/services/device';
 import {
+  adoptGuestState,
   discardPersonalState,
   GUEST_OWNER,
   restorePersonalState,
@@ -93,7 +94,7 @@ export async function releaseAccount({ store }: AccountServices, userId: string)
   await stopActiveReply();
   await store.write((database) => releaseAccountRecords(database, userId));
   if (getUserId() !== userId) return discardPersonalState(userId);
-  await Promise.all([useSession.setState(SIGNED_OUT_SESSION), discardPersonalState(GUEST_OWNER)]);
+  await Promise.all([useSession.setState(SIGNED_OUT_SESSION), adoptGuestState()]);
 }
 
 /** Discards a session whose reply arrives after another sign-in has finished. */
@@ -174,5 +175,5 @@ export async function uploadGuestRecords(services: AccountServices, userId: stri
   await services.store.write((database) => adoptGuestRecords(database, userId));
   setUploadOffer(false);
   requestSync();
-  await discardPersonalState(GUEST_OWNER);
+  await adoptGuestState();
 }

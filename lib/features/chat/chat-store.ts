@@ -33,7 +33,14 @@ export const useChat = create<ChatState>()(
   ),
 );
 
-registerPersonalState('chat', useChat, CHAT_FIELDS);
+registerPersonalState('chat', {
+  store: useChat,
+  fields: CHAT_FIELDS,
+  adoptGuestValues: (guest) =>
+    useChat.setState(({ draft }) => ({
+      draft: draft.includes(guest.draft) ? draft : `${draft}\n\n${guest.draft}`.trim(),
+    })),
+});
 
 export function setDraft(draft: string): void {
   useChat.setState({ draft });

@@ -7,7 +7,7 @@ import type { Database } from '@/lib/platform/storage/local-store';
 import { deleteRecords, saveRecord } from '@/lib/platform/storage/records';
 import { messages } from '@/lib/platform/storage/schema';
 
-import { findConversation } from './conversation-repository';
+import { findConversation, transferConversation } from './conversation-repository';
 import { deriveTitle } from './conversation-title';
 import { findMessage, selectRecentMessages, type MessageRow } from './message-repository';
 
@@ -46,8 +46,13 @@ async function getNextTimestamp(database: Database, conversationId: string): Pro
 /** Stores the question as the newest message, creating its conversation if necessary. */
 export async function saveQuestion(database: Database, exchange: Exchange): Promise<void> {
   const { conversationId, text, provider, model, chartContext } = exchange.request;
-  const existing = await findConversation(database, conversationId, exchange.userId);
-  const ownerId = existing ? existing.ownerId : exchange.userId;
+  const { userId } = exchange;
+  const existing = await findConversation(database, conversationId, userId);
+  // Signing out must hide the account's messages, and they are hidden with their conversation.
+  if (userId && existing?.ownerId === null) {
+    await transferConversation(database, conversationId, userId);
+  }
+  const isLocal = userId === null || existing?.syncState === 'local';
   const timestamp = await getNextTimestamp(database, conversationId);
   const conversation: Conversation = {
     id: conversationId,
@@ -69,8 +74,8 @@ export async function saveQuestion(database: Database, exchange: Exchange): Prom
     failureReason: null,
     createdAt: timestamp,
   };
-  await saveRecord(database, 'conversation', conversation, ownerId);
-  await saveRecord(database, 'message', question, ownerId);
+  await saveRecord(database, 'conversation', conversation, userId);
+  await saveRecord(database, 'message', question, userId, { isLocal });
 }
 
 /** Stores nothing when the question was deleted in mid-reply. */
@@ -92,7 +97,8 @@ export async function saveReply(
     // Adjacent timestamps keep the pair together when another device's messages are merged in.
     createdAt: new Date(Date.parse(question.createdAt) + 1).toISOString(),
   };
-  await saveRecord(database, 'message', reply, question.ownerId);
+  const isLocal = question.syncState === 'local';
+  await saveRecord(database, 'message', reply, question.ownerId, { isLocal });
   if (content.status !== 'streaming') await saveStatus(database, question, 'complete');
 }
 

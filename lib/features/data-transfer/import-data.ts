@@ -57,7 +57,12 @@ export async function applyImport(
     return await services.store.write(async (database) => {
       const changes = await planChanges(database, services, { ...request, onProgress: () => {} });
       const guestMeId = await findMeProfileId(database, null);
-      await insertAdditions(database, changes.records.additions, request.onProgress);
+      await insertAdditions(
+        database,
+        changes.records.additions,
+        request.userId,
+        request.onProgress,
+      );
       // Additions are guest records, and the file can hold another person's "Me".
       if (guestMeId) await setMeProfile(database, guestMeId, null);
       // Settings are stored outside SQLite. A failure here still rolls the records back.

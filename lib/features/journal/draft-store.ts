@@ -24,7 +24,12 @@ export const useJournalDrafts = create<FieldValues<typeof DRAFT_FIELDS>>()(
   ),
 );
 
-registerPersonalState('journal-drafts', useJournalDrafts, DRAFT_FIELDS);
+registerPersonalState('journal-drafts', {
+  store: useJournalDrafts,
+  fields: DRAFT_FIELDS,
+  adoptGuestValues: (guest) =>
+    useJournalDrafts.setState(({ drafts }) => ({ drafts: { ...guest.drafts, ...drafts } })),
+});
 
 /** The stored draft that has the same key as `draft`. */
 export function findStoredDraft(draft: EntryDraft): EntryDraft | undefined {

@@ -68,7 +68,7 @@ export function useProfileSnapshot(profileId: string): UseQueryResult<BirthProfi
   const { store } = useServices();
   const userId = useUserId();
   return useQuery({
-    queryKey: ['profile-snapshot', profileId],
+    queryKey: ['profile-snapshot', userId, profileId],
     queryFn: () => store.read((database) => findProfile(database, profileId, userId)),
     staleTime: 'static',
     gcTime: 0,

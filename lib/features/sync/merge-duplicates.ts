@@ -1,16 +1,14 @@
-import { and, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 
 import type { IdMap } from '@/lib/contract/id-map';
 import { matchDuplicates } from '@/lib/contract/record-content';
-import { FIELD_REFERENCES, replaceReferences } from '@/lib/contract/record-references';
+import { replaceReferences } from '@/lib/contract/record-references';
 import { RECORD_KINDS, RECORD_REGISTRY, type RecordKind } from '@/lib/contract/record-registry';
-import {
-  discardPersonalState,
-  GUEST_OWNER,
-  replacePersonalIds,
-} from '@/lib/platform/session/personal-state';
+import { adoptGuestState, replacePersonalIds } from '@/lib/platform/session/personal-state';
+import { inheritOwners } from '@/lib/platform/storage/inherit-owners';
 import { updateReferences } from '@/lib/platform/storage/record-ids';
 import {
+  filterLocalRecords,
   getRecordColumn,
   getRecordContent,
   NEW_UUID,
@@ -19,7 +17,7 @@ import {
   type RecordTable,
 } from '@/lib/platform/storage/records';
 
-import { filterLocalRecords, type AccountScope } from './sync-context';
+import type { AccountScope } from './sync-context';
 
 function filterCloudRecords(table: RecordTable, ownerId: string): SQL | undefined {
   return and(eq(table.ownerId, ownerId), inArray(table.syncState, ['synced', 'pending']));
@@ -66,22 +64,6 @@ async function findDuplicates(
   return duplicates;
 }
 
-/** A guest's message in a merged conversation is hidden with it, and still needs consent to upload. */
-async function inheritOwners({ database, ownerId }: AccountScope): Promise<void> {
-  for (const { kind, field, parentKind, isRequired } of FIELD_REFERENCES) {
-    if (!isRequired) continue;
-    const [table, parents] = [RECORD_TABLES[kind], RECORD_TABLES[parentKind]];
-    const parentIds = database
-      .select({ id: parents.id })
-      .from(parents)
-      .where(eq(parents.ownerId, ownerId));
-    await database
-      .update(table)
-      .set({ ownerId })
-      .where(and(isNull(table.ownerId), inArray(getRecordColumn(kind, field), parentIds)));
-  }
-}
-
 /** Replaces each local record that the account already has, as after an import, by the account's. */
 export async function mergeDuplicates(scope: AccountScope): Promise<void> {
   const { database, ownerId } = scope;
@@ -101,8 +83,8 @@ export async function mergeDuplicates(scope: AccountScope): Promise<void> {
     syncState: 'pending',
     mutationId: NEW_UUID,
   });
-  await inheritOwners(scope);
-  await replacePersonalIds(cloudIds);
+  await inheritOwners(database, ownerId);
   // The import that brought these records also gave the account's settings to the guest.
-  await discardPersonalState(GUEST_OWNER);
+  await adoptGuestState();
+  await replacePersonalIds(cloudIds);
 }

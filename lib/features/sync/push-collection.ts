@@ -1,12 +1,11 @@
 import { MAX_BODY_BYTES } from '@/lib/contract/limits';
-import { RECORD_KINDS, RECORD_REGISTRY } from '@/lib/contract/record-registry';
 import type { Mutation, MutationResult, SyncCollection } from '@/lib/contract/sync';
 
-import { applyResults } from './apply-results';
+import { listSources, type MutationSource } from './mutation-sources';
 import { resolveConflict } from './resolve-conflict';
-import { selectMutations, type MutationSource } from './select-mutations';
+import { selectMutations } from './select-mutations';
 import type { AccountScope, SyncContext } from './sync-context';
-import { markPending, markSent } from './sync-states';
+import { applyResults, markSent } from './sync-states';
 
 export type RejectionReason = Extract<MutationResult, { status: 'invalid' }>['reason'];
 
@@ -38,22 +37,6 @@ async function prepareBatch(
   const mutations = limitToBodySize(await selectMutations(scope, source, afterId));
   await markSent(scope, source, mutations);
   return mutations;
-}
-
-/** Deletions go first, children before parents; then records, parents before children. */
-function listSources(collection: SyncCollection): MutationSource[] {
-  const kinds = RECORD_KINDS.filter((kind) => RECORD_REGISTRY[kind].collection === collection);
-  const deletions = kinds.map((kind): MutationSource => ({ kind, table: 'tombstones' }));
-  const records = kinds.map((kind): MutationSource => ({ kind, table: 'records' }));
-  return [...deletions.reverse(), ...records];
-}
-
-/** Makes the next push send the collection's synced records and tombstones again. */
-export async function queueReupload(
-  scope: AccountScope,
-  collection: SyncCollection,
-): Promise<void> {
-  for (const source of listSources(collection)) await markPending(scope, source);
 }
 
 /** Pushes each pending change once. Unless `resolvesConflicts`, one that conflicts stays pending. */

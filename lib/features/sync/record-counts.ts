@@ -3,10 +3,10 @@ import { and, eq } from 'drizzle-orm';
 import { RECORD_KINDS } from '@/lib/contract/record-registry';
 import type { Database } from '@/lib/platform/storage/local-store';
 import { countRecords, type RecordCounts } from '@/lib/platform/storage/record-counts';
-import { RECORD_TABLES } from '@/lib/platform/storage/records';
+import { filterLocalRecords, RECORD_TABLES } from '@/lib/platform/storage/records';
 import { tombstones } from '@/lib/platform/storage/schema';
 
-import { filterLocalRecords, filterSendableRecords } from './sync-context';
+import { filterSendableRecords } from './sync-context';
 
 /** A write to one of these tables can leave a change to push. */
 export const SYNCED_TABLES = [...Object.values(RECORD_TABLES), tombstones];

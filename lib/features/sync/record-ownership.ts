@@ -6,6 +6,7 @@ import { replacePersonalIds } from '@/lib/platform/session/personal-state';
 import type { Database } from '@/lib/platform/storage/local-store';
 import { detachRecords, updateReferences } from '@/lib/platform/storage/record-ids';
 import {
+  filterLocalRecords,
   filterVisible,
   NEW_UUID,
   RECORD_TABLES,
@@ -19,7 +20,7 @@ import {
   unreadableRecords,
 } from '@/lib/platform/storage/schema';
 
-import { filterLocalRecords, type AccountScope } from './sync-context';
+import type { AccountScope } from './sync-context';
 
 type Account = Pick<User, 'uid' | 'email'>;
 

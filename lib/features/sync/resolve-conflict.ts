@@ -54,7 +54,7 @@ async function keepEdit(scope: AccountScope, latest: ServerRecord): Promise<void
   await addConflictCopy(scope, kind, versions, { id: target.id, history, mutationId });
 }
 
-/** Recovers the record. Edits that the deletion covered can be in a copy, which it then deletes. */
+/** Restores `latest`. If the deleted version has a conflict copy, the tombstone moves to its id. */
 async function undoDeletion(scope: AccountScope, latest: ServerRecord): Promise<void> {
   const tombstone = await findTombstone(scope, latest);
   if (!tombstone) return;
@@ -91,7 +91,7 @@ async function keepDeletion(
 }
 
 /** False for a conversation without new messages and for a reply, whose only edit is a report. */
-async function outweighsDeletion(
+async function overridesDeletion(
   scope: AccountScope,
   edit: Mutation | ServerRecord,
 ): Promise<boolean> {
@@ -106,6 +106,6 @@ export async function resolveConflict(
   latest: ServerRecord,
 ): Promise<void> {
   const edit = mutation.content ? mutation : latest;
-  if (!(await outweighsDeletion(scope, edit))) return keepDeletion(scope, mutation, latest);
+  if (!(await overridesDeletion(scope, edit))) return keepDeletion(scope, mutation, latest);
   return mutation.content ? keepEdit(scope, latest) : undoDeletion(scope, latest);
 }

@@ -6,9 +6,10 @@ import { syncAccounts } from '@/lib/platform/storage/schema';
 
 import { mergeDuplicates } from './merge-duplicates';
 import { findCursor, pullCollection } from './pull-collection';
-import { pushCollection, queueReupload, type RejectionReason } from './push-collection';
+import { pushCollection, type RejectionReason } from './push-collection';
 import { recoverConversations } from './recover-records';
 import type { AccountScope, SyncContext } from './sync-context';
+import { queueReupload } from './sync-states';
 import { retryUnreadableRecords } from './unreadable-records';
 
 interface SyncRequest {

@@ -3,12 +3,7 @@ import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { RecordKind } from '@/lib/contract/record-registry';
 import type { Backend } from '@/lib/platform/services/backend';
 import type { Database } from '@/lib/platform/storage/local-store';
-import {
-  filterVisible,
-  RECORD_TABLES,
-  type RecordRow,
-  type RecordTable,
-} from '@/lib/platform/storage/records';
+import { RECORD_TABLES, type RecordRow } from '@/lib/platform/storage/records';
 import { messages, tombstones } from '@/lib/platform/storage/schema';
 
 /** One account's view of an open transaction. */
@@ -23,11 +18,6 @@ export interface SyncContext {
   backend: Backend;
   token: string;
   runTransaction<Result>(work: (scope: AccountScope) => Promise<Result>): Promise<Result>;
-}
-
-/** The records that `ownerId` can see, and that are uploaded only after the user agrees. */
-export function filterLocalRecords(table: RecordTable, ownerId: string): SQL | undefined {
-  return and(eq(table.syncState, 'local'), filterVisible(table, ownerId));
 }
 
 type Identified = { id: string };

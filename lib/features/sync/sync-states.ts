@@ -1,77 +1,64 @@
 import { and, inArray, sql, type SQL } from 'drizzle-orm';
 
-import type { Mutation } from '@/lib/contract/sync';
-import { RECORD_TABLES, type RecordTable } from '@/lib/platform/storage/records';
-import { tombstones } from '@/lib/platform/storage/schema';
+import type { Mutation, MutationResult, ServerRecord, SyncCollection } from '@/lib/contract/sync';
+import { getFullHistory } from '@/lib/contract/sync-decision';
 
-import type { MutationSource } from './select-mutations';
-import {
-  filterRecords,
-  filterSendableRecords,
-  filterTombstones,
-  filterTombstonesByState,
-  type AccountScope,
-} from './sync-context';
+import { listSources, type MutationSource } from './mutation-sources';
+import { storeServerRecords } from './store-server-records';
+import type { AccountScope } from './sync-context';
 
-function getTable({ kind, table }: MutationSource): RecordTable | typeof tombstones {
-  return table === 'records' ? RECORD_TABLES[kind] : tombstones;
-}
-
-/** Matches the rows that have not changed since `mutations` were read from them. */
-function filterUnchanged(
-  ownerId: string,
-  source: MutationSource,
-  mutations: Mutation[],
-): SQL | undefined {
-  const filterRows = source.table === 'records' ? filterRecords : filterTombstones;
-  const mutationIds = mutations.map(({ mutationId }) => mutationId);
-  return and(
-    filterRows(ownerId, source.kind, mutations),
-    inArray(getTable(source).mutationId, mutationIds),
-  );
-}
-
-/** Adds each mutation to its row's history, so that a later edit succeeds it without its reply. */
-export async function markSent(
+/** Updates the rows that have not changed since `mutations` were read from them. */
+async function updateUnchangedRows(
   { database, ownerId }: AccountScope,
+  { kind, table, filterByIds }: MutationSource,
+  mutations: Mutation[],
+  changes: { history: SQL } | { syncState: 'synced' },
+): Promise<void> {
+  if (mutations.length === 0) return;
+  const mutationIds = mutations.map(({ mutationId }) => mutationId);
+  await database
+    .update(table)
+    .set(changes)
+    .where(and(filterByIds(ownerId, kind, mutations), inArray(table.mutationId, mutationIds)));
+}
+
+/** Adds each mutation to its row's history, so that an edit after a lost reply is no conflict. */
+export async function markSent(
+  scope: AccountScope,
   source: MutationSource,
   mutations: Mutation[],
 ): Promise<void> {
   const firstSends = mutations.filter(({ history, mutationId }) => !history?.includes(mutationId));
-  if (firstSends.length === 0) return;
-  const table = getTable(source);
-  await database
-    .update(table)
-    .set({ history: sql`json_insert(${table.history}, '$[#]', ${table.mutationId})` })
-    .where(filterUnchanged(ownerId, source, firstSends));
+  const history = sql`json_insert(${source.table.history}, '$[#]', ${source.table.mutationId})`;
+  await updateUnchangedRows(scope, source, firstSends, { history });
 }
 
-export async function markSynced(
-  { database, ownerId }: AccountScope,
+/** Stores the outcome of each applied mutation. `results` has the order of `mutations`. */
+export async function applyResults(
+  scope: AccountScope,
   source: MutationSource,
   mutations: Mutation[],
+  results: MutationResult[],
 ): Promise<void> {
-  if (mutations.length === 0) return;
-  await database
-    .update(getTable(source))
-    .set({ syncState: 'synced' })
-    .where(filterUnchanged(ownerId, source, mutations));
+  const applied = mutations.filter((_, index) => results[index].status === 'applied');
+  await updateUnchangedRows(scope, source, applied, { syncState: 'synced' });
+
+  const serverVersions = mutations.flatMap((mutation, index): ServerRecord[] => {
+    const result = results[index];
+    if (result.status !== 'applied') return [];
+    const { latest, revision } = result;
+    return [latest ?? { ...mutation, revision, history: getFullHistory(mutation) }];
+  });
+  await storeServerRecords(scope, serverVersions);
 }
 
-/** Queues every synced row of `source` for upload, under its existing mutation id. */
-export async function markPending(
+/** Makes the next push send the collection's synced rows again, under their mutation ids. */
+export async function queueReupload(
   { database, ownerId }: AccountScope,
-  { kind, table }: MutationSource,
+  collection: SyncCollection,
 ): Promise<void> {
-  if (table === 'records') {
-    await database
-      .update(RECORD_TABLES[kind])
-      .set({ syncState: 'pending' })
-      .where(filterSendableRecords(ownerId, kind, 'synced'));
-  } else {
-    await database
-      .update(tombstones)
-      .set({ syncState: 'deleted' })
-      .where(filterTombstonesByState(ownerId, kind, 'synced'));
+  for (const { kind, table, pendingState, filterByState } of listSources(collection)) {
+    const isSynced = filterByState(ownerId, kind, 'synced');
+    await database.update(table).set({ syncState: pendingState }).where(isSynced);
   }
 }

@@ -33,7 +33,14 @@ interface PersonalStore<Fields extends PersistedFields = PersistedFields> {
   setState(values: FieldValues<Fields>): unknown;
 }
 
-const personalStores = new Map<string, { store: PersonalStore; fields: PersistedFields }>();
+interface Registration<Fields extends PersistedFields = PersistedFields> {
+  store: PersonalStore<NoInfer<Fields>>;
+  fields: Fields;
+  /** Adds the guest's typed text to the store before `adoptGuestState` deletes the guest's values. */
+  adoptGuestValues?(values: FieldValues<NoInfer<Fields>>): unknown;
+}
+
+const personalStores = new Map<string, Registration>();
 
 /**
  * Gives each owner their own values of `fields`. Register the store during start-up, or it would
@@ -41,10 +48,9 @@ const personalStores = new Map<string, { store: PersonalStore; fields: Persisted
  */
 export function registerPersonalState<Fields extends PersistedFields>(
   name: string,
-  store: PersonalStore<NoInfer<Fields>>,
-  fields: Fields,
+  registration: Registration<Fields>,
 ): void {
-  personalStores.set(name, { store, fields });
+  personalStores.set(name, registration);
 }
 
 function readSnapshot(): Snapshot {
@@ -86,6 +92,15 @@ export async function switchPersonalState(previousOwner: string, nextOwner: stri
 export async function discardPersonalState(owner: string): Promise<void> {
   const { [owner]: discarded, ...snapshots } = archive.getState().snapshots;
   await archive.setState({ snapshots });
+}
+
+/** Moves the guest's archived drafts to the stores, and deletes the guest's other archived values. */
+export async function adoptGuestState(): Promise<void> {
+  const snapshot = archive.getState().snapshots[GUEST_OWNER] ?? {};
+  for (const [name, { fields, adoptGuestValues }] of personalStores) {
+    await adoptGuestValues?.(parseFields(fields, snapshot[name]));
+  }
+  await discardPersonalState(GUEST_OWNER);
 }
 
 /** Deletes the values of every owner. */

@@ -7,6 +7,7 @@ import { registerPersonalState } from '@/lib/platform/session/personal-state';
 import { createPersistOptions } from '@/lib/platform/storage/persist-options';
 import { showToast } from '@/lib/platform/toast/toast-store';
 
+import { CHOICE_FIELDS } from './choices';
 import { selectLocale } from './select-locale';
 import { INITIAL_SETTINGS, SETTING_FIELDS, type Settings } from './settings';
 
@@ -14,14 +15,21 @@ export const useSettings = create<Settings>()(
   persist(() => INITIAL_SETTINGS, createPersistOptions('taravali.settings', SETTING_FIELDS)),
 );
 
-registerPersonalState('settings', useSettings, {
-  activeProfileId: SETTING_FIELDS.activeProfileId,
-  attachChart: SETTING_FIELDS.attachChart,
-  comparedProfileIds: SETTING_FIELDS.comparedProfileIds,
-  horoscopeSign: SETTING_FIELDS.horoscopeSign,
-  matchingProfileIds: SETTING_FIELDS.matchingProfileIds,
-  panchangaPlace: SETTING_FIELDS.panchangaPlace,
-  selectedBirthSigns: SETTING_FIELDS.selectedBirthSigns,
+// Appearance, calculation options and reminders belong to the device.
+registerPersonalState('settings', {
+  store: useSettings,
+  fields: {
+    ...CHOICE_FIELDS,
+    activeProfileId: SETTING_FIELDS.activeProfileId,
+    attachChart: SETTING_FIELDS.attachChart,
+    fastingTradition: SETTING_FIELDS.fastingTradition,
+    horoscopeBasis: SETTING_FIELDS.horoscopeBasis,
+    horoscopeSign: SETTING_FIELDS.horoscopeSign,
+    monthReckoning: SETTING_FIELDS.monthReckoning,
+    observanceGroups: SETTING_FIELDS.observanceGroups,
+    panchangaPlace: SETTING_FIELDS.panchangaPlace,
+    practicesOn: SETTING_FIELDS.practicesOn,
+  },
 });
 
 /** Applies `changes` at once, and tells the user if they cannot be persisted. */

@@ -59,12 +59,23 @@ export function filterVisible(table: { ownerId: Column }, userId: string | null)
   return or(isNull(table.ownerId), userId ? eq(table.ownerId, userId) : undefined);
 }
 
-/** Inserts or updates a record and queues it for sync. An existing record keeps its owner. */
+/** The records that `userId` can see, and that are uploaded only after the user agrees. */
+export function filterLocalRecords(table: RecordTable, userId: string | null): SQL | undefined {
+  return and(eq(table.syncState, 'local'), filterVisible(table, userId));
+}
+
+interface InsertOptions {
+  /** A local record is uploaded only after the user agrees. The guest's records are all local. */
+  isLocal?: boolean;
+}
+
+/** Inserts or updates a record. An existing one keeps its owner, and stays local if it is. */
 export async function saveRecord<Kind extends RecordKind>(
   database: Database,
   kind: Kind,
   content: RecordContent[Kind],
   ownerId: string | null,
+  { isLocal = ownerId === null }: InsertOptions = {},
 ): Promise<void> {
   const table: RecordTable = RECORD_TABLES[kind];
   const values = {
@@ -79,7 +90,7 @@ export async function saveRecord<Kind extends RecordKind>(
       ownerId,
       baseRevision: 0,
       history: [],
-      syncState: ownerId ? 'pending' : 'local',
+      syncState: isLocal ? 'local' : 'pending',
     })
     .onConflictDoUpdate({
       target: table.id,
@@ -88,7 +99,7 @@ export async function saveRecord<Kind extends RecordKind>(
         ownerId: table.ownerId,
         baseRevision: table.baseRevision,
         history: table.history,
-        syncState: sql`case when ${table.ownerId} is null then 'local' else 'pending' end`,
+        syncState: sql`case when ${table.syncState} = 'local' then 'local' else 'pending' end`,
       },
     });
 }
@@ -99,10 +110,11 @@ export async function insertRecords<Kind extends RecordKind>(
   kind: Kind,
   contents: (RecordContent[Kind] & { sourceId?: string | null })[],
   ownerId: string | null,
+  { isLocal = ownerId === null }: InsertOptions = {},
 ): Promise<void> {
   if (contents.length === 0) return;
   const table: RecordTable = RECORD_TABLES[kind];
-  const syncState: RecordRow['syncState'] = ownerId ? 'pending' : 'local';
+  const syncState: RecordRow['syncState'] = isLocal ? 'local' : 'pending';
   const rows = contents.map((content: AnyContent) => ({
     ...content,
     ownerId,

@@ -11,6 +11,8 @@ import {
   uploadGuestRecords,
 } from '@/lib/features/account/session';
 import { setDraft, useChat } from '@/lib/features/chat/chat-store';
+import { findStoredDraft, storeDraft } from '@/lib/features/journal/draft-store';
+import { createEventDraft } from '@/lib/features/journal/entry-draft';
 import { selectProfiles } from '@/lib/features/profiles/profile-pages';
 import { stopSync, waitForSync } from '@/lib/features/sync/sync-runner';
 import { resetPersonalState } from '@/lib/platform/session/personal-state';
@@ -121,6 +123,26 @@ describe('after signing out', () => {
     expect(useChat.getState().draft).toBe('');
   });
 
+  test('an upload adds the guest’s chat draft to the account’s', async () => {
+    setDraft('The guest’s question');
+    await signInAgain();
+    await uploadGuestRecords(device, getUserId());
+
+    expect(useChat.getState().draft).toBe('A private question\n\nThe guest’s question');
+  });
+
+  test.each([
+    ['an upload', uploadGuestRecords],
+    ['deleting the account', deleteAccount],
+  ])('the guest’s journal draft survives %s', async (_name, runAction) => {
+    const draft = { ...createEventDraft(null), title: 'Moved to Pune' };
+    storeDraft(draft);
+    await signInAgain();
+    await runAction(device, getUserId());
+
+    expect(findStoredDraft(draft)).toEqual(draft);
+  });
+
   test('a new account with the same address recovers the records as guest records', async () => {
     const { email } = session.user;
     const { token } = await cloud.backend.signIn({ email, password: TEST_PASSWORD });
@@ -130,6 +152,18 @@ describe('after signing out', () => {
 
     expect(await selectVisibleProfiles()).toMatchObject([{ name: 'Pending', ownerId: null }]);
   });
+});
+
+test.each([
+  ['fastingTradition', 'vaishnava', 'smarta'],
+  ['monthReckoning', 'amanta', 'purnimanta'],
+  ['comparedRole', 'groom', 'bride'],
+])('the guest does not inherit the account’s %s', async (name, value, expected) => {
+  await useSettings.setState({ [name]: value });
+
+  await signOut(device);
+
+  expect(useSettings.getState()[name]).toBe(expected);
 });
 
 describe('after a 401', () => {

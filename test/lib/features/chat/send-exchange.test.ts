@@ -1,17 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
 import { setDraft, useChat } from '@/lib/features/chat/chat-store';
-import { deleteConversation } from '@/lib/features/chat/conversation-repository';
+import { deleteConversation, findConversation } from '@/lib/features/chat/conversation-repository';
 import { recoverInterruptedExchanges } from '@/lib/features/chat/interrupted-exchanges';
 import { selectRecentMessages } from '@/lib/features/chat/message-repository';
 import { resetChat } from '@/lib/features/chat/reset-chat';
 import { sendExchange } from '@/lib/features/chat/send-exchange';
 import { isReviewRequired, stopActiveReply } from '@/lib/features/chat/sending-store';
+import { countPendingChanges } from '@/lib/features/sync/record-counts';
 import { INITIAL_SETTINGS } from '@/lib/platform/settings/settings';
 import { useSettings } from '@/lib/platform/settings/settings-store';
 import { saveRecord } from '@/lib/platform/storage/records';
 import { useToast } from '@/lib/platform/toast/toast-store';
-import { buildConversation, buildMessage } from '@/test/support/records';
+import { buildMessage } from '@/test/support/records';
 import { createScriptedChat } from '@/test/support/scripted-chat';
 import { createTestServices } from '@/test/support/test-services';
 
@@ -303,10 +304,30 @@ test('new messages sort after one from a device whose clock is ahead', async () 
   ]);
 });
 
-test("an account's messages in a guest conversation stay guest records", async () => {
-  await storeRecord('conversation', buildConversation({ id: conversationId }));
+describe('a guest conversation that an account continues', () => {
+  beforeEach(async () => {
+    await completeExchange();
+    await completeExchange({ userId: 'account' });
+  });
 
-  await completeExchange({ userId: 'account' });
+  test('is hidden from the guest', async () => {
+    const conversation = await services.store.read((database) =>
+      findConversation(database, conversationId, null),
+    );
 
-  expect((await selectMessages()).map(({ ownerId }) => ownerId)).toEqual([null, null]);
+    expect(conversation).toBeNull();
+  });
+
+  test('belongs to the account with all its messages', async () => {
+    expect(await selectMessages()).toMatchObject(Array(4).fill({ ownerId: 'account' }));
+  });
+
+  test('is not queued for upload, also after a further question', async () => {
+    await completeExchange({ userId: 'account' });
+
+    const counts = await services.store.read((database) =>
+      countPendingChanges(database, 'account'),
+    );
+    expect(counts).toEqual([]);
+  });
 });

@@ -48,11 +48,11 @@ beforeEach(async () => {
 });
 
 describe('records', () => {
-  test('are added as guest records, also when signed in', async () => {
-    await importRecords(records, { userId: 'user-1' });
+  test.each([null, 'user-1'])('are added as local records of the owner %s', async (userId) => {
+    await importRecords(records, { userId });
 
     const rows = Object.values(await selectAllRows(services.store)).flat();
-    expect(rows).toMatchObject(Array(4).fill({ ownerId: null, syncState: 'local' }));
+    expect(rows).toMatchObject(Array(4).fill({ ownerId: userId, syncState: 'local' }));
   });
 
   test('a differing profile is added as a copy, and new conversations refer to the copy', async () => {
@@ -92,14 +92,22 @@ describe('records', () => {
     expect(changes.records).toMatchObject({ additions: NO_RECORDS, skippedCount: 4 });
   });
 
-  test('a message that joins an account’s conversation is queued for that account', async () => {
+  test('a message that joins an account’s conversation is a local record of that account', async () => {
     await storeRecords(services.store, { conversation: [conversation] }, 'user-1');
 
     await importRecords(records, { userId: 'user-1' });
 
     expect((await selectAllRows(services.store)).message).toMatchObject([
-      { conversationId: conversation.id, ownerId: 'user-1', syncState: 'pending' },
+      { conversationId: conversation.id, ownerId: 'user-1', syncState: 'local' },
     ]);
+  });
+
+  test('a message that joins a guest conversation is the guest’s, also when signed in', async () => {
+    await storeRecords(services.store, { profile: [profile], conversation: [conversation] });
+
+    await importRecords(records, { userId: 'user-1' });
+
+    expect((await selectAllRows(services.store)).message).toMatchObject([{ ownerId: null }]);
   });
 
   test('Saved lists both versions of an item whose text differs', async () => {
