@@ -1,5 +1,10 @@
 import { mapUncertain, type ResolvedYoga, resolveYogas } from '@/lib/domain/astrology';
-import type { ChartSection, TableRow } from '@/lib/features/chart/sections/chart-section';
+import type {
+  ChartSection,
+  TableBlock,
+  TableColumn,
+  TableRow,
+} from '@/lib/features/chart/sections/chart-section';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
 import { describeYogaEvidence } from './describe-placement';
@@ -11,7 +16,8 @@ function buildYogaRow({ id, evidence }: ResolvedYoga, locale: Locale): TableRow 
   return {
     label: name,
     figures: {
-      rule: { subject, text: `${rule}\n${describeYogaFrequency(id, locale)}` },
+      rule: { subject, text: rule },
+      frequency: { subject, text: describeYogaFrequency(id, locale) },
       meaning: { subject, text: meaning },
       placements: {
         subject,
@@ -21,7 +27,7 @@ function buildYogaRow({ id, evidence }: ResolvedYoga, locale: Locale): TableRow 
   };
 }
 
-/** The yogas that are formed in any part of the birth window. */
+/** The yogas whose pattern occurs in any part of the birth window. */
 export const YOGAS_SECTION: ChartSection = {
   getTitle: ({ t }) => t('yogas:title'),
   getDescription: ({ t }) => t('yogas:introduction'),
@@ -29,18 +35,25 @@ export const YOGAS_SECTION: ChartSection = {
     const { t } = locale;
     const yogas = resolveYogas(chartWindow).filter(({ status }) => status !== 'absent');
     if (yogas.length === 0) return [{ kind: 'caption', text: t('yogas:noneFormed') }];
+    const label = t('yogas:sections.formed');
+    const rows = yogas.map((yoga) => buildYogaRow(yoga, locale));
+    const buildTable = (columns: TableColumn[]): TableBlock => ({
+      kind: 'table',
+      label,
+      header: { label, width: 1 },
+      columns,
+      rows,
+    });
+    // In one table, the long rules and themes would leave the placements a very narrow column.
     return [
-      {
-        kind: 'table',
-        label: t('yogas:sections.formed'),
-        header: { label: t('yogas:sections.formed'), width: 1 },
-        columns: [
-          { id: 'rule', label: t('condition:ruleTitle'), width: 2 },
-          { id: 'placements', label: t('yogas:placementsLabel'), width: 2 },
-          { id: 'meaning', label: t('yogas:meaningLabel'), width: 2 },
-        ],
-        rows: yogas.map((yoga) => buildYogaRow(yoga, locale)),
-      },
+      buildTable([
+        { id: 'placements', label: t('yogas:placementsLabel'), width: 3 },
+        { id: 'frequency', label: t('yogas:frequency.label'), width: 1 },
+      ]),
+      buildTable([
+        { id: 'rule', label: t('condition:ruleTitle'), width: 2 },
+        { id: 'meaning', label: t('yogas:meaningLabel'), width: 2 },
+      ]),
       { kind: 'rule', text: describeYogaMethod(locale) },
     ];
   },
