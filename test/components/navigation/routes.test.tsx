@@ -40,7 +40,7 @@ const ROUTE_CASES = {
   '/saved': { text: 'Saved' },
   '/settings': { text: 'Delete all local data' },
   '/study': { text: 'Full report' },
-  '/study/[id]': { text: 'This page does not exist', segment: 'unknown' },
+  '/study/[id]': { text: 'Atmakaraka', segment: 'karakas' },
   '/timeline': { text: 'Saturn returns' },
   '/transits': { text: 'Positions and notes' },
   '/yogas': { text: 'Yogas' },

@@ -14,21 +14,30 @@ const ENTRIES = [
   ['Divisional charts', /^Choose a division/],
   ['Yogas', null],
   ['Ashtakavarga', /^4th house/],
-  ['Yogini dasha', /First period: show/],
-  ['Chara dasha', /Scorpio: years/],
   ['Annual chart', /^Choose a year/],
 ];
 
-export async function visitStudyIndex(page, checkScreen) {
-  await seedRecords(page);
-  await openDrawerTile(page, 'Study');
-  await checkScreen('Study');
-  // An approximate time adds ranges and "?" marks, which take the most room.
-  await switchProfile(page, 'Dev');
-  for (const [title, sheetButtonName] of ENTRIES) {
+/** Hidden for Dev, whose Moon's nakshatra is uncertain. */
+const DASHA_ENTRIES = [
+  ['Yogini dasha', /First period: show/],
+  ['Chara dasha', /Scorpio: years/],
+];
+
+async function visitEntries(page, checkScreen, entries) {
+  for (const [title, sheetButtonName] of entries) {
     await getButton(page, new RegExp(`^${title}`)).click();
     await checkScreen(title);
     if (sheetButtonName) await checkSheet(page, checkScreen, sheetButtonName);
     await getButton(page, 'Back').click();
   }
+}
+
+export async function visitStudyIndex(page, checkScreen) {
+  await seedRecords(page);
+  await openDrawerTile(page, 'Study');
+  await checkScreen('Study');
+  await visitEntries(page, checkScreen, DASHA_ENTRIES);
+  // An approximate time adds ranges and "?" marks, which take the most room.
+  await switchProfile(page, 'Dev');
+  await visitEntries(page, checkScreen, ENTRIES);
 }

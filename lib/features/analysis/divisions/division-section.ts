@@ -84,7 +84,7 @@ export function createDivisionSection(
               width: 2,
               caption: { under: 'sign' },
             },
-            { id: 'house', label: t('divisions:table.house'), width: 1.1 },
+            { id: 'house', label: t('divisions:table.house'), width: 1.3 },
             {
               id: 'vargottama',
               label: t('divisions:vargottama'),
