@@ -25,10 +25,10 @@ function buildRoundTable(
   return {
     kind: 'table',
     label: t('dashas:table.label'),
-    header: { label: t('dashas:table.period'), width: 2.3 },
+    header: { label: t('dashas:table.period'), width: 2.9 },
     columns: [
       { id: 'years', label: t('dashas:table.years'), width: 1 },
-      { id: 'nakshatras', label: t('dashas:table.nakshatras'), width: 3.5 },
+      { id: 'nakshatras', label: t('dashas:table.nakshatras'), width: 3 },
     ],
     rows: system.shares.map(({ lord, years }) => {
       const subject = getDashaLordName(timeline, lord, locale);
