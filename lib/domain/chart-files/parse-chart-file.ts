@@ -1,3 +1,5 @@
+import * as zones from '@/lib/domain/zones';
+
 import { parseRow } from './parse-row';
 import type { ChartFileProblem } from './problems';
 import { readChartFile } from './read-chart-file';
@@ -9,7 +11,7 @@ export function parseChartFile(
   options: ParseOptions & { columnFields?: ColumnFields } = {},
 ): { births: FileBirth[]; problems: ChartFileProblem[] } {
   const { rows, problem } = readChartFile(file, options.columnFields);
-  const results = problem ? [problem] : rows.map((row) => parseRow(row, options));
+  const results = problem ? [problem] : rows.map((row) => parseRow(row, options, zones));
   return {
     births: results.filter((result) => 'date' in result),
     problems: results.filter((result) => 'code' in result),

@@ -2,8 +2,7 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 import { MAX_BIRTH_DATE, MIN_BIRTH_DATE } from '@/lib/contract/records';
 import { getBirthLocalTime } from '@/lib/domain/time/local-time';
-import { POLAR_CIRCLE_LATITUDE } from '@/lib/domain/zones/position-corrections';
-import { isNauticalZone } from '@/lib/domain/zones/zone-ranking';
+import type { Zones } from '@/lib/domain/zones';
 
 import { parseOffsetCells } from './cells/offset-cells';
 import { parsePlaceCells } from './cells/place-cells';
@@ -30,7 +29,7 @@ function isJulianDayDifferent(julianDay: number, timestamp: number): boolean {
   return Math.abs(statedTimestamp - timestamp) > millisecondsInMinute;
 }
 
-function parseBirth(row: SourceRow, options: ParseOptions): FileBirth {
+function parseBirth(row: SourceRow, options: ParseOptions, zones: Zones): FileBirth {
   checkRowShape(row);
   const { cells, rowNumber, julianDay } = row;
   const texts = parseTextCells(cells);
@@ -39,16 +38,16 @@ function parseBirth(row: SourceRow, options: ParseOptions): FileBirth {
   const toleranceMinutes = time === null ? null : parseToleranceCell(cells.tolerance);
 
   const place = parsePlaceCells(cells, texts.placeLabel, options.places);
-  const statedClock = parseOffsetCells({ offset: offsetText, ...cells }, place.longitude);
+  const statedClock = parseOffsetCells({ offset: offsetText, ...cells }, place.longitude, zones);
   const local = getBirthLocalTime(date, time && time.slice(0, 5));
-  const clock = resolveClock({ local, place, clock: statedClock }, options);
+  const clock = resolveClock({ local, place, clock: statedClock }, options, zones);
   const [offsetSeconds] = clock.possibleOffsets;
   const timestamp = Date.parse(`${date}T${time ?? '00:00:00'}Z`) - offsetSeconds * 1000;
   if (options.now && timestamp > options.now.getTime()) throw new ChartFileError('dateRange', date);
 
   const { latitude, placeLabel, isPositionApproximate } = place;
   if (time && julianDay && isJulianDayDifferent(julianDay, timestamp)) warnings.push('julianDay');
-  if (isNauticalZone(clock.zone) || Math.abs(latitude) > POLAR_CIRCLE_LATITUDE) {
+  if (zones.isNauticalZone(clock.zone) || Math.abs(latitude) > zones.POLAR_CIRCLE_LATITUDE) {
     warnings.push('doubtfulPosition');
   }
   return {
@@ -66,9 +65,13 @@ function parseBirth(row: SourceRow, options: ParseOptions): FileBirth {
   };
 }
 
-export function parseRow(row: SourceRow, options: ParseOptions): FileBirth | ChartFileProblem {
+export function parseRow(
+  row: SourceRow,
+  options: ParseOptions,
+  zones: Zones,
+): FileBirth | ChartFileProblem {
   try {
-    return parseBirth(row, options);
+    return parseBirth(row, options, zones);
   } catch (error) {
     return convertToProblem(error, row.rowNumber, row.cells.name);
   }

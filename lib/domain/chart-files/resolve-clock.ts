@@ -1,7 +1,6 @@
 import { secondsInMinute } from 'date-fns/constants';
 
-import { findNearbyZones, findZoneId, listOffsetChoices } from '@/lib/domain/zones';
-import { isNauticalZone } from '@/lib/domain/zones/zone-ranking';
+import type { Zones } from '@/lib/domain/zones';
 
 import type { StatedClock } from './cells/offset-cells';
 import type { StatedPlace } from './cells/place-cells';
@@ -44,18 +43,19 @@ function applySigns(
 function interpretBirth(
   birth: StatedBirth,
   westPositive: WestPositive,
+  zones: Zones,
 ): { clock: ResolvedClock; isConsistent: boolean } {
   const { local, place } = birth;
   const { latitude } = place;
   const { longitude, offsets } = applySigns(birth, westPositive);
-  const nearbyZones = findNearbyZones(latitude, longitude);
-  const statedZone = birth.clock.zone ?? findZoneId(place.zone ?? '');
+  const nearbyZones = zones.findNearbyZones(latitude, longitude);
+  const statedZone = birth.clock.zone ?? zones.findZoneId(place.zone ?? '');
   const zone = statedZone ?? nearbyZones[0];
 
   // With neither a zone nor an offset, a birth near a border can be in any of the nearby zones.
   const candidateZones = statedZone || offsets.length > 0 ? [zone] : nearbyZones;
   const choices = candidateZones.flatMap(
-    (candidate) => listOffsetChoices({ local, zone: candidate, latitude, longitude }).offsets,
+    (candidate) => zones.listOffsetChoices({ local, zone: candidate, latitude, longitude }).offsets,
   );
   const zoneOffsets = [...new Set(choices.map(({ seconds }) => seconds))];
   // Programs round local mean time to the minute.
@@ -67,17 +67,23 @@ function interpretBirth(
     clock: { longitude, zone, possibleOffsets, zoneOffsets, contradictsZone },
     // An offset of 0 can mean a time in UT, so it says nothing about the position.
     isConsistent:
-      nearbyZones.includes(zone) && !isNauticalZone(zone) && (!contradictsZone || offsets[0] === 0),
+      nearbyZones.includes(zone) &&
+      !zones.isNauticalZone(zone) &&
+      (!contradictsZone || offsets[0] === 0),
   };
 }
 
 /** Keeps the row's own offset, and takes the zone's if it has none. */
-export function resolveClock(birth: StatedBirth, options: ParseOptions): ResolvedClock {
-  const { clock, isConsistent } = interpretBirth(birth, options.westPositive ?? 'none');
+export function resolveClock(
+  birth: StatedBirth,
+  options: ParseOptions,
+  zones: Zones,
+): ResolvedClock {
+  const { clock, isConsistent } = interpretBirth(birth, options.westPositive ?? 'none', zones);
   const needsSignAnswer =
     !isConsistent &&
     !options.westPositive &&
-    WEST_POSITIVE_CHOICES.some((choice) => interpretBirth(birth, choice).isConsistent);
+    WEST_POSITIVE_CHOICES.some((choice) => interpretBirth(birth, choice, zones).isConsistent);
   if (needsSignAnswer) throw new ChartFileError('westPositive');
 
   const isAmbiguous = birth.clock.offsets.length === 0 && clock.possibleOffsets.length > 1;

@@ -9,8 +9,15 @@ export {
 } from './birth-offset';
 export { measureDistanceKm } from './great-circle';
 export { listBorderZones, findNearbyZones, type BorderZone } from './nearby-zones';
-export { listPositionCorrections, type PositionCorrection } from './position-corrections';
+export {
+  listPositionCorrections,
+  POLAR_CIRCLE_LATITUDE,
+  type PositionCorrection,
+} from './position-corrections';
 export type { LocalTimeAtPlace, OffsetKind, UtcOffset, ZonedPlace } from './types';
-export { getLocalDayBounds, getOffsetAt, listUtcOffsets } from './utc-offsets';
+export { getLocalDayBounds, getOffsetAt, listUtcOffsets, SECONDS_PER_DEGREE } from './utc-offsets';
 export { findZoneId } from './zone-names';
+export { isNauticalZone } from './zone-ranking';
 export { getZoneCityPosition, getZoneCountry, searchZones } from './zone-search';
+
+export type Zones = typeof import('./index');

@@ -10,11 +10,12 @@ function removeOutdatedOffsets(profile: BirthProfile): BirthProfile {
 }
 
 export async function buildCsvExport(profiles: BirthProfile[]): Promise<SharedFile> {
-  const { formatCsvFile } = await import('@/lib/domain/chart-files');
+  const { formatCsvFile } = await import('@/lib/domain/chart-files/readers-and-writers');
+  const zones = await import('@/lib/domain/zones');
   return {
     fileName: 'taravali-profiles.csv',
     mimeType: 'text/csv',
-    bytes: new TextEncoder().encode(formatCsvFile(profiles.map(removeOutdatedOffsets))),
+    bytes: new TextEncoder().encode(formatCsvFile(profiles.map(removeOutdatedOffsets), zones)),
   };
 }
 
@@ -22,13 +23,15 @@ export async function buildCsvExport(profiles: BirthProfile[]): Promise<SharedFi
 export async function buildJhdExport(
   profile: BirthProfile,
 ): Promise<SharedFile & { isUncertain: boolean }> {
-  const { formatJhdFile, isBirthUncertain } = await import('@/lib/domain/chart-files');
+  const { formatJhdFile, isBirthUncertain } =
+    await import('@/lib/domain/chart-files/readers-and-writers');
+  const zones = await import('@/lib/domain/zones');
   const birth = removeOutdatedOffsets(profile);
   return {
     fileName: `${profile.name.replace(RESERVED_NAME_PATTERN, '-')}.jhd`,
     // With text/plain, Android apps append ".txt" to the name.
     mimeType: 'application/octet-stream',
-    bytes: new TextEncoder().encode(formatJhdFile(birth)),
+    bytes: new TextEncoder().encode(formatJhdFile(birth, zones)),
     isUncertain: isBirthUncertain(birth),
   };
 }

@@ -42,7 +42,8 @@ export async function previewChartImport(
   store: LocalStore,
   { files, columnFields, options, userId, onProgress, signal }: PreviewRequest,
 ): Promise<ChartImportPreview> {
-  const { readChartFile, parseRow } = await import('@/lib/domain/chart-files');
+  const { readChartFile, parseRow } = await import('@/lib/domain/chart-files/readers-and-writers');
+  const zones = await import('@/lib/domain/zones');
   let rowCount = 0;
   const contents = files.map((file, index) => {
     const content = readChartFile(file, columnFields?.[index]);
@@ -55,7 +56,7 @@ export async function previewChartImport(
   for (const { fileName, rows, problem } of contents) {
     if (problem) results.push({ fileName, result: problem });
     for (const row of rows) {
-      results.push({ fileName, result: parseRow(row, options) });
+      results.push({ fileName, result: parseRow(row, options, zones) });
       if (results.length % ROWS_PER_TASK !== 0) continue;
       onProgress(Math.min(1, results.length / rowCount));
       await new Promise((resolve) => setTimeout(resolve));

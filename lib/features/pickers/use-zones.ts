@@ -1,8 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import type { Zones } from '@/lib/domain/zones';
 import { useLazyModule } from '@/lib/platform/query/use-lazy-module';
 
-export type Zones = typeof import('@/lib/domain/zones');
+export type { Zones };
 
 /** Loads the zone data on first use. */
 export function useZones(): UseQueryResult<Zones> {

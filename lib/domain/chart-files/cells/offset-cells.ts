@@ -3,8 +3,7 @@ import { secondsInHour } from 'date-fns/constants';
 import { MAX_POSSIBLE_OFFSETS } from '@/lib/contract/records';
 import { parseOffsetInput } from '@/lib/domain/input/offset-input';
 import { getParsedValue } from '@/lib/domain/input/parse-result';
-import { findZoneId } from '@/lib/domain/zones';
-import { SECONDS_PER_DEGREE } from '@/lib/domain/zones/utc-offsets';
+import type { Zones } from '@/lib/domain/zones';
 
 import { ChartFileError } from '../problems';
 import type { Cells } from '../types';
@@ -77,11 +76,11 @@ export interface StatedClock {
 }
 
 /** Either of the cells `zone` and `offset` can hold an IANA name or an offset. */
-export function parseOffsetCells(cells: Cells, longitude: number): StatedClock {
+export function parseOffsetCells(cells: Cells, longitude: number, zones: Zones): StatedClock {
   const texts = [cells.offset, cells.zone].filter((text) => text !== undefined);
   const zoneText = texts.find((text) => text.includes('/'));
   const offsetText = texts.find((text) => !text.includes('/'));
-  const zone = zoneText ? findZoneId(zoneText) : null;
+  const zone = zoneText ? zones.findZoneId(zoneText) : null;
   if (zoneText && !zone && !offsetText) throw new ChartFileError('offset', zoneText);
   const daylightHours = DAYLIGHT_HOURS.get(cells.daylight ?? '0');
   if (daylightHours === undefined) throw new ChartFileError('daylight', cells.daylight);
@@ -89,7 +88,7 @@ export function parseOffsetCells(cells: Cells, longitude: number): StatedClock {
   const offsets = offsetText
     ?.split(OFFSET_SEPARATOR)
     .map((text) =>
-      text === 'lmt' ? Math.round(longitude * SECONDS_PER_DEGREE) : parseOffsetText(text),
+      text === 'lmt' ? Math.round(longitude * zones.SECONDS_PER_DEGREE) : parseOffsetText(text),
     );
   if (offsets && offsets.length > MAX_POSSIBLE_OFFSETS)
     throw new ChartFileError('offset', offsetText);

@@ -1,7 +1,7 @@
 import type { BirthProfile } from '@/lib/contract/records';
 import { roundCoordinate } from '@/lib/domain/input/coordinate-input';
 import { padTwoDigits } from '@/lib/domain/input/normalize-input';
-import { resolveBirthOffset } from '@/lib/domain/zones';
+import type { Zones } from '@/lib/domain/zones';
 
 import { OFFSET_SEPARATOR } from '../cells/offset-cells';
 import { APPROXIMATE_ACCURACY } from '../cells/place-cells';
@@ -13,10 +13,10 @@ function formatOffset(seconds: number): string {
 }
 
 /** Offsets and coordinates name their direction, so no reader has to guess a sign convention. */
-export function formatProfileCells(profile: BirthProfile): Cells {
+export function formatProfileCells(profile: BirthProfile, zones: Zones): Cells {
   const { birthTime, birthSecond, latitude, longitude } = profile;
   const offsets = new Set([
-    resolveBirthOffset(profile).seconds,
+    zones.resolveBirthOffset(profile).seconds,
     ...(profile.possibleOffsetsSec ?? []),
   ]);
   return {

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 
 import type { BirthProfile } from '@/lib/contract/records';
+import type { Zones } from '@/lib/domain/zones';
 
 import type { BirthField } from '../types';
 
@@ -27,10 +28,10 @@ const COLUMNS: [BirthField, string][] = [
 ];
 
 /** Prefixes an apostrophe to each cell that a spreadsheet would not keep as text. */
-export function formatCsvFile(profiles: BirthProfile[]): string {
+export function formatCsvFile(profiles: BirthProfile[], zones: Zones): string {
   const fields = COLUMNS.map(([, header]) => header);
   const data = profiles
-    .map(formatProfileCells)
+    .map((profile) => formatProfileCells(profile, zones))
     .map((cells) => COLUMNS.map(([field]) => cells[field]));
   const table = Papa.unparse({ fields, data }, { escapeFormulae: CONVERTIBLE_CELL_PATTERN });
   return `${BYTE_ORDER_MARK}${table}\r\n`;

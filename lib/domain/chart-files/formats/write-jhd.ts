@@ -3,7 +3,7 @@ import { secondsInHour } from 'date-fns/constants';
 import type { BirthProfile } from '@/lib/contract/records';
 import { splitDate } from '@/lib/domain/input/date-input';
 import { UNKNOWN_BIRTH_TIME } from '@/lib/domain/time/local-time';
-import { resolveBirthOffset } from '@/lib/domain/zones';
+import type { Zones } from '@/lib/domain/zones';
 
 import { formatProfileCells } from './profile-cells';
 import { EXTENSION_PREFIX } from './read-jhd';
@@ -33,11 +33,11 @@ export function isBirthUncertain(profile: BirthProfile): boolean {
   );
 }
 
-export function formatJhdFile(profile: BirthProfile): string {
+export function formatJhdFile(profile: BirthProfile, zones: Zones): string {
   const { day, month, year } = splitDate(profile.birthDate);
   const [hour, minute] = (profile.birthTime ?? UNKNOWN_BIRTH_TIME).split(':').map(Number);
   const hours = hour + minute / 60 + (profile.birthSecond ?? 0) / secondsInHour;
-  const hoursWest = -resolveBirthOffset(profile).seconds / secondsInHour;
+  const hoursWest = -zones.resolveBirthOffset(profile).seconds / secondsInHour;
   const [town, ...regions] = profile.placeLabel.split(',');
   const lines = [
     month,
@@ -54,7 +54,7 @@ export function formatJhdFile(profile: BirthProfile): string {
     ...TRAILING_LINES,
   ];
   if (isBirthUncertain(profile)) {
-    const cells = formatProfileCells(profile);
+    const cells = formatProfileCells(profile, zones);
     lines.push(...EXTENSION_FIELDS.map((field) => `${EXTENSION_PREFIX}${field}=${cells[field]}`));
   }
   return `${lines.join('\r\n')}\r\n`;
