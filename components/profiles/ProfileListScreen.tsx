@@ -10,7 +10,6 @@ import type { BirthProfile } from '@/lib/contract/records';
 import { findNextProfileId } from '@/lib/features/profiles/next-profile';
 import { useActiveProfile } from '@/lib/features/profiles/use-birth-profiles';
 import { useProfileLibrary } from '@/lib/features/profiles/use-profile-library';
-import { loadNextPage } from '@/lib/platform/query/use-local-pages';
 import { updateSettings } from '@/lib/platform/settings/settings-store';
 import { MIN_SCREEN_WIDTHS } from '@/lib/platform/theme/tokens';
 
@@ -27,7 +26,7 @@ export function ProfileListScreen(): ReactElement {
   const { t } = useTranslation('profiles');
   const columnCount = useWindowDimensions().width >= MIN_SCREEN_WIDTHS.md ? 2 : 1;
   const library = useProfileLibrary();
-  const profiles = library.query.data ?? [];
+  const { profiles } = library;
   const activeProfile = useActiveProfile().data;
   const activeProfileId = activeProfile?.id;
   const isLibraryEmpty = activeProfile === null;
@@ -50,8 +49,8 @@ export function ProfileListScreen(): ReactElement {
         width="page"
         data={profiles}
         initialNumToRender={6}
-        windowSize={5}
-        onEndReached={() => loadNextPage(library.query)}
+        windowSize={3}
+        onEndReached={library.loadMore}
         renderItem={({ item: profile }) => (
           <View className="mt-2 md:w-1/2 md:px-[6px]">
             <ProfileListItem

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { startTransition, useOptimistic, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -49,7 +49,15 @@ function SortAndGroupChips({ library }: Props): ReactElement {
 export function ProfileFilters({ library }: Props): ReactElement {
   const { t } = useTranslation('profiles');
   const [isExpanded, setIsExpanded] = useState(false);
-  const searchText = library.filter.searchText ?? '';
+  const [searchText, showSearchText] = useOptimistic(library.filter.searchText ?? '');
+
+  // The typed text is painted at once. The search and the list follow in an interruptible render.
+  function changeSearchText(text: string): void {
+    startTransition(() => {
+      showSearchText(text);
+      library.changeFilter({ searchText: text });
+    });
+  }
 
   function toggleChips(): void {
     // A group filter must not stay in force while its chips are hidden.
@@ -64,7 +72,7 @@ export function ProfileFilters({ library }: Props): ReactElement {
           label={t('search.label')}
           value={searchText}
           onFocus={() => library.changeFilter({ searchText })}
-          onChangeText={(text) => library.changeFilter({ searchText: text })}
+          onChangeText={changeSearchText}
           className="flex-1"
         />
         <IconAction

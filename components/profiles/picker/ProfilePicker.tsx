@@ -7,7 +7,6 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { ROW_CLASSES } from '@/components/ui/RowContent';
 import type { BirthProfile } from '@/lib/contract/records';
 import { useProfileLibrary } from '@/lib/features/profiles/use-profile-library';
-import { loadNextPage } from '@/lib/platform/query/use-local-pages';
 import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 import { NoMatchingProfiles } from '../library/NoMatchingProfiles';
@@ -41,7 +40,7 @@ export function ProfilePicker({
   const library = useProfileLibrary();
   const { query, filter } = library;
   const icons = SELECTION_ICONS[rowRole];
-  const profiles = query.data?.filter(({ id }) => id !== excludedId) ?? [];
+  const profiles = library.profiles.filter(({ id }) => id !== excludedId);
   return (
     // A constant height keeps the search field still while the list is filtered.
     <View className={mergeClasses('shrink', filter.searchText !== null && 'h-[720px]')}>
@@ -61,8 +60,8 @@ export function ProfilePicker({
           keyboardShouldPersistTaps="handled"
           data={profiles}
           initialNumToRender={7}
-          windowSize={5}
-          onEndReached={() => loadNextPage(query)}
+          windowSize={3}
+          onEndReached={library.loadMore}
           renderItem={({ item: profile }) => {
             const isChecked = selectedIds.includes(profile.id);
             const isDisabled = isSelectionFull && !isChecked;

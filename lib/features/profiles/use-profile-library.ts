@@ -1,6 +1,7 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
+import { loadNextPage } from '@/lib/platform/query/use-local-pages';
 import { useLocalQuery } from '@/lib/platform/query/use-local-query';
 import { useSettings } from '@/lib/platform/settings/settings-store';
 import { profiles } from '@/lib/platform/storage/schema';
@@ -8,6 +9,9 @@ import { profiles } from '@/lib/platform/storage/schema';
 import type { ProfileRow } from './profile-pages';
 import { buildSearchIndex, searchProfiles } from './profile-search';
 import { useBirthProfiles } from './use-birth-profiles';
+
+/** The rows that fit between the search field and a phone's keyboard. */
+const FIRST_RENDER_ROW_COUNT = 4;
 
 interface ProfileFilter {
   /** Null until the search field is used, so that opening a list does not build the search index. */
@@ -17,6 +21,9 @@ interface ProfileFilter {
 
 export interface ProfileLibrary {
   query: UseInfiniteQueryResult<ProfileRow[]>;
+  /** The rows to render. After a change of filter, the first few precede the rest by one render. */
+  profiles: ProfileRow[];
+  loadMore: () => void;
   filter: ProfileFilter;
   changeFilter: (changes: Partial<ProfileFilter>) => void;
 }
@@ -36,8 +43,15 @@ export function useProfileLibrary(): ProfileLibrary {
     () => (index && searchText ? searchProfiles(index, searchText) : undefined),
     [index, searchText],
   );
+  const query = useBirthProfiles({ sortOrder, groupName, rowIds });
+  const isFirstRender = useDeferredValue(query.isPlaceholderData) && !query.isPlaceholderData;
+  const rows = query.data ?? [];
   return {
-    query: useBirthProfiles({ sortOrder, groupName, rowIds }),
+    query,
+    profiles: isFirstRender ? rows.slice(0, FIRST_RENDER_ROW_COUNT) : rows,
+    loadMore() {
+      if (!isFirstRender) void loadNextPage(query);
+    },
     filter,
     changeFilter: (changes) => setFilter((current) => ({ ...current, ...changes })),
   };
