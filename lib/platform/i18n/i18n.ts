@@ -26,3 +26,15 @@ void i18n.use(initReactI18next).init({
   initAsync: false,
   interpolation: INTERPOLATION_OPTIONS,
 });
+
+const WORD_PATTERN = /[\p{L}\p{M}]+/gu;
+
+// `{{house, oblique}}` replaces each word of the value that `names:inflections.oblique` lists.
+for (const form of ['oblique', 'feminine'] as const) {
+  i18n.services.formatter?.add(form, (value: string, language = DEFAULT_LANGUAGE) =>
+    value.replace(
+      WORD_PATTERN,
+      (word) => i18n.getResource(language, 'names', `inflections.${form}.${word}`) ?? word,
+    ),
+  );
+}
