@@ -1,5 +1,4 @@
 import { pickChartFiles } from '../support/chart-files';
-import { openDrawerTile } from '../support/navigation';
 import { getButton, LONG_NAME } from './flow-steps';
 
 const CSV_WITH_QUESTIONS = [
@@ -10,7 +9,7 @@ const CSV_WITH_QUESTIONS = [
 ].join('\n');
 
 export async function visitChartImport(page, checkScreen) {
-  await openDrawerTile(page, 'Profiles');
+  await page.goto('/profiles');
   await pickChartFiles(page, {
     name: 'family.csv',
     mimeType: 'text/csv',
