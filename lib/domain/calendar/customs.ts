@@ -20,3 +20,16 @@ export const OPTIONAL_GROUPS = [
 ] as const;
 export type OptionalGroup = (typeof OPTIONAL_GROUPS)[number];
 export type ObservanceGroup = 'festival' | OptionalGroup;
+
+export const MUHURTA_PURPOSES = [
+  'housewarming',
+  'marriage',
+  'naming',
+  'vehicle',
+  'work',
+  'travel',
+] as const;
+export type MuhurtaPurpose = (typeof MUHURTA_PURPOSES)[number];
+
+export const TRAVEL_DIRECTIONS = ['north', 'east', 'south', 'west'] as const;
+export type TravelDirection = (typeof TRAVEL_DIRECTIONS)[number];

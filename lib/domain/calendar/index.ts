@@ -1,4 +1,5 @@
 // `list-observances` evaluates the zone data, so app code imports the other modules directly.
+export * from './anniversaries';
 export * from './customs';
 export * from './day-hours';
 export * from './day-parts';
@@ -7,6 +8,10 @@ export * from './list-observances';
 export * from './local-eclipses';
 export * from './lunar-months';
 export * from './moon-strength';
+export * from './muhurta/assess-days';
+export * from './muhurta/find-muhurta-days';
+export * from './muhurta/personal-rules';
+export * from './muhurta/rules';
 export * from './observances/definitions';
 export * from './observances/evidence';
 export * from './observances/find-observances';

@@ -26,10 +26,15 @@ export interface LunarMonth extends TimeSpan {
   vikramYear: number;
 }
 
-export interface LunarDate {
-  month: LunarMonth;
+/** A lunar date without a year. */
+export interface NamedLunarDate {
+  month: Pick<LunarMonth, 'index' | 'isAdhika' | 'kshayaIndex'>;
   /** 1 to 30: 15 is Purnima and 30 is Amavasya. */
   tithi: number;
+}
+
+export interface LunarDate extends NamedLunarDate {
+  month: LunarMonth;
 }
 
 const SHAKA_EPOCH_YEAR = 78;
@@ -80,7 +85,7 @@ export function getLunarDate(
 }
 
 /** The index that names the month. A purnimanta dark half takes the next one, unless it is adhika. */
-export function getMonthIndex({ month, tithi }: LunarDate, reckoning: MonthReckoning): number {
+export function getMonthIndex({ month, tithi }: NamedLunarDate, reckoning: MonthReckoning): number {
   const takesNextName = reckoning === 'purnimanta' && tithi > TITHIS_PER_PAKSHA && !month.isAdhika;
   return takesNextName ? (month.index + 1) % 12 : month.index;
 }

@@ -1,3 +1,5 @@
+import type { DateRange } from './calendar-month';
+
 export const MIN_SUPPORTED_YEAR = 1800;
 export const MAX_SUPPORTED_YEAR = 2100;
 
@@ -13,4 +15,11 @@ export function clampToSupportedDate(date: string): string {
 
 export function isSupportedDate(date: string): boolean {
   return clampToSupportedDate(date) === date;
+}
+
+/** The `monthCount` months that start on `from`, cut off at the last supported date. */
+export function getComingMonths(from: string, monthCount: number): DateRange {
+  const end = new Date(from);
+  end.setUTCMonth(end.getUTCMonth() + monthCount, end.getUTCDate() - 1);
+  return { from, to: clampToSupportedDate(end.toISOString().slice(0, 10)) };
 }

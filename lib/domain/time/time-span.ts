@@ -48,3 +48,14 @@ export function intersectSpans(left: TimeSpan, right: TimeSpan): TimeSpan | null
   const to = left.to < right.to ? left.to : right.to;
   return from < to ? { from, to } : null;
 }
+
+/** Joins each span to the previous one if it starts where that ends. `spans` are in time order. */
+export function joinAdjacentSpans(spans: readonly TimeSpan[]): TimeSpan[] {
+  const joined: TimeSpan[] = [];
+  for (const { from, to } of spans) {
+    const previous = joined.at(-1);
+    if (previous?.to.getTime() === from.getTime()) previous.to = to;
+    else joined.push({ from, to });
+  }
+  return joined;
+}

@@ -1,5 +1,9 @@
 import type { MonthReckoning } from '@/lib/domain/calendar/customs';
-import { getMonthIndex, type LunarDate, type LunarMonth } from '@/lib/domain/calendar/lunar-months';
+import {
+  getMonthIndex,
+  type NamedLunarDate,
+  type LunarMonth,
+} from '@/lib/domain/calendar/lunar-months';
 import { TITHIS_PER_PAKSHA } from '@/lib/domain/calendar/sky-spans';
 import { getLimbName } from '@/lib/features/panchanga/limb-names';
 import type { Locale } from '@/lib/platform/i18n/locale';
@@ -10,7 +14,7 @@ export function getPaksha(tithi: number): 'waxing' | 'waning' {
   return tithi <= TITHIS_PER_PAKSHA ? 'waxing' : 'waning';
 }
 
-function getNumberInPaksha(tithi: number): number {
+export function getNumberInPaksha(tithi: number): number {
   return ((tithi - 1) % TITHIS_PER_PAKSHA) + 1;
 }
 
@@ -34,7 +38,7 @@ export function abbreviateTithi(tithi: number, { t }: Locale): string {
 
 /** For example "Adhika Jyeshtha", or "Pausha–Magha" when Magha is kshaya. */
 export function getLunarMonthName(
-  lunarDate: LunarDate,
+  lunarDate: NamedLunarDate,
   reckoning: MonthReckoning,
   { t }: Locale,
 ): string {
@@ -48,7 +52,7 @@ export function getLunarMonthName(
 
 /** For example "Bhadrapada Krishna Ashtami". */
 export function describeLunarDate(
-  lunarDate: LunarDate,
+  lunarDate: NamedLunarDate,
   reckoning: MonthReckoning,
   locale: Locale,
 ): string {
