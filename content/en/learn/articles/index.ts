@@ -1,4 +1,5 @@
 import basics from './basics.json';
+import calendar from './calendar.json';
 import dashas from './dashas.json';
 import family from './family.json';
 import houses from './houses.json';
@@ -14,6 +15,7 @@ import yogaFamilies from './yoga-families.json';
 
 export const ARTICLES = {
   ...basics,
+  ...calendar,
   ...dashas,
   ...family,
   ...houses,

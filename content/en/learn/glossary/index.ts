@@ -1,6 +1,7 @@
 import calendar from './calendar.json';
 import concepts from './concepts.json';
 import family from './family.json';
+import occasions from './occasions.json';
 import portrait from './portrait.json';
 import returns from './returns.json';
 import study from './study.json';
@@ -12,6 +13,7 @@ export const GLOSSARY = {
   ...calendar,
   ...concepts,
   ...family,
+  ...occasions,
   ...portrait,
   ...returns,
   ...study,

@@ -137,7 +137,8 @@ const listNames = (entries) => Object.values(entries).map(({ name }) => name);
 test.each([
   ['yogas', listNames(strings.yogas.definitions)],
   ['divisional-charts', listNames(strings.divisions.charts)],
-  ['panchanga', listStrings([strings.panchanga.names, strings.panchanga.hours.names])],
+  ['panchanga', listStrings(strings.panchanga.names)],
+  ['hours-of-the-day', listStrings(strings.panchanga.hours.names)],
   ['matching', [...listNames(strings.matching.kootas), ...listStrings(strings.matching.values)]],
   ['planet-condition', listStrings([strings.condition.dignities, strings.condition.combust])],
   ['ayanamsas-and-nodes', listStrings([strings.chart.ayanamsas, strings.chart.nodes])],
