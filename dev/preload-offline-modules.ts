@@ -14,6 +14,7 @@ export function preloadOfflineModules(): void {
     import('@/lib/domain/readings'),
     import('@/lib/features/report/build-report'),
     import('@/lib/domain/zones'),
+    import('@/lib/features/calendar/export/format-ics'),
     import('@/components/life-timeline/LifeTimeline'),
     import('@/components/journal/EntryEditor'),
   ]);

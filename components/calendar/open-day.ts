@@ -1,6 +1,6 @@
 import { openRoute } from '@/components/navigation/open-route';
 
-/** Opens the Panchanga of `date` (`YYYY-MM-DD`), with a link back to the calendar. */
-export function openDay(date: string): void {
-  openRoute({ pathname: '/panchanga', params: { date, from: '/calendar' } });
+/** Opens the Panchanga of `date` (`YYYY-MM-DD`), with a link back to `returnPath`. */
+export function openDay(date: string, returnPath = '/calendar'): void {
+  openRoute({ pathname: '/panchanga', params: { date, from: returnPath } });
 }

@@ -29,6 +29,7 @@ export const DRAWER_GROUPS: DrawerGroup[] = [
     destinations: [
       { name: 'transits', path: '/transits', icon: 'planet-outline' },
       { name: 'panchanga', path: '/panchanga', icon: 'today-outline' },
+      { name: 'muhurta', path: '/find-a-date', icon: 'calendar-number-outline' },
     ],
   },
   {

@@ -10,6 +10,8 @@ import { getLimbName } from '@/lib/features/panchanga/limb-names';
 import type { PlaceAlmanac } from '@/lib/features/panchanga/place-almanac';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
+import { ShareDayButton } from './ShareDayButton';
+
 const HORIZON_EVENTS = ['sunrise', 'sunset', 'moonrise', 'moonset'] as const;
 
 export function AlmanacSummary({
@@ -31,17 +33,22 @@ export function AlmanacSummary({
     <GradientCard contentClassName="gap-3">
       <LunarDateHeadline date={date} eyebrow={eyebrow} />
       <View className="h-px bg-onHero opacity-20" />
-      <View className="flex-row flex-wrap gap-y-2">
-        {HORIZON_EVENTS.map((event) => (
-          <View key={event} accessible className={isLargeText ? 'w-full' : 'w-1/2'}>
-            <Text variant="caption" className="text-onHeroAccent">
-              {t(event)}
-            </Text>
-            <Text variant="subheading" className="text-onHero">
-              {almanac[event] ? formatTime(almanac[event]) : t('none')}
-            </Text>
-          </View>
-        ))}
+      <View className="flex-row items-end">
+        <View className="flex-1 flex-row flex-wrap gap-y-2">
+          {HORIZON_EVENTS.map((event) => (
+            <View key={event} accessible className={isLargeText ? 'w-full' : 'w-1/2'}>
+              <Text variant="caption" className="text-onHeroAccent">
+                {t(event)}
+              </Text>
+              <Text variant="subheading" className="text-onHero">
+                {almanac[event] ? formatTime(almanac[event]) : t('none')}
+              </Text>
+            </View>
+          ))}
+        </View>
+        <View className="-m-2.5 ml-0">
+          <ShareDayButton date={date} almanac={almanac} />
+        </View>
       </View>
     </GradientCard>
   );

@@ -100,6 +100,24 @@ export const RECORD_REGISTRY: { [Kind in RecordKind]: RecordDefinition<RecordCon
     selectKeyFields: ({ id, updatedAt, ...fields }) => fields,
     getLabel: ({ title }) => title,
   },
+  birthday: {
+    collection: 'family',
+    exportList: { key: 'birthdays', sinceVersion: 2 },
+    references: { profileId: { parentKind: 'profile', onDelete: 'cascade', isRequired: true } },
+    conflictPolicy: 'lastWriteWins',
+    creationTimeField: 'createdAt',
+    selectKeyFields: ({ profileId }) => ({ profileId }),
+    getLabel: () => null,
+  },
+  anniversary: {
+    collection: 'family',
+    exportList: { key: 'anniversaries', sinceVersion: 2 },
+    references: {},
+    conflictPolicy: 'keepBoth',
+    creationTimeField: 'createdAt',
+    selectKeyFields: ({ name, occasion, origin }) => ({ name, occasion, origin }),
+    getLabel: ({ name }) => name,
+  },
 };
 
 /** In the order of RECORD_REGISTRY, which must list parents before their children. */

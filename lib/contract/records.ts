@@ -129,6 +129,48 @@ export const lifeEventSchema = z.object({
 });
 export type LifeEvent = z.infer<typeof lifeEventSchema>;
 
+/** Shows a profile's birthday in the calendar. The tithi is derived from the profile. */
+export const birthdaySchema = z.object({
+  id: recordId,
+  profileId: recordId,
+  createdAt: timestamp,
+});
+
+const civilOriginSchema = z.object({
+  kind: z.literal('civil'),
+  date: createDateSchema('date'),
+  /** Null when it is unknown. */
+  time: profileSchema.shape.birthTime,
+  place: profileSchema.pick({
+    placeLabel: true,
+    latitude: true,
+    longitude: true,
+    timeZoneId: true,
+  }),
+});
+
+const lunarOriginSchema = z.object({
+  kind: z.literal('lunar'),
+  reckoning: z.enum(['amanta', 'purnimanta']),
+  /** 0 is Chaitra, as `reckoning` names it. */
+  month: z.int().min(0).max(11),
+  isAdhika: z.boolean(),
+  /** 15 is Purnima and 30 is Amavasya. */
+  tithi: z.int().min(1).max(30),
+});
+
+/** A date that a family keeps every year by its tithi. */
+export const anniversarySchema = z.object({
+  id: recordId,
+  name: z.string().min(1).max(MAX_NAME_LENGTH),
+  occasion: z.enum(['shraddha', 'birthday', 'other']),
+  /** The original event, as the user entered it. */
+  origin: z.discriminatedUnion('kind', [civilOriginSchema, lunarOriginSchema]),
+  createdAt: timestamp,
+  updatedAt: timestamp,
+});
+export type Anniversary = z.infer<typeof anniversarySchema>;
+
 /** Each kind also has an entry in record-registry.ts. */
 export const RECORD_SCHEMAS = {
   profile: profileSchema,
@@ -140,4 +182,6 @@ export const RECORD_SCHEMAS = {
   saved: savedItemSchema,
   answer: answerSchema,
   lifeEvent: lifeEventSchema,
+  birthday: birthdaySchema,
+  anniversary: anniversarySchema,
 };

@@ -100,3 +100,20 @@ export function buildLifeEvent(overrides = {}) {
     ...overrides,
   };
 }
+
+export function buildBirthday(profileId) {
+  return { id: randomUUID(), profileId, createdAt: TIMESTAMP };
+}
+
+/** The Ashtami of Pitru Paksha, which Delhi keeps on 2026-10-03 and 2027-09-23. */
+export function buildAnniversary(overrides = {}) {
+  return {
+    id: randomUUID(),
+    name: 'Dadaji',
+    occasion: 'shraddha',
+    origin: { kind: 'lunar', reckoning: 'purnimanta', month: 6, isAdhika: false, tithi: 23 },
+    createdAt: TIMESTAMP,
+    updatedAt: TIMESTAMP,
+    ...overrides,
+  };
+}

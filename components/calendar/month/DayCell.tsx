@@ -7,6 +7,8 @@ import type { LocalEclipse } from '@/lib/domain/calendar/local-eclipses';
 import { DEGREES_PER_TITHI } from '@/lib/domain/calendar/sky-spans';
 import { useCalendarContext } from '@/lib/features/calendar/calendar-context';
 import { getEclipseName } from '@/lib/features/calendar/eclipse-text';
+import type { FamilyDay } from '@/lib/features/calendar/family/family-days';
+import { getFamilyDayTitle } from '@/lib/features/calendar/family/family-text';
 import { abbreviateTithi, getTithiName } from '@/lib/features/calendar/lunar-date-text';
 import type { MonthDay } from '@/lib/features/calendar/month-days';
 import { getObservanceName } from '@/lib/features/calendar/observance-text';
@@ -21,6 +23,8 @@ export const MAX_CELL_FONT_SCALE = 1.3;
 interface Props {
   day: MonthDay;
   eclipse?: LocalEclipse;
+  /** Those of the whole month, so that the prop keeps its identity. */
+  familyDays: FamilyDay[];
   isToday: boolean;
   /** Whether the cell is wide enough to name its observances. */
   hasNames: boolean;
@@ -29,6 +33,7 @@ interface Props {
 export const DayCell = memo(function DayCell({
   day,
   eclipse,
+  familyDays,
   isToday,
   hasNames,
 }: Props): ReactElement {
@@ -40,9 +45,12 @@ export const DayCell = memo(function DayCell({
   const hasFast = observances.some(({ group }) => group !== 'festival');
   const names = observances.map((observance) => getObservanceName(observance, context));
   if (eclipse) names.push(getEclipseName(eclipse, locale));
+  const familyTitles = familyDays
+    .filter((familyDay) => familyDay.date === date)
+    .map((familyDay) => getFamilyDayTitle(familyDay, locale));
   const label = t('calendar:grid.day', {
     date: formatCalendarDate(date, 'full'),
-    facts: [getTithiName(tithi, locale), ...names].join(t('list.separator')),
+    facts: [getTithiName(tithi, locale), ...names, ...familyTitles].join(t('list.separator')),
   });
   return (
     <Pressable
@@ -89,6 +97,18 @@ export const DayCell = memo(function DayCell({
         </Text>
         {eclipse && <DayMark kind="eclipse" />}
       </View>
+      {familyTitles.length > 0 && (
+        <View className="-mb-[3px]">
+          <DayMark kind="family" />
+        </View>
+      )}
+      {hasNames && familyTitles.length > 0 && (
+        <Text className="pt-2 text-center text-[12px] leading-[15px] text-accent">
+          {familyTitles.length === 1
+            ? familyTitles[0]
+            : t('familyDates:gridCount', { count: familyTitles.length })}
+        </Text>
+      )}
       {hasNames &&
         names.map((name, index) => (
           <Text

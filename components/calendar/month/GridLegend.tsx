@@ -6,9 +6,16 @@ import { Text } from '@/components/ui/Text';
 
 import { DayMark, type MarkKind } from './DayMark';
 
-export function GridLegend({ hasEclipse }: { hasEclipse: boolean }): ReactElement {
+interface Props {
+  hasEclipse: boolean;
+  hasFamilyDay: boolean;
+}
+
+export function GridLegend({ hasEclipse, hasFamilyDay }: Props): ReactElement {
   const { t } = useTranslation('calendar');
-  const kinds: MarkKind[] = hasEclipse ? ['festival', 'fast', 'eclipse'] : ['festival', 'fast'];
+  const kinds: MarkKind[] = ['festival', 'fast'];
+  if (hasEclipse) kinds.push('eclipse');
+  if (hasFamilyDay) kinds.push('family');
   return (
     <View className="gap-1 border-t border-border px-3 py-2.5">
       <View aria-hidden className="flex-row flex-wrap gap-x-4">

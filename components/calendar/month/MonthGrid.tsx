@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { useFontScale } from '@/components/ui/use-font-scale';
 import type { LocalEclipse } from '@/lib/domain/calendar/local-eclipses';
 import { addCalendarDays, getWeekday } from '@/lib/domain/time/calendar-date';
+import type { FamilyDay } from '@/lib/features/calendar/family/family-days';
 import type { MonthDay } from '@/lib/features/calendar/month-days';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 import { MIN_SCREEN_WIDTHS } from '@/lib/platform/theme/tokens';
@@ -16,6 +17,7 @@ interface Props {
   days: MonthDay[];
   /** Undefined while they load. */
   eclipses?: LocalEclipse[];
+  familyDays: FamilyDay[];
   today: string;
 }
 
@@ -29,7 +31,7 @@ function listWeeks(firstDate: string, lastDate: string): string[][] {
   return weeks;
 }
 
-export function MonthGrid({ days, eclipses, today }: Props): ReactElement {
+export function MonthGrid({ days, eclipses, familyDays, today }: Props): ReactElement {
   const { formatCalendarDate } = useLocale();
   const hasNames = useWindowDimensions().width / useFontScale() >= MIN_SCREEN_WIDTHS.md;
   const weeks = listWeeks(days[0].date, days[days.length - 1].date);
@@ -43,6 +45,7 @@ export function MonthGrid({ days, eclipses, today }: Props): ReactElement {
           <DayCell
             day={day}
             eclipse={eclipses?.find((eclipse) => eclipse.date === date)}
+            familyDays={familyDays}
             isToday={date === today}
             hasNames={hasNames}
           />

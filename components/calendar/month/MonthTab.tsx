@@ -5,10 +5,12 @@ import { DeferredMount } from '@/components/ui/DeferredMount';
 import { Text } from '@/components/ui/Text';
 import { getMonthEnd, getMonthStart } from '@/lib/domain/time/calendar-month';
 import { useCalendarContext } from '@/lib/features/calendar/calendar-context';
+import { useFamilyDays } from '@/lib/features/calendar/family/use-family-dates';
 import { listLunarMonthRuns, listMonthDays } from '@/lib/features/calendar/month-days';
 import { useLocalEclipses } from '@/lib/features/calendar/use-local-eclipses';
 import { MIN_SCREEN_WIDTHS, SPACING } from '@/lib/platform/theme/tokens';
 
+import { CalendarShortcuts } from '../CalendarShortcuts';
 import { PeriodBar, type PeriodSelection } from '../PeriodBar';
 import { GridLegend } from './GridLegend';
 import { MonthGrid } from './MonthGrid';
@@ -24,6 +26,7 @@ export const MonthTab = memo(function MonthTab(period: PeriodSelection): ReactEl
   const monthStart = getMonthStart(period.date);
   const days = useMemo(() => listMonthDays(monthStart, context), [monthStart, context]);
   const eclipses = useLocalEclipses(monthStart, getMonthEnd(monthStart)).data;
+  const familyDays = useFamilyDays(monthStart, getMonthEnd(monthStart));
   // The grid paints first, and the lists follow in an interruptible render.
   const deferredDays = useDeferredValue(days);
   const isWide = width >= MIN_SCREEN_WIDTHS.lg;
@@ -42,11 +45,12 @@ export const MonthTab = memo(function MonthTab(period: PeriodSelection): ReactEl
         <Text variant="caption" className="pointer-events-none -mt-3 px-3 pb-1.5">
           {context.locale.formatList(lunarMonthNames)}
         </Text>
-        <MonthGrid days={days} eclipses={eclipses} today={period.today} />
-        <GridLegend hasEclipse={Boolean(eclipses?.length)} />
+        <MonthGrid days={days} eclipses={eclipses} familyDays={familyDays} today={period.today} />
+        <GridLegend hasEclipse={Boolean(eclipses?.length)} hasFamilyDay={familyDays.length > 0} />
       </View>
       <View className="gap-3 lg:flex-1">
         {isWide && hero}
+        <CalendarShortcuts year={monthStart.slice(0, 4)} today={period.today} />
         <DeferredMount>
           <MonthLists days={deferredDays} />
         </DeferredMount>

@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 
 import { RowGroup } from '@/components/ui/RowGroup';
 import type { Observance } from '@/lib/domain/calendar/observances/find-observances';
+import { useFamilyDays } from '@/lib/features/calendar/family/use-family-dates';
 import { useLocalEclipses } from '@/lib/features/calendar/use-local-eclipses';
 
 import { EclipseRow } from '../eclipses/EclipseRow';
+import { FamilyDayRow } from '../family/FamilyDayRow';
 import { ObservanceRow } from './ObservanceRow';
 
 interface Props {
@@ -14,10 +16,15 @@ interface Props {
   observances: Observance[];
 }
 
-/** `observances` and the eclipses of the same dates, in date order. Renders nothing without any. */
+/** `observances` with the family days and eclipses of the same dates. Renders nothing without any. */
 export function EventList({ title, firstDate, lastDate, observances }: Props): ReactElement | null {
   const eclipses = useLocalEclipses(firstDate, lastDate).data ?? [];
+  const familyDays = useFamilyDays(firstDate, lastDate);
   const events = [
+    ...familyDays.map((familyDay) => ({
+      date: familyDay.date,
+      row: <FamilyDayRow key={familyDay.key} familyDay={familyDay} />,
+    })),
     ...observances.map((observance) => ({
       date: observance.date,
       row: <ObservanceRow key={`${observance.id}/${observance.date}`} observance={observance} />,

@@ -13,6 +13,7 @@ const TILE_TONES: Record<MarkKind, { background: string; text: string }> = {
   festival: { background: 'bg-actionTint', text: 'text-actionText' },
   fast: { background: 'bg-fill', text: 'text-foreground' },
   eclipse: { background: 'bg-dangerTint', text: 'text-danger' },
+  family: { background: 'bg-accentTint', text: 'text-accent' },
 };
 
 interface Props {

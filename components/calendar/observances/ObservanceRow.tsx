@@ -2,7 +2,11 @@ import { memo, useState, type ReactElement } from 'react';
 
 import type { Observance } from '@/lib/domain/calendar/observances/find-observances';
 import { useCalendarContext } from '@/lib/features/calendar/calendar-context';
-import { describeObservanceHour, getObservanceName } from '@/lib/features/calendar/observance-text';
+import {
+  describeObservanceHour,
+  describeOtherDay,
+  getObservanceName,
+} from '@/lib/features/calendar/observance-text';
 
 import { EventRow } from './EventRow';
 import { ObservanceSheet } from './ObservanceSheet';
@@ -13,9 +17,7 @@ export const ObservanceRow = memo(function ObservanceRow({
   observance: Observance;
 }): ReactElement {
   const context = useCalendarContext();
-  const { t, formatCalendarDate } = context.locale;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { otherDay } = observance.decision;
   return (
     <>
       <EventRow
@@ -23,10 +25,7 @@ export const ObservanceRow = memo(function ObservanceRow({
         date={observance.date}
         name={getObservanceName(observance, context)}
         description={describeObservanceHour(observance, context)}
-        caveat={
-          otherDay &&
-          t('calendar:why.otherDayShort', { date: formatCalendarDate(otherDay.date, 'dayMonth') })
-        }
+        caveat={describeOtherDay(observance, context.locale)}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (

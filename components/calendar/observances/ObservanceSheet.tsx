@@ -1,22 +1,20 @@
-import { usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { SourceBadge } from '@/components/saved/SourceBadge';
-import { Button } from '@/components/ui/Button';
-import { GradientCard } from '@/components/ui/GradientCard';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { Observance } from '@/lib/domain/calendar/observances/find-observances';
 import { useCalendarContext } from '@/lib/features/calendar/calendar-context';
+import { createObservanceEvent } from '@/lib/features/calendar/export/calendar-events';
 import { describeLunarDate } from '@/lib/features/calendar/lunar-date-text';
 import {
   describeObservanceHour,
   getObservanceEntry,
-  getObservanceName,
 } from '@/lib/features/calendar/observance-text';
 
-import { openDay } from '../open-day';
+import { DayActions } from '../DayActions';
+import { DayHero } from '../DayHero';
 import { DayExplanation } from './DayExplanation';
 
 interface Props {
@@ -28,39 +26,19 @@ export function ObservanceSheet({ observance, onClose }: Props): ReactElement {
   const context = useCalendarContext();
   const { content, locale, reckoning } = context;
   const { basis, date, decision } = observance;
-  const isDayOpen = usePathname() === '/panchanga';
-
-  function showDay(): void {
-    onClose();
-    openDay(date);
-  }
-
+  const event = createObservanceEvent(observance, context);
+  const isOnTithi = basis.kind === 'tithi' && decision.reason !== 'fridayBeforePurnima';
   return (
     <Sheet
-      title={getObservanceName(observance, context)}
+      title={event.title}
       onClose={onClose}
-      footer={
-        !isDayOpen && (
-          <Button
-            variant="secondary"
-            icon="today-outline"
-            label={locale.t('calendar:why.openDay')}
-            onPress={showDay}
-          />
-        )
-      }
+      footer={<DayActions date={date} event={event} onClose={onClose} />}
     >
-      <GradientCard contentClassName="gap-0 py-3">
-        {basis.kind === 'tithi' && decision.reason !== 'fridayBeforePurnima' && (
-          <Text variant="caption" className="text-onHeroAccent">
-            {describeLunarDate(basis, reckoning, locale)}
-          </Text>
-        )}
-        <Text variant="subheading" className="text-onHero">
-          {locale.formatCalendarDate(date, 'full')}
-        </Text>
-        <Text className="text-onHero">{describeObservanceHour(observance, context)}</Text>
-      </GradientCard>
+      <DayHero
+        eyebrow={isOnTithi ? describeLunarDate(basis, reckoning, locale) : undefined}
+        headline={locale.formatCalendarDate(date, 'full')}
+        description={describeObservanceHour(observance, context)}
+      />
       <View className="items-start gap-2">
         <SourceBadge source="editorial" />
         <Text>{getObservanceEntry(observance, content).note}</Text>

@@ -16,8 +16,8 @@ import { AlmanacPlaceSheet } from './AlmanacPlaceSheet';
 import { PlacePrompt } from './PlacePrompt';
 
 interface Props {
-  /** Shown until `children` render. */
-  title: string;
+  /** Shown until `children` render. Omit it inside a frame that has a title. */
+  title?: string;
   children: (openPlaceSheet: () => void) => ReactElement;
 }
 
@@ -61,7 +61,7 @@ export function CalendarGate({ title, children }: Props): ReactElement {
         <CalendarProvider value={context}>{children(openSheet)}</CalendarProvider>
       ) : (
         <Screen>
-          <ScreenTitle title={title} />
+          {title ? <ScreenTitle title={title} /> : null}
           <QueryContent<unknown>
             query={placeValues ? contentQuery : zonesQuery}
             skeletonHeight={280}

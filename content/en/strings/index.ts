@@ -3,6 +3,7 @@ import ads from './ads.json';
 import annual from './annual.json';
 import ashtakavarga from './ashtakavarga.json';
 import calendar from './calendar.json';
+import calendarExport from './calendar-export.json';
 import chartFiles from './chart-files.json';
 import chart from './chart.json';
 import chat from './chat.json';
@@ -14,6 +15,7 @@ import data from './data.json';
 import diagram from './diagram.json';
 import divisions from './divisions.json';
 import explorer from './explorer.json';
+import familyDates from './family-dates.json';
 import forYou from './for-you.json';
 import guidance from './guidance.json';
 import horoscope from './horoscope.json';
@@ -23,6 +25,7 @@ import journal from './journal.json';
 import kundli from './kundli.json';
 import learn from './learn.json';
 import matching from './matching.json';
+import muhurta from './muhurta.json';
 import names from './names.json';
 import panchanga from './panchanga.json';
 import pickers from './pickers.json';
@@ -44,6 +47,7 @@ export const ENGLISH_STRINGS = {
   annual,
   ashtakavarga,
   calendar,
+  calendarExport,
   chart,
   chartFiles,
   chat,
@@ -55,6 +59,7 @@ export const ENGLISH_STRINGS = {
   diagram,
   divisions,
   explorer,
+  familyDates,
   forYou,
   guidance,
   horoscope,
@@ -64,6 +69,7 @@ export const ENGLISH_STRINGS = {
   kundli,
   learn,
   matching,
+  muhurta,
   names,
   panchanga,
   pickers,

@@ -85,3 +85,14 @@ export function describeObservanceHour(
     ? t(`calendar:hours.${hour.kind}`, { time })
     : t('calendar:hours.part', { part: content.explanations.parts[hour.kind].name, time });
 }
+
+/** Undefined unless the day was a close call. */
+export function describeOtherDay(
+  { decision: { otherDay } }: Occurrence,
+  { t, formatCalendarDate }: Locale,
+): string | undefined {
+  return (
+    otherDay &&
+    t('calendar:why.otherDayShort', { date: formatCalendarDate(otherDay.date, 'dayMonth') })
+  );
+}

@@ -26,3 +26,8 @@ export function formatPlaceSpan(
   const impliedStartDate = calendar.getCivilDate(from) === endDate ? endDate : date;
   return formatTextRange(formatPlaceTime(from, impliedStartDate, context), end, locale);
 }
+
+/** Names a place without a label by its zone, because its coordinates can be those of a home. */
+export function describeSharedPlace({ place, locale }: CalendarContext): string {
+  return locale.t('calendar:place.calculatedFor', { place: place.placeLabel || place.timeZoneId });
+}

@@ -1,8 +1,10 @@
+import type { ObservanceGroup } from '@/lib/domain/calendar/customs';
 import {
   findObservances,
   type Observance,
 } from '@/lib/domain/calendar/observances/find-observances';
 import { addCalendarDays } from '@/lib/domain/time/calendar-date';
+import type { DateRange } from '@/lib/domain/time/calendar-month';
 
 import type { CalendarContext } from './calendar-context';
 
@@ -28,19 +30,25 @@ export function isInTradition({ tradition }: Observance, context: CalendarContex
   return tradition === undefined || tradition === context.tradition;
 }
 
+/** The observances of the user's tradition that belong to `groups`. */
+export function listObservancesInGroups(
+  { from, to }: DateRange,
+  groups: readonly ObservanceGroup[],
+  context: CalendarContext,
+): Observance[] {
+  const observances = findObservances(from, to, context.calendar).filter(
+    (observance) => isInTradition(observance, context) && groups.includes(observance.group),
+  );
+  return observances.filter((observance) => !isReplacedByFestival(observance, observances));
+}
+
 /** The observances that the user has chosen to see, from `from` to `to` inclusive. */
 export function listVisibleObservances(
   from: string,
   to: string,
   context: CalendarContext,
 ): Observance[] {
-  const observances = findObservances(from, to, context.calendar);
-  return observances.filter(
-    (observance) =>
-      isInTradition(observance, context) &&
-      (observance.group === 'festival' || context.visibleGroups.includes(observance.group)) &&
-      !isReplacedByFestival(observance, observances),
-  );
+  return listObservancesInGroups({ from, to }, ['festival', ...context.visibleGroups], context);
 }
 
 /** The first visible observance on or after `date`. No two festivals are three months apart. */

@@ -3,10 +3,11 @@ import * as s from 'superstruct';
 import { DIVISIONS, NAVAMSA } from '@/lib/domain/astrology/classical/divisions';
 import { MATCH_ROLES } from '@/lib/domain/astrology/classical/kootas';
 import { PLANETS } from '@/lib/domain/astrology/zodiac';
-import { OPTIONAL_GROUPS } from '@/lib/domain/calendar/customs';
+import { MUHURTA_PURPOSES, OPTIONAL_GROUPS } from '@/lib/domain/calendar/customs';
 import { defineField, type FieldValues } from '@/lib/platform/storage/persisted-fields';
 
 export const BREATHING_MINUTES = [1, 3, 5] as const;
+export const CALENDAR_ALARMS = ['eve', 'morning', 'week', 'none'] as const;
 /** A quarter, a half and the whole of a traditional string of beads. */
 export const MANTRA_BEAD_COUNTS = [27, 54, 108] as const;
 export const PROFILE_SORT_ORDERS = ['name', 'birthDate', 'newest'] as const;
@@ -31,15 +32,19 @@ export const CHOICE_FIELDS = {
   ...SECTION_FIELDS,
   ashtakavargaSource: defineField(s.enums(['total', ...PLANETS]), 'total'),
   breathingMinutes: defineField(s.enums(BREATHING_MINUTES), 1),
+  calendarAlarm: defineField(s.enums(CALENDAR_ALARMS), 'eve'),
   comparedProfileIds: defineField(s.array(s.string()), []),
   /** The role of the one person whom Matching compares with `comparedProfileIds`. */
   comparedRole: defineField(s.enums(MATCH_ROLES), 'bride'),
   comparesDivision: defineField(s.boolean(), false),
+  /** Each is `purpose/ruleId`. */
+  disabledMuhurtaRules: defineField(s.array(s.string()), []),
   division: defineField(s.enums(DIVISIONS), NAVAMSA),
   fastGroup: defineField(s.enums(OPTIONAL_GROUPS), 'ekadashi'),
   includesMoonEvents: defineField(s.boolean(), false),
   mantraBeadCount: defineField(s.enums(MANTRA_BEAD_COUNTS), 27),
   matchingProfileIds: defineField(s.object({ bride: profileId, groom: profileId }), {}),
+  muhurtaPurpose: defineField(s.enums(MUHURTA_PURPOSES), 'housewarming'),
   profileSortOrder: defineField(s.enums(PROFILE_SORT_ORDERS), 'name'),
   /** The choice between two possible signs, keyed by profile id and then by `sun` or `moon`. */
   selectedBirthSigns: defineField(s.record(s.string(), s.record(s.string(), s.integer())), {}),

@@ -6,7 +6,9 @@ import type { AnyContent, RecordContent, RecordKind } from '@/lib/contract/recor
 
 import type { Database } from './local-store';
 import {
+  anniversaries,
   answers,
+  birthdays,
   conversations,
   lifeEvents,
   messages,
@@ -22,6 +24,8 @@ export const RECORD_TABLES = {
   saved: savedItems,
   answer: answers,
   lifeEvent: lifeEvents,
+  birthday: birthdays,
+  anniversary: anniversaries,
 } satisfies { [Kind in RecordKind]: { $inferSelect: Record<keyof RecordContent[Kind], unknown> } };
 export type RecordTable = (typeof RECORD_TABLES)[RecordKind];
 export type RecordRow = RecordTable['$inferSelect'];

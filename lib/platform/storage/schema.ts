@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { RecordKind } from '@/lib/contract/record-registry';
-import type { BirthProfile, Message, SavedItem } from '@/lib/contract/records';
+import type { Anniversary, BirthProfile, Message, SavedItem } from '@/lib/contract/records';
 import type { SyncCollection, UnparsedRecord } from '@/lib/contract/sync';
 
 const versionColumns = {
@@ -184,6 +184,34 @@ export const lifeEvents = sqliteTable(
     index('life_events_by_creation').on(table.createdAt, table.id),
     index('life_events_by_sync_state').on(table.syncState, table.ownerId, table.id),
   ],
+);
+
+export const birthdays = sqliteTable(
+  'birthdays',
+  {
+    id: text().primaryKey(),
+    profileId: text().notNull(),
+    createdAt: text().notNull(),
+    ...syncColumns,
+  },
+  (table) => [
+    index('birthdays_by_profile').on(table.profileId),
+    index('birthdays_by_sync_state').on(table.syncState, table.ownerId, table.id),
+  ],
+);
+
+export const anniversaries = sqliteTable(
+  'anniversaries',
+  {
+    id: text().primaryKey(),
+    name: text().notNull(),
+    occasion: text().$type<Anniversary['occasion']>().notNull(),
+    origin: text({ mode: 'json' }).$type<Anniversary['origin']>().notNull(),
+    createdAt: text().notNull(),
+    updatedAt: text().notNull(),
+    ...syncColumns,
+  },
+  (table) => [index('anniversaries_by_sync_state').on(table.syncState, table.ownerId, table.id)],
 );
 
 /** Deletions of account records. `syncState` is `deleted` until the server has confirmed it. */

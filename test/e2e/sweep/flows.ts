@@ -1,5 +1,6 @@
 import { visitFirstLaunch, visitSettings } from './account-flows';
 import { visitCalendar } from './calendar-flows';
+import { visitDates } from './date-flows';
 import { visitCharts, visitStudies } from './chart-flows';
 import { visitFamilyTools } from './family-flows';
 import { visitJournal } from './journal-flows';
@@ -49,6 +50,11 @@ export const FLOWS = [
   { name: 'journal', visitScreens: visitJournal, routes: ['/journal'] },
   { name: 'calendar', visitScreens: visitCalendar, routes: ['/calendar'] },
   { name: 'chart import', visitScreens: visitChartImport, routes: ['/import-charts'] },
+  {
+    name: 'dates',
+    visitScreens: visitDates,
+    routes: ['/find-a-date', '/family-dates', '/anniversary/[id]'],
+  },
   { name: 'chat', visitScreens: visitChat, routes: ['/chat', '/saved'] },
   {
     name: 'settings',

@@ -2,7 +2,9 @@ import { createHttpBackend } from '@/lib/platform/api-client/http-backend';
 import { getRecordContent, RECORD_TABLES } from '@/lib/platform/storage/records';
 import { createAccount } from '@/test/support/api-client';
 import {
+  buildAnniversary,
   buildAnswer,
+  buildBirthday,
   buildConversation,
   buildLifeEvent,
   buildMessage,
@@ -19,6 +21,8 @@ const RECORD_BUILDERS = {
   saved: buildSavedItem,
   answer: buildAnswer,
   lifeEvent: buildLifeEvent,
+  birthday: () => buildBirthday(buildProfile().id),
+  anniversary: buildAnniversary,
 };
 let server, phone, tablet;
 

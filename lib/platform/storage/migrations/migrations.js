@@ -7,6 +7,7 @@ import m0002 from './0002_add_reply_details.sql';
 import m0003 from './0003_replace_id_aliases.sql';
 import m0004 from './0004_add_journal.sql';
 import m0005 from './0005_add_profile_library.sql';
+import m0006 from './0006_add_family_dates.sql';
 
   export default {
     journal,
@@ -16,7 +17,8 @@ m0001,
 m0002,
 m0003,
 m0004,
-m0005
+m0005,
+m0006
     }
   }
   

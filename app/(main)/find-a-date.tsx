@@ -1,0 +1,1 @@
+export { MuhurtaScreen as default } from '@/components/muhurta/MuhurtaScreen';

@@ -1,0 +1,1 @@
+export { AnniversaryScreen as default } from '@/components/calendar/family/AnniversaryScreen';

@@ -1,0 +1,1 @@
+export { FamilyDatesScreen as default } from '@/components/calendar/family/FamilyDatesScreen';

@@ -1,0 +1,34 @@
+import { memo, useState, type ReactElement } from 'react';
+
+import { useCalendarContext } from '@/lib/features/calendar/calendar-context';
+import type { FamilyDay } from '@/lib/features/calendar/family/family-days';
+import { describeCondition, getFamilyDayTitle } from '@/lib/features/calendar/family/family-text';
+import { describeObservanceHour, describeOtherDay } from '@/lib/features/calendar/observance-text';
+
+import { EventRow } from '../observances/EventRow';
+import { FamilyDaySheet } from './FamilyDaySheet';
+
+export const FamilyDayRow = memo(function FamilyDayRow({
+  familyDay,
+}: {
+  familyDay: FamilyDay;
+}): ReactElement {
+  const context = useCalendarContext();
+  const { locale } = context;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <EventRow
+        kind="family"
+        date={familyDay.date}
+        name={getFamilyDayTitle(familyDay, locale)}
+        description={describeObservanceHour(familyDay, context)}
+        caveat={describeCondition(familyDay, locale) ?? describeOtherDay(familyDay, locale)}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <FamilyDaySheet familyDay={familyDay} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </>
+  );
+});

@@ -1,0 +1,86 @@
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+
+import { saveRecord } from '@/lib/platform/storage/records';
+import { DELHI_PLACE } from '@/test/support/calendar-context';
+import { buildAnniversary, buildBirthday, buildProfile } from '@/test/support/records';
+import { renderApp } from '@/test/support/render-app';
+
+const profile = buildProfile({ birthDate: '2024-11-01' });
+
+function renderWithRecords(url, records = { anniversary: [buildAnniversary()] }) {
+  jest.useFakeTimers({ now: new Date('2026-10-03T10:00+05:30') });
+  return renderApp(url, { records, settings: { panchangaPlace: DELHI_PLACE } });
+}
+
+async function pressTexts(...texts) {
+  for (const text of texts) fireEvent.press(await screen.findByText(text));
+}
+
+test('an anniversary entered by its tithi is listed on its published date', async () => {
+  await renderWithRecords('/family-dates', {});
+  await pressTexts(
+    'Add an anniversary',
+    'Month and tithi',
+    'Ashvina',
+    'Krishna (waning)',
+    '8 Ashtami',
+  );
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Nani');
+
+  await pressTexts('Save');
+
+  expect(
+    await screen.findByLabelText(/^Shraddha for Nani, Saturday 3 October 2026/),
+  ).toBeOnTheScreen();
+});
+
+test('a birthday is listed once its profile is selected', async () => {
+  await renderWithRecords('/family-dates', { profile: [profile] });
+
+  await pressTexts('Choose whose birthdays to show', 'Asha', 'Done');
+
+  expect(await screen.findByText('Birthday of Asha')).toBeOnTheScreen();
+});
+
+test('a birthday gets two dates when its profile’s time becomes unknown', async () => {
+  const { store } = await renderWithRecords('/family-dates', {
+    profile: [profile],
+    birthday: [buildBirthday(profile.id)],
+  });
+  await screen.findByText('Birthday of Asha');
+  const edited = { ...profile, birthTime: null, timeCertainty: 'unknown' };
+
+  await act(() => store.write((database) => saveRecord(database, 'profile', edited, null)));
+
+  expect(await screen.findAllByText('Birthday of Asha (possible date)')).toHaveLength(2);
+});
+
+test('the month’s grid names a family date', async () => {
+  await renderWithRecords('/calendar');
+
+  expect(
+    await screen.findByLabelText(/^Saturday 3 October 2026: .*Shraddha for Dadaji/),
+  ).toBeOnTheScreen();
+});
+
+test('a family date is exported from the day’s screen', async () => {
+  const { files } = await renderWithRecords('/panchanga');
+
+  await pressTexts('Shraddha for Dadaji', 'Export', 'Export 1 date');
+
+  await waitFor(() => expect(files.shareFile).toHaveBeenCalled());
+  const [{ bytes, mimeType }] = files.shareFile.mock.lastCall;
+  expect(mimeType).toBe('text/calendar');
+  expect(Buffer.from(bytes).toString()).toContain('DTSTART;VALUE=DATE:20261003');
+});
+
+test('the day’s picture has its lunar date and no family date', async () => {
+  await renderWithRecords('/panchanga');
+  await screen.findByText('Shraddha for Dadaji');
+
+  fireEvent.press(screen.getByLabelText(/^Share as a picture/));
+
+  const picture = within(await screen.findByTestId('picture'));
+  expect(picture.getByText('Ashvina Krishna Ashtami')).toBeOnTheScreen();
+  expect(picture.queryByText(/Dadaji/)).toBeNull();
+});
