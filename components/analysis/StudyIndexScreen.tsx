@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { ActiveChartContent } from '@/components/chart/ActiveChartContent';
 import { openRoute } from '@/components/navigation/open-route';
-import { ReportCard } from '@/components/report/ReportCard';
+import { ReportRow } from '@/components/report/ReportRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
@@ -19,10 +19,9 @@ import { useActiveProfile } from '@/lib/features/profiles/use-birth-profiles';
 
 const GROUP_CLASSES = 'md:grow md:basis-2/5';
 
-function EntryGroup({ group }: Pick<StudyEntry, 'group'>): ReactElement | null {
+function EntryGroup({ group }: Pick<StudyEntry, 'group'>): ReactElement {
   const { t } = useTranslation('study');
   const entries = STUDY_ENTRIES.filter((entry) => entry.group === group);
-  if (entries.length === 0) return null;
   return (
     <View className={GROUP_CLASSES}>
       <RowGroup title={t(`groups.${group}`)}>
@@ -41,7 +40,7 @@ function EntryGroup({ group }: Pick<StudyEntry, 'group'>): ReactElement | null {
 }
 
 export function StudyIndexScreen(): ReactElement {
-  const { t } = useTranslation('study');
+  const { t } = useTranslation(['study', 'report']);
   const profile = useActiveProfile().data;
   return (
     <Screen width="page">
@@ -55,7 +54,10 @@ export function StudyIndexScreen(): ReactElement {
                 <EntryGroup key={group} group={group} />
               ))}
               <View className={GROUP_CLASSES}>
-                <ReportCard profileChart={profileChart} />
+                <RowGroup title={t('report:export')}>
+                  <ReportRow profileChart={profileChart} length="short" />
+                  <ReportRow profileChart={profileChart} length="full" />
+                </RowGroup>
               </View>
             </View>
           </>

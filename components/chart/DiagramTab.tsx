@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StudyLink } from '@/components/analysis/StudyLink';
+import { StudyLinks } from '@/components/analysis/StudyLinks';
 import { BodyKey } from '@/components/diagram/BodyKey';
 import { ChartDiagram } from '@/components/diagram/ChartDiagram';
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
@@ -60,7 +60,7 @@ export function DiagramTab({ profileChart }: { profileChart: ProfileChart }): Re
             <ChartSummary profileChart={profileChart} />
             <BodyKey selectedBody={selectedBody} onPress={selectBody} />
             <ExplorerLink chartWindow={profileChart.chartWindow} />
-            <StudyLink />
+            <StudyLinks profileChart={profileChart} />
             <MethodCaption options={profileChart.chartWindow.options} />
             <GlossaryLinks
               terms={[

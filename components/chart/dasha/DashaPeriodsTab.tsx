@@ -19,7 +19,7 @@ export function DashaPeriodsTab({
 }: {
   profileChart: ProfileChart;
 }): ReactElement | null {
-  const { t } = useTranslation('forYou');
+  const { t } = useTranslation(['forYou', 'chart']);
   const now = useDeviceNoon();
   const { chartWindow, dashas } = profileChart;
   if (!dashas) return null;
@@ -28,7 +28,11 @@ export function DashaPeriodsTab({
   return (
     <>
       <LazyLifeTimeline isCompact title={t('timeline.title')} profileChart={profileChart} />
-      <DashaTimelineView profileChart={profileChart} timeline={dashas}>
+      <DashaTimelineView
+        profileChart={profileChart}
+        timeline={dashas}
+        title={t('chart:dasha.title')}
+      >
         <InterpretationLinks profileId={profileChart.profile.id} subjects={subjects} />
       </DashaTimelineView>
       <MethodCaption options={chartWindow.options} />

@@ -18,10 +18,17 @@ import { RunningPeriodsCard } from './RunningPeriodsCard';
 interface Props extends PropsWithChildren {
   profileChart: ProfileChart;
   timeline: DashaTimeline;
+  /** The heading of the list of periods. */
+  title: string;
 }
 
 /** The periods of any dasha system. `children` follow the card of the running periods. */
-export function DashaTimelineView({ profileChart, timeline, children }: Props): ReactElement {
+export function DashaTimelineView({
+  profileChart,
+  timeline,
+  title,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation('chart');
   const balance = describeDashaBalance(timeline, useLocale());
   const now = clampToBirth(useDeviceNoon(), profileChart.chartWindow);
@@ -44,7 +51,7 @@ export function DashaTimelineView({ profileChart, timeline, children }: Props): 
         </>
       }
       end={
-        <RowGroup key={timeline.system.id} title={t(`dasha.systems.${timeline.system.id}.title`)}>
+        <RowGroup key={timeline.system.id} title={title}>
           {listDashaPeriods(timeline).map((period) => (
             <DashaPeriodRow key={period.startOffset} {...periodProps} period={period} />
           ))}

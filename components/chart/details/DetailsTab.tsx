@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StudyLink } from '@/components/analysis/StudyLink';
+import { StudyLinks } from '@/components/analysis/StudyLinks';
 import { BirthSummary } from '@/components/birth-summary/BirthSummary';
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { MissingBirthTimeNotice } from '@/components/profiles/MissingBirthTimeNotice';
@@ -38,7 +38,7 @@ export function DetailsTab({ profileChart }: { profileChart: ProfileChart }): Re
       <ExplorerLink chartWindow={chartWindow} />
       <BirthSummary profileChart={profileChart} />
       <CalculationPanel profileChart={profileChart} />
-      <StudyLink />
+      <StudyLinks profileChart={profileChart} />
       <GlossaryLinks terms={['planet', 'sign', 'degree', 'nakshatra', 'pada', 'retrograde']} />
       {selectedPoint && (
         <PointFactsSheet

@@ -19,6 +19,7 @@ function BlockView({
   block,
   ...options
 }: SectionTableOptions & { block: SectionBlock }): ReactElement {
+  const { t } = useLocale();
   const { profileChart } = options;
   switch (block.kind) {
     case 'table':
@@ -28,7 +29,13 @@ function BlockView({
     case 'diagram':
       return <ChartDiagram {...block.content} title={block.title} legend="marks" />;
     case 'dashas':
-      return <DashaTimelineView profileChart={profileChart} timeline={block.timeline} />;
+      return (
+        <DashaTimelineView
+          profileChart={profileChart}
+          timeline={block.timeline}
+          title={t('chart:dasha.periods')}
+        />
+      );
     case 'facts':
       return <FactList profileChart={profileChart} facts={block.facts} />;
     case 'notice':

@@ -39,7 +39,7 @@ export function formatDashaDate(
   return formatTextRange(formatBound(range.earliest), formatBound(range.latest), locale);
 }
 
-/** The planet's or sign's name, unless the system's `lordNames` in the catalogue replaces it. */
+/** The planet's or sign's name, unless the system's `lordNames` in study.json replaces it. */
 export function getDashaLordName(
   { system }: DashaTimeline,
   lord: DashaLord,
@@ -48,7 +48,7 @@ export function getDashaLordName(
   const name = isSignLord(lord)
     ? names.getSignName(SIGN_IDS.indexOf(lord))
     : names.getBodyName(lord);
-  return t(`chart:dasha.systems.${system.id}.lordNames.${lord}`, { name, defaultValue: name });
+  return t(`study:entries.${system.id}.lordNames.${lord}`, { name, defaultValue: name });
 }
 
 /** For example "Saturn antardasha". */

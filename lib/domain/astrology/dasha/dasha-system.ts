@@ -2,8 +2,6 @@ import type { ChartWindow } from '../chart-window';
 import type { Uncertain } from '../uncertainty';
 import { type Body, SIGN_IDS, type SignId } from '../zodiac';
 
-export type DashaSystemId = 'vimshottari' | 'yogini' | 'ashtottari' | 'chara';
-
 /** The ruler of a period. */
 export type DashaLord = Body | SignId;
 
@@ -14,7 +12,7 @@ export interface DashaShare<Lord extends DashaLord = DashaLord> {
 
 /** The rules of one system. Dates, ranges and running periods are derived from them. */
 export interface DashaSystem<Lord extends DashaLord = DashaLord> {
-  id: DashaSystemId;
+  id: string;
   /** 2 ends with antardashas, and 3 with pratyantardashas. */
   levelCount: 2 | 3;
   /** The mahadashas at full length, from the one running at birth. A lord may recur. */

@@ -13,8 +13,8 @@ export interface DashaArc {
   nakshatras: number[];
 }
 
-interface NakshatraRules {
-  id: 'vimshottari' | 'yogini' | 'ashtottari';
+interface NakshatraRules<Id extends string> {
+  id: Id;
   /** One round. */
   shares: readonly DashaShare<Body>[];
   roundCount: number;
@@ -22,12 +22,15 @@ interface NakshatraRules {
 }
 
 /** A system that starts from the Moon's nakshatra, with proportional sub-periods. */
-export interface NakshatraDashaSystem extends Omit<DashaSystem<Body>, 'id'>, NakshatraRules {
+export interface NakshatraDashaSystem<Id extends string = string>
+  extends Omit<DashaSystem<Body>, 'id'>, NakshatraRules<Id> {
   listMahadashaShares(nakshatra: number): DashaShare<Body>[];
   getElapsedFraction(moonLongitude: number): number;
 }
 
-export function createNakshatraSystem(rules: NakshatraRules): NakshatraDashaSystem {
+export function createNakshatraSystem<Id extends string>(
+  rules: NakshatraRules<Id>,
+): NakshatraDashaSystem<Id> {
   const { shares, roundCount, getArc } = rules;
   function listMahadashaShares(nakshatra: number): DashaShare<Body>[] {
     const round = rotateShares(shares, getArc(nakshatra).lord);
@@ -51,16 +54,23 @@ export function createNakshatraSystem(rules: NakshatraRules): NakshatraDashaSyst
   };
 }
 
-/** How much earlier every date falls for each unit of time by which the birth is later. */
-export function computeDateShiftRate(
+export interface DateShift {
+  /** How much earlier every date falls for each unit of time by which the birth is later. */
+  rate: number;
+  moonDegreesPerDay: number;
+  arcDegrees: number;
+}
+
+export function computeDateShift(
   system: NakshatraDashaSystem,
   chartWindow: ChartWindow,
-): number {
+): DateShift {
   const { instant, chart, options } = chartWindow;
   const { nakshatra } = getPlacement(chart, 'moon');
-  const { rate } = getWindowSky(chartWindow, instant.getTime()).getBodyMotion('moon');
+  const moonDegreesPerDay = getWindowSky(chartWindow, instant.getTime()).getBodyMotion('moon').rate;
   const arcDegrees = (system.getArc(nakshatra).nakshatras.length * 360) / NAKSHATRA_IDS.length;
   const [{ years }] = system.listMahadashaShares(nakshatra);
   // Subtract 1, because the balance is counted from a birth that is itself later.
-  return (years * getDashaYearDays(options.dashaYear) * rate) / arcDegrees - 1;
+  const rate = (years * getDashaYearDays(options.dashaYear) * moonDegreesPerDay) / arcDegrees - 1;
+  return { rate, moonDegreesPerDay, arcDegrees };
 }

@@ -5,7 +5,7 @@ import { createNakshatraSystem } from './nakshatra-system';
 const YOGINI_LORDS = ['moon', 'sun', 'jupiter', 'mars', 'mercury', 'saturn', 'venus', 'rahu'] as const;
 
 /** Ashwini belongs to the fourth yogini. */
-export const YOGINI_NAKSHATRA_OFFSET = 3;
+const YOGINI_NAKSHATRA_OFFSET = 3;
 
 export const YOGINI = createNakshatraSystem({
   id: 'yogini',

@@ -25,6 +25,8 @@ export interface RuledArc {
 export type KpPoint = Record<KpLevel, Uncertain<RuledArc>> & { position: LongitudeRange };
 
 export interface ResolvedKp {
+  /** Degrees, at the nominal instant. */
+  ayanamsa: number;
   /** From cusp 1. */
   cusps: KpPoint[];
   bodies: (KpPoint & { body: Body; house: Uncertain<number> })[];
@@ -86,5 +88,9 @@ export function resolveKp(chartWindow: ChartWindow): ResolvedKp {
     const house = resolveCuspHouse(chartWindow, angle, cusps);
     return { ...resolveKpPoint(chartWindow, angle), body, house };
   });
-  return { cusps: cusps.map((cusp) => resolveKpPoint(chartWindow, cusp)), bodies };
+  return {
+    ayanamsa: frame.trueAyanamsa,
+    cusps: cusps.map((cusp) => resolveKpPoint(chartWindow, cusp)),
+    bodies,
+  };
 }

@@ -110,6 +110,7 @@ export function buildAscendantFacts(annualChart: AnnualChart, locale: Locale): F
     createFact(
       t('annual:muntha.ruler'),
       mapUncertain(muntha.sign, (value) => names.getBodyName(SIGN_RULERS[value])),
+      () => ({ facts: [sign], rule: t('annual:muntha.rulerRule') }),
     ),
   ];
 }

@@ -34,7 +34,7 @@ function buildOrderFacts(chartWindow: ChartWindow, locale: Locale): Fact[] {
   return [
     createFact(t('dashas:firstPeriod'), mapUncertain(ascendant, names.getSignName), () => ({
       facts: [createPositionFact(chartWindow, 'ascendant', locale)],
-      rule: t('dashas:chara.firstPeriodRule'),
+      rule: t('study:entries.chara.firstPeriodRule'),
     })),
     createFact(t('dashas:chara.order'), direction, () => ({
       facts: [createFact(names.getHouseName(9), ninthSign)],
@@ -114,7 +114,7 @@ function buildLengthTable(chartWindow: ChartWindow, locale: Locale): TableBlock 
 
 export const CHARA_SECTION: ChartSection = {
   getTitle: ({ t }) => t('study:entries.chara.title'),
-  getDescription: ({ t }) => t('dashas:chara.introduction'),
+  getDescription: ({ t }) => t('study:entries.chara.introduction'),
   buildBlocks(profileChart, locale) {
     const { t } = locale;
     const { chartWindow, dashas } = profileChart;
@@ -122,7 +122,7 @@ export const CHARA_SECTION: ChartSection = {
     const timeline = resolveDashas(chartWindow, CHARA);
     const facts = buildOrderFacts(chartWindow, locale);
     const table = buildLengthTable(chartWindow, locale);
-    const rule = { kind: 'rule', text: t('dashas:chara.rule') } as const;
+    const rule = { kind: 'rule', text: t('study:entries.chara.rule') } as const;
     if (!timeline)
       return [{ kind: 'notice', text: t('dashas:chara.uncertain'), facts }, table, rule];
     return [

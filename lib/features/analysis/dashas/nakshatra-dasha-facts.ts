@@ -1,15 +1,15 @@
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
+import type { Strings } from '@/content/languages';
 import {
   type ChartWindow,
-  computeDateShiftRate,
+  computeDateShift,
   type DashaTimeline,
   getPlacement,
   locateInZodiac,
   NAKSHATRA_IDS,
   type NakshatraDashaSystem,
   resolveLongitudeRange,
-  YOGINI_NAKSHATRA_OFFSET,
 } from '@/lib/domain/astrology';
 import { describeDashaBalance, getDashaLordName } from '@/lib/features/chart/dasha-text';
 import { formatPosition } from '@/lib/features/chart/position-text';
@@ -20,8 +20,15 @@ import type { Locale } from '@/lib/platform/i18n/locale';
 
 import { createFact, createPositionFact } from '../working-facts';
 
+type StudyTexts = Strings['study']['entries'];
+
+/** The entries of study.json that have the text of a dasha system. */
+export type DashaEntryId = {
+  [Id in keyof StudyTexts]: 'firstPeriodRule' extends keyof StudyTexts[Id] ? Id : never;
+}[keyof StudyTexts];
+
 interface DashaSubject {
-  system: NakshatraDashaSystem;
+  system: NakshatraDashaSystem<DashaEntryId>;
   timeline: DashaTimeline;
   chartWindow: ChartWindow;
 }
@@ -43,14 +50,20 @@ function buildFirstPeriodFact(
       createPositionFact(chartWindow, 'moon', locale),
       createFact(t('chart:elements.nakshatra'), names.getNakshatraName(nakshatra)),
     ],
-    rule: t(`dashas:${system.id}.firstPeriodRule`, {
+    rule: t(`study:entries.${system.id}.firstPeriodRule`, {
       name,
       nakshatra: names.getNakshatraName(nakshatra),
       number: nakshatra + 1,
-      sum: nakshatra + 1 + YOGINI_NAKSHATRA_OFFSET,
       position: names.getOrdinal(system.shares.findIndex((share) => share.lord === lord) + 1),
     }),
   }));
+}
+
+function buildFullLengthFact({ sequence }: DashaTimeline, { t }: Locale): Fact {
+  return createFact(
+    t('dashas:elapsed.fullLength'),
+    t('chart:dasha.years', { count: sequence[0].years }),
+  );
 }
 
 function buildElapsedFact({ system, timeline, chartWindow }: DashaSubject, locale: Locale): Fact {
@@ -83,10 +96,7 @@ function buildElapsedFact({ system, timeline, chartWindow }: DashaSubject, local
           whole: formatDegree(arcLength),
         }),
       ),
-      createFact(
-        t('dashas:elapsed.fullLength'),
-        t('chart:dasha.years', { count: timeline.sequence[0].years }),
-      ),
+      buildFullLengthFact(timeline, locale),
     ],
     rule: t('dashas:elapsed.rule', { balance: describeDashaBalance(timeline, locale) }),
   }));
@@ -98,9 +108,18 @@ function formatShift(milliseconds: number, { t }: Locale): string {
     : t('dashas:shift.days', { days: (milliseconds / millisecondsInDay).toFixed(1) });
 }
 
-function buildShiftFact({ system, chartWindow }: DashaSubject, locale: Locale): Fact {
-  const shift = computeDateShiftRate(system, chartWindow) * millisecondsInMinute;
-  return createFact(locale.t('dashas:shift.label'), formatShift(shift, locale));
+function buildShiftFact({ system, timeline, chartWindow }: DashaSubject, locale: Locale): Fact {
+  const { t } = locale;
+  const { rate, moonDegreesPerDay, arcDegrees } = computeDateShift(system, chartWindow);
+  const text = formatShift(rate * millisecondsInMinute, locale);
+  return createFact(t('dashas:shift.label'), text, () => ({
+    facts: [
+      createFact(t('dashas:shift.speed'), formatDegree(moonDegreesPerDay)),
+      createFact(t('dashas:shift.arcLength'), formatDegree(arcDegrees)),
+      buildFullLengthFact(timeline, locale),
+    ],
+    rule: t('dashas:shift.rule'),
+  }));
 }
 
 /** Why this period is first, how much of it preceded birth, and how the birth time moves the dates. */

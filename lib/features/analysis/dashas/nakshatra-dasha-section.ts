@@ -14,7 +14,7 @@ import type {
 import type { Locale } from '@/lib/platform/i18n/locale';
 
 import { buildHiddenDashaBlock } from './hidden-dasha-block';
-import { buildNakshatraDashaFacts } from './nakshatra-dasha-facts';
+import { buildNakshatraDashaFacts, type DashaEntryId } from './nakshatra-dasha-facts';
 
 function buildRoundTable(
   system: NakshatraDashaSystem,
@@ -48,10 +48,12 @@ function buildRoundTable(
   };
 }
 
-export function createNakshatraDashaSection(system: NakshatraDashaSystem): ChartSection {
+export function createNakshatraDashaSection(
+  system: NakshatraDashaSystem<DashaEntryId>,
+): ChartSection {
   return {
     getTitle: ({ t }) => t(`study:entries.${system.id}.title`),
-    getDescription: ({ t }) => t(`dashas:${system.id}.introduction`),
+    getDescription: ({ t }) => t(`study:entries.${system.id}.introduction`),
     buildBlocks(profileChart, locale) {
       const { chartWindow } = profileChart;
       const timeline = resolveDashas(chartWindow, system);
@@ -65,7 +67,7 @@ export function createNakshatraDashaSection(system: NakshatraDashaSystem): Chart
         },
         ...periods,
         buildRoundTable(system, timeline, locale),
-        { kind: 'rule', text: locale.t(`dashas:${system.id}.rule`) },
+        { kind: 'rule', text: locale.t(`study:entries.${system.id}.rule`) },
       ];
     },
   };

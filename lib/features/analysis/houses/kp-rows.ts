@@ -10,6 +10,7 @@ import {
 } from '@/lib/domain/astrology';
 import { formatPosition, formatPositionRange } from '@/lib/features/chart/position-text';
 import type { Fact, TableRow, Working } from '@/lib/features/chart/sections/chart-section';
+import { formatDegree } from '@/lib/platform/i18n/format-degree';
 import { formatTextRange } from '@/lib/platform/i18n/format-range';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
@@ -38,18 +39,39 @@ function buildLordFact(level: KpLevel, arc: Uncertain<RuledArc>, locale: Locale)
   return createFact(t(`study:kp.levels.${level}.label`), lord, getWorking);
 }
 
+function buildPositionFact(
+  { position }: KpPoint,
+  ayanamsa: number,
+  rule: string,
+  locale: Locale,
+): Fact {
+  const { t } = locale;
+  function getWorking(): Working {
+    const [start, end] = [position.start, position.end].map(({ longitude }) =>
+      locateInZodiac(longitude + ayanamsa),
+    );
+    return {
+      facts: [
+        createFact(
+          t('study:kp.tropical'),
+          formatPositionRange({ ...position, start, end }, locale),
+        ),
+        createFact(t('study:kp.ayanamsa'), formatDegree(ayanamsa, 'second')),
+      ],
+      rule,
+    };
+  }
+  return createFact(t('study:position'), formatPositionRange(position, locale), getWorking);
+}
+
 /** The grid abbreviates the lords. The row's sheet names them, and opens their workings. */
 function buildKpRow(
   label: string,
   title: string,
   point: KpPoint,
+  { position, house }: { position: Fact; house?: Fact },
   locale: Locale,
-  house?: Fact,
 ): TableRow {
-  const position = createFact(
-    locale.t('study:position'),
-    formatPositionRange(point.position, locale),
-  );
   const lords = KP_LEVELS.map((level) => {
     const text = mapUncertain(point[level], ({ lord }) => locale.names.getBodyAbbreviation(lord));
     return [level, { subject: title, text }];
@@ -64,7 +86,7 @@ function buildKpRow(
   return {
     label,
     figures: {
-      position: position.figure,
+      position: { subject: title, text: position.figure.text },
       house: house?.figure ?? null,
       ...Object.fromEntries(lords),
     },
@@ -72,14 +94,17 @@ function buildKpRow(
   };
 }
 
-export function buildCuspRows({ cusps }: ResolvedKp, locale: Locale): TableRow[] {
+export function buildCuspRows({ ayanamsa, cusps }: ResolvedKp, locale: Locale): TableRow[] {
+  const { t, names } = locale;
   return cusps.map((cusp, index) => {
-    const position = locale.names.getOrdinal(index + 1);
-    return buildKpRow(position, locale.t('study:kp.cuspTitle', { position }), cusp, locale);
+    const label = names.getOrdinal(index + 1);
+    const title = t('study:kp.cuspTitle', { position: label });
+    const position = buildPositionFact(cusp, ayanamsa, t('study:kp.cuspRule'), locale);
+    return buildKpRow(label, title, cusp, { position }, locale);
   });
 }
 
-export function buildBodyRows({ cusps, bodies }: ResolvedKp, locale: Locale): TableRow[] {
+export function buildBodyRows({ ayanamsa, cusps, bodies }: ResolvedKp, locale: Locale): TableRow[] {
   const { t, names } = locale;
   const formatCusp = (index: number): string =>
     formatPositionRange(cusps[index % 12].position, locale);
@@ -95,8 +120,9 @@ export function buildBodyRows({ cusps, bodies }: ResolvedKp, locale: Locale): Ta
       ],
       rule: t('study:kp.houseRule'),
     }));
+    const position = buildPositionFact(point, ayanamsa, t('study:kp.positionRule'), locale);
     return {
-      ...buildKpRow(name, t('study:kp.bodyTitle', { name }), point, locale, house),
+      ...buildKpRow(name, t('study:kp.bodyTitle', { name }), point, { position, house }, locale),
       point: point.body,
     };
   });

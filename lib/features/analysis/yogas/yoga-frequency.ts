@@ -26,5 +26,5 @@ export function describeYogaFrequency(id: YogaId, { t }: Locale): string {
 }
 
 export function describeYogaMethod({ t }: Locale): string {
-  return t('yogas:rule', { thousands: chartCount / 1000, firstYear, lastYear });
+  return t('yogas:rule', { chartCount, firstYear, lastYear });
 }

@@ -98,7 +98,7 @@ export function renderDashas(input: ReportInput): SafeHtml | null {
     return html`<section class="note">${describeHiddenDasha(profileChart, locale)}</section>`;
   }
   return html`<section>
-    <h2>${locale.t('chart:dasha.systems.vimshottari.title')}</h2>
+    <h2>${locale.t('chart:dasha.title')}</h2>
     ${renderDashaTimeline(profileChart.dashas, input)}
   </section>`;
 }

@@ -1,7 +1,7 @@
 import {
   ASHTOTTARI,
   computeCycleStart,
-  computeDateShiftRate,
+  computeDateShift,
   getDashaYearDays,
   listCyclePeriods,
   locateInZodiac,
@@ -106,7 +106,7 @@ describe.each([VIMSHOTTARI, YOGINI, ASHTOTTARI])('$id', (system) => {
     const [start, laterStart] = windows.map(
       (chartWindow) => resolveDashas(chartWindow, system).cycleStart.nominal,
     );
-    expect((start - laterStart) / 60_000 / computeDateShiftRate(system, windows[0])).toBeCloseTo(
+    expect((start - laterStart) / 60_000 / computeDateShift(system, windows[0]).rate).toBeCloseTo(
       1,
       2,
     );

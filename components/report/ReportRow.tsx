@@ -4,7 +4,6 @@ import { ActivityIndicator, Pressable } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { ROW_CLASSES, RowContent } from '@/components/ui/RowContent';
-import { RowGroup } from '@/components/ui/RowGroup';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import type { ReportLength } from '@/lib/features/report/report-input';
 import { useExportPdf } from '@/lib/features/report/use-export-pdf';
@@ -14,9 +13,11 @@ const REPORT_ICONS = { short: 'document-outline', full: 'documents-outline' } as
 
 interface Props {
   profileChart: ProfileChart;
+  length: ReportLength;
 }
 
-function ReportRow({ profileChart, length }: Props & { length: ReportLength }): ReactElement {
+/** Shares the PDF of one `length`. Belongs in a `RowGroup`. */
+export function ReportRow({ profileChart, length }: Props): ReactElement {
   const { t } = useTranslation('report');
   const { muted } = usePalette();
   const { isPending, mutate } = useExportPdf(length);
@@ -39,15 +40,5 @@ function ReportRow({ profileChart, length }: Props & { length: ReportLength }): 
         <Icon name="share-outline" color="muted" />
       )}
     </Pressable>
-  );
-}
-
-export function ReportCard({ profileChart }: Props): ReactElement {
-  const { t } = useTranslation('report');
-  return (
-    <RowGroup title={t('export')}>
-      <ReportRow profileChart={profileChart} length="short" />
-      <ReportRow profileChart={profileChart} length="full" />
-    </RowGroup>
   );
 }
