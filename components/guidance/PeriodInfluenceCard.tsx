@@ -19,13 +19,11 @@ interface Props {
   notes: PeriodNotes;
 }
 
-/** For example "Rahu mahadasha and Venus antardasha". */
+/** For example "Rahu period and Venus sub-period". */
 function formatPeriodNames(lords: LordInfluence[], { t, names, formatList }: Locale): string {
   return formatList(
     lords.flatMap(({ lord, levels }) =>
-      levels.map((level) =>
-        t(`chart:dasha.periodNames.${level}`, { name: names.getBodyName(lord) }),
-      ),
+      levels.map((level) => t(`guidance:period.names.${level}`, { body: names.getBodyName(lord) })),
     ),
   );
 }
