@@ -2,7 +2,6 @@ import { and, desc, eq, sql } from 'drizzle-orm';
 
 import { mergeHistories } from '@/lib/contract/history';
 import { deleteWithDependents } from '@/lib/platform/storage/dependent-records';
-import { inheritOwners } from '@/lib/platform/storage/inherit-owners';
 import type { Database } from '@/lib/platform/storage/local-store';
 import { LIST_PAGE_SIZE } from '@/lib/platform/storage/page-size';
 import { filterVisible, NEW_UUID, saveRecord } from '@/lib/platform/storage/records';
@@ -61,16 +60,6 @@ export async function renameConversation(
       history: mergeHistories(history, renameId ? [renameId] : []),
     })
     .where(eq(conversations.id, id));
-}
-
-/** Gives a guest conversation and its messages to the account. They stay local. */
-export async function transferConversation(
-  database: Database,
-  id: string,
-  ownerId: string,
-): Promise<void> {
-  await database.update(conversations).set({ ownerId }).where(eq(conversations.id, id));
-  await inheritOwners(database, ownerId);
 }
 
 export function deleteConversation(

@@ -4,10 +4,11 @@ import type { ChatRequest } from '@/lib/contract/chat';
 import type { ChatFailureReason } from '@/lib/contract/chat-failures';
 import type { BirthProfile, Conversation, Message } from '@/lib/contract/records';
 import type { Database } from '@/lib/platform/storage/local-store';
+import { transferGuestRecord } from '@/lib/platform/storage/record-owners';
 import { deleteRecords, saveRecord } from '@/lib/platform/storage/records';
 import { messages } from '@/lib/platform/storage/schema';
 
-import { findConversation, transferConversation } from './conversation-repository';
+import { findConversation } from './conversation-repository';
 import { deriveTitle } from './conversation-title';
 import { findMessage, selectRecentMessages, type MessageRow } from './message-repository';
 
@@ -48,10 +49,7 @@ export async function saveQuestion(database: Database, exchange: Exchange): Prom
   const { conversationId, text, provider, model, chartContext } = exchange.request;
   const { userId } = exchange;
   const existing = await findConversation(database, conversationId, userId);
-  // Signing out must hide the account's messages, and they are hidden with their conversation.
-  if (userId && existing?.ownerId === null) {
-    await transferConversation(database, conversationId, userId);
-  }
+  await transferGuestRecord(database, { kind: 'conversation', id: conversationId }, userId);
   const isLocal = userId === null || existing?.syncState === 'local';
   const timestamp = await getNextTimestamp(database, conversationId);
   const conversation: Conversation = {

@@ -1,6 +1,6 @@
 import { RECORD_KINDS } from '@/lib/contract/record-registry';
-import { inheritOwners } from '@/lib/platform/storage/inherit-owners';
 import type { Database } from '@/lib/platform/storage/local-store';
+import { inheritOwners } from '@/lib/platform/storage/record-owners';
 import { insertRecords } from '@/lib/platform/storage/records';
 
 import type { ImportPlan } from './plan-import';

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { preserveUnseenVersion } from '@/lib/features/sync/conflict-copy';
 import { useLocalMutation } from '@/lib/platform/query/use-local-mutation';
 import { useServices } from '@/lib/platform/services/services-context';
+import { transferGuestRecord } from '@/lib/platform/storage/record-owners';
 import { saveRecord } from '@/lib/platform/storage/records';
 
 import type { EntryFields } from './draft-schema';
@@ -19,6 +20,7 @@ export function useSaveEntry(
     const updatedAt = new Date().toISOString();
     const content = { ...fields, id, createdAt: original?.createdAt ?? updatedAt, updatedAt };
     if (original) await preserveUnseenVersion({ database, createId }, kind, original, content);
+    await transferGuestRecord(database, { kind, id }, userId);
     await saveRecord(database, kind, content, userId);
   });
 }

@@ -45,9 +45,12 @@ export async function deleteSavedItem(
   return rows;
 }
 
-/** Each row keeps the owner that it had before deletion. */
+/** Each row keeps the owner that it had before deletion, and stays local if it was. */
 export async function restoreSavedItems(database: Database, rows: SavedItemRow[]): Promise<void> {
-  for (const row of rows) await addSavedItem(database, row, row.ownerId);
+  for (const row of rows) {
+    if (await isItemSaved(database, row.refId, row.ownerId)) continue;
+    await saveRecord(database, 'saved', row, row.ownerId, { isLocal: row.syncState === 'local' });
+  }
 }
 
 /** One page, newest first. An item that two devices saved independently is listed once. */

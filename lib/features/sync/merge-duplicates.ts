@@ -5,8 +5,8 @@ import { matchDuplicates } from '@/lib/contract/record-content';
 import { replaceReferences } from '@/lib/contract/record-references';
 import { RECORD_KINDS, RECORD_REGISTRY, type RecordKind } from '@/lib/contract/record-registry';
 import { adoptGuestState, replacePersonalIds } from '@/lib/platform/session/personal-state';
-import { inheritOwners } from '@/lib/platform/storage/inherit-owners';
 import { updateReferences } from '@/lib/platform/storage/record-ids';
+import { inheritOwners } from '@/lib/platform/storage/record-owners';
 import {
   filterLocalRecords,
   getRecordColumn,

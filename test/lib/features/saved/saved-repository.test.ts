@@ -1,4 +1,9 @@
-import { addSavedItem, selectSavedItems } from '@/lib/features/saved/saved-repository';
+import {
+  addSavedItem,
+  deleteSavedItem,
+  restoreSavedItems,
+  selectSavedItems,
+} from '@/lib/features/saved/saved-repository';
 import { LIST_PAGE_SIZE } from '@/lib/platform/storage/page-size';
 import { insertRecords, saveRecord } from '@/lib/platform/storage/records';
 import { savedItems } from '@/lib/platform/storage/schema';
@@ -38,4 +43,14 @@ test('items with the same savedAt appear on exactly one page', async () => {
   });
 
   expect(listedItems.map(({ id }) => id).sort()).toEqual(items.map(({ id }) => id).sort());
+});
+
+test('undoing the deletion of an account’s local item does not queue it for upload', async () => {
+  const rows = await createMemoryStore().write(async (database) => {
+    await saveRecord(database, 'saved', buildSavedItem({ refId }), 'user-1', { isLocal: true });
+    await restoreSavedItems(database, await deleteSavedItem(database, refId, 'user-1'));
+    return database.select().from(savedItems);
+  });
+
+  expect(rows).toMatchObject([{ ownerId: 'user-1', syncState: 'local' }]);
 });

@@ -1,6 +1,7 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 
 import { FIELD_REFERENCES } from '@/lib/contract/record-references';
+import type { RecordKind } from '@/lib/contract/record-registry';
 
 import type { Database } from './local-store';
 import { filterLocalRecords, filterVisible, getRecordColumn, RECORD_TABLES } from './records';
@@ -24,4 +25,23 @@ export async function inheritOwners(database: Database, userId: string | null): 
         ),
       );
   }
+}
+
+/**
+ * Gives a guest record and its required children to `userId`, so that signing out hides the text
+ * that the account adds to it. They stay local. Any other record is left unchanged.
+ */
+export async function transferGuestRecord(
+  database: Database,
+  { kind, id }: { kind: RecordKind; id: string },
+  userId: string | null,
+): Promise<void> {
+  if (userId === null) return;
+  const table = RECORD_TABLES[kind];
+  const transferredRows = await database
+    .update(table)
+    .set({ ownerId: userId })
+    .where(and(eq(table.id, id), isNull(table.ownerId)))
+    .returning({ id: table.id });
+  if (transferredRows.length > 0) await inheritOwners(database, userId);
 }
