@@ -26,8 +26,17 @@ const CALENDAR_TABS = ['month', 'festivals', 'fasts', 'eclipses'] as const;
 
 const TAB_TERMS: Record<(typeof CALENDAR_TABS)[number], TermId[]> = {
   month: ['tithi', 'paksha', 'lunar-month', 'amanta', 'purnimanta', 'adhika-month', 'samvat'],
-  festivals: ['tithi', 'sankranti', 'bhadra', 'moonrise', 'kshaya-month'],
-  fasts: ['tithi', 'parana', 'smarta-vaishnava', 'moonrise'],
+  festivals: [
+    'tithi',
+    'sankranti',
+    'madhyahna',
+    'aparahna',
+    'nishita',
+    'bhadra',
+    'moonrise',
+    'kshaya-month',
+  ],
+  fasts: ['tithi', 'vrata', 'parana', 'pradosha', 'sankashti', 'smarta-vaishnava', 'moonrise'],
   eclipses: ['eclipse', 'lunar-nodes'],
 };
 

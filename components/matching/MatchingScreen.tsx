@@ -9,7 +9,7 @@ import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Text } from '@/components/ui/Text';
 import { MATCH_ROLES } from '@/lib/domain/astrology';
 import { matchProfiles } from '@/lib/features/matching/profile-match';
-import { useProfileCharts } from '@/lib/features/matching/use-profile-charts';
+import { useProfileCharts } from '@/lib/features/chart/use-profile-charts';
 import { useBirthProfiles } from '@/lib/features/profiles/use-birth-profiles';
 import { useSettings } from '@/lib/platform/settings/settings-store';
 

@@ -19,7 +19,7 @@ import {
 import type { DateRange } from '@/lib/domain/time/calendar-month';
 import { clampToSupportedDate, getComingMonths } from '@/lib/domain/time/supported-dates';
 import { useCalendarContext } from '@/lib/features/calendar/calendar-context';
-import { useProfileCharts } from '@/lib/features/matching/use-profile-charts';
+import { useProfileCharts } from '@/lib/features/chart/use-profile-charts';
 import { getPlaceName } from '@/lib/features/panchanga/place-almanac';
 import { useCurrentMinute } from '@/lib/platform/clock/use-current-minute';
 import { useMuhurtaRules } from '@/lib/features/muhurta/use-muhurta-rules';

@@ -33,8 +33,8 @@ export function AlmanacSummary({
     <GradientCard contentClassName="gap-3">
       <LunarDateHeadline date={date} eyebrow={eyebrow} />
       <View className="h-px bg-onHero opacity-20" />
-      <View className="flex-row items-end">
-        <View className="flex-1 flex-row flex-wrap gap-y-2">
+      <View>
+        <View className="flex-row flex-wrap gap-y-2">
           {HORIZON_EVENTS.map((event) => (
             <View key={event} accessible className={isLargeText ? 'w-full' : 'w-1/2'}>
               <Text variant="caption" className="text-onHeroAccent">
@@ -46,7 +46,7 @@ export function AlmanacSummary({
             </View>
           ))}
         </View>
-        <View className="-m-2.5 ml-0">
+        <View className="absolute -right-2.5 top-0">
           <ShareDayButton date={date} almanac={almanac} />
         </View>
       </View>

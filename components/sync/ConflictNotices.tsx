@@ -17,6 +17,7 @@ const MAX_LISTED_CONFLICTS = 10;
 const COLLECTION_LINKS = [
   { collection: 'profiles', path: '/profiles', labelKey: 'conflicts.openProfiles' },
   { collection: 'journal', path: '/journal', labelKey: 'conflicts.openJournal' },
+  { collection: 'family', path: '/family-dates', labelKey: 'conflicts.openFamilyDates' },
 ] as const;
 
 interface Props {

@@ -98,7 +98,7 @@ export const DayCell = memo(function DayCell({
         {eclipse && <DayMark kind="eclipse" />}
       </View>
       {familyTitles.length > 0 && (
-        <View className="-mb-[3px]">
+        <View className="-mb-1 mt-px">
           <DayMark kind="family" />
         </View>
       )}

@@ -7,7 +7,7 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { Text } from '@/components/ui/Text';
 import { MATCH_ROLES } from '@/lib/domain/astrology';
 import { getOtherRole, type ProfileMatch } from '@/lib/features/matching/profile-match';
-import { useProfileCharts } from '@/lib/features/matching/use-profile-charts';
+import { useProfileCharts } from '@/lib/features/chart/use-profile-charts';
 import { useSettings } from '@/lib/platform/settings/settings-store';
 import { useChoice } from '@/lib/platform/settings/use-choice';
 

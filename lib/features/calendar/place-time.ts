@@ -1,4 +1,6 @@
-import type { TimeSpan } from '@/lib/domain/time/time-span';
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { getSpanDuration, type TimeSpan } from '@/lib/domain/time/time-span';
 import { formatTimeOnDate } from '@/lib/features/panchanga/place-almanac';
 import { formatTextRange } from '@/lib/platform/i18n/format-range';
 
@@ -23,7 +25,10 @@ export function formatPlaceSpan(
   const end = formatPlaceTime(to, date, context);
   if (from >= to) return end;
   const endDate = calendar.getCivilDate(to);
-  const impliedStartDate = calendar.getCivilDate(from) === endDate ? endDate : date;
+  // Without its start date, "06:46 – 06:47 on 26 Nov" would read as one minute.
+  const isLong = getSpanDuration({ from, to }) > millisecondsInDay / 2;
+  const overnightStartDate = isLong ? null : date;
+  const impliedStartDate = calendar.getCivilDate(from) === endDate ? endDate : overnightStartDate;
   return formatTextRange(formatPlaceTime(from, impliedStartDate, context), end, locale);
 }
 

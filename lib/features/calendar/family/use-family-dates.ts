@@ -12,7 +12,8 @@ import { resolveAnniversary, resolveBirthday, type FamilyDate } from './family-d
 import { listFamilyDays, type FamilyDay } from './family-days';
 import { selectAnniversaries, selectBirthdayProfiles } from './family-repository';
 
-const RECORDS_PER_TASK = 8;
+/** One record takes about 15 ms in an interpreter. */
+const RECORDS_PER_TASK = 3;
 
 /** The selected birthdays and then the anniversaries, each by name. */
 export function useFamilyDates(): UseQueryResult<FamilyDate[]> {

@@ -4,6 +4,7 @@ import {
   createRuleVerdict,
   describeRejection,
   describeUncertainty,
+  describeWindows,
 } from '@/lib/features/muhurta/muhurta-text';
 import { describeRule } from '@/lib/features/muhurta/rule-text';
 import { parseSearchRange } from '@/lib/features/muhurta/search-range';
@@ -35,6 +36,10 @@ test.each([
   ['marriage', 'pada', 'Not Magha pada 1, Mula pada 1 or Revati pada 4.'],
 ])('the %s rule "%s" reads "%s"', (purpose, id, expectedText) => {
   expect(describeRule(findRule(purpose, id), context)).toBe(expectedText);
+});
+
+test('a window from sunrise to sunrise names both dates', () => {
+  expect(describeWindows(assessDate('2026-11-25', []), context)).toMatch(/25\sNov.+26\sNov/);
 });
 
 test('a verdict gives the hours that a rule excludes', () => {

@@ -1,7 +1,7 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { loadProfileChart } from '@/lib/features/chart/chart-repository';
-import type { ProfileChart } from '@/lib/features/chart/types';
+import { loadProfileChart } from './chart-repository';
+import type { ProfileChart } from './types';
 import { findProfile } from '@/lib/features/profiles/profile-repository';
 import { useLocalQuery } from '@/lib/platform/query/use-local-query';
 import { useServices } from '@/lib/platform/services/services-context';
@@ -17,7 +17,7 @@ export function useProfileCharts(profileIds: string[]): ChartsQuery {
   const { store } = useServices();
   const options = useCalculationOptions();
   const profilesQuery = useLocalQuery({
-    key: ['matching-profiles', profileIds],
+    key: ['profiles-by-id', profileIds],
     tables: [profiles],
     read: (database, userId) =>
       Promise.all(profileIds.map((id) => findProfile(database, id, userId))),
