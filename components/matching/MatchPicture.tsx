@@ -3,9 +3,8 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { MATCH_ROLES } from '@/lib/domain/astrology';
-import { describeMangalOccurrence } from '@/lib/features/matching/mangal-text';
 import { describePoruthamCount } from '@/lib/features/matching/match-text';
-import type { ProfileMatch } from '@/lib/features/matching/profile-match';
+import { isMatchUncertain, type ProfileMatch } from '@/lib/features/matching/profile-match';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { ExceptionLines } from './ExceptionLines';
@@ -31,14 +30,14 @@ export function MatchPicture({ match }: { match: ProfileMatch }): ReactElement {
             <Text>
               {t('matching:mangal.line', {
                 name: match.charts[role].profile.name,
-                result: describeMangalOccurrence(match, role, locale),
+                result: t(`matching:mangal.occurrences.${match.mangal[role].occurrence}`),
               })}
             </Text>
             <ExceptionLines exceptions={match.mangal[role].exceptions} />
           </View>
         ))}
       </View>
-      {match.totals.length > 1 && <Text variant="caption">{t('matching:uncertain')}</Text>}
+      {isMatchUncertain(match) && <Text variant="caption">{t('matching:uncertain')}</Text>}
       <Text variant="label" className="text-accent">
         {t('matching:subtitle')}
       </Text>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,13 +6,13 @@ import { SharePictureButton } from '@/components/picture/SharePictureButton';
 import { PdfButton } from '@/components/report/PdfButton';
 import { MATCH_ROLES } from '@/lib/domain/astrology';
 import { getMatchNames, type ProfileMatch } from '@/lib/features/matching/profile-match';
-import { useExportMatchPdf } from '@/lib/features/report/use-export-match-pdf';
 
+import { MatchPdfSheet } from './MatchPdfSheet';
 import { MatchPicture } from './MatchPicture';
 
 export function MatchShareActions({ match }: { match: ProfileMatch }): ReactElement {
   const { t } = useTranslation('matching');
-  const pdfExport = useExportMatchPdf();
+  const [isPdfSheetOpen, setIsPdfSheetOpen] = useState(false);
   return (
     <View className="-my-2 max-w-full flex-row items-center">
       <SharePictureButton
@@ -22,7 +22,8 @@ export function MatchShareActions({ match }: { match: ProfileMatch }): ReactElem
       >
         <MatchPicture match={match} />
       </SharePictureButton>
-      <PdfButton isBusy={pdfExport.isPending} onPress={() => pdfExport.mutate(match)} />
+      <PdfButton onPress={() => setIsPdfSheetOpen(true)} />
+      {isPdfSheetOpen && <MatchPdfSheet match={match} onClose={() => setIsPdfSheetOpen(false)} />}
     </View>
   );
 }

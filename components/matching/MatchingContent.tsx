@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import type { BirthProfile } from '@/lib/contract/records';
 import type { MatchRole } from '@/lib/domain/astrology';
+import { getOtherRole } from '@/lib/features/matching/profile-match';
 import { useBirthProfile } from '@/lib/features/profiles/use-birth-profiles';
 import { useChoice } from '@/lib/platform/settings/use-choice';
 
@@ -31,8 +32,7 @@ export function MatchingContent({
   }
 
   function assignRole(role: MatchRole, { id }: BirthProfile): void {
-    const otherRole = role === 'bride' ? 'groom' : 'bride';
-    if (profileIds[otherRole] === id) swapRoles();
+    if (profileIds[getOtherRole(role)] === id) swapRoles();
     else setProfileIds({ ...profileIds, [role]: id });
   }
 

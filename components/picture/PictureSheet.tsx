@@ -4,14 +4,13 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
-import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { BirthProfile } from '@/lib/contract/records';
 import { listBirthLines } from '@/lib/features/picture/birth-lines';
 import { useSharePicture } from '@/lib/features/picture/use-share-picture';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
+import { BirthDetailsSwitch } from './BirthDetailsSwitch';
 import { PictureFrame, type PictureContent } from './PictureFrame';
 
 export interface PictureProps extends PictureContent {
@@ -45,15 +44,11 @@ export function PictureSheet({
   return (
     <Sheet title={t('title')} onClose={onClose} footer={footer}>
       {profiles.length > 0 && (
-        <RowGroup>
-          <SwitchRow
-            label={t('birthDetails')}
-            description={t('placementNote')}
-            value={hasBirthDetails}
-            disabled={sharing.isPending}
-            onChange={setHasBirthDetails}
-          />
-        </RowGroup>
+        <BirthDetailsSwitch
+          value={hasBirthDetails}
+          disabled={sharing.isPending}
+          onChange={setHasBirthDetails}
+        />
       )}
       <View className="w-full max-w-[400px] self-center overflow-hidden rounded-card border border-border">
         <PictureFrame

@@ -3,7 +3,6 @@ import type { MatchRole, ResolvedException } from '@/lib/domain/astrology';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
-import { describeMangalOccurrence } from './mangal-text';
 import { describePossibleMoons, formatPoints } from './match-text';
 import { getOtherRole, matchProfiles } from './profile-match';
 
@@ -31,6 +30,7 @@ export function buildComparisonRow(
     role === 'bride' ? { bride: person, groom: partner } : { bride: partner, groom: person },
   );
   const partnerRole = getOtherRole(role);
+  const mangal = match.mangal[partnerRole];
   const markExceptions = (value: string, exceptions: ResolvedException<string>[]): string =>
     exceptions.length > 0 ? t('matching:comparison.withException', { value }) : value;
 
@@ -53,8 +53,8 @@ export function buildComparisonRow(
       }),
     poruthams: formatPoints(match.poruthamCounts, locale),
     mangal: markExceptions(
-      describeMangalOccurrence(match, partnerRole, locale),
-      match.mangal[partnerRole].exceptions,
+      t(`matching:mangal.occurrences.${mangal.occurrence}`),
+      mangal.exceptions,
     ),
   };
 }

@@ -17,3 +17,10 @@ export function getOtherRole(role: MatchRole): MatchRole {
 export function getMatchNames({ charts }: ProfileMatch): Record<MatchRole, string> {
   return { bride: charts.bride.profile.name, groom: charts.groom.profile.name };
 }
+
+export function isMatchUncertain({ kootas, poruthams, mangal }: ResolvedMatch): boolean {
+  return (
+    kootas.some(({ points }) => points.length > 1) ||
+    [...poruthams, mangal.bride, mangal.groom].some(({ occurrence }) => occurrence === 'sometimes')
+  );
+}

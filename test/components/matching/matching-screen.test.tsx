@@ -93,6 +93,7 @@ test('Export PDF shares the match', async () => {
   await renderMatch({}, { pdfExporter: { sharePdf } });
 
   await pressByRole('button', 'Export PDF');
+  await pressByRole('button', 'Share PDF');
 
   await waitFor(() =>
     expect(sharePdf.mock.lastCall?.[0].fileName).toBe('Matching-Asha-and-Dev.pdf'),

@@ -1,6 +1,6 @@
 import { type DiscreteChart, getPlacement, getPointPosition } from '../cast-chart';
 import type { ChartWindow } from '../chart-window';
-import { resolveValue, type Uncertain } from '../uncertainty';
+import { listPossibleValues, resolveValue } from '../uncertainty';
 import { SIGN_IDS, type SignId } from '../zodiac';
 import { checkMangal, MANGAL_ORIGINS } from './mangal';
 
@@ -49,8 +49,15 @@ export function getMangalStatus(chart: DiscreteChart, hasBirthTime: boolean): Ma
   return { isPresent: true, exceptions: CHART_EXCEPTIONS.filter((id) => conditions[id]) };
 }
 
-export function resolveMangalStatus(chartWindow: ChartWindow): Uncertain<MangalStatus> {
-  return resolveValue(chartWindow, (chart) => getMangalStatus(chart, chartWindow.hasBirthTime));
+/** Each status that the birth window allows. */
+export function listMangalStatuses(chartWindow: ChartWindow): MangalStatus[] {
+  const { hasBirthTime } = chartWindow;
+  const statuses = listPossibleValues(
+    resolveValue(chartWindow, (chart) => getMangalStatus(chart, hasBirthTime)),
+  );
+  // Without a birth time, Mangal from the ascendant cannot be ruled out.
+  const isUndecided = !hasBirthTime && statuses.every(({ isPresent }) => !isPresent);
+  return isUndecided ? [...statuses, { isPresent: true, exceptions: [] }] : statuses;
 }
 
 export function addPartnerException(status: MangalStatus, partner: MangalStatus): MangalStatus {

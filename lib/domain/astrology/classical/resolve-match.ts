@@ -18,9 +18,9 @@ import {
 } from './kootas';
 import {
   addPartnerException,
+  listMangalStatuses,
   type MangalException,
   type MangalStatus,
-  resolveMangalStatus,
 } from './mangal-exceptions';
 import { countMetPoruthams, isPoruthamMet, PORUTHAM_IDS, type PoruthamId } from './poruthams';
 
@@ -111,8 +111,8 @@ export function resolveMatch(windows: Record<MatchRole, ChartWindow>): ResolvedM
   const pairs = listPossibleValues(moons.bride).flatMap((bride) =>
     listPossibleValues(moons.groom).map((groom) => ({ bride, groom })),
   );
-  const brideMangal = listPossibleValues(resolveMangalStatus(windows.bride));
-  const groomMangal = listPossibleValues(resolveMangalStatus(windows.groom));
+  const brideMangal = listMangalStatuses(windows.bride);
+  const groomMangal = listMangalStatuses(windows.groom);
   return {
     moons,
     pairs,

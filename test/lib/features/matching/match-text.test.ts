@@ -67,3 +67,10 @@ test('a comparison row marks the exception to a Bhakoot of 0', async () => {
     zeroKootas: ['Bhakoot 0*'],
   });
 });
+
+test('a partner without a birth time can have Mangal too', async () => {
+  // Mars is 2nd from Asha's Moon, and 5th from Dev's.
+  const { mangal } = await createMatch({}, { ...DEV, ...UNKNOWN_TIME });
+
+  expect(mangal.bride.exceptions).toContainEqual({ id: 'bothPartners', isCertain: false });
+});

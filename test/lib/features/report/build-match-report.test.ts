@@ -10,26 +10,35 @@ const DEV = {
   birthTime: null,
   timeCertainty: 'unknown',
 };
-let report;
+let match;
+
+function buildHtml(hasBirthDetails = false) {
+  return buildMatchReport({ match, hasBirthDetails }, locale, new Date('2027-01-01T12:00Z')).html;
+}
 
 beforeAll(async () => {
   const [bride, groom] = await Promise.all(
     [{}, DEV].map((fields) => computeProfileChart(buildProfile(fields))),
   );
-  report = buildMatchReport(matchProfiles({ bride, groom }), locale, new Date('2027-01-01T12:00Z'));
+  match = matchProfiles({ bride, groom });
 });
 
 test.each([
   '20 or 26 of 36 points',
-  'until 18:33',
+  'depends on the exact birth time',
   'Customary exception: the signs’ rulers are friends.',
   'Stri Dirgha',
   'Needs a birth time',
   'never a verdict',
 ])('the report states "%s"', (text) => {
-  expect(report.html).toContain(text);
+  expect(buildHtml()).toContain(text);
 });
 
 test('markup in a name stays text', () => {
-  expect(report.html).not.toContain('<b>');
+  expect(buildHtml()).not.toContain('<b>');
+});
+
+test.each(['15 Jun 1990', '06:30', 'until 18:33'])('"%s" needs the birth details', (text) => {
+  expect(buildHtml(true)).toContain(text);
+  expect(buildHtml(false)).not.toContain(text);
 });
