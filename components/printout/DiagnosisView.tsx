@@ -6,6 +6,7 @@ import { Notice } from '@/components/ui/Notice';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Text } from '@/components/ui/Text';
 import type { BirthProfile } from '@/lib/contract/records';
+import { countCauses } from '@/lib/domain/printout/explain-printout';
 import type { Printout } from '@/lib/domain/printout/printout';
 import { formatBirthLine } from '@/lib/features/chart/birth-line';
 import type { Diagnosis, Explanation } from '@/lib/features/printout/diagnose-printout';
@@ -60,15 +61,18 @@ export function DiagnosisView({ printout, profile, onApply }: Props): ReactEleme
     const { current, fitsCurrent, explanations } = diagnosis;
     if (fitsCurrent) return <AgreementCard {...diagnosis} />;
     if (explanations.length === 0) return <UnexplainedCard profile={profile} />;
+    const [firstCount, secondCount] = explanations.map(countCauses);
+    const firstRank = firstCount === secondCount ? 'equallySimple' : 'simplest';
     return (
       <>
+        {firstRank === 'equallySimple' && <Announcement message={t('printout:several')} />}
         {explanations.length > 1 && <Notice message={t('printout:several')} />}
         {explanations.map((explanation, index) => (
           <ExplanationCard
             key={index}
             explanation={explanation}
             current={current}
-            isSimplest={index === 0}
+            rank={index === 0 ? firstRank : 'alternative'}
             onApply={() => onApply(explanation)}
           />
         ))}

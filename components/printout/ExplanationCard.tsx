@@ -14,16 +14,11 @@ import { ApplySheet } from './ApplySheet';
 interface Props {
   explanation: Explanation;
   current: Explanation;
-  isSimplest: boolean;
+  rank: 'simplest' | 'equallySimple' | 'alternative';
   onApply: () => void;
 }
 
-export function ExplanationCard({
-  explanation,
-  current,
-  isSimplest,
-  onApply,
-}: Props): ReactElement {
+export function ExplanationCard({ explanation, current, rank, onApply }: Props): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -36,8 +31,10 @@ export function ExplanationCard({
 
   return (
     <Card>
-      {isSimplest && <Announcement message={locale.formatList(causes.map(({ name }) => name))} />}
-      <Text variant="eyebrow">{t(isSimplest ? 'printout:simplest' : 'printout:alternative')}</Text>
+      {rank === 'simplest' && (
+        <Announcement message={locale.formatList(causes.map(({ name }) => name))} />
+      )}
+      <Text variant="eyebrow">{t(`printout:${rank}`)}</Text>
       {causes.map(({ name, description }) => (
         <View key={name} className="gap-1">
           <Text variant="heading">{name}</Text>
@@ -45,7 +42,7 @@ export function ExplanationCard({
         </View>
       ))}
       <Button
-        variant={isSimplest ? 'primary' : 'secondary'}
+        variant={rank === 'simplest' ? 'primary' : 'secondary'}
         label={t('printout:review')}
         onPress={() => setIsSheetOpen(true)}
         className="md:self-start"

@@ -35,39 +35,46 @@ export function PrintoutMatcher({ profile }: { profile: BirthProfile }): ReactEl
   const glossaryQuery = useContent('glossary');
   const [entry, setEntry] = useState<PrintoutEntry | null>(null);
   const [isEditing, setIsEditing] = useState(false);
-  const { applyExplanation, undoExplanation } = useApplyExplanation(profile.id);
+  const { applyExplanation, undoExplanation } = useApplyExplanation(profile);
 
   function submitEntry(newEntry: PrintoutEntry): void {
     setEntry(newEntry);
     setIsEditing(false);
   }
 
+  const undoNotice = undoExplanation && (
+    <Notice
+      icon="checkmark-circle-outline"
+      message={t('printout:apply.done', { name: profile.name })}
+    >
+      <Button
+        variant="secondary"
+        label={t('actions.undo')}
+        onPress={undoExplanation}
+        className="md:self-start"
+      />
+    </Notice>
+  );
   if (!entry || isEditing) {
     return (
-      <QueryContent query={glossaryQuery}>
-        {(glossary) => (
-          <PrintoutForm
-            profile={profile}
-            glossary={glossary}
-            initialTexts={entry?.texts}
-            onSubmit={submitEntry}
-          />
-        )}
-      </QueryContent>
+      <>
+        {undoNotice}
+        <QueryContent query={glossaryQuery}>
+          {(glossary) => (
+            <PrintoutForm
+              profile={profile}
+              glossary={glossary}
+              initialTexts={entry?.texts}
+              onSubmit={submitEntry}
+            />
+          )}
+        </QueryContent>
+      </>
     );
   }
   return (
     <>
-      {undoExplanation && (
-        <Notice icon="checkmark-circle-outline" message={t('printout:apply.done')}>
-          <Button
-            variant="secondary"
-            label={t('actions.undo')}
-            onPress={undoExplanation}
-            className="md:self-start"
-          />
-        </Notice>
-      )}
+      {undoNotice}
       <DiagnosisView printout={entry.printout} profile={profile} onApply={applyExplanation} />
       <RowGroup>
         <ListRow

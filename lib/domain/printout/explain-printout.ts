@@ -4,7 +4,6 @@ import {
   castChartWindow,
   type ChartInput,
   type ChartWindow,
-  DASHA_YEAR_IDS,
   NODE_TYPES,
 } from '@/lib/domain/astrology';
 
@@ -30,9 +29,13 @@ export interface Hypothesis<Variant extends ClockVariant = ClockVariant> {
   settingCauses: SettingCause[];
 }
 
-const ALL_OPTIONS: Options[] = AYANAMSA_IDS.flatMap((ayanamsa) =>
-  NODE_TYPES.flatMap((node) => DASHA_YEAR_IDS.map((dashaYear) => ({ ayanamsa, node, dashaYear }))),
-);
+/** No printed date distinguishes a sidereal year from 365.25 days, so one stands for both. */
+function listOptions({ dashaYear: currentYear }: Options): Options[] {
+  const dashaYears = [currentYear, currentYear === 'savana' ? 'julian' : 'savana'] as const;
+  return AYANAMSA_IDS.flatMap((ayanamsa) =>
+    NODE_TYPES.flatMap((node) => dashaYears.map((dashaYear) => ({ ayanamsa, node, dashaYear }))),
+  );
+}
 
 /** A printout is cast for one instant, so the tolerance of an approximate time is ignored. */
 export function castHypothesis({
@@ -70,7 +73,7 @@ export function explainPrintout<Variant extends ClockVariant>(
   currentOptions: Options,
 ): Hypothesis<Variant>[] {
   const hypotheses = variants.flatMap((variant) =>
-    ALL_OPTIONS.map((options) => ({
+    listOptions(currentOptions).map((options) => ({
       variant,
       options,
       settingCauses: SETTING_CAUSES.filter((key) => options[key] !== currentOptions[key]),

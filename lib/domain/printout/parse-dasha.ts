@@ -72,22 +72,25 @@ export function parsePrintedDasha(
   input: string,
   { findLord, findMonth }: DashaVocabulary,
 ): PrintoutResult<PrintedDasha> {
-  const tokens = splitTokens(input);
+  // In "Sep 19,2002" the comma is not a decimal separator.
+  const tokens = splitTokens(input.replace(/,(?=[12]\d{3}\b)/, ' '));
   const lord = findFirstValue(tokens, findLord);
   if (!lord) return { error: 'lord' };
 
-  const numbers = tokens.filter(isNumberToken);
-  const year = numbers.find((number) => /^[12]\d{3}$/.test(number));
-  if (!year) {
-    const years = readBalance(tokens);
-    return years ? { value: { lord, years } } : { error: 'balance' };
-  }
   // "Mar" names both a lord and a month, so the lord's token is excluded.
   const lordIndex = tokens.findIndex((token) => findLord(token) === lord);
   const monthIndex = findFirstValue(
     tokens.filter((_, index) => index !== lordIndex),
     findMonth,
   );
+  const numbers = tokens.filter(isNumberToken);
+  const year = numbers.find((number) => /^[12]\d{3}$/.test(number));
+  if (!year) {
+    // "19-Sep-02" and "12/9/02" are probably dates without a century.
+    const isShortDate = monthIndex !== undefined || input.includes('/');
+    const years = isShortDate ? null : readBalance(tokens);
+    return years ? { value: { lord, years } } : { error: 'balance' };
+  }
   const endDates = readDates(numbers.map(Number), Number(year), monthIndex);
   return endDates.length > 0 ? { value: { lord, endDates } } : { error: 'date' };
 }

@@ -49,9 +49,11 @@ export function describeCauses(
   const { t } = locale;
   const { cause: clockCause } = explanation.variant;
   const settingTexts = explanation.settingCauses.map((cause) => {
-    const [printed, own] = [explanation, current].map((side) =>
-      describeSetting(cause, side, locale),
-    );
+    const isSolarYear = cause === 'dashaYear' && explanation.options.dashaYear === 'julian';
+    const printed = isSolarYear
+      ? t('printout:solarYears')
+      : describeSetting(cause, explanation, locale);
+    const own = describeSetting(cause, current, locale);
     return {
       name: t(`printout:settingCauses.${cause}.name`, { printed }),
       description: t(`printout:settingCauses.${cause}.description`, { own }),

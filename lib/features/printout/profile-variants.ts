@@ -7,9 +7,7 @@ import type { BirthClock } from '@/lib/features/chart/types';
 import type { ProfileChanges } from '@/lib/features/profiles/use-update-profile';
 
 export interface ProfileVariant extends ClockVariant {
-  /** The profile with `changes` applied. */
   profile: BirthProfile;
-  changes: ProfileChanges;
   clock: BirthClock;
 }
 
@@ -31,9 +29,10 @@ async function createVariant(
   cause: ClockCause,
   fields: ProfileChanges,
 ): Promise<ProfileVariant> {
-  const { birth, clock } = await resolveBirthWindow({ ...original, ...fields });
-  const changes = { ...fields, utcOffsetMin: Math.round(clock.offset.seconds / 60) };
-  return { cause, birth, clock, changes, profile: { ...original, ...changes } };
+  const profile = { ...original, ...fields };
+  const { birth, clock } = await resolveBirthWindow(profile);
+  const utcOffsetMin = Math.round(clock.offset.seconds / 60);
+  return { cause, birth, clock, profile: { ...profile, utcOffsetMin } };
 }
 
 /** The profile as it is, then with each other offset, and with am and pm swapped. None lies after `now`. */
@@ -43,21 +42,19 @@ export async function listProfileVariants(
 ): Promise<ProfileVariant[]> {
   const zones = await import('@/lib/domain/zones');
   const { birth, clock } = await resolveBirthWindow(profile);
-  const pendingVariants = zones
-    .listAlternativeOffsets(profile)
-    .map((offset) =>
-      createVariant(profile, getOffsetCause(offset, clock.offset), {
-        offsetOverrideSec: offset.seconds,
-        possibleOffsetsSec: null,
-      }),
-    );
+  const pendingVariants = zones.listAlternativeOffsets(profile).map((offset) =>
+    createVariant(profile, getOffsetCause(offset, clock.offset), {
+      offsetOverrideSec: offset.seconds,
+      possibleOffsetsSec: null,
+    }),
+  );
   if (profile.birthTime)
     pendingVariants.push(
       createVariant(profile, 'meridiem', { birthTime: swapMeridiem(profile.birthTime) }),
     );
   const variants = await Promise.all(pendingVariants);
   return [
-    { cause: null, birth, clock, changes: {}, profile },
+    { cause: null, birth, clock, profile },
     ...variants.filter((variant) => variant.birth.instant <= now),
   ];
 }

@@ -1,41 +1,46 @@
-import { useState } from 'react';
+import isEqual from 'fast-deep-equal';
 
-import type { CalculationOptions } from '@/lib/domain/astrology';
-import { type ProfileChanges, useUpdateProfile } from '@/lib/features/profiles/use-update-profile';
-import { updateSettings, useCalculationOptions } from '@/lib/platform/settings/settings-store';
+import type { BirthProfile } from '@/lib/contract/records';
+import { useUpdateProfile } from '@/lib/features/profiles/use-update-profile';
+import type { ChartBasis } from '@/lib/platform/settings/choices';
+import {
+  updateSettings,
+  useCalculationOptions,
+  useSettings,
+} from '@/lib/platform/settings/settings-store';
 
 import type { Explanation } from './diagnose-printout';
 
 interface ExplanationActions {
   applyExplanation: (explanation: Explanation) => void;
-  /** Reverts the latest explanation that was applied. Undefined when there is none. */
+  /** Undefined when none was applied, or when it would overwrite a later change. */
   undoExplanation: (() => void) | undefined;
 }
 
+function getChartBasis(profile: BirthProfile, options: ChartBasis['options']): ChartBasis {
+  const { birthTime, utcOffsetMin, offsetOverrideSec = null, possibleOffsetsSec = null } = profile;
+  return { clock: { birthTime, utcOffsetMin, offsetOverrideSec, possibleOffsetsSec }, options };
+}
+
 /** The settings change only after the profile is saved, so a failed write changes nothing. */
-export function useApplyExplanation(profileId: string): ExplanationActions {
-  const options = useCalculationOptions();
-  const { mutate: updateProfile } = useUpdateProfile(profileId);
-  const [undoSteps, setUndoSteps] = useState<
-    { changes: ProfileChanges; options: CalculationOptions }[]
-  >([]);
-  const lastStep = undoSteps.at(-1);
+export function useApplyExplanation(profile: BirthProfile): ExplanationActions {
+  const current = getChartBasis(profile, useCalculationOptions());
+  const applied = useSettings((settings) => settings.appliedPrintout);
+  const canUndo = applied?.profileId === profile.id && isEqual(applied.after, current);
+  const { mutate: updateProfile } = useUpdateProfile(profile.id);
+
+  function saveBasis({ clock, options }: ChartBasis, appliedPrintout: typeof applied): void {
+    updateProfile(isEqual(clock, current.clock) ? {} : clock, {
+      onSuccess: () => void updateSettings({ ...options, appliedPrintout }),
+    });
+  }
+
   return {
-    applyExplanation: (explanation) =>
-      updateProfile(explanation.variant.changes, {
-        onSuccess(changes) {
-          setUndoSteps([...undoSteps, { changes, options }]);
-          void updateSettings(explanation.options);
-        },
-      }),
-    undoExplanation:
-      lastStep &&
-      (() =>
-        updateProfile(lastStep.changes, {
-          onSuccess() {
-            setUndoSteps(undoSteps.slice(0, -1));
-            void updateSettings(lastStep.options);
-          },
-        })),
+    applyExplanation({ variant, options }) {
+      const before = canUndo ? applied.before : current;
+      const after = getChartBasis(variant.profile, options);
+      saveBasis(after, { profileId: profile.id, before, after });
+    },
+    undoExplanation: canUndo ? () => saveBasis(applied.before, null) : undefined,
   };
 }

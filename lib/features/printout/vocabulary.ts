@@ -13,9 +13,9 @@ export interface PrintoutVocabulary extends DashaVocabulary {
 /** Abbreviations that are not an unambiguous start of a name, of `MIN_PREFIX_LENGTH` or more. */
 // prettier-ignore
 const ABBREVIATIONS: Record<SignId | Body, string[]> = {
-  aries: ['ar'], taurus: ['ta'], gemini: ['ge'], cancer: ['cn', 'cnc'], leo: ['le'], virgo: ['vi'],
+  aries: ['ar'], taurus: ['ta'], gemini: ['ge'], cancer: ['cn', 'cnc'], leo: ['le'], virgo: ['vi', 'vir'],
   libra: ['li'], scorpio: ['sc'], sagittarius: ['sg', 'sgr'], capricorn: ['cp'], aquarius: ['aq', 'aqr'],
-  pisces: ['pi', 'psc'], sun: ['su'], moon: ['mo'], mars: ['ma'], mercury: ['me'], jupiter: ['ju'],
+  pisces: ['pi', 'psc'], sun: ['su'], moon: ['mo', 'mon'], mars: ['ma'], mercury: ['me'], jupiter: ['ju'],
   venus: ['ve'], saturn: ['sa'], rahu: ['ra'], ketu: ['ke'],
 };
 const SIGN_SYMBOLS = [...'♈♉♊♋♌♍♎♏♐♑♒♓'];

@@ -1,5 +1,10 @@
 import * as s from 'superstruct';
 
+import {
+  AYANAMSA_IDS,
+  DASHA_YEAR_IDS,
+  NODE_TYPES,
+} from '@/lib/domain/astrology/calculation-options';
 import { DIVISIONS, NAVAMSA } from '@/lib/domain/astrology/classical/divisions';
 import { MATCH_ROLES } from '@/lib/domain/astrology/classical/kootas';
 import { PLANETS } from '@/lib/domain/astrology/zodiac';
@@ -14,6 +19,22 @@ export const PROFILE_SORT_ORDERS = ['name', 'birthDate', 'newest'] as const;
 export const TIMELINE_SCALES = ['life', 'decade'] as const;
 
 const profileId = s.optional(s.string());
+/** Everything that applying a printout's explanation can change. */
+const chartBasis = s.object({
+  clock: s.object({
+    birthTime: s.nullable(s.string()),
+    utcOffsetMin: s.number(),
+    offsetOverrideSec: s.nullable(s.number()),
+    possibleOffsetsSec: s.nullable(s.array(s.number())),
+  }),
+  options: s.object({
+    ayanamsa: s.enums(AYANAMSA_IDS),
+    node: s.enums(NODE_TYPES),
+    dashaYear: s.enums(DASHA_YEAR_IDS),
+  }),
+});
+export type ChartBasis = s.Infer<typeof chartBasis>;
+
 const sectionField = defineField(s.nullable(s.string()), null);
 
 /** The open section of each screen. `useSection` checks it against the sections on offer. */
@@ -30,6 +51,10 @@ const SECTION_FIELDS = {
 /** What the user last selected on a screen. It is stored with the settings, but not exported. */
 export const CHOICE_FIELDS = {
   ...SECTION_FIELDS,
+  appliedPrintout: defineField(
+    s.nullable(s.object({ profileId: s.string(), before: chartBasis, after: chartBasis })),
+    null,
+  ),
   ashtakavargaSource: defineField(s.enums(['total', ...PLANETS]), 'total'),
   breathingMinutes: defineField(s.enums(BREATHING_MINUTES), 1),
   calendarAlarm: defineField(s.enums(CALENDAR_ALARMS), 'eve'),

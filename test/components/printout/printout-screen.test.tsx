@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { useSettings } from '@/lib/platform/settings/settings-store';
 import { profiles } from '@/lib/platform/storage/schema';
@@ -49,6 +49,18 @@ test('swapping am and pm changes the profile, and can be undone', async () => {
   await pressButton('Undo');
   await screen.findByText('Am and pm swapped');
   expect(await readProfiles()).toMatchObject([{ birthTime: '14:08' }]);
+});
+
+test('Undo is withdrawn after a later change of the setting', async () => {
+  await submitMoon('Kanya 10-33-16');
+  await pressButton('See before and after');
+  await pressButton('Apply');
+  await screen.findByRole('button', { name: 'Undo' });
+
+  await act(async () => useSettings.setState({ ayanamsa: 'krishnamurti' }));
+
+  await screen.findByText('Raman ayanamsa');
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 });
 
 test('an unexplained printout says so, and keeps its text for editing', async () => {

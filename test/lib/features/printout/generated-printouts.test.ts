@@ -33,6 +33,8 @@ const SCENARIOS = [
   {
     options: { dashaYear: 'sidereal' },
     settings: { dashaYear: 'savana' },
+    // This answer is named "365.25 days or sidereal".
+    expectedOptions: DEFAULT_OPTIONS,
     field: 'dasha',
     style: { printsEndDate: true },
   },
@@ -80,7 +82,9 @@ async function diagnoseScenario(scenario, random) {
     NOW,
   );
   const rank = explanations.findIndex(
-    (explanation) => explanation.variant.cause === cause && isEqual(explanation.options, options),
+    (explanation) =>
+      explanation.variant.cause === cause &&
+      isEqual(explanation.options, scenario.expectedOptions ?? options),
   );
   return { utc: birth.chart.utc, cause, options, texts, fitsCurrent, rank };
 }

@@ -36,6 +36,7 @@ test.each([
   ['Cap', 9],
   ['Meen', 11],
   ['Kanni', 5],
+  ['Vir', 5],
 ])('%s alone is the whole of sign %d', (ascendant, sign) => {
   expect(parseTexts({ ascendant }).data.ascendant).toEqual([
     { min: 30 * sign, max: 30 * sign + 30 },
@@ -61,6 +62,10 @@ test.each([
   });
 });
 
+test('MON abbreviates the Moon', () => {
+  expect(parseTexts({ dasha: 'MON 3 Y 2 M 1 D' }).data.dasha.lord).toBe('moon');
+});
+
 test('a balance can omit its years', () => {
   expect(parseTexts({ dasha: 'Ketu 6m 2d' }).data.dasha.years.max).toBeCloseTo(0.5 + 3 / 360, 8);
 });
@@ -68,6 +73,7 @@ test('a balance can omit its years', () => {
 test.each([
   ['Mar 19 Sep 2002', ['2002-09-19']],
   ['Mars until March 19, 2002', ['2002-03-19']],
+  ['Mars Sep 19,2002', ['2002-09-19']],
   ['Mars 2002-09-03', ['2002-09-03']],
   ['Mars 19/09/2002', ['2002-09-19']],
   ['Mars 03.09.2002', ['2002-03-09', '2002-09-03']],
@@ -85,6 +91,8 @@ test.each([
   [{ moon: 'unknown' }, 'Write a sign'],
   [{ dasha: '12y 3m' }, 'planet'],
   [{ dasha: 'Venus 12y 14m' }, 'months and days'],
+  [{ dasha: 'Venus 12/9/02' }, 'four-digit year'],
+  [{ dasha: 'Venus 19-Sep-02' }, 'four-digit year'],
   [{ dasha: 'Venus 31 Feb 2002' }, 'day, month and year'],
 ])('%j gets one error that mentions "%s"', (texts, expectedText) => {
   expect(parseTexts(texts).error.issues).toMatchObject([
