@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { RadioQuestion } from '@/components/pickers/RadioQuestion';
 import type { ChartFileProblem, FileBirth } from '@/lib/domain/chart-files';
-import { DATE_ORDERS, WEST_POSITIVE_CHOICES } from '@/lib/domain/chart-files/types';
+import {
+  AMBIGUOUS_OFFSET_CHOICES,
+  DATE_ORDERS,
+  WEST_POSITIVE_CHOICES,
+} from '@/lib/domain/chart-files/types';
 import { OFFSET_SOURCES } from '@/lib/features/chart-files/profile-draft';
 import type { ChartImport } from '@/lib/features/chart-files/use-chart-import';
 
@@ -11,7 +15,7 @@ const QUESTIONS = [
   { id: 'dateOrder', choices: DATE_ORDERS },
   { id: 'westPositive', choices: WEST_POSITIVE_CHOICES },
   { id: 'offsetSource', choices: OFFSET_SOURCES },
-  { id: 'ambiguousOffset', choices: ['coverAll', 'skip'] },
+  { id: 'ambiguousOffset', choices: AMBIGUOUS_OFFSET_CHOICES },
 ] as const;
 
 export interface PreviewProps {

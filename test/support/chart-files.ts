@@ -8,12 +8,12 @@ export function readChartFixture(name) {
   return createChartFile(name, readFileSync(`test/fixtures/chart-files/${name}`));
 }
 
-/** A CSV file of `count` distinct births across northern India. One in 11 has no time. */
+const NAMES = ['Asha Rao', 'Manu Nair', 'Meena Shah', 'Meera Das', 'Meera Das'];
+
+/** Distinct births across northern India. Those after the 50th sort last, and one in 11 has no time. */
 export function generateBirthCsv(count) {
-  const givenNames = 'Asha Bina Chetan Deepa Farid Gita Hari Indira Kiran Meera'.split(' ');
-  const surnames = 'Rao Nair Shah Das Gill'.split(' ');
   const rows = Array.from({ length: count }, (_, index) => {
-    const name = `${givenNames[index % 10]} ${surnames[Math.floor(index / 10) % 5]} ${index}`;
+    const name = `${index < 50 ? '' : 'Zoya '}${NAMES[index % NAMES.length]} ${index}`;
     const instant = new Date(Date.UTC(1960, 0, 1, 0, (index * 7_919_003) % 31_000_000));
     const [date, time] = instant.toISOString().slice(0, 16).split('T');
     const position = [20 + (index % 71) / 10, 75 + (index % 53) / 10];

@@ -15,6 +15,8 @@ import { resolveClock } from './resolve-clock';
 import type { FileBirth, ParseOptions, SourceRow } from './types';
 
 const UNIX_EPOCH_JULIAN_DAY = 2_440_587.5;
+/** For a time that is marked as approximate, in a row without a tolerance. */
+const ASSUMED_TOLERANCE_MINUTES = '30';
 
 function checkRowShape({ cells, hasExtraCells }: SourceRow): void {
   if (hasExtraCells) throw new ChartFileError('extraCells');
@@ -35,7 +37,10 @@ function parseBirth(row: SourceRow, options: ParseOptions, zones: Zones): FileBi
   const texts = parseTextCells(cells);
   const { date, time, offsetText, warnings } = parseTimestampCells(row, options.dateOrder);
   if (date < MIN_BIRTH_DATE || date > MAX_BIRTH_DATE) throw new ChartFileError('dateRange', date);
-  const toleranceMinutes = time === null ? null : parseToleranceCell(cells.tolerance);
+  const toleranceText = warnings.includes('approximateTime')
+    ? ASSUMED_TOLERANCE_MINUTES
+    : cells.tolerance;
+  const toleranceMinutes = time === null ? null : parseToleranceCell(toleranceText);
 
   const place = parsePlaceCells(cells, texts.placeLabel, options.places);
   const statedClock = parseOffsetCells({ offset: offsetText, ...cells }, place.longitude, zones);

@@ -79,7 +79,8 @@ export function resolveClock(
   options: ParseOptions,
   zones: Zones,
 ): ResolvedClock {
-  const { clock, isConsistent } = interpretBirth(birth, options.westPositive ?? 'none', zones);
+  const westPositive = options.westPositive ?? 'none';
+  const { clock, isConsistent } = interpretBirth(birth, westPositive, zones);
   const needsSignAnswer =
     !isConsistent &&
     !options.westPositive &&
@@ -87,7 +88,8 @@ export function resolveClock(
   if (needsSignAnswer) throw new ChartFileError('westPositive');
 
   const isAmbiguous = birth.clock.offsets.length === 0 && clock.possibleOffsets.length > 1;
-  if (isAmbiguous && options.ambiguousOffset !== 'coverAll')
-    throw new ChartFileError('ambiguousOffset');
-  return clock;
+  if (!isAmbiguous || options.ambiguousOffset === 'coverAll') return clock;
+  if (options.ambiguousOffset !== 'nearestZone') throw new ChartFileError('ambiguousOffset');
+  const birthInZone = { ...birth, clock: { ...birth.clock, zone: clock.zone } };
+  return interpretBirth(birthInZone, westPositive, zones).clock;
 }

@@ -43,6 +43,8 @@ export type DateOrder = (typeof DATE_ORDERS)[number];
 export const WEST_POSITIVE_CHOICES = ['none', 'longitudes', 'offsets', 'both'] as const;
 export type WestPositive = (typeof WEST_POSITIVE_CHOICES)[number];
 
+export const AMBIGUOUS_OFFSET_CHOICES = ['nearestZone', 'coverAll', 'skip'] as const;
+
 export interface SourceRow {
   /** The row in a spreadsheet, or the record of an AAF file, from 1. Null for a .jhd file. */
   rowNumber: number | null;
@@ -60,7 +62,7 @@ export interface SourceRow {
 export interface ParseOptions {
   dateOrder?: DateOrder;
   westPositive?: WestPositive;
-  ambiguousOffset?: 'coverAll' | 'skip';
+  ambiguousOffset?: (typeof AMBIGUOUS_OFFSET_CHOICES)[number];
   /** Confirmed places, keyed by the name in the file. */
   places?: ReadonlyMap<string, Place>;
   /** Later births are rejected. */
@@ -68,7 +70,13 @@ export interface ParseOptions {
 }
 
 export type BirthWarning =
-  'shortened' | 'serialDate' | 'midnight' | 'oldStyle' | 'julianDay' | 'doubtfulPosition';
+  | 'shortened'
+  | 'serialDate'
+  | 'midnight'
+  | 'approximateTime'
+  | 'oldStyle'
+  | 'julianDay'
+  | 'doubtfulPosition';
 
 export interface FileBirth {
   rowNumber: number | null;

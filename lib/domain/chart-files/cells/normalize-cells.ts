@@ -2,7 +2,8 @@ import { normalizeLabelText, normalizeNumericText } from '@/lib/domain/input/nor
 
 import { BIRTH_FIELDS, type BirthField, type Cells } from '../types';
 
-const MISSING_VALUE_PATTERN = /^(?:[*?-]+|#?n\/?a|nan|null|none|unknown|not known)$/;
+const MISSING_VALUE_PATTERN =
+  /^(?:[*?-]+|#?n[./]?[ak]\.?|nan|null|none|tbd|unknown|not (?:known|available))$/;
 
 function normalizeNote(text: string): string {
   const lines = text.trim().split(/\r\n?|\n/);

@@ -7,6 +7,8 @@ import { parseTimeCell } from './time-cell';
 /** A date, a time and possibly an offset, as in "1990-06-15t06:30:00+05:30". */
 const TIMESTAMP_PATTERN = /^(.*?\d)(?:t|,? (?:at )?)(\d\d?:[\d:.]+(?: ?[ap]\.?m\.?)?) ?(.+)?$/;
 const SERIAL_TIMESTAMP_PATTERN = /^(\d{5})[.,](\d+)$/;
+const APPROXIMATE_MARK_PATTERN = /\(?(?:~|about|around|approx(?:imate(?:ly)?)?\.?)\)?/;
+const IST_SUFFIX_PATTERN = /\(?(ist)\)?$/;
 
 /** Separates a time and an offset that the date's cell also holds. */
 export function splitDateCell({ date, day, month, year }: Cells): Cells & { date: string } {
@@ -24,10 +26,24 @@ function joinTimeCells({ time = '', hour, minute = '', second = '0' }: Cells): s
   return `${hour}:${minute && minute.padStart(2, '0')}:${second.padStart(2, '0')} ${time}`.trim();
 }
 
+/** Separates the annotations of "approx. 6:30 am ist". */
+function splitTimeText(text: string): {
+  clockText: string;
+  offsetText?: string;
+  isApproximate: boolean;
+} {
+  const exactText = text.replace(APPROXIMATE_MARK_PATTERN, '').trim();
+  return {
+    clockText: exactText.replace(IST_SUFFIX_PATTERN, '').trim(),
+    offsetText: IST_SUFFIX_PATTERN.exec(exactText)?.[1],
+    isApproximate: exactText !== text,
+  };
+}
+
 interface Timestamp {
   date: string;
   time: string | null;
-  /** The offset in the date's cell. */
+  /** The offset in the date's or the time's cell. */
   offsetText?: string;
   warnings: BirthWarning[];
 }
@@ -35,17 +51,18 @@ interface Timestamp {
 export function parseTimestampCells(row: SourceRow, dateOrder?: DateOrder): Timestamp {
   const dateCell = splitDateCell(row.cells);
   const date = parseDateCell(dateCell.date, row.dateOrder ?? dateOrder, row.calendar);
-  const timeText = joinTimeCells(row.cells);
-  const time = timeText ? parseTimeCell(timeText) : null;
+  const { clockText, offsetText, isApproximate } = splitTimeText(joinTimeCells(row.cells));
+  const time = clockText ? parseTimeCell(clockText) : null;
   const warnings: BirthWarning[] = [];
+  if (time && isApproximate && !row.cells.tolerance) warnings.push('approximateTime');
   if (isSerialDate(dateCell.date)) warnings.push('serialDate');
   if (row.calendar === 'julian') warnings.push('oldStyle');
-  if (!dateCell.time) return { date, time, warnings };
+  if (!dateCell.time) return { date, time, offsetText, warnings };
 
   const embeddedTime = parseTimeCell(dateCell.time);
   // Spreadsheets append midnight to a date that has no time.
   if (embeddedTime === '00:00:00') {
-    return { date, time, warnings: time ? warnings : [...warnings, 'midnight'] };
+    return { date, time, offsetText, warnings: time ? warnings : [...warnings, 'midnight'] };
   }
   if (time && time !== embeddedTime) throw new ChartFileError('date', row.cells.date);
   return { date, time: embeddedTime, offsetText: dateCell.offset, warnings };

@@ -14,6 +14,22 @@ export interface CsvColumn {
   field: BirthField | null;
 }
 
+/** The "W" of "Longitude (W)" or "Long [° West]". */
+const HEADER_DIRECTION_PATTERN = /[([](?:deg)?[° ]*([nsew])(?:orth|outh|ast|est)?[)\]]/i;
+
+/** Appends the header's compass letter to an unsigned coordinate that has none. */
+function applyHeaderDirections(
+  values: string[],
+  headers: string[] | null,
+  fields: ColumnFields,
+): string[] {
+  return values.map((value, index) => {
+    if (fields[index] !== 'latitude' && fields[index] !== 'longitude') return value;
+    const direction = HEADER_DIRECTION_PATTERN.exec(headers?.[index] ?? '')?.[1];
+    return direction && /^\d[^nsew]*$/i.test(value) ? `${value} ${direction}` : value;
+  });
+}
+
 /** Columns of the same field are joined: a first and last name, a town and country, a time and "pm". */
 function collectCells(values: string[], fields: ColumnFields): Cells {
   const cells: Cells = {};
@@ -66,7 +82,7 @@ export function readCsv(
 
   const rows = records.map(({ rowNumber, values }) => ({
     rowNumber,
-    cells: collectCells(values, fields),
+    cells: collectCells(applyHeaderDirections(values, headers, fields), fields),
     hasExtraCells: values.slice(columnCount).some(Boolean),
   }));
   const dateOrder = detectDateOrder(rows.map(({ cells }) => splitDateCell(cells).date));

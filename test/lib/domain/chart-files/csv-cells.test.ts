@@ -41,6 +41,7 @@ test.each([
   '18:30',
   '6:30:00 PM',
   '6.30 pm',
+  '6:30 PM IST',
   '1830',
   '0.7708333',
   '18:30:00.000',
@@ -150,4 +151,35 @@ test('a birth after `now` is rejected', () => {
   const now = new Date('1990-06-15T00:59:00Z');
 
   expect(parseCells({}, { now }).problems).toMatchObject([{ code: 'dateRange' }]);
+});
+
+test('IST after a time is the offset of a birth abroad', () => {
+  const { births } = parseCells(
+    { ...NEW_YORK, time: '06:30 (IST)', tz: '' },
+    { westPositive: 'none' },
+  );
+
+  expect(births).toMatchObject([{ offsetSeconds: 19_800, contradictsZone: true }]);
+});
+
+test.each(['6:30 approx', '~6:30', 'Around 6.30 am', '6:30 IST (approx.)'])(
+  'the time %s is approximate',
+  (time) => {
+    expect(parseCells({ time }).births).toMatchObject([
+      { time: '06:30:00', toleranceMinutes: 30, warnings: ['approximateTime'] },
+    ]);
+  },
+);
+
+test.each(['N.A.', 'NK', 'not available'])('the time %s is unknown', (time) => {
+  expect(parseCells({ time }).births).toMatchObject([{ time: null }]);
+});
+
+test('the nearest zone decides the offset in Amritsar, near a border', () => {
+  const { births } = parseCells(
+    { lat: '31.63', lon: '74.87', tz: '' },
+    { ambiguousOffset: 'nearestZone' },
+  );
+
+  expect(births).toMatchObject([{ zone: 'Asia/Kolkata', possibleOffsets: [19_800] }]);
 });

@@ -27,12 +27,19 @@ test.each([
     'decorated headers',
     `FULL_NAME,Date of Birth (yyyy-mm-dd),birthTime,Latitude [°],Long.\n${ROW}`,
   ],
+  ['informal headers', `Name of Native,Janm Tithi,Janm Samay,Lattitude,Longtitude\n${ROW}`],
   [
     'split fields',
     'First name,Surname,Date,Month,Year,Hour,Min,Coordinates\nAsha,Rao,15,June,1990,6,30,"28.61, 77.21"',
   ],
 ])('a file with %s is read', (_, text) => {
   expect(parseCsv(text)).toMatchObject({ births: [BIRTH], problems: [] });
+});
+
+test('a compass letter in a header gives the sign of its coordinates', () => {
+  const { births } = parseCsv('Name,Date,Lat (S),Long (°W)\nAna,1990-06-15,23.55,46.63');
+
+  expect(births).toMatchObject([{ latitude: -23.55, longitude: -46.63 }]);
 });
 
 test('assigned columns read a file without a header', () => {
