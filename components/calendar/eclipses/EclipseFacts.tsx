@@ -21,6 +21,8 @@ export function EclipseFacts({
   const context = useCalendarContext();
   const { t, formatCalendarDate } = context.locale;
   const { kind, date, visible, phases, localPeak } = eclipse;
+  // Transits and Horoscope give the global peak, which for a solar eclipse is a different time.
+  const hasLocalPeak = kind === 'solar' && phases.length > 0;
   return (
     <>
       <View className="flex-row items-center gap-3">
@@ -55,7 +57,7 @@ export function EclipseFacts({
           />
         ))}
         <TimeRow
-          label={t('calendar:eclipses.peak')}
+          label={t(hasLocalPeak ? 'calendar:eclipses.localPeak' : 'calendar:eclipses.peak')}
           time={formatPlaceTime(localPeak, date, context)}
         />
       </View>

@@ -26,7 +26,7 @@ export function DayExplanation({
   const context = useCalendarContext();
   const { calendar, content, locale } = context;
   const { t, formatCalendarDate } = locale;
-  const { parts, reasons, related: relatedNames } = content.explanations;
+  const { conventions, parts, reasons, related: relatedNames } = content.explanations;
   const { otherDay, related } = decision;
   const examinedDays = listExaminedDays({ basis, decision }, calendar);
   const name = getBasisName(basis, locale);
@@ -39,6 +39,10 @@ export function DayExplanation({
         </Text>
         {!isIngress && <Text>{interpolate(parts[decision.part].rule, { name })}</Text>}
         <Text>{reasons[decision.reason]}</Text>
+        {decision.isMoonriseMissing && <Text variant="muted">{conventions.noMoonrise}</Text>}
+        {examinedDays.some(({ day }) => day.isPolar) && (
+          <Text variant="muted">{conventions.polarSun}</Text>
+        )}
       </View>
       <EvidenceTimeline name={name} span={basis.span} examinedDays={examinedDays} />
       <View role="list" className="gap-1.5">

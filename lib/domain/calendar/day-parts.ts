@@ -49,6 +49,11 @@ export type DayPart =
   | 'midnight'
   | 'moonrise';
 
+/** Only moonrise can be missing: above 61° of latitude the Moon can stay up or down all day. */
+export function hasDayPart(part: DayPart, day: SunriseDay, { horizon }: PlaceCalendar): boolean {
+  return part !== 'moonrise' || horizon.findRise('moon', day) !== null;
+}
+
 /** Arunodaya is the dawn that ends at `day.from`. Every other part lies inside `day`. */
 export function getDayPart(part: DayPart, day: SunriseDay, { horizon }: PlaceCalendar): TimeSpan {
   switch (part) {

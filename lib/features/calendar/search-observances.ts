@@ -3,6 +3,7 @@ import { foldSpelling, splitWords } from '@/lib/features/learn/search/spelling';
 
 import type { CalendarContext } from './calendar-context';
 import { getObservanceEntry, getObservanceName } from './observance-text';
+import { omitMonthlyDuplicates } from './select-observances';
 
 function listFoldedWords(text: string): string[] {
   return splitWords(text).map(foldSpelling);
@@ -15,9 +16,10 @@ export function searchObservances(
   context: CalendarContext,
 ): Observance[] {
   const prefixes = listFoldedWords(query);
-  return observances.filter((observance) => {
+  const matches = observances.filter((observance) => {
     const { aliases } = getObservanceEntry(observance, context.content);
     const words = listFoldedWords([getObservanceName(observance, context), ...aliases].join(' '));
     return prefixes.every((prefix) => words.some((word) => word.startsWith(prefix)));
   });
+  return omitMonthlyDuplicates(matches);
 }

@@ -19,10 +19,13 @@ const MONTHLY_EQUIVALENTS: Partial<Record<Observance['id'], Observance['id']>> =
   'sarva-pitru-amavasya': 'amavasya',
 };
 
-/** Whether a yearly festival already stands for this monthly observance, as Karwa Chauth does. */
-function isReplacedByFestival({ id, date }: Observance, observances: Observance[]): boolean {
-  return observances.some(
-    (festival) => festival.date === date && MONTHLY_EQUIVALENTS[festival.id] === id,
+/** Omits a monthly observance that is listed as a festival too, as a Sankashti is as Karwa Chauth. */
+export function omitMonthlyDuplicates(observances: Observance[]): Observance[] {
+  return observances.filter(
+    ({ id, date }) =>
+      !observances.some(
+        (festival) => festival.date === date && MONTHLY_EQUIVALENTS[festival.id] === id,
+      ),
   );
 }
 
@@ -39,7 +42,7 @@ export function listObservancesInGroups(
   const observances = findObservances(from, to, context.calendar).filter(
     (observance) => isInTradition(observance, context) && groups.includes(observance.group),
   );
-  return observances.filter((observance) => !isReplacedByFestival(observance, observances));
+  return omitMonthlyDuplicates(observances);
 }
 
 /** The observances that the user has chosen to see, from `from` to `to` inclusive. */

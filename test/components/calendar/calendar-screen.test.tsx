@@ -15,6 +15,13 @@ const DELHI = {
   timeZoneId: 'Asia/Kolkata',
 };
 
+const TROMSO = {
+  placeLabel: 'Tromsø',
+  latitude: 69.65,
+  longitude: 18.96,
+  timeZoneId: 'Europe/Oslo',
+};
+
 function renderCalendar(url = '/calendar', { place = DELHI, now = '2024-10-27T10:00' } = {}) {
   jest.useFakeTimers({ now: new Date(`${now}+05:30`) });
   return renderApp(url, { settings: { panchangaPlace: place } });
@@ -67,6 +74,15 @@ test('Diwali 2024 explains its day and names the other one', async () => {
 
   await expectText('Partly within Amavasya');
   await expectText(/almanacs may differ\. Some may give Thursday 31 October 2024/);
+});
+
+test('a Sankashti in the polar night states the conventions that chose its day', async () => {
+  await renderCalendar('/calendar?date=2024-12-01', { place: TROMSO });
+
+  await pressLabel(/^Sankashti Chaturthi/);
+
+  await expectText(/the Moon does not rise here every day/);
+  await expectText(/a day without sunrise is read from 06:00/);
 });
 
 test('a hidden fast leaves the grid', async () => {

@@ -1,6 +1,6 @@
 import type { TimeSpan } from '@/lib/domain/time/time-span';
 
-import { getDayPart } from '../day-parts';
+import { getDayPart, hasDayPart } from '../day-parts';
 import type { SunriseDay, PlaceCalendar } from '../place-calendar';
 import { getCoverage, listTouchedDays } from './general-rules';
 import type { DecisionReason, Occurrence } from './types';
@@ -29,9 +29,12 @@ export function listExaminedDays(
   const dates = new Set(listTouchedDays(basis.span, calendar).map(({ date }) => date));
   if (!DERIVED_REASONS.includes(decision.reason)) dates.add(decision.day.date);
   if (decision.reason === 'noSunrise') dates.add(calendar.getNextDay(decision.day).date);
-  return [...dates].sort().map((date) => {
-    const day = calendar.getDay(date);
-    const part = getDayPart(decision.part, day, calendar);
-    return { day, part, coverage: getCoverage(basis.span, part) };
-  });
+  return [...dates]
+    .sort()
+    .map((date) => calendar.getDay(date))
+    .filter((day) => hasDayPart(decision.part, day, calendar))
+    .map((day) => {
+      const part = getDayPart(decision.part, day, calendar);
+      return { day, part, coverage: getCoverage(basis.span, part) };
+    });
 }

@@ -5,7 +5,7 @@ import {
   type TimeSpan,
 } from '@/lib/domain/time/time-span';
 
-import { getDayMuhurtas, getDayPart } from '../day-parts';
+import { getDayMuhurtas, getDayPart, hasDayPart } from '../day-parts';
 import type { SunriseDay, PlaceCalendar } from '../place-calendar';
 import type { Decision, PartRule, SunriseRule } from './types';
 
@@ -69,11 +69,9 @@ export function decideByPart(rule: PartRule, span: TimeSpan, calendar: PlaceCale
   const [first, second] =
     coverage > 0 ? [day, calendar.getNextDay(day)] : [calendar.getPreviousDay(day), day];
 
-  // Above 61° of latitude the Moon can stay up or down all day, and the evening stands in for it.
-  const hasMoonrise = (candidate: SunriseDay): boolean =>
-    calendar.horizon.findRise('moon', candidate) !== null;
-  if (part === 'moonrise' && ![first, second].every(hasMoonrise)) {
-    return decideByPart({ ...rule, part: 'pradosha' }, span, calendar);
+  if (![first, second].every((candidate) => hasDayPart(part, candidate, calendar))) {
+    const decision = decideByPart({ ...rule, part: 'pradosha' }, span, calendar);
+    return { ...decision, isMoonriseMissing: true };
   }
 
   const choose = (isFirst: boolean, reason: Decision['reason']): Decision =>

@@ -117,6 +117,8 @@ export interface Decision {
   reason: DecisionReason;
   /** The part of the day that the rule examined. */
   part: DayPart;
+  /** Set when `part` is pradosha because a day that the rule compared has no moonrise. */
+  isMoonriseMissing?: boolean;
   /** The day that lost a close call, which some almanacs give. */
   otherDay?: SunriseDay;
   /** A second span that `reason` depends on. */

@@ -17,7 +17,7 @@ import { getSecondsError } from '@/test/support/tolerances';
 
 const DELHI = festivals.places['New Delhi'];
 const LUCKNOW = { latitude: 26.85, longitude: 80.95, zone: 'Asia/Kolkata' };
-const PARANA_TOLERANCE_MINUTES = 2.5;
+const PARANA_TOLERANCE_MINUTES = 2;
 
 function listYear(year, place) {
   return listObservances({ from: `${year}-01-01`, to: `${year}-12-31`, place });

@@ -102,6 +102,14 @@ test.each([
   expect(ids.length).toBeLessThanOrEqual(3);
 });
 
+test('a search lists Kartika Purnima once, although it is also a monthly Purnima', () => {
+  const november = findObservances('2026-11-01', '2026-11-30', delhi.calendar);
+
+  const ids = searchObservances(november, 'Kartika Purnima', delhi).map(({ id }) => id);
+
+  expect(ids).toEqual(['kartika-purnima']);
+});
+
 test('the hour of an Ekadashi is its parana on the next date', () => {
   const [ekadashi] = listVisibleObservances('2026-06-25', '2026-06-25', delhi);
 
