@@ -1,6 +1,6 @@
 import * as interpretations from '@/content/en/interpretations';
 import notesByBody from '@/content/en/interpretations/transit-notes.json';
-import { BODIES } from '@/lib/domain/astrology';
+import { BODIES, SIGN_IDS } from '@/lib/domain/astrology';
 import { getSubjectId, listAllSubjects } from '@/lib/domain/readings/interpretations';
 import { countMatchingBirths, TRAITS } from '@/lib/domain/readings/portrait';
 import { getPassage } from '@/lib/features/interpretations/passages';
@@ -86,6 +86,15 @@ test('every portrait line has at most 90 characters, so that the portrait fits o
 
   expect(lines.filter(({ text }) => text.length > 90)).toEqual([]);
 });
+
+test.each(['moon', 'mars', 'mercury', 'jupiter', 'venus'])(
+  '%s has a portrait line of at most 90 characters for every sign',
+  (body) => {
+    const lines = SIGN_IDS.map((sign) => interpretations.portraitSigns[body][sign]);
+
+    expect(lines.filter((line) => line.length > 90)).toEqual([]);
+  },
+);
 
 test('every body has its own transit note for every house', () => {
   expect(new Set(transitNotes.filter(Boolean)).size).toBe(108);

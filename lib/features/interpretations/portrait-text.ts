@@ -2,6 +2,7 @@ import {
   getPlacement,
   resolvePointSign,
   resolveValue,
+  SIGN_IDS,
   type Body,
   type ChartWindow,
 } from '@/lib/domain/astrology';
@@ -59,7 +60,7 @@ function getPortraitLine(body: Body, trait: Trait, passages: Passages): Portrait
   return linesByBody[body];
 }
 
-/** The line of the feature's first trait or, without traits, the passage on its sign. */
+/** The line of the feature's first trait or, without traits, that of its sign. */
 export function describeFeature(
   { body, traits, matchCount }: PortraitFeature,
   { chartWindow, passages, locale }: PortraitContext,
@@ -68,8 +69,12 @@ export function describeFeature(
   if (traits.length === 0) {
     const { sign } = getPlacement(chartWindow.chart, body);
     const subject = { kind: 'sign', point: body, sign } as const;
-    const { headline, question } = getPassage(subject, passages);
-    return { headline, text: question, caption: formatSubjectTitle(subject, locale) };
+    const linesByBody: Record<string, Record<string, string>> = passages.portraitSigns;
+    return {
+      headline: getPassage(subject, passages).headline,
+      text: linesByBody[body][SIGN_IDS[sign]],
+      caption: formatSubjectTitle(subject, locale),
+    };
   }
   const caption = t('interpretations:portrait.caption', {
     body: names.getBodyName(body),

@@ -23,6 +23,9 @@ export const BIRTH_SAMPLE = traitCounts.sample;
 
 const FEATURE_COUNT = 3;
 
+/** The Sun's sign already heads the portrait, and Saturn and the nodes keep a sign for years. */
+const BODIES_READ_BY_SIGN: readonly Body[] = ['moon', 'mars', 'mercury', 'jupiter', 'venus'];
+
 export function countMatchingBirths(body: Body, traits: readonly Trait[]): number {
   return Object.entries(traitCounts.counts[body])
     .filter(([combination]) => traits.every((trait) => combination.split(' ').includes(trait)))
@@ -45,9 +48,8 @@ function listFeatures(chartWindow: ChartWindow): PortraitFeature[] {
 
 /** The three bodies with the rarest combinations of traits, rarest first. */
 export function selectPortraitFeatures(chartWindow: ChartWindow): PortraitFeature[] {
-  // The Sun's sign already heads the portrait.
   const isReadableBySign = (body: Body): boolean =>
-    body !== 'sun' && resolvePointSign(chartWindow, body).certain;
+    BODIES_READ_BY_SIGN.includes(body) && resolvePointSign(chartWindow, body).certain;
   return listFeatures(chartWindow)
     .filter(({ body, traits }) => traits.length > 0 || isReadableBySign(body))
     .sort((first, second) => first.matchCount - second.matchCount)

@@ -30,6 +30,14 @@ test('a feature without traits names its sign and states no rarity', () => {
   expect(caption).toBe('Venus in Leo');
 });
 
+test('a feature without traits has the line of its sign', () => {
+  const feature = { body: 'venus', traits: [], matchCount: 100_000 };
+
+  const { text } = describeFeature(feature, { chartWindow: castTorontoWindow(), passages, locale });
+
+  expect(text).toBe(passages.portraitSigns.venus.leo);
+});
+
 test('17 April has the Sun in Aries in both zodiacs', () => {
   expect(describeSunSigns(castWindowAround('1990-04-17T06:00Z', DELHI), locale)).toMatchObject({
     title: 'Sun in Aries',
