@@ -1,14 +1,14 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SourceBadge } from '@/components/saved/SourceBadge';
 import { GradientCard } from '@/components/ui/GradientCard';
 import { Text } from '@/components/ui/Text';
-import { isExactWindow } from '@/lib/domain/astrology';
 import { selectPortraitFeatures } from '@/lib/domain/readings/portrait';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import type { Passages } from '@/lib/features/interpretations/passages';
+import { describePortraitRule } from '@/lib/features/interpretations/portrait-text';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { FeatureRow } from './FeatureRow';
 import { SharePortraitButton } from './SharePortraitButton';
@@ -20,14 +20,14 @@ interface Props {
 }
 
 export function PortraitCard({ profileChart, passages }: Props): ReactElement {
-  const { t } = useTranslation('interpretations');
+  const locale = useLocale();
   const { chartWindow } = profileChart;
   const features = useMemo(() => selectPortraitFeatures(chartWindow), [chartWindow]);
   return (
     <GradientCard contentClassName="gap-0 py-3">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <Text variant="eyebrow" role="heading" aria-level={2} className="text-onHeroAccent">
-          {t('portrait.title')}
+          {locale.t('interpretations:portrait.title')}
         </Text>
         <View className="z-10 -my-2.5 -mr-3 flex-row items-center">
           <SourceBadge source="editorial" />
@@ -50,7 +50,7 @@ export function PortraitCard({ profileChart, passages }: Props): ReactElement {
         ))}
       </View>
       <Text variant="caption" className="pt-1 text-onHero">
-        {t(isExactWindow(chartWindow) ? 'portrait.rule' : 'portrait.uncertainRule')}
+        {describePortraitRule(chartWindow, locale)}
       </Text>
     </GradientCard>
   );

@@ -1,5 +1,6 @@
 import {
   getPlacement,
+  isExactWindow,
   resolvePointSign,
   resolveValue,
   SIGN_IDS,
@@ -107,6 +108,10 @@ export function describeTraits(
     ...getPortraitLine(body, trait, context.passages),
     reason: describeTraitReason(body, trait, context),
   }));
+}
+
+export function describePortraitRule(chartWindow: ChartWindow, { t }: Locale): string {
+  return t(`interpretations:portrait.${isExactWindow(chartWindow) ? 'rule' : 'uncertainRule'}`);
 }
 
 /** Why the feature is in the portrait. */

@@ -9,6 +9,7 @@ import { renderChartSection } from './sections/chart-section';
 import { renderDashas } from './sections/dashas';
 import { renderDiagrams } from './sections/diagrams';
 import { renderInterpretations } from './sections/interpretations';
+import { renderPortrait } from './sections/portrait';
 import { renderTitleBlock } from './sections/title-block';
 
 function renderStudySections(input: ReportInput): SafeHtml[] {
@@ -35,6 +36,7 @@ export function buildReport(input: ReportInput, length: ReportLength = 'short'):
     renderChartSection(DETAILS_SECTION, input),
     renderChartSection(input.birthSummary, input),
     renderDashas(input),
+    renderPortrait(input),
     renderInterpretations(input),
     length === 'full' && renderStudySections(input),
     renderClosing(input),

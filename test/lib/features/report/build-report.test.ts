@@ -94,6 +94,8 @@ describe('an exact time', () => {
   test.each([
     'Friday 15 June 1990',
     'UTC+05:30',
+    'Portrait Editorial Sun in Taurus · Your Western sign is Gemini',
+    'Saturn in its own sign and retrograde',
     'Ascendant in Gemini Editorial',
     'It makes no predictions',
   ])('states "%s"', async (expected) => {
