@@ -11,6 +11,7 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   ħ: 'h',
   ı: 'i',
 };
+const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
 
 /** Removes the combining diacritics U+0300 to U+036F. Indic vowel signs are outside that block. */
 export function stripAccents(text: string): string {
@@ -20,16 +21,19 @@ export function stripAccents(text: string): string {
     .normalize('NFC');
 }
 
-/** The form in which every search indexes and queries: lower-case words without accents. */
-export function splitSearchWords(text: string): string[] {
+/** The form in which every search indexes and queries: lower case without accents. */
+export function normalizeSearchText(text: string): string {
   return (
     stripAccents(text)
       .toLowerCase()
-      .replace(/[^a-z ]/g, (character) => LETTER_REPLACEMENTS[character] ?? character)
+      .replace(REPLACED_LETTERS, (letter) => LETTER_REPLACEMENTS[letter])
       // Apostrophes, zero-width joiners and the optional Devanagari nukta do not split a word.
       .replace(/['‘’ʻʼ`\p{Cf}]|\u093c/gu, '')
       // "U.P." is one word.
       .replace(/\b([a-z])\.(?=[a-z]\b)/g, '$1')
-      .match(/[\p{L}\p{M}\p{N}]+/gu) ?? []
   );
+}
+
+export function splitSearchWords(text: string): string[] {
+  return normalizeSearchText(text).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 }

@@ -1,4 +1,4 @@
-import { splitSearchWords } from '@/lib/contract/search-text';
+import { normalizeSearchText, splitSearchWords } from '@/lib/contract/search-text';
 
 import type { EntryFilter, ListedEntry } from './journal-entry';
 
@@ -15,7 +15,7 @@ function listSearchedFields(entry: ListedEntry): string[] {
 }
 
 export function indexEntry(entry: ListedEntry): IndexedEntry {
-  return { entry, searchText: splitSearchWords(listSearchedFields(entry).join(' ')).join(' ') };
+  return { entry, searchText: normalizeSearchText(listSearchedFields(entry).join(' ')) };
 }
 
 /** The entries that contain every word of `query`, also inside a longer word, in `index` order. */
