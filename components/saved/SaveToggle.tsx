@@ -19,6 +19,7 @@ export function SaveToggle({ item }: { item: Omit<SavedItem, 'id' | 'savedAt'> }
     key: ['is-saved', item.refId],
     tables: [savedItems],
     read: (database, userId) => isItemSaved(database, item.refId, userId),
+    placeholderData: false,
   });
   const addition = useLocalMutation(addSavedItem);
   const deleteItem = useDeleteSavedItem();

@@ -12,5 +12,6 @@ export function useLatestAnswer(refId: string): UseQueryResult<AnswerEntry | nul
     key: ['latest-answer', refId],
     tables: [answers],
     read: (database, userId) => findLatestAnswer(database, refId, userId),
+    placeholderData: null,
   });
 }

@@ -1,4 +1,9 @@
-import { useQuery, type QueryExecuteOptions, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQuery,
+  type QueryExecuteOptions,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { getTableName, type Table } from 'drizzle-orm';
 
 import { useServices } from '@/lib/platform/services/services-context';
@@ -25,6 +30,12 @@ export function createLocalQueryOptions<Data>(
   };
 }
 
-export function useLocalQuery<Data>(query: LocalQuery<Data>): UseQueryResult<Data> {
-  return useQuery(createLocalQueryOptions(useServices().store, useUserId(), query));
+/** A result that equals `placeholderData` causes no second render. */
+export function useLocalQuery<Data>({
+  placeholderData,
+  ...query
+}: LocalQuery<Data> &
+  Pick<UseQueryOptions<NoInfer<Data>>, 'placeholderData'>): UseQueryResult<Data> {
+  const options = createLocalQueryOptions(useServices().store, useUserId(), query);
+  return useQuery({ ...options, placeholderData });
 }
