@@ -12,6 +12,7 @@ import {
   isCycleStartWithinYear,
   listNextChanges,
   listPersonalFactors,
+  selectLeadingFactors,
   type PersonalContext,
 } from '@/lib/domain/readings/personal';
 import type { ProfileChart } from '@/lib/features/chart/types';
@@ -24,8 +25,6 @@ import { useLocale } from '@/lib/platform/settings/use-locale';
 import { ChangeList } from './ChangeList';
 import { FactorCard } from './FactorCard';
 import { LeadButton } from './LeadButton';
-
-const MAX_CARD_COUNT = 4;
 
 interface Props {
   profileChart: ProfileChart;
@@ -45,11 +44,9 @@ export const PersonalReading = memo(function PersonalReading({
   const factors = listPersonalFactors(profileChart.chartWindow, now, context);
   const changes = listNextChanges(context, now);
   const nextCycle = changes.find((change) => isCycleStartWithinYear(change, now));
-  const [heroCard, ...cards] = factors
-    .slice(0, MAX_CARD_COUNT)
-    .map((factor, index) => (
-      <FactorCard key={getFactorId(factor)} {...cardProps} factor={factor} hasHero={index === 0} />
-    ));
+  const [heroCard, ...cards] = selectLeadingFactors(factors).map((factor, index) => (
+    <FactorCard key={getFactorId(factor)} {...cardProps} factor={factor} hasHero={index === 0} />
+  ));
   return (
     <>
       {nextCycle && (

@@ -7,6 +7,8 @@ import { createPersonalContext, type PersonalContext } from './personal-context'
 import { getFactorId, type PeriodFactor, type PersonalFactor } from './personal-factor';
 import { findSlowStays } from './slow-stays';
 
+const MAX_LEADING_FACTOR_COUNT = 4;
+
 function computeContextAt(chartWindow: ChartWindow, instant: Date): PersonalContext {
   assertInstant('instant', instant);
   const stays = findSlowStays({ from: instant, to: instant }, chartWindow.options);
@@ -49,6 +51,16 @@ export function listPersonalFactors(
     ...selectRunning(context.transits, instant),
   ];
   return factors.sort((left, right) => getTier(left) - getTier(right));
+}
+
+/** The first three or four of the ranked `factors`, without a transit that repeats a cycle's stay. */
+export function selectLeadingFactors(factors: PersonalFactor[]): PersonalFactor[] {
+  const isRepeatedStay = ({ kind, body }: PersonalFactor, index: number): boolean =>
+    kind === 'transit' &&
+    factors.slice(0, index).some((earlier) => 'entry' in earlier && earlier.body === body);
+  return factors
+    .filter((factor, index) => !isRepeatedStay(factor, index))
+    .slice(0, MAX_LEADING_FACTOR_COUNT);
 }
 
 /** The factor whose `getFactorId` is `id`. A period is found whether or not it runs at `instant`. */
