@@ -9,6 +9,7 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { findSubject } from '@/lib/domain/readings/interpretations';
+import { useProfileChart } from '@/lib/features/chart/use-profile-chart';
 import type { SubjectPathParameters } from '@/lib/features/interpretations/subject-path';
 import { getSubjectTerm } from '@/lib/features/interpretations/subject-term';
 import { useBirthProfile } from '@/lib/features/profiles/use-birth-profiles';
@@ -20,11 +21,15 @@ import { InterpretationCard } from './InterpretationCard';
 export function InterpretationScreen(): ReactElement {
   const { t } = useTranslation('interpretations');
   const { id, profile: profileId, possible } = useLocalSearchParams<SubjectPathParameters>();
-  const name = useBirthProfile(profileId).data?.name;
+  const { data: profile } = useBirthProfile(profileId);
+  const { data: profileChart } = useProfileChart(profile);
   const passagesQuery = useContent('interpretations');
   const subject = findSubject(id);
   if (!subject) return <UnknownRouteScreen />;
 
+  // A saved link can outlive the birth time that its mahadasha was calculated from.
+  const isHiddenPeriod = subject.kind === 'mahadasha' && !profileChart?.dashas;
+  const name = isHiddenPeriod ? undefined : profile?.name;
   const isCandidate = possible === '1';
   return (
     <DetailFrame title={t('screenTitle')}>

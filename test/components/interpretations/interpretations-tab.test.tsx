@@ -150,6 +150,17 @@ test('Ask about this on a candidate says that the placement is uncertain', async
   expect(await screen.findByDisplayValue(/possibly has “Ascendant in Cancer”/)).toBeVisible();
 });
 
+test('a linked mahadasha is not attributed to a chart whose Dasha is hidden', async () => {
+  const profile = buildProfile({ timeCertainty: 'unknown', birthTime: null });
+
+  await renderApp(`/interpretation/rahu-mahadasha?profile=${profile.id}`, {
+    records: { profile: [profile] },
+  });
+
+  await screen.findByText('Rahu mahadasha');
+  expect(screen.queryByText(/^From .+ chart/)).toBeNull();
+});
+
 test('an unknown card id shows the not-found screen', async () => {
   await renderApp('/interpretation/pluto-in-aries');
 
