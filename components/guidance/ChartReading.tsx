@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { SignCandidateChips } from '@/components/chart/SignCandidateChips';
 import { MissingBirthTimeNotice } from '@/components/profiles/MissingBirthTimeNotice';
+import { SourceBadge } from '@/components/saved/SourceBadge';
 import { Text } from '@/components/ui/Text';
 import { resolveRunningLords } from '@/lib/domain/astrology';
 import { readHouse } from '@/lib/domain/readings/interpretations/house-reading';
@@ -36,7 +38,12 @@ export function ChartReading({ profileChart, passages, houses, periodNotes }: Pr
     dashas && findPeriodInfluence(resolveRunningLords(chartWindow, dashas, now), readings);
   return (
     <>
-      <Text variant="muted">{t('houses.profile', { name: profile.name })}</Text>
+      <View className="flex-row flex-wrap items-start gap-2">
+        <Text variant="muted" className="shrink grow basis-48">
+          {t('houses.profile', { name: profile.name })}
+        </Text>
+        <SourceBadge source="editorial" />
+      </View>
       {origin === 'moon' && (
         <MissingBirthTimeNotice profileId={profile.id} message={t('houses.fromMoon')} />
       )}

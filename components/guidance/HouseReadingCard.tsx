@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { GlossaryTerm } from '@/components/glossary/GlossaryTerm';
 import { PassageBody, type PassageProps } from '@/components/interpretations/PassageBody';
-import { SourceBadge } from '@/components/saved/SourceBadge';
 import { Card } from '@/components/ui/Card';
 import { DisclosureButton } from '@/components/ui/DisclosureButton';
 import { Text } from '@/components/ui/Text';
@@ -64,9 +63,8 @@ export function HouseReadingCard({
         <Text variant="subheading" role="heading" aria-level={2}>
           {meaning}
         </Text>
-        <View className="-mt-1.5 flex-row flex-wrap items-center justify-between gap-x-2">
+        <View className="-mt-1.5 items-start">
           <GlossaryTerm term={getHouseId(reading.house)} label={houseLabel} variant="muted" />
-          <SourceBadge source="editorial" />
         </View>
       </View>
       {reading.subjects.map(({ subject, isCertain }) => (

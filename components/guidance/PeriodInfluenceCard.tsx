@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SourceBadge } from '@/components/saved/SourceBadge';
 import { Badge } from '@/components/ui/Badge';
 import { GradientCard } from '@/components/ui/GradientCard';
 import { Text } from '@/components/ui/Text';
@@ -61,12 +60,9 @@ export function PeriodInfluenceCard({ influence, notes }: Props): ReactElement {
   return (
     <GradientCard contentClassName="gap-3 pt-3">
       <View>
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text variant="eyebrow" className="text-onHeroAccent">
-            {t('period.title')}
-          </Text>
-          <SourceBadge source="editorial" />
-        </View>
+        <Text variant="eyebrow" className="text-onHeroAccent">
+          {t('period.title')}
+        </Text>
         <Text variant="title" aria-level={2} className="text-onHero">
           {t(`period.emphasis.${emphasis}`)}
         </Text>

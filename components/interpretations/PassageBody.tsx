@@ -6,7 +6,7 @@ import { AnswerControl } from '@/components/journal/AnswerControl';
 import { openRoute } from '@/components/navigation/open-route';
 import { SharePassageButton } from '@/components/picture/SharePassageButton';
 import { SaveToggle } from '@/components/saved/SaveToggle';
-import { Button } from '@/components/ui/Button';
+import { IconAction } from '@/components/ui/IconAction';
 import { QuestionText } from '@/components/ui/QuestionText';
 import { Text } from '@/components/ui/Text';
 import type { InterpretationSubject } from '@/lib/domain/readings/interpretations';
@@ -54,27 +54,30 @@ export function PassageBody({
       <Text variant="prose" selectable>
         {text}
       </Text>
-      <QuestionText question={question}>
-        <AnswerControl refId={refId} title={savedTitle} question={question} />
-      </QuestionText>
-      <View className="-mx-2 mt-auto flex-row flex-wrap items-center">
-        <SaveToggle
-          item={{ sourceType: 'editorial', refId, title: savedTitle, text: `${text} ${question}` }}
-        />
-        <Button
-          variant="plain"
-          className="ml-auto max-w-full"
-          icon="chatbubble-outline"
-          label={t('ask.label')}
-          aria-label={t('ask.accessibleLabel', { title })}
-          onPress={openChat}
-        />
-        <SharePassageButton
-          subject={qualifiedTitle}
-          headline={headline}
-          text={text}
-          question={question}
-        />
+      <QuestionText question={question} />
+      <View className="mt-auto">
+        <AnswerControl refId={refId} title={savedTitle} question={question}>
+          <SaveToggle
+            item={{
+              sourceType: 'editorial',
+              refId,
+              title: savedTitle,
+              text: `${text} ${question}`,
+            }}
+          />
+          <IconAction
+            icon="chatbubble-outline"
+            color="accent"
+            label={t('ask.accessibleLabel', { title })}
+            onPress={openChat}
+          />
+          <SharePassageButton
+            subject={qualifiedTitle}
+            headline={headline}
+            text={text}
+            question={question}
+          />
+        </AnswerControl>
       </View>
     </>
   );
