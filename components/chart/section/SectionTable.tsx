@@ -10,6 +10,7 @@ import {
   listRowFacts,
 } from '@/lib/features/chart/sections/figures';
 import type { ProfileChart } from '@/lib/features/chart/types';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 import { FactList } from './FigureText';
 import { RowHeader } from './RowHeader';
@@ -84,7 +85,7 @@ export function SectionTable({
             profileChart={profileChart}
             figure={figure}
             caption={caption}
-            textClassName={textClassName}
+            textClassName={mergeClasses(textClassName, column.align === 'flex-end' && 'text-right')}
           />
         );
       },

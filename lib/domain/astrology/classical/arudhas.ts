@@ -1,10 +1,8 @@
-import { getPlacement } from '../cast-chart';
 import type { ChartWindow } from '../chart-window';
 import { HOUSE_NUMBERS } from '../houses/cusps';
 import { combineUncertain, resolveValue, type Uncertain } from '../uncertainty';
 import { getHouse, getSignOfHouse } from '../zodiac';
-import type { ChartPoint } from '../zodiac-position';
-import { getChartSigns } from './chart-signs';
+import { type ChartSigns, getChartSigns } from './chart-signs';
 import { type SelectedLord, selectSignLord } from './co-lords';
 import { type KarakaBody, resolveDegreeRanking } from './karakas';
 
@@ -20,10 +18,7 @@ export interface Arudha extends SelectedLord {
 }
 
 /** The arudha padas of houses 1 to 12. `ranking` is the result of `rankByDegree`. */
-export function computeArudhas(
-  signs: Record<ChartPoint, number>,
-  ranking: readonly KarakaBody[],
-): Arudha[] {
+export function computeArudhas(signs: ChartSigns, ranking: readonly KarakaBody[]): Arudha[] {
   return HOUSE_NUMBERS.map((house) => {
     const houseSign = getSignOfHouse(house, signs.ascendant);
     const selection = selectSignLord(houseSign, signs, ranking);
@@ -38,10 +33,6 @@ export function computeArudhas(
 
 /** Needs a birth time. */
 export function resolveArudhas(chartWindow: ChartWindow): Uncertain<Arudha[]> {
-  const signs = resolveValue(chartWindow, (chart) => ({
-    ...getChartSigns(chart),
-    rahu: getPlacement(chart, 'rahu').sign,
-    ketu: getPlacement(chart, 'ketu').sign,
-  }));
+  const signs = resolveValue(chartWindow, getChartSigns);
   return combineUncertain([signs, resolveDegreeRanking(chartWindow)], computeArudhas);
 }

@@ -3,9 +3,17 @@ import { createSeparationBoundary } from '../boundaries';
 import type { ChartWindow } from '../chart-window';
 import { type ChartSigns, getChartSigns } from '../classical/chart-signs';
 import { type CoLordCriterion, type SelectedLord, selectSignLord } from '../classical/co-lords';
-import { resolveSector, type Sector } from '../resolve-sector';
-import { combineUncertain, mapUncertain, resolveValue, type Uncertain } from '../uncertainty';
-import { getHouse, getSignOfHouse, SIGN_IDS, SIGN_RULERS, type SignId } from '../zodiac';
+import type { KarakaBody } from '../classical/karakas';
+import { findBoundaryInstants } from '../resolve-sector';
+import {
+  combineUncertain,
+  mapUncertain,
+  resolveStepFunction,
+  resolveValue,
+  type Uncertain,
+} from '../uncertainty';
+import { getWindowLongitude } from '../window-sky';
+import { getHouse, getSignOfHouse, listPairs, SIGN_IDS, type SignId } from '../zodiac';
 import { sumDashaYears } from './dasha-cycle';
 import type { DashaShare, DashaSystem } from './dasha-system';
 
@@ -19,6 +27,8 @@ export interface CharaLength extends SelectedLord {
   years: number;
 }
 
+/** Rahu also stands for Ketu, which has the same degree. */
+const CO_LORDS: KarakaBody[] = ['mars', 'saturn', 'rahu'];
 const CHARA_CO_LORD_CRITERIA: CoLordCriterion[] = ['away', 'company', 'degree'];
 /** Rounds repeat until they cover this age. */
 const MIN_CYCLE_YEARS = 108;
@@ -47,29 +57,26 @@ function measureLength(sign: number, signs: ChartSigns, selected: SelectedLord):
   return { ...selected, lordSign, signCount, years: signCount === 1 ? 12 : signCount - 1 };
 }
 
+/** By descending degree in the sign. Unlike `rankByDegree`, it does not reverse Rahu's degree. */
+function resolveCoLordRanking(chartWindow: ChartWindow): Uncertain<KarakaBody[]> {
+  const ties = listPairs(CO_LORDS).map((pair) =>
+    createSeparationBoundary(...pair, divideCircle(12)),
+  );
+  return resolveStepFunction(chartWindow, findBoundaryInstants(chartWindow, ties), (instant) => {
+    const getDegree = (body: KarakaBody): number =>
+      getWindowLongitude(chartWindow, body, instant.getTime()) % 30;
+    return [...CO_LORDS].sort((left, right) => getDegree(right) - getDegree(left));
+  });
+}
+
 /** Indexed by sign. */
 export function resolveCharaLengths(chartWindow: ChartWindow): Uncertain<CharaLength[]> {
-  const resolveSeparation = (planet: 'mars' | 'saturn'): Uncertain<Sector> =>
-    resolveSector(chartWindow, createSeparationBoundary(planet, 'rahu', divideCircle(12)));
   return combineUncertain(
-    [
-      resolveValue(chartWindow, getChartSigns),
-      resolveSeparation('mars'),
-      resolveSeparation('saturn'),
-    ],
-    (signs, marsSeparation, saturnSeparation) =>
-      SIGN_RULERS.map((ruler, sign) => {
-        // Only Mars and Saturn have a co-lord. One has a higher degree than the nodes when its
-        // angle from Rahu holds as many whole 30° sectors as there are signs between the two.
-        const { index } = ruler === 'mars' ? marsSeparation : saturnSeparation;
-        const hasHigherDegree = index === getHouse(signs[ruler], signs.rahu) - 1;
-        const ranking = hasHigherDegree ? ([ruler, 'rahu'] as const) : (['rahu', ruler] as const);
-        return measureLength(
-          sign,
-          signs,
-          selectSignLord(sign, signs, ranking, CHARA_CO_LORD_CRITERIA),
-        );
-      }),
+    [resolveValue(chartWindow, getChartSigns), resolveCoLordRanking(chartWindow)],
+    (signs, ranking) =>
+      SIGN_IDS.map((_, sign) =>
+        measureLength(sign, signs, selectSignLord(sign, signs, ranking, CHARA_CO_LORD_CRITERIA)),
+      ),
   );
 }
 

@@ -52,20 +52,18 @@ const PARTITIONS: Record<KpLevel, { edges: number[]; lords: readonly Body[] }> =
 };
 
 /** `longitude` is sidereal, in [0, 360). */
-export function getKpLord(level: KpLevel, longitude: number): Body {
+export function findKpArc(level: KpLevel, longitude: number): RuledArc {
   const { edges, lords } = PARTITIONS[level];
-  return lords[getSectorIndex(longitude, edges)];
+  const index = getSectorIndex(longitude, edges);
+  return { lord: lords[index], start: edges[index], end: edges[index + 1] ?? 360 };
 }
 
 function resolveKpPoint(chartWindow: ChartWindow, angle: WindowAngle): KpPoint {
-  const [sign, star, sub] = KP_LEVELS.map((level) => {
-    const { edges, lords } = PARTITIONS[level];
-    return mapUncertain(resolveAngleSector(chartWindow, angle, edges), ({ index }) => ({
-      lord: lords[index],
-      start: edges[index],
-      end: edges[index + 1] ?? 360,
-    }));
-  });
+  const [sign, star, sub] = KP_LEVELS.map((level) =>
+    mapUncertain(resolveAngleSector(chartWindow, angle, PARTITIONS[level].edges), ({ middle }) =>
+      findKpArc(level, middle),
+    ),
+  );
   return { sign, star, sub, position: resolveAngleRange(angle) };
 }
 

@@ -13,7 +13,6 @@ import {
   type Uncertain,
 } from '@/lib/domain/astrology';
 import type {
-  ChartSection,
   Fact,
   TableBlock,
   TableRow,
@@ -22,7 +21,7 @@ import type {
 import type { Locale } from '@/lib/platform/i18n/locale';
 
 import { createFact, createPositionFact } from '../working-facts';
-import { buildHiddenDashaBlock } from './hidden-dasha-block';
+import { createDashaSection } from './dasha-section';
 
 function buildOrderFacts(chartWindow: ChartWindow, locale: Locale): Fact[] {
   const { t, names } = locale;
@@ -85,6 +84,7 @@ function buildLengthRow(sign: number, lengths: Uncertain<CharaLength[]>, locale:
       lord: {
         subject: t('dashas:chara.lordSubject', { name }),
         text: describeLength(({ lord }) => names.getBodyName(lord)),
+        getWorking,
       },
       years: {
         subject: t('dashas:chara.yearsSubject', { name }),
@@ -112,27 +112,12 @@ function buildLengthTable(chartWindow: ChartWindow, locale: Locale): TableBlock 
   };
 }
 
-export const CHARA_SECTION: ChartSection = {
-  getTitle: ({ t }) => t('study:entries.chara.title'),
-  getDescription: ({ t }) => t('study:entries.chara.introduction'),
-  buildBlocks(profileChart, locale) {
-    const { t } = locale;
-    const { chartWindow, dashas } = profileChart;
-    if (!dashas) return [buildHiddenDashaBlock(profileChart, locale)];
-    const timeline = resolveDashas(chartWindow, CHARA);
-    const facts = buildOrderFacts(chartWindow, locale);
-    const table = buildLengthTable(chartWindow, locale);
-    const rule = { kind: 'rule', text: t('study:entries.chara.rule') } as const;
-    if (!timeline)
-      return [{ kind: 'notice', text: t('dashas:chara.uncertain'), facts }, table, rule];
-    return [
-      {
-        kind: 'facts',
-        facts: [...facts, createFact(t('dashas:shift.label'), t('dashas:chara.shift'))],
-      },
-      { kind: 'dashas', timeline },
-      table,
-      rule,
-    ];
-  },
-};
+export const CHARA_SECTION = createDashaSection('chara', (chartWindow, locale) => {
+  const { t } = locale;
+  const timeline = resolveDashas(chartWindow, CHARA);
+  const facts = buildOrderFacts(chartWindow, locale);
+  const table = buildLengthTable(chartWindow, locale);
+  if (!timeline) return [{ kind: 'notice', text: t('dashas:chara.uncertain'), facts }, table];
+  const shift = createFact(t('dashas:shift.label'), t('dashas:chara.shift'));
+  return [{ kind: 'facts', facts: [...facts, shift] }, { kind: 'dashas', timeline }, table];
+});

@@ -1,6 +1,5 @@
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
-import type { Strings } from '@/content/languages';
 import {
   type ChartWindow,
   computeDateShift,
@@ -19,13 +18,7 @@ import { formatTextRange } from '@/lib/platform/i18n/format-range';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
 import { createFact, createPositionFact } from '../working-facts';
-
-type StudyTexts = Strings['study']['entries'];
-
-/** The entries of study.json that have the text of a dasha system. */
-export type DashaEntryId = {
-  [Id in keyof StudyTexts]: 'firstPeriodRule' extends keyof StudyTexts[Id] ? Id : never;
-}[keyof StudyTexts];
+import type { DashaEntryId } from './dasha-section';
 
 interface DashaSubject {
   system: NakshatraDashaSystem<DashaEntryId>;

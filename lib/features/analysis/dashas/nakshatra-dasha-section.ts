@@ -13,8 +13,8 @@ import type {
 } from '@/lib/features/chart/sections/chart-section';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
-import { buildHiddenDashaBlock } from './hidden-dasha-block';
-import { buildNakshatraDashaFacts, type DashaEntryId } from './nakshatra-dasha-facts';
+import { createDashaSection, type DashaEntryId } from './dasha-section';
+import { buildNakshatraDashaFacts } from './nakshatra-dasha-facts';
 
 function buildRoundTable(
   system: NakshatraDashaSystem,
@@ -51,24 +51,15 @@ function buildRoundTable(
 export function createNakshatraDashaSection(
   system: NakshatraDashaSystem<DashaEntryId>,
 ): ChartSection {
-  return {
-    getTitle: ({ t }) => t(`study:entries.${system.id}.title`),
-    getDescription: ({ t }) => t(`study:entries.${system.id}.introduction`),
-    buildBlocks(profileChart, locale) {
-      const { chartWindow } = profileChart;
-      const timeline = resolveDashas(chartWindow, system);
-      if (!timeline) return [buildHiddenDashaBlock(profileChart, locale)];
-      // Chart and both reports already list Vimshottari's periods.
-      const periods: SectionBlock[] = system === VIMSHOTTARI ? [] : [{ kind: 'dashas', timeline }];
-      return [
-        {
-          kind: 'facts',
-          facts: buildNakshatraDashaFacts({ system, timeline, chartWindow }, locale),
-        },
-        ...periods,
-        buildRoundTable(system, timeline, locale),
-        { kind: 'rule', text: locale.t(`study:entries.${system.id}.rule`) },
-      ];
-    },
-  };
+  return createDashaSection(system.id, (chartWindow, locale) => {
+    const timeline = resolveDashas(chartWindow, system);
+    if (!timeline) return [];
+    // Chart and both reports already list Vimshottari's periods.
+    const periods: SectionBlock[] = system === VIMSHOTTARI ? [] : [{ kind: 'dashas', timeline }];
+    return [
+      { kind: 'facts', facts: buildNakshatraDashaFacts({ system, timeline, chartWindow }, locale) },
+      ...periods,
+      buildRoundTable(system, timeline, locale),
+    ];
+  });
 }

@@ -65,7 +65,7 @@ function buildPartsTable(shadbala: ResolvedShadbala, locale: Locale): TableBlock
     kind: 'table',
     isWideOnly: true,
     label: t('study:shadbala.tableLabel'),
-    header: { label: t('study:shadbala.tableLabel'), width: 2.2 },
+    header: { label: t('study:shadbala.tableLabel'), width: 1.7 },
     columns: PLANETS.map((id) => ({
       id,
       label: names.getBodyName(id),

@@ -95,6 +95,8 @@ export type SectionBlock =
 export interface ChartSection {
   getTitle: (locale: Locale) => string;
   getDescription?: (locale: Locale) => string;
+  /** The report, which says once why a chart has no dashas, then omits the section. */
+  needsDashas?: boolean;
   /** Does all of the section's calculation. Called only when the section is drawn. */
   buildBlocks: (profileChart: ProfileChart, locale: Locale) => SectionBlock[];
 }

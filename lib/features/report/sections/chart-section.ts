@@ -1,15 +1,9 @@
 import type {
   ChartSection,
-  Fact,
-  Figure,
   SectionBlock,
   TableBlock,
 } from '@/lib/features/chart/sections/chart-section';
-import {
-  getFigureCandidates,
-  getFigureText,
-  listFilledColumns,
-} from '@/lib/features/chart/sections/figures';
+import { listFilledColumns } from '@/lib/features/chart/sections/figures';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
 import { html, type SafeHtml } from '../html';
@@ -18,23 +12,8 @@ import { renderBars } from './bars';
 import { renderCandidates } from './candidates';
 import { renderDashaTimeline } from './dashas';
 import { renderDiagram } from './diagrams';
-import { renderFactList } from './fact-list';
+import { renderFacts, renderFigure } from './figures';
 import { renderReportTable } from './table';
-
-function renderFigure(figure: Figure | null | undefined, { t }: Locale): SafeHtml | string {
-  if (!figure) return '';
-  const [firstLine, ...otherLines] = getFigureText(figure).split('\n');
-  const text = html`${firstLine}${otherLines.map((line) => html`<br />${line}`)}`;
-  if (!getFigureCandidates(figure)) return text;
-  const mark = html`<span class="badge uncertain">${t('chart:uncertainty.mark')}</span>`;
-  return html`<span class="value">${text} ${mark}</span>`;
-}
-
-function renderFacts(facts: Fact[], locale: Locale): SafeHtml {
-  return renderFactList(
-    facts.map(({ label, figure }) => ({ label, value: renderFigure(figure, locale) })),
-  );
-}
 
 function renderTable(table: TableBlock, locale: Locale): SafeHtml {
   const columns = listFilledColumns(table);

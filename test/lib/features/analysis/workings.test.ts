@@ -90,3 +90,13 @@ test('Gulika names the weekday and Saturn’s eighth', async () => {
     'Saturn’s part of eight': '2nd',
   });
 });
+
+test('a KP position names its ayanamsa', async () => {
+  const { sheet } = await findRow(findSectionEntry('kp').section, '1st', {
+    birthDate: '1800-01-01',
+  });
+  const [position] = sheet.getWorking().facts;
+
+  // 20.96539° in ayanamsas.json.
+  expect(readWorking(position.figure.getWorking())['Krishnamurti ayanamsa']).toBe('20°57′55″');
+});

@@ -4,7 +4,7 @@ import {
   getDignity,
   getDivisionalSign,
   getDivisionPart,
-  getKpLord,
+  findKpArc,
   getMoonTraits,
   getPlacement,
   hasQuadrantHouses,
@@ -80,7 +80,7 @@ test.each(KP_LEVELS)('the resolved KP %s lords are those of the longitudes', (le
     const { cusps, bodies } = resolveKp(chartWindow);
     const points = [...cusps, ...bodies];
     expect(points.map((point) => point[level].value.lord)).toEqual(
-      points.map(({ position }) => getKpLord(level, position.start.longitude)),
+      points.map(({ position }) => findKpArc(level, position.start.longitude).lord),
     );
   }
 });

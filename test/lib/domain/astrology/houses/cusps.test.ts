@@ -2,7 +2,7 @@ import {
   BODIES,
   castChart,
   computePlacidusCusps,
-  getKpLord,
+  findKpArc,
   getSripatiMiddle,
   getSripatiStart,
   HOUSE_NUMBERS,
@@ -28,7 +28,7 @@ const WINDOW_BIRTHS = [
 ];
 
 function listKpLords(longitude) {
-  return KP_LEVELS.map((level) => getKpLord(level, longitude));
+  return KP_LEVELS.map((level) => findKpArc(level, longitude).lord);
 }
 
 function findHouse(longitude, starts) {

@@ -24,7 +24,7 @@ const listWorkingTexts = ({ getWorking }) =>
 test('Yogini’s first period opens its count', async () => {
   const [{ facts }] = await buildBlocks(YOGINI_SECTION);
   expect(facts[0].figure.getWorking().rule).toMatch(
-    /Punarvasu .* number 7.* gives 10.* 2nd: Pingala/,
+    /Punarvasu .* number 7.* Add 3.* 2nd: Pingala/,
   );
 });
 
