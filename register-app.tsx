@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 import './global.css';
+import '@/lib/platform/i18n/plural-rules';
 
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';

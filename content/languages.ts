@@ -1,24 +1,38 @@
 import { ENGLISH } from './en';
 
 /** Every language has the shape of English, so a missing string or file fails to compile. */
-type LanguagePack = typeof ENGLISH;
+export type LanguagePack = typeof ENGLISH;
+export type Script = 'latin' | 'devanagari';
 
-export const LANGUAGES = { en: ENGLISH } satisfies Record<string, LanguagePack>;
+interface LanguageEntry {
+  /** In the language itself, so that its readers can find it from any other. */
+  name: string;
+  script: Script;
+  loadPack: () => Promise<LanguagePack>;
+}
 
-export type Language = keyof typeof LANGUAGES;
+export const LANGUAGE_CODES = ['en'] as const;
+export type Language = (typeof LANGUAGE_CODES)[number];
+
+/** Always bundled: it is shown if another pack fails to load, and its names serve every search. */
+export const DEFAULT_LANGUAGE: Language = 'en';
+export const DEFAULT_PACK = ENGLISH;
+
+export const LANGUAGES: Record<Language, LanguageEntry> = {
+  en: { name: 'English', script: 'latin', loadPack: async () => ENGLISH },
+};
+
 export type Strings = LanguagePack['strings'];
 export type ContentName = keyof LanguagePack['contentLoaders'];
 export type Content = {
   [Name in ContentName]: Awaited<ReturnType<LanguagePack['contentLoaders'][Name]>>;
 };
 
-export const DEFAULT_LANGUAGE: Language = 'en';
-
-export function loadContent<Name extends ContentName>(
+export async function loadContent<Name extends ContentName>(
   language: Language,
   name: Name,
 ): Promise<Content[Name]> {
-  const loaders: { [Key in ContentName]: () => Promise<Content[Key]> } =
-    LANGUAGES[language].contentLoaders;
+  const pack = await LANGUAGES[language].loadPack();
+  const loaders: { [Key in ContentName]: () => Promise<Content[Key]> } = pack.contentLoaders;
   return loaders[name]();
 }

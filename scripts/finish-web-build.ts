@@ -3,12 +3,12 @@ import path from 'node:path';
 
 import { generateSW } from 'workbox-build';
 
-import { DEFAULT_LANGUAGE, LANGUAGES } from '@/content/languages';
+import { DEFAULT_PACK } from '@/content/languages';
 import { PALETTES } from '@/lib/platform/theme/tokens';
 
 import { writeCompressedCopies } from './compressed-copies';
 
-const strings = LANGUAGES[DEFAULT_LANGUAGE].strings.common;
+const strings = DEFAULT_PACK.strings.common;
 
 const OUTPUT_DIRECTORY = 'dist';
 const MAX_PRECACHED_FILE_BYTES = 8 * 1024 * 1024;

@@ -19,7 +19,8 @@ async function runDeletionSteps(services: Services, queryClient: QueryClient): P
   await resetPersonalState();
 
   await services.store.deleteDatabase();
-  await useSettings.setState(INITIAL_SETTINGS);
+  // The language stays, so that the user can read the next screen.
+  await useSettings.setState(({ language }) => ({ ...INITIAL_SETTINGS, language }));
   await clearPendingRequests();
   const keys = await AsyncStorage.getAllKeys();
   await AsyncStorage.multiRemove(keys.filter((key) => key !== DELETION_MARKER_KEY));

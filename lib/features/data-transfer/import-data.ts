@@ -1,4 +1,5 @@
 import { findMeProfileId, setMeProfile } from '@/lib/features/profiles/me-profile';
+import { loadLanguage } from '@/lib/platform/i18n/language-packs';
 import type { Services } from '@/lib/platform/services/services';
 import { updateSettings, useSettings } from '@/lib/platform/settings/settings-store';
 import type { Database } from '@/lib/platform/storage/local-store';
@@ -53,6 +54,8 @@ export async function applyImport(
   { includesSettings, ...request }: ImportRequest & { includesSettings: boolean },
 ): Promise<ImportChanges> {
   const previousSettings = exportedSettingsSchema.parse(useSettings.getState());
+  const { language } = request.content.settings;
+  if (includesSettings && language) await loadLanguage(language);
   try {
     return await services.store.write(async (database) => {
       const changes = await planChanges(database, services, { ...request, onProgress: () => {} });

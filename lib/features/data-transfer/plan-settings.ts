@@ -1,16 +1,16 @@
 import isEqual from 'fast-deep-equal';
 
-import type { ExportedSettings } from './exported-settings';
+import type { ExportedSettings, Preferences } from './exported-settings';
 
 export interface SettingsPlan {
-  values: ExportedSettings;
-  changedKeys: (keyof ExportedSettings)[];
+  values: Preferences;
+  changedKeys: (keyof Preferences)[];
   /** Switches that are on in the file, but that only the user may turn on. */
   withheldKeys: ('attachChart' | 'remindersOn')[];
 }
 
 interface SettingsContext {
-  currentSettings: ExportedSettings;
+  currentSettings: Preferences;
   /** Maps the id of each record in the file to its id on the device. */
   deviceIds: ReadonlyMap<string, string>;
   hasReminderPermission: boolean;
@@ -21,14 +21,15 @@ export function planSettings(
   { currentSettings, deviceIds, hasReminderPermission }: SettingsContext,
 ): SettingsPlan {
   const { activeProfileId, attachChart, remindersOn } = fileSettings;
-  const values: ExportedSettings = {
+  const values: Preferences = {
     ...fileSettings,
     activeProfileId:
       (activeProfileId && deviceIds.get(activeProfileId)) ?? currentSettings.activeProfileId,
+    language: fileSettings.language ?? currentSettings.language,
     attachChart: attachChart && currentSettings.attachChart,
     remindersOn: remindersOn && hasReminderPermission,
   };
-  const keys = Object.keys(values) as (keyof ExportedSettings)[];
+  const keys = Object.keys(values) as (keyof Preferences)[];
   return {
     values,
     changedKeys: keys.filter((key) => !isEqual(values[key], currentSettings[key])),

@@ -9,6 +9,8 @@ export interface AstrologyNames {
   getSignName(sign: number): string;
   getBodyName(body: Body | 'ascendant'): string;
   getBodyAbbreviation(body: Body | 'ascendant'): string;
+  /** Follows the abbreviation of a retrograde body. */
+  retrogradeMark: string;
   getNakshatraName(nakshatra: number): string;
   /** For example "1st house". */
   getHouseName(house: number): string;
@@ -22,6 +24,7 @@ export function createAstrologyNames(style: NameStyle, t: Translate): AstrologyN
     getSignName: (sign) => t(`names:${style}.signs.${SIGN_IDS[sign]}`),
     getBodyName: (body) => t(`names:${style}.bodies.${body}`),
     getBodyAbbreviation: (body) => t(`names:${style}.abbreviations.${body}`),
+    retrogradeMark: t('names:retrogradeMark'),
     getNakshatraName: (nakshatra) => t(`names:nakshatras.${NAKSHATRA_IDS[nakshatra]}`),
     getHouseName: (house) => t('names:house', { position: ordinals[house - 1] }),
     getOrdinal: (position) => ordinals[position - 1],

@@ -1,9 +1,10 @@
 import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { format } from 'date-fns/format';
 
-import { LANGUAGES, type Language, type Strings } from '@/content/languages';
+import type { Language, Strings } from '@/content/languages';
 
 import type { Translate } from './i18n';
+import { getLoadedPack } from './language-packs';
 
 export type DateStyle = keyof Strings['common']['datePatterns'];
 
@@ -17,8 +18,10 @@ export interface DateFormats {
 }
 
 export function createDateFormats(language: Language, t: Translate): DateFormats {
+  const dateLocale = getLoadedPack(language)?.dateLocale;
+
   function formatDeviceTime(instant: Date, style: DateStyle): string {
-    return format(instant, t(`datePatterns.${style}`), { locale: LANGUAGES[language].dateLocale });
+    return format(instant, t(`datePatterns.${style}`), { locale: dateLocale });
   }
 
   function formatTimeAtOffset(instant: Date, offsetSeconds: number, style: DateStyle): string {

@@ -2,7 +2,7 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { INTERPOLATION_OPTIONS } from '@/content/interpolation';
-import { DEFAULT_LANGUAGE, LANGUAGES, type Strings } from '@/content/languages';
+import { DEFAULT_LANGUAGE, DEFAULT_PACK, type Strings } from '@/content/languages';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -20,9 +20,7 @@ void i18n.use(initReactI18next).init({
   lng: DEFAULT_LANGUAGE,
   fallbackLng: DEFAULT_LANGUAGE,
   defaultNS: 'common',
-  resources: Object.fromEntries(
-    Object.entries(LANGUAGES).map(([language, { strings }]) => [language, strings]),
-  ),
+  resources: { [DEFAULT_LANGUAGE]: DEFAULT_PACK.strings },
   initAsync: false,
   interpolation: INTERPOLATION_OPTIONS,
 });
@@ -31,8 +29,8 @@ const WORD_PATTERN = /[\p{L}\p{M}]+/gu;
 
 // `{{house, oblique}}` replaces each word of the value that `names:inflections.oblique` lists.
 for (const form of ['oblique', 'feminine'] as const) {
-  i18n.services.formatter?.add(form, (value: string, language = DEFAULT_LANGUAGE) =>
-    value.replace(
+  i18n.services.formatter?.add(form, (value, language = DEFAULT_LANGUAGE) =>
+    String(value).replace(
       WORD_PATTERN,
       (word) => i18n.getResource(language, 'names', `inflections.${form}.${word}`) ?? word,
     ),

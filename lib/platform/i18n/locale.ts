@@ -1,4 +1,11 @@
-import { loadContent, type Content, type ContentName, type Language } from '@/content/languages';
+import {
+  LANGUAGES,
+  loadContent,
+  type Content,
+  type ContentName,
+  type Language,
+  type Script,
+} from '@/content/languages';
 
 import { createAstrologyNames, type AstrologyNames, type NameStyle } from './astrology-names';
 import { createDateFormats, type DateFormats } from './format-date';
@@ -7,6 +14,7 @@ import { i18n, type Translate } from './i18n';
 /** Everything that a presenter needs to write text in one language. */
 export interface Locale extends DateFormats {
   language: Language;
+  script: Script;
   t: Translate;
   names: AstrologyNames;
   /** For example "a, b and c". */
@@ -23,10 +31,12 @@ function formatList(items: readonly string[], conjunction: 'and' | 'or', t: Tran
   });
 }
 
+/** `language` must be the default one, or have been loaded with `loadLanguage`. */
 export function createLocale(language: Language, nameStyle: NameStyle): Locale {
   const t = i18n.getFixedT(language);
   return {
     language,
+    script: LANGUAGES[language].script,
     t,
     names: createAstrologyNames(nameStyle, t),
     ...createDateFormats(language, t),

@@ -11,8 +11,10 @@ import { CHOICE_FIELDS } from './choices';
 import { selectLocale } from './select-locale';
 import { INITIAL_SETTINGS, SETTING_FIELDS, type Settings } from './settings';
 
+export const SETTINGS_STORAGE_KEY = 'taravali.settings';
+
 export const useSettings = create<Settings>()(
-  persist(() => INITIAL_SETTINGS, createPersistOptions('taravali.settings', SETTING_FIELDS)),
+  persist(() => INITIAL_SETTINGS, createPersistOptions(SETTINGS_STORAGE_KEY, SETTING_FIELDS)),
 );
 
 // Appearance, calculation options and reminders belong to the device.

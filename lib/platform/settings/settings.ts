@@ -1,5 +1,6 @@
 import * as s from 'superstruct';
 
+import { DEFAULT_LANGUAGE, LANGUAGE_CODES } from '@/content/languages';
 import {
   AYANAMSA_IDS,
   DASHA_YEAR_IDS,
@@ -33,6 +34,8 @@ const place = s.object({
 /** The user's preferences, which the export file includes. */
 export const PREFERENCE_FIELDS = {
   activeProfileId: defineField(s.nullable(s.string()), null),
+  /** Change it with `switchLanguage`, which loads its text first. */
+  language: defineField(s.enums(LANGUAGE_CODES), DEFAULT_LANGUAGE),
   theme: defineField(s.enums(THEME_CHOICES), 'system'),
   nameStyle: defineField(s.enums(NAME_STYLES), 'english'),
   chartStyle: defineField(s.enums(CHART_STYLE_CHOICES), 'north'),
