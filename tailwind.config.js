@@ -15,6 +15,16 @@ const spacingScale = mapValues(defaultTheme.spacing, (length) =>
   length.endsWith('rem') ? `${parseFloat(length) * 16}px` : length,
 );
 
+/** The classes `text-body` for Latin, `text-devanagari-body` for Devanagari, and so on. */
+function buildFontSizes(script, prefix) {
+  const entries = Object.entries(tokens.FONT_SIZES).map(([name, baseSize]) => {
+    const size = Math.max(baseSize, tokens.MIN_FONT_SIZES[script]);
+    const lineHeight = Math.round(size * tokens.LINE_HEIGHT_RATIOS[script]);
+    return [prefix + name, [`${size / 16}rem`, `${lineHeight / 16}rem`]];
+  });
+  return Object.fromEntries(entries);
+}
+
 /** @type {import('tailwindcss').Config} */
 module.exports = {
   // Absolute paths let the project in dev/ share this file.
@@ -28,10 +38,7 @@ module.exports = {
       transparent: 'transparent',
       ...mapValues(tokens.PALETTES.light, (_value, token) => `var(--${token})`),
     },
-    fontSize: mapValues(tokens.FONT_SIZES, (size) => [
-      `${size / 16}rem`,
-      `${Math.round(size * tokens.LINE_HEIGHT_RATIO) / 16}rem`,
-    ]),
+    fontSize: { ...buildFontSizes('latin', ''), ...buildFontSizes('devanagari', 'devanagari-') },
     spacing: spacingScale,
     extend: {
       fontFamily: mapValues(tokens.FONT_FAMILIES, (family) => [family, 'sans-serif']),

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
+import { Text as NativeText, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
 
 import { TaravaliMark } from './TaravaliMark';
 
@@ -19,7 +21,7 @@ export function Wordmark(): ReactElement {
         allowFontScaling={false}
         className="pt-[3px] font-strong text-[20px] leading-[26px] text-foreground"
       >
-        <Text className="text-accent">{t('app.nameStart')}</Text>
+        <NativeText className="text-accent">{t('app.nameStart')}</NativeText>
         {t('app.nameEnd')}
       </Text>
     </View>

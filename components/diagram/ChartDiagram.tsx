@@ -48,7 +48,7 @@ export function ChartDiagram({
   ...content
 }: Props): ReactElement {
   const chartStyle = useSettings((settings) => fixedStyle ?? settings.chartStyle);
-  const houses = groupIntoHouses(content, useLocale().names.getBodyAbbreviation);
+  const houses = groupIntoHouses(content, useLocale().names);
   const labels = houses.flatMap((house) => house.labels);
   const selection = content.bodies.find(({ body }) => body === selectedBody);
   const aspectedHouses = selection
@@ -97,7 +97,7 @@ export function ChartDiagram({
       )}
       {legend !== 'none' && (
         <MarkLegend
-          hasRetrograde={labels.some((label) => label.retrograde)}
+          hasRetrograde={labels.some((label) => label.retrogradeMark)}
           hasUncertainty={labels.some((label) => label.uncertain)}
           hasUncertainHouses={Boolean(content.ascendant.uncertain)}
           hasTransits={labels.some((label) => label.kind === 'transit')}

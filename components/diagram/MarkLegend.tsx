@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { LABEL_MARKS } from '@/lib/domain/diagram';
+import { UNCERTAINTY_MARK } from '@/lib/domain/diagram';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
@@ -56,21 +56,21 @@ export const MarkLegend = memo(function MarkLegend({
       />
       {hasRetrograde && (
         <MarkEntry
-          mark={LABEL_MARKS.retrograde}
+          mark={names.retrogradeMark}
           markClassName="text-accent"
           meaning={t('legend.retrograde')}
         />
       )}
       {hasUncertainty && (
         <MarkEntry
-          mark={LABEL_MARKS.uncertain}
+          mark={UNCERTAINTY_MARK}
           markClassName="text-actionText"
           meaning={t('legend.uncertain')}
         />
       )}
       {hasUncertainHouses && (
         <MarkEntry
-          mark={names.getBodyAbbreviation('ascendant') + LABEL_MARKS.uncertain}
+          mark={names.getBodyAbbreviation('ascendant') + UNCERTAINTY_MARK}
           markClassName="text-actionText"
           meaning={t('legend.uncertainHouses')}
         />

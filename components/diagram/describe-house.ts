@@ -16,9 +16,10 @@ function getLabelName(label: HouseLabel, { t, names }: Locale): string {
 
 function describeLabel(label: HouseLabel, locale: Locale): string {
   const name = getLabelName(label, locale);
-  const marks = (['retrograde', 'uncertain'] as const)
-    .filter((mark) => label[mark])
-    .map((mark) => locale.t(`diagram:spoken.${mark}`));
+  const marks = [
+    label.retrogradeMark && locale.t('diagram:spoken.retrograde'),
+    label.uncertain && locale.t('diagram:spoken.uncertain'),
+  ].filter(Boolean);
   return marks.length > 0
     ? locale.t('diagram:spoken.marked', { name, marks: marks.join(', ') })
     : name;

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { splitClusters } from '@/lib/domain/script/devanagari';
 
 export function ProfileAvatar({ name }: { name: string | undefined }): ReactElement {
   return (
@@ -14,7 +16,7 @@ export function ProfileAvatar({ name }: { name: string | undefined }): ReactElem
           allowFontScaling={false}
           className="pt-[3px] font-strong text-[16px] leading-[21px] text-onAccent"
         >
-          {Array.from(name)[0].toUpperCase()}
+          {splitClusters(name)[0].toUpperCase()}
         </Text>
       ) : (
         <Icon name="person-outline" size={18} color="onAccent" />

@@ -4,6 +4,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 import { FontScalingContext } from './font-scaling-context';
+import { adaptClassesToScript, ScriptContext } from './script-typography';
 
 const VARIANT_CLASSES = {
   display: 'font-strong text-display text-foreground',
@@ -35,13 +36,14 @@ interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', className, ...props }: TextProps): ReactElement {
   const headingLevel = HEADING_LEVELS[variant];
+  const classes = mergeClasses(WORD_BREAK_CLASS, VARIANT_CLASSES[variant], className);
   return (
     <NativeText
       role={headingLevel ? 'heading' : undefined}
       aria-level={headingLevel}
       allowFontScaling={use(FontScalingContext)}
       maxFontSizeMultiplier={headingLevel ? MAX_LABEL_FONT_SCALE : undefined}
-      className={mergeClasses(WORD_BREAK_CLASS, VARIANT_CLASSES[variant], className)}
+      className={adaptClassesToScript(classes, props.children, use(ScriptContext))}
       {...props}
     />
   );

@@ -1,9 +1,9 @@
 import { expect, test } from '@playwright/test';
 
-import names from '@/content/en/strings/names.json';
 import { renderDiagramSvg } from '@/lib/domain/diagram';
 import { FONT_FAMILIES, PALETTES } from '@/lib/platform/theme/tokens';
 import { ALL_HOUSES, buildStellium, findCollisions } from '@/test/support/diagram-collisions';
+import { DIAGRAM_NAMES } from '@/test/support/diagram-names';
 
 import { createProfile } from './support/profiles';
 
@@ -63,13 +63,12 @@ test('crowded labels in the real font do not collide in any house of either styl
     { bodies: buildStellium(house - 1), transits: buildStellium(house - 1, { retrograde: true }) },
   ]);
 
-  for (const style of ['north', 'south']) {
-    const options = {
-      style,
-      title: 'Chart',
-      colors: PALETTES.light,
-      getAbbreviation: (point) => names.english.abbreviations[point],
-    };
+  const variants = [DIAGRAM_NAMES.english, DIAGRAM_NAMES.hindi].flatMap((names) =>
+    ['north', 'south'].map((style) => ({ style, names })),
+  );
+
+  for (const variant of variants) {
+    const options = { ...variant, title: 'Chart', colors: PALETTES.light };
     const markup = contents
       .map((content) => renderDiagramSvg({ ascendant: { sign: 0 }, ...content }, options))
       .join('');

@@ -16,8 +16,7 @@ import { WorkingButton } from './WorkingButton';
 export const FIGURE_FONT_CLASSES = {
   mono: 'font-mono',
   strong: 'font-strong',
-  // A line height under 1.62 clips the vowel marks.
-  devanagari: 'font-strong text-prose leading-[1.625rem]',
+  devanagari: 'font-strong text-prose',
 };
 
 interface ChartProps {

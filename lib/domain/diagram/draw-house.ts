@@ -38,7 +38,7 @@ function drawLabel({ label, box, fontSize }: PlacedLabel, selectedBody?: Body | 
   }
 
   const runs = splitIntoRuns(label);
-  const baseline = getBaseline(box.y + box.height / 2, fontSize * runs[0].scale);
+  const baseline = getBaseline(label.text, box.y + box.height / 2, fontSize * runs[0].scale);
   let left = box.x + (box.width - measureRuns(runs) * fontSize) / 2;
   for (const run of runs) {
     shapes.push({
@@ -63,12 +63,13 @@ export function drawHouse(
 ): Shape[] {
   const geometry = getHouseGeometry(house, style);
   const [x, y] = geometry.signNumberCenter;
+  const signNumber = String(house.sign + 1);
   return [
     {
       kind: 'text',
-      text: String(house.sign + 1),
+      text: signNumber,
       x,
-      y: getBaseline(y, SIGN_NUMBER_FONT_SIZE),
+      y: getBaseline(signNumber, y, SIGN_NUMBER_FONT_SIZE),
       fontSize: SIGN_NUMBER_FONT_SIZE,
       weight: 'regular',
       fill: 'muted',

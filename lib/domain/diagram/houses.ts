@@ -15,7 +15,7 @@ export interface DiagramContent {
   signValues?: readonly { text: string; uncertain?: boolean }[];
 }
 
-export type HouseLabel = { text: string; retrograde?: boolean; uncertain?: boolean } & (
+export type HouseLabel = { text: string; retrogradeMark?: string; uncertain?: boolean } & (
   { kind: 'ascendant' } | { kind: 'value' } | { kind: 'natal' | 'transit'; body: Body }
 );
 
@@ -25,7 +25,10 @@ export interface DiagramHouse {
   labels: HouseLabel[];
 }
 
-export type GetAbbreviation = (point: Body | 'ascendant') => string;
+export interface DiagramNames {
+  getBodyAbbreviation: (point: Body | 'ascendant') => string;
+  retrogradeMark: string;
+}
 
 /** Backward motion is normal for the nodes, so by convention they carry no mark. */
 export function hasRetrogradeMark({ body, retrograde = false }: DiagramBody): boolean {
@@ -35,19 +38,20 @@ export function hasRetrogradeMark({ body, retrograde = false }: DiagramBody): bo
 /** The twelve houses in order. They hold only what is drawn, so they can be compared by value. */
 export function groupIntoHouses(
   { ascendant, bodies, transits = [], signValues }: DiagramContent,
-  getAbbreviation: GetAbbreviation,
+  names: DiagramNames,
 ): DiagramHouse[] {
   const labelsBySign = Array.from({ length: 12 }, (): HouseLabel[] => []);
 
   function addBodyLabel(kind: 'natal' | 'transit', placement: DiagramBody): void {
     const { body, sign, uncertain } = placement;
-    const retrograde = hasRetrogradeMark(placement);
-    labelsBySign[sign].push({ kind, body, text: getAbbreviation(body), retrograde, uncertain });
+    const text = names.getBodyAbbreviation(body);
+    const retrogradeMark = hasRetrogradeMark(placement) ? names.retrogradeMark : undefined;
+    labelsBySign[sign].push({ kind, body, text, retrogradeMark, uncertain });
   }
 
   labelsBySign[ascendant.sign].push({
     kind: 'ascendant',
-    text: getAbbreviation('ascendant'),
+    text: names.getBodyAbbreviation('ascendant'),
     uncertain: ascendant.uncertain,
   });
   signValues?.forEach((value, sign) => labelsBySign[sign].push({ kind: 'value', ...value }));

@@ -1,3 +1,5 @@
+import { hasDevanagari } from '@/lib/domain/script/devanagari';
+
 import type { Box, HouseGeometry, Point } from './geometry';
 import type { HouseLabel } from './houses';
 import { getLabelScale, measureLabel } from './label-text';
@@ -21,6 +23,9 @@ const TYPESETTINGS: Typesetting[] = [
   ...[12, 11, 10].map((fontSize) => ({ fontSize, lineHeight: 1.35, gap: 0.28 })),
   ...[10, 9, 8, 7, 6].map((fontSize) => ({ fontSize, lineHeight: 1.12, gap: 0.2 })),
 ];
+
+/** Vowel marks reach from 0.28 em below the baseline to 0.91 em above it. */
+const MIN_DEVANAGARI_LINE_HEIGHT = 1.3;
 
 /** Vertical offsets of the block of rows from the house's centre, nearest first. */
 const BLOCK_OFFSETS = [0, 2, -2, 4, -4, 6, -6, 8, -8];
@@ -107,9 +112,11 @@ export function placeLabels(labels: HouseLabel[], geometry: HouseGeometry): Plac
   if (labels.length === 0) return [];
   const emWidths = labels.map(measureLabel);
   const maxScale = Math.max(...labels.map(getLabelScale));
+  const isDevanagari = labels.some(({ text }) => hasDevanagari(text));
+  const minLineHeight = isDevanagari ? MIN_DEVANAGARI_LINE_HEIGHT : 0;
   for (const { fontSize, lineHeight, gap } of TYPESETTINGS) {
     const widths = emWidths.map((width) => width * fontSize);
-    const rowHeight = fontSize * maxScale * lineHeight;
+    const rowHeight = fontSize * maxScale * Math.max(lineHeight, minLineHeight);
     for (const rows of generateRowStacks(geometry, rowHeight, labels.length)) {
       if (countFittingLabels(widths, rows, gap * fontSize) < labels.length) continue;
       const boxes = distributeLabels(widths, rows, gap * fontSize);

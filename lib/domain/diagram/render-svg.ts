@@ -1,14 +1,14 @@
 import { drawGrid } from './draw-grid';
 import { drawHouse } from './draw-house';
 import { DIAGRAM_VIEW_BOX, type DiagramStyle } from './geometry';
-import { groupIntoHouses, type DiagramContent, type GetAbbreviation } from './houses';
+import { groupIntoHouses, type DiagramContent, type DiagramNames } from './houses';
 import type { Shape, ShapeColor } from './shapes';
 
 interface SvgOptions {
   style: DiagramStyle;
   title: string;
   colors: Record<ShapeColor, string>;
-  getAbbreviation: GetAbbreviation;
+  names: DiagramNames;
 }
 
 const FONT_WEIGHTS = { regular: 400, strong: 600 };
@@ -32,11 +32,11 @@ function renderShape(shape: Shape, colors: SvgOptions['colors']): string {
 /** The diagram as SVG markup. It inherits its font family from the surrounding document. */
 export function renderDiagramSvg(
   content: DiagramContent,
-  { style, title, colors, getAbbreviation }: SvgOptions,
+  { style, title, colors, names }: SvgOptions,
 ): string {
   const shapes = [
     ...drawGrid({ style, title, ascendantSign: content.ascendant.sign }),
-    ...groupIntoHouses(content, getAbbreviation).flatMap((house) => drawHouse(house, style)),
+    ...groupIntoHouses(content, names).flatMap((house) => drawHouse(house, style)),
   ];
   return (
     `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${DIAGRAM_VIEW_BOX}" role="img" ` +

@@ -1,3 +1,5 @@
+import { hasDevanagari } from '@/lib/domain/script/devanagari';
+
 import type { Box, Point } from './geometry';
 
 /** The theme's colour tokens that a diagram uses. */
@@ -36,11 +38,12 @@ export interface TextShape {
 /** The screen and the PDF each render a list of shapes, and decide nothing themselves. */
 export type Shape = PathShape | TextShape;
 
-const CAPITAL_HEIGHT = 0.7;
+/** In em above the baseline: the middle of a capital, and of a letter with both vowel marks. */
+const TEXT_MIDDLES = { latin: 0.35, devanagari: 0.31 };
 
-/** The baseline that centres capital letters on `centerY`. */
-export function getBaseline(centerY: number, fontSize: number): number {
-  return centerY + (CAPITAL_HEIGHT * fontSize) / 2;
+/** The baseline that centres `text` on `centerY`. */
+export function getBaseline(text: string, centerY: number, fontSize: number): number {
+  return centerY + TEXT_MIDDLES[hasDevanagari(text) ? 'devanagari' : 'latin'] * fontSize;
 }
 
 export function tracePolygon(points: Point[]): string {

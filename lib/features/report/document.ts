@@ -2,7 +2,7 @@ import { formatFileName } from '@/lib/platform/i18n/format-file-name';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
 import { html, type SafeHtml, trustMarkup } from './html';
-import { REPORT_STYLESHEET } from './stylesheet';
+import { buildStylesheet } from './stylesheet';
 
 export interface ReportDocument {
   html: string;
@@ -17,7 +17,7 @@ export function buildDocument(title: string, body: SafeHtml, locale: Locale): Re
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${title}</title>
-        ${trustMarkup(`<style>${REPORT_STYLESHEET}</style>`)}
+        ${trustMarkup(`<style>${buildStylesheet(locale.script)}</style>`)}
       </head>
       <body>
         ${body}

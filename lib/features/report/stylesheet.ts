@@ -1,14 +1,20 @@
-import { CORNER_RADII, LINE_HEIGHT_RATIO, PALETTES } from '@/lib/platform/theme/tokens';
+import type { Script } from '@/content/languages';
+import {
+  CORNER_RADII,
+  LINE_HEIGHT_RATIOS,
+  MIN_FONT_SIZES,
+  PALETTES,
+} from '@/lib/platform/theme/tokens';
 
 const colors = PALETTES.light;
 const radius = `${CORNER_RADII.control}px`;
 
 /** Page size and margins are absent: the PDF exporter sets them, differently on each platform. */
-export const REPORT_STYLESHEET = `
+const RULES = `
   * { box-sizing: border-box; margin: 0; padding: 0; }
   html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
   body {
-    font: 12px/${LINE_HEIGHT_RATIO} 'Noto Sans', 'Noto Sans Devanagari', -apple-system, Roboto, sans-serif;
+    font: var(--text-size)/var(--line-height) 'Noto Sans', 'Noto Sans Devanagari', -apple-system, Roboto, sans-serif;
     font-variant-numeric: tabular-nums; color: ${colors.foreground}; overflow-wrap: break-word;
     padding: 0 1px;
   }
@@ -29,7 +35,7 @@ export const REPORT_STYLESHEET = `
   .frame { border: 1px solid ${colors.border}; border-radius: ${radius}; overflow: hidden; }
   .note { background: ${colors.actionTint}; border-radius: ${radius}; padding: 10px 12px; }
   .badge {
-    display: inline-block; padding: 0 6px; border-radius: ${radius}; font-size: 10px; font-weight: 600;
+    display: inline-block; padding: 0 6px; border-radius: ${radius}; font-size: var(--fine-size); font-weight: 600;
     background: ${colors.accentTint}; color: ${colors.accent};
   }
   .badge.uncertain { background: ${colors.actionTint}; color: ${colors.actionText}; border: 1px solid; }
@@ -48,8 +54,8 @@ export const REPORT_STYLESHEET = `
   .diagrams svg { width: 100%; }
   .figure { grid-template-columns: 220px minmax(0, 1fr); gap: 14px; align-items: start; }
   .figure svg { width: 100%; }
-  .figure th, .figure td { padding: 2px 8px; font-size: 11px; }
-  .legend { display: flex; flex-wrap: wrap; gap: 0 16px; font-size: 10px; }
+  .figure th, .figure td { padding: 2px 8px; font-size: var(--small-size); }
+  .legend { display: flex; flex-wrap: wrap; gap: 0 16px; font-size: var(--fine-size); }
 
   table { width: 100%; border-collapse: collapse; }
   th, td { padding: 4px 10px; text-align: left; }
@@ -58,9 +64,9 @@ export const REPORT_STYLESHEET = `
   tbody tr.highlighted { background: ${colors.actionTint}; }
   .highlighted th { color: ${colors.actionText}; }
   .value { white-space: nowrap; }
-  .dense { font-size: 10px; }
+  .dense { font-size: var(--fine-size); }
   .dense th, .dense td { padding: 3px 6px; }
-  .compact { font-size: 11px; }
+  .compact { font-size: var(--small-size); }
   .compact th, .compact td { padding: 1px 8px; }
   .compact .highlighted { font-weight: 600; }
   .compact thead th { padding: 3px 8px; }
@@ -85,5 +91,13 @@ export const REPORT_STYLESHEET = `
   article p + p { margin-top: 6px; }
   .question { padding-left: 8px; border-left: 2px solid ${colors.line}; color: ${colors.accent}; }
 
-  section > footer { margin-top: 16px; padding-top: 8px; border-top: 1px solid ${colors.line}; font-size: 10px; }
+  section > footer { margin-top: 16px; padding-top: 8px; border-top: 1px solid ${colors.line}; font-size: var(--fine-size); }
 `;
+
+export function buildStylesheet(script: Script): string {
+  const size = MIN_FONT_SIZES[script];
+  return `:root {
+    --text-size: ${size}px; --small-size: ${size - 1}px; --fine-size: ${size - 2}px;
+    --line-height: ${LINE_HEIGHT_RATIOS[script]};
+  }${RULES}`;
+}

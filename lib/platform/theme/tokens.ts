@@ -65,7 +65,9 @@ export const FONT_FAMILIES = {
 };
 
 export const FONT_SIZES = { caption: 12, body: 14, prose: 16, heading: 18, title: 20, display: 28 };
-export const LINE_HEIGHT_RATIO = 1.45;
+/** Devanagari has vowel marks above and below its letters, which need the height and the size. */
+export const LINE_HEIGHT_RATIOS = { latin: 1.45, devanagari: 1.62 };
+export const MIN_FONT_SIZES = { latin: 12, devanagari: 13 };
 export const CORNER_RADII = { control: 8, card: 12, sheet: 16, bar: 24 };
 export const MIN_SCREEN_WIDTHS = { xs: 400, md: 768, lg: 1024 };
 export const MAX_WIDTHS = { drawer: 320, sheet: 520, column: 720, page: 1100 };

@@ -1,8 +1,8 @@
 import { CHART_POINTS, isExactWindow, NAVAMSA, resolveDivision } from '@/lib/domain/astrology';
 import {
   buildNatalDiagram,
-  LABEL_MARKS,
   renderDiagramSvg,
+  UNCERTAINTY_MARK,
   type DiagramContent,
 } from '@/lib/domain/diagram';
 import { describeNearbyDivisionChange } from '@/lib/features/analysis/divisions/division-text';
@@ -22,7 +22,7 @@ export function renderDiagram(
       title,
       style: input.chartStyle,
       colors: PALETTES.light,
-      getAbbreviation: input.locale.names.getBodyAbbreviation,
+      names: input.locale.names,
     }),
   );
 }
@@ -39,12 +39,12 @@ function renderLegend(
     ...CHART_POINTS.map((point) =>
       renderLegendEntry(locale.names.getBodyAbbreviation(point), locale.names.getBodyName(point)),
     ),
-    renderLegendEntry(LABEL_MARKS.retrograde, locale.t('diagram:legend.retrograde')),
+    renderLegendEntry(locale.names.retrogradeMark, locale.t('diagram:legend.retrograde')),
     !isExactWindow(profileChart.chartWindow) &&
-      renderLegendEntry(LABEL_MARKS.uncertain, locale.t('diagram:legend.uncertain')),
+      renderLegendEntry(UNCERTAINTY_MARK, locale.t('diagram:legend.uncertain')),
     hasUncertainHouses &&
       renderLegendEntry(
-        locale.names.getBodyAbbreviation('ascendant') + LABEL_MARKS.uncertain,
+        locale.names.getBodyAbbreviation('ascendant') + UNCERTAINTY_MARK,
         locale.t('diagram:legend.uncertainHouses'),
       ),
     html`<p>${locale.t('diagram:legend.signNumbers')}</p>`,

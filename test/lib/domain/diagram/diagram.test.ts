@@ -11,7 +11,7 @@ import {
 import { PALETTES } from '@/lib/platform/theme/tokens';
 import { ALL_HOUSES, isBoxInsidePolygon } from '@/test/support/diagram-collisions';
 
-const getAbbreviation = (point) => point.slice(0, 2);
+const names = { getBodyAbbreviation: (point) => point.slice(0, 2), retrogradeMark: 'R' };
 
 /** 06:30 ±60 minutes in Delhi. The Sun leaves Taurus at about 07:23. */
 const DELHI_BIRTH = {
@@ -55,7 +55,7 @@ test.each(['north', 'south'])('every %s house holds a 44-point target', (style) 
 test('a body goes in the house of its sign, counted from the ascendant', () => {
   const content = { ascendant: { sign: 10 }, bodies: [{ body: 'mars', sign: 1 }] };
 
-  const houses = groupIntoHouses(content, getAbbreviation);
+  const houses = groupIntoHouses(content, names);
 
   expect(houses[3]).toMatchObject({ house: 4, sign: 1, labels: [{ body: 'mars' }] });
 });
@@ -63,7 +63,7 @@ test('a body goes in the house of its sign, counted from the ascendant', () => {
 test('a lunar node has no retrograde mark', () => {
   const content = { ascendant: { sign: 0 }, bodies: [{ body: 'rahu', sign: 1, retrograde: true }] };
 
-  expect(groupIntoHouses(content, getAbbreviation)[1].labels[0].retrograde).toBe(false);
+  expect(groupIntoHouses(content, names)[1].labels[0].retrogradeMark).toBeUndefined();
 });
 
 test('only a body whose sign changes in the window is marked uncertain', () => {
@@ -77,7 +77,7 @@ test('there is no natal diagram without a birth time', () => {
 });
 
 test('markup in the title stays text in the SVG', () => {
-  const options = { style: 'south', title: '<b>&"x"', colors: PALETTES.light, getAbbreviation };
+  const options = { style: 'south', title: '<b>&"x"', colors: PALETTES.light, names };
 
   const svg = renderDiagramSvg({ ascendant: { sign: 0 }, bodies: [] }, options);
 

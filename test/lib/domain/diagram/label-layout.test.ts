@@ -2,17 +2,14 @@ import fc from 'fast-check';
 
 import { BODIES } from '@/lib/domain/astrology/zodiac';
 import { createSquare, getHouseGeometry, groupIntoHouses, placeLabels } from '@/lib/domain/diagram';
-import { createLocale } from '@/lib/platform/i18n/locale';
 import { ALL_HOUSES, buildStellium, findCollisions } from '@/test/support/diagram-collisions';
+import { DIAGRAM_NAMES } from '@/test/support/diagram-names';
 
 const ALL_MARKS = { retrograde: true, uncertain: true };
 
 /** Lays out the labels of the first house of `content` in the shape of `house`. */
-function layOutInHouse(content, { house, style, nameStyle = 'english' }) {
-  const [{ labels }] = groupIntoHouses(
-    content,
-    createLocale('en', nameStyle).names.getBodyAbbreviation,
-  );
+function layOutInHouse(content, { house, style, names = DIAGRAM_NAMES.english }) {
+  const [{ labels }] = groupIntoHouses(content, names);
   const geometry = getHouseGeometry({ house, sign: house - 1 }, style);
   const placedLabels = placeLabels(labels, geometry);
   const boxes = [
@@ -68,8 +65,8 @@ const CROWDED_HOUSES = [
 
 describe.each(['north', 'south'])('the %s style', (style) => {
   describe.each(CROWDED_HOUSES)('$name', ({ content, minFontSize }) => {
-    const layouts = ['english', 'sanskrit'].flatMap((nameStyle) =>
-      ALL_HOUSES.map((house) => layOutInHouse(content, { house, style, nameStyle })),
+    const layouts = Object.values(DIAGRAM_NAMES).flatMap((names) =>
+      ALL_HOUSES.map((house) => layOutInHouse(content, { house, style, names })),
     );
 
     test('fit each house with no overlap or line crossing', () => {
@@ -95,10 +92,11 @@ describe.each(['north', 'south'])('the %s style', (style) => {
         placements,
         placements,
         fc.constantFrom(...ALL_HOUSES),
-        (bodies, transits, house) => {
+        fc.constantFrom(...Object.values(DIAGRAM_NAMES)),
+        (bodies, transits, house, names) => {
           const layout = layOutInHouse(
             { ascendant: { sign: 0 }, bodies, transits },
-            { house, style },
+            { house, style, names },
           );
           expect(layout.collisions).toEqual([]);
         },
