@@ -5,6 +5,7 @@ import { FlatList, View } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
+import { useZoneDirectory } from '@/lib/features/pickers/use-zone-directory';
 import type { Zones } from '@/lib/features/pickers/use-zones';
 
 import { LITERAL_KEYPAD } from './keypads';
@@ -28,12 +29,13 @@ export function ZoneListSheet({
 }: Props): ReactElement {
   const { t } = useTranslation('pickers');
   const [query, setQuery] = useState('');
-  const matches = zones.searchZones(query);
+  const { searchZones, getCountryName } = useZoneDirectory(zones);
+  const matches = searchZones(query);
   const nearbyMatches = nearbyZoneIds.filter((zoneId) => matches.includes(zoneId));
 
   function describeZone(zoneId: string): string | undefined {
-    const country = zones.getZoneCountry(zoneId);
-    return nearbyZoneIds.includes(zoneId) ? t('zone.nearby', { country }) : country;
+    const country = getCountryName(zoneId);
+    return country && nearbyZoneIds.includes(zoneId) ? t('zone.nearby', { country }) : country;
   }
 
   return (

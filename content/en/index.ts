@@ -9,6 +9,7 @@ export const ENGLISH = {
   contentLoaders: {
     articles: async () => (await import('./learn/articles')).ARTICLES,
     calendar: () => import('./calendar'),
+    countries: async () => (await import('./countries.json')).default,
     credits: () => import('./information/credits.json'),
     forYou: () => import('./for-you'),
     glossary: async () => (await import('./learn/glossary')).GLOSSARY,

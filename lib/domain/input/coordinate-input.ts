@@ -27,8 +27,17 @@ interface Angle {
   numbers: number[];
 }
 
+/** Runs before digits are normalised, because a Hindi abbreviation often ends in a zero: उ०. */
+function replaceHindiDirections(text: string): string {
+  return text
+    .replace(/उत्तरी?|उ[.॰०]?/g, 'n')
+    .replace(/दक्षिणी?|द[.॰०]?/g, 's')
+    .replace(/पूर्वी?|पू[.॰०]?/g, 'e')
+    .replace(/पश्चिमी?|प[.॰०]?/g, 'w');
+}
+
 function readAngle(input: string): Angle | null {
-  const text = normalizeNumericText(input)
+  const text = normalizeNumericText(replaceHindiDirections(input))
     .replace(/north|south|east|west/g, (word) => word[0])
     .replace(/(\d),(\d)/, '$1.$2')
     .replace(/[ °º˚'′‘’"″“”:]+/g, ' ')
@@ -41,7 +50,7 @@ function readAngle(input: string): Angle | null {
 
 /** True for "28°30″N", whose second number has the mark of the third. */
 function hasMisplacedMark(input: string): boolean {
-  const [, ...suffixes] = normalizeNumericText(input).split(/[\d.,]+ ?/);
+  const [, ...suffixes] = normalizeNumericText(replaceHindiDirections(input)).split(/[\d.,]+ ?/);
   return suffixes.some((suffix, numberIndex) =>
     UNIT_MARK_PATTERNS.some(
       (pattern, unitIndex) => unitIndex !== numberIndex && pattern.test(suffix),

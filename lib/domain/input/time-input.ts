@@ -1,5 +1,5 @@
-import { parseClockReading } from './clock-reading';
-import { normalizeNumericText, padTwoDigits } from './normalize-input';
+import { normalizeTimeText, parseClockReading } from './clock-reading';
+import { padTwoDigits } from './normalize-input';
 import type { ParseResult } from './parse-result';
 import { parseTimeRange } from './time-range-input';
 
@@ -10,7 +10,7 @@ import { parseTimeRange } from './time-range-input';
 export function parseTimeInput(input: string): ParseResult<string> {
   if (input.trim() === '') return { error: { code: 'time.empty' } };
   if (parseTimeRange(input)) return { error: { code: 'time.span' } };
-  const result = parseClockReading(normalizeNumericText(input));
+  const result = parseClockReading(normalizeTimeText(input));
   if ('error' in result) return result;
   const { hour, minute, second } = result.value;
   const parts = second === 0 ? [hour, minute] : [hour, minute, second];

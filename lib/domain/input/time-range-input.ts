@@ -1,9 +1,9 @@
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 
-import { parseClockReading } from './clock-reading';
-import { normalizeNumericText, padTwoDigits } from './normalize-input';
+import { normalizeTimeText, parseClockReading } from './clock-reading';
+import { padTwoDigits } from './normalize-input';
 
-const RANGE_PATTERN = /^(?:between |from )?(.+?) ?(?:[-~/]|to|and|or) ?(.+)$/;
+const RANGE_PATTERN = /^(?:between |from )?(.+?) ?(?:[-~/]|to|and|or|से|और|या) ?(.+)$/;
 /** After the hyphen of "6-00" or "6-15 pm" stand minutes, not an hour. */
 const MINUTES_PATTERN = /^00$|^(00|1[3-9]|2\d) ?[ap]/;
 const HOUR_ONLY_PATTERN = /^\d{1,2}$/;
@@ -33,7 +33,7 @@ function listEndMinutes(text: string): number[] {
  * shortest, and then the one on the 24-hour clock. Null for text that is not a range.
  */
 export function parseTimeRange(input: string): TimeRange | null {
-  const match = input.length <= MAX_RANGE_LENGTH && RANGE_PATTERN.exec(normalizeNumericText(input));
+  const match = input.length <= MAX_RANGE_LENGTH && RANGE_PATTERN.exec(normalizeTimeText(input));
   if (!match || MINUTES_PATTERN.test(match[2])) return null;
   const [range] = listEndMinutes(match[1])
     .flatMap((start) =>

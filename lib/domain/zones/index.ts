@@ -18,6 +18,6 @@ export type { LocalTimeAtPlace, OffsetKind, UtcOffset, ZonedPlace } from './type
 export { getLocalDayBounds, getOffsetAt, listUtcOffsets, SECONDS_PER_DEGREE } from './utc-offsets';
 export { findZoneId } from './zone-names';
 export { isNauticalZone } from './zone-ranking';
-export { getZoneCityPosition, getZoneCountry, searchZones } from './zone-search';
+export { createZoneSearch, getZoneCityPosition, getZoneCountryCode } from './zone-search';
 
 export type Zones = typeof import('./index');

@@ -1,8 +1,8 @@
 import { tz } from 'moment-timezone';
 import metadata from 'moment-timezone/data/meta/latest.json';
 
-import { splitSearchWords } from '@/lib/contract/search-text';
 import type { GeoPosition } from '@/lib/domain/astrology/input-ranges';
+import { buildSearchText, createWordMatcher } from '@/lib/domain/script/word-matcher';
 
 import { CURRENT_ZONE_IDS, getCurrentZoneId } from './zone-names';
 
@@ -10,10 +10,9 @@ const ZONES: Partial<Record<string, { countries: string[]; lat: number; long: nu
   metadata.zones;
 const COUNTRIES: Record<string, { name: string }> = metadata.countries;
 
-/** The English name of the country that holds the zone's city. Undefined for `UTC` and the sea. */
-export function getZoneCountry(zoneId: string): string | undefined {
-  const countryCode = ZONES[zoneId]?.countries[0];
-  return countryCode && COUNTRIES[countryCode].name;
+/** The ISO 3166 code of the country that holds the zone's city. Undefined for `UTC` and the sea. */
+export function getZoneCountryCode(zoneId: string): string | undefined {
+  return ZONES[zoneId]?.countries[0];
 }
 
 /** moment-timezone adds the minutes of a negative angle: it stores −87°39′ as −87 + 0.65. */
@@ -27,27 +26,28 @@ export function getZoneCityPosition(zoneId: string): GeoPosition | undefined {
   return zone && { latitude: correctAngle(zone.lat), longitude: correctAngle(zone.long) };
 }
 
-function buildSearchIndex(): Map<string, string[]> {
-  const wordsByZone = new Map(
-    [...CURRENT_ZONE_IDS, 'UTC'].map((zoneId) => [
-      zoneId,
-      splitSearchWords(getZoneCountry(zoneId) ?? ''),
-    ]),
+/**
+ * Returns a search for the zone ids whose name, former name or country has each word of the query.
+ * Each table of `countryNameTables` maps country codes to names, in addition to those of tzdb.
+ */
+export function createZoneSearch(
+  countryNameTables: Record<string, string>[] = [],
+): (query: string) => string[] {
+  const namesByZone = new Map(
+    [...CURRENT_ZONE_IDS, 'UTC'].map((zoneId) => {
+      const code = getZoneCountryCode(zoneId);
+      if (!code) return [zoneId, []];
+      return [zoneId, [COUNTRIES[code].name, ...countryNameTables.map((names) => names[code])]];
+    }),
   );
-  for (const name of tz.names())
-    wordsByZone.get(getCurrentZoneId(name))?.push(...splitSearchWords(name));
-  return wordsByZone;
-}
+  for (const name of tz.names()) namesByZone.get(getCurrentZoneId(name))?.push(name);
+  const index = [...namesByZone].map(([zoneId, names]) => ({
+    zoneId,
+    text: buildSearchText(names),
+  }));
 
-let searchIndex: Map<string, string[]> | undefined;
-
-/** Zone ids for which each word of `query` starts a word of the name, a former name or the country. */
-export function searchZones(query: string): string[] {
-  searchIndex ??= buildSearchIndex();
-  const prefixes = splitSearchWords(query);
-  return [...searchIndex]
-    .filter(([, words]) =>
-      prefixes.every((prefix) => words.some((word) => word.startsWith(prefix))),
-    )
-    .map(([zoneId]) => zoneId);
+  return (query) => {
+    const matchesQuery = createWordMatcher(query);
+    return index.filter(({ text }) => matchesQuery(text)).map(({ zoneId }) => zoneId);
+  };
 }

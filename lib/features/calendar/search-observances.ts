@@ -1,4 +1,5 @@
 import type { Observance } from '@/lib/domain/calendar/observances/find-observances';
+import { buildSearchText, createWordMatcher } from '@/lib/domain/script/word-matcher';
 import { foldSpelling, splitWords } from '@/lib/features/learn/search/spelling';
 
 import type { CalendarContext } from './calendar-context';
@@ -16,9 +17,12 @@ export function searchObservances(
   context: CalendarContext,
 ): Observance[] {
   const prefixes = listFoldedWords(query);
+  const matchesQuery = createWordMatcher(query);
   const matches = observances.filter((observance) => {
     const { aliases } = getObservanceEntry(observance, context.content);
-    const words = listFoldedWords([getObservanceName(observance, context), ...aliases].join(' '));
+    const names = [getObservanceName(observance, context), ...aliases];
+    if (matchesQuery(buildSearchText(names))) return true;
+    const words = listFoldedWords(names.join(' '));
     return prefixes.every((prefix) => words.some((word) => word.startsWith(prefix)));
   });
   return omitMonthlyDuplicates(matches);

@@ -1,4 +1,5 @@
-import { normalizeSearchText, splitSearchWords } from '@/lib/contract/search-text';
+import { normalizeSearchText } from '@/lib/contract/search-text';
+import { createWordMatcher } from '@/lib/domain/script/word-matcher';
 
 import type { EntryFilter, ListedEntry } from './journal-entry';
 
@@ -24,9 +25,9 @@ export function searchEntries(
   query: string,
   filter: EntryFilter,
 ): ListedEntry[] {
-  const words = splitSearchWords(query);
+  const matchesQuery = createWordMatcher(query, 'anywhere');
   return index
     .filter(({ entry }) => filter === 'all' || entry.kind === filter)
-    .filter(({ searchText }) => words.every((word) => searchText.includes(word)))
+    .filter(({ searchText }) => matchesQuery(searchText))
     .map(({ entry }) => entry);
 }

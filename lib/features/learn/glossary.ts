@@ -1,7 +1,7 @@
-import type { Content } from '@/content/languages';
+import { DEFAULT_LANGUAGE, type Content } from '@/content/languages';
 import { HOUSE_IDS, type ArticleId, type TermId } from '@/lib/features/glossary/term-ids';
-import { createAstrologyNames, NAME_STYLES } from '@/lib/platform/i18n/astrology-names';
-import type { Locale } from '@/lib/platform/i18n/locale';
+import { NAME_STYLES } from '@/lib/platform/i18n/astrology-names';
+import { createLocale, type Locale } from '@/lib/platform/i18n/locale';
 
 import { getTermName } from './term-names';
 
@@ -29,16 +29,13 @@ export interface GlossaryEntry {
 }
 
 function createEntryBuilder(glossary: Glossary, locale: Locale): (id: TermId) => GlossaryEntry {
-  const styledLocales = NAME_STYLES.map((style) => ({
-    ...locale,
-    names: createAstrologyNames(style, locale.t),
-  }));
+  const englishLocales = NAME_STYLES.map((style) => createLocale(DEFAULT_LANGUAGE, style));
   return (id) => {
     const content: DefinitionContent = glossary[id];
     const { definition, article = id, sanskrit, devanagari, aliases = [] } = content;
     const name = getTermName(id, locale);
-    const catalogueNames = styledLocales.map((styledLocale) => getTermName(id, styledLocale));
-    const otherNames = [...catalogueNames, sanskrit, devanagari]
+    const latinNames = englishLocales.map((englishLocale) => getTermName(id, englishLocale));
+    const otherNames = [...new Set([...latinNames, sanskrit, devanagari])]
       .filter((otherName) => otherName !== undefined)
       .filter((otherName) => otherName !== name);
     // JSON strings are not typed as ids; the content tests check that each one resolves.

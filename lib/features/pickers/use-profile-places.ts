@@ -1,5 +1,5 @@
 import type { Place } from '@/lib/contract/places';
-import { splitSearchWords } from '@/lib/contract/search-text';
+import { buildSearchText, createWordMatcher } from '@/lib/domain/script/word-matcher';
 import { useLocalQuery } from '@/lib/platform/query/use-local-query';
 import type { Database } from '@/lib/platform/storage/local-store';
 import { filterVisible } from '@/lib/platform/storage/records';
@@ -23,10 +23,7 @@ export function useProfilePlaces(query: string): Place[] {
     tables: [profiles],
     read: selectProfilePlaces,
   });
-  const prefixes = splitSearchWords(query);
-  const matches = places.filter(({ label }) => {
-    const words = splitSearchWords(label);
-    return prefixes.every((prefix) => words.some((word) => word.startsWith(prefix)));
-  });
+  const matchesQuery = createWordMatcher(query);
+  const matches = places.filter(({ label }) => matchesQuery(buildSearchText([label])));
   return [...new Set([...matches, ...places])].slice(0, MAX_PLACE_COUNT);
 }

@@ -1,9 +1,9 @@
 import type { Content } from '@/content/languages';
 import { BODIES, type Body, SIGN_IDS, type SignId } from '@/lib/domain/astrology';
+import { MONTH_NAMES } from '@/lib/domain/input/month-names';
 import type { DashaVocabulary } from '@/lib/domain/printout/parse-dasha';
 import { getGlossaryEntry } from '@/lib/features/learn/glossary';
 import { buildNameKey } from '@/lib/features/learn/search/spelling';
-import { listMonthOptions } from '@/lib/features/pickers/month-options';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
 export interface PrintoutVocabulary extends DashaVocabulary {
@@ -15,8 +15,8 @@ export interface PrintoutVocabulary extends DashaVocabulary {
 const ABBREVIATIONS: Record<SignId | Body, string[]> = {
   aries: ['ar'], taurus: ['ta'], gemini: ['ge'], cancer: ['cn', 'cnc'], leo: ['le'], virgo: ['vi', 'vir'],
   libra: ['li'], scorpio: ['sc'], sagittarius: ['sg', 'sgr'], capricorn: ['cp'], aquarius: ['aq', 'aqr'],
-  pisces: ['pi', 'psc'], sun: ['su'], moon: ['mo', 'mon'], mars: ['ma'], mercury: ['me'], jupiter: ['ju'],
-  venus: ['ve'], saturn: ['sa'], rahu: ['ra'], ketu: ['ke'],
+  pisces: ['pi', 'psc'], sun: ['su', 'सू'], moon: ['mo', 'mon', 'चं'], mars: ['ma', 'मं'], mercury: ['me', 'बु'],
+  jupiter: ['ju', 'गु', 'बृ'], venus: ['ve', 'शु'], saturn: ['sa', 'श'], rahu: ['ra', 'रा'], ketu: ['ke', 'के'],
 };
 const SIGN_SYMBOLS = [...'♈♉♊♋♌♍♎♏♐♑♒♓'];
 const MIN_PREFIX_LENGTH = 3;
@@ -53,6 +53,6 @@ export function createVocabulary(
       const index = findBodyIndex(word);
       return index === null ? null : BODIES[index];
     },
-    findMonth: createIndexFinder(listMonthOptions(locale).map(({ label }) => [label])),
+    findMonth: createIndexFinder(MONTH_NAMES),
   };
 }

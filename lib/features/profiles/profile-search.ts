@@ -1,9 +1,8 @@
-import { splitSearchWords } from '@/lib/contract/search-text';
+import { buildSearchText, createWordMatcher } from '@/lib/domain/script/word-matcher';
 import type { Database } from '@/lib/platform/storage/local-store';
 import { filterVisible, ROW_ID } from '@/lib/platform/storage/records';
 import { profiles } from '@/lib/platform/storage/schema';
 
-/** Each word of `text` follows a space, so that one substring search finds a word's prefix. */
 type SearchIndex = { rowId: number; text: string }[];
 
 /** The index is in memory, because SQLite cannot ignore accents or the case of non-ASCII letters. */
@@ -20,14 +19,12 @@ export async function buildSearchIndex(
     // The region and country are omitted: "Indi" must find Indira, not every birth in India.
     const [town] = row.placeLabel.split(',');
     const fields = [row.name, row.groupName, row.note, town, row.birthDate.slice(0, 4)];
-    return { rowId: row.rowId, text: ` ${splitSearchWords(fields.join(' ')).join(' ')}` };
+    return { rowId: row.rowId, text: buildSearchText(fields) };
   });
 }
 
 /** The row ids of the profiles in which each word of `query` starts a word. */
 export function searchProfiles(index: SearchIndex, query: string): number[] {
-  const prefixes = splitSearchWords(query).map((word) => ` ${word}`);
-  return index
-    .filter(({ text }) => prefixes.every((prefix) => text.includes(prefix)))
-    .map(({ rowId }) => rowId);
+  const matchesQuery = createWordMatcher(query);
+  return index.filter(({ text }) => matchesQuery(text)).map(({ rowId }) => rowId);
 }

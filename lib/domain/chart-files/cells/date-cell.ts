@@ -4,16 +4,13 @@ import {
   type Calendar,
   type DateParts,
 } from '@/lib/domain/input/date-input';
+import { findMonthNumber } from '@/lib/domain/input/month-names';
 import { getParsedValue } from '@/lib/domain/input/parse-result';
 import { addCalendarDays } from '@/lib/domain/time/calendar-date';
 
 import { ChartFileError } from '../problems';
 import type { DateOrder } from '../types';
 
-const MONTH_NAMES =
-  'january february march april may june july august september october november december'.split(
-    ' ',
-  );
 const WEEKDAY_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
 /** Day 0 of a spreadsheet's serial dates. */
 const SERIAL_EPOCH = '1899-12-30';
@@ -41,9 +38,7 @@ function readDateParts(text: string, order: DateOrder): DateParts | null {
   const isNumeric = /^\d+$/.test(first + second);
   const isMonthFirst = isNumeric ? order === 'monthFirst' && !isYearFirst : /^\D/.test(first);
   const [day, monthText] = isMonthFirst ? [second, first] : [first, second];
-  const month = isNumeric
-    ? Number(monthText)
-    : MONTH_NAMES.findIndex((name) => monthText.length >= 3 && name.startsWith(monthText)) + 1;
+  const month = isNumeric ? Number(monthText) : findMonthNumber(monthText);
   return month >= 1 && month <= 12 ? { day, month: String(month), year } : null;
 }
 

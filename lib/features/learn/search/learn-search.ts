@@ -1,5 +1,6 @@
+import { DEFAULT_LANGUAGE } from '@/content/languages';
 import { ARTICLE_IDS } from '@/lib/features/glossary/term-ids';
-import type { Locale } from '@/lib/platform/i18n/locale';
+import { createLocale, type Locale } from '@/lib/platform/i18n/locale';
 
 import {
   getArticlePreview,
@@ -18,6 +19,12 @@ function listAllNames({ name, otherNames, aliases }: GlossaryEntry): string[] {
   return [name, ...otherNames, ...aliases];
 }
 
+/** Lists a term's values in the language of `locale` and in English. */
+function createValueLister(locale: Locale): (entry: GlossaryEntry) => string[] {
+  const tables = [locale, createLocale(DEFAULT_LANGUAGE, 'english')].map(listValuesByTerm);
+  return ({ id }) => [...new Set(tables.flatMap((valuesByTerm) => valuesByTerm[id] ?? []))];
+}
+
 function listStopWords({ t }: Locale): string[] {
   return splitWords(t('learn:search.stopWords'));
 }
@@ -28,7 +35,7 @@ export function createArticleSearch(
   locale: Locale,
 ): (text: string) => ArticlePreview[] {
   const entries = listGlossaryEntries(content.glossary, locale);
-  const valuesByTerm = listValuesByTerm(locale);
+  const listValues = createValueLister(locale);
   const documents = ARTICLE_IDS.map((id) => {
     const preview = getArticlePreview(id, content, locale);
     const { introduction, sections } = content.articles[id];
@@ -41,7 +48,7 @@ export function createArticleSearch(
       names: [preview.title, ...linkedEntries.flatMap(listAllNames)],
       keywords: [
         locale.t(`learn:categories.${getReadingPosition(id).category}.keywords`),
-        ...linkedEntries.flatMap((entry) => valuesByTerm[entry.id] ?? []),
+        ...linkedEntries.flatMap(listValues),
       ],
       summary: [preview.summary, ...factValues].join(' '),
       text: [introduction, ...sectionTexts, ...calculatedValues].join(' '),
@@ -54,11 +61,11 @@ export function createTermSearch(
   entries: GlossaryEntry[],
   locale: Locale,
 ): (text: string) => GlossaryEntry[] {
-  const valuesByTerm = listValuesByTerm(locale);
+  const listValues = createValueLister(locale);
   const documents = entries.map((entry) => ({
     item: entry,
     names: listAllNames(entry),
-    keywords: valuesByTerm[entry.id] ?? [],
+    keywords: listValues(entry),
     summary: entry.definition,
   }));
   return createSearchIndex(documents, listStopWords(locale));

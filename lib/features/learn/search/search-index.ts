@@ -1,5 +1,7 @@
 import MiniSearch, { type Query, type SearchOptions } from 'minisearch';
 
+import { buildSearchText, createWordMatcher } from '@/lib/domain/script/word-matcher';
+
 import { buildNameKey, foldSpelling, splitWords } from './spelling';
 
 interface SearchDocument<Item> {
@@ -85,10 +87,21 @@ export function createSearchIndex<Item>(
     searchOptions: { boost: FIELD_BOOSTS },
   });
   index.addAll(documents.map((document, id) => ({ id, ...buildFields(document) })));
+  const nameTexts = (['names', 'keywords'] as const).flatMap((field) =>
+    documents.map((document) => ({ item: document.item, text: buildSearchText(document[field]) })),
+  );
 
   function findItems(queries: Query[]): Item[] {
     const results = queries.flatMap((query) => index.search(query));
     return [...new Set(results.map(({ id }) => documents[id].item))];
+  }
+
+  /** Finds names and keywords that are written only in the other script, names first. */
+  function findTransliteratedItems(words: string[]): Item[] {
+    if (words.length === 0) return [];
+    const matchesQuery = createWordMatcher(words.join(' '));
+    const matches = nameTexts.filter(({ text }) => matchesQuery(text));
+    return [...new Set(matches.map(({ item }) => item))];
   }
 
   return (text) => {
@@ -96,6 +109,9 @@ export function createSearchIndex<Item>(
     const significantWords = allWords.filter((word) => !stopWords.includes(word));
     const words = significantWords.length > 0 ? significantWords : allWords;
     const items = findItems(listRankedQueries(text, words));
-    return items.length > 0 ? items : findItems(listFallbackQueries(words));
+    if (items.length > 0) return items;
+    const transliteratedItems = findTransliteratedItems(words);
+    if (transliteratedItems.length > 0) return transliteratedItems;
+    return findItems(listFallbackQueries(words));
   };
 }

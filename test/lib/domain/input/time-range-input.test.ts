@@ -9,6 +9,8 @@ test.each([
   ['1400-1445 hrs', '14:22', 23],
   ['10 pm to midnight', '23:00', 60],
   ['९-१७', '13:00', 240],
+  ['रात 10 से 11 बजे के बीच', '22:30', 30],
+  ['शाम 4 या 5 बजे', '16:30', 30],
 ])('parses %j as %s ±%i minutes', (text, time, toleranceMinutes) => {
   expect(parseTimeRange(text)).toEqual({ time, toleranceMinutes, crossesMidnight: false });
 });

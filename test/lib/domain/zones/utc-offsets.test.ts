@@ -1,4 +1,9 @@
-import { getLocalDayBounds, getOffsetAt, searchZones, listUtcOffsets } from '@/lib/domain/zones';
+import {
+  createZoneSearch,
+  getLocalDayBounds,
+  getOffsetAt,
+  listUtcOffsets,
+} from '@/lib/domain/zones';
 import { getZoneHistory } from '@/lib/domain/zones/zone-history';
 import reference from '@/test/fixtures/reference/offsets.json';
 
@@ -61,7 +66,7 @@ describe('listUtcOffsets', () => {
 });
 
 test('the periods of every listed zone meet with no gap or overlap', () => {
-  const invalidZones = searchZones('').filter((zone) =>
+  const invalidZones = createZoneSearch()('').filter((zone) =>
     getZoneHistory(zone).some(
       ({ start, end }, index, history) =>
         start >= end || start !== (history[index - 1]?.end ?? -Infinity),

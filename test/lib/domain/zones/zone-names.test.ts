@@ -1,4 +1,7 @@
-import { findZoneId, searchZones } from '@/lib/domain/zones';
+import hindiCountryNames from '@/content/hi/countries.json';
+import { createZoneSearch, findZoneId } from '@/lib/domain/zones';
+
+const searchZones = createZoneSearch([hindiCountryNames]);
 
 test.each([
   ['ASIA/KOLKATA', 'Asia/Kolkata'],
@@ -22,6 +25,9 @@ test.each([
   ['nepal', 'Asia/Kathmandu'],
   ['São Paulo', 'America/Sao_Paulo'],
   ['america/new_y', 'America/New_York'],
+  ['नेपाल', 'Asia/Kathmandu'],
+  ['कोलकाता', 'Asia/Kolkata'],
+  ['मिस्र', 'Africa/Cairo'],
 ])('searchZones finds only one zone for %j', (query, expectedId) => {
   expect(searchZones(query)).toEqual([expectedId]);
 });

@@ -152,3 +152,10 @@ test.each([
 
   expect(missedNames).toEqual([]);
 });
+
+test.each([
+  ['एकादशी', 'tithi'],
+  ['कार्तिक', 'lunar-month'],
+])('%s, which the English text has only in Latin letters, finds its term', (query, expectedId) => {
+  expect(searchTerms(query).map(({ id }) => id)).toContain(expectedId);
+});
