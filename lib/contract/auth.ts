@@ -15,10 +15,20 @@ export const codeSchema = z.string().trim().length(CODE_LENGTH).regex(/^\d+$/);
 /** A password that is being checked, not chosen: a short one is wrong, not malformed. */
 const enteredPassword = z.string().min(1).max(MAX_PASSWORD_LENGTH);
 
+/** The code of the language in which to write the mail. The server falls back to English. */
+const mailLanguage = z.string().max(35).optional();
+
 export const attemptSchema = z.object({ attemptId: z.uuid() });
 export type Attempt = z.infer<typeof attemptSchema>;
 
-export const signUpRequestSchema = z.object({ email: emailSchema, password: passwordSchema });
+export const resendRequestSchema = attemptSchema.extend({ language: mailLanguage });
+export type ResendRequest = z.infer<typeof resendRequestSchema>;
+
+export const signUpRequestSchema = z.object({
+  email: emailSchema,
+  password: passwordSchema,
+  language: mailLanguage,
+});
 export type SignUpRequest = z.infer<typeof signUpRequestSchema>;
 
 export const verifyRequestSchema = attemptSchema.extend({ code: codeSchema });
@@ -27,7 +37,7 @@ export type VerifyRequest = z.infer<typeof verifyRequestSchema>;
 export const signInRequestSchema = z.object({ email: emailSchema, password: enteredPassword });
 export type SignInRequest = z.infer<typeof signInRequestSchema>;
 
-export const resetRequestSchema = z.object({ email: emailSchema });
+export const resetRequestSchema = z.object({ email: emailSchema, language: mailLanguage });
 export type ResetRequest = z.infer<typeof resetRequestSchema>;
 
 export const confirmResetRequestSchema = verifyRequestSchema.extend({ password: passwordSchema });

@@ -4,6 +4,7 @@ import {
   attemptSchema,
   changePasswordRequestSchema,
   confirmResetRequestSchema,
+  resendRequestSchema,
   resetRequestSchema,
   sessionSchema,
   signInRequestSchema,
@@ -26,7 +27,7 @@ const SESSION_RESPONSE = { 200: sessionSchema };
 const SCHEMAS = {
   signUp: { summary: 'Start a sign-up', body: signUpRequestSchema, response: ATTEMPT_RESPONSE },
   verify: { summary: 'Finish a sign-up', body: verifyRequestSchema, response: SESSION_RESPONSE },
-  resend: { summary: 'Send a new code', body: attemptSchema, response: NO_CONTENT_RESPONSE },
+  resend: { summary: 'Send a new code', body: resendRequestSchema, response: NO_CONTENT_RESPONSE },
   reset: {
     summary: 'Start a password reset',
     body: resetRequestSchema,

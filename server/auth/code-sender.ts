@@ -12,7 +12,7 @@ import { findUserByEmail } from './users';
 
 /** Mails a new code for the attempt, and resolves with that code. */
 type SendCode = (
-  request: FastifyRequest,
+  request: FastifyRequest<{ Body: { language?: string } }>,
   attempt: Pick<AttemptRow, 'purpose' | 'email'>,
 ) => Promise<string>;
 
@@ -31,8 +31,9 @@ export function createCodeSender({ db, pool, mailer }: ServerContext): SendCode 
 
     const code = generateCode();
     const hasAccount = (await findUserByEmail(db, attempt.email)) !== undefined;
+    const mail = composeAttemptMail(attempt, code, hasAccount, request.body.language);
     try {
-      await mailer.sendMail(composeAttemptMail(attempt, code, hasAccount), request.log);
+      await mailer.sendMail(mail, request.log);
     } catch {
       await clientThrottle.refund(mailboxKey, addressKey);
       await recipientThrottle.refund(mailboxKey);

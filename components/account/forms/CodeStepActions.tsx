@@ -17,7 +17,9 @@ export function CodeStepActions({ attemptId, onRestart }: Props): ReactElement {
   const { t } = useTranslation('account');
   const locale = useLocale();
   const { backend } = useServices();
-  const resend = useMutation({ mutationFn: () => backend.resendCode({ attemptId }) });
+  const resend = useMutation({
+    mutationFn: () => backend.resendCode({ attemptId, language: locale.language }),
+  });
   return (
     <>
       {resend.isSuccess && <Notice tone="warning" icon="mail-outline" message={t('code.resent')} />}

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { signUpRequestSchema } from '@/lib/contract/auth';
 import { useAccountForm } from '@/lib/features/account/use-account-form';
 import { useServices } from '@/lib/platform/services/services-context';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { CredentialFields } from '../fields/CredentialFields';
 import type { AuthStepProps } from './auth-step';
@@ -14,12 +15,13 @@ import { AuthFormLayout } from './AuthFormLayout';
 export function SignUpForm({ email, onStepChange }: AuthStepProps): ReactElement {
   const { t } = useTranslation('account');
   const { backend } = useServices();
+  const { language } = useLocale();
   const form = useAccountForm({
     schema: signUpRequestSchema,
     defaultValues: { email, password: '' },
     fieldsByErrorCode: { common_password: 'password' },
     async onSubmit(values) {
-      const { attemptId } = await backend.signUp(values);
+      const { attemptId } = await backend.signUp({ ...values, language });
       onStepChange({ name: 'signUpCode', email: values.email, attemptId });
     },
   });

@@ -3,6 +3,7 @@ import type {
   ChangePasswordRequest,
   ConfirmResetRequest,
   DeleteAccountRequest,
+  ResendRequest,
   ResetRequest,
   Session,
   SignInRequest,
@@ -50,7 +51,7 @@ export interface Backend {
   signUp(request: SignUpRequest): Promise<Attempt>;
   verifySignUp(request: VerifyRequest): Promise<Session>;
   /** Replaces the code of a sign-up or reset attempt. */
-  resendCode(attempt: Attempt): Promise<void>;
+  resendCode(request: ResendRequest): Promise<void>;
   signIn(request: SignInRequest): Promise<Session>;
   signOut(token: string): Promise<void>;
   requestPasswordReset(request: ResetRequest): Promise<Attempt>;

@@ -26,6 +26,29 @@ async function startReset(email) {
   return { attemptId: body.attemptId, code: await server.mailbox.waitForCode(email) };
 }
 
+describe('the language of the mail', () => {
+  test.each([
+    ['/auth/signup', 'hi', /यह कोड डालें/],
+    ['/auth/reset', 'hi', /कोई खाता नहीं है/],
+    ['/auth/signup', 'ta', /Enter this code/],
+  ])('follows the request to %s in "%s"', async (path, language, expectedText) => {
+    const email = generateEmail();
+
+    await postJson(path, { email, password: TEST_PASSWORD, language });
+
+    expect((await server.mailbox.waitForMail(email)).text).toMatch(expectedText);
+  });
+
+  test('follows the request for a new code', async () => {
+    const email = generateEmail();
+    const { attemptId } = await startSignUp(server, email);
+
+    await postJson('/auth/resend', { attemptId, language: 'hi' });
+
+    expect((await server.mailbox.waitForMail(email)).subject).toMatch(/तारावली/);
+  });
+});
+
 describe('sign-up', () => {
   test('the e-mailed code creates a signed-in account', async () => {
     const { email, token } = await createAccount(server);
