@@ -41,12 +41,15 @@ export const MonthLists = memo(function MonthLists({ days }: { days: MonthDay[] 
         observances={days.flatMap(({ observances }) => observances)}
       />
       <RowGroup title={t('calendar:month.listTitle')}>
-        {listLunarMonthRuns(days, context).map((run) => {
+        {listLunarMonthRuns(days, context).map((run, index, runs) => {
           const { month, date } = run.first;
+          const isFirstOfYear = month.shakaYear !== runs[index - 1]?.first.month.shakaYear;
           return (
             <View key={date} accessible className="px-4 py-2.5">
               <Text variant="label">{describeRun(run)}</Text>
-              <Text variant="caption">{describeReckoningAndYears(month, reckoning, locale)}</Text>
+              {isFirstOfYear && (
+                <Text variant="caption">{describeReckoningAndYears(month, reckoning, locale)}</Text>
+              )}
               {month.isAdhika && <Text className="pt-1">{t('calendar:month.adhikaNote')}</Text>}
               {month.kshayaIndex !== null && (
                 <Text className="pt-1">{t('calendar:month.kshayaNote')}</Text>

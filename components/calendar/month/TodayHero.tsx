@@ -23,10 +23,11 @@ function describeWait(today: string, date: string, { t, formatCalendarDate }: Lo
 
 export const TodayHero = memo(function TodayHero({ today }: { today: string }): ReactElement {
   const context = useCalendarContext();
-  const { locale } = context;
+  const { calendar, locale } = context;
   const { t, formatCalendarDate } = locale;
   const next = useMemo(() => findNextObservance(today, context), [today, context]);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const eyebrowKey = calendar.getDay(today).hasSunrise ? 'today' : 'todayWithoutSunrise';
   return (
     <GradientCard contentClassName="gap-0 p-0">
       <Pressable
@@ -37,7 +38,9 @@ export const TodayHero = memo(function TodayHero({ today }: { today: string }): 
       >
         <LunarDateHeadline
           date={today}
-          eyebrow={t('calendar:hero.today', { date: formatCalendarDate(today, 'weekdayDayMonth') })}
+          eyebrow={t(`calendar:hero.${eyebrowKey}`, {
+            date: formatCalendarDate(today, 'weekdayDayMonth'),
+          })}
         />
       </Pressable>
       <View className="mx-4 h-px bg-onHero opacity-20" />

@@ -7,8 +7,10 @@ import { interpolate } from '@/content/interpolation';
 import { listExaminedDays } from '@/lib/domain/calendar/observances/evidence';
 import type { Occurrence } from '@/lib/domain/calendar/observances/types';
 import { useCalendarContext } from '@/lib/features/calendar/calendar-context';
+import { listConventionNotes } from '@/lib/features/calendar/convention-notes';
 import { getBasisName } from '@/lib/features/calendar/observance-text';
 import { formatPlaceSpan } from '@/lib/features/calendar/place-time';
+import { useCalculationOptions } from '@/lib/platform/settings/settings-store';
 
 import { TimeRow } from '../TimeRow';
 import { EvidenceTimeline } from './EvidenceTimeline';
@@ -24,9 +26,10 @@ export function DayExplanation({
   decision,
 }: Pick<Occurrence, 'basis' | 'decision'>): ReactElement {
   const context = useCalendarContext();
+  const { ayanamsa } = useCalculationOptions();
   const { calendar, content, locale } = context;
   const { t, formatCalendarDate } = locale;
-  const { conventions, parts, reasons, related: relatedNames } = content.explanations;
+  const { parts, reasons, related: relatedNames } = content.explanations;
   const { otherDay, related } = decision;
   const examinedDays = listExaminedDays({ basis, decision }, calendar);
   const name = getBasisName(basis, locale);
@@ -39,10 +42,11 @@ export function DayExplanation({
         </Text>
         {!isIngress && <Text>{interpolate(parts[decision.part].rule, { name })}</Text>}
         <Text>{reasons[decision.reason]}</Text>
-        {decision.isMoonriseMissing && <Text variant="muted">{conventions.noMoonrise}</Text>}
-        {examinedDays.some(({ day }) => day.isPolar) && (
-          <Text variant="muted">{conventions.polarSun}</Text>
-        )}
+        {listConventionNotes({ basis, decision }, ayanamsa, context).map((note) => (
+          <Text key={note} variant="muted">
+            {note}
+          </Text>
+        ))}
       </View>
       <EvidenceTimeline name={name} span={basis.span} examinedDays={examinedDays} />
       <View role="list" className="gap-1.5">

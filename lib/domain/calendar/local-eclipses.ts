@@ -3,7 +3,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { createAstroTime } from '@/lib/domain/astrology/ephemeris/time-scale';
-import { intersectSpans, type TimeSpan } from '@/lib/domain/time/time-span';
+import type { TimeSpan } from '@/lib/domain/time/time-span';
 
 import type { Eclipse } from './eclipses';
 import type { PlaceCalendar } from './place-calendar';
@@ -19,7 +19,10 @@ export interface LocalEclipse extends Eclipse {
   localPeak: Date;
   /** Each lies inside the one before it. Empty for a solar eclipse that misses the place. */
   phases: EclipsePhase[];
-  /** The time above the horizon, with the deepest phase in it. Null when nothing can be seen. */
+  /**
+   * The time above the horizon, with the deepest phase in it. It includes a penumbral phase only if
+   * no other is visible. Null when nothing can be seen.
+   */
   visible: EclipsePhase | null;
 }
 
@@ -62,19 +65,32 @@ function findSolarCircumstances(peak: Date, { place }: PlaceCalendar): Circumsta
   return { localPeak, phases };
 }
 
+function findVisiblePhase(
+  body: 'sun' | 'moon',
+  phases: EclipsePhase[],
+  { horizon }: PlaceCalendar,
+): EclipsePhase | null {
+  const visiblePhases = phases.flatMap((phase) => {
+    const span = horizon.findVisibleSpan(body, phase);
+    return span ? { ...span, type: phase.type } : [];
+  });
+  const deepest = visiblePhases.at(-1);
+  if (!deepest) return null;
+  const { from, to } = visiblePhases.find(({ type }) => type === 'partial') ?? deepest;
+  return { from, to, type: deepest.type };
+}
+
 /** How `eclipse` appears from the calendar's place, at sea level under a clear sky. */
 export function localizeEclipse(eclipse: Eclipse, calendar: PlaceCalendar): LocalEclipse {
   const isSolar = eclipse.kind === 'solar';
   const { localPeak, phases } = isSolar
     ? findSolarCircumstances(eclipse.peak, calendar)
     : findLunarCircumstances(eclipse.peak);
-  const span = phases[0] && calendar.horizon.findVisibleSpan(isSolar ? 'sun' : 'moon', phases[0]);
-  const deepest = span && phases.findLast((phase) => intersectSpans(phase, span));
   return {
     ...eclipse,
     date: calendar.getCivilDate(localPeak),
     localPeak,
     phases,
-    visible: deepest ? { ...span, type: deepest.type } : null,
+    visible: findVisiblePhase(isSolar ? 'sun' : 'moon', phases, calendar),
   };
 }

@@ -13,7 +13,9 @@ export interface SunriseDay extends TimeSpan {
   /** 0 for Sunday. */
   weekday: number;
   sunset: Date;
-  /** Without a sunrise `from` is 06:00, and without both events `sunset` is halfway to `to`. */
+  /** When false, `from` is 06:00 on the place's clock. */
+  hasSunrise: boolean;
+  /** The day lacks a sunrise or a sunset, and `sunset` is halfway from `from` to `to`. */
   isPolar: boolean;
 }
 
@@ -107,6 +109,7 @@ export class PlaceCalendar {
       date,
       weekday: getWeekday(date),
       sunset: sunset ?? getInstantAtFraction(span, 1 / 2),
+      hasSunrise,
       isPolar: sunset === null,
     };
   }

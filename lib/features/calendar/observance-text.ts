@@ -66,12 +66,12 @@ export function describeObservanceHour(
   const { date } = decision.day;
   if (!hour) {
     const name = getBasisName(basis, locale);
-    const from = formatPlaceTime(basis.span.from, date, context);
     const to = formatPlaceTime(basis.span.to, date, context);
-    if (basis.kind === 'ingress') return t('calendar:hours.ingress', { name, time: from });
-    return basis.span.from <= decision.day.from
-      ? t('calendar:hours.spanEnd', { name, to })
-      : t('calendar:hours.span', { name, from, to });
+    if (basis.kind === 'ingress') return t('calendar:hours.ingress', { name, time: to });
+    if (basis.span.from <= decision.day.from) return t('calendar:hours.spanEnd', { name, to });
+    // `from` keeps its date, because "from 11:58 to 14:32 on 9 Oct" reads as one afternoon.
+    const from = formatPlaceTime(basis.span.from, null, context);
+    return t('calendar:hours.span', { name, from, to });
   }
   if (hour.kind === 'parana') {
     const paranaDate = calendar.getCivilDate(hour.from);

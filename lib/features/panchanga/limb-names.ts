@@ -2,8 +2,6 @@ import type { Limb } from '@/lib/domain/astrology';
 import type { TermId } from '@/lib/features/glossary/term-ids';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
-/** The limbs that follow the Sun and Moon. The fifth, the vara, follows the sunrise. */
-
 export const LIMB_TERMS: Record<Limb | 'vara', TermId> = {
   vara: 'vara',
   tithi: 'tithi',

@@ -1,4 +1,5 @@
 import { computeDayAlmanac, type Almanac, type CalculationOptions } from '@/lib/domain/astrology';
+import { getWeekday } from '@/lib/domain/time/calendar-date';
 import { convertToLocal } from '@/lib/domain/time/local-time';
 import type { UtcOffset } from '@/lib/domain/zones';
 import type { StoredPlace } from '@/lib/features/pickers/place-input';
@@ -51,9 +52,8 @@ export function computePlaceAlmanac(
   const { from, to } = zones.getLocalDayBounds(date, { latitude, longitude, zone });
   if (from >= to) return null;
 
-  const weekday = new Date(date).getUTCDay();
   const almanac = computeDayAlmanac(
-    { dayStart: from, dayEnd: to, weekday, latitude, longitude },
+    { dayStart: from, dayEnd: to, weekday: getWeekday(date), latitude, longitude },
     options,
   );
 

@@ -149,7 +149,7 @@ test('an eclipse in Transits opens its local times', async () => {
 
   fireEvent.press(screen.getAllByText('Local times and visibility')[0]);
 
-  await expectText(/^Seen from here as a total eclipse/);
+  await expectText(/^Seen from here .+, and total for part/);
 });
 
 test.each(['/', '/horoscope', '/calendar'])('Transits is one tap from %s', async (url) => {

@@ -36,10 +36,10 @@ test('a solar eclipse during the local night has no phases', () => {
 });
 
 // In eclipses.json the lunar eclipse of 7 September 2025 peaks at 18:11 UT.
-test('a lunar eclipse around the local midnight is visible throughout', () => {
+test('a lunar eclipse around the local midnight is visible throughout its partial phase', () => {
   const { phases, visible } = findLocalEclipse('2025-09-07', DELHI);
 
-  expect(visible).toEqual({ ...phases[0], type: 'total' });
+  expect(visible).toEqual({ ...phases.find(({ type }) => type === 'partial'), type: 'total' });
 });
 
 test('a lunar eclipse around the local noon is not visible', () => {

@@ -6,6 +6,7 @@ import {
   OPTIONAL_GROUPS,
 } from '@/lib/domain/calendar';
 import * as zones from '@/lib/domain/zones';
+import { listConventionNotes } from '@/lib/features/calendar/convention-notes';
 import { listLunarMonthRuns, listMonthDays } from '@/lib/features/calendar/month-days';
 import {
   describeObservanceHour,
@@ -108,6 +109,26 @@ test('a search lists Kartika Purnima once, although it is also a monthly Purnima
   const ids = searchObservances(november, 'Kartika Purnima', delhi).map(({ id }) => id);
 
   expect(ids).toEqual(['kartika-purnima']);
+});
+
+test.each([
+  ['makar-sankranti', 'raman', [expect.stringMatching(/Lahiri.+Raman/)]],
+  ['makar-sankranti', 'lahiri', []],
+  ['vasant-panchami', 'raman', []],
+])('%s with the %s ayanamsa has a note only if Transits would differ', (id, ayanamsa, expected) => {
+  const observance = listVisibleObservances('2026-01-01', '2026-01-31', delhi).find(
+    (found) => found.id === id,
+  );
+
+  expect(listConventionNotes(observance, ayanamsa, delhi)).toEqual(expected);
+});
+
+test('a tithi that starts after sunrise is described with both of its dates', () => {
+  const navami = listVisibleObservances('2026-10-19', '2026-10-19', delhi).find(
+    ({ id }) => id === 'maha-navami',
+  );
+
+  expect(describeObservanceHour(navami, delhi)).toMatch(/^Navami from .+ 19 Oct to .+ 20 Oct$/);
 });
 
 test('the hour of an Ekadashi is its parana on the next date', () => {
