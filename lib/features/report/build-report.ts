@@ -14,7 +14,9 @@ import { renderTitleBlock } from './sections/title-block';
 
 function renderStudySections(input: ReportInput): SafeHtml[] {
   const sections = STUDY_ENTRIES.flatMap((entry) => listEntrySections(entry, input.now));
-  return sections.map((section) => renderChartSection(section, input));
+  return sections
+    .filter(({ needsDashas }) => !needsDashas || input.profileChart.dashas)
+    .map((section) => renderChartSection(section, input));
 }
 
 /** The disclaimer shares a section with the calculation, so it is never alone on the last page. */

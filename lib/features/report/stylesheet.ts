@@ -26,6 +26,7 @@ const RULES = `
   section, .frame, .note, tr { break-inside: avoid; }
   section:has(> section) { break-inside: auto; }
   h2, h3, h2 + p, h3 + p { break-after: avoid; }
+  section > :is(dl, p):has(~ section) { break-after: avoid; }
   section > * + * { margin-top: 8px; }
   svg { display: block; }
 

@@ -23,13 +23,17 @@ beforeEach(() => {
   });
 });
 
-async function pressExport(overrides = {}, settings = {}) {
+async function openChart(overrides = {}, settings = {}) {
   const profile = buildProfile(overrides);
   await renderApp('/', {
     records: { profile: [profile] },
     settings: { activeProfileId: profile.id, ...settings },
     services: { pdfExporter },
   });
+}
+
+async function pressExport(overrides, settings) {
+  await openChart(overrides, settings);
   fireEvent.press(await screen.findByLabelText('Export PDF'));
 }
 
@@ -47,6 +51,15 @@ test('acceptance check 10: Export PDF shares a file with the details table', asy
     }),
   );
   expect(await readSharedFile()).toMatch(/<table>.*Moon.*Aquarius.*Shatabhisha.*<\/table>/s);
+});
+
+test('Chart shares the full report', async () => {
+  await openChart();
+
+  fireEvent.press(await screen.findByText('Full report'));
+
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  expect(await readSharedFile()).toContain('<h2>Shadbala</h2>');
 });
 
 // The Swiss Ephemeris fixtures put Rahu at 269.1443° (mean) and 268.0890° (true) for this birth,

@@ -13,18 +13,21 @@ const UNCERTAIN_NAKSHATRA = { ...APPROXIMATE_TIME, birthTime: '14:30' };
 
 async function renderReport(
   profile = {},
-  { options, chartStyle = 'north', nameStyle = 'english', now = new Date(2020, 5, 1) } = {},
+  { length, options, chartStyle = 'north', nameStyle = 'english', now = new Date(2020, 5, 1) } = {},
 ) {
   const profileChart = await computeProfileChart(buildProfile(profile), options);
   const locale = createLocale('en', nameStyle);
-  const { html } = buildReport({
-    profileChart,
-    locale,
-    birthSummary: createBirthSummarySection('amanta'),
-    chartStyle,
-    passages,
-    now,
-  });
+  const { html } = buildReport(
+    {
+      profileChart,
+      locale,
+      birthSummary: createBirthSummarySection('amanta'),
+      chartStyle,
+      passages,
+      now,
+    },
+    length,
+  );
   const text = html
     .split('<body>')[1]
     .replace(/<[^>]+>/g, ' ')
@@ -118,6 +121,13 @@ describe('an approximate time', () => {
     expect((await renderReport(APPROXIMATE_TIME)).text).toContain(`Ascendant in ${sign} Possible`);
   });
 
+  test('lists the candidates of an uncertain running period', async () => {
+    // Venus's antardasha starts in April 2019, and two hours move that date by 18 months.
+    expect((await renderReport(APPROXIMATE_TIME)).text).toMatch(
+      /Antardasha running now Ketu until \d\d:\d\d, then Venus/,
+    );
+  });
+
   test('omits a Navamsa that the window cannot support', async () => {
     expect((await renderReport(APPROXIMATE_TIME)).diagramTitles).toEqual(['Birth chart']);
   });
@@ -140,6 +150,21 @@ describe('an unknown time', () => {
 
   test.each(['Ascendant', 'House', 'Mahadasha'])('omits %s', async (label) => {
     expect((await renderReport(UNKNOWN_TIME)).text).not.toContain(label);
+  });
+});
+
+describe('the full report', () => {
+  test.each(['Yogini dasha', 'Ashtottari dasha', 'Chara dasha', 'Annual chart', 'Yogas'])(
+    'has the section %s',
+    async (title) => {
+      expect((await renderReport({}, { length: 'full' })).html).toContain(`<h2>${title}</h2>`);
+    },
+  );
+
+  test('says once that dashas are hidden', async () => {
+    const { text } = await renderReport(UNCERTAIN_NAKSHATRA, { length: 'full' });
+
+    expect(text.match(/dasha is hidden|dashas are hidden/gi)).toHaveLength(1);
   });
 });
 
