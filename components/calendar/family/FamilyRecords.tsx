@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { ProfileMultiPickerSheet } from '@/components/profiles/picker/ProfileMultiPickerSheet';
 import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useCalendarContext } from '@/lib/features/calendar/calendar-context';
@@ -47,7 +48,7 @@ export function FamilyRecords({ familyDates }: { familyDates: FamilyDate[] }): R
     <>
       <RowGroup>
         <ListRow
-          icon="people-outline"
+          leading={<Icon name="people-outline" />}
           label={t('familyDates:birthdays.title')}
           description={describeBirthdays(birthdays, locale)}
           onPress={() => setIsPickerOpen(true)}
@@ -55,7 +56,7 @@ export function FamilyRecords({ familyDates }: { familyDates: FamilyDate[] }): R
         {anniversaries.map((anniversary) => (
           <ListRow
             key={anniversary.id}
-            icon={OCCASION_ICONS[anniversary.occasion]}
+            leading={<Icon name={OCCASION_ICONS[anniversary.occasion]} />}
             label={getFamilyTitle(anniversary, locale)}
             description={describeCandidateTithis(
               anniversary.candidates,

@@ -55,7 +55,7 @@ describe.each(
       manglik: 'matching',
       d9: 'divisional-charts',
       lagna: 'why-birth-time-matters',
-      'rahu kalam': 'panchanga',
+      'rahu kalam': 'hours-of-the-day',
     },
     'the values of a term': {
       'Gaja Kesari': 'yogas',
