@@ -39,7 +39,8 @@ export function listQuerySplits(words: string[]): QuerySplit[] {
 
 /** Spelling searches are the slowest, so a query gets at most three. */
 export function isSpellCheckable({ name, regionWords }: QuerySplit): boolean {
-  return regionWords.length === 0 || SHORT_NAME_PATTERN.test(name);
+  if (regionWords.length > 0) return SHORT_NAME_PATTERN.test(name);
+  return name.split(' ').length <= MAX_NAME_WORD_COUNT;
 }
 
 /** Every run of up to MAX_NAME_WORD_COUNT consecutive words. */

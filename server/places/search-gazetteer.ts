@@ -17,12 +17,12 @@ import {
 } from './parse-query';
 import { hasDevanagari } from './phonetic-key';
 import type { ScoredPlace, SearchContext } from './scored-place';
-import { findByPhoneticKey, findMisspelled, type SpellingTolerance } from './spelling-queries';
+import { findByPhoneticKey, findMisspelled } from './spelling-queries';
 
 /** An exact match on the primary name of a town of 10,000 people reaches this score. */
 const CONFIDENT_SCORE = 7;
-const ANY_PLACE: SpellingTolerance = { maxEditCount: 2, minWeight: 0 };
-const LARGE_CITIES: SpellingTolerance = { maxEditCount: 1, minWeight: MIN_CITY_WEIGHT };
+const ANY_PLACE = { maxEditCount: 2, minWeight: 0 };
+const LARGE_CITIES = { maxEditCount: 1, minWeight: MIN_CITY_WEIGHT, isExhaustive: true };
 
 /** Matches before guesses, then by score. Of a place's duplicates, the first is kept. */
 function rankPlaces(places: ScoredPlace[], limit = MAX_PLACE_RESULTS): ScoredPlace[] {
@@ -45,7 +45,9 @@ async function findNamesakes(context: SearchContext, split: QuerySplit): Promise
 
 /** Places inside the region of `split` whose name is spelled differently. */
 async function findSimilar(context: SearchContext, split: QuerySplit): Promise<ScoredPlace[]> {
-  const places = await findMisspelled(context, split, ANY_PLACE);
+  // Only one split has a one-word name, so a query gets one exhaustive search.
+  const isExhaustive = !split.name.includes(' ');
+  const places = await findMisspelled(context, split, { ...ANY_PLACE, isExhaustive });
   if (!hasDevanagari(split.name)) places.push(...(await findByPhoneticKey(context, split)));
   return places;
 }

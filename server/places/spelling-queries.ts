@@ -28,6 +28,8 @@ const MAX_NAME_LENGTH = 40;
 export interface SpellingTolerance {
   maxEditCount: number;
   minWeight: number;
+  /** Whether a major name may differ in both its first three and its last three letters. */
+  isExhaustive: boolean;
 }
 
 /** Folds the Latin spellings of one Devanagari letter, and drops spaces and the inherent vowel. */
@@ -50,11 +52,18 @@ const SELECT_BY_PHONETIC_KEY = `
   ORDER BY "isGuess", score DESC, id
   LIMIT ${2 * MAX_PLACE_RESULTS}`;
 
-/** Each condition has an index of its own, which bounds the number of names that are compared. */
+function buildLengthCondition(maxDifference: string): string {
+  return `length(name) BETWEEN length($1) - ${maxDifference} AND length($1) + ${maxDifference}`;
+}
+
+/**
+ * Each condition has an index of its own, which bounds the number of names that are compared. The
+ * second compares the most names for the fewest hits, so `isExhaustive` ($6) switches it.
+ */
 const CANDIDATE_CONDITIONS = [
-  'is_prominent AND left(name, 3) = left($1, 3)',
-  'is_major AND left(name, 1) = left($1, 1)',
-  'is_major AND right(name, 3) = right($1, 3)',
+  `is_prominent AND left(name, 3) = left($1, 3) AND ${buildLengthCondition('1')}`,
+  `$6 AND is_major AND left(name, 1) = left($1, 1) AND ${buildLengthCondition('$4')}`,
+  `is_major AND right(name, 3) = right($1, 3) AND ${buildLengthCondition('$4')}`,
 ];
 
 /** Weight 5 is the primary name of a town of 10,000 people. Smaller places get one edit. */
@@ -63,8 +72,8 @@ const EDIT_LIMIT = '(CASE WHEN weight >= 5 THEN $4 ELSE 1 END)';
 const SELECT_SIMILAR_NAMES = CANDIDATE_CONDITIONS.map(
   (condition) => `
     SELECT name, place_id, weight, country_code FROM place_names
-    WHERE ${condition} AND length(name) BETWEEN length($1) - $4 AND length($1) + $4
-      AND weight >= $5 AND levenshtein_less_equal(name, $1, ${EDIT_LIMIT}) <= ${EDIT_LIMIT}`,
+    WHERE ${condition} AND weight >= $5
+      AND levenshtein_less_equal(name, $1, ${EDIT_LIMIT}) <= ${EDIT_LIMIT}`,
 ).join(' UNION ALL ');
 
 const SELECT_MISSPELLED = `
@@ -108,7 +117,7 @@ export async function findByPhoneticKey(
 export async function findMisspelled(
   { pool, preferredCountryCode }: SearchContext,
   { name, regionWords }: QuerySplit,
-  { maxEditCount, minWeight }: SpellingTolerance,
+  { maxEditCount, minWeight, isExhaustive }: SpellingTolerance,
 ): Promise<ScoredPlace[]> {
   if (name.length < MIN_NAME_LENGTH || name.length > MAX_NAME_LENGTH) return [];
   const { rows } = await pool.query<ScoredPlace>({
@@ -120,6 +129,7 @@ export async function findMisspelled(
       buildPrefixPatterns(listRegionTerms(regionWords)),
       maxEditCount,
       minWeight,
+      isExhaustive,
     ],
   });
   return rows;
