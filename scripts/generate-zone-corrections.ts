@@ -3,6 +3,7 @@ import { writeFileSync } from 'node:fs';
 import lookUpZone from '@photostructure/tz-lookup';
 import { find as findExactZones } from 'geo-tz/all';
 
+import { isPolar } from '@/lib/domain/zones/great-circle';
 import type { ZonedPlace } from '@/lib/domain/zones/types';
 import { getCurrentZoneId } from '@/lib/domain/zones/zone-names';
 import {
@@ -12,6 +13,7 @@ import {
   type ZoneCorrections,
 } from '@/lib/domain/zones/zone-ranking';
 import { readDetailedTowns, readRecentTowns } from '@/server/places/gazetteer/town-sources';
+import { listTownZones } from '@/server/places/gazetteer/town-zones';
 
 const OUTPUT_PATH = 'lib/domain/zones/data/zone-corrections.json';
 const SOURCE =
@@ -66,12 +68,15 @@ function buildGrid(): Omit<ZoneCorrections, 'towns'> {
   return { zoneIds, rows };
 }
 
+/** Each town with the zone that place search gives it. */
 function readZonedTowns(): ZonedPlace[] {
-  return [...readDetailedTowns(), ...readRecentTowns()]
-    .map(({ latitude, longitude, countryCode }) => ({
+  const towns = [...readDetailedTowns(), ...readRecentTowns()];
+  const searchZones = listTownZones(towns);
+  return towns
+    .map(({ latitude, longitude, countryCode }, index) => ({
       latitude,
       longitude,
-      zone: HOME_ZONES[countryCode] ?? getCurrentZoneId(findExactZones(latitude, longitude)[0]),
+      zone: HOME_ZONES[countryCode] ?? getCurrentZoneId(searchZones[index]),
     }))
     .filter(({ zone }) => !isNauticalZone(zone));
 }
@@ -81,8 +86,20 @@ function isRankedCorrectly(town: ZonedPlace, corrections: ZoneCorrections): bool
   return isHomeZone(town.zone) ? zoneIds[0] === town.zone : zoneIds.includes(town.zone);
 }
 
+/** `[latitude, longitude]` to one decimal, without duplicates. */
+function listPolarPositions(towns: ZonedPlace[]): number[][] {
+  const positions = towns
+    .filter(isPolar)
+    .map(({ latitude, longitude }) =>
+      [latitude, longitude].map((value) => Number(value.toFixed(1))),
+    );
+  return [...new Map(positions.map((position) => [position.join(), position])).values()];
+}
+
+const towns = readZonedTowns();
 const corrections: ZoneCorrections = { ...buildGrid(), towns: [] };
-for (const town of readZonedTowns()) {
+for (const town of towns) {
   if (!isRankedCorrectly(town, corrections)) corrections.towns.push(town);
 }
-writeFileSync(OUTPUT_PATH, `${JSON.stringify({ source: SOURCE, ...corrections })}\n`);
+const output = { source: SOURCE, ...corrections, polarTowns: listPolarPositions(towns) };
+writeFileSync(OUTPUT_PATH, `${JSON.stringify(output)}\n`);

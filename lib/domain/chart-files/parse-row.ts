@@ -52,9 +52,7 @@ function parseBirth(row: SourceRow, options: ParseOptions, zones: Zones): FileBi
 
   const { latitude, placeLabel, isPositionApproximate } = place;
   if (time && julianDay && isJulianDayDifferent(julianDay, timestamp)) warnings.push('julianDay');
-  if (zones.isNauticalZone(clock.zone) || Math.abs(latitude) > zones.POLAR_CIRCLE_LATITUDE) {
-    warnings.push('doubtfulPosition');
-  }
+  if (zones.isRemotePosition(place)) warnings.push('doubtfulPosition');
   return {
     ...texts,
     ...clock,

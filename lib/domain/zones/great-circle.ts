@@ -1,6 +1,7 @@
 import type { GeoPosition } from '@/lib/domain/astrology/input-ranges';
 
 const EARTH_RADIUS_KM = 6371;
+const POLAR_CIRCLE_LATITUDE = 66.5;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export function measureDistanceKm(from: GeoPosition, to: GeoPosition): number {
@@ -37,4 +38,8 @@ export function findDestination(
 /** Rounding can push a sine or cosine just outside the domain of its inverse. */
 function clampToUnit(value: number): number {
   return Math.min(1, Math.max(-1, value));
+}
+
+export function isPolar({ latitude }: GeoPosition): boolean {
+  return Math.abs(latitude) > POLAR_CIRCLE_LATITUDE;
 }

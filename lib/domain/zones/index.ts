@@ -10,8 +10,8 @@ export {
 export { measureDistanceKm } from './great-circle';
 export { listBorderZones, findNearbyZones, type BorderZone } from './nearby-zones';
 export {
+  isRemotePosition,
   listPositionCorrections,
-  POLAR_CIRCLE_LATITUDE,
   type PositionCorrection,
 } from './position-corrections';
 export type { LocalTimeAtPlace, OffsetKind, UtcOffset, ZonedPlace } from './types';

@@ -1,34 +1,40 @@
 import type { GeoPosition } from '@/lib/domain/astrology/input-ranges';
 
+import corrections from './data/zone-corrections.json';
+import { isPolar, measureDistanceKm } from './great-circle';
 import { findNearbyZones } from './nearby-zones';
 import { isNauticalZone } from './zone-ranking';
 
-export const POLAR_CIRCLE_LATITUDE = 66.5;
+/** Small, because Gujarat's coordinates, when swapped, fall among the towns of northern Norway. */
+const POLAR_TOWN_RADIUS_KM = 8;
 
 export interface PositionCorrection extends GeoPosition {
   kind: 'swapped' | 'latitudeSign' | 'longitudeSign';
 }
 
-function isRemote({ latitude, longitude }: GeoPosition): boolean {
-  return (
-    Math.abs(latitude) > POLAR_CIRCLE_LATITUDE ||
-    isNauticalZone(findNearbyZones(latitude, longitude)[0])
+function isAtPolarTown(position: GeoPosition): boolean {
+  return corrections.polarTowns.some(
+    ([latitude, longitude]) =>
+      measureDistanceKm(position, { latitude, longitude }) <= POLAR_TOWN_RADIUS_KM,
   );
 }
 
-/**
- * For a position on the open sea or beyond a polar circle, the positions on other land that one
- * typing error explains. Empty for any other position.
- */
+/** True on the open sea, and beyond a polar circle outside its towns. */
+export function isRemotePosition(position: GeoPosition): boolean {
+  if (isPolar(position)) return !isAtPolarTown(position);
+  return isNauticalZone(findNearbyZones(position.latitude, position.longitude)[0]);
+}
+
+/** For a remote position, the others that one typing error explains. Otherwise empty. */
 export function listPositionCorrections({
   latitude,
   longitude,
 }: GeoPosition): PositionCorrection[] {
-  if (!isRemote({ latitude, longitude })) return [];
+  if (!isRemotePosition({ latitude, longitude })) return [];
   const candidates: PositionCorrection[] = [
     { kind: 'swapped', latitude: longitude, longitude: latitude },
     { kind: 'latitudeSign', latitude: -latitude, longitude },
     { kind: 'longitudeSign', latitude, longitude: -longitude },
   ];
-  return candidates.filter((candidate) => !isRemote(candidate));
+  return candidates.filter((candidate) => !isRemotePosition(candidate));
 }

@@ -5,12 +5,14 @@ import { listUtcOffsets } from '../utc-offsets';
 import { requireZoneId } from '../zone-names';
 import { EAST_ASIAN_RULES } from './east-asia';
 import { EUROPEAN_RULES } from './europe';
+import { FORMER_CENTRAL_TIME_RULES } from './former-central-time';
 import { NORTH_AMERICAN_RULES } from './north-america';
 import { SOUTH_ASIAN_RULES } from './south-asia';
 import type { LocalClockReason, LocalClockRule } from './types';
 
 /** Where rules overlap, the first one names the reason. */
 const LOCAL_CLOCK_RULES = [
+  ...FORMER_CENTRAL_TIME_RULES,
   ...NORTH_AMERICAN_RULES,
   ...EUROPEAN_RULES,
   ...EAST_ASIAN_RULES,

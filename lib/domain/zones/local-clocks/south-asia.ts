@@ -26,7 +26,7 @@ export const SOUTH_ASIAN_RULES: LocalClockRule[] = [
     source: 'asia, India',
   },
   {
-    // The database calls its only source for India's war time dubious.
+    // The database calls its only source dubious, and gives this period no starting day.
     reason: 'earlyWarTime',
     zoneIds: ['Asia/Kolkata'],
     from: '1941-10-01',

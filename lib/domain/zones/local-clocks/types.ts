@@ -3,6 +3,7 @@ import type { Area } from './areas';
 
 /** Why a town's clocks may have differed from its zone's. Each has its own text in the editor. */
 export type LocalClockReason =
+  | 'formerCentralTime'
   | 'illinoisRecords'
   | 'localOption'
   | 'indiana'
@@ -29,6 +30,6 @@ export interface LocalClockRule {
   until?: string;
   /** A fixed offset, another zone's clock, or the zone's own time without daylight saving. */
   clock: UtcOffset | { zoneId: string } | 'standardTime';
-  /** The file and section of the tz database whose notes support the rule, unless a book is named. */
+  /** A file and section of the tz database, or a site that docs/time-zones.md links to. */
   source: string;
 }
