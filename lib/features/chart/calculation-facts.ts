@@ -34,13 +34,16 @@ export interface CalculationFact {
 
 function describeChartOffset(
   profile: BirthProfile,
-  { offset }: BirthClock,
+  { offset, isOffsetUnconfirmed }: BirthClock,
   locale: Locale,
 ): string {
+  const offsetText = describeUtcOffset(offset, locale);
+  if (isOffsetUnconfirmed)
+    return locale.t('chart:unsureOffset.unconfirmed', { offset: offsetText });
   const otherOffsets = listUnsureOffsets(profile).filter((seconds) => seconds !== offset.seconds);
-  if (otherOffsets.length === 0) return describeUtcOffset(offset, locale);
+  if (otherOffsets.length === 0) return offsetText;
   return locale.t('chart:unsureOffset.fact', {
-    offset: describeUtcOffset(offset, locale),
+    offset: offsetText,
     others: describePossibleOffsets(otherOffsets, locale),
   });
 }

@@ -7,7 +7,7 @@ import { describeUnsureOffset } from '@/lib/features/chart/unsure-offset';
 import { renderTitleBlock } from '@/lib/features/report/sections/title-block';
 import { locale } from '@/test/support/locale';
 import { buildProfile } from '@/test/support/records';
-import { SEATTLE_UNSURE } from '@/test/support/seattle-birth';
+import { SEATTLE, SEATTLE_UNSURE } from '@/test/support/seattle-birth';
 
 test.each([
   [null, 'Libra'],
@@ -43,6 +43,12 @@ describe('a birth with seconds and an unsure offset', () => {
 
     expect(facts.find(({ id }) => id === 'offset').value).toMatch(/^UTC−07:00.*UTC−08:00/);
   });
+});
+
+test('the calculation’s facts say when a doubtful offset was never confirmed', async () => {
+  const facts = buildCalculationFacts(await computeProfileChart(buildProfile(SEATTLE)), locale);
+
+  expect(facts.find(({ id }) => id === 'offset').value).toContain('unconfirmed');
 });
 
 test('the times of an unsure window are explained for each offset', async () => {
