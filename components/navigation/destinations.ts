@@ -65,16 +65,19 @@ export const TOP_LEVEL_DESTINATIONS: Destination[] = [
 
 type NamedPath = Omit<Destination, 'icon'>;
 
-/** Pushed from the study index, at paths that are not under `/study`. */
-const STUDY_SCREENS: NamedPath[] = [
+/** Screens that open the Profile Editor, at paths that are under no top-level destination. */
+const DETAIL_SCREENS: NamedPath[] = [
   { name: 'divisions', path: '/divisions' },
   { name: 'yogas', path: '/yogas' },
   { name: 'ashtakavarga', path: '/ashtakavarga' },
+  { name: 'annualChart', path: '/annual-chart' },
+  { name: 'explorer', path: '/explorer' },
+  { name: 'printout', path: '/printout' },
 ];
 
 /** The destination at `pathname` or above it, for example Guidance for `/guidance/career`. */
 export function findDestination(pathname: string): NamedPath | undefined {
-  return [...TOP_LEVEL_DESTINATIONS, ...STUDY_SCREENS].find(
+  return [...TOP_LEVEL_DESTINATIONS, ...DETAIL_SCREENS].find(
     ({ path }) => pathname === path || (path !== '/' && pathname.startsWith(`${path}/`)),
   );
 }

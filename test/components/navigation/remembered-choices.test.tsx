@@ -40,13 +40,16 @@ test('Save opens the diagram instead of the remembered section', async () => {
   expect(await findSelectedTab('Diagram')).toBeVisible();
 });
 
-test('after Save the chart links back to the screen that opened the editor', async () => {
+test.each([
+  ['Ashtakavarga', '/ashtakavarga'],
+  ['Birth-time explorer', '/explorer'],
+])('after Save the chart links back to %s, which opened the editor', async (name, path) => {
   const profile = buildProfile({ timeCertainty: 'unknown', birthTime: null });
-  await renderApp('/ashtakavarga', { records: { profile: [profile] } });
+  await renderApp(path, { records: { profile: [profile] } });
   await pressButton('Add a birth time');
   await pressButton('Save');
 
-  await pressButton('Back to Ashtakavarga');
+  await pressButton(`Back to ${name}`);
 
-  expect(screen).toHavePathname('/ashtakavarga');
+  expect(screen).toHavePathname(path);
 });
