@@ -22,7 +22,7 @@ interface Props extends JournalPrompt, PropsWithChildren {
 
 /**
  * The latest answer to a question, and the button that writes one. The caller shows the question.
- * `children` are the card's other actions, which share the button's row.
+ * `children` are the card's other actions, which share the button's row or wrap as a group.
  */
 export function AnswerControl({ isOnHero, children, ...prompt }: Props): ReactElement {
   const { t } = useTranslation('journal');
@@ -40,13 +40,13 @@ export function AnswerControl({ isOnHero, children, ...prompt }: Props): ReactEl
       <View className="-mx-2 flex-row flex-wrap items-center">
         <Button
           variant={isOnHero ? 'onHero' : 'plain'}
-          className="mr-auto max-w-full"
+          className="max-w-full"
           icon="create-outline"
           label={label}
           aria-label={t('answer.accessibleLabel', { label, question: prompt.question })}
           onPress={() => setOpenDraft(newDraft)}
         />
-        {children}
+        <View className="ml-auto max-w-full flex-row flex-wrap items-center">{children}</View>
       </View>
       {openDraft && <EntrySheet initialDraft={openDraft} onClose={() => setOpenDraft(null)} />}
     </View>
