@@ -6,6 +6,7 @@ import {
   profiles,
   savedItems,
 } from '@/test/fixtures/formats/export-v1.json';
+import exportV2 from '@/test/fixtures/formats/export-v2.json';
 import { callApi } from '@/test/support/api-client';
 import { buildEdit } from '@/test/support/mutations';
 import { createTemporaryDatabase } from '@/test/support/test-database';
@@ -13,18 +14,18 @@ import { startServerProcess } from '@/test/support/test-server';
 
 import { selectByteCounts } from './support';
 
-// The dump represents deployed databases. Never regenerate it: add a new one instead. Its account
-// has the records of export-v1.json and one deleted profile, in revisions 1 to 10.
-const DUMP_PATH = 'test/fixtures/formats/server-database-v1.sql';
+// The dumps represent deployed databases. Never regenerate one: add a new one instead. Each account
+// has the records of its version's export file. Version 1 adds a deleted profile, for 10 revisions.
 const CREDENTIALS = { email: 'asha@example.com', password: 'saffron lantern at dusk' };
 const token = 'fixture-token';
 
 let database;
 let server;
 
-async function startServerOnDump() {
+async function startServerOnDump(version) {
+  const dumpPath = `test/fixtures/formats/server-database-v${version}.sql`;
   database = await createTemporaryDatabase();
-  await database.pool.query(readFileSync(DUMP_PATH, 'utf8'));
+  await database.pool.query(readFileSync(dumpPath, 'utf8'));
   await database.pool.query(`UPDATE sessions SET expires_at = now() + interval '1 day'`);
   server = await startServerProcess({ DATABASE_URL: database.url });
 }
@@ -35,7 +36,7 @@ async function stopServer() {
 }
 
 describe('a server started on a version 1 database', () => {
-  beforeAll(startServerOnDump);
+  beforeAll(() => startServerOnDump(1));
   afterAll(stopServer);
 
   test('accepts the stored password', async () => {
@@ -77,7 +78,7 @@ describe('a server started on a version 1 database', () => {
 });
 
 describe('an edit of a record in a version 1 database', () => {
-  beforeAll(startServerOnDump);
+  beforeAll(() => startServerOnDump(1));
   afterAll(stopServer);
 
   test('is applied with the next revision', async () => {
@@ -86,5 +87,26 @@ describe('an edit of a record in a version 1 database', () => {
     const { body } = await callApi(server, 'PUT /profiles', { token, body: { records } });
 
     expect(body.results).toMatchObject([{ status: 'applied', revision: 11 }]);
+  });
+});
+
+describe('a server started on a version 2 database', () => {
+  const syncedMessages = exportV2.messages.filter(({ status }) => status !== 'failed');
+
+  beforeAll(() => startServerOnDump(2));
+  afterAll(stopServer);
+
+  test.each([
+    ['profiles', exportV2.profiles],
+    ['conversations', [...exportV2.conversations, ...syncedMessages]],
+    ['saved', exportV2.savedItems],
+    ['journal', [...exportV2.answers, ...exportV2.lifeEvents]],
+    ['family', [...exportV2.birthdays, ...exportV2.anniversaries]],
+  ])('serves every record of /%s after a sign-in', async (collection, expectedContents) => {
+    const { body: session } = await callApi(server, 'POST /auth/signin', { body: CREDENTIALS });
+
+    const { body } = await callApi(server, `GET /${collection}`, { token: session.token });
+
+    expect(body.records.map(({ content }) => content)).toEqual(expectedContents);
   });
 });
