@@ -3,6 +3,7 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import { withEntitlementsPlist } from 'expo/config-plugins';
 
+import englishStrings from './content/en/strings/common.json';
 import { PALETTES } from './lib/platform/theme/tokens';
 import { version } from './package.json';
 
@@ -44,10 +45,22 @@ function removePushEntitlement(expoConfig: ExpoConfig): ExpoConfig {
   });
 }
 
+/** The texts that the system shows. They follow the phone's language, not the app's setting. */
+function buildSystemTexts({ app }: typeof englishStrings): Record<'ios' | 'android', object> {
+  return {
+    ios: {
+      CFBundleDisplayName: app.name,
+      NSLocationWhenInUseUsageDescription: app.locationPermission,
+    },
+    android: { app_name: app.name },
+  };
+}
+
 const config: ExpoConfig = {
-  name: 'Taravali',
+  name: englishStrings.app.name,
   slug: 'taravali',
-  description: 'Your Vedic birth chart, honestly drawn.',
+  description: englishStrings.app.tagline,
+  locales: { en: buildSystemTexts(englishStrings) },
   scheme: 'taravali',
   version,
   icon: './assets/icon.png',
@@ -82,8 +95,7 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'Taravali reads your location once, when you ask it to, to fill in a birthplace or the place for your daily Panchanga.',
+        locationWhenInUsePermission: englishStrings.app.locationPermission,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,

@@ -6,9 +6,8 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import type { User } from '@/lib/contract/auth';
-import { DELETE_CONFIRMATION } from '@/lib/contract/delete-confirmation';
 import { describeAccountError } from '@/lib/features/account/account-text';
-import { isDeletionConfirmed } from '@/lib/features/account/form-rules';
+import { listDeletionWords } from '@/lib/features/account/form-rules';
 import { deleteAccount } from '@/lib/features/account/session';
 import { trackAccountChange } from '@/lib/features/account/unconfirmed-requests';
 import { useServices } from '@/lib/platform/services/services-context';
@@ -25,6 +24,7 @@ export function DeleteAccountSheet({ user, onClose }: Props): ReactElement {
   const locale = useLocale();
   const services = useServices();
   const [confirmation, setConfirmation] = useState('');
+  const deletionWords = listDeletionWords(locale);
   const deletion = useMutation({
     mutationFn: () => trackAccountChange('deletion', () => deleteAccount(services, user.uid)),
     onSuccess: () => showToast({ message: t('deletion.done') }),
@@ -36,7 +36,7 @@ export function DeleteAccountSheet({ user, onClose }: Props): ReactElement {
       title={t('deletion.title')}
       message={t('deletion.message')}
       confirmLabel={t('deletion.action')}
-      isConfirmDisabled={!isDeletionConfirmed(confirmation)}
+      isConfirmDisabled={!deletionWords.includes(confirmation.trim())}
       isBusy={deletion.isPending}
       error={deletion.isError ? describeAccountError(deletion.error, locale) : undefined}
       onConfirm={() => deletion.mutate()}
@@ -44,7 +44,7 @@ export function DeleteAccountSheet({ user, onClose }: Props): ReactElement {
     >
       <Text variant="muted">{t('deletion.localData')}</Text>
       <TextField
-        label={t('deletion.field', { word: DELETE_CONFIRMATION })}
+        label={t('deletion.field', { word: locale.formatList(deletionWords, 'or') })}
         value={confirmation}
         onChangeText={setConfirmation}
         autoCapitalize="characters"

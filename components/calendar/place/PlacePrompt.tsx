@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { suggestPlace } from '@/lib/features/calendar/suggest-place';
 import type { StoredPlace } from '@/lib/features/pickers/place-input';
 import type { Zones } from '@/lib/features/pickers/use-zones';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { BirthplaceButton } from './BirthplaceButton';
 
@@ -20,7 +21,7 @@ interface Props {
 export function PlacePrompt({ zones, onSelect, onOpenSheet }: Props): ReactElement {
   const { t } = useTranslation(['calendar', 'panchanga']);
   const [{ timeZone }] = useCalendars();
-  const suggestion = suggestPlace(timeZone, zones);
+  const suggestion = suggestPlace(timeZone, zones, useLocale());
   const chooseAction = { label: t('panchanga:place.choose'), onPress: onOpenSheet };
   const confirmAction = suggestion && {
     label: t('place.useSuggestion', { place: suggestion.placeLabel }),

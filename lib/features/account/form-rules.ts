@@ -20,8 +20,9 @@ const typedCodeSchema = z
 export const signUpCodeFormSchema = z.object({ code: typedCodeSchema });
 export const resetCodeFormSchema = z.object({ code: typedCodeSchema, password: passwordSchema });
 
-export function isDeletionConfirmed(text: string): boolean {
-  return text.trim() === DELETE_CONFIRMATION;
+/** The English word is accepted in every language, for a keyboard that has only Latin letters. */
+export function listDeletionWords({ t }: Locale): string[] {
+  return [...new Set([t('deletionWord'), DELETE_CONFIRMATION])];
 }
 
 /** Translates a violation of the contract's rules, which the forms share with the server. */

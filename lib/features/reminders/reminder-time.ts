@@ -1,6 +1,8 @@
 import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { lightFormat } from 'date-fns/lightFormat';
 
+import type { Locale } from '@/lib/platform/i18n/locale';
+
 export type ClockFormat = '12-hour' | '24-hour';
 
 interface TimeParts {
@@ -31,8 +33,9 @@ export function serializeReminderTime(parts: TimeParts): string {
   return formatParts(parts, 'HH:mm');
 }
 
-export function formatReminderTime(time: string, clockFormat: ClockFormat): string {
-  return clockFormat === '24-hour' ? time : formatParts(parseReminderTime(time), 'h:mm a');
+export function formatReminderTime(time: string, clockFormat: ClockFormat, locale: Locale): string {
+  const style = clockFormat === '24-hour' ? 'time' : 'twelveHourTime';
+  return locale.formatTimeAtOffset(new Date(`1970-01-01T${time}Z`), 0, style);
 }
 
 export function getDayPeriodStart(hour: number): number {

@@ -11,7 +11,7 @@ import { useJournalDrafts } from '@/lib/features/journal/draft-store';
 import type { Services } from '@/lib/platform/services/services';
 import { useServices } from '@/lib/platform/services/services-context';
 import { restorePendingRequests } from '@/lib/platform/session/pending-requests';
-import { useSettings } from '@/lib/platform/settings/settings-store';
+import { restoreSettings } from '@/lib/platform/settings/language-setting';
 
 type StartupState = { status: 'pending' | 'ready' } | { status: 'failed'; error: Error };
 
@@ -19,7 +19,7 @@ async function startApp(services: Services, queryClient: QueryClient): Promise<v
   const [shouldFinishDeletion] = await Promise.all([
     wasDeletionInterrupted(),
     services.store.open(),
-    useSettings.persist.rehydrate(),
+    restoreSettings(),
     useChat.persist.rehydrate(),
     useJournalDrafts.persist.rehydrate(),
     restorePendingRequests(),

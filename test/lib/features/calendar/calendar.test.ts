@@ -198,7 +198,7 @@ describe('suggestPlace', () => {
     ['America/Los_Angeles', 'Los Angeles', 34.05, -118.24],
     ['America/Argentina/Buenos_Aires', 'Buenos Aires', -34.6, -58.45],
   ])('suggests for %s the city of %s', (zone, placeLabel, latitude, longitude) => {
-    expect(suggestPlace(zone, zones)).toMatchObject({
+    expect(suggestPlace(zone, zones, locale)).toMatchObject({
       placeLabel,
       latitude: expect.closeTo(latitude, 1),
       longitude: expect.closeTo(longitude, 1),
@@ -206,6 +206,6 @@ describe('suggestPlace', () => {
   });
 
   test.each(['UTC', 'Etc/GMT+5', 'Nowhere', null])('suggests nothing for %s', (zone) => {
-    expect(suggestPlace(zone, zones)).toBeNull();
+    expect(suggestPlace(zone, zones, locale)).toBeNull();
   });
 });

@@ -1,4 +1,5 @@
 import { formatReminderTime, listHourOptions } from '@/lib/features/reminders/reminder-time';
+import { locale } from '@/test/support/locale';
 
 const listHourLabels = (clockFormat, hour) =>
   listHourOptions(clockFormat, hour).map(({ label }) => label);
@@ -9,7 +10,7 @@ test.each([
   ['21:15', '12-hour', '9:15 PM'],
   ['21:15', '24-hour', '21:15'],
 ])('%s on a %s clock is %s', (time, clockFormat, expectedText) => {
-  expect(formatReminderTime(time, clockFormat)).toBe(expectedText);
+  expect(formatReminderTime(time, clockFormat, locale)).toBe(expectedText);
 });
 
 test('a 12-hour clock lists the hours from 12 to 11', () => {
