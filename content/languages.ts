@@ -1,7 +1,19 @@
 import { ENGLISH } from './en';
 
+type EnglishLoaders = typeof ENGLISH.contentLoaders;
+type EnglishArticles = Awaited<ReturnType<EnglishLoaders['articles']>>;
+/** The keys of `facts` are labels, which each language writes itself. */
+type Articles = {
+  [Id in keyof EnglishArticles]: Omit<EnglishArticles[Id], 'facts'> & {
+    facts: Record<string, string>;
+  };
+};
+
 /** Every language has the shape of English, so a missing string or file fails to compile. */
-export type LanguagePack = typeof ENGLISH;
+export type LanguagePack = Omit<typeof ENGLISH, 'contentLoaders'> & {
+  contentLoaders: Omit<EnglishLoaders, 'articles'> & { articles: () => Promise<Articles> };
+};
+
 export type Script = 'latin' | 'devanagari';
 
 interface LanguageEntry {

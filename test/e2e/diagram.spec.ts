@@ -83,7 +83,7 @@ test('crowded labels in the real font do not collide in any house of either styl
       diagrams.flatMap((boxes) =>
         findCollisions(
           boxes.filter(({ text }) => text !== options.title),
-          style,
+          options.style,
         ),
       ),
     ).toEqual([]);
