@@ -11,7 +11,7 @@ import type { BirthDay } from '@/lib/features/kundli-time/birth-day';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { ClueRow, NOT_GIVEN } from './ClueRow';
-import { SpanList } from './SpanList';
+import { KundliSpanList } from './KundliSpanList';
 
 export function KundliTimeFinder({ dayChart, dayFacts }: BirthDay): ReactElement {
   const { t, names, formatCalendarDate } = useLocale();
@@ -57,7 +57,7 @@ export function KundliTimeFinder({ dayChart, dayFacts }: BirthDay): ReactElement
         />
       </RowGroup>
       {ascendantSign !== NOT_GIVEN && (
-        <SpanList dayChart={dayChart} spans={findKundliSpans(dayFacts, clues)} />
+        <KundliSpanList dayChart={dayChart} spans={findKundliSpans(dayFacts, clues)} />
       )}
       <MethodCaption options={dayChart.chartWindow.options} />
       <ArticleLink article="old-kundli" label={t('kundli:article')} />

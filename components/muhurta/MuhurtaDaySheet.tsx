@@ -44,7 +44,8 @@ export function MuhurtaDaySheet({ day, purpose, rules, onClose }: Props): ReactE
   const { t } = locale;
   const event = isAccepted(day) ? createMuhurtaEvent(day, purpose, context) : null;
   const rahuKaal = listNamedHours(day, calendar).find(
-    (hour) => hour.id === 'rahuKaal' && day.windows.some((window) => intersectSpans(window, hour)),
+    (hour) =>
+      hour.id === 'rahuKaal' && day.windows.some((windowSpan) => intersectSpans(windowSpan, hour)),
   );
 
   function renderRule(rule: MuhurtaRule, index: number): ReactElement {

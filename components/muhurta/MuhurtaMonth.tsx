@@ -1,6 +1,6 @@
 import { memo, useState, type ReactElement } from 'react';
 
-import { EventRow } from '@/components/calendar/observances/EventRow';
+import { CalendarEntryRow } from '@/components/calendar/observances/CalendarEntryRow';
 import { DisclosureButton } from '@/components/ui/DisclosureButton';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { isAccepted, type AssessedDay } from '@/lib/domain/calendar/muhurta/assess-days';
@@ -28,7 +28,7 @@ export const MuhurtaMonth = memo(function MuhurtaMonth({
 
   function renderDay(day: AssessedDay): ReactElement {
     return (
-      <EventRow
+      <CalendarEntryRow
         key={day.date}
         kind={isAccepted(day) ? 'festival' : 'fast'}
         date={day.date}

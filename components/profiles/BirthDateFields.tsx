@@ -8,7 +8,7 @@ import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Text } from '@/components/ui/Text';
 import { CALENDARS, isCalendarAmbiguous } from '@/lib/domain/input/date-input';
 import { getParsedValue } from '@/lib/domain/input/parse-result';
-import { parseBirthDate } from '@/lib/features/profiles/birth-date';
+import { parseBirthDateInput } from '@/lib/features/profiles/birth-date-input';
 import type { BirthForm } from '@/lib/features/profiles/use-birth-form';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
@@ -18,7 +18,7 @@ export function BirthDateFields({ form }: { form: BirthForm }): ReactElement {
   const { formatCalendarDate } = useLocale();
   const binding = useFieldBinding(form.control, 'date');
   const { date } = form.values;
-  const convertedDate = date.calendar === 'julian' && getParsedValue(parseBirthDate(date));
+  const convertedDate = date.calendar === 'julian' && getParsedValue(parseBirthDateInput(date));
   return (
     <>
       <DatePartsField

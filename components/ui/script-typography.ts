@@ -1,7 +1,7 @@
 import { createContext, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
 
 import type { Script } from '@/content/languages';
-import { hasDevanagari } from '@/lib/domain/script/devanagari';
+import { containsDevanagari } from '@/lib/domain/script/devanagari';
 
 /** The script of the chosen language. */
 export const ScriptContext = createContext<Script>('latin');
@@ -21,10 +21,10 @@ const DEVANAGARI_SIZE_CLASSES: Partial<Record<string, string>> = {
 /** Letter spacing breaks Devanagari's headline, and a tight line clips its vowel marks. */
 const LATIN_ONLY_CLASS_PATTERN = /^(uppercase$|tracking-|leading-)/;
 
-function containsDevanagari(node: ReactNode): boolean {
-  if (typeof node === 'string') return hasDevanagari(node);
-  if (Array.isArray(node)) return node.some(containsDevanagari);
-  return isValidElement<PropsWithChildren>(node) && containsDevanagari(node.props.children);
+function rendersDevanagari(node: ReactNode): boolean {
+  if (typeof node === 'string') return containsDevanagari(node);
+  if (Array.isArray(node)) return node.some(rendersDevanagari);
+  return isValidElement<PropsWithChildren>(node) && rendersDevanagari(node.props.children);
 }
 
 /**
@@ -33,7 +33,7 @@ function containsDevanagari(node: ReactNode): boolean {
  */
 export function adaptClassesToScript(classes: string, content: ReactNode, script: Script): string {
   const followsLanguage = script === 'devanagari' && !classes.includes('leading-');
-  if (!followsLanguage && !containsDevanagari(content)) return classes;
+  if (!followsLanguage && !rendersDevanagari(content)) return classes;
   return classes
     .split(' ')
     .filter((name) => !LATIN_ONLY_CLASS_PATTERN.test(name))

@@ -60,7 +60,7 @@ export const profileSchema = z.object({
 });
 export type BirthProfile = z.infer<typeof profileSchema>;
 
-export const conversationSchema = z.object({
+const conversationSchema = z.object({
   id: recordId,
   profileId: recordId.nullable(),
   title: label,
@@ -71,7 +71,7 @@ export const conversationSchema = z.object({
 });
 export type Conversation = z.infer<typeof conversationSchema>;
 
-export const messageSchema = z.object({
+const messageSchema = z.object({
   id: recordId,
   conversationId: recordId,
   role: z.enum(['user', 'assistant']),
@@ -103,7 +103,7 @@ export const savedItemSchema = z.object({
 export type SavedItem = z.infer<typeof savedItemSchema>;
 
 /** A journal entry that answers one of the app's questions. A question can have many answers. */
-export const answerSchema = z.object({
+const answerSchema = z.object({
   id: recordId,
   /** In-app path of the question. It identifies the question in every language. */
   refId: appPath,
@@ -117,7 +117,7 @@ export const answerSchema = z.object({
 export type Answer = z.infer<typeof answerSchema>;
 
 /** A journal entry about one date in a profile's life. */
-export const lifeEventSchema = z.object({
+const lifeEventSchema = z.object({
   id: recordId,
   /** Nullable, because an event outlives a profile that another device deleted concurrently. */
   profileId: recordId.nullable(),
@@ -130,7 +130,7 @@ export const lifeEventSchema = z.object({
 export type LifeEvent = z.infer<typeof lifeEventSchema>;
 
 /** Shows a profile's birthday in the calendar. The tithi is derived from the profile. */
-export const birthdaySchema = z.object({
+const birthdaySchema = z.object({
   id: recordId,
   profileId: recordId,
   createdAt: timestamp,

@@ -27,8 +27,8 @@ export function decideMutation(stored: ServerRecord, mutation: Mutation): Decisi
   const isRepeat = stored.history.includes(mutation.mutationId);
   const isSuccessor =
     mutation.baseRevision === stored.revision || mutation.history?.includes(stored.mutationId);
-  // Both are true if `stored` was recovered from this deletion, whose history has since come to
-  // include `stored` through a second deletion. The record must then stay deleted.
+  // Checked before `isRepeat`: after delete, recover, delete, each history contains the other's
+  // `mutationId`, so both flags are true and the deletion must win.
   if (isSuccessor && mutation.content === null) return 'write';
   if (isRepeat) return 'acknowledge';
   if (isSuccessor) return 'write';

@@ -116,7 +116,7 @@ function acknowledgeMutation(
     record.recoveryCount === stored.recoveryCount &&
     isSameContent(record.content, stored.content);
   if (isUnchanged) return stored;
-  // If this reply is lost, the device's next edit knows the version only by its own id.
+  // Store a new `mutationId`: after a lost reply, the device's history lacks `stored.mutationId`.
   const { mutationId } = stored.history.includes(mutation.mutationId) ? stored : mutation;
   return storeRecord(account, { ...record, mutationId });
 }
@@ -124,7 +124,7 @@ function acknowledgeMutation(
 function createRecord(account: AccountState, mutation: Mutation): MutationResult {
   const record = writeVersion(account, mutation);
   if (record) return { status: 'applied', revision: record.revision, latest: null };
-  // The full account never stored this record, so its deletion needs no tombstone.
+  // The account is at its limit and never stored this record, so a deletion needs no tombstone.
   if (mutation.content === null) return { status: 'applied', revision: 0, latest: null };
   return ACCOUNT_FULL_RESULT;
 }

@@ -6,7 +6,7 @@ import { useCalendarContext } from '@/lib/features/calendar/calendar-context';
 import { getEclipseName } from '@/lib/features/calendar/eclipse-text';
 import { formatPlaceSpan } from '@/lib/features/calendar/place-time';
 
-import { EventRow } from '../observances/EventRow';
+import { CalendarEntryRow } from '../observances/CalendarEntryRow';
 import { EclipseFacts } from './EclipseFacts';
 
 export function EclipseRow({ eclipse }: { eclipse: LocalEclipse }): ReactElement {
@@ -22,7 +22,7 @@ export function EclipseRow({ eclipse }: { eclipse: LocalEclipse }): ReactElement
     : t('calendar:eclipses.notVisible');
   return (
     <>
-      <EventRow
+      <CalendarEntryRow
         kind="eclipse"
         date={date}
         name={name}

@@ -5,7 +5,7 @@ import type { FamilyDay } from '@/lib/features/calendar/family/family-days';
 import { describeCondition, getFamilyDayTitle } from '@/lib/features/calendar/family/family-text';
 import { describeObservanceHour, describeOtherDay } from '@/lib/features/calendar/observance-text';
 
-import { EventRow } from '../observances/EventRow';
+import { CalendarEntryRow } from '../observances/CalendarEntryRow';
 import { FamilyDaySheet } from './FamilyDaySheet';
 
 export const FamilyDayRow = memo(function FamilyDayRow({
@@ -18,7 +18,7 @@ export const FamilyDayRow = memo(function FamilyDayRow({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
-      <EventRow
+      <CalendarEntryRow
         kind="family"
         date={familyDay.date}
         name={getFamilyDayTitle(familyDay, locale)}

@@ -8,7 +8,7 @@ import {
   getObservanceName,
 } from '@/lib/features/calendar/observance-text';
 
-import { EventRow } from './EventRow';
+import { CalendarEntryRow } from './CalendarEntryRow';
 import { ObservanceSheet } from './ObservanceSheet';
 
 export const ObservanceRow = memo(function ObservanceRow({
@@ -20,7 +20,7 @@ export const ObservanceRow = memo(function ObservanceRow({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
-      <EventRow
+      <CalendarEntryRow
         kind={observance.group === 'festival' ? 'festival' : 'fast'}
         date={observance.date}
         name={getObservanceName(observance, context)}

@@ -15,7 +15,7 @@ import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 import { FactList } from './FigureText';
 import { RowHeader } from './RowHeader';
 import { CaptionedCell, FigureCell, GridCell } from './SectionCells';
-import { useTableLayout } from './use-table-layout';
+import { useSectionTableLayout } from './use-section-table-layout';
 
 export interface SectionTableOptions {
   profileChart: ProfileChart;
@@ -31,7 +31,7 @@ export function SectionTable({
   isHalfWidth = false,
   onPressRow,
 }: SectionTableOptions & { table: TableBlock }): ReactNode {
-  const { mode, hasGlyphs, textClassName } = useTableLayout(table, isHalfWidth);
+  const { mode, hasGlyphs, textClassName } = useSectionTableLayout(table, isHalfWidth);
   const { header, rows, isGrid } = table;
   const renderHeader = (row: TableRow): ReactNode => (
     <RowHeader

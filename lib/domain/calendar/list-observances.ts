@@ -1,3 +1,4 @@
+import type { DateRange } from '@/lib/domain/time/calendar-month';
 import { getLocalDayBounds, getOffsetAt, type ZonedPlace } from '@/lib/domain/zones';
 
 import { findObservances, type Observance } from './observances/find-observances';
@@ -15,10 +16,6 @@ export function listObservances({
   from,
   to,
   place,
-}: {
-  from: string;
-  to: string;
-  place: ZonedPlace;
-}): Observance[] {
+}: DateRange & { place: ZonedPlace }): Observance[] {
   return findObservances(from, to, createPlaceCalendar(place));
 }

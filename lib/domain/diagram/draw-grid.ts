@@ -1,5 +1,5 @@
 import { getSignOfHouse } from '@/lib/domain/astrology/zodiac';
-import { hasDevanagari } from '@/lib/domain/script/devanagari';
+import { containsDevanagari } from '@/lib/domain/script/devanagari';
 
 import {
   createSquare,
@@ -49,7 +49,7 @@ function drawSouthOrnament(title: string, firstHouseOutline: Point[]): Shape[] {
       text: title,
       x: HALF_GRID,
       y: HALF_GRID + 16,
-      fontSize: hasDevanagari(title) ? 13 : 12,
+      fontSize: containsDevanagari(title) ? 13 : 12,
       weight: 'strong',
       fill: 'muted',
     },

@@ -1,4 +1,4 @@
-import { hasDevanagari } from '@/lib/domain/script/devanagari';
+import { containsDevanagari } from '@/lib/domain/script/devanagari';
 
 import type { Box, HouseGeometry, Point } from './geometry';
 import type { HouseLabel } from './houses';
@@ -112,7 +112,7 @@ export function placeLabels(labels: HouseLabel[], geometry: HouseGeometry): Plac
   if (labels.length === 0) return [];
   const emWidths = labels.map(measureLabel);
   const maxScale = Math.max(...labels.map(getLabelScale));
-  const isDevanagari = labels.some(({ text }) => hasDevanagari(text));
+  const isDevanagari = labels.some(({ text }) => containsDevanagari(text));
   const minLineHeight = isDevanagari ? MIN_DEVANAGARI_LINE_HEIGHT : 0;
   for (const { fontSize, lineHeight, gap } of TYPESETTINGS) {
     const widths = emWidths.map((width) => width * fontSize);

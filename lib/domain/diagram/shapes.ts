@@ -1,4 +1,4 @@
-import { hasDevanagari } from '@/lib/domain/script/devanagari';
+import { containsDevanagari } from '@/lib/domain/script/devanagari';
 
 import type { Box, Point } from './geometry';
 
@@ -43,7 +43,7 @@ const TEXT_MIDDLES = { latin: 0.35, devanagari: 0.31 };
 
 /** The baseline that centres `text` on `centerY`. */
 export function getBaseline(text: string, centerY: number, fontSize: number): number {
-  return centerY + TEXT_MIDDLES[hasDevanagari(text) ? 'devanagari' : 'latin'] * fontSize;
+  return centerY + TEXT_MIDDLES[containsDevanagari(text) ? 'devanagari' : 'latin'] * fontSize;
 }
 
 export function tracePolygon(points: Point[]): string {

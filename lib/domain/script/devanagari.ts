@@ -1,7 +1,7 @@
 /** Consonants joined by viramas, or any one character, with the marks that follow. */
 const CLUSTER_PATTERN = /(?:[क-ह]\u093c?\u094d(?=[क-ह]))*.[\u0900-\u0903\u093c\u093e-\u094d]*/gu;
 
-export function hasDevanagari(text: string): boolean {
+export function containsDevanagari(text: string): boolean {
   return /[\u0900-\u097f]/.test(text);
 }
 

@@ -21,7 +21,7 @@ export interface RuleVerdict {
 function listRelevantSegments(day: AssessedDay): DaySegment[] {
   if (!isAccepted(day)) return day.segments;
   return day.segments.filter(({ from }) =>
-    day.windows.some((window) => containsInstant(window, from)),
+    day.windows.some((windowSpan) => containsInstant(windowSpan, from)),
   );
 }
 
@@ -52,7 +52,9 @@ export function describeUncertainty(
 }
 
 export function describeWindows({ windows, date }: AssessedDay, context: CalendarContext): string {
-  return context.locale.formatList(windows.map((window) => formatPlaceSpan(window, date, context)));
+  return context.locale.formatList(
+    windows.map((windowSpan) => formatPlaceSpan(windowSpan, date, context)),
+  );
 }
 
 /** For example "Rohini · Shukla Panchami". */

@@ -8,7 +8,7 @@ import { createPlaceSchema } from '@/lib/features/pickers/place-schema';
 import type { Zones } from '@/lib/features/pickers/use-zones';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
-import { parseBirthDate } from './birth-date';
+import { parseBirthDateInput } from './birth-date-input';
 import { createBirthTimeSchema } from './birth-time-schema';
 import type { BirthFormValues } from './form-values';
 import { decideOffset, type OffsetDecision } from './offset-decision';
@@ -26,7 +26,7 @@ export function createBirthSchema(
 ): z.ZodType<ParsedBirth, BirthInput> {
   return z
     .object({
-      date: createParserSchema(parseBirthDate, locale),
+      date: createParserSchema(parseBirthDateInput, locale),
       time: createBirthTimeSchema(locale),
       place: createPlaceSchema(zones, locale),
       offset: z.object({

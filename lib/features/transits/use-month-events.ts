@@ -14,7 +14,7 @@ import { yieldToEventLoop } from '@/lib/platform/query/yield-to-event-loop';
 import { useCalculationOptions } from '@/lib/platform/settings/settings-store';
 
 /** `body` is the one that is eclipsed, and `sign` is the Moon's at the peak. */
-export interface EclipseEvent {
+export interface UpcomingEclipse {
   kind: 'eclipse';
   instant: Date;
   body: 'sun' | 'moon';
@@ -22,9 +22,9 @@ export interface EclipseEvent {
   eclipse: Eclipse;
 }
 
-export type UpcomingEvent = SkyEvent | EclipseEvent;
+export type UpcomingEvent = SkyEvent | UpcomingEclipse;
 
-function createEclipseEvent(eclipse: Eclipse, options: CalculationOptions): EclipseEvent {
+function createEclipseEvent(eclipse: Eclipse, options: CalculationOptions): UpcomingEclipse {
   const body = eclipse.kind === 'solar' ? 'sun' : 'moon';
   const { angle } = new SiderealSky(eclipse.peak.getTime(), options).getBodyMotion('moon');
   return {

@@ -6,7 +6,7 @@ import { rulersInHouses } from '@/content/en/interpretations';
 import { buildProfile } from '@/test/support/records';
 import { renderApp } from '@/test/support/render-app';
 
-const withProfile = (overrides) => ({ records: { profile: [buildProfile(overrides)] } });
+const buildProfileSetup = (overrides) => ({ records: { profile: [buildProfile(overrides)] } });
 const UNKNOWN_TIME = { timeCertainty: 'unknown', birthTime: null };
 
 async function pressControl(role, name) {
@@ -17,7 +17,7 @@ const advanceSeconds = (seconds) => act(() => jest.advanceTimersByTime(seconds *
 
 describe('a guidance topic', () => {
   test('opens with the passage on the ruler of its main house', async () => {
-    await renderApp('/guidance/career', withProfile());
+    await renderApp('/guidance/career', buildProfileSetup());
 
     // Gemini rises, so Pisces is the 10th house. Jupiter was in Gemini in June 1990.
     expect(await screen.findByText('Jupiter, ruler of the 10th, in the 1st house')).toBeVisible();
@@ -25,7 +25,7 @@ describe('a guidance topic', () => {
   });
 
   test('expands the passage of another house', async () => {
-    await renderApp('/guidance/career', withProfile());
+    await renderApp('/guidance/career', buildProfileSetup());
 
     await pressControl('button', /Mars, ruler of the 6th, in the 10th house/);
 
@@ -33,7 +33,7 @@ describe('a guidance topic', () => {
   });
 
   test('names the house through which the present period touches it', async () => {
-    await renderApp('/guidance', withProfile());
+    await renderApp('/guidance', buildProfileSetup());
     // Jupiter's mahadasha runs from 1996 to 2012.
     jest.setSystemTime(new Date('2005-01-01T12:00Z'));
 
@@ -45,7 +45,7 @@ describe('a guidance topic', () => {
   test('reads another possible ascendant when it is selected', async () => {
     await renderApp(
       '/guidance/career',
-      withProfile({ timeCertainty: 'approximate', timeToleranceMin: 120 }),
+      buildProfileSetup({ timeCertainty: 'approximate', timeToleranceMin: 120 }),
     );
 
     await pressControl('radio', 'Cancer');
@@ -55,7 +55,7 @@ describe('a guidance topic', () => {
   });
 
   test('counts from the Moon and names no period without a birth time', async () => {
-    await renderApp('/guidance/career', withProfile(UNKNOWN_TIME));
+    await renderApp('/guidance/career', buildProfileSetup(UNKNOWN_TIME));
 
     expect(await screen.findByText('10th house from the Moon · Scorpio')).toBeVisible();
     expect(screen.queryByText('The present period')).toBeNull();

@@ -12,7 +12,7 @@ import { renderApp } from '@/test/support/render-app';
 const SAVED_WEEK_URL = '/horoscope?sign=4&period=week&date=2024-04-24';
 const UNKNOWN_TIME = { timeCertainty: 'unknown', birthTime: null };
 
-const withProfile = (overrides) => ({ records: { profile: [buildProfile(overrides)] } });
+const buildProfileSetup = (overrides) => ({ records: { profile: [buildProfile(overrides)] } });
 
 async function pressControl(role, name) {
   fireEvent.press(await screen.findByRole(role, { name }));
@@ -34,7 +34,7 @@ describe('the sign', () => {
   });
 
   test('"Use active profile" replaces it with the sidereal Sun sign', async () => {
-    await renderApp('/horoscope', { ...withProfile(), settings: { horoscopeSign: 4 } });
+    await renderApp('/horoscope', { ...buildProfileSetup(), settings: { horoscopeSign: 4 } });
 
     await pressControl('button', 'Use active profile');
 
@@ -42,7 +42,7 @@ describe('the sign', () => {
   });
 
   test('the sign sheet switches to the Moon sign and stores that', async () => {
-    await renderApp('/horoscope', withProfile());
+    await renderApp('/horoscope', buildProfileSetup());
 
     await pressControl('button', /change sign/);
     await pressControl('radio', 'Moon');
@@ -53,7 +53,7 @@ describe('the sign', () => {
 
   // The Sun entered sidereal Gemini during 15 June 1990 in Delhi.
   test.each(['Taurus', 'Gemini'])('an uncertain Sun sign offers %s', async (signName) => {
-    await renderApp('/horoscope', withProfile(UNKNOWN_TIME));
+    await renderApp('/horoscope', buildProfileSetup(UNKNOWN_TIME));
 
     await pressControl('radio', signName);
 
@@ -160,7 +160,7 @@ describe('a reading', () => {
 
 describe('navigation', () => {
   test('"Back to today" leaves a saved reading', async () => {
-    await renderApp(SAVED_WEEK_URL, withProfile());
+    await renderApp(SAVED_WEEK_URL, buildProfileSetup());
 
     await pressControl('button', 'Back to today');
 
@@ -169,7 +169,7 @@ describe('navigation', () => {
   });
 
   test('/horoscope?period=day replaces an open saved reading', async () => {
-    await renderApp(SAVED_WEEK_URL, withProfile());
+    await renderApp(SAVED_WEEK_URL, buildProfileSetup());
     await expectSign('Leo');
 
     act(() => openRoute('/horoscope?period=day'));

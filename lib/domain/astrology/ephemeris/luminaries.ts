@@ -76,7 +76,7 @@ export function createLuminaries({
     const getMidnightHourAngle = interpolateDaily((day) => getSamples(day)[body].hourAngle);
     return {
       getLongitude: (timestamp) => normalizeDegrees(getLongitude(timestamp)),
-      // Daily samples do not see the Earth's whole turn between them.
+      // Samples 24 hours apart omit the Earth's daily rotation of 360°, so it is added here.
       getHourAngle: (timestamp) =>
         getMidnightHourAngle(timestamp) + 360 * ((timestamp / millisecondsInDay) % 1),
       getDeclination: interpolateDaily((day) => getSamples(day)[body].declination),

@@ -52,7 +52,7 @@ export function resolveCuspHouse(
       body.getAngle(timestamp),
       starts.map((start) => start.getAngle(timestamp)),
     );
-  // Every cusp outruns every body, so the cusps' spans serve the house angle too.
+  // A cusp moves faster than any body, so `getAngle` is monotonic within the cusps' spans too.
   const sector = resolveAngleSector(chartWindow, { getAngle, spans: starts[0].spans }, HOUSE_EDGES);
   return mapUncertain(sector, ({ index }) => index + 1);
 }

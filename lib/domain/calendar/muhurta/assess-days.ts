@@ -37,7 +37,7 @@ export function assessDays(
     const segments = listDaySegments(day, months, calendar, luminaries);
     const windows = joinAdjacentSpans(
       segments.filter((segment) => rules.every((rule) => isRuleMet(rule, segment))),
-    ).filter((window) => getSpanDuration(window) >= MIN_WINDOW_MS);
+    ).filter((windowSpan) => getSpanDuration(windowSpan) >= MIN_WINDOW_MS);
     days.push({ ...day, segments, windows });
   }
   return days;

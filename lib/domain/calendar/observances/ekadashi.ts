@@ -79,11 +79,11 @@ export function findParana(
   const day = calendar.getNextDay(fastDay);
   const dwadashi = findLaterTithi(ekadashi, TITHIS_TO_DWADASHI, calendar);
   const quarterEnd = getInstantAtFraction(dwadashi, 1 / 4);
-  const window = [getDayMuhurtas(day, 1, 3), getDayMuhurtas(day, 10, 12)].find(
+  const paranaSpan = [getDayMuhurtas(day, 1, 3), getDayMuhurtas(day, 10, 12)].find(
     ({ to }) => to > quarterEnd,
   );
   // On a short winter day the first quarter can outlast the afternoon too.
-  const { from, to } = window ?? day;
+  const { from, to } = paranaSpan ?? day;
   return {
     from: getLatest([from, quarterEnd]),
     to: dwadashi.to > from && dwadashi.to < to ? dwadashi.to : to,

@@ -24,7 +24,7 @@ function findHourSpan(
       return { from, to: occurrence.span.to };
     }
     case 'bonfire': {
-      // The fire waits for the end of Bhadra only if that comes before midnight.
+      // The span starts at `bhadraEnd` only if that falls between sunset and midnight.
       const bhadraEnd = findBhadraEnd(occurrence, calendar);
       const evening = { from: day.sunset, to: getMidnight(day) };
       return containsInstant(evening, bhadraEnd)

@@ -10,7 +10,7 @@ import {
 import { buildDiagramContent, type DiagramContent } from '@/lib/domain/diagram';
 import type { ChartSection } from '@/lib/features/chart/sections/chart-section';
 
-import { buildBhavaTable, buildPlanetTable } from './chalit-tables';
+import { buildSripatiHouseTable, buildPlanetTable } from './chalit-tables';
 import { buildMissingHousesBlock } from './missing-houses';
 
 /** A diagram places bodies by sign, so each body takes the sign that stands for its bhava. */
@@ -41,7 +41,7 @@ export const CHALIT_SECTION: ChartSection = {
       { kind: 'diagram', title, content: buildChalitDiagram(chartWindow, sripati) },
       buildPlanetTable(chartWindow, sripati, locale),
       { kind: 'caption', text: locale.t('study:chalit.legend') },
-      buildBhavaTable(sripati, locale),
+      buildSripatiHouseTable(sripati, locale),
       { kind: 'rule', text: locale.t('study:chalit.rule') },
     ];
   },

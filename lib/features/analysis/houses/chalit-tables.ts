@@ -72,7 +72,10 @@ export function buildPlanetTable(
   };
 }
 
-export function buildBhavaTable({ starts, middles }: ResolvedSripati, locale: Locale): TableBlock {
+export function buildSripatiHouseTable(
+  { starts, middles }: ResolvedSripati,
+  locale: Locale,
+): TableBlock {
   const { t, names } = locale;
   const getWorking = (): Working => ({
     facts: [

@@ -11,7 +11,7 @@ import type { BirthDateInput } from './form-values';
 const MAX_CURRENT_OFFSET_SECONDS = 14 * secondsInHour;
 
 /** Parses a birth date to a Gregorian `YYYY-MM-DD`. */
-export function parseBirthDate(input: BirthDateInput): ParseResult<string> {
+export function parseBirthDateInput(input: BirthDateInput): ParseResult<string> {
   const result = parseDateParts(input, isCalendarAmbiguous(input) ? input.calendar : 'gregorian');
   if ('error' in result) return result;
   if (result.value < MIN_BIRTH_DATE) {

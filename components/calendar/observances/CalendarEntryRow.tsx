@@ -25,7 +25,14 @@ interface Props {
   onPress: () => void;
 }
 
-export function EventRow({ kind, date, name, description, caveat, onPress }: Props): ReactElement {
+export function CalendarEntryRow({
+  kind,
+  date,
+  name,
+  description,
+  caveat,
+  onPress,
+}: Props): ReactElement {
   const { t, formatCalendarDate } = useLocale();
   const isLargeText = useIsLargeText();
   const tone = TILE_TONES[kind];

@@ -66,7 +66,7 @@ function SpanCard({ dayChart, span }: { dayChart: ProfileChart; span: TimeSpan }
   );
 }
 
-export function SpanList({
+export function KundliSpanList({
   dayChart,
   spans,
 }: {

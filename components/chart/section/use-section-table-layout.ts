@@ -18,7 +18,10 @@ interface TableLayout {
   textClassName: string;
 }
 
-export function useTableLayout({ columns, isGrid }: TableBlock, isHalfWidth: boolean): TableLayout {
+export function useSectionTableLayout(
+  { columns, isGrid }: TableBlock,
+  isHalfWidth: boolean,
+): TableLayout {
   const scaledWidth = useWindowDimensions().width / useFontScale();
   const isLargeText = useIsLargeText();
   const isSparse = columns.filter(({ caption }) => !caption).length <= MAX_SPARSE_COLUMN_COUNT;
