@@ -19,7 +19,7 @@ export interface TithiCandidate extends YearlyTithi {
 }
 
 /** A profile's birthday or a stored anniversary. `id` is that of the profile or the anniversary. */
-export interface FamilyDate extends Pick<Anniversary, 'id' | 'name' | 'occasion'> {
+export interface FamilyDate extends Pick<Anniversary, 'id' | 'name' | 'occasion' | 'createdAt'> {
   source: 'profile' | 'anniversary';
   /** Set when the user entered the month's name, which is then shown as entered. */
   reckoning?: MonthReckoning;
@@ -65,7 +65,7 @@ export function listOriginCandidates(
 }
 
 export function resolveAnniversary(
-  { id, name, occasion, origin }: Anniversary,
+  { id, name, occasion, origin, createdAt }: Anniversary,
   zones: Zones,
 ): FamilyDate {
   return {
@@ -73,6 +73,7 @@ export function resolveAnniversary(
     id,
     name,
     occasion,
+    createdAt,
     reckoning: origin.kind === 'lunar' ? origin.reckoning : undefined,
     candidates: listOriginCandidates(origin, zones),
   };
@@ -86,6 +87,7 @@ export async function resolveBirthday(profile: BirthProfile): Promise<FamilyDate
     id: profile.id,
     name: profile.name,
     occasion: 'birthday',
+    createdAt: profile.createdAt,
     candidates,
   };
 }

@@ -9,7 +9,7 @@ import type { FamilyDate } from './family-date';
 
 /** The day on which one candidate of a family date falls in one year. */
 export interface FamilyDay extends AnniversaryOccurrence {
-  /** Unique, and unchanged by an edit of the record or a change of place. */
+  /** Unique, and unchanged by an edit or an import of the record, or by a change of place. */
   key: string;
   date: string;
   familyDate: FamilyDate;
@@ -18,6 +18,12 @@ export interface FamilyDay extends AnniversaryOccurrence {
 
 /** A month's first or last tithi can be kept on a date just outside the month. */
 const MONTH_MARGIN_DAYS = 2;
+
+/** An import replaces `id` but keeps `createdAt`, which only a conflict copy shares. */
+function getRecordKey({ id, createdAt }: FamilyDate, familyDates: readonly FamilyDate[]): string {
+  const hasCopy = familyDates.some((other) => other.createdAt === createdAt && other.id !== id);
+  return hasCopy ? id : `family-${Date.parse(createdAt)}`;
+}
 
 /** In date order. */
 export function listFamilyDays(
@@ -38,7 +44,11 @@ export function listFamilyDays(
         .flatMap((month) => findAnniversary(candidate, { isShraddha }, month, calendar) ?? [])
         .map((occurrence) => ({
           ...occurrence,
-          key: [familyDate.id, occurrence.basis.month.shakaYear, candidateIndex].join('-'),
+          key: [
+            getRecordKey(familyDate, familyDates),
+            occurrence.basis.month.shakaYear,
+            candidateIndex,
+          ].join('-'),
           date: occurrence.decision.day.date,
           familyDate,
           candidateIndex,

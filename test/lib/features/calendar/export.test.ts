@@ -106,3 +106,24 @@ test('a place without a label is named by its zone, not its coordinates', () => 
 
   expect(event.notes.at(-1)).toBe('Calculated for Asia/Kolkata');
 });
+
+describe('the keys of family dates', () => {
+  const [original] = EVERYTHING.familyDates;
+  const copy = { ...original, id: 'another-id' };
+
+  function listKeys(familyDates) {
+    return listEvents('2027-01-01', '2027-12-31', { groups: [], familyDates }).map(
+      ({ key }) => key,
+    );
+  }
+
+  test('survive the new id that an import assigns', () => {
+    const [originalKey] = listKeys([original]);
+
+    expect(listKeys([copy])).toEqual([originalKey]);
+  });
+
+  test('differ between a record and its conflict copy', () => {
+    expect(new Set(listKeys([original, copy])).size).toBe(2);
+  });
+});
