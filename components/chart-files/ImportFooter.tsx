@@ -50,9 +50,11 @@ export function ImportFooter({
             message={describeStorageError(confirmation.error, t('chartFiles:importFailed'), locale)}
           />
         )}
-        {needsAnswer && (
+        {problems.length > 0 && (
           <Text variant="caption" className="text-center">
-            {t('chartFiles:needsAnswer')}
+            {needsAnswer
+              ? t('chartFiles:needsAnswer')
+              : t('chartFiles:filters.problem', { total: problems.length })}
           </Text>
         )}
         <View className="flex-row flex-wrap gap-2">

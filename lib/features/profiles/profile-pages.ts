@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, inArray, ne, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, ne, sql, type SQL } from 'drizzle-orm';
 
 import type { Choices } from '@/lib/platform/settings/choices';
 import type { Database } from '@/lib/platform/storage/local-store';
@@ -14,8 +14,8 @@ export type ProfileRow = typeof profiles.$inferSelect & { isMe: boolean };
 export interface ProfileListOptions {
   sortOrder: Choices['profileSortOrder'];
   groupName?: string | null;
-  /** The rows that match a search. Without it, all rows are listed. */
-  rowIds?: number[];
+  /** The result of `searchProfiles`. Without it, all rows are listed. */
+  rowIdsJson?: string;
 }
 
 interface SortDefinition {
@@ -40,14 +40,15 @@ export async function selectProfiles(
   database: Database,
   userId: string | null,
   cursor?: ProfileRow,
-  { sortOrder, groupName, rowIds }: ProfileListOptions = { sortOrder: 'name' },
+  { sortOrder, groupName, rowIdsJson }: ProfileListOptions = { sortOrder: 'name' },
 ): Promise<ProfileRow[]> {
   const sort = SORT_DEFINITIONS[sortOrder];
   const applyDirection = sort.isDescending ? desc : asc;
   const isListed = and(
     filterVisible(profiles, userId),
     groupName ? sql`lower(${profiles.groupName}) = lower(${groupName})` : undefined,
-    rowIds && inArray(ROW_ID, sql`(select value from json_each(${JSON.stringify(rowIds)}))`),
+    // The unary plus makes SQLite follow the sort's index, instead of reading and sorting every match.
+    rowIdsJson ? sql`+${ROW_ID} in (select value from json_each(${rowIdsJson}))` : undefined,
   );
 
   const meId = await findMeProfileId(database, userId);

@@ -23,8 +23,12 @@ export async function buildSearchIndex(
   });
 }
 
-/** The row ids of the profiles in which each word of `query` starts a word. */
-export function searchProfiles(index: SearchIndex, query: string): number[] {
+/**
+ * The row ids of the profiles in which each word of `query` starts a word. They are serialised once
+ * here, because they become part of a query key, which is hashed on every render.
+ */
+export function searchProfiles(index: SearchIndex, query: string): string {
   const matchesQuery = createWordMatcher(query);
-  return index.filter(({ text }) => matchesQuery(text)).map(({ rowId }) => rowId);
+  const rowIds = index.filter(({ text }) => matchesQuery(text)).map(({ rowId }) => rowId);
+  return JSON.stringify(rowIds);
 }

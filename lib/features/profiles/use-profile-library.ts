@@ -39,11 +39,11 @@ export function useProfileLibrary(): ProfileLibrary {
     tables: [profiles],
     read: async (database, userId) => (needsIndex ? buildSearchIndex(database, userId) : null),
   });
-  const rowIds = useMemo(
+  const rowIdsJson = useMemo(
     () => (index && searchText ? searchProfiles(index, searchText) : undefined),
     [index, searchText],
   );
-  const query = useBirthProfiles({ sortOrder, groupName, rowIds });
+  const query = useBirthProfiles({ sortOrder, groupName, rowIdsJson });
   const isFirstRender = useDeferredValue(query.isPlaceholderData) && !query.isPlaceholderData;
   const rows = query.data ?? [];
   return {

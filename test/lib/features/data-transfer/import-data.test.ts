@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { sql } from 'drizzle-orm';
 
 import { mapRecordKinds } from '@/lib/contract/record-registry';
+import { findMeProfileId } from '@/lib/features/profiles/me-profile';
 import { selectSavedItems } from '@/lib/features/saved/saved-repository';
 import { INITIAL_SETTINGS } from '@/lib/platform/settings/settings';
 import { useSettings } from '@/lib/platform/settings/settings-store';
@@ -48,6 +49,19 @@ beforeEach(async () => {
 });
 
 describe('records', () => {
+  test('a later "Me" in the file does not replace the one on the device', async () => {
+    const ownProfile = buildProfile({ markedAsMeAt: '2020-01-01T00:00:00.000Z' });
+    await storeRecords(services.store, { profile: [ownProfile] });
+
+    await importRecords({
+      profile: [buildProfile({ name: 'Dev', markedAsMeAt: '2021-01-01T00:00:00.000Z' })],
+    });
+
+    expect(await services.store.read((database) => findMeProfileId(database, null))).toBe(
+      ownProfile.id,
+    );
+  });
+
   test.each([null, 'user-1'])('are added as local records of the owner %s', async (userId) => {
     await importRecords(records, { userId });
 

@@ -22,10 +22,10 @@ function queryLibrary(profiles, query) {
 
 function listNames({ searchText = '', ...options }) {
   return queryLibrary(LIBRARY, async (database) => {
-    const rowIds = searchProfiles(await buildSearchIndex(database, null), searchText);
+    const rowIdsJson = searchProfiles(await buildSearchIndex(database, null), searchText);
     const rows = await selectProfiles(database, null, undefined, {
       sortOrder: 'name',
-      rowIds,
+      rowIdsJson,
       ...options,
     });
     return rows.map(({ name }) => name);
