@@ -5,7 +5,7 @@ export const STAND_IN_CONNECTION = { provider: 'Development stand-in', model: 'f
 const STAND_IN_TEXT =
   'This is the **Development stand-in**. It is no AI, and this text is always the same.\n\n' +
   'To connect an AI, set `AI_BASE_URL`, `AI_MODEL` and `AI_PROVIDER_NAME`, then start ' +
-  '`npm run dev` again. The steps are in `docs/chat.md`.';
+  '`npm run dev` again. The steps are in `docs/deploying.md`.';
 
 const CHUNKS = STAND_IN_TEXT.split(/(?= )/);
 const CHUNK_INTERVAL_MS = 40;

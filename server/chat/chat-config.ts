@@ -7,7 +7,7 @@ const label = z.string().trim().min(1).max(MAX_LABEL_LENGTH);
 const positiveInteger = z.coerce.number().int().min(1);
 const textLength = positiveInteger.max(MAX_TEXT_LENGTH);
 
-/** Environment variables of the relay. docs/chat.md describes each. */
+/** Environment variables of the relay. docs/deploying.md describes each. */
 export const chatConfigSchema = z
   .object({
     AI_BASE_URL: z.url({ protocol: /^https?$/ }).optional(),

@@ -12,7 +12,7 @@ import { addCalendarDays } from '@/lib/domain/time/calendar-date';
 
 import type { ExportedSettings } from './exported-settings';
 
-/** See docs/export-format.md. */
+/** See docs/data.md. */
 export const EXPORT_FORMAT_NAME = 'taravali-export';
 export const EXPORT_FORMAT_VERSION = 2;
 export const MAX_IMPORT_MEGABYTES = 64;

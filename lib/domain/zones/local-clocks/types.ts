@@ -30,6 +30,6 @@ export interface LocalClockRule {
   until?: string;
   /** A fixed offset, another zone's clock, or the zone's own time without daylight saving. */
   clock: UtcOffset | { zoneId: string } | 'standardTime';
-  /** A file and section of the tz database, or a site that docs/time-zones.md links to. */
+  /** A file and section of the tz database, or a site that docs/profiles.md links to. */
   source: string;
 }
