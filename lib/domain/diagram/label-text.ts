@@ -10,8 +10,8 @@ const ADVANCE_WIDTHS: Record<string, number> = {
   A: 0.68, B: 0.66, C: 0.64, G: 0.74, J: 0.34, K: 0.65, L: 0.55, M: 0.93, R: 0.65, S: 0.56, V: 0.64,
   a: 0.59, e: 0.59, h: 0.64, k: 0.59, o: 0.62, s: 0.5, u: 0.64, '?': 0.54,
   'के': 0.81, 'गु': 0.6, 'चं': 0.68, 'बु': 0.61, 'मं': 0.64, 'रा': 0.71, 'ल': 0.72, 'व': 0.59, 'श': 0.73, 'शु': 0.73,
-  // Its vowel mark extends 0.14 em past its advance of 0.72, and the text is centred.
-  'सू': 0.86,
+  // Wider than its advance of 0.72, because its vowel mark overhangs the centred text.
+  'सू': 0.96,
 };
 /** The width of a digit. A translation with new clusters must add them to ADVANCE_WIDTHS. */
 const DEFAULT_ADVANCE_WIDTH = 0.57;
