@@ -1,16 +1,35 @@
+import { normalizeNumericText } from '@/lib/domain/input/normalize-input';
+
 import { isNumberToken, splitTokens, sumNumbers } from './printed-numbers';
 import { createPrintedRange, type PrintedLongitude, type PrintoutResult } from './printout';
 
 const ANGLE_UNITS = [1, 1 / 60, 1 / 3600];
 const DOTTED_MINUTES_PATTERN = /^\d+\.[0-5]\d$/;
 const UNIT_WORD_PATTERN = /^([a-z]|deg|degrees?|min|minutes?|sec|seconds?|अंश|कला|विकला)$/;
+const PADA_PATTERN = /^[1-4]$/;
+/** The first number of "Magha 4°12 Leo", "Magha 4:12 Leo" or "Magha 4 Le 12′" is not a pada. */
+const LEADING_DEGREES_PATTERN = /^\D*\d(?: ?[°º]|[:.-]\d| ?[^\d\s]+ ?\d+ ?['′’])/;
 
-type FindSign = (word: string) => number | null;
+export interface LongitudeVocabulary {
+  findSign: (word: string) => number | null;
+  /** True for "pada" and for a word of a nakshatra's name. */
+  isPadaLabel: (word: string) => boolean;
+}
+
+/** The tokens of `input`, except a pada such as the 2 of "Magha 2 Leo 4°34". */
+function splitAngleTokens(input: string, { isPadaLabel }: LongitudeVocabulary): string[] {
+  const tokens = splitTokens(input);
+  if (LEADING_DEGREES_PATTERN.test(normalizeNumericText(input))) return tokens;
+  return tokens.filter((token, index) => {
+    const isPada = index > 0 && PADA_PATTERN.test(token) && isPadaLabel(tokens[index - 1]);
+    return !isPada;
+  });
+}
 
 /** The first sign that is named, and the numbers up to the next other word, such as a nakshatra. */
 function readAngle(
   tokens: string[],
-  findSign: FindSign,
+  { findSign }: LongitudeVocabulary,
 ): { sign: number | null; numbers: string[] } {
   let sign: number | null = null;
   const numbers: string[] = [];
@@ -32,9 +51,9 @@ function readAngle(
 /** Parses "Leo", "Leo 12°34′56″", "12 Le 34", "132:34:56", "132.58" or "4s 12°34′". */
 export function parsePrintedLongitude(
   input: string,
-  findSign: FindSign,
+  vocabulary: LongitudeVocabulary,
 ): PrintoutResult<PrintedLongitude> {
-  const { sign, numbers } = readAngle(splitTokens(input), findSign);
+  const { sign, numbers } = readAngle(splitAngleTokens(input, vocabulary), vocabulary);
   const signStart = 30 * (sign ?? 0);
   if (numbers.length > ANGLE_UNITS.length || !(signStart < 360)) return { error: 'angle' };
   if (numbers.length === 0) {

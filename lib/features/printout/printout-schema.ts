@@ -29,7 +29,7 @@ export function createPrintoutSchema(
     });
   }
 
-  const longitude = createField((text) => parsePrintedLongitude(text, vocabulary.findSign));
+  const longitude = createField((text) => parsePrintedLongitude(text, vocabulary));
   const dasha = createField((text) => parsePrintedDasha(text, vocabulary));
   return z
     .object({ ascendant: longitude, moon: longitude, rahu: longitude, dasha })

@@ -1,14 +1,14 @@
 import type { Content } from '@/content/languages';
-import { BODIES, type Body, SIGN_IDS, type SignId } from '@/lib/domain/astrology';
+import { BODIES, type Body, NAKSHATRA_IDS, SIGN_IDS, type SignId } from '@/lib/domain/astrology';
 import { MONTH_NAMES } from '@/lib/domain/input/month-names';
 import type { DashaVocabulary } from '@/lib/domain/printout/parse-dasha';
+import type { LongitudeVocabulary } from '@/lib/domain/printout/parse-longitude';
+import type { TermId } from '@/lib/features/glossary/term-ids';
 import { getGlossaryEntry } from '@/lib/features/learn/glossary';
 import { buildNameKey } from '@/lib/features/learn/search/spelling';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
-export interface PrintoutVocabulary extends DashaVocabulary {
-  findSign: (word: string) => number | null;
-}
+export type PrintoutVocabulary = DashaVocabulary & LongitudeVocabulary;
 
 /** Abbreviations that are not an unambiguous start of a name, of `MIN_PREFIX_LENGTH` or more. */
 // prettier-ignore
@@ -19,6 +19,7 @@ const ABBREVIATIONS: Record<SignId | Body, string[]> = {
   jupiter: ['ju', 'गु', 'बृ'], venus: ['ve', 'शु'], saturn: ['sa', 'श'], rahu: ['ra', 'रा'], ketu: ['ke', 'के'],
 };
 const SIGN_SYMBOLS = [...'♈♉♊♋♌♍♎♏♐♑♒♓'];
+const PADA_WORDS = ['pada', 'charan', 'पद', 'पाद', 'चरण'];
 const MIN_PREFIX_LENGTH = 3;
 
 /** Finds the list that has `word` as a name, or else the only one with a name that starts with it. */
@@ -35,20 +36,34 @@ function createIndexFinder(nameLists: string[][]): (word: string) => number | nu
   };
 }
 
-/** Knows each sign and planet by its English, Sanskrit, Devanagari and regional names. */
+/** Knows each sign, planet and nakshatra by its English, Sanskrit, Devanagari and regional names. */
 export function createVocabulary(
   glossary: Content['glossary'],
   locale: Locale,
 ): PrintoutVocabulary {
-  function listNames(id: SignId | Body): string[] {
+  function listNames(id: TermId): string[] {
     const { name, otherNames, aliases } = getGlossaryEntry(id, glossary, locale);
-    return [id, name, ...otherNames, ...aliases, ...ABBREVIATIONS[id]];
+    return [id, name, ...otherNames, ...aliases];
   }
-  const findSignIndex = createIndexFinder(SIGN_IDS.map(listNames));
-  const findBodyIndex = createIndexFinder(BODIES.map(listNames));
+  function listSpellings(id: SignId | Body): string[] {
+    return [...listNames(id), ...ABBREVIATIONS[id]];
+  }
+  const nakshatraWords = NAKSHATRA_IDS.flatMap(listNames).flatMap((name) => [
+    name,
+    ...name.split(' '),
+  ]);
+  const nakshatraKeys = new Set(nakshatraWords.map(buildNameKey));
+  const findPadaLabel = createIndexFinder([[...nakshatraWords, ...PADA_WORDS]]);
+  const findSignIndex = createIndexFinder(SIGN_IDS.map(listSpellings));
+  const findBodyIndex = createIndexFinder(BODIES.map(listSpellings));
   return {
-    findSign: (word) =>
-      SIGN_SYMBOLS.includes(word) ? SIGN_SYMBOLS.indexOf(word) : findSignIndex(word),
+    findSign(word) {
+      if (SIGN_SYMBOLS.includes(word)) return SIGN_SYMBOLS.indexOf(word);
+      // "Magha" and "Makha" fold to prefixes of Capricorn's names. "Mak" still abbreviates Makara.
+      const isNakshatra = word.length > MIN_PREFIX_LENGTH && nakshatraKeys.has(buildNameKey(word));
+      return isNakshatra ? null : findSignIndex(word);
+    },
+    isPadaLabel: (word) => findPadaLabel(word) !== null,
     findLord(word) {
       const index = findBodyIndex(word);
       return index === null ? null : BODIES[index];

@@ -30,6 +30,19 @@ test.each([
 });
 
 test.each([
+  'Magha 2 Leo 4°34',
+  'Magha-2, 4 Le 34′',
+  'Magha pada 2 Leo 4°34',
+  'Magha (2) 124°34',
+  'मघा चरण २ सिंह ४°३४',
+  'Magha 4 Le 34′',
+  'Magha 4°34 Leo',
+  'Moon 4 Le 34',
+])('%s is Leo 4°34′', (moon) => {
+  expect(parseTexts({ moon }).data.moon).toMatchObject([{ max: expect.closeTo(124 + 35 / 60, 8) }]);
+});
+
+test.each([
   ['Vrish', 1],
   ['Vrischika', 7],
   ['Can', 3],
