@@ -11,7 +11,7 @@ import { addCalendarDays } from '@/lib/domain/time/calendar-date';
 import { ChartFileError } from '../problems';
 import type { DateOrder } from '../types';
 
-const WEEKDAY_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
+const WEEKDAY_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|^\D+वार/;
 /** Day 0 of a spreadsheet's serial dates. */
 const SERIAL_EPOCH = '1899-12-30';
 

@@ -3,7 +3,7 @@ import { normalizeLabelText, normalizeNumericText } from '@/lib/domain/input/nor
 import { BIRTH_FIELDS, type BirthField, type Cells } from '../types';
 
 const MISSING_VALUE_PATTERN =
-  /^(?:[*?-]+|#?n[./]?[ak]\.?|nan|null|none|tbd|unknown|not (?:known|available))$/;
+  /^(?:[*?-]+|#?n[./]?[ak]\.?|nan|null|none|tbd|unknown|not (?:known|available)|अज्ञात|पता नहीं)$/;
 
 function normalizeNote(text: string): string {
   const lines = text.trim().split(/\r\n?|\n/);

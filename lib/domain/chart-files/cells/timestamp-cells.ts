@@ -4,10 +4,14 @@ import type { BirthWarning, Cells, DateOrder, SourceRow } from '../types';
 import { isSerialDate, parseDateCell } from './date-cell';
 import { parseTimeCell } from './time-cell';
 
+const HINDI_WORD = /[\u0900-\u097f]+/.source;
+const CLOCK = /\d\d?:[\d:.]+(?: ?[ap]\.?m\.?)?/.source;
+/** "6:30 pm" or "शाम 6:30 बजे". */
+const TIME = `(?:${HINDI_WORD} )*${CLOCK}(?: ${HINDI_WORD})*`;
 /** A date, a time and possibly an offset, as in "1990-06-15t06:30:00+05:30". */
-const TIMESTAMP_PATTERN = /^(.*?\d)(?:t|,? (?:at )?)(\d\d?:[\d:.]+(?: ?[ap]\.?m\.?)?) ?(.+)?$/;
+const TIMESTAMP_PATTERN = new RegExp(`^(.*?\\d)(?:t|,? (?:at )?)(${TIME}) ?(.+)?$`);
 const SERIAL_TIMESTAMP_PATTERN = /^(\d{5})[.,](\d+)$/;
-const APPROXIMATE_MARK_PATTERN = /\(?(?:~|about|around|approx(?:imate(?:ly)?)?\.?)\)?/;
+const APPROXIMATE_MARK_PATTERN = /\(?(?:~|लगभग|करीब|about|around|approx(?:imate(?:ly)?)?\.?)\)?/;
 const IST_SUFFIX_PATTERN = /\(?(ist)\)?$/;
 
 /** Separates a time and an offset that the date's cell also holds. */
