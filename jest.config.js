@@ -1,6 +1,9 @@
 const androidPreset = require('jest-expo/android/jest-preset');
 const iosPreset = require('jest-expo/ios/jest-preset');
 
+// Workers inherit this variable, so no result depends on the machine's time zone.
+process.env.TZ = 'UTC';
+
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 
 const nodeProject = {

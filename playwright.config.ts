@@ -16,6 +16,7 @@ export default defineConfig({
     // The global setup starts the server on a free port and sets this variable for the workers.
     baseURL: process.env.E2E_BASE_URL,
     viewport: { width: 390, height: 844 },
+    timezoneId: 'UTC',
     // Precaching the build in every test is slow. offline.spec.ts allows the worker.
     serviceWorkers: 'block',
     actionTimeout: 20_000,

@@ -10,6 +10,11 @@ import { dismissToast } from '@/lib/platform/toast/toast-store';
 
 import { createTestServices } from './test-services';
 
+// `renderRouter` keeps the current system time, which would otherwise be the real date.
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date('2027-01-09T12:00Z') });
+});
+
 /**
  * Renders the real routes at `url` under fake timers, and returns the services.
  * `records` maps a record kind to the guest records to store first: `{ profile: [buildProfile()] }`.

@@ -60,7 +60,10 @@ describe('the offset', () => {
     const profile = buildProfile({ ...SEATTLE_UNSURE, birthSecond: 5 });
     await renderApp('/profiles', { records: { profile: [profile] } });
 
-    expect(await screen.findByText('10 July 1957, 09:00:05')).toBeVisible();
+    await pressButton('More about Asha');
+
+    expect(screen.getByText('10 July 1957')).toBeVisible();
+    expect(screen.getByText('09:00:05 · Seattle')).toBeVisible();
     expect(screen.getByText('Offset unsure')).toBeVisible();
   });
 
