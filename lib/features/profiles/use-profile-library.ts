@@ -44,7 +44,10 @@ export function useProfileLibrary(): ProfileLibrary {
     [index, searchText],
   );
   const query = useBirthProfiles({ sortOrder, groupName, rowIdsJson });
-  const isFirstRender = useDeferredValue(query.isPlaceholderData) && !query.isPlaceholderData;
+  const hasCurrentRows = !query.isPlaceholderData;
+  // The deferred value lags by one render, so it is still false when a new filter's rows arrive.
+  const hadCurrentRows = useDeferredValue(hasCurrentRows);
+  const isFirstRender = hasCurrentRows && !hadCurrentRows;
   const rows = query.data ?? [];
   return {
     query,
