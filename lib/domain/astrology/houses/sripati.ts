@@ -24,7 +24,7 @@ export interface ResolvedSripati {
   bodyHouses: Uncertain<number>[];
 }
 
-/** The middles trisect the quadrants between the ascendant, nadir, descendant and midheaven. */
+/** The middles trisect the quadrants between the ascendant, imum coeli, descendant and midheaven. */
 export function getSripatiMiddle(house: number, { ascendant, midheaven }: ChartAngles): number {
   const corners = [ascendant, midheaven + 180, ascendant + 180, midheaven, ascendant];
   const quadrant = Math.floor((house - 1) / 3);
