@@ -11,6 +11,7 @@ const APPLICATION_ID = 'app.taravali.mobile';
 
 /** Declared by Expo's template or by libraries, for features that the app does not use. */
 const BLOCKED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_FINE_LOCATION',
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.WRITE_EXTERNAL_STORAGE',
   'android.permission.SYSTEM_ALERT_WINDOW',
@@ -51,6 +52,7 @@ function buildSystemTexts({ app }: typeof englishStrings): Record<'ios' | 'andro
     ios: {
       CFBundleDisplayName: app.name,
       NSLocationWhenInUseUsageDescription: app.locationPermission,
+      NSMotionUsageDescription: app.motionPermission,
     },
     android: { app_name: app.name },
   };
@@ -69,6 +71,8 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    // AsyncStorage, which holds the settings, excludes itself from backups by default.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
   },
   android: {
     package: APPLICATION_ID,
@@ -83,6 +87,8 @@ const config: ExpoConfig = {
   experiments: { typedRoutes: true },
   plugins: [
     ['expo-router', { sitemap: false, asyncRoutes: { web: 'production' } }],
+    // iOS 27 asserts at launch unless the app adopts the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-sqlite',
     // A right-to-left system language would mirror the chart's touch targets but not its artwork.
     ['expo-localization', { supportsRTL: false }],
@@ -98,7 +104,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: englishStrings.app.locationPermission,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The module always links Core Motion, so the App Store requires this string (ITMS-90683).
+        motionUsagePermission: englishStrings.app.motionPermission,
       },
     ],
     [

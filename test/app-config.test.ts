@@ -9,19 +9,18 @@ const { ios, android } = JSON.parse(introspection)._internal.modResults;
 const { manifest } = android.manifest;
 const [application] = manifest.application;
 
-test('the Android manifest requests only the network and foreground location', () => {
+test('the Android manifest requests only the network and coarse foreground location', () => {
   const permissions = manifest['uses-permission']
     .filter(({ $: attributes }) => attributes['tools:node'] !== 'remove')
     .map(({ $: attributes }) => attributes['android:name']);
 
   expect(permissions.sort()).toEqual([
     'android.permission.ACCESS_COARSE_LOCATION',
-    'android.permission.ACCESS_FINE_LOCATION',
     'android.permission.INTERNET',
   ]);
 });
 
-test('the only iOS purpose string explains the use of foreground location', () => {
+test('iOS has purpose strings only for foreground location and the linked Core Motion', () => {
   // A build phase of expo-dev-launcher removes its local network string from release builds.
   const purposeStrings = Object.entries(ios.infoPlist).filter(
     ([key]) => key.endsWith('UsageDescription') && key !== 'NSLocalNetworkUsageDescription',
@@ -29,12 +28,25 @@ test('the only iOS purpose string explains the use of foreground location', () =
 
   expect(Object.fromEntries(purposeStrings)).toEqual({
     NSLocationWhenInUseUsageDescription: expect.stringMatching(/birthplace.+Panchanga/),
+    NSMotionUsageDescription: expect.stringMatching(/does not read your motion/),
   });
 });
 
 test('iOS has no push entitlement and no background mode', () => {
   expect(ios.entitlements).toEqual({});
   expect(ios.infoPlist.UIBackgroundModes).toBeUndefined();
+});
+
+test('iOS adopts the scene life cycle', () => {
+  const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+    { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+  ]);
+});
+
+test('iOS backs up the settings in AsyncStorage', () => {
+  expect(ios.infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
 });
 
 test('Android backs up the app without rules that leave out the database', () => {
