@@ -7,24 +7,27 @@ import type { FileService, PickedCopy } from '@/lib/platform/services/device';
 
 import { createExportDirectory, EXPORT_DIRECTORY_NAME } from './export-directory';
 
-// The last two are the cache directories of expo-document-picker and expo-print.
-const CACHE_DIRECTORY_NAMES = [EXPORT_DIRECTORY_NAME, 'DocumentPicker', 'Print'];
+// `Print` is the cache directory of expo-print.
+const CACHE_DIRECTORY_NAMES = [EXPORT_DIRECTORY_NAME, 'Print'];
 
 async function pickCopies({ multiple }: { multiple: boolean }): Promise<PickedCopy[]> {
   // There is no type filter, because mail and messaging apps often mislabel files.
   const { assets } = await getDocumentAsync({
     multiple,
-    // iOS has already copied the file into the app's tmp directory. A second copy in the cache
-    // would hide the URI of the first, which could then not be deleted.
-    copyToCacheDirectory: Platform.OS !== 'ios',
+    // On iOS a cached copy would hide the URI of the copy in tmp, which could then not be deleted.
+    // On Android it would lie outside the cache that Expo Go lets a project read.
+    copyToCacheDirectory: false,
   });
   return (assets ?? []).map(({ name, uri }) => {
-    const copy = new File(uri);
+    const file = new File(uri);
     return {
       name,
-      sizeBytes: copy.size,
-      readBytes: () => copy.bytes(),
-      deleteCopy: () => copy.delete(),
+      sizeBytes: file.size,
+      readBytes: () => file.bytes(),
+      deleteCopy() {
+        // On Android `uri` is the content URI of the user's original.
+        if (Platform.OS === 'ios') file.delete();
+      },
     };
   });
 }

@@ -21,9 +21,11 @@ function buildPrintOptions(html: string): FilePrintOptions {
 
 export const pdfExporter: PdfExporter = {
   async sharePdf({ html, fileName }) {
-    const { uri } = await printToFileAsync(buildPrintOptions(html));
+    // Expo Go on Android denies access to the printed file's URI, so its content is passed instead.
+    const { base64 } = await printToFileAsync({ ...buildPrintOptions(html), base64: true });
+    if (!base64) throw new Error(`printToFileAsync returned no base64 for ${fileName}`);
     const namedFile = new File(createExportDirectory(), fileName);
-    await new File(uri).move(namedFile, { overwrite: true });
+    namedFile.write(base64, { encoding: 'base64' });
     await shareAsync(namedFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
 };

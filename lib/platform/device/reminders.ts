@@ -1,3 +1,4 @@
+import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -17,15 +18,20 @@ Notifications.setNotificationHandler({
   }),
 });
 
+/** Expo Go registers no channel provider, and posts to the library's fallback channel instead. */
+function supportsChannels(): boolean {
+  return Platform.OS === 'android' && !isRunningInExpoGo();
+}
+
 async function createChannel(name: string): Promise<void> {
-  if (Platform.OS !== 'android') return;
+  if (!supportsChannels()) return;
   const importance = Notifications.AndroidImportance.DEFAULT;
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, { name, importance });
 }
 
 /** Android users can block one channel while the app keeps its permission. */
 async function isChannelBlocked(): Promise<boolean> {
-  if (Platform.OS !== 'android') return false;
+  if (!supportsChannels()) return false;
   const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
   return channel?.importance === Notifications.AndroidImportance.NONE;
 }

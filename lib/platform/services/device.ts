@@ -29,7 +29,7 @@ export interface PickedFile {
 
 export interface PickedCopy extends PickedFile {
   name: string;
-  /** Deletes the picker's temporary copy, never the user's own file. */
+  /** Deletes the picker's temporary copy if it made one, never the user's own file. */
   deleteCopy(): void;
 }
 

@@ -16,11 +16,12 @@ const DOCUMENT = { html: '<head></head><p>First</p>', fileName: 'chart.pdf' };
 
 beforeEach(() => {
   shareAsync.mockReset();
-  printToFileAsync.mockReset().mockImplementation(async ({ html }) => {
-    const file = new File(Paths.cache, 'printed.pdf');
-    file.write(html);
-    return { uri: file.uri, numberOfPages: 1 };
-  });
+  // As in Expo Go on Android, `uri` cannot be read.
+  printToFileAsync.mockReset().mockImplementation(async ({ html, base64 }) => ({
+    uri: 'file:///unscoped-cache/Print/printed.pdf',
+    numberOfPages: 1,
+    base64: base64 ? Buffer.from(html).toString('base64') : undefined,
+  }));
 });
 
 async function openChart(overrides = {}, settings = {}) {

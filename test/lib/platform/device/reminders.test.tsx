@@ -1,8 +1,10 @@
+import { isRunningInExpoGo } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { reminders } from '@/lib/platform/device/reminders';
 
+jest.mock('expo', () => ({ isRunningInExpoGo: jest.fn() }));
 // The real module cannot load: jest-expo has no mock of its Android channel manager.
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { NONE: 2, DEFAULT: 5 },
@@ -27,6 +29,7 @@ const REMINDER = { hour: 6, minute: 5, title: 'Title', body: 'Body', channelName
 const listScheduledRequests = () => Notifications.scheduleNotificationAsync.mock.calls.flat();
 
 beforeEach(() => {
+  isRunningInExpoGo.mockReturnValue(false);
   for (const mock of Object.values(Notifications).filter(jest.isMockFunction)) mock.mockReset();
   Notifications.getPermissionsAsync.mockResolvedValue({ status: 'granted', granted: true });
 });
@@ -120,6 +123,14 @@ if (Platform.OS === 'android') {
 
     const [channelId] = Notifications.setNotificationChannelAsync.mock.lastCall;
     expect(listScheduledRequests()).toMatchObject([{ trigger: { channelId } }]);
+  });
+
+  test('is permitted in Expo Go, where the channel calls reject', async () => {
+    isRunningInExpoGo.mockReturnValue(true);
+    Notifications.setNotificationChannelAsync.mockRejectedValue(new Error('No provider'));
+    Notifications.getNotificationChannelAsync.mockRejectedValue(new Error('No provider'));
+
+    expect(await reminders.requestPermission('Channel')).toBe(true);
   });
 
   test('has no permission when the channel is blocked', async () => {
