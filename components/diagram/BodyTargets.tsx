@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 import { memo, type ReactNode } from 'react';
 
+import { useFontScale } from '@/components/ui/use-font-scale';
 import type { Body } from '@/lib/domain/astrology/zodiac';
 import {
   getHouseGeometry,
@@ -24,8 +25,9 @@ export const BodyTargets = memo(function BodyTargets({
   chartStyle,
   onPress,
 }: Props): ReactNode {
+  const fontScale = useFontScale();
   return houses
-    .flatMap((house) => placeLabels(house.labels, getHouseGeometry(house, chartStyle)))
+    .flatMap((house) => placeLabels(house.labels, getHouseGeometry(house, chartStyle), fontScale))
     .map(
       ({ label, box }) =>
         label.kind === 'natal' && (

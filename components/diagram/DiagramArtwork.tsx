@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
 
+import { useFontScale } from '@/components/ui/use-font-scale';
 import type { Body } from '@/lib/domain/astrology/zodiac';
 import {
   DIAGRAM_VIEW_BOX,
@@ -59,7 +60,8 @@ const HouseArtwork = memo(function HouseArtwork({
   chartStyle,
   selectedBody,
 }: HouseArtworkProps): ReactElement {
-  return <ShapeList shapes={drawHouse(house, chartStyle, selectedBody)} />;
+  const fontScale = useFontScale();
+  return <ShapeList shapes={drawHouse(house, chartStyle, selectedBody, fontScale)} />;
 }, isEqual);
 
 interface Props extends Omit<HouseArtworkProps, 'house'> {

@@ -60,6 +60,7 @@ export function drawHouse(
   house: DiagramHouse,
   style: DiagramStyle,
   selectedBody?: Body | null,
+  fontScale = 1,
 ): Shape[] {
   const geometry = getHouseGeometry(house, style);
   const [x, y] = geometry.signNumberCenter;
@@ -74,6 +75,8 @@ export function drawHouse(
       weight: 'regular',
       fill: 'muted',
     },
-    ...placeLabels(house.labels, geometry).flatMap((label) => drawLabel(label, selectedBody)),
+    ...placeLabels(house.labels, geometry, fontScale).flatMap((label) =>
+      drawLabel(label, selectedBody),
+    ),
   ];
 }

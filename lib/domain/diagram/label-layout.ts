@@ -17,9 +17,12 @@ interface Typesetting {
   gap: number;
 }
 
+/** The largest font size at the system's default text size. */
+const DEFAULT_FONT_SIZE = 13;
+
 /** Tried in order. The tight ones are reached only by a crowded house with marks or transits. */
 const TYPESETTINGS: Typesetting[] = [
-  { fontSize: 13, lineHeight: 1.35, gap: 0.4 },
+  ...[20, 18, 16, 14, 13].map((fontSize) => ({ fontSize, lineHeight: 1.35, gap: 0.4 })),
   ...[12, 11, 10].map((fontSize) => ({ fontSize, lineHeight: 1.35, gap: 0.28 })),
   ...[10, 9, 8, 7, 6].map((fontSize) => ({ fontSize, lineHeight: 1.12, gap: 0.2 })),
 ];
@@ -107,14 +110,20 @@ function distributeLabels(widths: number[], rows: Box[], gap: number): Box[] {
   return [...boxes, ...distributeLabels(widths.slice(count), laterRows, gap)];
 }
 
-/** Sets `labels` in centred rows, in the largest type at which they all fit the house. */
-export function placeLabels(labels: HouseLabel[], geometry: HouseGeometry): PlacedLabel[] {
+/** Sets `labels` in centred rows, in the largest type that `fontScale` allows and the house fits. */
+export function placeLabels(
+  labels: HouseLabel[],
+  geometry: HouseGeometry,
+  fontScale = 1,
+): PlacedLabel[] {
   if (labels.length === 0) return [];
   const emWidths = labels.map(measureLabel);
   const maxScale = Math.max(...labels.map(getLabelScale));
   const isDevanagari = labels.some(({ text }) => containsDevanagari(text));
   const minLineHeight = isDevanagari ? MIN_DEVANAGARI_LINE_HEIGHT : 0;
+  const maxFontSize = DEFAULT_FONT_SIZE * Math.max(fontScale, 1);
   for (const { fontSize, lineHeight, gap } of TYPESETTINGS) {
+    if (fontSize > maxFontSize) continue;
     const widths = emWidths.map((width) => width * fontSize);
     const rowHeight = fontSize * maxScale * Math.max(lineHeight, minLineHeight);
     for (const rows of generateRowStacks(geometry, rowHeight, labels.length)) {

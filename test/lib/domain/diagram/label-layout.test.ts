@@ -8,10 +8,10 @@ import { DIAGRAM_NAMES } from '@/test/support/diagram-names';
 const ALL_MARKS = { retrograde: true, uncertain: true };
 
 /** Lays out the labels of the first house of `content` in the shape of `house`. */
-function layOutInHouse(content, { house, style, names = DIAGRAM_NAMES.english }) {
+function layOutInHouse(content, { house, style, fontScale, names = DIAGRAM_NAMES.english }) {
   const [{ labels }] = groupIntoHouses(content, names);
   const geometry = getHouseGeometry({ house, sign: house - 1 }, style);
-  const placedLabels = placeLabels(labels, geometry);
+  const placedLabels = placeLabels(labels, geometry, fontScale);
   const boxes = [
     { text: 'sign number', ...createSquare(geometry.signNumberCenter, 11.5) },
     ...placedLabels.map(({ label, box }) => ({ text: label.text, ...box })),
@@ -114,6 +114,28 @@ describe.each(['north', 'south'])('the %s style', (style) => {
 
     const collisions = ALL_HOUSES.flatMap(
       (house) => layOutInHouse(content, { house, style }).collisions,
+    );
+
+    expect(collisions).toEqual([]);
+  });
+});
+
+describe.each(['north', 'south'])('large text in the %s style', (style) => {
+  test.each([
+    [0.8, 13],
+    [1.3, 16],
+    [2, 20],
+  ])('a font scale of %d sets a single label in size %d', (fontScale, expectedSize) => {
+    const content = { ascendant: { sign: 0 }, bodies: [] };
+
+    expect(layOutInHouse(content, { house: 1, style, fontScale }).fontSize).toBe(expectedSize);
+  });
+
+  test.each([0, 1, 2, 4, 8])('the ascendant and %d bodies collide in no house', (bodyCount) => {
+    const content = { ascendant: { sign: 0 }, bodies: buildStellium(0).slice(0, bodyCount) };
+
+    const collisions = ALL_HOUSES.flatMap(
+      (house) => layOutInHouse(content, { house, style, fontScale: 2 }).collisions,
     );
 
     expect(collisions).toEqual([]);
