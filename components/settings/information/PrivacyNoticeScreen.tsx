@@ -11,6 +11,8 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useContent } from '@/lib/platform/query/use-content';
 
+import { PrivacyLinks } from './PrivacyLinks';
+
 interface TopicProps {
   icon: string;
   title: string;
@@ -55,6 +57,7 @@ export function PrivacyNoticeScreen(): ReactElement {
                   ))}
                 </RowGroup>
               ))}
+              <PrivacyLinks />
             </View>
           )}
         </QueryContent>
