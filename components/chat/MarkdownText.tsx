@@ -9,7 +9,8 @@ import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 const BLOCK_VARIANTS = { paragraph: 'prose', heading: 'subheading', code: 'mono' } as const;
 const SPAN_CLASSES: Record<SpanStyle, string> = {
   strong: 'font-strong',
-  em: 'italic',
+  // The typeface has no italic, for which Android would substitute the system font.
+  em: 'font-strong',
   code: 'font-mono text-[0.875rem]',
 };
 const INDENT_WIDTH = 22;

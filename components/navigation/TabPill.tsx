@@ -1,17 +1,21 @@
 import { usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ChoicePressable } from '@/components/ui/ChoicePressable';
 import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
+import { TAB_LIST_PROPS, TAB_ROLE } from '@/components/ui/tab-roles';
+import { MAX_LABEL_FONT_SCALE, Text } from '@/components/ui/Text';
 import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 import { usePalette } from '@/lib/platform/theme/use-palette';
 
 import { TAB_DESTINATIONS } from './destinations';
 import { openRoute } from './open-route';
+
+/** The screen width, in points, that the five labels need in one row at the default text size. */
+const LABEL_ROW_WIDTH = 270;
 
 export function TabPill({
   onHeightChange,
@@ -22,6 +26,8 @@ export function TabPill({
   const pathname = usePathname();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const maxFontScale = Math.max(1, Math.min(width / LABEL_ROW_WIDTH, MAX_LABEL_FONT_SCALE));
   return (
     <View
       role="navigation"
@@ -31,7 +37,7 @@ export function TabPill({
       style={{ paddingBottom: Math.max(insets.bottom, 8) }}
     >
       <View
-        role="tablist"
+        {...TAB_LIST_PROPS}
         className="flex-row rounded-bar border border-border bg-card p-[4px]"
         style={{ boxShadow: `0 6px 16px ${palette.shadow}` }}
       >
@@ -40,7 +46,7 @@ export function TabPill({
           return (
             <ChoicePressable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={t(`navigation.${name}`)}
               aria-selected={isActive}
               accessibilityShowsLargeContentViewer
@@ -52,9 +58,8 @@ export function TabPill({
               )}
             >
               <Icon name={icon} color={isActive ? 'actionText' : 'muted'} />
-              {/* Five labels share one row, so they keep their size as in the system tab bars. */}
               <Text
-                allowFontScaling={false}
+                maxFontSizeMultiplier={maxFontScale}
                 className={mergeClasses(
                   'font-strong text-[12px] leading-[16px]',
                   isActive ? 'text-actionText' : 'text-muted',

@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 import { ChoicePressable } from './ChoicePressable';
+import { TAB_LIST_PROPS, TAB_ROLE } from './tab-roles';
 import { Text } from './Text';
 
 /** On a narrower screen, four tabs fit one row only in smaller text. */
@@ -35,7 +36,7 @@ export function ChipGroup<Value extends string | number>({
   const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_FULL_SIZE_TABS;
   return (
     <View
-      role={isTabList ? 'tablist' : 'radiogroup'}
+      {...(isTabList ? TAB_LIST_PROPS : { role: 'radiogroup' })}
       aria-label={label}
       className={mergeClasses('flex-row flex-wrap', isTabList ? 'gap-x-1.5 xs:gap-x-2' : 'gap-x-2')}
     >
@@ -44,7 +45,7 @@ export function ChipGroup<Value extends string | number>({
         return (
           <ChoicePressable
             key={option.value}
-            role={role}
+            role={isTabList ? TAB_ROLE : 'radio'}
             aria-selected={isTabList ? isSelected : undefined}
             aria-checked={isTabList ? undefined : isSelected}
             onPress={() => onChange(option.value)}

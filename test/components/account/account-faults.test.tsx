@@ -189,3 +189,15 @@ describe('a 500 is named beside "Needs a connection"', () => {
     expect(screen.getByText('The server ran into a problem.')).toBeOnTheScreen();
   });
 });
+
+test('a keychain that refuses the token fails the sign-in', async () => {
+  const { tokenStorage } = await renderSignedOut();
+  tokenStorage.setToken = () => Promise.reject(new Error('errSecInteractionNotAllowed'));
+
+  await typeText('E-mail address', TEST_LOGIN.email);
+  await typeText('Password', TEST_LOGIN.password);
+  await pressButton('Sign in');
+
+  expect(await screen.findByText(/could not be saved/)).toBeOnTheScreen();
+  expect(screen.getByText('Sign in to Taravali')).toBeOnTheScreen();
+});

@@ -74,6 +74,15 @@ test('a family date is exported from the day’s screen', async () => {
   expect(Buffer.from(bytes).toString()).toContain('DTSTART;VALUE=DATE:20261003');
 });
 
+test('a failed share of a calendar file is reported', async () => {
+  const { files } = await renderWithRecords('/panchanga');
+  files.shareFile.mockRejectedValue(new Error('ENOSPC'));
+
+  await pressTexts('Shraddha for Dadaji', 'Export', 'Export 1 date');
+
+  expect(await screen.findByText(/The file could not be shared/)).toBeOnTheScreen();
+});
+
 test('the day’s picture has its lunar date and no family date', async () => {
   await renderWithRecords('/panchanga');
   await screen.findByText('Shraddha for Dadaji');

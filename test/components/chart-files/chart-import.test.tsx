@@ -81,3 +81,24 @@ test('files over the size limit are refused, and their copies deleted', async ()
   expect(await screen.findByText(/larger than 30 MB/)).toBeVisible();
   expect(deleteCopy).toHaveBeenCalled();
 });
+
+test('a cancelled picker shows no error', async () => {
+  const { files } = await renderApp('/import-charts');
+
+  await pressButton('Choose files');
+
+  await waitFor(() => expect(files.pickFiles).toHaveBeenCalled());
+  expect(
+    await screen.findByRole('button', { name: 'Choose files', disabled: false }),
+  ).toBeVisible();
+  expect(screen.queryByText(/could not be read/)).toBeNull();
+});
+
+test('a failed picker is reported', async () => {
+  const { files } = await renderApp('/import-charts');
+  files.pickFiles.mockRejectedValue(new Error('FailedToReadDocumentException'));
+
+  await pressButton('Choose files');
+
+  expect(await screen.findByText(/The files could not be read/)).toBeVisible();
+});

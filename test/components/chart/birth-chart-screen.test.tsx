@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { format } from 'date-fns/format';
 import { Dimensions } from 'react-native';
 
+import { TAB_ROLE } from '@/components/ui/tab-roles';
 import { buildProfile } from '@/test/support/records';
 import { renderApp } from '@/test/support/render-app';
 
@@ -81,12 +82,12 @@ test('aspected houses are qualified when the ascendant is uncertain', async () =
 
 test('a link to a hidden tab opens the first available one', async () => {
   await renderChart('/?tab=dasha', { timeCertainty: 'unknown', birthTime: null });
-  expect(await screen.findByRole('tab', { name: 'Details' })).toBeSelected();
+  expect(await screen.findByRole(TAB_ROLE, { name: 'Details' })).toBeSelected();
 });
 
 test('a mahadasha opens down to its pratyantardashas', async () => {
   await renderChart('/');
-  fireEvent.press(await screen.findByRole('tab', { name: 'Dasha' }));
+  fireEvent.press(await screen.findByRole(TAB_ROLE, { name: 'Dasha' }));
   await pressButton(/^Jupiter mahadasha/);
   await pressButton(/^Saturn antardasha/);
   expect(screen.getAllByText(/ pratyantardasha$/)).toHaveLength(9);

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { TAB_ROLE } from '@/components/ui/tab-roles';
 import { resetChat } from '@/lib/features/chat/reset-chat';
 import { BackendError } from '@/lib/platform/services/backend';
 import {
@@ -148,7 +149,7 @@ test('acceptance check 9: a stopped reply keeps its text and can be saved', asyn
   await screen.findByText('stopped');
   await pressButton('Save What is Rahu?');
   act(() => router.navigate('/saved'));
-  fireEvent.press(await screen.findByRole('tab', { name: 'AI' }));
+  fireEvent.press(await screen.findByRole(TAB_ROLE, { name: 'AI' }));
 
   expect(await screen.findByText('A lunar')).toBeVisible();
 });

@@ -2,10 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { openRoute } from '@/components/navigation/open-route';
+import { TAB_ROLE } from '@/components/ui/tab-roles';
 import * as content from '@/content/en/horoscope';
 import { composeReading } from '@/lib/domain/readings';
 import { DEVICE_CLOCK } from '@/lib/domain/time/local-clock';
 import { updateSettings, useSettings } from '@/lib/platform/settings/settings-store';
+import { resumeApp } from '@/test/support/app-state';
 import { buildProfile } from '@/test/support/records';
 import { renderApp } from '@/test/support/render-app';
 
@@ -165,7 +167,7 @@ describe('navigation', () => {
     await pressControl('button', 'Back to today');
 
     await expectSign('Taurus');
-    expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Today' })).toBeSelected();
   });
 
   test('/horoscope?period=day replaces an open saved reading', async () => {
@@ -175,7 +177,7 @@ describe('navigation', () => {
     act(() => openRoute('/horoscope?period=day'));
 
     await expectSign('Taurus');
-    expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Today' })).toBeSelected();
   });
 
   test('the forward arrow shows the following week', async () => {
@@ -194,6 +196,16 @@ describe('navigation', () => {
 
     jest.setSystemTime(new Date(2030, 2, 3, 23, 59, 30));
     act(() => jest.advanceTimersByTime(60_000));
+
+    expect(screen.getByText('Monday 4 March 2030')).toBeVisible();
+  });
+
+  test('the reading is the new day’s after a night in the background', async () => {
+    await renderApp('/horoscope');
+    await screen.findByRole('button', { name: 'Next day’s reading' });
+
+    jest.setSystemTime(new Date(2030, 2, 4, 7));
+    await resumeApp();
 
     expect(screen.getByText('Monday 4 March 2030')).toBeVisible();
   });

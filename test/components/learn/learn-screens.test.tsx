@@ -6,6 +6,7 @@ import { useState } from 'react';
 
 import { GlossaryTerm } from '@/components/glossary/GlossaryTerm';
 import { Sheet } from '@/components/ui/Sheet';
+import { TAB_ROLE } from '@/components/ui/tab-roles';
 import { selectAllContents } from '@/test/support/data-transfer';
 import { finishModalDismissal } from '@/test/support/modals';
 import { renderApp } from '@/test/support/render-app';
@@ -26,8 +27,8 @@ describe('the Learn list', () => {
   test('the category is kept after a visit to another tab', async () => {
     await renderApp('/learn?category=planets');
 
-    fireEvent.press(await screen.findByRole('tab', { name: 'Chart' }));
-    fireEvent.press(await screen.findByRole('tab', { name: 'Learn' }));
+    fireEvent.press(await screen.findByRole(TAB_ROLE, { name: 'Chart' }));
+    fireEvent.press(await screen.findByRole(TAB_ROLE, { name: 'Learn' }));
 
     expect(await screen.findByRole('radio', { name: 'Planets' })).toBeChecked();
   });

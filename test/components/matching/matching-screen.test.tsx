@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/components/ui/tab-roles';
 import { buildProfile } from '@/test/support/records';
 import { renderApp } from '@/test/support/render-app';
 
@@ -59,7 +60,7 @@ test('a koota opens to its working', async () => {
 test('a porutham opens to its working', async () => {
   await renderMatch();
 
-  await pressByRole('tab', 'Poruthams');
+  await pressByRole(TAB_ROLE, 'Poruthams');
   await pressByRole('button', /Dina/);
 
   expect(screen.getByText('Shatabhisha to Swati counts 19.')).toBeVisible();
@@ -67,7 +68,7 @@ test('a porutham opens to its working', async () => {
 
 test('a row of the comparison opens its match', async () => {
   await renderMatch();
-  await pressByRole('tab', 'Compare');
+  await pressByRole(TAB_ROLE, 'Compare');
   await pressByRole('button', 'Choose profiles');
   await pressByRole('checkbox', /Dev/);
   await pressByRole('checkbox', /Kiran/);

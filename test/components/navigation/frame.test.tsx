@@ -1,15 +1,26 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { reloadAppAsync } from 'expo';
+import { getCalendars } from 'expo-localization';
+import { router } from 'expo-router';
 import { Keyboard, Platform } from 'react-native';
 
 import { openRoute } from '@/components/navigation/open-route';
 import { Button } from '@/components/ui/Button';
 import { ModalLayer } from '@/components/ui/ModalLayer';
+import { TAB_ROLE } from '@/components/ui/tab-roles';
 import { useCloseModalLayers } from '@/components/ui/use-close-modal-layers';
 import * as savedItems from '@/lib/features/saved/use-saved-items';
+import { resumeApp } from '@/test/support/app-state';
 import { createMemoryStore } from '@/test/support/memory-store';
 import { finishModalDismissal } from '@/test/support/modals';
 import { buildProfile } from '@/test/support/records';
 import { renderApp } from '@/test/support/render-app';
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
+jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
+  getCalendars: jest.fn(() => [{ timeZone: 'Asia/Kolkata' }]),
+}));
 
 // `restoreAllMocks` would also reset the preset's mocks of native modules.
 const spies = [];
@@ -38,7 +49,7 @@ test('after a deep link to a detail screen, switching tabs keeps the tabs mounte
   act(() => openRoute('/saved'));
   const initialKey = getTabsKey();
 
-  fireEvent.press(await screen.findByRole('tab', { name: 'Chart' }));
+  fireEvent.press(await screen.findByRole(TAB_ROLE, { name: 'Chart' }));
 
   expect(screen).toHavePathname('/');
   expect(getTabsKey()).toBe(initialKey);
@@ -96,4 +107,54 @@ test('a database that fails to open is reported', async () => {
   await renderApp('/saved', { services: { store } });
 
   expect(await screen.findByText('Your data could not be opened')).toBeVisible();
+});
+
+test('a tab is a button on iOS, where the tab role has no trait', async () => {
+  await renderApp('/saved');
+
+  const role = Platform.select({ ios: 'button', android: 'tab' });
+  expect(await screen.findByRole(role, { name: 'Horoscope' })).toBeVisible();
+});
+
+test('a tab’s label follows the text size', async () => {
+  await renderApp('/saved');
+
+  expect(await screen.findByText('Calendar')).toHaveProp('allowFontScaling', true);
+});
+
+describe('resuming', () => {
+  const setTimeZone = (timeZone) => getCalendars.mockReturnValue([{ timeZone }]);
+
+  beforeEach(async () => {
+    reloadAppAsync.mockClear();
+    await renderApp('/saved');
+    await screen.findByLabelText('Horoscope');
+  });
+  afterEach(() => setTimeZone('Asia/Kolkata'));
+
+  test('in the same time zone does not reload the app', async () => {
+    await resumeApp();
+
+    expect(reloadAppAsync).not.toHaveBeenCalled();
+  });
+
+  test('in another time zone reloads the app', async () => {
+    setTimeZone('America/Toronto');
+
+    await resumeApp();
+
+    expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('in another time zone reloads only after an open form has closed', async () => {
+    act(() => router.push('/profile/new'));
+    await screen.findByLabelText('Name');
+    setTimeZone('America/Toronto');
+
+    await resumeApp();
+    expect(reloadAppAsync).not.toHaveBeenCalled();
+
+    await act(async () => router.back());
+    expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+  });
 });

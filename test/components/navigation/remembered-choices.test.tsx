@@ -1,15 +1,16 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { TAB_ROLE } from '@/components/ui/tab-roles';
 import { pressButton } from '@/test/support/profile-editor';
 import { buildProfile } from '@/test/support/records';
 import { renderApp } from '@/test/support/render-app';
 
 async function pressTab(name) {
-  fireEvent.press(await screen.findByRole('tab', { name }));
+  fireEvent.press(await screen.findByRole(TAB_ROLE, { name }));
 }
 
 function findSelectedTab(name) {
-  return screen.findByRole('tab', { name, selected: true });
+  return screen.findByRole(TAB_ROLE, { name, selected: true });
 }
 
 test('Chart keeps its section after a visit to another tab', async () => {

@@ -197,6 +197,15 @@ describe('Profile Editor', () => {
     expect(await screen.findByText('Enter birthplace manually')).toBeVisible();
   });
 
+  test('a denied location leads to manual entry', async () => {
+    const location = { getCurrentLocation: async () => ({ status: 'denied' }) };
+    await renderApp('/profile/new', { services: { location } });
+
+    await pressButton('Use current location');
+
+    expect(await screen.findByText('Enter birthplace manually')).toBeVisible();
+  });
+
   test('a late position does not replace typed coordinates', async () => {
     let resolvePosition;
     const location = {

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { TAB_ROLE } from '@/components/ui/tab-roles';
 import { buildSavedItem } from '@/test/support/records';
 import { renderApp } from '@/test/support/render-app';
 
@@ -12,7 +13,7 @@ test('the AI filter hides items from other sources', async () => {
   await renderApp('/saved', { records: { saved } });
   await screen.findByText('Career');
 
-  fireEvent.press(screen.getByRole('tab', { name: 'AI' }));
+  fireEvent.press(screen.getByRole(TAB_ROLE, { name: 'AI' }));
 
   expect(await screen.findByText('A reply')).toBeVisible();
   expect(screen.queryByText('Career')).toBeNull();

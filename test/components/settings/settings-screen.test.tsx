@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, Linking } from 'react-native';
 
+import { TAB_ROLE } from '@/components/ui/tab-roles';
 import { setDraft } from '@/lib/features/chat/chat-store';
 import { useSettings } from '@/lib/platform/settings/settings-store';
 import { buildExportText, createPickedFile, selectAllContents } from '@/test/support/data-transfer';
@@ -143,7 +144,7 @@ describe('reminders', () => {
       records: { profile: [buildProfile()] },
       subscribeToTaps,
     });
-    await screen.findByRole('tab', { name: 'Horoscope', selected: true });
+    await screen.findByRole(TAB_ROLE, { name: 'Horoscope', selected: true });
     await act(() => jest.advanceTimersByTimeAsync(500));
 
     expect(screen).toHavePathname('/horoscope');
@@ -180,6 +181,15 @@ describe('export and import', () => {
     await pressText('Export data');
 
     expect(await screen.findByText(/export could not be made/)).toBeVisible();
+  });
+
+  test('a failed picker is reported', async () => {
+    const { files } = await renderApp('/settings');
+    files.pickFile.mockRejectedValue(new Error('FailedToReadDocumentException'));
+
+    await pressText('Import data');
+
+    expect(await screen.findByText(/That file could not be read/)).toBeOnTheScreen();
   });
 
   test('the copy of a file that is too large to import is deleted', async () => {
@@ -234,7 +244,7 @@ describe('Delete all local data', () => {
       user: { uid: 'user-1', email: `${MARKER}@example.com`, createdAt: conversation.createdAt },
       services: { tokenStorage: createMemoryTokenStorage('token') },
     });
-    await screen.findByRole('tab', { name: 'Details' });
+    await screen.findByRole(TAB_ROLE, { name: 'Details' });
     setDraft(MARKER);
     const queryCache = screen.UNSAFE_getByType(QueryClientProvider).props.client.getQueryCache();
     const dumpQueryCache = () =>
@@ -267,5 +277,28 @@ describe('Delete all local data', () => {
     await pressText('Delete everything');
 
     expect(await screen.findByText('Continue as guest')).toBeVisible();
+  });
+});
+
+describe.each([
+  ['EXPO_PUBLIC_PRIVACY_EMAIL', 'a@example.com', 'Write to us about privacy', 'mailto:'],
+  ['EXPO_PUBLIC_PRIVACY_URL', 'https://example.com/privacy', 'Read this page on the web', ''],
+  [
+    'EXPO_PUBLIC_ACCOUNT_DELETION_URL',
+    'https://example.com/account',
+    'Delete your account on the web',
+    '',
+  ],
+])('%s', (variableName, address, label, urlPrefix) => {
+  afterEach(() => delete process.env[variableName]);
+
+  test('opens from Privacy', async () => {
+    process.env[variableName] = address;
+    Linking.openURL.mockResolvedValue(true);
+    await renderApp('/privacy');
+
+    await pressText(label);
+
+    expect(Linking.openURL).toHaveBeenLastCalledWith(`${urlPrefix}${address}`);
   });
 });
