@@ -16,7 +16,8 @@ async function printAppAddresses(port: number): Promise<void> {
   const host = process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? (await lanNetwork()).address;
   const expoGoUrl = `exp://${host}:${port}`;
   console.log(`Web app: http://localhost:${port}`);
-  console.log(`Phone:   ${expoGoUrl} in Expo Go, on the same network\n`);
+  console.log(`Phone:   ${expoGoUrl} in Expo Go, on the same network`);
+  console.log('         An iPhone also needs an Expo sign-in: see docs/phones.md\n');
   qrCode.generate(expoGoUrl, { small: true });
 }
 
