@@ -90,11 +90,11 @@ test('a cancelled share frees the button and shows no message', async () => {
   let dismissSheet;
   shareAsync.mockReturnValue(new Promise((resolve) => (dismissSheet = resolve)));
   await pressExport();
-  await waitFor(() => expect(screen.getByLabelText('Export PDF')).toBeDisabled());
+  await waitFor(() => expect(screen.getByLabelText('Export PDF')).toBeBusy());
 
   dismissSheet();
 
-  await waitFor(() => expect(screen.getByLabelText('Export PDF')).toBeEnabled());
+  await waitFor(() => expect(screen.getByLabelText('Export PDF')).not.toBeBusy());
   expect(screen.queryByText(/The PDF could not be created/)).toBeNull();
 });
 
