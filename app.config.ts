@@ -4,6 +4,7 @@ import type { ExpoConfig } from 'expo/config';
 import { withEntitlementsPlist } from 'expo/config-plugins';
 
 import englishStrings from './content/en/strings/common.json';
+import hindiStrings from './content/hi/strings/common.json';
 import { PALETTES } from './lib/platform/theme/tokens';
 import { version } from './package.json';
 
@@ -47,7 +48,7 @@ function removePushEntitlement(expoConfig: ExpoConfig): ExpoConfig {
 }
 
 /** The texts that the system shows. They follow the phone's language, not the app's setting. */
-function buildSystemTexts({ app }: typeof englishStrings): Record<'ios' | 'android', object> {
+function buildSystemTexts(app: typeof englishStrings.app): Record<'ios' | 'android', object> {
   return {
     ios: {
       CFBundleDisplayName: app.name,
@@ -62,7 +63,7 @@ const config: ExpoConfig = {
   name: englishStrings.app.name,
   slug: 'taravali',
   description: englishStrings.app.tagline,
-  locales: { en: buildSystemTexts(englishStrings) },
+  locales: { en: buildSystemTexts(englishStrings.app), hi: buildSystemTexts(hindiStrings.app) },
   scheme: 'taravali',
   version,
   icon: './assets/icon.png',

@@ -32,6 +32,15 @@ test('iOS has purpose strings only for foreground location and the linked Core M
   });
 });
 
+test('the purpose strings are translated into Hindi', () => {
+  const devanagariText = expect.stringMatching(/\p{Script=Devanagari}/u);
+
+  expect(JSON.parse(introspection).locales.hi.ios).toMatchObject({
+    NSLocationWhenInUseUsageDescription: devanagariText,
+    NSMotionUsageDescription: devanagariText,
+  });
+});
+
 test('iOS has no push entitlement and no background mode', () => {
   expect(ios.entitlements).toEqual({});
   expect(ios.infoPlist.UIBackgroundModes).toBeUndefined();
