@@ -23,7 +23,7 @@ interface LanguageEntry {
   loadPack: () => Promise<LanguagePack>;
 }
 
-export const LANGUAGE_CODES = ['en'] as const;
+export const LANGUAGE_CODES = ['en', 'hi'] as const;
 export type Language = (typeof LANGUAGE_CODES)[number];
 
 /** Always bundled: it is shown if another pack fails to load, and its names serve every search. */
@@ -32,6 +32,7 @@ export const DEFAULT_PACK = ENGLISH;
 
 export const LANGUAGES: Record<Language, LanguageEntry> = {
   en: { name: 'English', script: 'latin', loadPack: async () => ENGLISH },
+  hi: { name: 'हिंदी', script: 'devanagari', loadPack: async () => (await import('./hi')).HINDI },
 };
 
 export type Strings = LanguagePack['strings'];

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Wordmark } from '@/components/branding/Wordmark';
+import { LanguageChips } from '@/components/settings/LanguageChips';
 import { ThemeChips } from '@/components/settings/ThemeChips';
 import { IconAction } from '@/components/ui/IconAction';
 import { ModalLayer } from '@/components/ui/ModalLayer';
@@ -48,6 +49,8 @@ export function TileDrawer({ onClose }: { onClose: () => void }): ReactElement {
               </View>
             ))}
             <View className="mt-auto gap-1 border-t border-border pt-4">
+              <Text variant="eyebrow">{t('language.label')}</Text>
+              <LanguageChips />
               <Text variant="eyebrow">{t('theme.label')}</Text>
               <ThemeChips />
               <DrawerTile

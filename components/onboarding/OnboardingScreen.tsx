@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { LanguageChips } from '@/components/settings/LanguageChips';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useFontScale } from '@/components/ui/use-font-scale';
@@ -39,7 +40,10 @@ export function OnboardingScreen(): ReactElement {
         ]}
       >
         <View className="grow gap-5 md:grow-0 md:flex-row md:gap-10 md:px-8">
-          <View className="grow md:flex-1">
+          <View className="grow gap-2 md:flex-1">
+            <View className="items-center">
+              <LanguageChips />
+            </View>
             <OnboardingHero />
           </View>
           <View className="gap-3 md:flex-1 md:gap-6 md:py-6">

@@ -1,32 +1,29 @@
 import { readdirSync } from 'node:fs';
 
 import { readContentEntries } from './support/content-entries';
+import { LANGUAGE_RULES } from './support/language-rules';
 import { findNearCopies } from './support/near-copies';
 
-const entries = readContentEntries();
+describe.each(LANGUAGE_RULES)('in $language', ({ language, prediction }) => {
+  const entries = readContentEntries(language);
 
-test('the walk finds text in every directory of content/en', () => {
-  const walkedNames = new Set(entries.map(({ location }) => location.split(/[/ ]/)[0]));
+  test('the walk finds text in every directory', () => {
+    const walkedNames = new Set(entries.map(({ location }) => location.split(/[/ ]/)[0]));
 
-  const directoryNames = readdirSync('content/en').filter((name) => name !== 'index.ts');
-  expect(walkedNames).toEqual(new Set(directoryNames));
-});
+    const directoryNames = readdirSync(`content/${language}`).filter((name) => name !== 'index.ts');
+    expect(walkedNames).toEqual(new Set(directoryNames));
+  });
 
-test.each([
-  ['you will', /\byou\s+will\b/i],
-  ['you’ll', /\byou['’]ll\b/i],
-  ['guaranteed', /guaranteed/i],
-  ['destined', /destined/i],
-  ['definitely', /\bdefinitely/i],
-])('no text says "%s"', (_phrase, pattern) => {
-  expect(entries.filter(({ text }) => pattern.test(text))).toEqual([]);
-});
+  test('no text predicts', () => {
+    expect(entries.filter(({ text }) => prediction.test(text))).toEqual([]);
+  });
 
-test('no two editorial passages are near copies', () => {
-  // Interface strings are exempt: plural forms and sibling error messages are alike by design.
-  const editorialEntries = entries.filter(({ location }) => !location.startsWith('strings/'));
+  test('no two editorial passages are near copies', () => {
+    // Interface strings are exempt: plural forms and sibling error messages are alike by design.
+    const editorialEntries = entries.filter(({ location }) => !location.startsWith('strings/'));
 
-  expect(findNearCopies(editorialEntries)).toEqual([]);
+    expect(findNearCopies(editorialEntries)).toEqual([]);
+  });
 });
 
 test('a template with swapped keywords counts as a near copy', () => {

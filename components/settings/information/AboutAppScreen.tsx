@@ -31,6 +31,7 @@ export function AboutAppScreen(): ReactElement {
             {t('about.version', { version: Constants.expoConfig?.version })}
           </Text>
         </View>
+        <Text variant="muted">{t('common:app.authorship')}</Text>
         <QueryContent query={credits} skeletonHeight={420}>
           {({ groups, mitLicense }) => (
             <View className="gap-5">

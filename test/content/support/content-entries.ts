@@ -1,8 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-const CONTENT_DIRECTORY = path.resolve('content/en');
-
 function listJsonStrings(value, location) {
   if (typeof value === 'string') return [{ location, text: value }];
   return Object.entries(value ?? {}).flatMap(([key, child]) =>
@@ -16,12 +14,13 @@ function listParagraphs(markdown, fileName) {
     .map((text, index) => ({ location: `${fileName} > paragraph ${index + 1}`, text }));
 }
 
-/** Every JSON string and Markdown paragraph under content/en, as `{ location, text }`. */
-export function readContentEntries() {
-  return readdirSync(CONTENT_DIRECTORY, { recursive: true })
+/** Every JSON string and Markdown paragraph of `language`, as `{ location, text }`. */
+export function readContentEntries(language) {
+  const directory = path.join('content', language);
+  return readdirSync(directory, { recursive: true })
     .filter((fileName) => /\.(json|md)$/.test(fileName))
     .flatMap((fileName) => {
-      const source = readFileSync(path.join(CONTENT_DIRECTORY, fileName), 'utf8');
+      const source = readFileSync(path.join(directory, fileName), 'utf8');
       return fileName.endsWith('.json')
         ? listJsonStrings(JSON.parse(source), fileName)
         : listParagraphs(source, fileName);
@@ -30,8 +29,8 @@ export function readContentEntries() {
 
 /** The top-level keys of every JSON file in `directory` of content/en, duplicates included. */
 export function readEntryIds(directory) {
-  return readdirSync(path.join(CONTENT_DIRECTORY, directory))
+  return readdirSync(path.join('content/en', directory))
     .filter((fileName) => fileName.endsWith('.json'))
-    .map((fileName) => readFileSync(path.join(CONTENT_DIRECTORY, directory, fileName), 'utf8'))
+    .map((fileName) => readFileSync(path.join('content/en', directory, fileName), 'utf8'))
     .flatMap((source) => Object.keys(JSON.parse(source)));
 }

@@ -1,7 +1,8 @@
-import * as content from '@/content/en/horoscope';
+import { loadContent } from '@/content/languages';
 import { SIGN_IDS } from '@/lib/domain/astrology';
 import { composeReading } from '@/lib/domain/readings';
 import { addCalendarDays } from '@/lib/domain/time/calendar-date';
+import { LANGUAGE_RULES } from '@/test/content/support/language-rules';
 
 /** The longest text that fits above the tab bar at 390 by 844 points. */
 const MAX_TEXT_LENGTH = 640;
@@ -10,14 +11,14 @@ const listDates = (firstDate, count, stepDays) =>
   Array.from({ length: count }, (_, index) => addCalendarDays(firstDate, index * stepDays));
 
 /** One series of readings for each sign. */
-const composeSeries = (period, dates, sky) =>
+const composeSeries = (period, dates, sky, content) =>
   SIGN_IDS.map((_, sign) =>
     dates.map((date) => composeReading({ sign, period, date, ...sky }, content)),
   );
 
 const listSentences = ({ headline, text, luckyIntention, prompt }) => [
   headline,
-  ...text.split(/(?<=[.?]”?)\s+/),
+  ...text.split(/(?<=[.?।]”?)\s+/),
   luckyIntention,
   prompt,
 ];
@@ -41,7 +42,7 @@ const INDIA = { utcOffsetSeconds: 19_800 };
 const KIRITIMATI_RAMAN = { utcOffsetSeconds: 50_400, options: { ayanamsa: 'raman', node: 'true' } };
 const PAGO_PAGO = { utcOffsetSeconds: -39_600 };
 
-describe.each([
+const SERIES = [
   {
     period: 'day',
     dates: listDates('1800-01-01', 400, 1),
@@ -77,42 +78,49 @@ describe.each([
     textGap: 12,
     sentenceGap: 2,
   },
-])('each $period from $dates.0', ({ period, dates, sky, textGap, sentenceGap }) => {
-  let seriesBySign;
-  beforeAll(() => {
-    seriesBySign = composeSeries(period, dates, sky);
-  });
+];
 
-  test(`no text repeats within ${textGap} periods`, () => {
-    const repeats = seriesBySign.flatMap((series) =>
-      findRepeats(series, ({ text }) => [text], textGap),
-    );
+describe.each(LANGUAGE_RULES.flatMap((rules) => SERIES.map((series) => ({ ...rules, ...series }))))(
+  'each $period from $dates.0 in $language',
+  ({ language, lengthRatio, period, dates, sky, textGap, sentenceGap }) => {
+    let seriesBySign;
+    beforeAll(async () => {
+      seriesBySign = composeSeries(period, dates, sky, await loadContent(language, 'horoscope'));
+    });
 
-    expect(repeats).toEqual([]);
-  });
+    test(`no text repeats within ${textGap} periods`, () => {
+      const repeats = seriesBySign.flatMap((series) =>
+        findRepeats(series, ({ text }) => [text], textGap),
+      );
 
-  test(`no headline, sentence, intention or prompt returns within ${sentenceGap} periods`, () => {
-    const repeats = seriesBySign.flatMap((series) =>
-      findRepeats(series, listSentences, sentenceGap),
-    );
+      expect(repeats).toEqual([]);
+    });
 
-    expect(repeats).toEqual([]);
-  });
+    test(`no headline, sentence, intention or prompt returns within ${sentenceGap} periods`, () => {
+      const repeats = seriesBySign.flatMap((series) =>
+        findRepeats(series, listSentences, sentenceGap),
+      );
 
-  test('no two signs share a text', () => {
-    const datesWithSharedText = dates.filter(
-      (_, index) =>
-        new Set(seriesBySign.map((series) => series[index].text)).size < SIGN_IDS.length,
-    );
+      expect(repeats).toEqual([]);
+    });
 
-    expect(datesWithSharedText).toEqual([]);
-  });
+    test('no two signs share a text', () => {
+      const datesWithSharedText = dates.filter(
+        (_, index) =>
+          new Set(seriesBySign.map((series) => series[index].text)).size < SIGN_IDS.length,
+      );
 
-  test('no text keeps a placeholder', () => {
-    expect(seriesBySign.flat().filter(({ text }) => /[{}]/.test(text))).toEqual([]);
-  });
+      expect(datesWithSharedText).toEqual([]);
+    });
 
-  test('every text fits a phone screen', () => {
-    expect(seriesBySign.flat().filter(({ text }) => text.length > MAX_TEXT_LENGTH)).toEqual([]);
-  });
-});
+    test('no text keeps a placeholder', () => {
+      expect(seriesBySign.flat().filter(({ text }) => /[{}]/.test(text))).toEqual([]);
+    });
+
+    test('every text fits a phone screen', () => {
+      expect(
+        seriesBySign.flat().filter(({ text }) => text.length > MAX_TEXT_LENGTH * lengthRatio),
+      ).toEqual([]);
+    });
+  },
+);
