@@ -2,8 +2,6 @@ import { expect, test } from '@playwright/test';
 
 import { createProfile } from './support/profiles';
 
-test.use({ timezoneId: 'UTC' });
-
 test('the lead leaves a long daily reading and its chips above the tab bar', async ({ page }) => {
   await page.clock.setSystemTime(new Date('2028-10-03T09:00Z'));
   await createProfile(page, { name: 'Asha', date: '1990-06-01' });

@@ -3,8 +3,7 @@ import { checkSheet, getButton, seedRecords, selectSection } from './flow-steps'
 
 export async function visitCalendar(page, checkScreen) {
   // This month has six weeks, two eclipses and several festivals.
-  await page.clock.setSystemTime('2027-08-10T09:00:00Z');
-  await seedRecords(page);
+  await seedRecords(page, '2027-08-10T09:00:00Z');
   await openTab(page, 'Calendar');
   await getButton(page, /^Total solar eclipse/).waitFor();
   await checkScreen('Month');

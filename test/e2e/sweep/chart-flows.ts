@@ -30,8 +30,7 @@ export async function visitCharts(page, checkScreen) {
 
 export async function visitStudies(page, checkScreen) {
   // The layout of Transits and Panchanga depends on the date and the time of day.
-  await page.clock.setSystemTime('2027-05-06T09:00:00Z');
-  await seedRecords(page);
+  await seedRecords(page, '2027-05-06T09:00:00Z');
   await openDrawerTile(page, 'Transits');
   await checkScreen('Transits');
   await checkSheet(page, checkScreen, /^Change date/);

@@ -2,8 +2,7 @@ import { openDrawerTile, openTab } from '../support/navigation';
 import { checkSheet, getButton, LONG_NAME, seedRecords } from './flow-steps';
 
 export async function visitDates(page, checkScreen) {
-  await page.clock.setSystemTime('2026-10-01T09:00:00Z');
-  await seedRecords(page);
+  await seedRecords(page, '2026-10-01T09:00:00Z');
   await openDrawerTile(page, 'Find a date');
   await page.getByRole('heading', { name: /days fit/ }).waitFor();
   await checkScreen('Find a date');

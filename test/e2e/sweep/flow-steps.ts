@@ -29,8 +29,12 @@ export const SEED_FILE_TEXT = JSON.stringify({
   ],
 });
 
-/** Ends on Settings, with three profiles, a conversation and two saved items. */
-export async function seedRecords(page) {
+/**
+ * Ends on Settings, with three profiles, a conversation and two saved items. The clock starts at
+ * `systemTime`, because readings, running dashas and the annual chart depend on the date.
+ */
+export async function seedRecords(page, systemTime = '2027-01-12T09:00:00Z') {
+  await page.clock.setSystemTime(systemTime);
   await page.goto('/settings');
   await importFile(page, SEED_FILE_TEXT);
   await getButton(page, 'Hide this notice').click();
