@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { UncertainText } from '@/components/chart/UncertainText';
 import type { TextVariant } from '@/components/ui/Text';
@@ -12,6 +13,7 @@ import {
   type HouseOrigin,
 } from '@/lib/features/transits/transit-houses';
 import { useLocale } from '@/lib/platform/settings/use-locale';
+import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 interface Props {
   profileChart: ProfileChart;
@@ -20,18 +22,22 @@ interface Props {
   origin: HouseOrigin;
   variant: TextVariant;
   className?: string;
+  /** Keeps the 44-point target of a "?" from stretching the row. */
+  isCompact?: boolean;
 }
 
 /** The natal house of a transit, with a "?" when the sign of `origin` is uncertain. */
-export function NatalHouseText({ body, sign, origin, ...props }: Props): ReactElement {
+export function NatalHouseText({ body, sign, origin, isCompact, ...props }: Props): ReactElement {
   const { t } = useTranslation('transits');
   const locale = useLocale();
   const house = resolveTransitHouse(sign, useBirthSign(props.profileChart, origin));
-  return (
+  const text = (
     <UncertainText
       {...props}
       subject={t(`houses.${origin}.subject`, { body: locale.names.getBodyName(body) })}
       uncertain={mapUncertain(house, (value) => describeTransitHouse(value, origin, locale))}
     />
   );
+  if (!isCompact) return text;
+  return <View className={mergeClasses('max-w-full', !house.certain && '-my-3')}>{text}</View>;
 }

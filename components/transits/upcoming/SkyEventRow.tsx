@@ -43,17 +43,15 @@ export const SkyEventRow = memo(function SkyEventRow({ event, profileChart }: Pr
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="caption">{locale.formatDeviceTime(event.instant, 'dateTime')}</Text>
           {profileChart && (
-            // The negative margin keeps the 44-point target of a "?" from stretching the row.
-            <View className="-my-3 min-h-target justify-center">
-              <NatalHouseText
-                profileChart={profileChart}
-                body={event.body}
-                sign={isEclipse ? event.sign : getEventSign(event)}
-                origin={listHouseOrigins(profileChart.chartWindow)[0]}
-                variant="caption"
-                className="font-strong text-accent"
-              />
-            </View>
+            <NatalHouseText
+              isCompact
+              profileChart={profileChart}
+              body={event.body}
+              sign={isEclipse ? event.sign : getEventSign(event)}
+              origin={listHouseOrigins(profileChart.chartWindow)[0]}
+              variant="caption"
+              className="font-strong text-accent"
+            />
           )}
         </View>
         {isEclipse && (
