@@ -6,11 +6,36 @@ process.env.TZ = 'UTC';
 
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 
+// These screens have no Android path of their own, so only the test of all routes opens them there.
+const PLATFORM_NEUTRAL_FOLDERS = [
+  'ads',
+  'analysis',
+  'for-you',
+  'guidance',
+  'horoscope',
+  'interpretations',
+  'kundli-time',
+  'learn',
+  'life-timeline',
+  'printout',
+  'saved',
+];
+
 const nodeProject = {
   testEnvironment: 'node',
   moduleNameMapper,
-  // Global lookups are slow inside Jest's sandbox, and the ephemeris calls Math in hot loops.
-  sandboxInjectedGlobals: ['Math'],
+  // Global lookups are slow inside Jest's sandbox, and Drizzle, React and the ephemeris make many.
+  sandboxInjectedGlobals: [
+    'Array',
+    'JSON',
+    'Map',
+    'Math',
+    'Number',
+    'Object',
+    'Set',
+    'String',
+    'Symbol',
+  ],
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',
@@ -57,7 +82,10 @@ module.exports = {
     },
     { ...nodeProject, displayName: 'server', testMatch: ['<rootDir>/test/server/**/*.test.ts'] },
     createPhoneProject('ios', iosPreset),
-    createPhoneProject('android', androidPreset),
+    {
+      ...createPhoneProject('android', androidPreset),
+      testPathIgnorePatterns: PLATFORM_NEUTRAL_FOLDERS.map((name) => `/test/components/${name}/`),
+    },
   ],
   // The default leaves one core idle, which is half of a two-core machine.
   maxWorkers: '100%',

@@ -9,3 +9,6 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 
 configure({ asyncUtilTimeout: 5000 });
+
+// In development React captures a stack for each element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
