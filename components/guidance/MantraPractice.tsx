@@ -32,7 +32,7 @@ export function MantraPractice({ mantra }: { mantra: Practices['mantra'] }): Rea
             {mantra.devanagari}
           </Text>
           <Text variant="subheading" className="text-center text-onHero">
-            {mantra.transliteration}
+            {mantra.caption}
           </Text>
           <Text className="text-center text-onHero">{mantra.translation}</Text>
         </View>

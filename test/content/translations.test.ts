@@ -36,8 +36,8 @@ describe.each(LANGUAGE_CODES.filter((code) => code !== DEFAULT_LANGUAGE))('%s', 
 
   test('has the placeholders of English', () => {
     const mismatches = pairs.filter(({ location, text, englishText }) => {
-      // A singular form may write its count as a word or a digit.
-      const suffix = location.endsWith('_one') ? '{{count}}' : '';
+      // Optional placeholders: a Latin transliteration, and the count of a singular form.
+      const suffix = location.endsWith('_one') ? '{{latin}}{{count}}' : '{{latin}}';
       return (
         listPlaceholders(text + suffix).join() !== listPlaceholders(englishText + suffix).join()
       );

@@ -38,8 +38,8 @@ export interface TextShape {
 /** The screen and the PDF each render a list of shapes, and decide nothing themselves. */
 export type Shape = PathShape | TextShape;
 
-/** In em above the baseline: the middle of a capital, and of a letter with both vowel marks. */
-const TEXT_MIDDLES = { latin: 0.35, devanagari: 0.31 };
+/** In em above the baseline: the middle of a capital. Devanagari leaves room for a mark below. */
+const TEXT_MIDDLES = { latin: 0.35, devanagari: 0.27 };
 
 /** The baseline that centres `text` on `centerY`. */
 export function getBaseline(text: string, centerY: number, fontSize: number): number {

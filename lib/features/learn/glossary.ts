@@ -1,6 +1,5 @@
 import { DEFAULT_LANGUAGE, type Content } from '@/content/languages';
 import { HOUSE_IDS, type ArticleId, type TermId } from '@/lib/features/glossary/term-ids';
-import { NAME_STYLES } from '@/lib/platform/i18n/astrology-names';
 import { createLocale, type Locale } from '@/lib/platform/i18n/locale';
 
 import { getTermName } from './term-names';
@@ -29,17 +28,29 @@ export interface GlossaryEntry {
 }
 
 function createEntryBuilder(glossary: Glossary, locale: Locale): (id: TermId) => GlossaryEntry {
-  const englishLocales = NAME_STYLES.map((style) => createLocale(DEFAULT_LANGUAGE, style));
+  const englishLocale = createLocale(DEFAULT_LANGUAGE, 'english');
+  const sanskritLocale = createLocale(DEFAULT_LANGUAGE, 'sanskrit');
+  // In another script, Latin transliterations serve only the search.
+  const showsTransliterations = locale.script === 'latin';
   return (id) => {
     const content: DefinitionContent = glossary[id];
     const { definition, article = id, sanskrit, devanagari, aliases = [] } = content;
     const name = getTermName(id, locale);
-    const latinNames = englishLocales.map((englishLocale) => getTermName(id, englishLocale));
-    const otherNames = [...new Set([...latinNames, sanskrit, devanagari])]
+    const englishName = getTermName(id, englishLocale);
+    const transliterations = [getTermName(id, sanskritLocale), ...(sanskrit ? [sanskrit] : [])];
+    const latinNames = showsTransliterations ? [englishName, ...transliterations] : [englishName];
+    const otherNames = [...new Set([...latinNames, devanagari])]
       .filter((otherName) => otherName !== undefined)
       .filter((otherName) => otherName !== name);
-    // JSON strings are not typed as ids; the content tests check that each one resolves.
-    return { id, name, otherNames, aliases, definition, articleId: article as ArticleId };
+    return {
+      id,
+      name,
+      otherNames,
+      aliases: showsTransliterations ? aliases : [...transliterations, ...aliases],
+      definition,
+      // JSON strings are not typed as ids; the content tests check that each one resolves.
+      articleId: article as ArticleId,
+    };
   };
 }
 

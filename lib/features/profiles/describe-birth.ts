@@ -11,11 +11,19 @@ import type { ParsedBirth } from './birth-schema';
 import { formatBirthTime } from './birth-time';
 
 type DayPeriod =
-  'midnight' | 'afterMidnight' | 'morning' | 'noon' | 'afternoon' | 'evening' | 'night';
+  | 'midnight'
+  | 'afterMidnight'
+  | 'beforeDawn'
+  | 'morning'
+  | 'noon'
+  | 'afternoon'
+  | 'evening'
+  | 'night';
 
 function getDayPeriod(time: string): DayPeriod {
   if (time === '00:00') return 'midnight';
   if (time < '01:00') return 'afterMidnight';
+  if (time < '04:00') return 'beforeDawn';
   if (time < '12:00') return 'morning';
   if (time === '12:00') return 'noon';
   if (time < '17:00') return 'afternoon';

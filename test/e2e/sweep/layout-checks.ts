@@ -49,7 +49,7 @@ export function findTextOverflows() {
     if (isOutsideAncestor(element, { left: textBox.left, right })) {
       problems.push(`overflow: ${node.textContent.slice(0, 40)}`);
     }
-    for (const match of node.textContent.matchAll(/[\p{L}\p{N}:°′@/_.]+/gu)) {
+    for (const match of node.textContent.matchAll(/[\p{L}\p{M}\p{N}:°′@/_.]+/gu)) {
       const isAddress = /[@/]/.test(match[0]);
       if (!isAddress && isBrokenWord(node, match)) problems.push(`broken word: ${match[0]}`);
     }

@@ -98,7 +98,7 @@ export function buildSripatiHouseTable(
       { id: 'middle', label: t('study:chalit.middle'), width: 2.9 },
     ],
     rows: HOUSE_NUMBERS.map((house) => ({
-      label: names.getOrdinal(house),
+      label: String(house),
       figures: { start: buildFigure('start', house), middle: buildFigure('middle', house) },
     })),
   };

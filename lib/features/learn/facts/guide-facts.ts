@@ -30,10 +30,6 @@ import { buildHouseGroupFacts } from './house-facts';
 const PRECESSION_EXAMPLE_YEARS = [1900, 2000, 2100];
 const AYANAMSA_EXAMPLE_YEAR = 2000;
 
-function formatPoints(count: number, { t }: Locale): string {
-  return t('learn:facts.points', { count });
-}
-
 function buildAyanamsaFact(ayanamsa: AyanamsaId, year: number, { t }: Locale): ArticleFact {
   // The ayanamsa depends only on the instant, so any place serves.
   const chart = castChart(
@@ -82,30 +78,24 @@ function buildConditionFacts(locale: Locale): ArticleFact[] {
 }
 
 function buildAshtakavargaFacts(locale: Locale): ArticleFact[] {
+  const formatPoints = (count: number): string =>
+    locale.t('learn:facts.ashtakavargaPoints', { count });
   const totals = PLANETS.map((planet) => Object.values(ASHTAKAVARGA_TABLE[planet]).flat().length);
+  const grandTotal = totals.reduce((sum, total) => sum + total);
   return [
-    ...PLANETS.map((planet, index) =>
-      createTermFact(planet, formatPoints(totals[index], locale), locale),
-    ),
-    createFact(
-      'total',
-      formatPoints(
-        totals.reduce((sum, total) => sum + total),
-        locale,
-      ),
-      locale,
-      'sarvashtakavarga',
-    ),
+    ...PLANETS.map((planet, index) => createTermFact(planet, formatPoints(totals[index]), locale)),
+    createFact('total', formatPoints(grandTotal), locale, 'sarvashtakavarga'),
   ];
 }
 
 function buildMatchingFacts(locale: Locale): ArticleFact[] {
+  const formatPoints = (count: number): string => locale.t('learn:facts.kootaPoints', { count });
   const houses = locale.formatList(MANGAL_HOUSES.map(locale.names.getOrdinal), 'or');
   return [
     ...KOOTA_IDS.map((koota) =>
-      createTermFact(koota, formatPoints(KOOTA_MAX_POINTS[koota], locale), locale),
+      createTermFact(koota, formatPoints(KOOTA_MAX_POINTS[koota]), locale),
     ),
-    createFact('total', formatPoints(MAX_KOOTA_TOTAL, locale), locale),
+    createFact('total', formatPoints(MAX_KOOTA_TOTAL), locale),
     createTermFact('mangal', locale.t('learn:facts.mangal', { houses }), locale),
   ];
 }

@@ -34,6 +34,17 @@ test('every term has a name of its own', () => {
   expect(names.filter((name, index) => names.indexOf(name) !== index)).toEqual([]);
 });
 
+test('a term shows its English name without a Latin transliteration', () => {
+  expect(library.getArticle('saturn', locale).otherNames).toEqual(['Saturn']);
+});
+
+test.each([
+  ['ashtakavarga', '337 बिंदु'],
+  ['matching', '36 गुण'],
+])('the %s article states its total as %s', (id, expectedTotal) => {
+  expect(library.getArticle(id, locale).facts.map(({ value }) => value)).toContain(expectedTotal);
+});
+
 test('no definition is longer than 50 words', () => {
   expect(
     Object.values(GLOSSARY).filter(({ definition }) => definition.split(' ').length > 50),

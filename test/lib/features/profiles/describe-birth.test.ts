@@ -1,4 +1,6 @@
 import { describeBirthInWords } from '@/lib/features/profiles/describe-birth';
+import { loadLanguage } from '@/lib/platform/i18n/language-packs';
+import { createLocale } from '@/lib/platform/i18n/locale';
 import { locale } from '@/test/support/locale';
 import { buildProfile } from '@/test/support/records';
 
@@ -23,6 +25,18 @@ test.each([
   [{ birthTime: null }, 'time unknown'],
 ])('describes %j as "%s"', (overrides, expectedText) => {
   expect(describeBirthInWords(buildProfile(overrides), STANDARD_OFFSET, locale)).toContain(
+    expectedText,
+  );
+});
+
+test.each([
+  ['03:59', 'रात 3:59'],
+  ['04:00', 'सुबह 4:00'],
+])('describes %s in Hindi as "%s"', async (birthTime, expectedText) => {
+  await loadLanguage('hi');
+  const hindiLocale = createLocale('hi', 'english');
+
+  expect(describeBirthInWords(buildProfile({ birthTime }), STANDARD_OFFSET, hindiLocale)).toContain(
     expectedText,
   );
 });
