@@ -23,9 +23,7 @@ const listWorkingTexts = ({ getWorking }) =>
 
 test('Yogini’s first period opens its count', async () => {
   const [{ facts }] = await buildBlocks(YOGINI_SECTION);
-  expect(facts[0].figure.getWorking().rule).toMatch(
-    /Punarvasu .* number 7.* Add 3.* 2nd: Pingala/,
-  );
+  expect(facts[0].figure.getWorking().rule).toMatch(/Punarvasu .* number 7.* Add 3.* 2nd: Pingala/);
 });
 
 test('Ashtottari’s balance is worked across the whole group of nakshatras', async () => {
