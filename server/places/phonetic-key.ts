@@ -50,18 +50,18 @@ function transliterateName(name: string): string {
   return applyRewrites(iast, IAST_REWRITES);
 }
 
-export function hasDevanagari(text: string): boolean {
+export function containsDevanagari(text: string): boolean {
   return /\p{Script=Devanagari}/u.test(text);
 }
 
 /** रामपुर gives "ramapur". A name in another script is returned unchanged. */
 export function romanizeName(name: string): string {
-  return hasDevanagari(name) ? stripAccents(transliterateName(name)) : name;
+  return containsDevanagari(name) ? stripAccents(transliterateName(name)) : name;
 }
 
 /** रामपुर gives "rampur": Devanagari does not show which inherent vowels (schwas) are silent. */
 export function romanizeWithoutSchwas(name: string): string {
-  if (!hasDevanagari(name)) return name;
+  if (!containsDevanagari(name)) return name;
   return stripAccents(transliterateName(name).replace(/(?<=\S)a(?![iu])/g, ''));
 }
 

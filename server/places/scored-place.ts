@@ -2,7 +2,7 @@ import type { Pool } from 'pg';
 
 import type { Place } from '@/lib/contract/places';
 
-import { buildRegionKey, hasDevanagari } from './phonetic-key';
+import { buildRegionKey, containsDevanagari } from './phonetic-key';
 
 /** Scores are in the unit of `place_names.weight`: 1 equals a tenfold population. */
 export const EXACT_MATCH_BONUS = 2;
@@ -26,7 +26,7 @@ export const PLACE_COLUMNS = `
 
 /** `regionWords` as `places.region_words` spells them. They contain no LIKE wildcards. */
 export function listRegionTerms(regionWords: string[]): string[] {
-  return regionWords.map((word) => (hasDevanagari(word) ? buildRegionKey(word) : word));
+  return regionWords.map((word) => (containsDevanagari(word) ? buildRegionKey(word) : word));
 }
 
 export function buildPrefixPatterns(regionTerms: string[]): string[] {

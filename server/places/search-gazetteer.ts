@@ -15,7 +15,7 @@ import {
   listQueryWords,
   type QuerySplit,
 } from './parse-query';
-import { hasDevanagari } from './phonetic-key';
+import { containsDevanagari } from './phonetic-key';
 import type { ScoredPlace, SearchContext } from './scored-place';
 import { findByPhoneticKey, findMisspelled } from './spelling-queries';
 
@@ -39,7 +39,7 @@ async function findNamesakes(context: SearchContext, split: QuerySplit): Promise
     split.regionWords.length === 0
       ? await findByPrefix(context, split.name)
       : await findByName(context, split);
-  if (hasDevanagari(split.name)) places.push(...(await findByPhoneticKey(context, split)));
+  if (containsDevanagari(split.name)) places.push(...(await findByPhoneticKey(context, split)));
   return places;
 }
 
@@ -48,7 +48,7 @@ async function findSimilar(context: SearchContext, split: QuerySplit): Promise<S
   // Only one split has a one-word name, so a query gets one exhaustive search.
   const isExhaustive = !split.name.includes(' ');
   const places = await findMisspelled(context, split, { ...ANY_PLACE, isExhaustive });
-  if (!hasDevanagari(split.name)) places.push(...(await findByPhoneticKey(context, split)));
+  if (!containsDevanagari(split.name)) places.push(...(await findByPhoneticKey(context, split)));
   return places;
 }
 

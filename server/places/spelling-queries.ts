@@ -3,7 +3,7 @@ import { MAX_PLACE_RESULTS } from '@/lib/contract/places';
 import type { QuerySplit } from './parse-query';
 import {
   buildPhoneticKey,
-  hasDevanagari,
+  containsDevanagari,
   romanizeName,
   romanizeWithoutSchwas,
 } from './phonetic-key';
@@ -108,7 +108,7 @@ export async function findByPhoneticKey(
       preferredCountryCode,
       buildPrefixPatterns(listRegionTerms(regionWords)),
       buildPhoneticKey(name),
-      hasDevanagari(name),
+      containsDevanagari(name),
     ],
   });
   return rows;

@@ -1,7 +1,7 @@
 import type { Place } from '@/lib/contract/places';
 import { stripAccents } from '@/lib/contract/search-text';
 
-import { buildRegionKey, hasDevanagari } from '../phonetic-key';
+import { buildRegionKey, containsDevanagari } from '../phonetic-key';
 import { correctProvinces } from './correct-provinces';
 import { matchLocalities } from './match-localities';
 import { estimateDistanceKm, mergeTowns, type Town } from './merge-towns';
@@ -29,7 +29,7 @@ export interface GazetteerEntry extends Place {
 function mapDevanagariKeys(towns: Town[]): Map<string, string[]> {
   return new Map(
     towns.flatMap(({ searchNames }) => {
-      const keys = [...searchNames].filter(hasDevanagari).map(buildRegionKey);
+      const keys = [...searchNames].filter(containsDevanagari).map(buildRegionKey);
       return keys.length === 0 ? [] : [...searchNames].map((name) => [name, keys] as const);
     }),
   );
