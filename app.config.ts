@@ -4,7 +4,7 @@ import type { ExpoConfig } from 'expo/config';
 import { withEntitlementsPlist } from 'expo/config-plugins';
 
 import englishStrings from './content/en/strings/common.json';
-import hindiStrings from './content/hi/strings/common.json';
+import englishSystemTexts from './content/en/system-texts.json';
 import { PALETTES } from './lib/platform/theme/tokens';
 import { version } from './package.json';
 
@@ -47,23 +47,12 @@ function removePushEntitlement(expoConfig: ExpoConfig): ExpoConfig {
   });
 }
 
-/** The texts that the system shows. They follow the phone's language, not the app's setting. */
-function buildSystemTexts(app: typeof englishStrings.app): Record<'ios' | 'android', object> {
-  return {
-    ios: {
-      CFBundleDisplayName: app.name,
-      NSLocationWhenInUseUsageDescription: app.locationPermission,
-      NSMotionUsageDescription: app.motionPermission,
-    },
-    android: { app_name: app.name },
-  };
-}
-
 const config: ExpoConfig = {
   name: englishStrings.app.name,
   slug: 'taravali',
   description: englishStrings.app.tagline,
-  locales: { en: buildSystemTexts(englishStrings.app), hi: buildSystemTexts(hindiStrings.app) },
+  // Paths, not values: the web bundle embeds this configuration, and English must load no Hindi.
+  locales: { en: './content/en/system-texts.json', hi: './content/hi/system-texts.json' },
   scheme: 'taravali',
   version,
   icon: './assets/icon.png',
@@ -102,11 +91,11 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission: englishStrings.app.locationPermission,
+        locationWhenInUsePermission: englishSystemTexts.ios.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         // The module always links Core Motion, so the App Store requires this string (ITMS-90683).
-        motionUsagePermission: englishStrings.app.motionPermission,
+        motionUsagePermission: englishSystemTexts.ios.NSMotionUsageDescription,
       },
     ],
     [

@@ -1,4 +1,7 @@
 import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+
+import { LANGUAGE_CODES, LANGUAGES } from '@/content/languages';
 
 const introspection = execFileSync(
   process.execPath,
@@ -8,6 +11,10 @@ const introspection = execFileSync(
 const { ios, android } = JSON.parse(introspection)._internal.modResults;
 const { manifest } = android.manifest;
 const [application] = manifest.application;
+
+function readSystemTexts(language) {
+  return JSON.parse(readFileSync(JSON.parse(introspection).locales[language], 'utf8'));
+}
 
 test('the Android manifest requests only the network and coarse foreground location', () => {
   const permissions = manifest['uses-permission']
@@ -35,9 +42,18 @@ test('iOS has purpose strings only for foreground location and the linked Core M
 test('the purpose strings are translated into Hindi', () => {
   const devanagariText = expect.stringMatching(/\p{Script=Devanagari}/u);
 
-  expect(JSON.parse(introspection).locales.hi.ios).toMatchObject({
+  expect(readSystemTexts('hi').ios).toMatchObject({
     NSLocationWhenInUseUsageDescription: devanagariText,
     NSMotionUsageDescription: devanagariText,
+  });
+});
+
+test.each(LANGUAGE_CODES)('the launcher shows the app’s own name in %s', async (language) => {
+  const { name } = (await LANGUAGES[language].loadPack()).strings.common.app;
+
+  expect(readSystemTexts(language)).toMatchObject({
+    ios: { CFBundleDisplayName: name },
+    android: { app_name: name },
   });
 });
 
