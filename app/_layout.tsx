@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { PreviousPathObserver } from '@/components/navigation/previous-path';
 import { BackgroundSync } from '@/components/sync/BackgroundSync';
@@ -15,15 +16,17 @@ export { CrashScreen as ErrorBoundary } from '@/components/errors/CrashScreen';
 export default function AppLayout(): ReactElement {
   useFocusRecovery();
   return (
-    <KeyboardProvider>
-      <ThemeScope>
-        <RootNavigator />
-        <PreviousPathObserver />
-        <ReminderObserver />
-        <ToastHost />
-        <DoubleTapGuard />
-        <BackgroundSync />
-      </ThemeScope>
-    </KeyboardProvider>
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <ThemeScope>
+          <RootNavigator />
+          <PreviousPathObserver />
+          <ReminderObserver />
+          <ToastHost />
+          <DoubleTapGuard />
+          <BackgroundSync />
+        </ThemeScope>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
   );
 }
