@@ -15,7 +15,7 @@ export {
   type PositionCorrection,
 } from './position-corrections';
 export type { LocalTimeAtPlace, OffsetKind, UtcOffset, ZonedPlace } from './types';
-export { getLocalDayBounds, getOffsetAt, listUtcOffsets, SECONDS_PER_DEGREE } from './utc-offsets';
+export { getLocalDayBounds, getOffsetAt, listUtcOffsets } from './utc-offsets';
 export { findZoneId } from './zone-names';
 export { isNauticalZone } from './zone-ranking';
 export { createZoneSearch, getZoneCityPosition, getZoneCountryCode } from './zone-search';

@@ -1,5 +1,6 @@
 import { millisecondsInDay, secondsInDay } from 'date-fns/constants';
 
+import { SECONDS_PER_DEGREE } from '@/lib/domain/astrology/date-line';
 import { assertGeoPosition } from '@/lib/domain/astrology/input-ranges';
 import { convertToInstant } from '@/lib/domain/time/local-time';
 import type { TimeSpan } from '@/lib/domain/time/time-span';
@@ -8,8 +9,6 @@ import type { LocalTimeAtPlace, UtcOffset, ZonedPlace } from './types';
 import { getZoneHistory, type OffsetPeriod } from './zone-history';
 
 // In this file a `clockTime` is a local time in epoch milliseconds, as if the clock showed UTC.
-
-export const SECONDS_PER_DEGREE = 240;
 
 function getPlaceHistory(place: ZonedPlace): OffsetPeriod[] {
   assertGeoPosition(place);

@@ -1,5 +1,6 @@
 import { secondsInHour } from 'date-fns/constants';
 
+import { SECONDS_PER_DEGREE } from '@/lib/domain/astrology/date-line';
 import { MAX_POSSIBLE_OFFSETS } from '@/lib/contract/records';
 import { parseOffsetInput } from '@/lib/domain/input/offset-input';
 import { getParsedValue } from '@/lib/domain/input/parse-result';
@@ -88,7 +89,7 @@ export function parseOffsetCells(cells: Cells, longitude: number, zones: Zones):
   const offsets = offsetText
     ?.split(OFFSET_SEPARATOR)
     .map((text) =>
-      text === 'lmt' ? Math.round(longitude * zones.SECONDS_PER_DEGREE) : parseOffsetText(text),
+      text === 'lmt' ? Math.round(longitude * SECONDS_PER_DEGREE) : parseOffsetText(text),
     );
   if (offsets && offsets.length > MAX_POSSIBLE_OFFSETS)
     throw new ChartFileError('offset', offsetText);

@@ -1,3 +1,4 @@
+import { containsPosition, type GeoBounds } from '@/lib/domain/astrology/geo-bounds';
 import type { GeoPosition } from '@/lib/domain/astrology/input-ranges';
 
 import { measureDistanceKm } from '../great-circle';
@@ -7,19 +8,13 @@ import { getZoneCityPosition } from '../zone-search';
 /** Tests whether a place is in an area. `place.zone` must be a current zone id. */
 export type Area = (place: ZonedPlace) => boolean;
 
-type Bounds = [south: number, north: number, west: number, east: number];
-
 const CITY_TIME_RADIUS_KM = 40;
 /** Within this distance of a zone's main city, the zone's history before 1970 is trusted. */
 const MAIN_CITY_RADIUS_KM = 25;
 
 /** The union of rectangles, in degrees. It may overshoot, because a rule also matches the zone. */
-export function createArea(...rectangles: Bounds[]): Area {
-  return ({ latitude, longitude }) =>
-    rectangles.some(
-      ([south, north, west, east]) =>
-        latitude >= south && latitude <= north && longitude >= west && longitude <= east,
-    );
+export function createArea(...rectangles: GeoBounds[]): Area {
+  return (place) => rectangles.some((bounds) => containsPosition(bounds, place));
 }
 
 export function createCityArea(center: GeoPosition): Area {

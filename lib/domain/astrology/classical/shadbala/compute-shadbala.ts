@@ -1,5 +1,6 @@
 import { type CalculationOptions, DEFAULT_CALCULATION_OPTIONS } from '../../calculation-options';
 import type { ChartInput } from '../../cast-chart';
+import { estimateUtcOffset } from '../../date-line';
 import { SiderealSky } from '../../ephemeris/sidereal-sky';
 import { listHalfDays } from '../../half-days';
 import { assertGeoPosition, assertInstant } from '../../input-ranges';
@@ -33,8 +34,6 @@ const BRIGHTNESS_RANKS: Record<Planet, number> = {
   sun: 7, moon: 6, mars: 2, mercury: 3, jupiter: 4, venus: 5, saturn: 1,
 };
 
-const SECONDS_PER_DEGREE_OF_LONGITUDE = 240;
-
 function sumParts(parts: Record<string, number>): number {
   return Object.values(parts).reduce((sum, virupas) => sum + virupas);
 }
@@ -65,7 +64,7 @@ export function computeStrengths(factors: ShadbalaFactors): PlanetStrength[] {
 
 /**
  * Shadbala by B.V. Raman's rules, from the Sun to Saturn. `utcOffsetSeconds` decides the weekday. Its
- * default, local mean time, gives another weekday only where the date line departs from 180°.
+ * default is local mean time, on the position's side of the date line.
  */
 export function computeShadbala(
   input: ChartInput & { utcOffsetSeconds?: number },
@@ -73,7 +72,7 @@ export function computeShadbala(
 ): PlanetStrength[] {
   assertInstant('instant', input.instant);
   assertGeoPosition(input);
-  const { instant, utcOffsetSeconds = input.longitude * SECONDS_PER_DEGREE_OF_LONGITUDE } = input;
+  const { instant, utcOffsetSeconds = estimateUtcOffset(input, instant) } = input;
   const halfDays = listHalfDays({ ...input, from: instant, to: instant }, utcOffsetSeconds);
   const sky = new SiderealSky(instant.getTime(), options);
   return computeStrengths(measureShadbalaFactors(sky, input, halfDays));

@@ -48,11 +48,16 @@ test('a birth before sunrise belongs to the previous weekday', () => {
   expect(findVaraLord(input)).toBe('jupiter');
 });
 
-test('the UTC offset decides the weekday beside the date line', () => {
-  // Noon on Monday 2015-06-15 in Apia, where local mean time still reads Sunday.
-  const input = toChartInput({ utc: '2015-06-14T23:00Z', lat: -13.83, lon: -171.76 });
+describe('at noon on Monday 2015-06-15 in Kiritimati, which is at UTC+14', () => {
+  const input = toChartInput({ utc: '2015-06-14T22:00Z', lat: 1.87, lon: -157.43 });
 
-  expect(findVaraLord({ ...input, utcOffsetSeconds: 13 * 3600 })).toBe('moon');
+  test('the weekday is that of the civil date by default', () => {
+    expect(findVaraLord(input)).toBe('moon');
+  });
+
+  test('utcOffsetSeconds overrides the weekday', () => {
+    expect(findVaraLord({ ...input, utcOffsetSeconds: -10 * 3600 })).toBe('sun');
+  });
 });
 
 test('the year and month lords continue backwards from the epoch of 1827-05-02', () => {
