@@ -1,6 +1,7 @@
 import { tz } from 'moment-timezone';
 
 import backzone from './data/backzone.json';
+import daylightCorrections from './data/daylight-corrections.json';
 import { classifyPeriod, type ZonePeriod } from './offset-kind';
 import type { UtcOffset } from './types';
 import { requireZoneId } from './zone-names';
@@ -10,6 +11,8 @@ export type OffsetPeriod = ZonePeriod & UtcOffset;
 /** Rows of `[start in epoch seconds or null, offset in seconds, abbreviation]`. */
 const BACKZONE_ROWS: Partial<Record<string, (string | number | null)[][]>> = backzone.zones;
 const BACKZONE_END = Date.UTC(1970, 0, 1);
+/** Rows of `[start, end, isdst]`, with times in epoch seconds, where the inferred kind is wrong. */
+const DAYLIGHT_CORRECTIONS: Partial<Record<string, number[][]>> = daylightCorrections.zones;
 
 function readMomentPeriods(zoneId: string): ZonePeriod[] {
   const zone = tz.zone(zoneId);
@@ -42,6 +45,30 @@ function readPeriods(zoneId: string): ZonePeriod[] {
   return [...earlyPeriods, ...laterPeriods];
 }
 
+/** The zone's periods before `DAYLIGHT_CORRECTIONS`, which are generated from them. */
+export function inferZoneHistory(zoneId: string): OffsetPeriod[] {
+  return readPeriods(zoneId).map((period, index, periods) => ({
+    ...period,
+    kind: classifyPeriod(zoneId, periods, index),
+  }));
+}
+
+/** Splits a period that the correction covers in part, as when summer time became standard time. */
+function applyCorrection(history: OffsetPeriod[], correction: number[]): OffsetPeriod[] {
+  const [startSeconds, endSeconds, isDst] = correction;
+  return history.flatMap((period) => {
+    const start = Math.max(period.start, startSeconds * 1000);
+    const end = Math.min(period.end, endSeconds * 1000);
+    if (start >= end) return period;
+    const parts: OffsetPeriod[] = [
+      { ...period, end: start },
+      { ...period, start, end, kind: isDst ? 'daylightSaving' : 'standard' },
+      { ...period, start: end },
+    ];
+    return parts.filter((part) => part.start < part.end);
+  });
+}
+
 const historyCache = new Map<string, OffsetPeriod[]>();
 
 /** The zone's periods in order. They cover all time, with no gap or overlap. */
@@ -49,10 +76,8 @@ export function getZoneHistory(zoneName: string): OffsetPeriod[] {
   const zoneId = requireZoneId(zoneName);
   let history = historyCache.get(zoneId);
   if (!history) {
-    history = readPeriods(zoneId).map((period, index, periods) => ({
-      ...period,
-      kind: classifyPeriod(zoneId, periods, index),
-    }));
+    const corrections = DAYLIGHT_CORRECTIONS[zoneId] ?? [];
+    history = corrections.reduce(applyCorrection, inferZoneHistory(zoneId));
     historyCache.set(zoneId, history);
   }
   return history;

@@ -103,3 +103,30 @@ test.each([
     { kind: 'standard' },
   ]);
 });
+
+// The expected kind is the `isdst` flag that zdump prints for tzdb 2026f.
+test.each([
+  ['America/Santiago', '1919-01-15', 'standard'],
+  ['America/Argentina/Tucuman', '1992-06-15', 'standard'],
+  ['Asia/Tehran', '1977-06-15', 'daylightSaving'],
+  ['Asia/Tehran', '1978-01-15', 'standard'],
+  ['Asia/Novosibirsk', '1993-01-15', 'standard'],
+  ['Europe/Amsterdam', '1937-08-15', 'daylightSaving'],
+  ['Europe/London', '1942-01-15', 'daylightSaving'],
+  // In each pair the flag changes, and the offset does not.
+  ['Europe/London', '1968-06-15', 'daylightSaving'],
+  ['Europe/London', '1969-06-15', 'standard'],
+  ['Asia/Tashkent', '1991-01-15', 'standard'],
+  ['Asia/Tashkent', '1991-06-15', 'daylightSaving'],
+])('the offset of %s on %s is of kind %s', (zone, date, expectedKind) => {
+  expect(getOffsetAt(new Date(date), { zone, latitude: 0, longitude: 0 }).kind).toBe(expectedKind);
+});
+
+test.each([
+  ['2020-01-15', 'standard'],
+  ['2020-07-15', 'daylightSaving'],
+])('Ireland’s negative saving is reversed, so %s is of kind %s', (date, expectedKind) => {
+  const dublin = { zone: 'Europe/Dublin', latitude: 53.35, longitude: -6.26 };
+
+  expect(getOffsetAt(new Date(date), dublin).kind).toBe(expectedKind);
+});
