@@ -14,6 +14,7 @@ const SHADOWS: Record<Eclipse['type'], { cx: number; cy: number; r: number }> = 
   penumbral: { cx: 10, cy: -10, r: 22 },
   partial: { cx: 11, cy: -9, r: DISC_RADIUS },
   annular: { cx: 0, cy: 0, r: DISC_RADIUS - 3 },
+  hybrid: { cx: 0, cy: 0, r: DISC_RADIUS - 1.5 },
   total: { cx: 0, cy: 0, r: DISC_RADIUS - 0.5 },
 };
 

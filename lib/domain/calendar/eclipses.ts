@@ -1,6 +1,6 @@
 import {
   type AstroTime,
-  type EclipseKind,
+  GlobalSolarEclipseInfo,
   NextGlobalSolarEclipse,
   NextLunarEclipse,
   SearchGlobalSolarEclipse,
@@ -14,10 +14,11 @@ import { SiderealSky } from '@/lib/domain/astrology/ephemeris/sidereal-sky';
 import { createAstroTime } from '@/lib/domain/astrology/ephemeris/time-scale';
 import { assertInterval } from '@/lib/domain/astrology/input-ranges';
 
+import { classifySolarEclipse, type EclipseType } from './solar-eclipse-type';
+
 export interface Eclipse {
   kind: 'solar' | 'lunar';
-  /** At `peak`. A hybrid solar eclipse is therefore `total`. */
-  type: `${EclipseKind}`;
+  type: EclipseType;
   /** The greatest phase anywhere on Earth. */
   peak: Date;
 }
@@ -47,7 +48,8 @@ function findEclipsesOfKind(kind: Eclipse['kind'], start: AstroTime, to: Date): 
   const { findFirst, findNext } = ECLIPSE_SEARCHES[kind];
   const eclipses: Eclipse[] = [];
   for (let found = findFirst(start); found.peak.date < to; found = findNext(found.peak)) {
-    eclipses.push({ kind, type: found.kind, peak: found.peak.date });
+    const type = found instanceof GlobalSolarEclipseInfo ? classifySolarEclipse(found) : found.kind;
+    eclipses.push({ kind, type, peak: found.peak.date });
   }
   return eclipses;
 }

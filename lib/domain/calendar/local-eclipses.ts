@@ -7,9 +7,10 @@ import type { TimeSpan } from '@/lib/domain/time/time-span';
 
 import type { Eclipse } from './eclipses';
 import type { PlaceCalendar } from './place-calendar';
+import type { EclipsePhaseType } from './solar-eclipse-type';
 
 export interface EclipsePhase extends TimeSpan {
-  type: Eclipse['type'];
+  type: EclipsePhaseType;
 }
 
 export interface LocalEclipse extends Eclipse {

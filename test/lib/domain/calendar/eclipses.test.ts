@@ -2,6 +2,7 @@ import { addHours } from 'date-fns/addHours';
 
 import { findEclipses } from '@/lib/domain/calendar';
 import reference from '@/test/fixtures/reference/eclipses.json';
+import catalogue from '@/test/fixtures/reference/solar-eclipse-types.json';
 
 const PEAK_TOLERANCE_SECONDS = 60;
 
@@ -11,10 +12,7 @@ describe('from 2020 to 2035', () => {
   const eclipses = findEclipses(new Date('2020-01-01'), new Date('2036-01-01'));
 
   test('the eclipses have the kinds, types and order of Swiss Ephemeris', () => {
-    const expected = reference.cases.map(({ kind, type }) => ({
-      kind,
-      type: type === 'hybrid' ? 'total' : type,
-    }));
+    const expected = reference.cases.map(({ kind, type }) => ({ kind, type }));
 
     expect(eclipses).toMatchObject(expected);
   });
@@ -26,6 +24,14 @@ describe('from 2020 to 2035', () => {
 
     expect(Math.max(...errors)).toBeLessThan(PEAK_TOLERANCE_SECONDS);
   });
+});
+
+test('every solar eclipse from 1801 to 2100 has the type in NASA’s catalogue', () => {
+  const eclipses = findEclipses(new Date('1801-01-01'), new Date('2101-01-01'));
+
+  const initials = eclipses.filter(({ kind }) => kind === 'solar').map(({ type }) => type[0]);
+
+  expect(initials.join('').toUpperCase()).toBe(catalogue.types);
 });
 
 test('an interval that starts between the new Moon and its eclipse’s peak has the eclipse', () => {
