@@ -1,6 +1,8 @@
 import { listEntrySections, STUDY_ENTRIES } from '@/lib/features/analysis/study-entries';
 import { CALCULATION_SECTION } from '@/lib/features/chart/sections/calculation-section';
+import type { ChartSection } from '@/lib/features/chart/sections/chart-section';
 import { DETAILS_SECTION } from '@/lib/features/chart/sections/details-section';
+import { mapInSlices } from '@/lib/platform/query/map-in-slices';
 
 import { buildDocument, type ReportDocument } from './document';
 import { html, type SafeHtml } from './html';
@@ -12,11 +14,13 @@ import { renderInterpretations } from './sections/interpretations';
 import { renderPortrait } from './sections/portrait';
 import { renderTitleBlock } from './sections/title-block';
 
-function renderStudySections(input: ReportInput): SafeHtml[] {
-  const sections = STUDY_ENTRIES.flatMap((entry) => listEntrySections(entry, input.now));
-  return sections
-    .filter(({ needsDashas }) => !needsDashas || input.profileChart.dashas)
-    .map((section) => renderChartSection(section, input));
+function listStudySections({ profileChart, now }: ReportInput): ChartSection[] {
+  const sections = STUDY_ENTRIES.flatMap((entry) => listEntrySections(entry, now));
+  return sections.filter(({ needsDashas }) => !needsDashas || profileChart.dashas);
+}
+
+function createSectionRenderer(section: ChartSection): (input: ReportInput) => SafeHtml {
+  return (input) => renderChartSection(section, input);
 }
 
 /** The disclaimer shares a section with the calculation, so it is never alone on the last page. */
@@ -27,21 +31,24 @@ function renderClosing(input: ReportInput): SafeHtml {
   </section>`;
 }
 
-export function buildReport(input: ReportInput, length: ReportLength = 'short'): ReportDocument {
+export async function buildReport(
+  input: ReportInput,
+  length: ReportLength = 'short',
+): Promise<ReportDocument> {
   const { locale } = input;
   const title = locale.t(`report:lengths.${length}.documentTitle`, {
     name: input.profileChart.profile.name,
   });
-  const sections = [
-    renderTitleBlock(input),
-    renderDiagrams(input),
-    renderChartSection(DETAILS_SECTION, input),
-    renderChartSection(input.birthSummary, input),
-    renderDashas(input),
-    renderPortrait(input),
-    renderInterpretations(input),
-    length === 'full' && renderStudySections(input),
-    renderClosing(input),
+  const renderers = [
+    renderTitleBlock,
+    renderDiagrams,
+    ...[DETAILS_SECTION, input.birthSummary].map(createSectionRenderer),
+    renderDashas,
+    renderPortrait,
+    renderInterpretations,
+    ...(length === 'full' ? listStudySections(input) : []).map(createSectionRenderer),
+    renderClosing,
   ];
+  const sections = await mapInSlices(renderers, (render) => render(input));
   return buildDocument(title, html`${sections}`, locale);
 }

@@ -27,7 +27,7 @@ export function useExportPdf(length: ReportLength): UseMutationResult<void, Erro
       ]);
       const birthSummary = createBirthSummarySection(monthReckoning);
       const input = { profileChart, locale, chartStyle, birthSummary, passages, now };
-      await pdfExporter.sharePdf(buildReport(input, length));
+      await pdfExporter.sharePdf(await buildReport(input, length));
     },
     onError: () => showToast({ message: t('exportFailed') }),
   });

@@ -17,7 +17,7 @@ async function renderReport(
 ) {
   const profileChart = await computeProfileChart(buildProfile(profile), options);
   const locale = createLocale('en', nameStyle);
-  const { html } = buildReport(
+  const { html } = await buildReport(
     {
       profileChart,
       locale,
