@@ -19,6 +19,9 @@ export interface TimePartOption {
 /** A day period is AM or PM. */
 export const HOURS_PER_DAY_PERIOD = 12;
 
+/** The `B` token of date-fns prints "evening" until midnight, so later times have their own pattern. */
+const NIGHT_START_TIME = '21:00';
+
 function formatParts({ hour = 0, minute = 0 }: Partial<TimeParts>, pattern: string): string {
   return lightFormat(new UTCDateMini(1970, 0, 1, hour, minute), pattern);
 }
@@ -34,7 +37,8 @@ export function serializeReminderTime(parts: TimeParts): string {
 }
 
 export function formatReminderTime(time: string, clockFormat: ClockFormat, locale: Locale): string {
-  const style = clockFormat === '24-hour' ? 'time' : 'twelveHourTime';
+  const twelveHourStyle = time < NIGHT_START_TIME ? 'twelveHourTime' : 'twelveHourNightTime';
+  const style = clockFormat === '24-hour' ? 'time' : twelveHourStyle;
   return locale.formatTimeAtOffset(new Date(`1970-01-01T${time}Z`), 0, style);
 }
 

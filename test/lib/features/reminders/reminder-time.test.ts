@@ -1,4 +1,6 @@
 import { formatReminderTime, listHourOptions } from '@/lib/features/reminders/reminder-time';
+import { loadLanguage } from '@/lib/platform/i18n/language-packs';
+import { createLocale } from '@/lib/platform/i18n/locale';
 import { locale } from '@/test/support/locale';
 
 const listHourLabels = (clockFormat, hour) =>
@@ -11,6 +13,17 @@ test.each([
   ['21:15', '24-hour', '21:15'],
 ])('%s on a %s clock is %s', (time, clockFormat, expectedText) => {
   expect(formatReminderTime(time, clockFormat, locale)).toBe(expectedText);
+});
+
+test.each([
+  ['00:05', 'रात 12:05'],
+  ['08:00', 'सुबह 8:00'],
+  ['20:59', 'शाम 8:59'],
+  ['21:00', 'रात 9:00'],
+])('%s on a 12-hour clock is %s in Hindi', async (time, expectedText) => {
+  await loadLanguage('hi');
+
+  expect(formatReminderTime(time, '12-hour', createLocale('hi', 'english'))).toBe(expectedText);
 });
 
 test('a 12-hour clock lists the hours from 12 to 11', () => {
