@@ -6,33 +6,20 @@ import { Keyboard, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { RevealButton } from '@/components/ui/RevealButton';
 import { Text } from '@/components/ui/Text';
-import { TextField } from '@/components/ui/TextField';
-import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import type { Place } from '@/lib/contract/places';
-import { changeCoordinate, changeLabel } from '@/lib/features/pickers/place-changes';
 import {
   createDevicePlaceInput,
   createPlaceInput,
-  distributeCoordinatePair,
   type PlaceInput,
 } from '@/lib/features/pickers/place-input';
-import type { Zones } from '@/lib/features/pickers/use-zones';
 import { useServices } from '@/lib/platform/services/services-context';
 
-import type { FieldBinding } from './field-binding';
-import { createNextKeyProps, LITERAL_KEYPAD, MIXED_KEYPAD } from './keypads';
+import { ManualPlaceFields, type PlaceInputProps } from './ManualPlaceFields';
 import { PlaceSearchField } from './PlaceSearchField';
-import { PositionQuestion } from './PositionQuestion';
-import { ZoneField } from './ZoneField';
 
-interface Props {
-  zones: Zones;
-  value: PlaceInput;
-  onChange: (value: PlaceInput) => void;
-  bindings: Partial<Record<'search' | 'label' | 'latitude' | 'longitude' | 'zone', FieldBinding>>;
-  /** Called by the latitude's return key, to focus the longitude. */
-  onLatitudeNext: () => void;
+interface Props extends PlaceInputProps {
   /** Replaces the default instruction shown when the device's location is denied or unavailable. */
   manualEntryMessage?: string;
   /** Shown under the location button. */
@@ -41,21 +28,24 @@ interface Props {
 
 /** The three ways to set a place: search, the device's location, and manual entry. */
 export function PlaceFields({
-  zones,
-  value,
-  onChange,
-  bindings,
-  onLatitudeNext,
   manualEntryMessage,
   locationNotice,
+  ...inputProps
 }: Props): ReactElement {
+  const { value, onChange, bindings } = inputProps;
   const { t } = useTranslation('pickers');
-  const isLargeText = useIsLargeText();
   const { location } = useServices();
   const detection = useMutation({ mutationFn: () => location.getCurrentLocation() });
   const isDenied = detection.data?.status === 'denied';
+  const hasDetectionFailed = isDenied || detection.isError;
   // Unlike `pendingQuery`, the text outlasts typed coordinates: clearing it would shift the fields.
   const [searchText, setSearchText] = useState(value.pendingQuery);
+  const [isManualEntryChosen, setIsManualEntryChosen] = useState(false);
+  const isManualEntryVisible =
+    isManualEntryChosen ||
+    hasDetectionFailed ||
+    (value.source !== 'search' && value.latitude !== '') ||
+    Object.entries(bindings).some(([name, binding]) => name !== 'search' && binding.error);
 
   function replaceInput(input: PlaceInput): void {
     setSearchText('');
@@ -75,6 +65,12 @@ export function PlaceFields({
     // A position that arrives late must not replace what the user has entered meanwhile.
     if (detection.isPending) detection.reset();
     onChange(input);
+  }
+
+  function changeManualInput(input: PlaceInput): void {
+    // Keeps the fields visible when an edit empties the latitude or clears the last error.
+    setIsManualEntryChosen(true);
+    changeInput(input);
   }
 
   function changeSearchText(text: string): void {
@@ -105,7 +101,7 @@ export function PlaceFields({
         isBusy={detection.isPending}
         onPress={detectLocation}
       />
-      {(isDenied || detection.isError) && (
+      {hasDetectionFailed && (
         <Notice tone="warning" message={manualEntryMessage ?? t('location.manual')}>
           <Text variant="muted" className="-mt-3 pl-7">
             {t(isDenied ? 'location.denied' : 'location.unavailable')}
@@ -113,38 +109,14 @@ export function PlaceFields({
         </Notice>
       )}
       {locationNotice}
-      <View className="mt-1 flex-row items-center gap-3">
-        <Text variant="eyebrow" className="shrink">
-          {t('place.manual')}
-        </Text>
-        <View className="h-px flex-1 bg-border" />
-      </View>
-      <View className="flex-row flex-wrap gap-x-2 gap-y-3">
-        {(['latitude', 'longitude'] as const).map((axis) => (
-          <TextField
-            key={axis}
-            {...MIXED_KEYPAD}
-            {...(axis === 'latitude' && createNextKeyProps(onLatitudeNext))}
-            {...bindings[axis]}
-            className={isLargeText ? 'w-full' : 'flex-1'}
-            label={t(`coordinates.${axis}.label`)}
-            hint={t(`coordinates.${axis}.hint`)}
-            value={value[axis]}
-            onChangeText={(text) => changeInput(changeCoordinate(value, axis, text, zones))}
-            onBlur={() => changeInput(distributeCoordinatePair(value))}
-          />
-        ))}
-      </View>
-      <PositionQuestion zones={zones} value={value} onChange={changeInput} />
-      <ZoneField {...bindings.zone} zones={zones} value={value} onChange={changeInput} />
-      <TextField
-        {...LITERAL_KEYPAD}
-        {...bindings.label}
-        label={t('place.label')}
-        autoCapitalize="words"
-        value={value.label}
-        onChangeText={(label) => changeInput(changeLabel(value, label))}
-      />
+      {isManualEntryVisible ? (
+        <ManualPlaceFields {...inputProps} onChange={changeManualInput} />
+      ) : (
+        <RevealButton
+          label={t(value.latitude === '' ? 'place.enterManually' : 'place.editManually')}
+          onPress={() => setIsManualEntryChosen(true)}
+        />
+      )}
     </View>
   );
 }

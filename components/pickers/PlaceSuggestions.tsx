@@ -53,7 +53,7 @@ export function PlaceSuggestions({ query, onSelect }: Props): ReactElement {
         places={places.filter(({ isGuess }) => isGuess)}
         onSelect={onSelect}
       />
-      <Text variant="muted">{t('search.nearestTownHint')}</Text>
+      <Text variant="caption">{t('search.nearestTownHint')}</Text>
       <Text variant="caption">{t('search.credit')}</Text>
     </View>
   );

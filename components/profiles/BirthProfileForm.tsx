@@ -22,9 +22,8 @@ import { BirthEcho } from './BirthEcho';
 import { BirthplaceFields } from './BirthplaceFields';
 import { BirthTimeFields } from './BirthTimeFields';
 import { closeProfileEditor } from './close-profile-editor';
-import { FixedOffsetField } from './FixedOffsetField';
-import { GroupAndNoteFields } from './GroupAndNoteFields';
 import { OffsetQuestions } from './OffsetQuestions';
+import { OptionalFields } from './OptionalFields';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 
 interface Props {
@@ -88,10 +87,9 @@ export function BirthProfileForm({ profile, zones }: Props): ReactElement {
           <BirthplaceFields form={form} zones={zones} />
         </View>
       </View>
-      <FixedOffsetField form={form} />
-      <GroupAndNoteFields form={form} />
+      <OptionalFields form={form} />
       {!opensWithQuestion && <OffsetQuestions form={form} />}
-      <BirthEcho birth={form.birth} />
+      {form.birth && <BirthEcho birth={form.birth} />}
       {saveProfile.isError && (
         <Notice
           tone="danger"

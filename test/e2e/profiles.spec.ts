@@ -148,6 +148,7 @@ test.describe('a new profile', () => {
     await getEditorField(page, 'Search for a place').fill('Bombay');
 
     await page.getByRole('button', { name: /^Mumbai, Maharashtra/ }).click();
+    await page.getByRole('button', { name: 'Coordinates and time zone' }).click();
 
     await expect(getEditorField(page, 'Latitude')).toHaveValue(/^19\.07/);
     await expect(getEditorField(page, 'Time zone')).toHaveValue('Asia/Kolkata');

@@ -26,3 +26,9 @@ export async function enterNameAndBirthTime() {
   await enterText('Year', '1990');
   await enterText('Birth time', '6:30');
 }
+
+/** Reveals the manual fields of a form that has no place yet. `text` may be a coordinate pair. */
+export async function enterCoordinates(text) {
+  await pressButton('Enter coordinates manually');
+  await enterText('Latitude', text);
+}

@@ -34,7 +34,7 @@ async function renderEditor(overrides) {
   });
   return async function saveProfile() {
     await pressButton('Save');
-    await waitFor(() => expect(screen.queryByLabelText('Latitude')).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText('Search for a place')).toBeNull());
     return act(() => store.read((database) => findProfile(database, profile.id, null)));
   };
 }

@@ -1,7 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { updateSettings, useSettings } from '@/lib/platform/settings/settings-store';
-import { enterNameAndBirthTime, enterText, pressButton } from '@/test/support/profile-editor';
+import {
+  enterCoordinates,
+  enterNameAndBirthTime,
+  enterText,
+  pressButton,
+} from '@/test/support/profile-editor';
 import { buildProfile } from '@/test/support/records';
 import { renderApp } from '@/test/support/render-app';
 
@@ -59,7 +64,7 @@ test('a profile added from Matching takes its role and does not become active', 
     settings: { activeProfileId: bina.id },
   });
   await enterNameAndBirthTime();
-  await enterText('Latitude', '28.61, 77.21');
+  await enterCoordinates('28.61, 77.21');
 
   await pressButton('Save');
 

@@ -7,7 +7,12 @@ import { BackendError } from '@/lib/platform/services/backend';
 import { useSettings } from '@/lib/platform/settings/settings-store';
 import { saveRecord } from '@/lib/platform/storage/records';
 import { conversations } from '@/lib/platform/storage/schema';
-import { enterNameAndBirthTime, enterText, pressButton } from '@/test/support/profile-editor';
+import {
+  enterCoordinates,
+  enterNameAndBirthTime,
+  enterText,
+  pressButton,
+} from '@/test/support/profile-editor';
 import { buildConversation, buildLifeEvent, buildProfile } from '@/test/support/records';
 import { renderApp } from '@/test/support/render-app';
 import { createTestBackend } from '@/test/support/test-backend';
@@ -133,7 +138,7 @@ describe('Profile Editor', () => {
   test('a double tap on Save stores one active profile', async () => {
     const { store } = await renderApp('/profile/new');
     await enterNameAndBirthTime();
-    await enterText('Latitude', '28.61, 77.21');
+    await enterCoordinates('28.61, 77.21');
 
     fireEvent.press(screen.getByLabelText('Save'));
     fireEvent.press(screen.getByLabelText('Save'));
@@ -150,11 +155,36 @@ describe('Profile Editor', () => {
     ['Latitude', 'Longitude'],
   ])('the return key moves from %s to %s', async (label, nextLabel) => {
     await renderApp('/profile/new');
+    await pressButton('Enter coordinates manually');
     const focus = jest.spyOn(TextInput.prototype, 'focus');
 
     fireEvent(await screen.findByLabelText(label), 'submitEditing');
 
     await waitFor(() => expect(focus.mock.contexts.at(-1).props['aria-label']).toBe(nextLabel));
+  });
+
+  test('Save without a place reveals the coordinates with their error', async () => {
+    await renderApp('/profile/new');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Search for a place, or enter its latitude.')).toBeVisible();
+  });
+
+  test('an emptied latitude stays on the screen', async () => {
+    const profile = buildProfile({ placeSource: 'manual' });
+    await renderApp(`/profile/${profile.id}`, { records: { profile: [profile] } });
+
+    await enterText('Latitude', '');
+
+    expect(screen.getByLabelText('Latitude')).toBeVisible();
+  });
+
+  test('a stored note shows without a tap', async () => {
+    const profile = buildProfile({ note: 'From her mother' });
+    await renderApp(`/profile/${profile.id}`, { records: { profile: [profile] } });
+
+    expect(await screen.findByLabelText('Note')).toHaveDisplayValue('From her mother');
   });
 
   test('a failed write is reported and keeps the typed values', async () => {
@@ -214,7 +244,7 @@ describe('Profile Editor', () => {
     await renderApp('/profile/new', { services: { location } });
     await pressButton('Use current location');
     await screen.findByRole('button', { busy: true });
-    await enterText('Latitude', '28.61');
+    await enterCoordinates('28.61');
 
     await act(async () => resolvePosition({ status: 'found', latitude: 1, longitude: 2 }));
 
@@ -227,7 +257,7 @@ describe('a birth in Oslo in 1960, when Sweden kept another time', () => {
     await renderApp('/profile/new');
     await enterNameAndBirthTime();
     await enterText('Year', '1960');
-    await enterText('Latitude', '59.91, 10.75');
+    await enterCoordinates('59.91, 10.75');
   });
 
   test('is not echoed while the border question is open', () => {

@@ -31,6 +31,8 @@ export async function fillProfileForm(page, overrides = {}) {
   if (profile.certainty === 'approximate') {
     await getEditorField(page, '± minutes').fill(String(profile.toleranceMinutes));
   }
+  const revealButton = page.getByRole('button', { name: 'Enter coordinates manually' });
+  if (await revealButton.isVisible()) await revealButton.click();
   await getEditorField(page, 'Latitude').fill(String(profile.latitude));
   await getEditorField(page, 'Longitude').fill(String(profile.longitude));
   if (profile.zone) await getEditorField(page, 'Time zone').fill(profile.zone);

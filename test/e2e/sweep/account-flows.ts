@@ -17,6 +17,7 @@ export async function visitFirstLaunch(page, checkScreen) {
   await checkScreen('Chart, empty');
 
   await getButton(page, 'Create your first birth profile').click();
+  await getButton(page, 'Group, note or UTC offset').click();
   await getSaveButton(page).click();
   await checkScreen('Profile Editor with errors');
   // Clocks in Paris went back that night, so the form asks for the offset.
