@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Disclosure } from '@/components/ui/Disclosure';
 import { LabeledValue } from '@/components/ui/LabeledValue';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
@@ -44,7 +45,6 @@ export function ReviewSheet({ exchange, onSend, onCancel }: Props): ReactElement
       <OutgoingSection title={t('review.message')}>
         <Text>{text}</Text>
       </OutgoingSection>
-      <Text variant="muted">{t('review.continuing')}</Text>
       <Text variant="muted">{t(profile ? 'attach.caution' : 'review.noChart')}</Text>
       {profile && (
         <OutgoingSection title={t('review.chart')}>
@@ -61,7 +61,9 @@ export function ReviewSheet({ exchange, onSend, onCancel }: Props): ReactElement
           ))}
         </OutgoingSection>
       )}
-      <Text variant="caption">{t('review.conversationId', { id: conversationId })}</Text>
+      <Disclosure label={t('review.details')} description={t('review.continuing')}>
+        <Text variant="muted">{t('review.conversationId', { id: conversationId })}</Text>
+      </Disclosure>
     </ConfirmSheet>
   );
 }

@@ -81,19 +81,21 @@ export function EntryEditor({ initialDraft, onClose }: EntryEditorProps): ReactE
         errors={isSubmitted ? parseDraft(draft, profile, locale).errors : {}}
         onChange={updateDraft}
       />
-      <View className="-m-2 flex-row flex-wrap justify-between">
-        <Button
-          variant="plain"
-          label={t('journal:discard.action')}
-          disabled={!hasStoredDraft}
-          onPress={() => showRemoval('discard')}
-        />
+      {/* The minimum height keeps the sheet still when the first keystroke adds a button. */}
+      <View className="-m-2 min-h-target flex-row flex-wrap justify-between">
         {draft.original && (
           <Button
             variant="plain"
             icon="trash-outline"
             label={t('journal:delete.action')}
             onPress={() => showRemoval('delete')}
+          />
+        )}
+        {hasStoredDraft && (
+          <Button
+            variant="plain"
+            label={t('journal:discard.action')}
+            onPress={() => showRemoval('discard')}
           />
         )}
       </View>

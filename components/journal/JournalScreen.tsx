@@ -37,6 +37,8 @@ export function JournalScreen(): ReactElement {
   const [openDraft, setOpenDraft] = useState<EntryDraft | null>(null);
   const [entryToDelete, setEntryToDelete] = useState<JournalEntry | null>(null);
 
+  const isJournalEmpty = filter === 'all' && query === '' && entries.data?.length === 0;
+
   function clearFilters(): void {
     setSearchText('');
     setFilter('all');
@@ -53,20 +55,24 @@ export function JournalScreen(): ReactElement {
           />
         )}
       </ScreenTitle>
-      <SearchInput
-        label={t('search.label')}
-        value={searchText}
-        onChangeText={setSearchText}
-        onFocus={() => setIsSearchFocused(true)}
-        onBlur={() => setIsSearchFocused(false)}
-      />
-      <ChipGroup
-        role="tab"
-        label={t('filters.label')}
-        options={ENTRY_FILTERS.map((value) => ({ value, label: t(`filters.${value}`) }))}
-        value={filter}
-        onChange={setFilter}
-      />
+      {!isJournalEmpty && (
+        <>
+          <SearchInput
+            label={t('search.label')}
+            value={searchText}
+            onChangeText={setSearchText}
+            onFocus={() => setIsSearchFocused(true)}
+            onBlur={() => setIsSearchFocused(false)}
+          />
+          <ChipGroup
+            role="tab"
+            label={t('filters.label')}
+            options={ENTRY_FILTERS.map((value) => ({ value, label: t(`filters.${value}`) }))}
+            value={filter}
+            onChange={setFilter}
+          />
+        </>
+      )}
       {query === '' && <DraftList onOpen={setOpenDraft} />}
     </View>
   );

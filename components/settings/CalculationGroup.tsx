@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { ChipGroup } from '@/components/ui/ChipGroup';
+import { DisclosureRow } from '@/components/ui/DisclosureRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
 import {
@@ -11,15 +12,17 @@ import {
   DASHA_YEAR_IDS,
   NODE_TYPES,
 } from '@/lib/domain/astrology/calculation-options';
+import { describeMethod } from '@/lib/features/chart/describe-method';
 import { updateSettings, useCalculationOptions } from '@/lib/platform/settings/settings-store';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { StaticRow } from './StaticRow';
 
-export function CalculationGroup(): ReactElement {
+function CalculationRows(): ReactElement {
   const { t } = useTranslation(['settings', 'chart']);
   const options = useCalculationOptions();
   return (
-    <RowGroup title={t('calculation.title')}>
+    <View className="border-t border-border">
       <StaticRow
         icon="telescope-outline"
         label={t('calculation.ayanamsa.label')}
@@ -59,13 +62,30 @@ export function CalculationGroup(): ReactElement {
           onChange={(dashaYear) => updateSettings({ dashaYear })}
         />
       </StaticRow>
-      <View className="gap-3 px-4 pb-2.5 pt-3">
+      <View className="px-4 pb-1 pt-1">
         <Text variant="caption">{t('calculation.effect')}</Text>
-        <GlossaryLinks
-          title={t('calculation.terms')}
-          terms={['ayanamsa', 'mean-node', 'true-node', 'dasha-year']}
-        />
+        <GlossaryLinks terms={['ayanamsa', 'mean-node', 'true-node', 'dasha-year']} />
       </View>
+    </View>
+  );
+}
+
+export function CalculationGroup(): ReactElement {
+  const locale = useLocale();
+  const options = useCalculationOptions();
+
+  return (
+    <RowGroup title={locale.t('settings:calculation.groupTitle')}>
+      <DisclosureRow
+        icon="calculator-outline"
+        label={locale.t('settings:calculation.title')}
+        description={locale.t('settings:calculation.summary', {
+          method: describeMethod(options, locale),
+          dashaYear: locale.t(`chart:dashaYears.${options.dashaYear}`),
+        })}
+      >
+        <CalculationRows />
+      </DisclosureRow>
     </RowGroup>
   );
 }

@@ -79,14 +79,12 @@ export function SyncCard({ summary }: { summary: SyncSummary }): ReactElement {
               : t('sync.never')
           }
         />
-        <LabeledValue
-          label={t('sync.pending')}
-          value={
-            hasPendingChanges
-              ? describeRecordCounts(pendingCounts, locale)
-              : t('sync.nothingPending')
-          }
-        />
+        {hasPendingChanges && (
+          <LabeledValue
+            label={t('sync.pending')}
+            value={describeRecordCounts(pendingCounts, locale)}
+          />
+        )}
       </View>
       <Button
         variant="secondary"

@@ -1,24 +1,15 @@
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from './Card';
-import { DisclosureButton } from './DisclosureButton';
-import type { RowContentProps } from './RowContent';
+import { DisclosureRow, type DisclosureProps } from './DisclosureRow';
 
-interface Props extends PropsWithChildren<RowContentProps> {
-  isInitiallyExpanded?: boolean;
-}
-
-export function Disclosure({
-  isInitiallyExpanded = false,
-  children,
-  ...content
-}: Props): ReactElement {
-  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+export function Disclosure({ children, ...rowProps }: DisclosureProps): ReactElement {
   return (
     <Card className="gap-0 p-0">
-      <DisclosureButton {...content} isExpanded={isExpanded} onChange={setIsExpanded} />
-      {isExpanded && <View className="gap-3 border-t border-border p-4">{children}</View>}
+      <DisclosureRow {...rowProps}>
+        <View className="gap-3 border-t border-border p-4">{children}</View>
+      </DisclosureRow>
     </Card>
   );
 }

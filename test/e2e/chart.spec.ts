@@ -98,6 +98,7 @@ test('a mahadasha opens into its antardashas by keyboard', async ({ page }) => {
 test('the diagram and the dashas follow the ayanamsa and node settings', async ({ page }) => {
   await createProfile(page);
   await openDrawerTile(page, 'Settings');
+  await page.getByRole('button', { name: 'Match my astrologer' }).click();
   for (const name of ['Raman', 'True node']) await page.getByRole('radio', { name }).click();
 
   await openTab(page, 'Chart');

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DetailFrame } from '@/components/navigation/DetailFrame';
+import { DisclosureRow } from '@/components/ui/DisclosureRow';
 import { GradientCard } from '@/components/ui/GradientCard';
-import { Icon, type IconGlyph } from '@/components/ui/Icon';
+import { type IconGlyph } from '@/components/ui/Icon';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
@@ -16,22 +17,19 @@ import { PrivacyLinks } from './PrivacyLinks';
 interface TopicProps {
   icon: string;
   title: string;
+  summary: string;
   paragraphs: string[];
 }
 
-function PrivacyTopic({ icon, title, paragraphs }: TopicProps): ReactElement {
+function PrivacyTopic({ icon, title, summary, paragraphs }: TopicProps): ReactElement {
   return (
-    <View className="gap-2 p-4">
-      <View className="flex-row items-center gap-3">
-        <Icon name={icon as IconGlyph} />
-        <Text variant="subheading" role="heading" aria-level={3} className="flex-1 pt-[2px]">
-          {title}
-        </Text>
+    <DisclosureRow icon={icon as IconGlyph} label={title} description={summary}>
+      <View className="gap-2 px-4 pb-4">
+        {paragraphs.map((paragraph) => (
+          <Text key={paragraph}>{paragraph}</Text>
+        ))}
       </View>
-      {paragraphs.map((paragraph) => (
-        <Text key={paragraph}>{paragraph}</Text>
-      ))}
-    </View>
+    </DisclosureRow>
   );
 }
 

@@ -36,6 +36,7 @@ async function renderWithReminders(url, { settings, records, ...overrides } = {}
 test('each option updates its setting', async () => {
   await renderApp('/settings');
 
+  await pressText('Match my astrologer');
   for (const label of ['Dark', 'Sanskrit', 'South Indian', 'Raman']) await pressText(label);
   fireEvent.press(screen.getByRole('radio', { name: 'True node' }));
 
