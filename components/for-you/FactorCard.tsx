@@ -1,24 +1,25 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { AskButton } from '@/components/interpretations/AskButton';
 import { AnswerControl } from '@/components/journal/AnswerControl';
 import { SharePassageButton } from '@/components/picture/SharePassageButton';
 import { SaveToggle } from '@/components/saved/SaveToggle';
 import { SourceBadge } from '@/components/saved/SourceBadge';
+import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { QuestionText } from '@/components/ui/QuestionText';
 import { Text } from '@/components/ui/Text';
 import type { PersonalFactor } from '@/lib/domain/readings/personal';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { describeImminentEnd, listFactorDateLines } from '@/lib/features/for-you/factor-dates';
-import { getFactorTitle } from '@/lib/features/for-you/factor-names';
+import { getFactorTitle, getPeriodLordNames } from '@/lib/features/for-you/factor-names';
 import { getFactorPassage, type FactorPassages } from '@/lib/features/for-you/factor-passage';
 import { buildFactorPath } from '@/lib/features/for-you/factor-path';
 import { useToday } from '@/lib/features/for-you/use-today';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
-import { AskAboutPeriodButton } from './AskAboutPeriodButton';
 import { FactorHeader, FactorHero } from './FactorHeader';
 import { ReasonChip } from './ReasonChip';
 
@@ -36,14 +37,14 @@ export function FactorCard({ factor, profileChart, passages, hasHero }: Props): 
   const { id: profileId, name } = profileChart.profile;
   const passage = getFactorPassage(factor, passages);
   const title = getFactorTitle(factor, locale);
-  const dates = listFactorDateLines(factor, profileChart, locale).join('\n');
+  const dateLines = listFactorDateLines(factor, profileChart, locale);
   const imminentEnd = describeImminentEnd(factor, profileChart, today, locale);
-  const header = { body: factor.body, headline: passage.headline, title, dates, imminentEnd };
+  const header = { body: factor.body, headline: passage.headline, title, dates: dateLines[0] };
   const source = {
     refId: buildFactorPath(factor, profileId),
     title: t('forYou:savedTitle', { title, name }),
   };
-  const savedText = t('forYou:savedText', { ...passage, dates });
+  const savedText = t('forYou:savedText', { ...passage, dates: dateLines.join('\n') });
   return (
     <Card
       role="article"
@@ -54,11 +55,20 @@ export function FactorCard({ factor, profileChart, passages, hasHero }: Props): 
       )}
     >
       {hasHero ? (
-        <FactorHero {...header} eyebrow={t('forYou:heroTitle', { name })} />
+        <FactorHero
+          {...header}
+          eyebrow={t('forYou:heroTitle', { name })}
+          imminentEnd={imminentEnd}
+        />
       ) : (
         <FactorHeader {...header} />
       )}
-      <View className="px-4 pt-3">
+      <View className="px-4 py-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <ReasonChip factor={factor} profileChart={profileChart} />
+          {hasHero && <SourceBadge source="editorial" />}
+          {!hasHero && imminentEnd !== null && <Badge tone="action" label={imminentEnd} />}
+        </View>
         <View className="gap-3 pb-1">
           <Text variant="prose" selectable>
             {passage.text}
@@ -67,19 +77,19 @@ export function FactorCard({ factor, profileChart, passages, hasHero }: Props): 
         </View>
         <AnswerControl {...source} question={passage.question}>
           <SaveToggle item={{ ...source, sourceType: 'editorial', text: savedText }} />
-          {/* The picture omits `dates`, because those of a period reveal the birth time. */}
+          {/* The draft and the picture omit the dates, because those of a period reveal the birth time. */}
+          {factor.kind === 'period' && (
+            <AskButton
+              title={title}
+              draft={t(
+                `forYou:ask.${factor.isCertain ? 'draft' : 'possibleDraft'}`,
+                getPeriodLordNames(factor, locale),
+              )}
+            />
+          )}
           <SharePassageButton subject={title} {...passage} />
         </AnswerControl>
       </View>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2 border-t border-border px-4 py-0.5">
-        <ReasonChip factor={factor} profileChart={profileChart} />
-        <SourceBadge source="editorial" />
-      </View>
-      {factor.kind === 'period' && (
-        <View className="border-t border-border">
-          <AskAboutPeriodButton period={factor} />
-        </View>
-      )}
     </Card>
   );
 }

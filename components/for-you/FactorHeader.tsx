@@ -15,6 +15,10 @@ interface Props {
   headline: string;
   title: string;
   dates: string;
+}
+
+interface HeroProps extends Props {
+  eyebrow: string;
   imminentEnd: string | null;
 }
 
@@ -25,7 +29,7 @@ export function FactorHero({
   dates,
   imminentEnd,
   eyebrow,
-}: Props & { eyebrow: string }): ReactElement {
+}: HeroProps): ReactElement {
   const isLargeText = useIsLargeText();
   return (
     <GradientCard className="rounded-none border-0" contentClassName="gap-1.5">
@@ -52,7 +56,7 @@ export function FactorHero({
   );
 }
 
-export function FactorHeader({ body, headline, title, dates, imminentEnd }: Props): ReactElement {
+export function FactorHeader({ body, headline, title, dates }: Props): ReactElement {
   const isLargeText = useIsLargeText();
   return (
     <View className="flex-row items-start gap-3 px-4 pt-4">
@@ -65,9 +69,6 @@ export function FactorHeader({ body, headline, title, dates, imminentEnd }: Prop
         <Text variant="heading">{headline}</Text>
         <Text className="text-accent">{title}</Text>
         <Text variant="caption">{dates}</Text>
-        {imminentEnd !== null && (
-          <Badge tone="action" label={imminentEnd} className="mt-1 self-start" />
-        )}
       </View>
     </View>
   );

@@ -1,5 +1,6 @@
 import type { Href } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { MethodCaption } from '@/components/chart/MethodCaption';
 import { FactList } from '@/components/chart/section/FigureText';
@@ -14,6 +15,7 @@ import { getDeviceDate } from '@/lib/domain/time/calendar-date';
 import { containsInstant } from '@/lib/domain/time/time-span';
 import { useBirthSign } from '@/lib/features/chart/selected-birth-sign';
 import type { ProfileChart } from '@/lib/features/chart/types';
+import { listFactorDateLines } from '@/lib/features/for-you/factor-dates';
 import { getFactorTitle } from '@/lib/features/for-you/factor-names';
 import {
   describeReason,
@@ -70,7 +72,10 @@ export function ReasonSheet({
 
   return (
     <Sheet title={locale.t('forYou:reason.title')} onClose={onClose}>
-      <Text variant="subheading">{getFactorTitle(factor, locale)}</Text>
+      <View>
+        <Text variant="subheading">{getFactorTitle(factor, locale)}</Text>
+        <Text variant="muted">{listFactorDateLines(factor, profileChart, locale).join('\n')}</Text>
+      </View>
       <Text>{describeReason(factor, locale)}</Text>
       <FactList
         profileChart={profileChart}

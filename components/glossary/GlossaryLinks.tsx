@@ -3,33 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
 import type { TermId } from '@/lib/features/glossary/term-ids';
-import { getTermName } from '@/lib/features/learn/term-names';
-import { useLocale } from '@/lib/platform/settings/use-locale';
 
-import { DefinitionTrigger } from './DefinitionTrigger';
+import { GlossaryTerm } from './GlossaryTerm';
 
 interface Props {
   terms: readonly TermId[];
-  title?: string;
 }
 
 /** A wrapping row of terms, each of which opens its definition. */
-export function GlossaryLinks({ terms, title }: Props): ReactElement {
+export function GlossaryLinks({ terms }: Props): ReactElement {
   const { t } = useTranslation('learn');
-  const locale = useLocale();
+
   return (
-    <View className="gap-1">
-      <Text variant="eyebrow">{title ?? t('glossary.linksTitle')}</Text>
-      <View className="flex-row flex-wrap gap-x-2">
+    <View role="group" aria-label={t('glossary.linksTitle')} className="flex-row gap-2">
+      <View className="h-target justify-center">
+        <Icon name="book-outline" size={16} color="muted" />
+      </View>
+      <View className="flex-1 flex-row flex-wrap gap-x-4">
         {terms.map((term) => (
-          <DefinitionTrigger key={term} term={term}>
-            <View className="my-1 flex-row items-center gap-1.5 rounded-full border border-border bg-accentTint px-3 py-1.5">
-              <Icon name="book-outline" size={14} />
-              <Text className="shrink pt-[2px] text-accent">{getTermName(term, locale)}</Text>
-            </View>
-          </DefinitionTrigger>
+          <GlossaryTerm key={term} term={term} variant="muted" />
         ))}
       </View>
     </View>

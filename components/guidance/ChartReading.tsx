@@ -38,7 +38,7 @@ export function ChartReading({ profileChart, passages, houses, periodNotes }: Pr
     dashas && findPeriodInfluence(resolveRunningLords(chartWindow, dashas, now), readings);
   return (
     <>
-      <View className="flex-row flex-wrap items-start gap-2">
+      <View className="flex-row flex-wrap items-center gap-2">
         <Text variant="muted" className="shrink grow basis-48">
           {t('houses.profile', { name: profile.name })}
         </Text>

@@ -1,10 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { GlossaryTerm } from '@/components/glossary/GlossaryTerm';
 import { PassageBody, type PassageProps } from '@/components/interpretations/PassageBody';
 import { Card } from '@/components/ui/Card';
-import { DisclosureButton } from '@/components/ui/DisclosureButton';
+import { DisclosureRow } from '@/components/ui/DisclosureRow';
 import { Text } from '@/components/ui/Text';
 import { getSubjectId } from '@/lib/domain/readings/interpretations';
 import type { FirstHouse, HouseReading } from '@/lib/domain/readings/interpretations/house-reading';
@@ -17,7 +17,7 @@ interface Props extends Pick<PassageProps, 'profile' | 'passages'> {
   reading: HouseReading;
   meaning: string;
   origin: FirstHouse['origin'];
-  /** The main house's passages start expanded. */
+  /** The main house's first passage starts expanded. */
   isMainHouse: boolean;
 }
 
@@ -26,21 +26,18 @@ function PassageDisclosure({
   ...passageProps
 }: PassageProps & { isInitiallyExpanded: boolean }): ReactElement {
   const locale = useLocale();
-  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const { subject, passages, isCandidate } = passageProps;
   return (
     <View className="border-t border-border">
-      <DisclosureButton
+      <DisclosureRow
         label={getPassage(subject, passages).headline}
         description={formatQualifiedTitle({ subject, isCertain: !isCandidate }, locale)}
-        isExpanded={isExpanded}
-        onChange={setIsExpanded}
-      />
-      {isExpanded && (
+        isInitiallyExpanded={isInitiallyExpanded}
+      >
         <View className="gap-3 px-4 pb-1">
           <PassageBody {...passageProps} />
         </View>
-      )}
+      </DisclosureRow>
     </View>
   );
 }
@@ -67,13 +64,13 @@ export function HouseReadingCard({
           <GlossaryTerm term={getHouseId(reading.house)} label={houseLabel} variant="muted" />
         </View>
       </View>
-      {reading.subjects.map(({ subject, isCertain }) => (
+      {reading.subjects.map(({ subject, isCertain }, index) => (
         <PassageDisclosure
           key={getSubjectId(subject)}
           {...passageProps}
           subject={subject}
           isCandidate={!isCertain}
-          isInitiallyExpanded={isMainHouse}
+          isInitiallyExpanded={isMainHouse && index === 0}
         />
       ))}
     </Card>

@@ -5,14 +5,12 @@ import { View } from 'react-native';
 
 import { ForYouLead } from '@/components/for-you/ForYouLead';
 import { ForYouSection } from '@/components/for-you/ForYouSection';
-import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { useSection } from '@/components/navigation/use-section';
 import { UnsupportedDateNotice } from '@/components/pickers/UnsupportedDateNotice';
 import { FirstProfilePrompt } from '@/components/profiles/FirstProfilePrompt';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { clampToSupportedDate } from '@/lib/domain/time/supported-dates';
 import type { ProfileChart } from '@/lib/features/chart/types';
-import type { TermId } from '@/lib/features/glossary/term-ids';
 import {
   HOROSCOPE_SECTIONS,
   type HoroscopeParams,
@@ -20,9 +18,6 @@ import {
 import { useDeviceDate } from '@/lib/platform/clock/use-device-date';
 
 import { SignHoroscope } from './SignHoroscope';
-
-const READING_TERMS: TermId[] = ['sun-sign', 'moon-sign', 'lucky-guide'];
-const FOR_YOU_TERMS: TermId[] = ['transit', 'natal-house', 'planetary-return', 'sade-sati'];
 
 interface Props {
   params: HoroscopeParams;
@@ -57,22 +52,19 @@ export function HoroscopeSections({ params, profileChart }: Props): ReactElement
   }
 
   return (
-    <>
-      <View className="-mt-1 gap-2">
-        <ChipGroup
-          role="tab"
-          label={t('periods.label')}
-          options={HOROSCOPE_SECTIONS.map((value) => ({ value, label: t(`periods.${value}`) }))}
-          value={selectedTab}
-          onChange={showSection}
-        />
-        <UnsupportedDateNotice today={deviceDate} />
-        {selectedTab === 'day' && profileChart && (
-          <ForYouLead profileChart={profileChart} onPress={() => showSection('for-you')} />
-        )}
-        {renderSection()}
-      </View>
-      <GlossaryLinks terms={section === 'for-you' ? FOR_YOU_TERMS : READING_TERMS} />
-    </>
+    <View className="-mt-1 gap-2">
+      <ChipGroup
+        role="tab"
+        label={t('periods.label')}
+        options={HOROSCOPE_SECTIONS.map((value) => ({ value, label: t(`periods.${value}`) }))}
+        value={selectedTab}
+        onChange={showSection}
+      />
+      <UnsupportedDateNotice today={deviceDate} />
+      {selectedTab === 'day' && profileChart && (
+        <ForYouLead profileChart={profileChart} onPress={() => showSection('for-you')} />
+      )}
+      {renderSection()}
+    </View>
   );
 }

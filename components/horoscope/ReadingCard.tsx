@@ -35,13 +35,11 @@ export function ReadingCard({ readingKey, reading, hero }: Props): ReactElement 
         ))}
       </View>
       <FactorChips reading={reading} />
+      <Text variant="caption" className="-mt-1 px-4 pb-2">
+        {houseOrigin}
+      </Text>
       <View className="flex-row flex-wrap items-center gap-x-2 border-t border-border pl-4 pr-1">
-        <View className="shrink grow basis-48 flex-row flex-wrap items-center gap-x-2 py-1 min-h-9">
-          <SourceBadge source="editorial" />
-          <Text variant="caption" className="min-w-24 flex-1 pt-[2px]">
-            {houseOrigin}
-          </Text>
-        </View>
+        <SourceBadge source="editorial" />
         <View className="ml-auto flex-row items-center">
           <SaveToggle
             item={{

@@ -5,21 +5,11 @@ import { View } from 'react-native';
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { MissingBirthTimeNotice } from '@/components/profiles/MissingBirthTimeNotice';
 import { QueryContent } from '@/components/ui/QueryContent';
-import { Text } from '@/components/ui/Text';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { useContent } from '@/lib/platform/query/use-content';
 
 import { PortraitCard } from './portrait/PortraitCard';
 import { ThemedCards } from './ThemedCards';
-
-const GLOSSARY_TERMS = [
-  'editorial',
-  'nakshatra',
-  'sign-ruler',
-  'exalted',
-  'debilitated',
-  'directional-strength',
-] as const;
 
 export function InterpretationsTab({ profileChart }: { profileChart: ProfileChart }): ReactElement {
   const { t } = useTranslation('interpretations');
@@ -34,8 +24,7 @@ export function InterpretationsTab({ profileChart }: { profileChart: ProfileChar
           {!chartWindow.hasBirthTime && (
             <MissingBirthTimeNotice profileId={profile.id} message={t('housesHidden')} />
           )}
-          <Text variant="muted">{t('closing')}</Text>
-          <GlossaryLinks terms={GLOSSARY_TERMS} />
+          <GlossaryLinks terms={['exalted', 'debilitated', 'directional-strength']} />
         </View>
       )}
     </QueryContent>

@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AnswerControl } from '@/components/journal/AnswerControl';
-import { openRoute } from '@/components/navigation/open-route';
 import { SharePassageButton } from '@/components/picture/SharePassageButton';
 import { SaveToggle } from '@/components/saved/SaveToggle';
-import { IconAction } from '@/components/ui/IconAction';
 import { QuestionText } from '@/components/ui/QuestionText';
 import { Text } from '@/components/ui/Text';
 import type { InterpretationSubject } from '@/lib/domain/readings/interpretations';
@@ -17,6 +15,8 @@ import {
 } from '@/lib/features/interpretations/subject-labels';
 import { buildSubjectPath } from '@/lib/features/interpretations/subject-path';
 import { useLocale } from '@/lib/platform/settings/use-locale';
+
+import { AskButton } from './AskButton';
 
 export interface PassageProps {
   subject: InterpretationSubject;
@@ -44,11 +44,6 @@ export function PassageBody({
     ? t('savedTitle', { title: qualifiedTitle, name: profile.name })
     : qualifiedTitle;
 
-  function openChat(): void {
-    const draft = t(isCandidate ? 'ask.possibleDraft' : 'ask.draft', { title });
-    openRoute({ pathname: '/chat', params: { draft } });
-  }
-
   return (
     <>
       <Text variant="prose" selectable>
@@ -65,11 +60,9 @@ export function PassageBody({
               text: `${text} ${question}`,
             }}
           />
-          <IconAction
-            icon="chatbubble-outline"
-            color="accent"
-            label={t('ask.accessibleLabel', { title })}
-            onPress={openChat}
+          <AskButton
+            title={title}
+            draft={t(isCandidate ? 'ask.possibleDraft' : 'ask.draft', { title })}
           />
           <SharePassageButton
             subject={qualifiedTitle}

@@ -12,7 +12,7 @@ import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { LazyLifeTimeline } from './LazyLifeTimeline';
 
-const SCREEN_TERMS: TermId[] = ['dasha', 'sade-sati', 'planetary-return', 'nodal-reversal'];
+const SCREEN_TERMS: TermId[] = ['sade-sati', 'planetary-return', 'nodal-reversal'];
 
 export function LifeTimelineScreen(): ReactElement {
   const locale = useLocale();

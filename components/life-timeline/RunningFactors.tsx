@@ -1,8 +1,6 @@
 import { differenceInYears } from 'date-fns/differenceInYears';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { AskAboutPeriodButton } from '@/components/for-you/AskAboutPeriodButton';
 import { FactorRow } from '@/components/for-you/FactorRow';
 import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -52,19 +50,13 @@ export function RunningFactors({
   return (
     <RowGroup title={title}>
       {factors.map((factor) => (
-        <View key={getFactorId(factor)}>
-          <FactorRow
-            factor={factor}
-            profileId={profileChart.profile.id}
-            label={getFactorTitle(factor, locale)}
-            description={describeDates(factor)}
-          />
-          {factor.kind === 'period' && (
-            <View className="-mt-2">
-              <AskAboutPeriodButton period={factor} />
-            </View>
-          )}
-        </View>
+        <FactorRow
+          key={getFactorId(factor)}
+          factor={factor}
+          profileId={profileChart.profile.id}
+          label={getFactorTitle(factor, locale)}
+          description={describeDates(factor)}
+        />
       ))}
     </RowGroup>
   );

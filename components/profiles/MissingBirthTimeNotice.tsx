@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,14 +6,14 @@ import { openRoute } from '@/components/navigation/open-route';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 
-interface Props {
+interface Props extends PropsWithChildren {
   profileId: string;
   message: string;
 }
 
-/** Says what is hidden for lack of a birth time, and links to both ways of adding one. */
-export function MissingBirthTimeNotice({ profileId, message }: Props): ReactElement {
-  const { t } = useTranslation(['chart', 'kundli']);
+/** Says what is hidden for lack of a birth time, and links to the editor. `children` follow the link. */
+export function MissingBirthTimeNotice({ profileId, message, children }: Props): ReactElement {
+  const { t } = useTranslation('chart');
   return (
     <Notice icon="time-outline" message={message}>
       <View className="-mb-2 -mt-3 flex-row flex-wrap gap-x-2 pl-5">
@@ -23,12 +23,7 @@ export function MissingBirthTimeNotice({ profileId, message }: Props): ReactElem
           onPress={() => openRoute(`/profile/${profileId}`)}
           className="max-w-full"
         />
-        <Button
-          variant="plain"
-          label={t('kundli:link')}
-          onPress={() => openRoute(`/kundli-time/${profileId}`)}
-          className="max-w-full"
-        />
+        {children}
       </View>
     </Notice>
   );

@@ -6,7 +6,7 @@ test('the lead leaves a long daily reading and its chips above the tab bar', asy
   await page.clock.setSystemTime(new Date('2028-10-03T09:00Z'));
   await createProfile(page, { name: 'Asha', date: '1990-06-01' });
   await page.goto('/horoscope?sign=5&period=day');
-  await page.getByText(/^For you: /).waitFor();
+  await page.getByText(/^For you · /).waitFor();
 
   const lastChip = await page
     .getByRole('button', { name: /^Why this reading/ })

@@ -54,7 +54,7 @@ export function DashaPeriodLabel({
           />
         )}
       </View>
-      <View className="justify-between gap-x-3 lg:flex-row lg:flex-wrap lg:items-end">
+      <View className="flex-row flex-wrap items-end justify-between gap-x-3">
         <View className="shrink">
           {dateLines.map((line) => (
             <Text key={line} variant="caption">

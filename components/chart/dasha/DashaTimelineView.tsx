@@ -2,7 +2,6 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
 import { TwoColumns } from '@/components/ui/TwoColumns';
@@ -47,7 +46,7 @@ export function DashaTimelineView({
               <Text>{balance}</Text>
             </Card>
           )}
-          {hasDateRanges(timeline) && <Notice message={t('dasha.rangesNote')} />}
+          {hasDateRanges(timeline) && <Text variant="caption">{t('dasha.rangesNote')}</Text>}
         </>
       }
       end={

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StudyLinks } from '@/components/analysis/StudyLinks';
 import { BirthSummary } from '@/components/birth-summary/BirthSummary';
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
+import { openRoute } from '@/components/navigation/open-route';
 import { MissingBirthTimeNotice } from '@/components/profiles/MissingBirthTimeNotice';
+import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import type { ChartPoint } from '@/lib/domain/astrology';
 import { describeHiddenDasha } from '@/lib/features/chart/dasha-text';
@@ -25,7 +27,14 @@ export function DetailsTab({ profileChart }: { profileChart: ProfileChart }): Re
   return (
     <>
       {!chartWindow.hasBirthTime && (
-        <MissingBirthTimeNotice profileId={profile.id} message={t('details.needsBirthTime')} />
+        <MissingBirthTimeNotice profileId={profile.id} message={t('details.needsBirthTime')}>
+          <Button
+            variant="plain"
+            label={locale.t('kundli:link')}
+            onPress={() => openRoute(`/kundli-time/${profile.id}`)}
+            className="max-w-full"
+          />
+        </MissingBirthTimeNotice>
       )}
       {chartWindow.hasBirthTime && !dashas && (
         <Notice message={describeHiddenDasha(profileChart, locale)} />
@@ -35,11 +44,11 @@ export function DetailsTab({ profileChart }: { profileChart: ProfileChart }): Re
         profileChart={profileChart}
         onPressRow={({ point }) => setSelectedPoint(point ?? null)}
       />
-      <ExplorerLink chartWindow={chartWindow} />
       <BirthSummary profileChart={profileChart} />
       <CalculationPanel profileChart={profileChart} />
+      <ExplorerLink chartWindow={chartWindow} />
       <StudyLinks profileChart={profileChart} />
-      <GlossaryLinks terms={['planet', 'sign', 'degree', 'nakshatra', 'pada', 'retrograde']} />
+      <GlossaryLinks terms={['sign', 'nakshatra', 'pada', 'retrograde']} />
       {selectedPoint && (
         <PointFactsSheet
           profileChart={profileChart}

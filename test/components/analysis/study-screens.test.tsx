@@ -21,7 +21,7 @@ async function pressLabel(label) {
 }
 
 test('Chart leads through the study index to a section', async () => {
-  await renderWithProfile('/');
+  await renderWithProfile('/?tab=details');
 
   fireEvent.press(await screen.findByText('Study this chart'));
   fireEvent.press(await screen.findByText('Arudha padas'));

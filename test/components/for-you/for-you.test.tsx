@@ -27,7 +27,7 @@ async function pressButton(name) {
 test('the lead on Today opens For you, which announces the Saturn return', async () => {
   await renderForBirth('/horoscope');
 
-  await pressButton(/For you: Venus sub-period ends in 4 weeks/);
+  await pressButton(/For you · Venus sub-period ends in 4 weeks/);
 
   expect(await screen.findByText(/^Saturn return begins on [23] June 2027$/)).toBeVisible();
 });
@@ -40,6 +40,14 @@ test('a period has the end date that Dasha shows', async () => {
   await pressButton('Open Dasha');
 
   expect((await screen.findAllByText('Ends 5 Feb 2027'))[0]).toBeVisible();
+});
+
+test('the reason for a transit lists its later stays', async () => {
+  await renderForBirth(FOR_YOU_URL);
+
+  await pressButton('Why? Saturn in Pisces');
+
+  expect(screen.getByText(/Again \d+ Oct 2027 – \d+ Feb 2028/)).toBeOnTheScreen();
 });
 
 test('"Ask about this" drafts the period’s name without a date', async () => {

@@ -54,8 +54,8 @@ test('acceptance check 10: Export PDF shares a file with the details table', asy
   expect(await readSharedFile()).toMatch(/<table>.*Moon.*Aquarius.*Shatabhisha.*<\/table>/s);
 });
 
-test('Chart shares the full report', async () => {
-  await openChart();
+test('Study shares the full report', async () => {
+  await renderApp('/study', { records: { profile: [buildProfile()] }, services: { pdfExporter } });
 
   fireEvent.press(await screen.findByText('Full report'));
 
