@@ -6,7 +6,6 @@ import { placeLabels, type PlacedLabel } from './label-layout';
 import { measureRuns, splitIntoRuns, type TextRun } from './label-text';
 import { getBaseline, traceRoundedBox, type Shape, type ShapeColor } from './shapes';
 
-const SIGN_NUMBER_FONT_SIZE = 10;
 const SUPERSCRIPT_RISE = 0.24;
 
 function getRunColor({ kind }: HouseLabel, { role }: TextRun): ShapeColor {
@@ -62,7 +61,7 @@ export function drawHouse(
   selectedBody?: Body | null,
   fontScale = 1,
 ): Shape[] {
-  const geometry = getHouseGeometry(house, style);
+  const geometry = getHouseGeometry(house, style, fontScale);
   const [x, y] = geometry.signNumberCenter;
   const signNumber = String(house.sign + 1);
   return [
@@ -70,8 +69,8 @@ export function drawHouse(
       kind: 'text',
       text: signNumber,
       x,
-      y: getBaseline(signNumber, y, SIGN_NUMBER_FONT_SIZE),
-      fontSize: SIGN_NUMBER_FONT_SIZE,
+      y: getBaseline(signNumber, y, geometry.signNumberFontSize),
+      fontSize: geometry.signNumberFontSize,
       weight: 'regular',
       fill: 'muted',
     },

@@ -1,7 +1,13 @@
 import fc from 'fast-check';
 
 import { BODIES } from '@/lib/domain/astrology/zodiac';
-import { createSquare, getHouseGeometry, groupIntoHouses, placeLabels } from '@/lib/domain/diagram';
+import {
+  createSquare,
+  drawHouse,
+  getHouseGeometry,
+  groupIntoHouses,
+  placeLabels,
+} from '@/lib/domain/diagram';
 import { ALL_HOUSES, buildStellium, findCollisions } from '@/test/support/diagram-collisions';
 import { DIAGRAM_NAMES } from '@/test/support/diagram-names';
 
@@ -10,10 +16,13 @@ const ALL_MARKS = { retrograde: true, uncertain: true };
 /** Lays out the labels of the first house of `content` in the shape of `house`. */
 function layOutInHouse(content, { house, style, fontScale, names = DIAGRAM_NAMES.english }) {
   const [{ labels }] = groupIntoHouses(content, names);
-  const geometry = getHouseGeometry({ house, sign: house - 1 }, style);
+  const geometry = getHouseGeometry({ house, sign: house - 1 }, style, fontScale);
   const placedLabels = placeLabels(labels, geometry, fontScale);
   const boxes = [
-    { text: 'sign number', ...createSquare(geometry.signNumberCenter, 11.5) },
+    {
+      text: 'sign number',
+      ...createSquare(geometry.signNumberCenter, 1.15 * geometry.signNumberFontSize),
+    },
     ...placedLabels.map(({ label, box }) => ({ text: label.text, ...box })),
   ];
   return { collisions: findCollisions(boxes, style), fontSize: placedLabels[0].fontSize };
@@ -131,7 +140,24 @@ describe.each(['north', 'south'])('large text in the %s style', (style) => {
     expect(layOutInHouse(content, { house: 1, style, fontScale }).fontSize).toBe(expectedSize);
   });
 
-  test.each([0, 1, 2, 4, 8])('the ascendant and %d bodies collide in no house', (bodyCount) => {
+  test('sign numbers are enlarged', () => {
+    const drawSignNumber = (fontScale) =>
+      drawHouse({ house: 1, sign: 0, labels: [] }, style, null, fontScale)[0];
+
+    expect(drawSignNumber(2).fontSize).toBeGreaterThan(drawSignNumber(1).fontSize);
+  });
+
+  test.each(CROWDED_HOUSES)('$name collide in no house', ({ content }) => {
+    const collisions = Object.values(DIAGRAM_NAMES).flatMap((names) =>
+      ALL_HOUSES.flatMap(
+        (house) => layOutInHouse(content, { house, style, names, fontScale: 2 }).collisions,
+      ),
+    );
+
+    expect(collisions).toEqual([]);
+  });
+
+  test.each([0, 1, 2, 4])('the ascendant and %d bodies collide in no house', (bodyCount) => {
     const content = { ascendant: { sign: 0 }, bodies: buildStellium(0).slice(0, bodyCount) };
 
     const collisions = ALL_HOUSES.flatMap(
