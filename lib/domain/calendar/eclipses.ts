@@ -1,19 +1,18 @@
 import {
-  type AstroTime,
   GlobalSolarEclipseInfo,
-  NextGlobalSolarEclipse,
-  NextLunarEclipse,
   SearchGlobalSolarEclipse,
   SearchLunarEclipse,
 } from 'astronomy-engine';
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { normalizeDegrees } from '@/lib/domain/astrology/angles';
+import { getArcDistance } from '@/lib/domain/astrology/angles';
 import { DEFAULT_CALCULATION_OPTIONS } from '@/lib/domain/astrology/calculation-options';
 import { SiderealSky } from '@/lib/domain/astrology/ephemeris/sidereal-sky';
 import { createAstroTime } from '@/lib/domain/astrology/ephemeris/time-scale';
-import { assertInterval } from '@/lib/domain/astrology/input-ranges';
+import { assertInstant, assertInterval } from '@/lib/domain/astrology/input-ranges';
+import { containsInstant } from '@/lib/domain/time/time-span';
 
+import { LUNATION_EPOCH, MEAN_LUNATION_MS } from './sky-spans';
 import { classifySolarEclipse, type EclipseType } from './solar-eclipse-type';
 
 export interface Eclipse {
@@ -23,35 +22,34 @@ export interface Eclipse {
   peak: Date;
 }
 
-const ECLIPSE_SEARCHES = {
-  solar: { findFirst: SearchGlobalSolarEclipse, findNext: NextGlobalSolarEclipse },
-  lunar: { findFirst: SearchLunarEclipse, findNext: NextLunarEclipse },
-};
+const HALF_LUNATION_MS = MEAN_LUNATION_MS / 2;
+/** An eclipse peaks nearer than this to its mean new or full Moon. */
+const MAX_PEAK_OFFSET_MS = millisecondsInDay;
+/** From 1700 to 2300, the Sun is at most 18.7° from the mean nodes at an eclipse's mean syzygy. */
+const MAX_NODE_DISTANCE_DEGREES = 19;
 
-/** No eclipse occurs with the Sun further than this from the mean line of nodes. */
-const MAX_NODE_DISTANCE_DEGREES = 22;
-/** The Sun's greatest daily motion relative to the mean node. */
-const MAX_DEGREES_PER_DAY = 1.08;
-
-function overlapsEclipseSeason(from: Date, to: Date): boolean {
-  const sky = new SiderealSky(from.getTime(), DEFAULT_CALCULATION_OPTIONS);
-  const nodeDistance = sky.getBodyMotion('sun').angle - sky.getBodyMotion('rahu').angle;
-  const degreesIntoSeason = normalizeDegrees(nodeDistance + MAX_NODE_DISTANCE_DEGREES) % 180;
-  const dayCount = (to.getTime() - from.getTime()) / millisecondsInDay;
-  return (
-    degreesIntoSeason < 2 * MAX_NODE_DISTANCE_DEGREES ||
-    degreesIntoSeason + dayCount * MAX_DEGREES_PER_DAY >= 180
-  );
+function isSunNearNode(timestamp: number): boolean {
+  const sky = new SiderealSky(timestamp, DEFAULT_CALCULATION_OPTIONS);
+  const distance = getArcDistance(sky.getBodyMotion('sun').angle, sky.getBodyMotion('rahu').angle);
+  return Math.min(distance, 180 - distance) < MAX_NODE_DISTANCE_DEGREES;
 }
 
-function findEclipsesOfKind(kind: Eclipse['kind'], start: AstroTime, to: Date): Eclipse[] {
-  const { findFirst, findNext } = ECLIPSE_SEARCHES[kind];
-  const eclipses: Eclipse[] = [];
-  for (let found = findFirst(start); found.peak.date < to; found = findNext(found.peak)) {
-    const type = found instanceof GlobalSolarEclipseInfo ? classifySolarEclipse(found) : found.kind;
-    eclipses.push({ kind, type, peak: found.peak.date });
-  }
-  return eclipses;
+/** `syzygyIndex` counts new Moons (even) and full Moons (odd) from `LUNATION_EPOCH`. */
+function findSyzygyEclipse(syzygyIndex: number): Eclipse | null {
+  const meanTimestamp = LUNATION_EPOCH + syzygyIndex * HALF_LUNATION_MS;
+  // The library's search has no end date, and would run on to the next season.
+  if (!isSunNearNode(meanTimestamp)) return null;
+  const kind = syzygyIndex % 2 === 0 ? 'solar' : 'lunar';
+  const start = createAstroTime(meanTimestamp - MAX_PEAK_OFFSET_MS);
+  const found = kind === 'solar' ? SearchGlobalSolarEclipse(start) : SearchLunarEclipse(start);
+  if (found.peak.date.getTime() > meanTimestamp + MAX_PEAK_OFFSET_MS) return null;
+  const type = found instanceof GlobalSolarEclipseInfo ? classifySolarEclipse(found) : found.kind;
+  return { kind, type, peak: found.peak.date };
+}
+
+/** The first syzygy whose mean time is at or after `timestamp`. */
+function getNextSyzygyIndex(timestamp: number): number {
+  return Math.ceil((timestamp - LUNATION_EPOCH) / HALF_LUNATION_MS);
 }
 
 /**
@@ -60,12 +58,18 @@ function findEclipsesOfKind(kind: Eclipse['kind'], start: AstroTime, to: Date): 
  */
 export function findEclipses(fromInstant: Date, toInstant: Date): Eclipse[] {
   assertInterval(fromInstant, toInstant);
-  // The library's search has no end date, and would run on to the next season.
-  if (!overlapsEclipseSeason(fromInstant, toInstant)) return [];
-  // The library searches from the next new or full Moon, which can precede its eclipse's peak.
-  const start = createAstroTime(fromInstant.getTime() - millisecondsInDay);
-  return (['solar', 'lunar'] as const)
-    .flatMap((kind) => findEclipsesOfKind(kind, start, toInstant))
-    .filter(({ peak }) => peak >= fromInstant)
-    .sort((left, right) => left.peak.getTime() - right.peak.getTime());
+  const firstIndex = getNextSyzygyIndex(fromInstant.getTime() - MAX_PEAK_OFFSET_MS);
+  const length = getNextSyzygyIndex(toInstant.getTime() + MAX_PEAK_OFFSET_MS) - firstIndex;
+  return Array.from({ length }, (_, offset) => findSyzygyEclipse(firstIndex + offset))
+    .filter((eclipse) => eclipse !== null)
+    .filter(({ peak }) => containsInstant({ from: fromInstant, to: toInstant }, peak));
+}
+
+/** The first eclipse that peaks at or after `instant`. Throws a RangeError for an invalid one. */
+export function findNextEclipse(instant: Date): Eclipse {
+  assertInstant('instant', instant);
+  for (let index = getNextSyzygyIndex(instant.getTime() - MAX_PEAK_OFFSET_MS); ; index++) {
+    const eclipse = findSyzygyEclipse(index);
+    if (eclipse && eclipse.peak >= instant) return eclipse;
+  }
 }

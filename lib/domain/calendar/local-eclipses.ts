@@ -1,4 +1,4 @@
-import { Observer, SearchLocalSolarEclipse, SearchLunarEclipse } from 'astronomy-engine';
+import { SearchLunarEclipse } from 'astronomy-engine';
 import { addMinutes } from 'date-fns/addMinutes';
 import { millisecondsInDay } from 'date-fns/constants';
 
@@ -7,6 +7,7 @@ import type { TimeSpan } from '@/lib/domain/time/time-span';
 
 import type { Eclipse } from './eclipses';
 import type { PlaceCalendar } from './place-calendar';
+import { findSolarContacts } from './solar-contacts';
 import type { EclipsePhaseType } from './solar-eclipse-type';
 
 export interface EclipsePhase extends TimeSpan {
@@ -46,24 +47,10 @@ function findLunarCircumstances(peak: Date): Circumstances {
   return { localPeak: peak, phases };
 }
 
-function findSolarCircumstances(peak: Date, { place }: PlaceCalendar): Circumstances {
-  // The library returns the next eclipse seen from the place, which can be years after `peak`.
-  const eclipse = SearchLocalSolarEclipse(
-    createAstroTime(peak.getTime() - millisecondsInDay),
-    new Observer(place.latitude, place.longitude, 0),
-  );
-  const localPeak = eclipse.peak.time.date;
-  if (localPeak.getTime() - peak.getTime() > millisecondsInDay) {
-    return { localPeak: peak, phases: [] };
-  }
-  const phases: EclipsePhase[] = [
-    { type: 'partial', from: eclipse.partial_begin.time.date, to: eclipse.partial_end.time.date },
-  ];
-  if (eclipse.total_begin && eclipse.total_end) {
-    const from = eclipse.total_begin.time.date;
-    phases.push({ type: eclipse.kind, from, to: eclipse.total_end.time.date });
-  }
-  return { localPeak, phases };
+function findSolarCircumstances(peak: Date, calendar: PlaceCalendar): Circumstances {
+  const contacts = findSolarContacts(peak, calendar);
+  const isVisible = contacts.phases.some((phase) => calendar.horizon.findVisibleSpan('sun', phase));
+  return isVisible ? contacts : { localPeak: peak, phases: [] };
 }
 
 function findVisiblePhase(

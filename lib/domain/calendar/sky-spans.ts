@@ -6,7 +6,7 @@ import { findRoot } from '@/lib/domain/astrology/search/find-root';
 import type { TimeSpan } from '@/lib/domain/time/time-span';
 
 /** The mean new Moon that starts lunation 0. */
-const LUNATION_EPOCH = Date.UTC(2000, 0, 6, 14, 20);
+export const LUNATION_EPOCH = Date.UTC(2000, 0, 6, 14, 20);
 export const MEAN_LUNATION_MS = 29.530588853 * millisecondsInDay;
 
 export const TITHIS_PER_MONTH = 30;

@@ -3,7 +3,8 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { findEclipses } from '@/lib/domain/calendar/eclipses';
 import { localizeEclipse, type LocalEclipse } from '@/lib/domain/calendar/local-eclipses';
 import { addCalendarDays } from '@/lib/domain/time/calendar-date';
-import { yieldToEventLoop } from '@/lib/platform/query/yield-to-event-loop';
+import { splitByMonth } from '@/lib/domain/time/calendar-month';
+import { mapInSlices } from '@/lib/platform/query/map-in-slices';
 
 import { useCalendarContext } from './calendar-context';
 
@@ -16,18 +17,15 @@ export function useLocalEclipses(
   return useQuery({
     queryKey: ['local-eclipses', calendar.place, firstDate, lastDate],
     queryFn: async ({ signal }) => {
-      await yieldToEventLoop(signal);
       // The local peak can fall on the date before or after the global one.
-      const span = calendar.getCivilSpan(
-        addCalendarDays(firstDate, -1),
-        addCalendarDays(lastDate, 1),
+      const range = { from: addCalendarDays(firstDate, -1), to: addCalendarDays(lastDate, 1) };
+      const months = await mapInSlices(
+        splitByMonth(range).map(({ from, to }) => calendar.getCivilSpan(from, to)),
+        ({ from, to }) =>
+          findEclipses(from, to).map((eclipse) => localizeEclipse(eclipse, calendar)),
+        signal,
       );
-      const eclipses: LocalEclipse[] = [];
-      for (const eclipse of findEclipses(span.from, span.to)) {
-        await yieldToEventLoop(signal);
-        eclipses.push(localizeEclipse(eclipse, calendar));
-      }
-      return eclipses.filter(({ date }) => firstDate <= date && date <= lastDate);
+      return months.flat().filter(({ date }) => firstDate <= date && date <= lastDate);
     },
     staleTime: Infinity,
   });

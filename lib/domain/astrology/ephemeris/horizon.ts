@@ -9,7 +9,7 @@ import { findRoot } from '../search/find-root';
 import type { Luminaries, Luminary } from './luminaries';
 
 /** In Earth radii: a body's semidiameter divided by its parallax. */
-const RADII: Record<Luminary, number> = { sun: 109.076, moon: 0.2725 };
+export const LUMINARY_RADII: Record<Luminary, number> = { sun: 109.076, moon: 0.2725 };
 const REFRACTION_DEGREES = 34 / 60;
 
 /** Mean rates of the hour angle, in degrees per day. */
@@ -62,7 +62,7 @@ export class Horizon {
       Math.sin(latitude) * Math.sin(declination) +
       Math.cos(latitude) * Math.cos(declination) * Math.cos(hourAngle);
     const altitude = Math.asin(sine) * RAD2DEG - parallax;
-    return altitude + RADII[body] * parallax + REFRACTION_DEGREES;
+    return altitude + LUMINARY_RADII[body] * parallax + REFRACTION_DEGREES;
   }
 
   /** The next upper or lower culmination. The altitude is monotonic between two of them. */

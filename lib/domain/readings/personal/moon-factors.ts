@@ -2,7 +2,7 @@ import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { millisecondsInWeek } from 'date-fns/constants';
 
 import { findSignStay } from '@/lib/domain/astrology';
-import { findEclipses } from '@/lib/domain/calendar/eclipses';
+import { findEclipses, type Eclipse } from '@/lib/domain/calendar/eclipses';
 import type { TimeSpan } from '@/lib/domain/time/time-span';
 
 import { computePosition } from '../sky-factors';
@@ -20,19 +20,19 @@ function getEclipseSpan(center: Date): TimeSpan {
   };
 }
 
-/** The eclipses that peak in `span`, in time order. */
-export function findEclipseFactors(context: PersonalContext, span: TimeSpan): EclipseFactor[] {
-  return findEclipses(span.from, span.to).map((eclipse) => ({
+export function createEclipseFactor(context: PersonalContext, eclipse: Eclipse): EclipseFactor {
+  return {
     ...getEclipseSpan(eclipse.peak),
     ...locateSign(computePosition('moon', eclipse.peak, context.options).sign, context.basis),
     kind: 'eclipse',
     body: eclipse.kind === 'solar' ? 'sun' : 'moon',
     eclipse,
-  }));
+  };
 }
 
 export function findNearbyEclipses(context: PersonalContext, instant: Date): EclipseFactor[] {
-  return findEclipseFactors(context, getEclipseSpan(instant));
+  const { from, to } = getEclipseSpan(instant);
+  return findEclipses(from, to).map((eclipse) => createEclipseFactor(context, eclipse));
 }
 
 export function findMoonFactor({ options, moonSign }: PersonalContext, instant: Date): MoonFactor {

@@ -1,11 +1,11 @@
-import { addMonths } from 'date-fns/addMonths';
 import { addYears } from 'date-fns/addYears';
 import { compareAsc } from 'date-fns/compareAsc';
 import { isEqual } from 'date-fns/isEqual';
 
 import type { IngressEvent } from '@/lib/domain/astrology';
+import { findNextEclipse } from '@/lib/domain/calendar/eclipses';
 
-import { findEclipseFactors } from './moon-factors';
+import { createEclipseFactor } from './moon-factors';
 import type { PersonalContext } from './personal-context';
 import type { CycleFactor, EclipseFactor, PeriodFactor, TransitFactor } from './personal-factor';
 
@@ -18,9 +18,6 @@ export type PersonalChange = { instant: Date } & (
   | { kind: 'transit'; factor: TransitFactor }
   | { kind: 'eclipse'; factor: EclipseFactor }
 );
-
-/** Eclipses are at most six lunations apart. */
-const MAX_ECLIPSE_GAP_MONTHS = 6;
 
 function sortChanges(changes: PersonalChange[]): PersonalChange[] {
   return changes.sort((left, right) => compareAsc(left.instant, right.instant));
@@ -80,7 +77,6 @@ export function listNextChanges(context: PersonalContext, instant: Date): Person
     return isEqual(change.instant, first.instant) || isCycleStartWithinYear(change, instant);
   });
 
-  const eclipseRange = { from: instant, to: addMonths(instant, MAX_ECLIPSE_GAP_MONTHS) };
-  const [factor] = findEclipseFactors(context, eclipseRange);
+  const factor = createEclipseFactor(context, findNextEclipse(instant));
   return sortChanges([...nextChanges, { kind: 'eclipse', instant: factor.eclipse.peak, factor }]);
 }

@@ -1,6 +1,6 @@
 import { addHours } from 'date-fns/addHours';
 
-import { findEclipses } from '@/lib/domain/calendar';
+import { findEclipses, findNextEclipse } from '@/lib/domain/calendar';
 import reference from '@/test/fixtures/reference/eclipses.json';
 import catalogue from '@/test/fixtures/reference/solar-eclipse-types.json';
 
@@ -62,4 +62,13 @@ test('every reference eclipse is found in an interval of two hours around it', (
   );
 
   expect(new Set(counts)).toEqual(new Set([1]));
+});
+
+test('the next eclipse after each reference eclipse is the following one', () => {
+  const errors = reference.cases.slice(1).map(({ peak }, index) => {
+    const next = findNextEclipse(addHours(reference.cases[index].peak, 1));
+    return getSecondsBetween(peak, next.peak);
+  });
+
+  expect(Math.max(...errors)).toBeLessThan(PEAK_TOLERANCE_SECONDS);
 });

@@ -1,6 +1,13 @@
+import { NextLocalSolarEclipse, Observer } from 'astronomy-engine';
+import { subDays } from 'date-fns/subDays';
 import moment from 'moment-timezone';
 
-import { createPlaceCalendar, findEclipses, localizeEclipse } from '@/lib/domain/calendar';
+import {
+  createPlaceCalendar,
+  findEclipses,
+  findNextEclipse,
+  localizeEclipse,
+} from '@/lib/domain/calendar';
 import { addCalendarDays } from '@/lib/domain/time/calendar-date';
 
 const DALLAS = { latitude: 32.78, longitude: -96.8, zone: 'America/Chicago' };
@@ -54,4 +61,33 @@ test('a Moon that rises after totality is seen partly eclipsed', () => {
 test('the date is the local one', () => {
   // The peak is at 02:44 UT.
   expect(findLocalEclipse('2024-09-18', DALLAS).date).toBe('2024-09-17');
+});
+
+test.each([
+  ['Delhi', DELHI],
+  ['Dallas', DALLAS],
+  ['Sydney', { latitude: -33.87, longitude: 151.21, zone: 'Australia/Sydney' }],
+  ['Kanyakumari', { latitude: 8.08, longitude: 77.55, zone: 'Asia/Kolkata' }],
+])('ten solar eclipses in %s have the phases of astronomy-engine, within 30 s', (_name, place) => {
+  const observer = new Observer(place.latitude, place.longitude, 0);
+  let previousPeak = new Date('2009-01-01');
+
+  for (let count = 0; count < 10; count++) {
+    const expected = NextLocalSolarEclipse(previousPeak, observer);
+    previousPeak = expected.peak.time.date;
+    const eclipse = findNextEclipse(subDays(previousPeak, 1));
+    const { phases } = localizeEclipse(eclipse, createPlaceCalendar(place));
+    const contacts = [
+      expected.partial_begin,
+      expected.partial_end,
+      expected.total_begin,
+      expected.total_end,
+    ];
+    const errors = phases
+      .flatMap(({ from, to }) => [from, to])
+      .map((instant, index) => Math.abs(instant - contacts[index].time.date));
+
+    expect(phases.at(-1).type).toBe(expected.kind);
+    expect(Math.max(...errors)).toBeLessThan(30_000);
+  }
 });
