@@ -5,6 +5,7 @@ import {
   type LunarMonth,
 } from '@/lib/domain/calendar/lunar-months';
 import { TITHIS_PER_PAKSHA } from '@/lib/domain/calendar/sky-spans';
+import { getAlmanacNames } from '@/lib/features/panchanga/almanac-names';
 import { getLimbName } from '@/lib/features/panchanga/limb-names';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
@@ -28,7 +29,7 @@ export function getTithiNameInPaksha(tithi: number, locale: Locale): string {
   const number = getNumberInPaksha(tithi);
   return number === TITHIS_PER_PAKSHA
     ? getTithiName(tithi, locale)
-    : locale.t('panchanga:names.tithis', { returnObjects: true })[number - 1];
+    : getAlmanacNames(locale).tithis[number - 1];
 }
 
 /** For example "K8". */
@@ -40,9 +41,10 @@ export function abbreviateTithi(tithi: number, { t }: Locale): string {
 export function getLunarMonthName(
   lunarDate: NamedLunarDate,
   reckoning: MonthReckoning,
-  { t }: Locale,
+  locale: Locale,
 ): string {
-  const names = t('calendar:months', { returnObjects: true });
+  const { t } = locale;
+  const names = getAlmanacNames(locale).months;
   const index = getMonthIndex(lunarDate, reckoning);
   const month = names[index];
   if (lunarDate.month.isAdhika) return t('calendar:month.adhika', { month });

@@ -1,6 +1,7 @@
 import { DEFAULT_LANGUAGE, type Content } from '@/content/languages';
 import { HOUSE_IDS, type ArticleId, type TermId } from '@/lib/features/glossary/term-ids';
-import { createLocale, type Locale } from '@/lib/platform/i18n/locale';
+import type { Locale } from '@/lib/platform/i18n/locale';
+import { selectLocale } from '@/lib/platform/settings/select-locale';
 
 import { getTermName } from './term-names';
 
@@ -28,8 +29,8 @@ export interface GlossaryEntry {
 }
 
 function createEntryBuilder(glossary: Glossary, locale: Locale): (id: TermId) => GlossaryEntry {
-  const englishLocale = createLocale(DEFAULT_LANGUAGE, 'english');
-  const sanskritLocale = createLocale(DEFAULT_LANGUAGE, 'sanskrit');
+  const englishLocale = selectLocale({ language: DEFAULT_LANGUAGE, nameStyle: 'english' });
+  const sanskritLocale = selectLocale({ language: DEFAULT_LANGUAGE, nameStyle: 'sanskrit' });
   // In another script, Latin transliterations serve only the search.
   const showsTransliterations = locale.script === 'latin';
   return (id) => {

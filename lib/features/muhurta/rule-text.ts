@@ -5,6 +5,7 @@ import { TITHIS_PER_PAKSHA } from '@/lib/domain/calendar/sky-spans';
 import { addCalendarDays } from '@/lib/domain/time/calendar-date';
 import type { CalendarContext } from '@/lib/features/calendar/calendar-context';
 import { getTithiName, getTithiNameInPaksha } from '@/lib/features/calendar/lunar-date-text';
+import { getAlmanacNames } from '@/lib/features/panchanga/almanac-names';
 import { getLimbName } from '@/lib/features/panchanga/limb-names';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
@@ -14,7 +15,7 @@ export function getFactorName(factor: Factor, value: number, locale: Locale): st
   const { t, names } = locale;
   switch (factor) {
     case 'month':
-      return t('calendar:months', { returnObjects: true })[value];
+      return getAlmanacNames(locale).months[value];
     case 'weekday':
       return locale.formatCalendarDate(addCalendarDays(REFERENCE_SUNDAY, value), 'weekday');
     case 'tithi':

@@ -1,6 +1,7 @@
 import { DEFAULT_LANGUAGE } from '@/content/languages';
 import { ARTICLE_IDS } from '@/lib/features/glossary/term-ids';
-import { createLocale, type Locale } from '@/lib/platform/i18n/locale';
+import type { Locale } from '@/lib/platform/i18n/locale';
+import { selectLocale } from '@/lib/platform/settings/select-locale';
 
 import {
   getArticlePreview,
@@ -21,7 +22,9 @@ function listAllNames({ name, otherNames, aliases }: GlossaryEntry): string[] {
 
 /** Lists a term's values in the language of `locale` and in English. */
 function createValueLister(locale: Locale): (entry: GlossaryEntry) => string[] {
-  const tables = [locale, createLocale(DEFAULT_LANGUAGE, 'english')].map(listValuesByTerm);
+  const tables = [locale, selectLocale({ language: DEFAULT_LANGUAGE, nameStyle: 'english' })].map(
+    listValuesByTerm,
+  );
   return ({ id }) => [...new Set(tables.flatMap((valuesByTerm) => valuesByTerm[id] ?? []))];
 }
 
