@@ -74,7 +74,7 @@ const config: ExpoConfig = {
     },
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
-  experiments: { typedRoutes: true },
+  experiments: { reactCompiler: true, typedRoutes: true },
   plugins: [
     ['expo-router', { sitemap: false, asyncRoutes: { web: 'production' } }],
     // iOS 27 asserts at launch unless the app adopts the scene life cycle.

@@ -59,6 +59,18 @@ module.exports = defineConfig([
     },
   },
   {
+    // The React Compiler silently skips a function that breaks one of these rules.
+    files: ['app/**', 'components/**', 'lib/**'],
+    rules: {
+      'react-hooks/capitalized-calls': 'error',
+      'react-hooks/hooks': 'error',
+      'react-hooks/invariant': 'error',
+      'react-hooks/rule-suppression': 'error',
+      'react-hooks/syntax': 'error',
+      'react-hooks/todo': 'error',
+    },
+  },
+  {
     files: ['app/**', 'components/**'],
     rules: {
       'no-restricted-syntax': [

@@ -6,6 +6,8 @@ process.env.TZ = 'UTC';
 
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 
+const APP_SOURCE_PATTERN = '^(?!.*node_modules)(?!.*\\.test\\.tsx$).*\\.tsx?$';
+
 // These screens have no Android path of their own, so only the test of all routes opens them there.
 const PLATFORM_NEUTRAL_FOLDERS = [
   'ads',
@@ -53,7 +55,10 @@ const nodeProject = {
 
 function createPhoneProject(platform, { watchPlugins: _watchPlugins, ...preset }) {
   const scriptPattern = '\\.[jt]sx?$';
-  const [transformer, babelOptions] = preset.transform[scriptPattern];
+  const [transformer, presetOptions] = preset.transform[scriptPattern];
+  const babelOptions = { ...presetOptions, plugins: ['@babel/plugin-transform-dynamic-import'] };
+  // Metro sets this flag from `experiments.reactCompiler`, and babel-preset-expo reads it.
+  const compilerCaller = { ...presetOptions.caller, supportsReactCompiler: true };
   return {
     ...preset,
     displayName: platform,
@@ -62,11 +67,10 @@ function createPhoneProject(platform, { watchPlugins: _watchPlugins, ...preset }
     sandboxInjectedGlobals: nodeProject.sandboxInjectedGlobals,
     setupFilesAfterEnv: ['<rootDir>/test/support/setup-phone.ts'],
     transform: {
+      // The first pattern that matches a file applies.
+      [APP_SOURCE_PATTERN]: [transformer, { ...babelOptions, caller: compilerCaller }],
       ...preset.transform,
-      [scriptPattern]: [
-        transformer,
-        { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] },
-      ],
+      [scriptPattern]: [transformer, babelOptions],
     },
   };
 }

@@ -12,8 +12,9 @@ import { SignUpForm } from './forms/SignUpForm';
 
 export function SignedOutPanel(): ReactElement {
   const expiredEmail = useSession((session) => session.expiredAccount?.email ?? null);
+  const storedStep = usePendingRequests((requests) => requests.codeStep);
   const [step, setStep] = useState<AuthStep>(
-    usePendingRequests.getState().codeStep ?? { name: 'signIn', email: expiredEmail ?? '' },
+    storedStep ?? { name: 'signIn', email: expiredEmail ?? '' },
   );
 
   function openStep(nextStep: AuthStep): void {

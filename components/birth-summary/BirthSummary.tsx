@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChartSectionView } from '@/components/chart/section/ChartSectionView';
@@ -12,16 +12,16 @@ interface Props {
   profileChart: ProfileChart;
 }
 
+function importSummarySection(): Promise<
+  typeof import('@/lib/features/birth-summary/birth-summary-section')
+> {
+  return import('@/lib/features/birth-summary/birth-summary-section');
+}
+
 function SummaryFacts({ profileChart }: Props): ReactElement {
   const reckoning = useSettings((settings) => settings.monthReckoning);
-  const query = useLazyModule(
-    'birth-summary',
-    () => import('@/lib/features/birth-summary/birth-summary-section'),
-  );
-  const section = useMemo(
-    () => query.data?.createBirthSummarySection(reckoning),
-    [query.data, reckoning],
-  );
+  const query = useLazyModule('birth-summary', importSummarySection);
+  const section = query.data?.createBirthSummarySection(reckoning);
   return (
     <QueryContent query={query}>
       {() => section && <ChartSectionView section={section} profileChart={profileChart} />}

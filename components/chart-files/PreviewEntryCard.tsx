@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
@@ -21,10 +21,7 @@ interface Props {
   offsetSource: OffsetSource;
 }
 
-export const PreviewEntryCard = memo(function PreviewEntryCard({
-  entry,
-  offsetSource,
-}: Props): ReactElement {
+export function PreviewEntryCard({ entry, offsetSource }: Props): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const { status, result, fileName } = entry;
@@ -53,4 +50,4 @@ export const PreviewEntryCard = memo(function PreviewEntryCard({
       {name ? <Text variant="caption">{source}</Text> : null}
     </Card>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StudyLinks } from '@/components/analysis/StudyLinks';
@@ -24,10 +24,7 @@ type SheetSubject = { house: number } | { body: Body };
 export function DiagramTab({ profileChart }: { profileChart: ProfileChart }): ReactElement | null {
   const { t } = useTranslation('chart');
   const chartStyle = useSettings((settings) => settings.chartStyle);
-  const diagram = useMemo(
-    () => buildNatalDiagram(profileChart.chartWindow),
-    [profileChart.chartWindow],
-  );
+  const diagram = buildNatalDiagram(profileChart.chartWindow);
   const [subject, setSubject] = useState<SheetSubject | null>(null);
   // The selection outlives the sheet, which covers the diagram and the aspects drawn on it.
   const [selectedBody, setSelectedBody] = useState<Body | null>(null);

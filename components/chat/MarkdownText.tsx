@@ -47,11 +47,7 @@ function MarkdownBlock({ block }: { block: TextBlock }): ReactElement {
 // Each streamed chunk parses the whole reply again, but changes only its last block.
 const MemoizedBlock = memo(MarkdownBlock, (previous, next) => isEqual(previous.block, next.block));
 
-export const MarkdownText = memo(function MarkdownText({
-  source,
-}: {
-  source: string;
-}): ReactElement {
+export function MarkdownText({ source }: { source: string }): ReactElement {
   return (
     <View className="gap-2">
       {parseMarkdown(source).map((block, index) => (
@@ -59,4 +55,4 @@ export const MarkdownText = memo(function MarkdownText({
       ))}
     </View>
   );
-});
+}

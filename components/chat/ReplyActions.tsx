@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -52,7 +52,7 @@ interface Props {
 }
 
 export function ReplyActions({ message, conversation }: Props): ReactElement {
-  const plainText = useMemo(() => convertToPlainText(message.text), [message.text]);
+  const plainText = convertToPlainText(message.text);
   const savedItem = {
     sourceType: 'ai',
     refId: `/chat?conversation=${conversation.id}&message=${message.id}`,

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { IncompleteBadge } from '@/components/saved/IncompleteBadge';
@@ -17,11 +17,7 @@ interface Props {
   isFocused: boolean;
 }
 
-export const ReplyCard = memo(function ReplyCard({
-  message,
-  conversation,
-  isFocused,
-}: Props): ReactElement {
+export function ReplyCard({ message, conversation, isFocused }: Props): ReactElement {
   const isStreaming = message.status === 'streaming';
   const text = useSending((state) =>
     isStreaming && state.lastExchange?.replyId === message.id ? state.streamedText : message.text,
@@ -38,4 +34,4 @@ export const ReplyCard = memo(function ReplyCard({
       {!isStreaming && <ReplyActions message={message} conversation={conversation} />}
     </Card>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -13,7 +13,7 @@ interface Props {
 }
 
 /** The key to the abbreviations. With `onPress`, each entry is a button. */
-export const BodyKey = memo(function BodyKey({ selectedBody, onPress }: Props): ReactElement {
+export function BodyKey({ selectedBody, onPress }: Props): ReactElement {
   const isLargeText = useIsLargeText();
   const { getBodyAbbreviation, getBodyName } = useLocale().names;
 
@@ -52,4 +52,4 @@ export const BodyKey = memo(function BodyKey({ selectedBody, onPress }: Props): 
       ))}
     </View>
   );
-});
+}

@@ -19,7 +19,10 @@ interface Props {
   onPress: (body: Body) => void;
 }
 
-/** Shortcuts over the natal labels. BodyKey has a full-size button for each of them. */
+/**
+ * Shortcuts over the natal labels. BodyKey has a full-size button for each of them.
+ * Compared by value, because a selection rebuilds `houses`.
+ */
 export const BodyTargets = memo(function BodyTargets({
   houses,
   chartStyle,

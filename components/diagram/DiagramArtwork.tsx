@@ -45,6 +45,7 @@ function ShapeList({ shapes }: { shapes: Shape[] }): ReactElement[] {
   );
 }
 
+// A change to one house rebuilds the objects of all twelve, so the parts compare props by value.
 const GridArtwork = memo(function GridArtwork({ options }: { options: GridOptions }): ReactElement {
   return <ShapeList shapes={drawGrid(options)} />;
 }, isEqual);

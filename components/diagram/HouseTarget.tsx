@@ -25,6 +25,7 @@ interface Props {
 /**
  * A square inside the house takes the focus, because the bounding boxes of whole North Indian
  * houses overlap. A second, rotated view takes taps anywhere in the house.
+ * Compared by value, because a change to one house rebuilds the objects of all twelve.
  */
 export const HouseTarget = memo(function HouseTarget({
   house,

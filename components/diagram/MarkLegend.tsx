@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -34,7 +34,7 @@ interface Props {
 }
 
 /** Explains the marks that the diagram shows. */
-export const MarkLegend = memo(function MarkLegend({
+export function MarkLegend({
   hasRetrograde,
   hasUncertainty,
   hasUncertainHouses,
@@ -84,4 +84,4 @@ export const MarkLegend = memo(function MarkLegend({
       )}
     </View>
   );
-});
+}

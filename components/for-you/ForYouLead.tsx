@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { describeLead } from '@/lib/features/for-you/change-text';
@@ -18,10 +18,7 @@ export function ForYouLead({ profileChart, onPress }: Props): ReactElement {
   const locale = useLocale();
   const { today, noon } = useToday();
   const { data: context } = usePersonalContext(profileChart, { from: noon, to: noon });
-  const text = useMemo(
-    () => context && describeLead(context, profileChart, today, locale),
-    [context, profileChart, today, locale],
-  );
+  const text = context && describeLead(context, profileChart, today, locale);
   const label = text ? locale.t('forYou:lead', { text }) : locale.t('horoscope:periods.for-you');
   return <LeadButton label={label} onPress={onPress} />;
 }

@@ -1,6 +1,6 @@
 import { endOfYear } from 'date-fns/endOfYear';
 import { startOfYear } from 'date-fns/startOfYear';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryContent } from '@/components/ui/QueryContent';
@@ -17,10 +17,7 @@ interface Props {
 }
 
 /** The changes of period, return and Sade Sati in `range`. */
-export const MajorChanges = memo(function MajorChanges({
-  range,
-  profileChart,
-}: Props): ReactElement {
+export function MajorChanges({ range, profileChart }: Props): ReactElement {
   const { t } = useTranslation('forYou');
   // Whole calendar years, so that stepping the date reuses the search.
   const searchSpan = { from: startOfYear(range.from), to: endOfYear(range.to) };
@@ -37,4 +34,4 @@ export const MajorChanges = memo(function MajorChanges({
       )}
     </QueryContent>
   );
-});
+}

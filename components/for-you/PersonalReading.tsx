@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { openRoute } from '@/components/navigation/open-route';
 import { DeferredMount } from '@/components/ui/DeferredMount';
@@ -33,14 +33,10 @@ interface Props {
   now: Date;
 }
 
-export const PersonalReading = memo(function PersonalReading({
-  context,
-  now,
-  ...cardProps
-}: Props): ReactElement {
+export function PersonalReading({ context, now, profileChart, passages }: Props): ReactElement {
   const locale = useLocale();
   const { t } = locale;
-  const { profileChart } = cardProps;
+  const cardProps = { profileChart, passages };
   const factors = listPersonalFactors(profileChart.chartWindow, now, context);
   const changes = listNextChanges(context, now);
   const nextCycle = changes.find((change) => isCycleStartWithinYear(change, now));
@@ -93,4 +89,4 @@ export const PersonalReading = memo(function PersonalReading({
       />
     </>
   );
-});
+}

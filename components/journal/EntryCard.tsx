@@ -1,5 +1,5 @@
 import type { Href } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { openRoute } from '@/components/navigation/open-route';
@@ -19,7 +19,7 @@ interface Props {
   onDelete: (entry: ListedEntry) => void;
 }
 
-export const EntryCard = memo(function EntryCard({ entry, onEdit, onDelete }: Props): ReactElement {
+export function EntryCard({ entry, onEdit, onDelete }: Props): ReactElement {
   const { t, formatCalendarDate, formatDeviceTime } = useLocale();
   const heading = getEntryHeading(entry);
   const isAnswer = entry.kind === 'answer';
@@ -68,4 +68,4 @@ export const EntryCard = memo(function EntryCard({ entry, onEdit, onDelete }: Pr
       </View>
     </Card>
   );
-});
+}

@@ -19,6 +19,7 @@ export function GlossaryScreen(): ReactElement {
   const [searchText, setSearchText] = useState('');
 
   const library = libraryQuery.data;
+  // The compiler would rebuild the list and its index whenever `searchText` changes.
   const entries = useMemo(() => library?.listGlossaryEntries(locale) ?? [], [library, locale]);
   const searchTerms = useMemo(
     () => library?.createTermSearch(entries, locale),

@@ -23,6 +23,7 @@ interface Props {
 export function SearchResults({ library, searchText, onClear }: Props): ReactElement {
   const { t } = useTranslation('learn');
   const locale = useLocale();
+  // The compiler would rebuild both indexes whenever `searchText` changes.
   const searchArticles = useMemo(() => library.createArticleSearch(locale), [library, locale]);
   const searchConcepts = useMemo(() => {
     // A subject is already listed as an article.

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -23,10 +23,11 @@ export function MatchingScreen(): ReactElement {
   useLinkedPair();
   const profileIds = useSettings((settings) => settings.matchingProfileIds);
   const chartsQuery = useProfileCharts(MATCH_ROLES.flatMap((role) => profileIds[role] ?? []));
+  const charts = chartsQuery.data;
   const [bride, groom] = MATCH_ROLES.map((role) =>
-    chartsQuery.data?.find(({ profile }) => profile.id === profileIds[role]),
+    charts?.find(({ profile }) => profile.id === profileIds[role]),
   );
-  const match = useMemo(() => bride && groom && matchProfiles({ bride, groom }), [bride, groom]);
+  const match = bride && groom && matchProfiles({ bride, groom });
   return (
     <Screen width="page">
       <View>

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { CalendarEntryRow } from '@/components/calendar/observances/CalendarEntryRow';
 import { DisclosureButton } from '@/components/ui/DisclosureButton';
@@ -15,7 +15,7 @@ import {
 import { MuhurtaDaySheet, type SearchCriteria } from './MuhurtaDaySheet';
 
 /** The accepted days of one month, then the rejected ones behind a disclosure. */
-export const MuhurtaMonth = memo(function MuhurtaMonth({
+export function MuhurtaMonth({
   days,
   purpose,
   rules,
@@ -65,4 +65,4 @@ export const MuhurtaMonth = memo(function MuhurtaMonth({
       )}
     </>
   );
-});
+}

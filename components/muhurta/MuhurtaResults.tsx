@@ -1,5 +1,5 @@
 import { hashKey } from '@tanstack/react-query';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Announcement } from '@/components/ui/Announcement';
@@ -28,13 +28,10 @@ export function MuhurtaResults({
   const { t } = locale;
   const options = useCalculationOptions();
   // Nakshatras follow the user's ayanamsa, as on the day's screen and in their charts.
-  const luminaries = useMemo(
-    () =>
-      options.ayanamsa === DEFAULT_CALCULATION_OPTIONS.ayanamsa
-        ? calendar.luminaries
-        : createLuminaries(options),
-    [options, calendar],
-  );
+  const luminaries =
+    options.ayanamsa === DEFAULT_CALCULATION_OPTIONS.ayanamsa
+      ? calendar.luminaries
+      : createLuminaries(options);
   const key = ['muhurta', calendar.place, options.ayanamsa, range, criteria.rules];
   // Stored as a hash, so that changing any criterion starts the new search.
   const [stoppedHash, setStoppedHash] = useState<string | null>(null);

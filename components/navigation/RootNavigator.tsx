@@ -1,7 +1,7 @@
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,10 +14,11 @@ export function RootNavigator(): ReactElement {
   const isDark = useResolvedColorScheme() === 'dark';
   const background = usePalette().page;
   const insets = useSafeAreaInsets();
-  const navigationTheme = useMemo(
-    () => ({ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background } }),
-    [isDark, background],
-  );
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, background },
+  };
 
   useEffect(() => applySystemTheme(theme, background), [theme, background]);
   useEffect(() => hideSplashScreen(), []);

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EventList } from '@/components/calendar/observances/EventList';
@@ -21,11 +21,8 @@ export function AlmanacDay({ date, now }: { date: string; now: Date }): ReactEle
   const context = useCalendarContext();
   const { calendar, place, zones, locale } = context;
   const options = useCalculationOptions();
-  const almanac = useMemo(
-    () => computePlaceAlmanac(date, place, zones, locale, options),
-    [date, place, zones, options, locale],
-  );
-  const observances = useMemo(() => listVisibleObservances(date, date, context), [date, context]);
+  const almanac = computePlaceAlmanac(date, place, zones, locale, options);
+  const observances = listVisibleObservances(date, date, context);
   if (!almanac) return <Notice message={t('skippedDate')} />;
 
   const day = calendar.getDay(date);

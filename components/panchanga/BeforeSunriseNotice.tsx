@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { TimeRow } from '@/components/calendar/TimeRow';
@@ -17,7 +17,7 @@ export function BeforeSunriseNotice({ day, now }: { day: SunriseDay; now: Date }
   const { calendar, locale } = context;
   const { t } = locale;
   const options = useCalculationOptions();
-  const luminaries = useMemo(() => createLuminaries(options), [options]);
+  const luminaries = createLuminaries(options);
   const message = t('panchanga:beforeStart', {
     vara: getLimbName('vara', calendar.getPreviousDay(day).weekday, locale),
     time: formatPlaceTime(day.from, day.date, context),

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { UncertainText } from '@/components/chart/UncertainText';
@@ -20,12 +20,10 @@ export function MoonStrengthCard({ almanac }: { almanac: PlaceAlmanac }): ReactE
   const { t } = locale;
   const profileChart = useActiveChart().data;
   const selections = useSettings((settings) => settings.selectedBirthSigns);
-  const periods = useMemo(() => {
-    if (!profileChart) return null;
-    const birthSign = resolveBirthSign(profileChart, 'moon', selections);
-    return listStrengthPeriods(almanac, profileChart.chartWindow, birthSign, locale);
-  }, [almanac, profileChart, selections, locale]);
-  if (!profileChart || !periods) return null;
+  if (!profileChart) return null;
+
+  const birthSign = resolveBirthSign(profileChart, 'moon', selections);
+  const periods = listStrengthPeriods(almanac, profileChart.chartWindow, birthSign, locale);
 
   return (
     <Card className="gap-0">

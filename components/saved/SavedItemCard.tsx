@@ -1,5 +1,5 @@
 import type { Href } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -21,7 +21,7 @@ interface Props {
   onDelete: (refId: string) => void;
 }
 
-export const SavedItemCard = memo(function SavedItemCard({ item, onDelete }: Props): ReactElement {
+export function SavedItemCard({ item, onDelete }: Props): ReactElement {
   const { t } = useTranslation('saved');
   const { formatDeviceTime } = useLocale();
   return (
@@ -56,4 +56,4 @@ export const SavedItemCard = memo(function SavedItemCard({ item, onDelete }: Pro
       </View>
     </Card>
   );
-});
+}

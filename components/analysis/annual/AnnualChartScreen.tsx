@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChartStudyScreen } from '@/components/analysis/ChartStudyScreen';
@@ -14,7 +14,7 @@ function AnnualChartContent({ profileChart }: { profileChart: ProfileChart }): R
   const runningAge = findSolarAge(profileChart.chartWindow, useDeviceNoon());
   const [selectedAge, setSelectedAge] = useState<number | null>(null);
   const age = selectedAge ?? runningAge;
-  const section = useMemo(() => createAnnualSection(age), [age]);
+  const section = createAnnualSection(age);
   return (
     <>
       <YearPicker

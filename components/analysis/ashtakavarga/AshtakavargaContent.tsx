@@ -32,6 +32,7 @@ export function AshtakavargaContent({
   const [source, setSource] = useChoice('ashtakavargaSource');
   const [openSign, setOpenSign] = useState<number | null>(null);
   const { profile, chartWindow } = profileChart;
+  // The compiler would recompute this whenever `source` changes.
   const points = useMemo(() => resolveAshtakavarga(chartWindow), [chartWindow]);
   const ascendant = buildNatalDiagram(chartWindow)?.ascendant;
 

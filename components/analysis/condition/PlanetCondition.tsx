@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ChartSectionView } from '@/components/chart/section/ChartSectionView';
@@ -15,7 +15,7 @@ interface Props {
 
 export function PlanetCondition({ profileChart, body }: Props): ReactElement {
   const locale = useLocale();
-  const section = useMemo(() => createConditionSection(body), [body]);
+  const section = createConditionSection(body);
   return (
     <View className="pt-2">
       <Text variant="eyebrow" role="heading" aria-level={3}>

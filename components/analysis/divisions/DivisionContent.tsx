@@ -32,10 +32,11 @@ export function DivisionContent({ profileChart, division }: Props): ReactElement
   const locale = useLocale();
   const [isComparing, setIsComparing] = useChoice('comparesDivision');
   const { chartWindow } = profileChart;
+  // The compiler would recompute this whenever `isComparing` changes.
   const resolved = useMemo(() => resolveDivision(chartWindow, division), [chartWindow, division]);
   const diagram = buildDivisionDiagram(chartWindow, resolved);
   const natalDiagram = diagram && division !== RASHI ? buildNatalDiagram(chartWindow) : null;
-  const section = useMemo(() => createDivisionSection(division, resolved), [division, resolved]);
+  const section = createDivisionSection(division, resolved);
   const title = getDivisionLabel(division, locale);
   const hasTwoDiagrams = isComparing && diagram !== null && natalDiagram !== null;
   return (

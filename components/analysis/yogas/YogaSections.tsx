@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -53,7 +53,7 @@ function YogaRuleSection({ title, ids }: { title: string; ids: YogaId[] }): Reac
 
 export function YogaSections({ profileChart }: { profileChart: ProfileChart }): ReactElement {
   const { t } = useTranslation('yogas');
-  const yogas = useMemo(() => resolveYogas(profileChart.chartWindow), [profileChart.chartWindow]);
+  const yogas = resolveYogas(profileChart.chartWindow);
   const filterYogas = (status: ResolvedYoga['status']): ResolvedYoga[] =>
     yogas.filter((yoga) => yoga.status === status);
   const absentIds = filterYogas('absent').map((yoga) => yoga.id);

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useCalendarContext } from '@/lib/features/calendar/calendar-context';
 import type { FamilyDay } from '@/lib/features/calendar/family/family-days';
@@ -8,11 +8,7 @@ import { describeObservanceHour, describeOtherDay } from '@/lib/features/calenda
 import { CalendarEntryRow } from '../observances/CalendarEntryRow';
 import { FamilyDaySheet } from './FamilyDaySheet';
 
-export const FamilyDayRow = memo(function FamilyDayRow({
-  familyDay,
-}: {
-  familyDay: FamilyDay;
-}): ReactElement {
+export function FamilyDayRow({ familyDay }: { familyDay: FamilyDay }): ReactElement {
   const context = useCalendarContext();
   const { locale } = context;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -31,4 +27,4 @@ export const FamilyDayRow = memo(function FamilyDayRow({
       )}
     </>
   );
-});
+}

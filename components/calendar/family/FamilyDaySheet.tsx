@@ -28,7 +28,8 @@ export function FamilyDaySheet({ familyDay, onClose }: Props): ReactElement {
   const { content, locale } = context;
   const { t } = locale;
   const { familyDate, candidateIndex, date, basis, decision, isMonthDoubled } = familyDay;
-  const { candidates, occasion, source, reckoning = context.reckoning } = familyDate;
+  const { candidates, occasion, source } = familyDate;
+  const reckoning = familyDate.reckoning ?? context.reckoning;
   const event = createFamilyEvent(familyDay, context);
   const condition = describeCondition(familyDay, locale);
 

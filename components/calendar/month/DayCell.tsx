@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { SmallMoonDisc } from '@/components/glyphs/MoonDisc';
@@ -30,13 +30,7 @@ interface Props {
   hasNames: boolean;
 }
 
-export const DayCell = memo(function DayCell({
-  day,
-  eclipse,
-  familyDays,
-  isToday,
-  hasNames,
-}: Props): ReactElement {
+export function DayCell({ day, eclipse, familyDays, isToday, hasNames }: Props): ReactElement {
   const context = useCalendarContext();
   const { locale } = context;
   const { t, formatCalendarDate } = locale;
@@ -123,4 +117,4 @@ export const DayCell = memo(function DayCell({
         ))}
     </Pressable>
   );
-});
+}

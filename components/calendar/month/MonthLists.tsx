@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -14,7 +14,7 @@ import {
 import { EventList } from '../observances/EventList';
 
 /** The observances of `days`, and the lunar months that they span. */
-export const MonthLists = memo(function MonthLists({ days }: { days: MonthDay[] }): ReactElement {
+export function MonthLists({ days }: { days: MonthDay[] }): ReactElement {
   const context = useCalendarContext();
   const { locale, reckoning } = context;
   const { t, formatCalendarDate } = locale;
@@ -60,4 +60,4 @@ export const MonthLists = memo(function MonthLists({ days }: { days: MonthDay[] 
       </RowGroup>
     </>
   );
-});
+}

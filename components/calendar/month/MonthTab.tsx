@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { DeferredMount } from '@/components/ui/DeferredMount';
@@ -20,11 +20,11 @@ import { TodayHero } from './TodayHero';
 /** Seven 44-point targets and the card's border. */
 const MIN_GRID_WIDTH = 7 * SPACING.target + 2;
 
-export const MonthTab = memo(function MonthTab(period: PeriodSelection): ReactElement {
+export function MonthTab(period: PeriodSelection): ReactElement {
   const context = useCalendarContext();
   const { width } = useWindowDimensions();
   const monthStart = getMonthStart(period.date);
-  const days = useMemo(() => listMonthDays(monthStart, context), [monthStart, context]);
+  const days = listMonthDays(monthStart, context);
   const eclipses = useLocalEclipses(monthStart, getMonthEnd(monthStart)).data;
   const familyDays = useFamilyDays(monthStart, getMonthEnd(monthStart));
   // The grid paints first, and the lists follow in an interruptible render.
@@ -57,4 +57,4 @@ export const MonthTab = memo(function MonthTab(period: PeriodSelection): ReactEl
       </View>
     </View>
   );
-});
+}

@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { GradientCard } from '@/components/ui/GradientCard';
@@ -21,12 +21,12 @@ function describeWait(today: string, date: string, { t, formatCalendarDate }: Lo
   return t('calendar:hero.inDays', { count, date: formatCalendarDate(date, 'weekdayDayMonth') });
 }
 
-export const TodayHero = memo(function TodayHero({ today }: { today: string }): ReactElement {
+export function TodayHero({ today }: { today: string }): ReactElement {
   const context = useCalendarContext();
   const { calendar, locale } = context;
   const { t, formatCalendarDate } = locale;
-  const next = useMemo(() => findNextObservance(today, context), [today, context]);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const next = findNextObservance(today, context);
   const eyebrowKey = calendar.getDay(today).hasSunrise ? 'today' : 'todayWithoutSunrise';
   return (
     <GradientCard contentClassName="gap-0 p-0">
@@ -62,4 +62,4 @@ export const TodayHero = memo(function TodayHero({ today }: { today: string }): 
       {isSheetOpen && <ObservanceSheet observance={next} onClose={() => setIsSheetOpen(false)} />}
     </GradientCard>
   );
-});
+}

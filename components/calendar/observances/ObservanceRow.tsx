@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import type { Observance } from '@/lib/domain/calendar/observances/find-observances';
 import { useCalendarContext } from '@/lib/features/calendar/calendar-context';
@@ -11,11 +11,7 @@ import {
 import { CalendarEntryRow } from './CalendarEntryRow';
 import { ObservanceSheet } from './ObservanceSheet';
 
-export const ObservanceRow = memo(function ObservanceRow({
-  observance,
-}: {
-  observance: Observance;
-}): ReactElement {
+export function ObservanceRow({ observance }: { observance: Observance }): ReactElement {
   const context = useCalendarContext();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
@@ -33,4 +29,4 @@ export const ObservanceRow = memo(function ObservanceRow({
       )}
     </>
   );
-});
+}

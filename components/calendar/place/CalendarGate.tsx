@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
@@ -7,7 +7,7 @@ import { PlaceCalendar } from '@/lib/domain/calendar/place-calendar';
 import { CalendarProvider } from '@/lib/features/calendar/calendar-context';
 import { saveAlmanacPlace } from '@/lib/features/panchanga/save-place';
 import type { StoredPlace } from '@/lib/features/pickers/place-input';
-import { useZones } from '@/lib/features/pickers/use-zones';
+import { useZones, type Zones } from '@/lib/features/pickers/use-zones';
 import { useContent } from '@/lib/platform/query/use-content';
 import { useSettings } from '@/lib/platform/settings/settings-store';
 import { useLocale } from '@/lib/platform/settings/use-locale';
@@ -19,6 +19,15 @@ interface Props {
   /** Shown until `children` render. Omit it inside a frame that has a title. */
   title?: string;
   children: (openPlaceSheet: () => void) => ReactElement;
+}
+
+function createPlaceValues(
+  place: StoredPlace | null,
+  zones: Zones | undefined,
+): { place: StoredPlace; zones: Zones; calendar: PlaceCalendar } | null {
+  if (!place || !zones?.findZoneId(place.timeZoneId)) return null;
+  const { latitude, longitude, timeZoneId: zone } = place;
+  return { place, zones, calendar: new PlaceCalendar({ latitude, longitude, zone }, zones) };
 }
 
 /** Asks for a place if there is none, then renders a screen that can call `useCalendarContext`. */
@@ -34,17 +43,9 @@ export function CalendarGate({ title, children }: Props): ReactElement {
   const zones = zonesQuery.data;
   const content = contentQuery.data;
 
-  const placeValues = useMemo(() => {
-    if (!place || !zones?.findZoneId(place.timeZoneId)) return null;
-    const { latitude, longitude, timeZoneId: zone } = place;
-    return { place, zones, calendar: new PlaceCalendar({ latitude, longitude, zone }, zones) };
-  }, [place, zones]);
-  const context = useMemo(
-    () =>
-      placeValues &&
-      content && { ...placeValues, content, locale, reckoning, tradition, visibleGroups },
-    [placeValues, content, locale, reckoning, tradition, visibleGroups],
-  );
+  const placeValues = createPlaceValues(place, zones);
+  const context = placeValues &&
+    content && { ...placeValues, content, locale, reckoning, tradition, visibleGroups };
 
   function openSheet(): void {
     setIsSheetOpen(true);

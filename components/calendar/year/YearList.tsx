@@ -1,5 +1,5 @@
 import { monthsInYear } from 'date-fns/constants';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ProgressMeter } from '@/components/ui/ProgressMeter';
@@ -21,7 +21,7 @@ interface Props {
   query: string;
 }
 
-export const YearList = memo(function YearList({ year, group, query }: Props): ReactElement {
+export function YearList({ year, group, query }: Props): ReactElement {
   const context = useCalendarContext();
   const { t, formatCalendarDate } = context.locale;
   const yearQuery = useYearObservances(year);
@@ -74,4 +74,4 @@ export const YearList = memo(function YearList({ year, group, query }: Props): R
       {renderYear}
     </QueryContent>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -25,10 +25,7 @@ interface Props {
 export function RunningPeriodsCard({ profileChart, timeline, now }: Props): ReactElement {
   const { t } = useTranslation('chart');
   const locale = useLocale();
-  const runningPeriods = useMemo(
-    () => buildRunningPeriods(timeline, profileChart, locale, now),
-    [timeline, profileChart, locale, now],
-  );
+  const runningPeriods = buildRunningPeriods(timeline, profileChart, locale, now);
   return (
     <Card className="gap-1">
       <Text variant="eyebrow" role="heading" aria-level={2}>

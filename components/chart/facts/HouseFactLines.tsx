@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 
 import { createHouseSection } from '@/lib/features/chart/sections/house-section';
 import type { ProfileChart } from '@/lib/features/chart/types';
@@ -12,6 +12,6 @@ interface Props {
 
 /** The sign, occupants and ruler of a natal house. `profileChart` must have a birth time. */
 export function HouseFactLines({ profileChart, house }: Props): ReactElement {
-  const section = useMemo(() => createHouseSection(house), [house]);
+  const section = createHouseSection(house);
   return <ChartSectionView section={section} profileChart={profileChart} />;
 }

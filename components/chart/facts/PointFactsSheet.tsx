@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { PlanetCondition } from '@/components/analysis/condition/PlanetCondition';
 import { BodyGlyph } from '@/components/glyphs/BodyGlyph';
@@ -22,7 +22,7 @@ interface Props {
 
 export function PointFactsSheet({ profileChart, point, onClose, footer }: Props): ReactElement {
   const locale = useLocale();
-  const section = useMemo(() => createPlacementSection(point), [point]);
+  const section = createPlacementSection(point);
   return (
     <Sheet title={section.getTitle(locale)} onClose={onClose} footer={footer}>
       <TermIntroduction term={point}>

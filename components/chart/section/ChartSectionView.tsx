@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { RuleNote } from '@/components/analysis/RuleNote';
@@ -56,19 +56,10 @@ function BlockView({
   }
 }
 
-interface Props extends SectionTableOptions {
-  /** Recomputed when its identity changes, so memoize a section that a function creates. */
-  section: ChartSection;
-}
-
-/** Computes a section when mounted, and draws its blocks. The caller draws the title. */
-export function ChartSectionView({ section, ...options }: Props): ReactNode {
-  const locale = useLocale();
-  const { profileChart } = options;
-  const blocks = useMemo(
-    () => section.buildBlocks(profileChart, locale),
-    [section, profileChart, locale],
-  );
+function BlockList({
+  blocks,
+  ...options
+}: SectionTableOptions & { blocks: SectionBlock[] }): ReactNode {
   // On wide screens a leading diagram takes one column, and the other blocks take the second.
   const hasTwoColumns = blocks[0]?.kind === 'diagram';
   const isHalfWidth = hasTwoColumns || options.isHalfWidth;
@@ -76,4 +67,16 @@ export function ChartSectionView({ section, ...options }: Props): ReactNode {
     <BlockView key={index} {...options} isHalfWidth={isHalfWidth} block={block} />
   ));
   return hasTwoColumns ? <TwoColumns start={views[0]} end={views.slice(1)} /> : views;
+}
+
+interface Props extends SectionTableOptions {
+  /** Recomputed when its identity changes. */
+  section: ChartSection;
+}
+
+/** Computes a section when mounted, and draws its blocks. The caller draws the title. */
+export function ChartSectionView({ section, profileChart, ...options }: Props): ReactElement {
+  const locale = useLocale();
+  const blocks = section.buildBlocks(profileChart, locale);
+  return <BlockList {...options} profileChart={profileChart} blocks={blocks} />;
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RuleNote } from '@/components/analysis/RuleNote';
@@ -82,7 +82,7 @@ export function WorkingFacts({
   profileChart,
   getWorking,
 }: ChartProps & { getWorking: () => Working }): ReactElement {
-  const { facts, rule } = useMemo(() => getWorking(), [getWorking]);
+  const { facts, rule } = getWorking();
   return (
     <>
       <FactList profileChart={profileChart} facts={facts} />

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { SourceBadge } from '@/components/saved/SourceBadge';
@@ -22,7 +22,7 @@ interface Props {
 export function PortraitCard({ profileChart, passages }: Props): ReactElement {
   const locale = useLocale();
   const { chartWindow } = profileChart;
-  const features = useMemo(() => selectPortraitFeatures(chartWindow), [chartWindow]);
+  const features = selectPortraitFeatures(chartWindow);
   return (
     <GradientCard contentClassName="gap-0 py-3">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { FactList } from '@/components/chart/section/FigureText';
 import { ArticleLink } from '@/components/glossary/ArticleLink';
@@ -15,10 +15,7 @@ export function SunSignsRow({ profileChart }: { profileChart: ProfileChart }): R
   const { t } = locale;
   const isLargeText = useIsLargeText();
   const { chartWindow } = profileChart;
-  const { title, comparison, facts, reason } = useMemo(
-    () => describeSunSigns(chartWindow, locale),
-    [chartWindow, locale],
-  );
+  const { title, comparison, facts, reason } = describeSunSigns(chartWindow, locale);
   return (
     <ReasonButton
       body="sun"

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { ProfileMultiPickerSheet } from '@/components/profiles/picker/ProfileMultiPickerSheet';
 import { Button } from '@/components/ui/Button';
@@ -25,13 +25,9 @@ export function Comparison({ person, matchRole, partners, onOpenMatch }: Props):
   const { t } = locale;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { id, name } = person.profile;
-  const rows = useMemo(
-    () =>
-      partners
-        .filter(({ profile }) => profile.id !== person.profile.id)
-        .map((partner) => buildComparisonRow(person, matchRole, partner, locale)),
-    [partners, person, matchRole, locale],
-  );
+  const rows = partners
+    .filter(({ profile }) => profile.id !== person.profile.id)
+    .map((partner) => buildComparisonRow(person, matchRole, partner, locale));
   const title = t('matching:comparison.title', { name });
   const chooseAction = {
     label: t('matching:comparison.choose'),
@@ -39,7 +35,8 @@ export function Comparison({ person, matchRole, partners, onOpenMatch }: Props):
   };
 
   function openMatch(partnerId: string): void {
-    const matchingProfileIds = { [matchRole]: id, [getOtherRole(matchRole)]: partnerId };
+    const partnerRole = getOtherRole(matchRole);
+    const matchingProfileIds = { [matchRole]: id, [partnerRole]: partnerId };
     void updateSettings({ matchingProfileIds, comparedRole: matchRole });
     onOpenMatch();
   }

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -21,11 +21,7 @@ interface Props {
   onDelete: (profile: ProfileRow) => void;
 }
 
-export const ProfileListItem = memo(function ProfileListItem({
-  profile,
-  isActive,
-  onDelete,
-}: Props): ReactElement {
+export function ProfileListItem({ profile, isActive, onDelete }: Props): ReactElement {
   const { t } = useTranslation('profiles');
   const [isExpanded, setIsExpanded] = useState(false);
   const isLargeText = useIsLargeText();
@@ -66,4 +62,4 @@ export const ProfileListItem = memo(function ProfileListItem({
       {isExpanded && <ProfileDetails profile={profile} onDelete={() => onDelete(profile)} />}
     </Card>
   );
-});
+}

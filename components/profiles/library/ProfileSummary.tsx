@@ -1,4 +1,4 @@
-import { memo, type PropsWithChildren, type ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,7 +13,7 @@ import { MoonLine } from './MoonLine';
 const LINE_CLASSES = 'flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5';
 
 /** The content of a profile's row in every list. `children` are further badges after the name. */
-export const ProfileSummary = memo(function ProfileSummary({
+export function ProfileSummary({
   profile,
   children,
 }: PropsWithChildren<{ profile: ProfileRow }>): ReactElement {
@@ -47,4 +47,4 @@ export const ProfileSummary = memo(function ProfileSummary({
       <MoonLine profile={profile} />
     </View>
   );
-});
+}

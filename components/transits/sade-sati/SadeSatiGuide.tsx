@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -36,7 +36,7 @@ function PhasePassage({ phase }: { phase: (typeof SADE_SATI_PHASES)[number] }): 
   );
 }
 
-export const SadeSatiGuide = memo(function SadeSatiGuide(): ReactElement {
+export function SadeSatiGuide(): ReactElement {
   const { t } = useTranslation(['transits', 'chart']);
   const { ayanamsa } = useCalculationOptions();
   return (
@@ -54,4 +54,4 @@ export const SadeSatiGuide = memo(function SadeSatiGuide(): ReactElement {
       <RuleNote rule={t('sadeSati.rule', { ayanamsa: t(`chart:ayanamsas.${ayanamsa}`) })} />
     </>
   );
-});
+}

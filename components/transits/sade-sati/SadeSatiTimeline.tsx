@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -25,7 +25,7 @@ interface Props {
   ingresses: IngressEvent[];
 }
 
-export const SadeSatiTimeline = memo(function SadeSatiTimeline({
+export function SadeSatiTimeline({
   moonSign,
   isCertain,
   birthDate,
@@ -74,4 +74,4 @@ export const SadeSatiTimeline = memo(function SadeSatiTimeline({
       ))}
     </View>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { QueryContent } from '@/components/ui/QueryContent';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -16,40 +16,51 @@ interface Props {
   profileChart: ProfileChart | null;
 }
 
+function EventMonth({
+  monthEvents,
+  range,
+  profileChart,
+}: Omit<Props, 'includesMoon'> & { monthEvents: UpcomingEvent[] }): ReactElement | null {
+  const { formatDeviceTime } = useLocale();
+  const events = monthEvents.filter(({ instant }) => containsInstant(range, instant));
+  if (events.length === 0) return null;
+
+  return (
+    <RowGroup title={formatDeviceTime(range.from, 'monthYear')}>
+      {events.map((event) => (
+        <SkyEventRow
+          key={`${event.body}-${event.instant.getTime()}`}
+          event={event}
+          profileChart={profileChart}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
 /**
  * The events of the first month of `range`, followed recursively by the rest once that month has
  * loaded. So one task never searches or renders more than a month of new events.
  */
-export const EventMonths = memo(function EventMonths(props: Props): ReactElement {
-  const { formatDeviceTime } = useLocale();
-  const { range, includesMoon, profileChart } = props;
+export function EventMonths({ range, includesMoon, profileChart }: Props): ReactElement {
   const month = getCalendarMonth(range.from);
   const eventsQuery = useMonthEvents(month, includesMoon);
-
-  function renderMonth(monthEvents: UpcomingEvent[]): ReactElement | null {
-    const events = monthEvents.filter(({ instant }) => containsInstant(range, instant));
-    if (events.length === 0) return null;
-    return (
-      <RowGroup title={formatDeviceTime(month.from, 'monthYear')}>
-        {events.map((event) => (
-          <SkyEventRow
-            key={`${event.body}-${event.instant.getTime()}`}
-            event={event}
-            profileChart={profileChart}
-          />
-        ))}
-      </RowGroup>
-    );
-  }
+  const laterMonths = month.to < range.to && (
+    <EventMonths
+      range={{ from: month.to, to: range.to }}
+      includesMoon={includesMoon}
+      profileChart={profileChart}
+    />
+  );
 
   return (
     <QueryContent query={eventsQuery}>
-      {(monthEvents) => (
+      {(events) => (
         <>
-          {renderMonth(monthEvents)}
-          {month.to < range.to && <EventMonths {...props} range={{ ...range, from: month.to }} />}
+          <EventMonth monthEvents={events} range={range} profileChart={profileChart} />
+          {laterMonths}
         </>
       )}
     </QueryContent>
   );
-});
+}

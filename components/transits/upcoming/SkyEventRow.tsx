@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { BodyGlyph } from '@/components/glyphs/BodyGlyph';
@@ -26,7 +26,7 @@ function openEclipses(instant: Date): void {
   openRoute({ pathname: '/calendar', params: { tab: 'eclipses', date: getDeviceDate(instant) } });
 }
 
-export const SkyEventRow = memo(function SkyEventRow({ event, profileChart }: Props): ReactElement {
+export function SkyEventRow({ event, profileChart }: Props): ReactElement {
   const locale = useLocale();
   const isEclipse = event.kind === 'eclipse';
   const isMajor = isEclipse || (event.kind === 'ingress' && isSlowBody(event.body));
@@ -65,4 +65,4 @@ export const SkyEventRow = memo(function SkyEventRow({ event, profileChart }: Pr
       </View>
     </View>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -27,7 +27,7 @@ export function UpcomingTab({ date, profileChart }: Props): ReactElement {
   const [includesMoon, setIncludesMoon] = useChoice('includesMoonEvents');
   // The date bar paints first, and the year's list follows in an interruptible render.
   const deferredDate = useDeferredValue(date);
-  const range = useMemo(() => getUpcomingRange(deferredDate), [deferredDate]);
+  const range = getUpcomingRange(deferredDate);
   return (
     <View className="w-full max-w-column gap-3 self-center">
       <Text variant="caption" className="text-center">

@@ -53,6 +53,7 @@ export function useChatAvailability(): ChatAvailability {
     queryFn: async () => chat.getStatus(await tokenStorage.getToken()),
     refetchInterval: ({ state }) => getResetDelayMs(state.data) || false,
   });
+  // Each new identity of a focus effect sends a request, so it must not depend on the compiler.
   const checkStatus = useCallback(() => void refetch({ cancelRefetch: false }), [refetch]);
   useFocusEffect(checkStatus);
 

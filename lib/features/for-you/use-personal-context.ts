@@ -1,5 +1,4 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useCallback } from 'react';
 
 import type { CalculationOptions } from '@/lib/domain/astrology';
 import {
@@ -35,13 +34,12 @@ export function usePersonalContext(
 ): UseQueryResult<PersonalContext> {
   const { options } = profileChart.chartWindow;
   const selections = useSettings((settings) => settings.selectedBirthSigns);
-  const selectContext = useCallback(
-    (stays: SlowStay[]) => {
-      const moonSign = resolveBirthSign(profileChart, 'moon', selections);
-      return createPersonalContext(profileChart.chartWindow, stays, moonSign);
-    },
-    [profileChart, selections],
-  );
+
+  function selectContext(stays: SlowStay[]): PersonalContext {
+    const moonSign = resolveBirthSign(profileChart, 'moon', selections);
+    return createPersonalContext(profileChart.chartWindow, stays, moonSign);
+  }
+
   return useQuery({
     queryKey: ['slow-stays', span, options],
     queryFn: ({ signal }) => searchSlowStays(span, options, signal),

@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import {
   composeReading,
   listNotableEvents,
@@ -17,8 +15,6 @@ export function useHoroscope(
   content: HoroscopeContent,
 ): { reading: EditorialReading; notableEvents: NotableEvent[] } {
   const options = useCalculationOptions();
-  return useMemo(() => {
-    const request = { sign, period, date, clock: DEVICE_CLOCK, options };
-    return { reading: composeReading(request, content), notableEvents: listNotableEvents(request) };
-  }, [sign, period, date, options, content]);
+  const request = { sign, period, date, clock: DEVICE_CLOCK, options };
+  return { reading: composeReading(request, content), notableEvents: listNotableEvents(request) };
 }

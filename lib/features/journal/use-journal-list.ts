@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import { loadNextPage, useLocalPages } from '@/lib/platform/query/use-local-pages';
 import { useLocalQuery } from '@/lib/platform/query/use-local-query';
 import type { Database } from '@/lib/platform/storage/local-store';
@@ -48,10 +46,7 @@ export function useJournalList({ filter, query, isSearchFocused }: ListRequest):
     tables: LISTED_TABLES,
     read: async (database, userId) => (needsIndex ? readSearchIndex(database, userId) : []),
   });
-  const matches = useMemo(
-    () => index.data && searchEntries(index.data, query, filter),
-    [index.data, query, filter],
-  );
+  const matches = index.data && searchEntries(index.data, query, filter);
 
   function loadMore(): void {
     if (!isSearching) void loadNextPage(pages);

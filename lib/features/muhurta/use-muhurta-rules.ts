@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import { listPossibleValues, resolvePlacement } from '@/lib/domain/astrology';
 import type { MuhurtaPurpose, TravelDirection } from '@/lib/domain/calendar/customs';
 import { createPersonalRules } from '@/lib/domain/calendar/muhurta/personal-rules';
@@ -33,17 +31,11 @@ export function useMuhurtaRules(
   profileCharts: ProfileChart[] | undefined,
 ): RuleSelection {
   const [disabledKeys, setDisabledKeys] = useChoice('disabledMuhurtaRules');
-  const rules = useMemo(
-    () => [
-      ...listMuhurtaRules(purpose, direction),
-      ...(profileCharts ?? []).flatMap(listProfileRules),
-    ],
-    [purpose, direction, profileCharts],
-  );
-  const enabledRules = useMemo(
-    () => rules.filter((rule) => !disabledKeys.includes(getRuleKey(purpose, rule))),
-    [rules, purpose, disabledKeys],
-  );
+  const rules = [
+    ...listMuhurtaRules(purpose, direction),
+    ...(profileCharts ?? []).flatMap(listProfileRules),
+  ];
+  const enabledRules = rules.filter((rule) => !disabledKeys.includes(getRuleKey(purpose, rule)));
 
   function setRuleEnabled(rule: MuhurtaRule, isEnabled: boolean): void {
     const key = getRuleKey(purpose, rule);

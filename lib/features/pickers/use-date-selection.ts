@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { addCalendarDays } from '@/lib/domain/time/calendar-date';
 
@@ -15,10 +15,11 @@ export function useDateSelection(today: string): DateSelection {
   const [selectedDate, selectDate] = useState<string | null>(null);
   // Today is stored as null, however it was reached, so that `date` follows it past midnight.
   if (selectedDate === today) selectDate(null);
-  const shiftDate = useCallback(
-    (dayCount: number) => selectDate((previous) => addCalendarDays(previous ?? today, dayCount)),
-    [today],
-  );
+
+  function shiftDate(dayCount: number): void {
+    selectDate((previous) => addCalendarDays(previous ?? today, dayCount));
+  }
+
   const date = selectedDate ?? today;
   return { date, isToday: date === today, selectDate, shiftDate };
 }

@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import { LANGUAGE_CODES, loadContent } from '@/content/languages';
 import { useLazyModule } from '@/lib/platform/query/use-lazy-module';
 import { useLocale } from '@/lib/platform/settings/use-locale';
@@ -20,7 +18,7 @@ function loadCountryNames(): Promise<Record<string, string>[]> {
 export function useZoneDirectory(zones: Zones): ZoneDirectory {
   const { language } = useLocale();
   const { data: nameTables } = useLazyModule('country-names', loadCountryNames);
-  const searchZones = useMemo(() => zones.createZoneSearch(nameTables), [zones, nameTables]);
+  const searchZones = zones.createZoneSearch(nameTables);
   return {
     searchZones,
     getCountryName(zoneId) {

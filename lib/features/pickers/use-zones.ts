@@ -5,7 +5,11 @@ import { useLazyModule } from '@/lib/platform/query/use-lazy-module';
 
 export type { Zones };
 
+function importZones(): Promise<Zones> {
+  return import('@/lib/domain/zones');
+}
+
 /** Loads the zone data on first use. */
 export function useZones(): UseQueryResult<Zones> {
-  return useLazyModule('zones', () => import('@/lib/domain/zones'));
+  return useLazyModule('zones', importZones);
 }

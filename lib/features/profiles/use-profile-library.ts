@@ -1,5 +1,5 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { loadNextPage } from '@/lib/platform/query/use-local-pages';
 import { useLocalQuery } from '@/lib/platform/query/use-local-query';
@@ -39,10 +39,7 @@ export function useProfileLibrary(): ProfileLibrary {
     tables: [profiles],
     read: async (database, userId) => (needsIndex ? buildSearchIndex(database, userId) : null),
   });
-  const rowIdsJson = useMemo(
-    () => (index && searchText ? searchProfiles(index, searchText) : undefined),
-    [index, searchText],
-  );
+  const rowIdsJson = index && searchText ? searchProfiles(index, searchText) : undefined;
   const query = useBirthProfiles({ sortOrder, groupName, rowIdsJson });
   const hasCurrentRows = !query.isPlaceholderData;
   // The deferred value lags by one render, so it is still false when a new filter's rows arrive.

@@ -1,5 +1,4 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
 
 import { useLocalMutation } from '@/lib/platform/query/use-local-mutation';
 import { useServices } from '@/lib/platform/services/services-context';
@@ -31,7 +30,7 @@ function showUndoToast(newRows: SavedItemRow[], onUndo: (rows: SavedItemRow[]) =
 /** `useLocalMutation` has already shown the failure. */
 function ignoreError(): void {}
 
-/** Returns a stable function that deletes the item with a given `refId` and offers Undo. */
+/** Returns a function that deletes the item with a given `refId` and offers Undo. */
 export function useDeleteSavedItem(): (refId: string) => void {
   const client = useQueryClient();
   const userId = useUserId();
@@ -40,24 +39,19 @@ export function useDeleteSavedItem(): (refId: string) => void {
   const { mutateAsync: deleteRows } = useLocalMutation(deleteSavedItem);
   const { mutateAsync: insertRows } = useLocalMutation(restoreSavedItems);
 
-  return useCallback(
-    (refId) => {
-      async function restoreRows(rows: SavedItemRow[]): Promise<void> {
-        // The old id has a tombstone that may already be synced, so each item gets a new one.
-        const items = rows.map((row) => ({ ...row, id: createId() }));
-        await insertRows(items);
-        editDisplayedItems(client, { items, edit: insertIntoPages, userId });
-      }
+  async function restoreRows(rows: SavedItemRow[]): Promise<void> {
+    // The old id has a tombstone that may already be synced, so each item gets a new one.
+    const items = rows.map((row) => ({ ...row, id: createId() }));
+    await insertRows(items);
+    editDisplayedItems(client, { items, edit: insertIntoPages, userId });
+  }
 
-      async function deleteItem(): Promise<void> {
-        const items = await deleteRows(refId);
-        if (items.length === 0) return;
-        editDisplayedItems(client, { items, edit: removeFromPages, userId });
-        showUndoToast(items, (rows) => restoreRows(rows).catch(ignoreError));
-      }
+  async function deleteItem(refId: string): Promise<void> {
+    const items = await deleteRows(refId);
+    if (items.length === 0) return;
+    editDisplayedItems(client, { items, edit: removeFromPages, userId });
+    showUndoToast(items, (rows) => restoreRows(rows).catch(ignoreError));
+  }
 
-      deleteItem().catch(ignoreError);
-    },
-    [client, createId, deleteRows, insertRows, userId],
-  );
+  return (refId) => void deleteItem(refId).catch(ignoreError);
 }

@@ -1,5 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { useMemo, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 
 import { subscribeToClock } from './use-device-date';
 
@@ -8,5 +8,5 @@ export function useCurrentMinute(): Date {
   const epochMinute = useSyncExternalStore(subscribeToClock, () =>
     Math.floor(Date.now() / millisecondsInMinute),
   );
-  return useMemo(() => new Date(epochMinute * millisecondsInMinute), [epochMinute]);
+  return new Date(epochMinute * millisecondsInMinute);
 }

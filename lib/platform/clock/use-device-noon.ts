@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import { DEVICE_CLOCK, getLocalNoon } from '@/lib/domain/time/local-clock';
 
 import { useDeviceDate } from './use-device-date';
@@ -7,5 +5,5 @@ import { useDeviceDate } from './use-device-date';
 /** Local noon of today. It stands for the whole day where dates are only accurate to a day. */
 export function useDeviceNoon(): Date {
   const today = useDeviceDate();
-  return useMemo(() => getLocalNoon(today, DEVICE_CLOCK), [today]);
+  return getLocalNoon(today, DEVICE_CLOCK);
 }

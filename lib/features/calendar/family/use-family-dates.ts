@@ -1,6 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getTableName } from 'drizzle-orm';
-import { useMemo } from 'react';
 
 import { yieldToEventLoop } from '@/lib/platform/query/yield-to-event-loop';
 import { useServices } from '@/lib/platform/services/services-context';
@@ -46,8 +45,5 @@ export function useFamilyDates(): UseQueryResult<FamilyDate[]> {
 export function useFamilyDays(from: string, to: string): FamilyDay[] {
   const { calendar } = useCalendarContext();
   const familyDates = useFamilyDates().data;
-  return useMemo(
-    () => listFamilyDays(familyDates ?? [], { from, to }, calendar),
-    [familyDates, from, to, calendar],
-  );
+  return listFamilyDays(familyDates ?? [], { from, to }, calendar);
 }
