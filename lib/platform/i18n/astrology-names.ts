@@ -18,14 +18,17 @@ export interface AstrologyNames {
   getOrdinal(position: number): string;
 }
 
+/** Reads each table once, because a call of `t` costs far more than an index. */
 export function createAstrologyNames(style: NameStyle, t: Translate): AstrologyNames {
+  const { signs, bodies, abbreviations } = t(`names:${style}`, { returnObjects: true });
+  const nakshatras = t('names:nakshatras', { returnObjects: true });
   const ordinals = t('names:ordinals', { returnObjects: true });
   return {
-    getSignName: (sign) => t(`names:${style}.signs.${SIGN_IDS[sign]}`),
-    getBodyName: (body) => t(`names:${style}.bodies.${body}`),
-    getBodyAbbreviation: (body) => t(`names:${style}.abbreviations.${body}`),
+    getSignName: (sign) => signs[SIGN_IDS[sign]],
+    getBodyName: (body) => bodies[body],
+    getBodyAbbreviation: (body) => abbreviations[body],
     retrogradeMark: t('names:retrogradeMark'),
-    getNakshatraName: (nakshatra) => t(`names:nakshatras.${NAKSHATRA_IDS[nakshatra]}`),
+    getNakshatraName: (nakshatra) => nakshatras[NAKSHATRA_IDS[nakshatra]],
     getHouseName: (house) => t('names:house', { position: ordinals[house - 1] }),
     getOrdinal: (position) => ordinals[position - 1],
   };

@@ -19,9 +19,10 @@ export interface DateFormats {
 
 export function createDateFormats(language: Language, t: Translate): DateFormats {
   const dateLocale = getLoadedPack(language)?.dateLocale;
+  const patterns = t('datePatterns', { returnObjects: true });
 
   function formatDeviceTime(instant: Date, style: DateStyle): string {
-    return format(instant, t(`datePatterns.${style}`), { locale: dateLocale });
+    return format(instant, patterns[style], { locale: dateLocale });
   }
 
   function formatTimeAtOffset(instant: Date, offsetSeconds: number, style: DateStyle): string {
