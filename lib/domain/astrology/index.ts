@@ -19,5 +19,6 @@ export * from './sade-sati';
 export * from './sky-events';
 export * from './uncertainty';
 export * from './value-range';
+export * from './window-sky';
 export * from './zodiac';
 export * from './zodiac-position';

@@ -1,6 +1,6 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
-import { castChart, getPointPosition, type ChartWindow } from '@/lib/domain/astrology';
+import { getWindowLongitude, locateInZodiac, type ChartWindow } from '@/lib/domain/astrology';
 import { formatDegree } from '@/lib/platform/i18n/format-degree';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
@@ -14,8 +14,8 @@ export function describeExploredInstant(
   { t, names }: Locale,
 ): string {
   const point = chartWindow.hasBirthTime ? 'ascendant' : 'moon';
-  const chart = castChart({ ...chartWindow, instant }, chartWindow.options);
-  const { sign, degree } = getPointPosition(chart, point);
+  const longitude = getWindowLongitude(chartWindow, point, instant.getTime());
+  const { sign, degree } = locateInZodiac(longitude);
   const position = t('explorer:readout.position', {
     name: names.getBodyName(point),
     degree: formatDegree(degree),
