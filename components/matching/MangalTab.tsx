@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { RuleNote } from '@/components/analysis/RuleNote';
+import { CalculationNote } from '@/components/analysis/CalculationNote';
 import { FactList } from '@/components/chart/section/FigureText';
 import { MissingBirthTimeNotice } from '@/components/profiles/MissingBirthTimeNotice';
 import { Card } from '@/components/ui/Card';
@@ -24,7 +24,8 @@ function MangalCard({
   const { t } = locale;
   const profileChart = match.charts[matchRole];
   const { profile, chartWindow } = profileChart;
-  const facts = MANGAL_ORIGINS.map((origin) => ({
+  const origins = MANGAL_ORIGINS.filter((origin) => origin === 'moon' || chartWindow.hasBirthTime);
+  const facts = origins.map((origin) => ({
     label: t(`matching:mangal.origins.${origin}`),
     figure: {
       subject: t(`matching:mangal.subjects.${origin}`, { name: profile.name }),
@@ -37,7 +38,10 @@ function MangalCard({
       <FactList profileChart={profileChart} facts={facts} />
       <ExceptionLines exceptions={match.mangal[matchRole].exceptions} />
       {!chartWindow.hasBirthTime && (
-        <MissingBirthTimeNotice profileId={profile.id} message={t('matching:mangal.moonOnly')} />
+        <MissingBirthTimeNotice
+          profileId={profile.id}
+          message={t('matching:mangal.ascendantNeedsBirthTime')}
+        />
       )}
     </Card>
   );
@@ -52,7 +56,10 @@ export function MangalTab({ match }: { match: ProfileMatch }): ReactElement {
         start={<MangalCard match={match} matchRole="bride" />}
         end={<MangalCard match={match} matchRole="groom" />}
       />
-      <RuleNote rule={t('matching:mangal.rule')} />
+      <CalculationNote
+        rule={t('matching:mangal.rule')}
+        options={match.charts.bride.chartWindow.options}
+      />
     </>
   );
 }

@@ -65,8 +65,8 @@ export function MatchingContent({
         />
         <RolePicker matchRole="groom" profile={groomProfile} onSelect={assignRole} />
       </View>
+      {(!brideProfile || !groomProfile) && <Text variant="caption">{t('rolesHint')}</Text>}
       {children}
-      <Text variant="caption">{t('rolesHint')}</Text>
     </>
   );
 }

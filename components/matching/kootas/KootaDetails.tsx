@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { RuleNote } from '@/components/analysis/RuleNote';
-import { GlossaryTerm } from '@/components/glossary/GlossaryTerm';
 import { AnswerControl } from '@/components/journal/AnswerControl';
 import { SourceBadge } from '@/components/saved/SourceBadge';
 import { QuestionText } from '@/components/ui/QuestionText';
@@ -37,12 +35,10 @@ export function KootaDetails({ id, match }: { id: KootaId; match: ProfileMatch }
           refId={`/matching?bride=${bride.profile.id}&groom=${groom.profile.id}&koota=${id}`}
           title={t('matching:answerTitle', { ...getMatchNames(match), koota: name })}
           question={question}
-        />
+        >
+          <SourceBadge source="editorial" />
+        </AnswerControl>
       </QuestionText>
-      <View className="-my-2 flex-row flex-wrap items-center justify-between gap-x-2">
-        <GlossaryTerm term={id} label={t('matching:definition', { name })} variant="muted" />
-        <SourceBadge source="editorial" />
-      </View>
     </>
   );
 }

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { RuleNote } from '@/components/analysis/RuleNote';
+import { CalculationNote } from '@/components/analysis/CalculationNote';
 import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
 import { TwoColumns } from '@/components/ui/TwoColumns';
 import { describeMoonPosition } from '@/lib/features/matching/match-text';
 import type { ProfileMatch } from '@/lib/features/matching/profile-match';
@@ -42,9 +41,11 @@ export function KootasTab({ match }: { match: ProfileMatch }): ReactElement {
               title={t('matching:moon')}
               describeMoon={(moon) => describeMoonPosition(moon, locale)}
             />
-            <Text>{t('matching:total.note')}</Text>
           </Card>
-          <RuleNote rule={t('matching:rule')} />
+          <CalculationNote
+            rule={t('matching:rule')}
+            options={match.charts.bride.chartWindow.options}
+          />
         </>
       }
     />

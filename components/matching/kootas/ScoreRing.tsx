@@ -3,7 +3,7 @@ import Svg, { Circle, G, Line, Text as SvgText } from 'react-native-svg';
 
 import { CUSTOMARY_KOOTA_TOTAL, MAX_KOOTA_TOTAL } from '@/lib/domain/astrology';
 import { useLocale } from '@/lib/platform/settings/use-locale';
-import { FONT_FAMILIES, MIN_FONT_SIZES } from '@/lib/platform/theme/tokens';
+import { FONT_FAMILIES } from '@/lib/platform/theme/tokens';
 import { usePalette } from '@/lib/platform/theme/use-palette';
 
 const DIAMETER = 88;
@@ -18,7 +18,7 @@ const POSSIBLE_POINTS_OPACITY = 0.4;
 
 /** Decorative: the text beside it states the total. The customary total is half a turn. */
 export function ScoreRing({ totals }: { totals: number[] }): ReactElement {
-  const { t, script } = useLocale();
+  const { t } = useLocale();
   const palette = usePalette();
   const circle = { cx: CENTER, cy: CENTER, r: RADIUS, fill: 'none', strokeWidth: STROKE_WIDTH };
   const label = { x: CENTER, textAnchor: 'middle', fontFamily: FONT_FAMILIES.strong } as const;
@@ -54,11 +54,8 @@ export function ScoreRing({ totals }: { totals: number[] }): ReactElement {
       >
         {CUSTOMARY_KOOTA_TOTAL}
       </SvgText>
-      <SvgText {...label} y={CENTER + 3} fontSize={24} fill={palette.foreground}>
+      <SvgText {...label} y={CENTER + 9} fontSize={26} fill={palette.foreground}>
         {totals.length === 1 ? totals[0] : t('chart:uncertainty.mark')}
-      </SvgText>
-      <SvgText {...label} y={CENTER + 18} fontSize={MIN_FONT_SIZES[script]} fill={palette.muted}>
-        {t('matching:total.outOf', { max: MAX_KOOTA_TOTAL })}
       </SvgText>
     </Svg>
   );

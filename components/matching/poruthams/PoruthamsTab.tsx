@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { RuleNote } from '@/components/analysis/RuleNote';
+import { CalculationNote } from '@/components/analysis/CalculationNote';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { TwoColumns } from '@/components/ui/TwoColumns';
@@ -14,7 +14,6 @@ import { PoruthamRow } from './PoruthamRow';
 export function PoruthamsTab({ match }: { match: ProfileMatch }): ReactElement {
   const locale = useLocale();
   const { t } = locale;
-  const isUncertain = match.poruthams.some(({ occurrence }) => occurrence === 'sometimes');
   return (
     <TwoColumns
       start={
@@ -22,14 +21,18 @@ export function PoruthamsTab({ match }: { match: ProfileMatch }): ReactElement {
           <View className="gap-1 p-4">
             <Text variant="heading">{describePoruthamCount(match, locale)}</Text>
             <Text variant="muted">{t('matching:poruthams.note')}</Text>
-            {isUncertain && <Text className="text-actionText">{t('matching:uncertain')}</Text>}
           </View>
           {match.poruthams.map((porutham) => (
             <PoruthamRow key={porutham.id} {...porutham} match={match} />
           ))}
         </Card>
       }
-      end={<RuleNote rule={t('matching:poruthams.rule')} />}
+      end={
+        <CalculationNote
+          rule={t('matching:poruthams.rule')}
+          options={match.charts.bride.chartWindow.options}
+        />
+      }
     />
   );
 }

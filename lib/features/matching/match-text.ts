@@ -44,12 +44,20 @@ export function describePoruthamCount({ poruthamCounts }: ProfileMatch, locale: 
   });
 }
 
-export function describeException(
-  { id, isCertain }: ResolvedException<KootaException | MangalException>,
+/** One sentence for the exceptions that always hold, and one for those that need some birth times. */
+export function describeExceptions(
+  exceptions: ResolvedException<KootaException | MangalException>[],
   { t }: Locale,
-): string {
-  const reason = t(`matching:exceptions.reasons.${id}`);
-  return t(`matching:exceptions.${isCertain ? 'certain' : 'uncertain'}`, { reason });
+): string[] {
+  return (['certain', 'uncertain'] as const).flatMap((certainty) => {
+    const reasons = exceptions
+      .filter(({ isCertain }) => isCertain === (certainty === 'certain'))
+      .map(({ id }) => t(`matching:exceptions.reasons.${id}`));
+    // A reason can contain a comma or "and", so `formatList` would be ambiguous.
+    return reasons.length > 0
+      ? t(`matching:exceptions.${certainty}`, { reason: reasons.join('; ') })
+      : [];
+  });
 }
 
 /** For example "Libra, Swati". */

@@ -10,7 +10,7 @@ import {
 import { describeKootaInput } from '@/lib/features/matching/koota-text';
 import { describeMangal } from '@/lib/features/matching/mangal-text';
 import {
-  describeException,
+  describeExceptions,
   describePoruthamCount,
   describePossibleMoons,
   describeTotal,
@@ -40,7 +40,7 @@ function renderExceptions(
   { exceptions }: ResolvedKoota | ResolvedMangal,
   locale: Locale,
 ): SafeHtml {
-  return html`${exceptions.map((exception) => html`<p class="muted">${describeException(exception, locale)}</p>`)}`;
+  return html`${describeExceptions(exceptions, locale).map((sentence) => html`<p class="muted">${sentence}</p>`)}`;
 }
 
 export function renderKootas(match: ProfileMatch, locale: Locale): SafeHtml {
@@ -58,7 +58,7 @@ export function renderKootas(match: ProfileMatch, locale: Locale): SafeHtml {
   return html`<section>
     <h2>${describeTotal(match, locale)}</h2>
     <p>
-      ${t('matching:report.custom', { points: CUSTOMARY_KOOTA_TOTAL })} ${t('matching:total.note')}
+      ${t('matching:report.custom', { points: CUSTOMARY_KOOTA_TOTAL })} ${t('matching:report.note')}
     </p>
     ${renderReportTable([columns.koota, ...listNames(match), columns.points, columns.question], rows)}
     <p class="muted">${t('matching:rule')}</p>
