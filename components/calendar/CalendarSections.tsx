@@ -9,17 +9,16 @@ import { UnsupportedDateNotice } from '@/components/pickers/UnsupportedDateNotic
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { IconAction } from '@/components/ui/IconAction';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { clampToSupportedDate } from '@/lib/domain/time/supported-dates';
 import { useCalendarContext } from '@/lib/features/calendar/calendar-context';
 import type { TermId } from '@/lib/features/glossary/term-ids';
-import { getPlaceName } from '@/lib/features/panchanga/place-almanac';
 import { useCurrentMinute } from '@/lib/platform/clock/use-current-minute';
 
 import { CalendarOptionsSheet } from './CalendarOptionsSheet';
 import { EclipsesTab } from './eclipses/EclipsesTab';
 import { MonthTab } from './month/MonthTab';
 import { PeriodBar } from './PeriodBar';
+import { PlaceTitle } from './place/PlaceTitle';
 import { YearTab } from './year/YearTab';
 
 const CALENDAR_TABS = ['month', 'festivals', 'fasts', 'eclipses'] as const;
@@ -41,8 +40,8 @@ const TAB_TERMS: Record<(typeof CALENDAR_TABS)[number], TermId[]> = {
 };
 
 export function CalendarSections({ onChangePlace }: { onChangePlace: () => void }): ReactElement {
-  const { t } = useTranslation(['calendar', 'panchanga']);
-  const { calendar, place, locale } = useCalendarContext();
+  const { t } = useTranslation('calendar');
+  const { calendar } = useCalendarContext();
   const placeDate = calendar.getCivilDate(useCurrentMinute());
   const today = clampToSupportedDate(placeDate);
   const { date, selectDate } = useLinkedDate(today);
@@ -57,22 +56,14 @@ export function CalendarSections({ onChangePlace }: { onChangePlace: () => void 
 
   return (
     <Screen width="page" scrollResetKey={activeTab}>
-      <ScreenTitle title={t('title')} subtitle={getPlaceName(place, locale)}>
-        <View className="-mr-2 flex-row">
-          <IconAction
-            icon="location-outline"
-            color="accent"
-            label={t('panchanga:place.change')}
-            onPress={onChangePlace}
-          />
-          <IconAction
-            icon="options-outline"
-            color="accent"
-            label={t('options.title')}
-            onPress={openOptions}
-          />
-        </View>
-      </ScreenTitle>
+      <PlaceTitle title={t('title')} onChangePlace={onChangePlace}>
+        <IconAction
+          icon="options-outline"
+          color="accent"
+          label={t('options.title')}
+          onPress={openOptions}
+        />
+      </PlaceTitle>
       <View className="-my-1">
         <ChipGroup
           role="tab"

@@ -26,7 +26,7 @@ export function CalendarShortcuts({ year, today }: { year: string; today: string
       onPress: () => openRoute({ pathname: '/find-a-date', params: { from: '/calendar' } }),
     },
     {
-      icon: 'download-outline',
+      icon: 'share-outline',
       label: t('calendarExport:open'),
       onPress: () => setIsExportOpen(true),
     },

@@ -1,14 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
+import { PlaceTitle } from '@/components/calendar/place/PlaceTitle';
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { ReturnLink } from '@/components/navigation/ReturnLink';
 import { ChipField } from '@/components/ui/ChipField';
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import { IconAction } from '@/components/ui/IconAction';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Text } from '@/components/ui/Text';
 import { TwoColumns } from '@/components/ui/TwoColumns';
 import {
@@ -20,7 +19,6 @@ import type { DateRange } from '@/lib/domain/time/calendar-month';
 import { clampToSupportedDate, getComingMonths } from '@/lib/domain/time/supported-dates';
 import { useCalendarContext } from '@/lib/features/calendar/calendar-context';
 import { useProfileCharts } from '@/lib/features/chart/use-profile-charts';
-import { getPlaceName } from '@/lib/features/panchanga/place-almanac';
 import { useCurrentMinute } from '@/lib/platform/clock/use-current-minute';
 import { useMuhurtaRules } from '@/lib/features/muhurta/use-muhurta-rules';
 import { useChoice } from '@/lib/platform/settings/use-choice';
@@ -34,7 +32,7 @@ import { RulesRow } from './RulesRow';
 const INITIAL_MONTH_COUNT = 6;
 
 export function MuhurtaSearch({ onChangePlace }: { onChangePlace: () => void }): ReactElement {
-  const { calendar, content, place, locale } = useCalendarContext();
+  const { calendar, content, locale } = useCalendarContext();
   const { t } = locale;
   const today = clampToSupportedDate(calendar.getCivilDate(useCurrentMinute()));
   const [purpose, setPurpose] = useChoice('muhurtaPurpose');
@@ -86,15 +84,7 @@ export function MuhurtaSearch({ onChangePlace }: { onChangePlace: () => void }):
   return (
     <Screen width="page">
       <ReturnLink />
-      <ScreenTitle title={t('navigation.muhurta')} subtitle={getPlaceName(place, locale)}>
-        <IconAction
-          icon="location-outline"
-          color="accent"
-          className="-mr-2"
-          label={t('panchanga:place.change')}
-          onPress={onChangePlace}
-        />
-      </ScreenTitle>
+      <PlaceTitle title={t('navigation.muhurta')} onChangePlace={onChangePlace} />
       <TwoColumns start={criteria} end={results} />
       <GlossaryLinks
         terms={[

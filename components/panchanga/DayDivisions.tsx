@@ -18,7 +18,6 @@ type DivisionKind = (typeof DIVISION_KINDS)[number];
 
 interface Division extends TimeSpan {
   label: string;
-  note?: string;
   tone?: Band['tone'];
 }
 
@@ -39,12 +38,12 @@ function listDivisions(
       label: names.getBodyName(lord),
     }));
   }
-  return listChoghadiyas(day, half).map(({ id, isFavorable, ...span }) => ({
-    ...span,
-    label: t(`panchanga:choghadiya.names.${id}`),
-    note: t(`panchanga:favorability.${isFavorable ? 'favorable' : 'unfavorable'}`),
-    tone: isFavorable ? 'selected' : 'quiet',
-  }));
+  return listChoghadiyas(day, half).map(({ id, isFavorable, ...span }) => {
+    const name = t(`panchanga:choghadiya.names.${id}`);
+    return isFavorable
+      ? { ...span, label: t('panchanga:strength.favorable', { name }), tone: 'selected' }
+      : { ...span, label: name, tone: 'quiet' };
+  });
 }
 
 /** A separate component, so that its times are formatted only once it is expanded. */

@@ -2,15 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { RuleNote } from '@/components/analysis/RuleNote';
+import { CalculationNote } from '@/components/analysis/CalculationNote';
+import { PlaceTitle } from '@/components/calendar/place/PlaceTitle';
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { ReturnLink } from '@/components/navigation/ReturnLink';
 import { DatedScreen } from '@/components/transits/DatedScreen';
-import { Button } from '@/components/ui/Button';
-import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { useCalendarContext } from '@/lib/features/calendar/calendar-context';
 import type { TermId } from '@/lib/features/glossary/term-ids';
-import { getPlaceName } from '@/lib/features/panchanga/place-almanac';
 import { useCurrentMinute } from '@/lib/platform/clock/use-current-minute';
 import { useCalculationOptions } from '@/lib/platform/settings/settings-store';
 
@@ -24,7 +22,7 @@ const SCREEN_TERMS: TermId[] = [
 
 export function PlaceAlmanacScreen({ onChangePlace }: { onChangePlace: () => void }): ReactElement {
   const { t } = useTranslation(['panchanga', 'chart']);
-  const { calendar, place, locale } = useCalendarContext();
+  const { calendar } = useCalendarContext();
   const { ayanamsa } = useCalculationOptions();
   const now = useCurrentMinute();
   return (
@@ -34,19 +32,12 @@ export function PlaceAlmanacScreen({ onChangePlace }: { onChangePlace: () => voi
       title={
         <View className="gap-2">
           <ReturnLink />
-          <ScreenTitle title={t('title')} subtitle={getPlaceName(place, locale)}>
-            <Button
-              variant="plain"
-              icon="location-outline"
-              label={t('place.change')}
-              onPress={onChangePlace}
-            />
-          </ScreenTitle>
+          <PlaceTitle title={t('title')} onChangePlace={onChangePlace} />
         </View>
       }
       footer={
         <>
-          <RuleNote rule={t('rule', { ayanamsa: t(`chart:ayanamsas.${ayanamsa}`) })} />
+          <CalculationNote rule={t('rule', { ayanamsa: t(`chart:ayanamsas.${ayanamsa}`) })} />
           <GlossaryLinks terms={SCREEN_TERMS} />
         </>
       }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Announcement } from '@/components/ui/Announcement';
 import { Card } from '@/components/ui/Card';
+import { Disclosure } from '@/components/ui/Disclosure';
 import { Notice } from '@/components/ui/Notice';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Text } from '@/components/ui/Text';
@@ -16,7 +17,7 @@ import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { ExplanationCard } from './ExplanationCard';
 
-function AgreementCard({ current, explanations }: Diagnosis): ReactElement {
+function Agreement({ current, explanations }: Diagnosis): ReactElement {
   const locale = useLocale();
   const { title, message, undecided } = locale.t('printout:agrees', { returnObjects: true });
   const causes = explanations.flatMap((explanation) =>
@@ -24,14 +25,18 @@ function AgreementCard({ current, explanations }: Diagnosis): ReactElement {
   );
   const causeNames = [...new Set(causes.map(({ name }) => name))];
   return (
-    <Card className="gap-2">
-      <Announcement message={title} />
-      <Text variant="heading">{title}</Text>
-      <Text>{message}</Text>
+    <>
+      <Card className="gap-2">
+        <Announcement message={title} />
+        <Text variant="heading">{title}</Text>
+        <Text>{message}</Text>
+      </Card>
       {causeNames.length > 0 && (
-        <Text variant="muted">{[undecided, ...causeNames].join('\n• ')}</Text>
+        <Disclosure label={undecided}>
+          <Text>{causeNames.join('\n')}</Text>
+        </Disclosure>
       )}
-    </Card>
+    </>
   );
 }
 
@@ -59,7 +64,7 @@ export function DiagnosisView({ printout, profile, onApply }: Props): ReactEleme
 
   function renderDiagnosis(diagnosis: Diagnosis): ReactElement {
     const { current, fitsCurrent, explanations } = diagnosis;
-    if (fitsCurrent) return <AgreementCard {...diagnosis} />;
+    if (fitsCurrent) return <Agreement {...diagnosis} />;
     if (explanations.length === 0) return <UnexplainedCard profile={profile} />;
     const [firstCount, secondCount] = explanations.map(countCauses);
     const firstRank = firstCount === secondCount ? 'equallySimple' : 'simplest';

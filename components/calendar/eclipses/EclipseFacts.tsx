@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
 import type { LocalEclipse } from '@/lib/domain/calendar/local-eclipses';
 import { useCalendarContext } from '@/lib/features/calendar/calendar-context';
@@ -10,14 +9,7 @@ import { formatPlaceSpan, formatPlaceTime } from '@/lib/features/calendar/place-
 import { TimeRow } from '../TimeRow';
 import { EclipseFigure } from './EclipseFigure';
 
-/** `title` is for a card. A sheet has the eclipse's name in its own header. */
-export function EclipseFacts({
-  eclipse,
-  title,
-}: {
-  eclipse: LocalEclipse;
-  title?: string;
-}): ReactElement {
+export function EclipseFacts({ eclipse }: { eclipse: LocalEclipse }): ReactElement {
   const context = useCalendarContext();
   const { t, formatCalendarDate } = context.locale;
   const { kind, date, visible, phases, localPeak } = eclipse;
@@ -27,19 +19,9 @@ export function EclipseFacts({
     <>
       <View className="flex-row items-center gap-3">
         <EclipseFigure eclipse={eclipse} />
-        <View className="flex-1 items-start">
-          {title ? (
-            <Text variant="subheading" role="heading" aria-level={2}>
-              {title}
-            </Text>
-          ) : null}
-          <Text>{formatCalendarDate(date, 'full')}</Text>
-          <Badge
-            className="mt-1"
-            tone={visible ? 'action' : 'neutral'}
-            label={t(visible ? 'calendar:eclipses.visible' : 'calendar:eclipses.notVisible')}
-          />
-        </View>
+        <Text variant="subheading" className="flex-1">
+          {formatCalendarDate(date, 'full')}
+        </Text>
       </View>
       <Text>
         {visible

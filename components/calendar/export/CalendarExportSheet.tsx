@@ -2,6 +2,7 @@ import { monthsInYear } from 'date-fns/constants';
 import { useState, type ReactElement } from 'react';
 
 import { ChipField } from '@/components/ui/ChipField';
+import { DisclosureButton } from '@/components/ui/DisclosureButton';
 import { ProgressMeter } from '@/components/ui/ProgressMeter';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -32,6 +33,8 @@ export function CalendarExportSheet({ year, today, onClose }: Props): ReactEleme
   const { t } = locale;
   const familyDates = useFamilyDates().data ?? [];
   const [kinds, setKinds] = useState<EventKind[]>(['family', 'festival', ...visibleGroups]);
+  const [areKindsExpanded, setAreKindsExpanded] = useState(false);
+  const offeredKinds = EVENT_KINDS.filter((kind) => kind !== 'family' || familyDates.length > 0);
   const [period, setPeriod] = useState(today.startsWith(year) ? 'coming' : year);
   const years = [year, String(Number(year) + 1)].filter((value) =>
     isSupportedDate(getYearRange(value).from),
@@ -53,6 +56,12 @@ export function CalendarExportSheet({ year, today, onClose }: Props): ReactEleme
     <ProgressMeter label={t('calendar:list.progress')} fraction={pages.length / slices.length} />
   );
 
+  function getKindName(kind: EventKind): string {
+    return kind === 'family' || kind === 'festival'
+      ? t(`calendarExport:kinds.${kind}`)
+      : t(`calendar:groups.${kind}`);
+  }
+
   return (
     <EventFileSheet
       subject={t('calendarExport:fileName', { ...range })}
@@ -70,20 +79,25 @@ export function CalendarExportSheet({ year, today, onClose }: Props): ReactEleme
         onChange={setPeriod}
       />
       <RowGroup>
-        {EVENT_KINDS.filter((kind) => kind !== 'family' || familyDates.length > 0).map((kind) => (
-          <SwitchRow
-            key={kind}
-            label={
-              kind === 'family' || kind === 'festival'
-                ? t(`calendarExport:kinds.${kind}`)
-                : t(`calendar:groups.${kind}`)
-            }
-            value={kinds.includes(kind)}
-            onChange={(isIncluded) =>
-              setKinds(isIncluded ? [...kinds, kind] : kinds.filter((other) => other !== kind))
-            }
-          />
-        ))}
+        <DisclosureButton
+          label={t('calendarExport:included')}
+          description={locale.formatList(
+            offeredKinds.filter((kind) => kinds.includes(kind)).map(getKindName),
+          )}
+          isExpanded={areKindsExpanded}
+          onChange={setAreKindsExpanded}
+        />
+        {areKindsExpanded &&
+          offeredKinds.map((kind) => (
+            <SwitchRow
+              key={kind}
+              label={getKindName(kind)}
+              value={kinds.includes(kind)}
+              onChange={(isIncluded) =>
+                setKinds(isIncluded ? [...kinds, kind] : kinds.filter((other) => other !== kind))
+              }
+            />
+          ))}
       </RowGroup>
     </EventFileSheet>
   );

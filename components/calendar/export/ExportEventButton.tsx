@@ -13,7 +13,7 @@ export function ExportEventButton({ event }: { event: CalendarEvent }): ReactEle
     <>
       <Button
         variant="secondary"
-        icon="download-outline"
+        icon="share-outline"
         label={t('open')}
         className="grow"
         onPress={() => setIsOpen(true)}

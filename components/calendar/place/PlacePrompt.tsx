@@ -4,13 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Text } from '@/components/ui/Text';
 import { suggestPlace } from '@/lib/features/calendar/suggest-place';
 import type { StoredPlace } from '@/lib/features/pickers/place-input';
 import type { Zones } from '@/lib/features/pickers/use-zones';
 import { useLocale } from '@/lib/platform/settings/use-locale';
-
-import { BirthplaceButton } from './BirthplaceButton';
 
 interface Props {
   zones: Zones;
@@ -32,18 +29,10 @@ export function PlacePrompt({ zones, onSelect, onOpenSheet }: Props): ReactEleme
       <EmptyState
         icon="location-outline"
         title={t('place.emptyTitle')}
-        message={t('place.emptyMessage')}
+        message={t(suggestion ? 'place.suggestion' : 'place.emptyMessage')}
         action={confirmAction ?? chooseAction}
       />
-      {suggestion && (
-        <>
-          <Text variant="muted" className="text-center">
-            {t('place.suggestion', { place: suggestion.placeLabel })}
-          </Text>
-          <Button variant="secondary" icon="search-outline" {...chooseAction} />
-        </>
-      )}
-      <BirthplaceButton zones={zones} onSelect={onSelect} />
+      {suggestion && <Button variant="secondary" icon="search-outline" {...chooseAction} />}
     </>
   );
 }

@@ -37,13 +37,14 @@ export function YearTab({ kind, year, onChooseFasts }: Props): ReactElement {
   }
   return (
     <>
-      <SearchInput
-        label={t('list.search')}
-        hint={t('list.searchHint')}
-        value={searchText}
-        onChangeText={setSearchText}
-      />
-      {group !== 'festival' && query === '' && (
+      {group === 'festival' ? (
+        <SearchInput
+          label={t('list.search')}
+          hint={t('list.searchHint')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+      ) : (
         <ChipGroup
           label={t('options.groups')}
           options={visibleGroups.map((value) => ({ value, label: t(`groups.${value}`) }))}
@@ -51,7 +52,7 @@ export function YearTab({ kind, year, onChooseFasts }: Props): ReactElement {
           onChange={selectGroup}
         />
       )}
-      {group === 'ekadashi' && query === '' && (
+      {group === 'ekadashi' && (
         <Button
           variant="plain"
           icon="options-outline"

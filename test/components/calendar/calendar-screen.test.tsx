@@ -148,6 +148,7 @@ test('an eclipse in Transits opens its local times', async () => {
   await expectText('Total lunar eclipse in Aquarius');
 
   fireEvent.press(screen.getAllByText('Local times and visibility')[0]);
+  await pressLabel(/^Total lunar eclipse, Sunday 7 September 2025/);
 
   await expectText(/^Seen from here .+, and total for part/);
 });

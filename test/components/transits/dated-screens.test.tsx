@@ -192,7 +192,7 @@ describe('Panchanga', () => {
 
   test('the birthplace is used only when chosen', async () => {
     await renderScreen('/panchanga');
-    await expectText('Use the birthplace (Delhi)');
+    await pressButton('Choose a place');
     expect(useSettings.getState().panchangaPlace).toBeNull();
 
     await pressButton('Use the birthplace (Delhi)');
