@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import * as v from 'valibot';
 
 import type { RemoteServices } from '@/lib/platform/services/services';
 
@@ -11,7 +12,7 @@ export function createStandInServices(): RemoteServices {
     createId: randomUUID,
     sendCode: (email, code) => console.info(`Code for ${email}: ${code}`),
   });
-  backend.setFault(faultSchema.parse(process.env.EXPO_PUBLIC_STAND_IN_FAULT));
+  backend.setFault(v.parse(faultSchema, process.env.EXPO_PUBLIC_STAND_IN_FAULT));
   Object.assign(globalThis, { standInBackend: backend });
   return { backend, chat: createStandInChatService() };
 }

@@ -1,3 +1,4 @@
+import { parseIfValid } from '@/lib/contract/parse-input';
 import { runCommand } from '@/server/run-command';
 
 import { faultSchema } from './backend/stand-in-backend';
@@ -6,7 +7,7 @@ import { findFreePort } from './find-free-port';
 import { PREFERRED_METRO_PORT, runExpo } from './run-expo';
 
 runCommand(async () => {
-  const { data: fault } = faultSchema.safeParse(process.env.STAND_IN_FAULT);
+  const fault = parseIfValid(faultSchema, process.env.STAND_IN_FAULT);
   if (!fault) throw new Error('STAND_IN_FAULT must be none, timeout or unauthorized');
 
   console.log(`Sign in: ${TEST_LOGIN.email} with the password "${TEST_LOGIN.password}"`);

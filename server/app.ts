@@ -1,5 +1,4 @@
 import Fastify from 'fastify';
-import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 
 import { MAX_BODY_BYTES, REQUEST_TIMEOUT_MS } from '@/lib/contract/limits';
 
@@ -15,6 +14,7 @@ import { registerOpenApi } from './http/openapi';
 import { limitRequests } from './http/request-limits';
 import { RequestLogController } from './http/request-log';
 import { registerSecurityHeaders } from './http/security-headers';
+import { compileValidator, type ValibotTypeProvider } from './http/validation';
 import { registerWebApp } from './http/web-app';
 import { loadPlacesInBackground } from './places/background-load';
 import { registerPlaceRoutes } from './places/place-routes';
@@ -30,9 +30,9 @@ export async function buildApp(context: ServerContext): Promise<Api> {
     logger: { level: config.LOG_LEVEL, serializers: LOG_SERIALIZERS },
     logController: new RequestLogController(),
     frameworkErrors: handleError,
-  }).withTypeProvider<ZodTypeProvider>();
+  }).withTypeProvider<ValibotTypeProvider>();
 
-  app.setValidatorCompiler(validatorCompiler);
+  app.setValidatorCompiler(compileValidator);
   // Response schemas type the handlers and describe the API. The app validates what it receives.
   app.setSerializerCompiler(() => (data) => JSON.stringify(data));
   app.setErrorHandler(handleError);

@@ -5,13 +5,13 @@ import type {
   RawRequestDefaultExpression,
   RawServerDefault,
 } from 'fastify';
-import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { Pool } from 'pg';
 
 import type { Authenticator } from './auth/sessions';
 import type { ChatProvider } from './chat/chat-provider';
 import type { ServerConfig } from './config';
 import type { Database } from './db/database';
+import type { ValibotTypeProvider } from './http/validation';
 import type { Mailer } from './mail/mailer';
 
 export type Api = FastifyInstance<
@@ -19,7 +19,7 @@ export type Api = FastifyInstance<
   RawRequestDefaultExpression,
   RawReplyDefaultExpression,
   FastifyBaseLogger,
-  ZodTypeProvider
+  ValibotTypeProvider
 >;
 
 export interface ServerContext {

@@ -1,9 +1,9 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { Api, ServerContext } from './context';
 import { requirePlacesLoaded } from './places/place-store';
 
-const healthSchema = z.object({ status: z.literal('ok') });
+const healthSchema = v.object({ status: v.literal('ok') });
 
 export function registerHealthRoute(app: Api, { db }: ServerContext): void {
   app.get(

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +23,7 @@ export function RenameConversationSheet({ conversation, onClose }: Props): React
   const locale = useLocale();
   const renaming = useLocalMutation(renameConversation);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(createTitleFormSchema(locale)),
+    resolver: standardSchemaResolver(createTitleFormSchema(locale)),
     defaultValues: { title: conversation.title },
   });
   const submitTitle = handleSubmit(({ title }) =>

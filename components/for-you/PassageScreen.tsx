@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { parseIfValid } from '@/lib/contract/parse-input';
 import { findFactorById, type PersonalContext } from '@/lib/domain/readings/personal';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { useProfileChart } from '@/lib/features/chart/use-profile-chart';
@@ -71,7 +72,7 @@ function Passage({ id, instant, profileChart }: PassageProps): ReactElement {
 export function PassageScreen(): ReactElement {
   const { t } = useTranslation('horoscope');
   const { noon } = useToday();
-  const { data: params } = passageParamsSchema.safeParse(useLocalSearchParams());
+  const params = parseIfValid(passageParamsSchema, useLocalSearchParams());
   const profileQuery = useBirthProfile(params?.profile);
   const chartQuery = useProfileChart(profileQuery.data);
   if (!params) return <UnknownRouteScreen />;

@@ -10,6 +10,7 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { parseIfValid } from '@/lib/contract/parse-input';
 import type { GuidanceTopic, PeriodNotes } from '@/lib/features/guidance/guidance-content';
 import { topicParamsSchema } from '@/lib/features/guidance/guidance-params';
 import { useContent } from '@/lib/platform/query/use-content';
@@ -66,7 +67,7 @@ function TopicSections({
 
 export function GuidanceTopicScreen(): ReactElement {
   const { t } = useTranslation('guidance');
-  const { data: params } = topicParamsSchema.safeParse(useLocalSearchParams());
+  const params = parseIfValid(topicParamsSchema, useLocalSearchParams());
   const content = useContent('guidance');
   if (!params) return <UnknownRouteScreen />;
   const title = t(`topics.${params.topic}.title`);

@@ -8,6 +8,7 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { parseIfValid } from '@/lib/contract/parse-input';
 import type { Practices } from '@/lib/features/guidance/guidance-content';
 import { practiceParamsSchema, type PracticeId } from '@/lib/features/guidance/guidance-params';
 import { useContent } from '@/lib/platform/query/use-content';
@@ -43,7 +44,7 @@ function PracticeExercise({ id, practices, linkedPromptNumber }: ExerciseProps):
 
 export function PracticeScreen(): ReactElement {
   const { t } = useTranslation('guidance');
-  const { data: params } = practiceParamsSchema.safeParse(useLocalSearchParams());
+  const params = parseIfValid(practiceParamsSchema, useLocalSearchParams());
   const practicesOn = useSettings((settings) => settings.practicesOn);
   const content = useContent('guidance');
   if (!params) return <UnknownRouteScreen />;

@@ -9,6 +9,7 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { Text } from '@/components/ui/Text';
+import { parseIfValid } from '@/lib/contract/parse-input';
 import { useActiveChart } from '@/lib/features/chart/use-profile-chart';
 import { horoscopeParamsSchema } from '@/lib/features/horoscope/horoscope-params';
 
@@ -16,7 +17,7 @@ import { HoroscopeSections } from './HoroscopeSections';
 
 export function HoroscopeScreen(): ReactElement {
   const { t } = useTranslation(['common', 'horoscope']);
-  const { data: params } = horoscopeParamsSchema.safeParse(useLocalSearchParams());
+  const params = parseIfValid(horoscopeParamsSchema, useLocalSearchParams());
   // The tab stays mounted. Every link creates a new `route.params`, even for the same reading.
   const route = useRoute();
   const activeChart = useActiveChart();

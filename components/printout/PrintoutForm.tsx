@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { type ReactElement, useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
@@ -43,7 +43,7 @@ export function PrintoutForm({
   const locale = useLocale();
   const { t } = locale;
   const resolver = useMemo(
-    () => zodResolver(createPrintoutSchema(createVocabulary(glossary, locale), locale)),
+    () => standardSchemaResolver(createPrintoutSchema(createVocabulary(glossary, locale), locale)),
     [glossary, locale],
   );
   const { control, handleSubmit, getValues, setFocus } = useForm({

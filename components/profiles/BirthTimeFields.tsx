@@ -37,7 +37,7 @@ export function BirthTimeFields({ form, onNext }: Props): ReactElement {
         <Text variant="label">{t('editor.certainty')}</Text>
         <ChipGroup
           label={t('editor.certainty')}
-          options={profileSchema.shape.timeCertainty.options.map((value) => ({
+          options={profileSchema.entries.timeCertainty.options.map((value) => ({
             value,
             label: t(`certainty.${value}.option`),
           }))}

@@ -28,7 +28,7 @@ export function SavedItemsScreen(): ReactElement {
   const [source, setSource] = useState<SourceFilter>('all');
   const items = useSavedItems(source);
   const deleteItem = useDeleteSavedItem();
-  const sourceOptions = savedItemSchema.shape.sourceType.options.map((value) => ({
+  const sourceOptions = savedItemSchema.entries.sourceType.options.map((value) => ({
     value,
     label: t(`common:sourceLabels.${value}`),
   }));

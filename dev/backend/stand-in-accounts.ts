@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import * as v from 'valibot';
 
 import {
   changePasswordRequestSchema,
@@ -52,10 +52,13 @@ function createRefusal(code: ErrorCode): BackendError {
   });
 }
 
-export function parseRequest<Request>(schema: z.ZodType<Request>, input: unknown): Request {
-  const result = schema.safeParse(input);
+export function parseRequest<Request>(
+  schema: v.GenericSchema<unknown, Request>,
+  input: unknown,
+): Request {
+  const result = v.safeParse(schema, input);
   if (!result.success) throw createRefusal('invalid_request');
-  return result.data;
+  return result.output;
 }
 
 function generateCode(): string {

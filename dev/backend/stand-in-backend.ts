@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { REQUEST_TIMEOUT_MS } from '@/lib/contract/limits';
 import { BackendError, type Backend } from '@/lib/platform/services/backend';
@@ -8,8 +8,8 @@ import { searchStandInPlaces } from './stand-in-places';
 import { StandInRecords } from './stand-in-records';
 
 /** `timeout` fails every call after 30 s; `unauthorized` fails every call that needs a token. */
-export const faultSchema = z.enum(['none', 'timeout', 'unauthorized']).default('none');
-type Fault = z.infer<typeof faultSchema>;
+export const faultSchema = v.optional(v.picklist(['none', 'timeout', 'unauthorized']), 'none');
+type Fault = v.InferOutput<typeof faultSchema>;
 
 interface StandInBackend extends Backend {
   setFault(fault: Fault): void;
@@ -46,7 +46,7 @@ export function createStandInBackend(options: AccountOptions): StandInBackend {
   return {
     isConfigured: true,
     setFault(newFault) {
-      fault = faultSchema.parse(newFault);
+      fault = v.parse(faultSchema, newFault);
     },
     signUp: createEndpoint('public', accounts.signUp),
     verifySignUp: createEndpoint('public', accounts.verifySignUp),

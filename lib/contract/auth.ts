@@ -1,65 +1,80 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
-import { DELETE_CONFIRMATION } from './delete-confirmation';
+import { createTextSchema, emailSchema, timestampSchema, uuidSchema } from './formats';
 
 export const MIN_PASSWORD_LENGTH = 10;
 export const MAX_PASSWORD_LENGTH = 128;
 const MAX_EMAIL_LENGTH = 254;
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MINUTES = 10;
+/** The word that a user types to confirm the deletion of an account. */
+export const DELETE_CONFIRMATION = 'DELETE';
 
-const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email());
-export const passwordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
-export const codeSchema = z.string().trim().length(CODE_LENGTH).regex(/^\d+$/);
+const typedEmailSchema = v.pipe(
+  v.string(),
+  v.trim(),
+  v.toLowerCase(),
+  v.maxLength(MAX_EMAIL_LENGTH),
+  emailSchema,
+);
+export const passwordSchema = v.pipe(
+  createTextSchema(MAX_PASSWORD_LENGTH),
+  v.minCodePoints(MIN_PASSWORD_LENGTH),
+  v.metadata({ minLength: MIN_PASSWORD_LENGTH }),
+);
+export const codeSchema = v.pipe(v.string(), v.trim(), v.length(CODE_LENGTH), v.digits());
 
 /** A password that is being checked, not chosen: a short one is wrong, not malformed. */
-const enteredPassword = z.string().min(1).max(MAX_PASSWORD_LENGTH);
+const enteredPassword = v.pipe(createTextSchema(MAX_PASSWORD_LENGTH), v.nonEmpty());
 
 /** The code of the language in which to write the mail. The server falls back to English. */
-const mailLanguage = z.string().max(35).optional();
+const mailLanguage = v.optional(createTextSchema(35));
 
-export const attemptSchema = z.object({ attemptId: z.uuid() });
-export type Attempt = z.infer<typeof attemptSchema>;
+export const attemptSchema = v.object({ attemptId: uuidSchema });
+export type Attempt = v.InferOutput<typeof attemptSchema>;
 
-export const resendRequestSchema = attemptSchema.extend({ language: mailLanguage });
-export type ResendRequest = z.infer<typeof resendRequestSchema>;
+export const resendRequestSchema = v.object({ ...attemptSchema.entries, language: mailLanguage });
+export type ResendRequest = v.InferOutput<typeof resendRequestSchema>;
 
-export const signUpRequestSchema = z.object({
-  email: emailSchema,
+export const signUpRequestSchema = v.object({
+  email: typedEmailSchema,
   password: passwordSchema,
   language: mailLanguage,
 });
-export type SignUpRequest = z.infer<typeof signUpRequestSchema>;
+export type SignUpRequest = v.InferOutput<typeof signUpRequestSchema>;
 
-export const verifyRequestSchema = attemptSchema.extend({ code: codeSchema });
-export type VerifyRequest = z.infer<typeof verifyRequestSchema>;
+export const verifyRequestSchema = v.object({ ...attemptSchema.entries, code: codeSchema });
+export type VerifyRequest = v.InferOutput<typeof verifyRequestSchema>;
 
-export const signInRequestSchema = z.object({ email: emailSchema, password: enteredPassword });
-export type SignInRequest = z.infer<typeof signInRequestSchema>;
+export const signInRequestSchema = v.object({ email: typedEmailSchema, password: enteredPassword });
+export type SignInRequest = v.InferOutput<typeof signInRequestSchema>;
 
-export const resetRequestSchema = z.object({ email: emailSchema, language: mailLanguage });
-export type ResetRequest = z.infer<typeof resetRequestSchema>;
+export const resetRequestSchema = v.object({ email: typedEmailSchema, language: mailLanguage });
+export type ResetRequest = v.InferOutput<typeof resetRequestSchema>;
 
-export const confirmResetRequestSchema = verifyRequestSchema.extend({ password: passwordSchema });
-export type ConfirmResetRequest = z.infer<typeof confirmResetRequestSchema>;
+export const confirmResetRequestSchema = v.object({
+  ...verifyRequestSchema.entries,
+  password: passwordSchema,
+});
+export type ConfirmResetRequest = v.InferOutput<typeof confirmResetRequestSchema>;
 
-export const changePasswordRequestSchema = z.object({
+export const changePasswordRequestSchema = v.object({
   currentPassword: enteredPassword,
   newPassword: passwordSchema,
 });
-export type ChangePasswordRequest = z.infer<typeof changePasswordRequestSchema>;
+export type ChangePasswordRequest = v.InferOutput<typeof changePasswordRequestSchema>;
 
-export const deleteAccountRequestSchema = z.object({
-  confirmation: z.literal(DELETE_CONFIRMATION),
+export const deleteAccountRequestSchema = v.object({
+  confirmation: v.literal(DELETE_CONFIRMATION),
 });
-export type DeleteAccountRequest = z.infer<typeof deleteAccountRequestSchema>;
+export type DeleteAccountRequest = v.InferOutput<typeof deleteAccountRequestSchema>;
 
-export const userSchema = z.object({
-  uid: z.string(),
-  email: z.string(),
-  createdAt: z.iso.datetime(),
+export const userSchema = v.object({
+  uid: v.string(),
+  email: v.string(),
+  createdAt: timestampSchema,
 });
-export type User = z.infer<typeof userSchema>;
+export type User = v.InferOutput<typeof userSchema>;
 
-export const sessionSchema = z.object({ token: z.string(), user: userSchema });
-export type Session = z.infer<typeof sessionSchema>;
+export const sessionSchema = v.object({ token: v.string(), user: userSchema });
+export type Session = v.InferOutput<typeof sessionSchema>;

@@ -1,11 +1,15 @@
-import type { z } from 'zod';
+import * as v from 'valibot';
 
 const MAX_ISSUE_COUNT = 5;
 
-/** Names the invalid fields and their rules. The rejected values are never included. */
-export function describeIssues(error: z.ZodError): string {
-  return error.issues
+export function listPathKeys({ path }: v.GenericIssue): string[] {
+  return path?.map(({ key }) => String(key)) ?? [];
+}
+
+/** Names the invalid fields and their rules. */
+export function describeIssues(issues: v.GenericIssue[]): string {
+  return issues
     .slice(0, MAX_ISSUE_COUNT)
-    .map(({ path, message }) => (path.length > 0 ? `${path.join('.')}: ${message}` : message))
+    .map((issue) => (issue.path ? `${v.getDotPath(issue)}: ${issue.message}` : issue.message))
     .join('; ');
 }

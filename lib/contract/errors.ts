@@ -1,4 +1,6 @@
-import { z } from 'zod';
+import * as v from 'valibot';
+
+import { integerSchema } from './formats';
 
 /** HTTP status of each error code. Clients branch on the code, so a code never changes meaning. */
 export const ERROR_STATUS = {
@@ -24,10 +26,10 @@ export const ERROR_STATUS = {
 
 export type ErrorCode = keyof typeof ERROR_STATUS;
 
-export const errorReplySchema = z.object({
-  code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),
+export const errorReplySchema = v.object({
+  code: v.picklist(Object.keys(ERROR_STATUS) as ErrorCode[]),
   /** For developers. The app shows its own text for each code. */
-  message: z.string(),
-  retryAfterSeconds: z.int().optional(),
+  message: v.string(),
+  retryAfterSeconds: v.optional(integerSchema),
 });
-export type ErrorReply = z.infer<typeof errorReplySchema>;
+export type ErrorReply = v.InferOutput<typeof errorReplySchema>;

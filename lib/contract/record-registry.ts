@@ -1,10 +1,9 @@
-// Start-up imports this module and must not load zod, so the schemas stay in records.ts.
-import type { z } from 'zod';
+import type * as v from 'valibot';
 
 import type { RECORD_SCHEMAS } from './records';
 
 export type RecordKind = keyof typeof RECORD_SCHEMAS;
-export type RecordContent = { [Kind in RecordKind]: z.infer<(typeof RECORD_SCHEMAS)[Kind]> };
+export type RecordContent = { [Kind in RecordKind]: v.InferOutput<(typeof RECORD_SCHEMAS)[Kind]> };
 export type AnyContent = RecordContent[RecordKind];
 
 export interface Reference {

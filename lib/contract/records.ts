@@ -1,6 +1,15 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { CHAT_FAILURE_REASONS } from './chat-failures';
+import {
+  clockTimeSchema,
+  createIntegerSchema,
+  createListSchema,
+  createTextSchema,
+  dateSchema,
+  timestampSchema,
+  uuidSchema,
+} from './formats';
 import { MAX_TOLERANCE_MINUTES, MIN_TOLERANCE_MINUTES } from './limits';
 
 /** Content of the user's records, as synced and exported. Sync metadata is not part of it. */
@@ -16,169 +25,174 @@ export const MAX_BIRTH_DATE = '2100-12-31';
 export const MAX_POSSIBLE_OFFSETS = 16;
 export const MAX_PROFILE_NOTE_LENGTH = 1000;
 
-const recordId = z.uuid();
-const timestamp = z.iso.datetime();
-const label = z.string().max(MAX_LABEL_LENGTH);
-const longText = z.string().max(MAX_TEXT_LENGTH);
-const entryText = z.string().max(MAX_ENTRY_LENGTH);
-const appPath = label.regex(/^\/[a-z]/);
-const offsetSeconds = z.int().min(-86_400).max(86_400);
+const label = createTextSchema(MAX_LABEL_LENGTH);
+const longText = createTextSchema(MAX_TEXT_LENGTH);
+const entryText = createTextSchema(MAX_ENTRY_LENGTH);
+const appPath = v.pipe(label, v.regex(/^\/[a-z]/));
+const offsetSeconds = createIntegerSchema(-86_400, 86_400);
 
-function createDateSchema(fieldName: string): z.ZodISODate {
-  return z.iso.date().refine((date) => date >= MIN_BIRTH_DATE && date <= MAX_BIRTH_DATE, {
-    error: `${fieldName} must be from ${MIN_BIRTH_DATE} to ${MAX_BIRTH_DATE}`,
-  });
+function createDateSchema(fieldName: string): v.GenericSchema<string> {
+  return v.pipe(
+    dateSchema,
+    v.check(
+      (date) => date >= MIN_BIRTH_DATE && date <= MAX_BIRTH_DATE,
+      `${fieldName} must be from ${MIN_BIRTH_DATE} to ${MAX_BIRTH_DATE}`,
+    ),
+  );
 }
 
-export const profileSchema = z.object({
-  id: recordId,
-  name: z.string().min(1).max(MAX_NAME_LENGTH),
+export const profileSchema = v.object({
+  id: uuidSchema,
+  name: v.pipe(createTextSchema(MAX_NAME_LENGTH), v.nonEmpty()),
   birthDate: createDateSchema('birthDate'),
-  birthTime: z.iso.time({ precision: -1 }).nullable(),
+  birthTime: v.nullable(clockTimeSchema),
   /** The seconds of `birthTime`, if they were recorded. */
-  birthSecond: z.int().min(0).max(59).nullish(),
-  timeCertainty: z.enum(['exact', 'approximate', 'unknown']),
-  timeToleranceMin: z.int().min(MIN_TOLERANCE_MINUTES).max(MAX_TOLERANCE_MINUTES).nullable(),
+  birthSecond: v.nullish(createIntegerSchema(0, 59)),
+  timeCertainty: v.picklist(['exact', 'approximate', 'unknown']),
+  timeToleranceMin: v.nullable(createIntegerSchema(MIN_TOLERANCE_MINUTES, MAX_TOLERANCE_MINUTES)),
   placeLabel: label,
-  latitude: z.number().min(-90).max(90),
-  longitude: z.number().min(-180).max(180),
+  latitude: v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),
+  longitude: v.pipe(v.number(), v.minValue(-180), v.maxValue(180)),
   /** True for a postal locality, whose coordinates can be tens of kilometres out. */
-  isPositionApproximate: z.boolean().nullish(),
-  timeZoneId: z.string().min(1).max(64),
-  utcOffsetMin: z.int().min(-1440).max(1440),
+  isPositionApproximate: v.nullish(v.boolean()),
+  timeZoneId: v.pipe(createTextSchema(64), v.nonEmpty()),
+  utcOffsetMin: createIntegerSchema(-1440, 1440),
   /** The user's own choice of UTC offset, which takes precedence over the zone data. */
-  offsetOverrideSec: offsetSeconds.nullable(),
+  offsetOverrideSec: v.nullable(offsetSeconds),
   /** The offsets of a question that the user answered with "Not sure". The chart covers them all. */
-  possibleOffsetsSec: z.array(offsetSeconds).min(2).max(MAX_POSSIBLE_OFFSETS).nullish(),
-  placeSource: z.enum(['search', 'manual', 'device']),
-  groupName: z.string().max(MAX_NAME_LENGTH).nullish(),
-  note: z.string().max(MAX_PROFILE_NOTE_LENGTH).nullish(),
+  possibleOffsetsSec: v.nullish(
+    v.pipe(createListSchema(offsetSeconds, MAX_POSSIBLE_OFFSETS), v.minLength(2)),
+  ),
+  placeSource: v.picklist(['search', 'manual', 'device']),
+  groupName: v.nullish(createTextSchema(MAX_NAME_LENGTH)),
+  note: v.nullish(createTextSchema(MAX_PROFILE_NOTE_LENGTH)),
   /** Among one owner's profiles, the one with the latest value is "Me". */
-  markedAsMeAt: timestamp.nullish(),
-  createdAt: timestamp,
-  updatedAt: timestamp,
+  markedAsMeAt: v.nullish(timestampSchema),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
 });
-export type BirthProfile = z.infer<typeof profileSchema>;
+export type BirthProfile = v.InferOutput<typeof profileSchema>;
 
-const conversationSchema = z.object({
-  id: recordId,
-  profileId: recordId.nullable(),
+const conversationSchema = v.object({
+  id: uuidSchema,
+  profileId: v.nullable(uuidSchema),
   title: label,
   provider: label,
   model: label,
-  createdAt: timestamp,
-  updatedAt: timestamp,
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
 });
-export type Conversation = z.infer<typeof conversationSchema>;
+export type Conversation = v.InferOutput<typeof conversationSchema>;
 
-const messageSchema = z.object({
-  id: recordId,
-  conversationId: recordId,
-  role: z.enum(['user', 'assistant']),
+const messageSchema = v.object({
+  id: uuidSchema,
+  conversationId: uuidSchema,
+  role: v.picklist(['user', 'assistant']),
   text: longText,
-  status: z.enum(['sending', 'streaming', 'complete', 'stopped', 'failed']),
-  attachedContext: longText.nullable(),
+  status: v.picklist(['sending', 'streaming', 'complete', 'stopped', 'failed']),
+  attachedContext: v.nullable(longText),
   /** True when the provider ended the reply at its output limit. */
-  truncated: z.boolean(),
+  truncated: v.boolean(),
   /** The source of a reply. Where they are not set, those of the conversation apply. */
-  provider: label.nullish(),
-  model: label.nullish(),
-  isReported: z.boolean().nullish(),
-  failureReason: z.enum(CHAT_FAILURE_REASONS).nullish(),
-  createdAt: timestamp,
+  provider: v.nullish(label),
+  model: v.nullish(label),
+  isReported: v.nullish(v.boolean()),
+  failureReason: v.nullish(v.picklist(CHAT_FAILURE_REASONS)),
+  createdAt: timestampSchema,
 });
-export type Message = z.infer<typeof messageSchema>;
+export type Message = v.InferOutput<typeof messageSchema>;
 
-export const savedItemSchema = z.object({
-  id: recordId,
-  sourceType: z.enum(['editorial', 'guidance', 'ai']),
+export const savedItemSchema = v.object({
+  id: uuidSchema,
+  sourceType: v.picklist(['editorial', 'guidance', 'ai']),
   /** In-app path of the source, such as `/guidance/career?prompt=3`. It identifies the item. */
   refId: appPath,
   title: label,
   text: longText,
   /** Set for an AI reply that did not reach its end. */
-  incompleteReason: z.enum(['stopped', 'truncated']).nullish(),
-  savedAt: timestamp,
+  incompleteReason: v.nullish(v.picklist(['stopped', 'truncated'])),
+  savedAt: timestampSchema,
 });
-export type SavedItem = z.infer<typeof savedItemSchema>;
+export type SavedItem = v.InferOutput<typeof savedItemSchema>;
 
 /** A journal entry that answers one of the app's questions. A question can have many answers. */
-const answerSchema = z.object({
-  id: recordId,
+const answerSchema = v.object({
+  id: uuidSchema,
   /** In-app path of the question. It identifies the question in every language. */
   refId: appPath,
   /** The title of the question's source. */
   title: label,
   question: longText,
   text: entryText,
-  createdAt: timestamp,
-  updatedAt: timestamp,
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
 });
-export type Answer = z.infer<typeof answerSchema>;
+export type Answer = v.InferOutput<typeof answerSchema>;
 
 /** A journal entry about one date in a profile's life. */
-const lifeEventSchema = z.object({
-  id: recordId,
+const lifeEventSchema = v.object({
+  id: uuidSchema,
   /** Nullable, because an event outlives a profile that another device deleted concurrently. */
-  profileId: recordId.nullable(),
+  profileId: v.nullable(uuidSchema),
   date: createDateSchema('date'),
-  title: z.string().max(MAX_EVENT_TITLE_LENGTH),
+  title: createTextSchema(MAX_EVENT_TITLE_LENGTH),
   text: entryText,
-  createdAt: timestamp,
-  updatedAt: timestamp,
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
 });
-export type LifeEvent = z.infer<typeof lifeEventSchema>;
+export type LifeEvent = v.InferOutput<typeof lifeEventSchema>;
 
 /** Shows a profile's birthday in the calendar. The tithi is derived from the profile. */
-const birthdaySchema = z.object({
-  id: recordId,
-  profileId: recordId,
-  createdAt: timestamp,
+const birthdaySchema = v.object({
+  id: uuidSchema,
+  profileId: uuidSchema,
+  createdAt: timestampSchema,
 });
 
-const civilOriginSchema = z.object({
-  kind: z.literal('civil'),
+const civilOriginSchema = v.object({
+  kind: v.literal('civil'),
   date: createDateSchema('date'),
   /** Null when it is unknown. */
-  time: profileSchema.shape.birthTime,
-  place: profileSchema.pick({
-    placeLabel: true,
-    latitude: true,
-    longitude: true,
-    timeZoneId: true,
-  }),
+  time: profileSchema.entries.birthTime,
+  place: v.pick(profileSchema, ['placeLabel', 'latitude', 'longitude', 'timeZoneId']),
 });
 
-const lunarOriginSchema = z.object({
-  kind: z.literal('lunar'),
-  reckoning: z.enum(['amanta', 'purnimanta']),
+const lunarOriginSchema = v.object({
+  kind: v.literal('lunar'),
+  reckoning: v.picklist(['amanta', 'purnimanta']),
   /** 0 is Chaitra, as `reckoning` names it. */
-  month: z.int().min(0).max(11),
-  isAdhika: z.boolean(),
+  month: createIntegerSchema(0, 11),
+  isAdhika: v.boolean(),
   /** 15 is Purnima and 30 is Amavasya. */
-  tithi: z.int().min(1).max(30),
+  tithi: createIntegerSchema(1, 30),
 });
 
 /** A date that a family keeps every year by its tithi. */
-export const anniversarySchema = z.object({
-  id: recordId,
-  name: z.string().min(1).max(MAX_NAME_LENGTH),
-  occasion: z.enum(['shraddha', 'birthday', 'other']),
+export const anniversarySchema = v.object({
+  id: uuidSchema,
+  name: v.pipe(createTextSchema(MAX_NAME_LENGTH), v.nonEmpty()),
+  occasion: v.picklist(['shraddha', 'birthday', 'other']),
   /** The original event, as the user entered it. */
-  origin: z.discriminatedUnion('kind', [civilOriginSchema, lunarOriginSchema]),
-  createdAt: timestamp,
-  updatedAt: timestamp,
+  origin: v.variant('kind', [civilOriginSchema, lunarOriginSchema]),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
 });
-export type Anniversary = z.infer<typeof anniversarySchema>;
+export type Anniversary = v.InferOutput<typeof anniversarySchema>;
 
 /** Each kind also has an entry in record-registry.ts. */
 export const RECORD_SCHEMAS = {
   profile: profileSchema,
   conversation: conversationSchema,
-  message: messageSchema.refine(({ status }) => status !== 'sending' && status !== 'streaming', {
-    path: ['status'],
-    error: 'status must not be "sending" or "streaming"',
-  }),
+  message: v.pipe(
+    messageSchema,
+    v.forward(
+      v.check(
+        ({ status }) => status !== 'sending' && status !== 'streaming',
+        'status must not be "sending" or "streaming"',
+      ),
+      ['status'],
+    ),
+  ),
   saved: savedItemSchema,
   answer: answerSchema,
   lifeEvent: lifeEventSchema,

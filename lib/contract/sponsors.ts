@@ -1,10 +1,16 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
-const sponsorSchema = z.object({
-  title: z.string().min(1).max(60),
-  line: z.string().min(1).max(140),
-  link: z.url({ protocol: /^https$/ }).max(2000),
+import { createListSchema, createTextSchema, createUrlSchema } from './formats';
+
+const sponsorSchema = v.object({
+  title: v.pipe(createTextSchema(60), v.nonEmpty()),
+  line: v.pipe(createTextSchema(140), v.nonEmpty()),
+  link: v.pipe(
+    createTextSchema(2000),
+    v.metadata({ format: 'uri' }),
+    createUrlSchema(/^https:\/\//i, 'Expected an https:// URL'),
+  ),
 });
-export type Sponsor = z.infer<typeof sponsorSchema>;
+export type Sponsor = v.InferOutput<typeof sponsorSchema>;
 
-export const sponsorListSchema = z.array(sponsorSchema).max(20);
+export const sponsorListSchema = createListSchema(sponsorSchema, 20);

@@ -3,6 +3,7 @@ import isEqual from 'fast-deep-equal';
 import { describeIssues } from './describe-issues';
 import { mergeHistories } from './history';
 import { MAX_BYTES_PER_ACCOUNT, MAX_RECORDS_PER_ACCOUNT } from './limits';
+import { parseWithRedactedIssues } from './parse-input';
 import { isSameContent } from './record-content';
 import { RECORD_REGISTRY } from './record-registry';
 import {
@@ -48,13 +49,16 @@ export function getRecordKey({ kind, id }: { kind: string; id: string }): string
 }
 
 export function parseMutation(collection: SyncCollection, input: unknown): ParsedMutation {
-  const { data, error } = mutationSchema.safeParse(input);
-  if (error) return { status: 'invalid', reason: 'malformed', message: describeIssues(error) };
-  if (RECORD_REGISTRY[data.kind].collection !== collection) {
-    const message = `kind "${data.kind}" does not belong to /${collection}`;
+  const result = parseWithRedactedIssues(mutationSchema, input);
+  if (!result.success) {
+    return { status: 'invalid', reason: 'malformed', message: describeIssues(result.issues) };
+  }
+  const { kind } = result.output;
+  if (RECORD_REGISTRY[kind].collection !== collection) {
+    const message = `kind "${kind}" does not belong to /${collection}`;
     return { status: 'invalid', reason: 'malformed', message };
   }
-  return data;
+  return result.output;
 }
 
 export function isMutation(parsed: ParsedMutation): parsed is Mutation {

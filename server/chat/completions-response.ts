@@ -1,9 +1,10 @@
 import type { IncomingMessage } from 'node:http';
 
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { ReplyResult } from '@/lib/contract/chat';
 import { createEventDecoder } from '@/lib/contract/event-decoder';
+import { refuseArrays } from '@/lib/contract/formats';
 
 import { ProviderError, type ProviderStreamOptions } from './chat-provider';
 
@@ -16,23 +17,25 @@ const FAILURE_PATTERN = /^(error|abort|tool_calls|function_call)/i;
 /** Any finish reason that no pattern matches, such as `length`, marks the reply as truncated. */
 const COMPLETION_PATTERN = /^(stop|eos|end_turn)/i;
 
-const optionalText = z.string().nullish();
-const refusalErrorSchema = z.object({ code: z.string().regex(REFUSAL_PATTERN) });
-const deltaSchema = z.object({
-  content: optionalText,
-  refusal: optionalText,
-  reasoning: z.unknown().optional(),
-  reasoning_content: z.unknown().optional(),
-});
-const completionChunkSchema = z.object({
-  error: z.unknown().optional(),
-  choices: z
-    .array(z.object({ delta: deltaSchema.nullish(), finish_reason: optionalText }))
-    .nullish(),
-});
+const optionalText = v.nullish(v.string());
+const refusalErrorSchema = v.object({ code: v.pipe(v.string(), v.regex(REFUSAL_PATTERN)) });
+const deltaSchema = refuseArrays(
+  v.object({
+    content: optionalText,
+    refusal: optionalText,
+    reasoning: v.optional(v.unknown()),
+    reasoning_content: v.optional(v.unknown()),
+  }),
+);
+const choiceSchema = refuseArrays(
+  v.object({ delta: v.nullish(deltaSchema), finish_reason: optionalText }),
+);
+const completionChunkSchema = refuseArrays(
+  v.object({ error: v.optional(v.unknown()), choices: v.nullish(v.array(choiceSchema)) }),
+);
 
 function isRefusalError(error: unknown): boolean {
-  return Boolean(error) && refusalErrorSchema.safeParse(error).success;
+  return Boolean(error) && v.is(refusalErrorSchema, error);
 }
 
 /** Returns the result for the chunk that finishes the reply, and null for any other. */
@@ -40,7 +43,7 @@ function handleChunk(data: string, options: ProviderStreamOptions): ReplyResult 
   if (data === '') return null;
   if (data === '[DONE]') throw new ProviderError('provider_error', '[DONE] before finish_reason');
 
-  const { error, choices } = completionChunkSchema.parse(JSON.parse(data));
+  const { error, choices } = v.parse(completionChunkSchema, JSON.parse(data));
   const delta = choices?.[0]?.delta;
   const finishReason = choices?.[0]?.finish_reason ?? '';
   if (delta?.refusal || REFUSAL_PATTERN.test(finishReason) || isRefusalError(error)) {

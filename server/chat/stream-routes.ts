@@ -1,7 +1,7 @@
 import { PassThrough } from 'node:stream';
 
 import type { FastifyReply } from 'fastify';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import {
   chatRequestSchema,
@@ -26,7 +26,9 @@ const STREAM_ROUTE_SCHEMA = {
   summary: 'Stream a reply as server-sent events',
   body: chatRequestSchema,
   documentation: {
-    response: { 200: z.string().describe('text/event-stream: start, text, then done or error') },
+    response: {
+      200: v.pipe(v.string(), v.description('text/event-stream: start, text, then done or error')),
+    },
   },
 };
 const EVENT_STREAM_HEADERS = {

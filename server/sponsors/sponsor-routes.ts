@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { sponsorListSchema, type Sponsor } from '@/lib/contract/sponsors';
 
@@ -8,9 +8,9 @@ import type { Api, ServerContext } from '../context';
 
 async function readSponsors(filePath: string): Promise<Sponsor[]> {
   try {
-    return sponsorListSchema.parse(JSON.parse(await readFile(filePath, 'utf8')));
+    return v.parse(sponsorListSchema, JSON.parse(await readFile(filePath, 'utf8')));
   } catch (error) {
-    const reason = error instanceof z.ZodError ? z.prettifyError(error) : String(error);
+    const reason = v.isValiError(error) ? v.summarize(error.issues) : String(error);
     throw new Error(`SPONSORS_FILE "${filePath}" is not a valid sponsor list:\n${reason}`);
   }
 }

@@ -1,5 +1,6 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
+import { createListSchema } from '@/lib/contract/formats';
 import { MAX_BATCH_SIZE } from '@/lib/contract/limits';
 import {
   mutationSchema,
@@ -27,7 +28,7 @@ const PUSH_SCHEMA = {
   security: BEARER_SECURITY,
   body: pushRequestSchema,
   response: { 200: pushReplySchema },
-  documentation: { body: z.object({ records: z.array(mutationSchema).max(MAX_BATCH_SIZE) }) },
+  documentation: { body: v.object({ records: createListSchema(mutationSchema, MAX_BATCH_SIZE) }) },
 };
 
 export function registerSyncRoutes(app: Api, { pool, authenticator }: ServerContext): void {

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { FormProvider, useController, useForm } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
@@ -26,7 +26,7 @@ import { CivilOriginFields } from './CivilOriginFields';
 import { LunarOriginFields } from './LunarOriginFields';
 import { OriginSummary } from './OriginSummary';
 
-const OCCASIONS = anniversarySchema.shape.occasion.options;
+const OCCASIONS = anniversarySchema.entries.occasion.options;
 const ORIGIN_KINDS = ['civil', 'lunar'] as const;
 
 interface Props {
@@ -40,7 +40,7 @@ export function AnniversaryForm({ anniversary, zones }: Props): ReactElement {
   const { t } = locale;
   const reckoning = useSettings((settings) => settings.monthReckoning);
   const resolver = useMemo(
-    () => zodResolver(createAnniversaryFormSchema(zones, locale)),
+    () => standardSchemaResolver(createAnniversaryFormSchema(zones, locale)),
     [zones, locale],
   );
   const form = useForm({

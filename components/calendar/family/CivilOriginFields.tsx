@@ -8,6 +8,7 @@ import { PlaceFields } from '@/components/pickers/PlaceFields';
 import { ZoneBorderQuestion } from '@/components/pickers/ZoneBorderQuestion';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
+import { parseIfValid } from '@/lib/contract/parse-input';
 import { getParsedValue } from '@/lib/domain/input/parse-result';
 import { parseSelectableDate } from '@/lib/domain/input/selectable-date';
 import type {
@@ -46,7 +47,7 @@ export function CivilOriginFields({
     label: useFieldBinding(control, 'origin.place.label'),
   };
   const parsedDate = getParsedValue(parseSelectableDate(origin.date));
-  const parsedPlace = placeSchema.safeParse(origin.place).data;
+  const parsedPlace = parseIfValid(placeSchema, origin.place);
 
   function changeOrigin(changes: Partial<OriginValues>): void {
     setValue('origin', { ...getValues('origin'), ...changes }, { shouldDirty: true });

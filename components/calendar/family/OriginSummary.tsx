@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { Notice } from '@/components/ui/Notice';
+import { parseIfValid } from '@/lib/contract/parse-input';
 import {
   createOriginSchema,
   type AnniversaryValues,
@@ -17,7 +18,7 @@ export function OriginSummary({ zones }: { zones: Zones }): ReactElement | null 
   const locale = useLocale();
   const preferredReckoning = useSettings((settings) => settings.monthReckoning);
   const schema = useMemo(() => createOriginSchema(zones, locale), [zones, locale]);
-  const origin = schema.safeParse(useWatch<AnniversaryValues>({ name: 'origin' })).data;
+  const origin = parseIfValid(schema, useWatch<AnniversaryValues>({ name: 'origin' }));
   if (!origin) return null;
 
   const candidates = listOriginCandidates(origin, zones);

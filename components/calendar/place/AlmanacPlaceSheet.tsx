@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useMemo, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +9,7 @@ import { ZoneBorderQuestion } from '@/components/pickers/ZoneBorderQuestion';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { Sheet } from '@/components/ui/Sheet';
+import { parseIfValid } from '@/lib/contract/parse-input';
 import { createPlaceFormSchema, listZoneChoices } from '@/lib/features/panchanga/place-form';
 import {
   createPlaceInput,
@@ -44,7 +45,7 @@ export function AlmanacPlaceSheet({
   const today = useDeviceDate();
   const placeSchema = useMemo(() => createPlaceSchema(zones, locale), [zones, locale]);
   const resolver = useMemo(
-    () => zodResolver(createPlaceFormSchema(today, zones, locale)),
+    () => standardSchemaResolver(createPlaceFormSchema(today, zones, locale)),
     [today, zones, locale],
   );
   const { control, handleSubmit, setFocus, setValue, trigger, formState } = useForm({
@@ -67,7 +68,7 @@ export function AlmanacPlaceSheet({
     if (isSubmitted) void trigger();
   }
 
-  const place = placeSchema.safeParse(input).data;
+  const place = parseIfValid(placeSchema, input);
   return (
     <Sheet
       title={t('place.choose')}

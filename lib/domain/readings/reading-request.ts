@@ -1,6 +1,7 @@
 import { secondsInHour } from 'date-fns/constants';
-import { z } from 'zod';
+import * as v from 'valibot';
 
+import { createIntegerSchema, dateSchema } from '@/lib/contract/formats';
 import {
   DEFAULT_CALCULATION_OPTIONS,
   type CalculationOptions,
@@ -19,16 +20,17 @@ import { getPeriodIndex } from './rotation';
 /** The largest offset on record is Manila's −15:56, before 1845. */
 const MAX_OFFSET_SECONDS = 16 * secondsInHour;
 
-export const readingKeySchema = z.object({
-  sign: z.int().min(0).max(11),
-  period: z.enum(READING_PERIODS),
-  date: z.iso
-    .date()
-    .refine(isSupportedDate, `date must be from ${FIRST_SUPPORTED_DATE} to ${LAST_SUPPORTED_DATE}`),
+export const readingKeySchema = v.object({
+  sign: createIntegerSchema(0, 11),
+  period: v.picklist(READING_PERIODS),
+  date: v.pipe(
+    dateSchema,
+    v.check(isSupportedDate, `date must be from ${FIRST_SUPPORTED_DATE} to ${LAST_SUPPORTED_DATE}`),
+  ),
 });
 
 /** `date` is any local date within the period. */
-export type ReadingKey = z.infer<typeof readingKeySchema>;
+export type ReadingKey = v.InferOutput<typeof readingKeySchema>;
 
 /** Local time is a fixed offset east of UTC, or a `clock` whose offset can change in the period. */
 export type ReadingRequest = ReadingKey & { options?: CalculationOptions } & (
@@ -52,9 +54,9 @@ function getRequestClock(request: ReadingRequest): LocalClock {
 
 /** Throws a RangeError for an invalid request. */
 export function createReadingContext(request: ReadingRequest): ReadingContext {
-  const { data: key, error } = readingKeySchema.safeParse(request);
-  if (error) {
-    throw new RangeError(`Invalid request ${JSON.stringify(request)}\n${z.prettifyError(error)}`);
+  const { success, output: key, issues } = v.safeParse(readingKeySchema, request);
+  if (!success) {
+    throw new RangeError(`Invalid request ${JSON.stringify(request)}\n${v.summarize(issues)}`);
   }
   const clock = getRequestClock(request);
   const span = getPeriodSpan(key.period, key.date, clock);

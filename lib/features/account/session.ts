@@ -1,5 +1,4 @@
-import type { ChangePasswordRequest, Session } from '@/lib/contract/auth';
-import { DELETE_CONFIRMATION } from '@/lib/contract/delete-confirmation';
+import { DELETE_CONFIRMATION, type ChangePasswordRequest, type Session } from '@/lib/contract/auth';
 import { stopActiveReply } from '@/lib/features/chat/sending-store';
 import {
   adoptGuestRecords,

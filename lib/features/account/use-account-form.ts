@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import {
   useForm,
   type DefaultValues,
@@ -6,19 +6,19 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
-import type { z } from 'zod';
+import type * as v from 'valibot';
 
 import { BackendError } from '@/lib/platform/services/backend';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { describeAccountError } from './account-text';
-import { describeFieldIssue } from './form-rules';
+import { translateIssues } from './form-rules';
 
 const FIELD_ERROR_CODES = ['invalid_credentials', 'invalid_code', 'common_password'] as const;
 type FieldErrorCode = (typeof FIELD_ERROR_CODES)[number];
 
 interface Options<Values extends FieldValues> {
-  schema: z.ZodType<Values, Values>;
+  schema: v.GenericSchema<Values>;
   defaultValues: NoInfer<DefaultValues<Values>>;
   onSubmit: (values: Values) => Promise<void>;
   /** The field beside which a refusal is shown. Other failures appear in `errorMessage`. */
@@ -50,7 +50,7 @@ export function useAccountForm<Values extends FieldValues>({
     unknown,
     Values
   >({
-    resolver: zodResolver(schema, { error: (issue) => describeFieldIssue(issue, locale) }),
+    resolver: standardSchemaResolver(translateIssues(schema, locale)),
     defaultValues,
   });
   const { isSubmitting, errors } = formState;

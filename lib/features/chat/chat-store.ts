@@ -1,4 +1,4 @@
-import * as s from 'superstruct';
+import * as v from 'valibot';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
@@ -12,13 +12,13 @@ import {
 } from '@/lib/platform/storage/persisted-fields';
 
 const CHAT_FIELDS = {
-  draft: defineField(s.string(), ''),
+  draft: defineField(v.string(), ''),
   /** The question that the last "Ask about this" put into `draft`. */
-  suggestedQuestion: defineField(s.string(), ''),
+  suggestedQuestion: defineField(v.string(), ''),
   /** The open conversation, or null for a new one. */
-  conversationId: defineField(s.nullable(s.string()), null),
+  conversationId: defineField(v.nullable(v.string()), null),
   /** The active profile when the conversation was opened. */
-  openingProfileId: defineField(s.nullable(s.string()), null),
+  openingProfileId: defineField(v.nullable(v.string()), null),
 };
 
 export interface ChatState extends FieldValues<typeof CHAT_FIELDS> {

@@ -1,13 +1,14 @@
 import { useFocusEffect, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useCallback } from 'react';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { MAX_TEXT_LENGTH } from '@/lib/contract/records';
 
 import { openConversation, suggestQuestion } from './chat-store';
 
-const optionalText = z.string().trim().min(1).max(MAX_TEXT_LENGTH).optional().catch(undefined);
-const linkSchema = z.object({
+const text = v.pipe(v.string(), v.trim(), v.nonEmpty(), v.maxCodePoints(MAX_TEXT_LENGTH));
+const optionalText = v.fallback(v.optional(text), undefined);
+const linkSchema = v.object({
   draft: optionalText,
   conversation: optionalText,
   message: optionalText,
@@ -15,8 +16,10 @@ const linkSchema = z.object({
 
 /** Applies `?draft=`, in a new conversation, and `?conversation=&message=`. Nothing is sent. */
 export function useChatLink(): void {
-  const { draft, conversation, message } = linkSchema.parse(useLocalSearchParams());
-  const navigation = useNavigation<{ setParams: (params: z.infer<typeof linkSchema>) => void }>();
+  const { draft, conversation, message } = v.parse(linkSchema, useLocalSearchParams());
+  const navigation = useNavigation<{
+    setParams: (params: v.InferOutput<typeof linkSchema>) => void;
+  }>();
 
   const applyLink = useCallback(() => {
     if (!draft && !conversation) return;

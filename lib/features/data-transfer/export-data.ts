@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { getDeviceDate } from '@/lib/domain/time/calendar-date';
 import type { SharedFile } from '@/lib/platform/services/device';
 import type { Settings } from '@/lib/platform/settings/settings';
@@ -26,7 +28,7 @@ export async function buildExportFile(
     fileName: `taravali-${getDeviceDate(now)}.json`,
     bytes: serializeExport({
       exportedAt: now.toISOString(),
-      settings: exportedSettingsSchema.parse({ ...settings, activeProfileId }),
+      settings: v.parse(exportedSettingsSchema, { ...settings, activeProfileId }),
       records,
     }),
   };

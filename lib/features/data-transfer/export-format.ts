@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import * as v from 'valibot';
 
 import {
   RECORD_KINDS,
@@ -24,17 +24,25 @@ function isFutureDate(birthDate: string): boolean {
   return birthDate > addCalendarDays(utcDate, 1);
 }
 
-export const IMPORT_SCHEMAS: { [Kind in RecordKind]: z.ZodType<RecordContent[Kind]> } = {
+export const IMPORT_SCHEMAS: { [Kind in RecordKind]: v.GenericSchema<RecordContent[Kind]> } = {
   ...RECORD_SCHEMAS,
-  profile: profileSchema
-    .refine((profile) => !isFutureDate(profile.birthDate), { path: ['birthDate'] })
-    .refine((profile) => profile.timeCertainty === 'unknown' || profile.birthTime !== null, {
-      path: ['birthTime'],
-    })
-    .refine(
-      (profile) => profile.timeCertainty !== 'approximate' || profile.timeToleranceMin !== null,
-      { path: ['timeToleranceMin'] },
+  profile: v.pipe(
+    profileSchema,
+    v.forward(
+      v.check((profile) => !isFutureDate(profile.birthDate)),
+      ['birthDate'],
     ),
+    v.forward(
+      v.check((profile) => profile.timeCertainty === 'unknown' || profile.birthTime !== null),
+      ['birthTime'],
+    ),
+    v.forward(
+      v.check(
+        (profile) => profile.timeCertainty !== 'approximate' || profile.timeToleranceMin !== null,
+      ),
+      ['timeToleranceMin'],
+    ),
+  ),
 };
 
 export type RecordLists = Record<RecordKind, AnyContent[]>;

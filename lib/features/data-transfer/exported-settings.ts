@@ -1,28 +1,28 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { LANGUAGE_CODES } from '@/content/languages';
+import { refuseArrays } from '@/lib/contract/formats';
 import { PREFERENCE_FIELDS } from '@/lib/platform/settings/settings';
-import type { FieldValues, PersistedField } from '@/lib/platform/storage/persisted-fields';
+import type { FieldValues } from '@/lib/platform/storage/persisted-fields';
 
 export type Preferences = FieldValues<typeof PREFERENCE_FIELDS>;
 
 /** A missing setting takes its `initialValue`. An invalid one is an error, unlike at start-up. */
-function createFieldSchema({ initialValue, parseValue }: PersistedField): z.ZodType {
-  return z
-    .unknown()
-    .transform(parseValue)
-    .refine((value) => value !== undefined)
-    .prefault(initialValue);
-}
-
 const fieldSchemas = Object.fromEntries(
-  Object.entries(PREFERENCE_FIELDS).map(([key, field]) => [key, createFieldSchema(field)]),
-) as { [Key in keyof Preferences]: z.ZodType<Preferences[Key]> };
+  Object.entries(PREFERENCE_FIELDS).map(
+    ([key, { schema, initialValue }]): [string, v.GenericSchema] => [
+      key,
+      v.optional(schema, initialValue),
+    ],
+  ),
+) as { [Key in keyof Preferences]: v.GenericSchema<unknown, Preferences[Key]> };
 
-export const exportedSettingsSchema = z.object({
-  ...fieldSchemas,
-  // A file without a language leaves the device's language as it is.
-  language: z.enum(LANGUAGE_CODES).optional(),
-});
+export const exportedSettingsSchema = refuseArrays(
+  v.object({
+    ...fieldSchemas,
+    // A file without a language leaves the device's language as it is.
+    language: v.optional(v.picklist(LANGUAGE_CODES)),
+  }),
+);
 
-export type ExportedSettings = z.infer<typeof exportedSettingsSchema>;
+export type ExportedSettings = v.InferOutput<typeof exportedSettingsSchema>;

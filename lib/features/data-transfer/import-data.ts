@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { findMeProfileId, setMeProfile } from '@/lib/features/profiles/me-profile';
 import { loadLanguage } from '@/lib/platform/i18n/language-packs';
 import type { Services } from '@/lib/platform/services/services';
@@ -53,7 +55,7 @@ export async function applyImport(
   services: ImportServices,
   { includesSettings, ...request }: ImportRequest & { includesSettings: boolean },
 ): Promise<ImportChanges> {
-  const previousSettings = exportedSettingsSchema.parse(useSettings.getState());
+  const previousSettings = v.parse(exportedSettingsSchema, useSettings.getState());
   const { language } = request.content.settings;
   if (includesSettings && language) await loadLanguage(language);
   try {

@@ -1,5 +1,8 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
+import { listPathKeys } from '@/lib/contract/describe-issues';
+import { createIntegerSchema, timestampSchema } from '@/lib/contract/formats';
+import { parseIfValid } from '@/lib/contract/parse-input';
 import { removeNulCharacters } from '@/lib/contract/record-content';
 import { FIELD_REFERENCES, getFieldText } from '@/lib/contract/record-references';
 import {
@@ -25,14 +28,14 @@ import { exportedSettingsSchema } from './exported-settings';
 /** `message` is translated and names the cause. */
 export class InvalidExportError extends Error {}
 
-const headerSchema = z.object({ format: z.literal(EXPORT_FORMAT_NAME), version: z.unknown() });
+const headerSchema = v.object({ format: v.literal(EXPORT_FORMAT_NAME), version: v.unknown() });
 
-const envelopeSchema = z.looseObject({
-  version: z.int().min(1),
-  exportedAt: z.iso.datetime(),
+const envelopeSchema = v.looseObject({
+  version: createIntegerSchema(1),
+  exportedAt: timestampSchema,
   settings: exportedSettingsSchema,
 });
-type Envelope = z.infer<typeof envelopeSchema>;
+type Envelope = v.InferOutput<typeof envelopeSchema>;
 
 /** Drops a byte order mark. With `stream`, a truncated last character is not an encoding error. */
 function decodeText(bytes: Uint8Array, { t }: Locale): string {
@@ -54,25 +57,26 @@ function parseJson(text: string, { t }: Locale): unknown {
 }
 
 function parseEnvelope(json: unknown, { t }: Locale): Envelope {
-  const header = headerSchema.safeParse(json);
-  if (!header.success) throw new InvalidExportError(t('data:invalid.foreign'));
-  if (Number(header.data.version) > EXPORT_FORMAT_VERSION) {
+  const header = parseIfValid(headerSchema, json);
+  if (!header) throw new InvalidExportError(t('data:invalid.foreign'));
+  if (Number(header.version) > EXPORT_FORMAT_VERSION) {
     throw new InvalidExportError(t('data:invalid.newerVersion'));
   }
-  const envelope = envelopeSchema.safeParse(json);
-  if (envelope.success) return envelope.data;
-  const field = envelope.error.issues[0].path.join('.');
+  const envelope = v.safeParse(envelopeSchema, json, { abortEarly: true });
+  if (envelope.success) return envelope.output;
+  // A setting is named as a whole, such as `settings.panchangaPlace`.
+  const field = listPathKeys(envelope.issues[0]).slice(0, 2).join('.');
   throw new InvalidExportError(t('data:invalid.field', { field }));
 }
 
 function createRecordError(
   kind: RecordKind,
   index: number,
-  field: PropertyKey,
+  field: string,
   { t }: Locale,
 ): InvalidExportError {
   const record = t(`data:recordNumbers.${kind}`, { number: index + 1 });
-  return new InvalidExportError(t('data:invalid.record', { record, field: String(field) }));
+  return new InvalidExportError(t('data:invalid.record', { record, field }));
 }
 
 /** Validates one record at a time, so that a large invalid file fails at its first error. */
@@ -84,14 +88,16 @@ function parseRecords(envelope: Envelope, kind: RecordKind, locale: Locale): Any
   }
   const seenIds = new Set<string>();
   return entries.map((entry, index) => {
-    const record = IMPORT_SCHEMAS[kind].safeParse(
-      entry && typeof entry === 'object' ? removeNulCharacters(entry) : entry,
-    );
-    if (!record.success)
-      throw createRecordError(kind, index, record.error.issues[0].path[0] ?? 'id', locale);
-    if (seenIds.has(record.data.id)) throw createRecordError(kind, index, 'id', locale);
-    seenIds.add(record.data.id);
-    return record.data;
+    const input = entry && typeof entry === 'object' ? removeNulCharacters(entry) : entry;
+    const result = v.safeParse(IMPORT_SCHEMAS[kind], input, { abortEarly: true });
+    if (!result.success) {
+      const [field = 'id'] = listPathKeys(result.issues[0]);
+      throw createRecordError(kind, index, field, locale);
+    }
+    const record = result.output;
+    if (seenIds.has(record.id)) throw createRecordError(kind, index, 'id', locale);
+    seenIds.add(record.id);
+    return record;
   });
 }
 

@@ -1,4 +1,6 @@
-import { z } from 'zod';
+import * as v from 'valibot';
+
+import { coerceToNumber, createIntegerSchema } from '@/lib/contract/formats';
 
 export const GUIDANCE_TOPIC_IDS = [
   'career',
@@ -13,14 +15,14 @@ export const PRACTICE_IDS = ['breathing', 'gratitude', 'mantra'] as const;
 export type PracticeId = (typeof PRACTICE_IDS)[number];
 
 /** Counts from 1. Saved items store it, so add new prompts at the end of their list. */
-const promptNumberSchema = z.coerce.number().int().min(1).optional();
+const promptNumberSchema = v.optional(coerceToNumber(createIntegerSchema(1)));
 
-export const topicParamsSchema = z.object({
-  topic: z.enum(GUIDANCE_TOPIC_IDS),
+export const topicParamsSchema = v.object({
+  topic: v.picklist(GUIDANCE_TOPIC_IDS),
   prompt: promptNumberSchema,
 });
 
-export const practiceParamsSchema = z.object({
-  id: z.enum(PRACTICE_IDS),
+export const practiceParamsSchema = v.object({
+  id: v.picklist(PRACTICE_IDS),
   prompt: promptNumberSchema,
 });

@@ -1,5 +1,6 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
+import { listPathKeys } from '@/lib/contract/describe-issues';
 import {
   MAX_ENTRY_LENGTH,
   MAX_EVENT_TITLE_LENGTH,
@@ -16,17 +17,20 @@ type VersionField = 'id' | 'createdAt' | 'updatedAt';
 export type EntryFields = Omit<AnswerEntry, VersionField> | Omit<EventEntry, VersionField>;
 export type DraftErrors = Partial<Record<'title' | 'date' | 'text', string>>;
 
-function createTextSchema(maxLength: number, { t }: Locale): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .max(maxLength, {
-      error: ({ input }) =>
-        t('journal:errors.tooLong', { maxLength, length: String(input).length }),
-    });
+function createTypedTextSchema(maxLength: number, { t }: Locale): v.GenericSchema<string> {
+  return v.pipe(
+    v.string(),
+    v.trim(),
+    v.maxCodePoints(maxLength, ({ input }) =>
+      t('journal:errors.tooLong', { maxLength, length: input.length }),
+    ),
+  );
 }
 
-function createDateSchema(profile: BirthProfile | null, locale: Locale): z.ZodType<string> {
+function createDateSchema(
+  profile: BirthProfile | null,
+  locale: Locale,
+): v.GenericSchema<unknown, string> {
   const schema = createParserSchema(parseSelectableDate, locale);
   if (!profile) return schema;
   const { name, birthDate } = profile;
@@ -34,27 +38,33 @@ function createDateSchema(profile: BirthProfile | null, locale: Locale): z.ZodTy
     name,
     date: locale.formatCalendarDate(birthDate, 'long'),
   });
-  return schema.refine((date) => date >= birthDate, message);
+  return v.pipe(
+    schema,
+    v.check((date) => date >= birthDate, message),
+  );
 }
 
-function createDraftSchema(profile: BirthProfile | null, locale: Locale): z.ZodType<EntryFields> {
+function createDraftSchema(
+  profile: BirthProfile | null,
+  locale: Locale,
+): v.GenericSchema<unknown, EntryFields> {
   const { t } = locale;
-  const text = createTextSchema(MAX_ENTRY_LENGTH, locale);
-  return z.discriminatedUnion('kind', [
-    z.object({
-      kind: z.literal('answer'),
-      refId: z.string(),
-      title: z.string(),
-      question: z.string(),
-      text: text.min(1, t('journal:errors.emptyAnswer')),
+  const text = createTypedTextSchema(MAX_ENTRY_LENGTH, locale);
+  return v.variant('kind', [
+    v.object({
+      kind: v.literal('answer'),
+      refId: v.string(),
+      title: v.string(),
+      question: v.string(),
+      text: v.pipe(text, v.nonEmpty(t('journal:errors.emptyAnswer'))),
     }),
-    z.object({
-      kind: z.literal('lifeEvent'),
-      profileId: z.string().nullable(),
+    v.object({
+      kind: v.literal('lifeEvent'),
+      profileId: v.nullable(v.string()),
       date: createDateSchema(profile, locale),
-      title: createTextSchema(MAX_EVENT_TITLE_LENGTH, locale).min(
-        1,
-        t('journal:errors.emptyTitle'),
+      title: v.pipe(
+        createTypedTextSchema(MAX_EVENT_TITLE_LENGTH, locale),
+        v.nonEmpty(t('journal:errors.emptyTitle')),
       ),
       text,
     }),
@@ -67,7 +77,8 @@ export function parseDraft(
   profile: BirthProfile | null,
   locale: Locale,
 ): { fields: EntryFields | null; errors: DraftErrors } {
-  const { data = null, error } = createDraftSchema(profile, locale).safeParse(draft);
-  const messages = (error?.issues ?? []).map(({ path, message }) => [path[0], message]);
-  return { fields: data, errors: Object.fromEntries(messages) };
+  const result = v.safeParse(createDraftSchema(profile, locale), draft);
+  if (result.success) return { fields: result.output, errors: {} };
+  const messages = result.issues.map((issue) => [listPathKeys(issue)[0], issue.message]);
+  return { fields: null, errors: Object.fromEntries(messages) };
 }

@@ -1,4 +1,4 @@
-import * as s from 'superstruct';
+import * as v from 'valibot';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
@@ -14,7 +14,7 @@ import { entryDraft, getDraftKey, type EntryDraft } from './entry-draft';
 
 const DRAFT_FIELDS = {
   /** By `getDraftKey`. */
-  drafts: defineField(s.record(s.string(), entryDraft), {}),
+  drafts: defineField(v.record(v.string(), entryDraft), {}),
 };
 
 export const useJournalDrafts = create<FieldValues<typeof DRAFT_FIELDS>>()(

@@ -1,4 +1,4 @@
-import * as s from 'superstruct';
+import * as v from 'valibot';
 
 import { EMPTY_DATE_PARTS, splitDate } from '@/lib/domain/input/date-input';
 
@@ -6,31 +6,31 @@ import type { JournalEntry, JournalPrompt } from './journal-entry';
 
 const sharedFields = {
   /** The version that is being edited, or null for a new entry. */
-  original: s.nullable(s.object({ id: s.string(), createdAt: s.string(), updatedAt: s.string() })),
-  title: s.string(),
-  text: s.string(),
+  original: v.nullable(v.object({ id: v.string(), createdAt: v.string(), updatedAt: v.string() })),
+  title: v.string(),
+  text: v.string(),
 };
 
-const answerDraft = s.object({
+const answerDraft = v.object({
   ...sharedFields,
-  kind: s.literal('answer'),
-  refId: s.string(),
-  question: s.string(),
+  kind: v.literal('answer'),
+  refId: v.string(),
+  question: v.string(),
 });
 
-const eventDraft = s.object({
+const eventDraft = v.object({
   ...sharedFields,
-  kind: s.literal('lifeEvent'),
-  profileId: s.nullable(s.string()),
-  date: s.object({ day: s.string(), month: s.string(), year: s.string() }),
+  kind: v.literal('lifeEvent'),
+  profileId: v.nullable(v.string()),
+  date: v.object({ day: v.string(), month: v.string(), year: v.string() }),
 });
 
-export const entryDraft = s.union([answerDraft, eventDraft]);
+export const entryDraft = v.union([answerDraft, eventDraft]);
 
 /** The editor's fields as typed, with all that is needed to resume on any screen. */
-export type EntryDraft = s.Infer<typeof entryDraft>;
-export type AnswerDraft = s.Infer<typeof answerDraft>;
-export type EventDraft = s.Infer<typeof eventDraft>;
+export type EntryDraft = v.InferOutput<typeof entryDraft>;
+export type AnswerDraft = v.InferOutput<typeof answerDraft>;
+export type EventDraft = v.InferOutput<typeof eventDraft>;
 
 export function createAnswerDraft({ refId, title, question }: JournalPrompt): AnswerDraft {
   return { kind: 'answer', original: null, refId, title, question, text: '' };

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { BorderZone } from '@/lib/domain/zones';
 import type { PlaceInput, StoredPlace } from '@/lib/features/pickers/place-input';
@@ -13,17 +13,25 @@ export function listZoneChoices(place: ParsedPlace, date: string, zones: Zones):
   return zones.listBorderZones({ local: `${date}T12:00`, latitude, longitude });
 }
 
+/** False while the user has yet to choose between the zones of `listZoneChoices`. */
+export function isZoneDecided(place: ParsedPlace, date: string, zones: Zones): boolean {
+  return place.zoneSource !== 'automatic' || listZoneChoices(place, date, zones).length === 0;
+}
+
 export function createPlaceFormSchema(
   date: string,
   zones: Zones,
   locale: Locale,
-): z.ZodType<StoredPlace, { place: PlaceInput }> {
-  return z.object({ place: createPlaceSchema(zones, locale) }).transform(({ place }, context) => {
-    if (place.zoneSource === 'automatic' && listZoneChoices(place, date, zones).length > 0) {
-      const message = locale.t('pickers:zone.errors.border');
-      context.issues.push({ code: 'custom', path: ['place', 'zoneSource'], message, input: place });
-      return z.NEVER;
-    }
-    return place;
-  });
+): v.GenericSchema<{ place: PlaceInput }, StoredPlace> {
+  return v.pipe(
+    v.object({ place: createPlaceSchema(zones, locale) }),
+    v.forward(
+      v.check(
+        ({ place }) => isZoneDecided(place, date, zones),
+        locale.t('pickers:zone.errors.border'),
+      ),
+      ['place', 'zoneSource'],
+    ),
+    v.transform(({ place }) => place),
+  );
 }

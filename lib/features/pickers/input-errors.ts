@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { InputError, ParseResult } from '@/lib/domain/input/parse-result';
 import type { Locale } from '@/lib/platform/i18n/locale';
@@ -14,16 +14,18 @@ export function describeInputError(
   });
 }
 
-/** A zod schema that outputs the value of `parse`, or reports its error as a translated issue. */
+/** A schema that outputs the value of `parse`, or reports its error as a translated issue. */
 export function createParserSchema<Input, Value>(
   parse: (input: Input) => ParseResult<Value>,
   locale: Locale,
-): z.ZodType<Value, Input> {
-  return z.transform((input: Input, context) => {
-    const result = parse(input);
-    if ('value' in result) return result.value;
-    const message = describeInputError(result.error, locale);
-    context.issues.push({ code: 'custom', message, input });
-    return z.NEVER;
-  });
+): v.GenericSchema<Input, Value> {
+  return v.pipe(
+    v.custom<Input>(() => true),
+    v.rawTransform(({ dataset, addIssue, NEVER }) => {
+      const result = parse(dataset.value);
+      if ('value' in result) return result.value;
+      addIssue({ message: describeInputError(result.error, locale) });
+      return NEVER;
+    }),
+  );
 }

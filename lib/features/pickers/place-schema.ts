@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { MAX_LABEL_LENGTH, profileSchema } from '@/lib/contract/records';
 import { parseCoordinateInput } from '@/lib/domain/input/coordinate-input';
@@ -10,10 +10,10 @@ import { createParserSchema } from './input-errors';
 import { distributeCoordinatePair, type PlaceInput, type StoredPlace } from './place-input';
 import type { Zones } from './use-zones';
 
-export interface ParsedPlace extends StoredPlace {
+export type ParsedPlace = StoredPlace & {
   placeSource: PlaceInput['source'];
   zoneSource: PlaceInput['zoneSource'];
-}
+};
 
 /** IST, EST and the like. tzdb knows a few as names, but its EST is Panama, not New York. */
 const ABBREVIATION_PATTERN = /^(?!gmt)[a-z]{2,3}t$/i;
@@ -35,11 +35,15 @@ export function parseZoneInput(input: string, zones: Zones): ParseResult<string 
 export function createPlaceSchema(
   zones: Zones,
   locale: Locale,
-): z.ZodType<ParsedPlace, PlaceInput> {
+): v.GenericSchema<PlaceInput, ParsedPlace> {
   const labelMessage = locale.t('pickers:place.labelTooLong', { maxLength: MAX_LABEL_LENGTH });
-  const fieldsSchema = z
-    .object({
-      label: z.string().overwrite(normalizeLabelText).max(MAX_LABEL_LENGTH, labelMessage),
+  const fieldsSchema = v.pipe(
+    v.object({
+      label: v.pipe(
+        v.string(),
+        v.transform(normalizeLabelText),
+        v.maxCodePoints(MAX_LABEL_LENGTH, labelMessage),
+      ),
       latitude: createParserSchema(
         (text: string) => parseCoordinateInput(text, 'latitude'),
         locale,
@@ -49,23 +53,31 @@ export function createPlaceSchema(
         locale,
       ),
       zone: createParserSchema((text: string) => parseZoneInput(text, zones), locale),
-      zoneSource: z.custom<PlaceInput['zoneSource']>(),
-      source: profileSchema.shape.placeSource,
-      isPositionApproximate: z.boolean(),
-      isPositionConfirmed: z.boolean(),
-    })
-    .refine(
-      (place) => place.isPositionConfirmed || zones.listPositionCorrections(place).length === 0,
-      { path: ['latitude'], error: locale.t('pickers:position.unanswered') },
-    );
-  return z
-    .custom<PlaceInput>()
-    .refine(({ pendingQuery }) => pendingQuery.trim() === '', {
-      path: ['pendingQuery'],
-      error: locale.t('pickers:place.pendingQuery'),
-    })
-    .pipe(z.preprocess(distributeCoordinatePair, fieldsSchema))
-    .transform(
+      zoneSource: v.custom<PlaceInput['zoneSource']>(() => true),
+      source: profileSchema.entries.placeSource,
+      isPositionApproximate: v.boolean(),
+      isPositionConfirmed: v.boolean(),
+    }),
+    v.forward(
+      v.check(
+        (place) => place.isPositionConfirmed || zones.listPositionCorrections(place).length === 0,
+        locale.t('pickers:position.unanswered'),
+      ),
+      ['latitude'],
+    ),
+  );
+  return v.pipe(
+    v.custom<Readonly<PlaceInput>>(() => true),
+    v.forward(
+      v.check(
+        ({ pendingQuery }) => pendingQuery.trim() === '',
+        locale.t('pickers:place.pendingQuery'),
+      ),
+      ['pendingQuery'],
+    ),
+    v.transform((input): v.InferInput<typeof fieldsSchema> => distributeCoordinatePair(input)),
+    fieldsSchema,
+    v.transform(
       ({ label, latitude, longitude, zone, zoneSource, source, isPositionApproximate }) => ({
         placeLabel: label,
         latitude,
@@ -75,5 +87,6 @@ export function createPlaceSchema(
         zoneSource: zone === null ? 'automatic' : zoneSource,
         placeSource: source,
       }),
-    );
+    ),
+  );
 }

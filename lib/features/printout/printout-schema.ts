@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { parsePrintedDasha } from '@/lib/domain/printout/parse-dasha';
 import { parsePrintedLongitude } from '@/lib/domain/printout/parse-longitude';
@@ -16,25 +16,32 @@ export type PrintoutTexts = Record<keyof Printout, string>;
 export function createPrintoutSchema(
   vocabulary: PrintoutVocabulary,
   { t }: Locale,
-): z.ZodType<Printout, PrintoutTexts> {
+): v.GenericSchema<PrintoutTexts, Printout> {
   function createField<Value>(
     parseText: (text: string) => PrintoutResult<Value>,
-  ): z.ZodType<Value | undefined, string> {
-    return z.string().transform((text, context) => {
-      if (text.trim() === '') return undefined;
-      const result = parseText(text);
-      if ('value' in result) return result.value;
-      context.addIssue({ code: 'custom', message: t(`printout:errors.${result.error}`) });
-      return z.NEVER;
-    });
+  ): v.GenericSchema<string, Value | undefined> {
+    return v.pipe(
+      v.string(),
+      v.rawTransform(({ dataset: { value: text }, addIssue, NEVER }) => {
+        if (text.trim() === '') return undefined;
+        const result = parseText(text);
+        if ('value' in result) return result.value;
+        addIssue({ message: t(`printout:errors.${result.error}`) });
+        return NEVER;
+      }),
+    );
   }
 
   const longitude = createField((text) => parsePrintedLongitude(text, vocabulary));
   const dasha = createField((text) => parsePrintedDasha(text, vocabulary));
-  return z
-    .object({ ascendant: longitude, moon: longitude, rahu: longitude, dasha })
-    .refine((printout) => PRINTOUT_FIELDS.some((field) => printout[field]), {
-      path: ['ascendant'],
-      error: t('printout:errors.empty'),
-    });
+  return v.pipe(
+    v.object({ ascendant: longitude, moon: longitude, rahu: longitude, dasha }),
+    v.forward(
+      v.check(
+        (printout) => PRINTOUT_FIELDS.some((field) => printout[field]),
+        t('printout:errors.empty'),
+      ),
+      ['ascendant'],
+    ),
+  );
 }

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { BirthProfile } from '@/lib/contract/records';
 import { parseOffsetInput } from '@/lib/domain/input/offset-input';
@@ -23,19 +23,19 @@ export interface ParsedBirth extends Omit<OffsetDecision, keyof BirthProfile> {
 export function createBirthSchema(
   zones: Zones,
   locale: Locale,
-): z.ZodType<ParsedBirth, BirthInput> {
-  return z
-    .object({
+): v.GenericSchema<BirthInput, ParsedBirth> {
+  return v.pipe(
+    v.object({
       date: createParserSchema(parseBirthDateInput, locale),
       time: createBirthTimeSchema(locale),
       place: createPlaceSchema(zones, locale),
-      offset: z.object({
+      offset: v.object({
         text: createParserSchema(parseOffsetInput, locale),
-        isUnsure: z.boolean(),
-        answeredOffsets: z.array(z.number()).nullable(),
+        isUnsure: v.boolean(),
+        answeredOffsets: v.nullable(v.array(v.number())),
       }),
-    })
-    .transform(({ date, time, place: { zoneSource, ...place }, offset }) => {
+    }),
+    v.transform(({ date, time, place: { zoneSource, ...place }, offset }) => {
       const { latitude, longitude, timeZoneId: zone } = place;
       const local = getBirthLocalTime(date, time.birthTime);
       const { offsetOverrideSec, possibleOffsetsSec, ...questions } = decideOffset(
@@ -46,5 +46,6 @@ export function createBirthSchema(
       );
       const fields = { birthDate: date, ...time, ...place, offsetOverrideSec, possibleOffsetsSec };
       return { fields, ...questions };
-    });
+    }),
+  );
 }

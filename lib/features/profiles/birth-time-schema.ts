@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { MAX_TOLERANCE_MINUTES, MIN_TOLERANCE_MINUTES } from '@/lib/contract/limits';
 import { parseWholeNumber } from '@/lib/domain/input/normalize-input';
@@ -17,17 +17,20 @@ function parseTolerance(text: string): ParseResult<number> {
   return { error: { code: 'tolerance', values: range } };
 }
 
-export function createBirthTimeSchema(locale: Locale): z.ZodType<BirthTime, BirthTimeInput> {
+export function createBirthTimeSchema(locale: Locale): v.GenericSchema<BirthTimeInput, BirthTime> {
   const clock = createParserSchema(parseTimeInput, locale);
   const tolerance = createParserSchema(parseTolerance, locale);
-  const hidden = z.string().transform(() => null);
-  return z
-    .discriminatedUnion('certainty', [
-      z.object({ certainty: z.literal('exact'), clock, tolerance: hidden }),
-      z.object({ certainty: z.literal('approximate'), clock, tolerance }),
-      z.object({ certainty: z.literal('unknown'), clock: hidden, tolerance: hidden }),
-    ])
-    .transform((time) => {
+  const hidden = v.pipe(
+    v.string(),
+    v.transform(() => null),
+  );
+  return v.pipe(
+    v.variant('certainty', [
+      v.object({ certainty: v.literal('exact'), clock, tolerance: hidden }),
+      v.object({ certainty: v.literal('approximate'), clock, tolerance }),
+      v.object({ certainty: v.literal('unknown'), clock: hidden, tolerance: hidden }),
+    ]),
+    v.transform((time) => {
       if (time.certainty === 'unknown') return UNKNOWN_TIME_FIELDS;
       const [hour, minute, second] = time.clock.split(':');
       return {
@@ -36,5 +39,6 @@ export function createBirthTimeSchema(locale: Locale): z.ZodType<BirthTime, Birt
         birthSecond: second ? Number(second) : null,
         timeToleranceMin: time.tolerance,
       };
-    });
+    }),
+  );
 }

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import {
   MAX_NAME_LENGTH,
@@ -15,18 +15,23 @@ import type { BirthFormValues } from './form-values';
 
 export type ProfileDraft = Omit<BirthProfile, 'id' | 'createdAt' | 'updatedAt'>;
 
+/** A step towards a field of the form. `v.forward` cannot reach it, because ParsedBirth lacks it. */
+function createPathItem(key: string): v.UnknownPathItem {
+  return { type: 'unknown', origin: 'value', key, input: undefined, value: undefined };
+}
+
 /** The rules that span several fields: no open question, and no birth in the future. */
 function completeBirth(
-  { fields, isZoneUndecided, offset }: ParsedBirth,
+  { dataset, addIssue, NEVER }: v.RawTransformContext<ParsedBirth>,
   zones: Zones,
-  context: z.RefinementCtx,
   { t }: Locale,
 ): Omit<ProfileDraft, 'name'> {
-  function reportIssue(path: string[], message: string): never {
-    context.addIssue({ code: 'custom', path, message });
-    return z.NEVER;
+  function reportIssue([key, ...innerKeys]: string[], message: string): never {
+    addIssue({ path: [createPathItem(key), ...innerKeys.map(createPathItem)], message });
+    return NEVER;
   }
 
+  const { fields, isZoneUndecided, offset } = dataset.value;
   if (isZoneUndecided && !offset) {
     return reportIssue(['place', 'zoneSource'], t('pickers:zone.errors.border'));
   }
@@ -47,37 +52,47 @@ function completeBirth(
 export function createFormSchema(
   zones: Zones,
   locale: Locale,
-): z.ZodType<ProfileDraft, BirthFormValues> {
+): v.GenericSchema<BirthFormValues, ProfileDraft> {
   const { t } = locale;
-  const identitySchema = z
-    .object({
-      name: z
-        .string()
-        .overwrite(normalizeLabelText)
-        .min(1, t('profiles:errors.nameEmpty'))
-        .max(MAX_NAME_LENGTH, t('profiles:errors.nameTooLong', { max: MAX_NAME_LENGTH })),
-      groupName: z
-        .string()
-        .overwrite(normalizeLabelText)
-        .max(MAX_NAME_LENGTH, t('profiles:errors.groupTooLong', { max: MAX_NAME_LENGTH })),
-      note: z
-        .string()
-        .trim()
-        .max(
+  const identitySchema = v.pipe(
+    v.object({
+      name: v.pipe(
+        v.string(),
+        v.transform(normalizeLabelText),
+        v.nonEmpty(t('profiles:errors.nameEmpty')),
+        v.maxCodePoints(
+          MAX_NAME_LENGTH,
+          t('profiles:errors.nameTooLong', { max: MAX_NAME_LENGTH }),
+        ),
+      ),
+      groupName: v.pipe(
+        v.string(),
+        v.transform(normalizeLabelText),
+        v.maxCodePoints(
+          MAX_NAME_LENGTH,
+          t('profiles:errors.groupTooLong', { max: MAX_NAME_LENGTH }),
+        ),
+      ),
+      note: v.pipe(
+        v.string(),
+        v.trim(),
+        v.maxCodePoints(
           MAX_PROFILE_NOTE_LENGTH,
           t('profiles:errors.noteTooLong', { max: MAX_PROFILE_NOTE_LENGTH }),
         ),
-      needsPlaceReview: z.literal(false, t('profiles:editor.confirmToSave')),
-    })
-    .transform(({ name, groupName, note }) => ({
+      ),
+      needsPlaceReview: v.pipe(v.boolean(), v.value(false, t('profiles:editor.confirmToSave'))),
+    }),
+    v.transform(({ name, groupName, note }) => ({
       name,
       groupName: groupName || null,
       note: note || null,
-    }));
-  // An intersection validates both sides, so that a bad name does not hide the birth's issues.
-  return identitySchema.and(
-    createBirthSchema(zones, locale).transform((birth, context) =>
-      completeBirth(birth, zones, context, locale),
-    ),
+    })),
   );
+  const birthSchema = v.pipe(
+    createBirthSchema(zones, locale),
+    v.rawTransform((context) => completeBirth(context, zones, locale)),
+  );
+  // An intersection validates both sides, so that a bad name does not hide the birth's issues.
+  return v.intersect([identitySchema, birthSchema]);
 }

@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import isEqual from 'fast-deep-equal';
 import { useMemo } from 'react';
 import {
@@ -9,6 +9,7 @@ import {
   type UseFormSetFocus,
 } from 'react-hook-form';
 
+import { parseIfValid } from '@/lib/contract/parse-input';
 import type { PlaceInput } from '@/lib/features/pickers/place-input';
 import type { Zones } from '@/lib/features/pickers/use-zones';
 import { useLocale } from '@/lib/platform/settings/use-locale';
@@ -49,7 +50,10 @@ export interface BirthForm {
 
 export function useBirthForm(initialValues: BirthFormValues, zones: Zones): BirthForm {
   const locale = useLocale();
-  const resolver = useMemo(() => zodResolver(createFormSchema(zones, locale)), [zones, locale]);
+  const resolver = useMemo(
+    () => standardSchemaResolver(createFormSchema(zones, locale)),
+    [zones, locale],
+  );
   const birthSchema = useMemo(() => createBirthSchema(zones, locale), [zones, locale]);
   const { control, handleSubmit, setFocus, getValues, setValue, trigger, formState } = useForm({
     defaultValues: initialValues,
@@ -74,7 +78,7 @@ export function useBirthForm(initialValues: BirthFormValues, zones: Zones): Birt
 
   function answerOffset(answer: Partial<OffsetInput>, nextPlace = place): void {
     const unanswered = { place: nextPlace, offset: EMPTY_FORM_VALUES.offset };
-    const birth = birthSchema.safeParse({ ...values, ...unanswered }).data;
+    const birth = parseIfValid(birthSchema, { ...values, ...unanswered });
     const answeredOffsets = birth ? listOffsetSeconds(birth.offsetChoices.offsets) : null;
     changeValues({
       place: nextPlace,
@@ -89,7 +93,7 @@ export function useBirthForm(initialValues: BirthFormValues, zones: Zones): Birt
     values,
     changeValues,
     answerOffset,
-    birth: birthSchema.safeParse(values).data ?? null,
+    birth: parseIfValid(birthSchema, values) ?? null,
     isChanged: !isEqual(values, initialValues),
   };
 }

@@ -1,4 +1,5 @@
 import type { UseMutationResult } from '@tanstack/react-query';
+import * as v from 'valibot';
 
 import { type BirthProfile, profileSchema } from '@/lib/contract/records';
 import { useLocalMutation } from '@/lib/platform/query/use-local-mutation';
@@ -21,7 +22,7 @@ export function useUpdateProfile(
     await saveRecord(
       database,
       'profile',
-      profileSchema.parse({ ...profile, ...changes, updatedAt }),
+      v.parse(profileSchema, { ...profile, ...changes, updatedAt }),
       userId,
     );
     return Object.fromEntries(keys.map((key) => [key, profile[key]]));

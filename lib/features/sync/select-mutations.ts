@@ -1,5 +1,5 @@
 import { and, gt } from 'drizzle-orm';
-import type { z } from 'zod';
+import * as v from 'valibot';
 
 import { MAX_BATCH_SIZE, MAX_HISTORY_LENGTH } from '@/lib/contract/limits';
 import type { RecordKind } from '@/lib/contract/record-registry';
@@ -16,9 +16,9 @@ import { filterTombstonesByState, type AccountScope } from './sync-context';
 function getKnownContent(kind: RecordKind, row: RecordRow): object {
   const content = getRecordContent(row);
   if (!row.isPartial) return content;
-  const fieldSchemas: Record<string, z.ZodType> = RECORD_SCHEMAS[kind].shape;
+  const fieldSchemas: v.ObjectEntries = RECORD_SCHEMAS[kind].entries;
   const knownEntries = Object.entries(content).filter(
-    ([field, value]) => value !== null || !fieldSchemas[field].safeParse(undefined).success,
+    ([field, value]) => value !== null || !v.is(fieldSchemas[field], undefined),
   );
   return Object.fromEntries(knownEntries);
 }

@@ -1,6 +1,8 @@
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import * as v from 'valibot';
 
 import { MAX_PAGE_SIZE } from '@/lib/contract/limits';
+import { parseIfValid } from '@/lib/contract/parse-input';
 import { serverRecordSchema, type SyncCollection, type UnparsedRecord } from '@/lib/contract/sync';
 import { getRecordKey } from '@/lib/contract/sync-rules';
 import { unreadableRecords } from '@/lib/platform/storage/schema';
@@ -20,7 +22,7 @@ export async function storePulledRecords(
 ): Promise<void> {
   if (records.length === 0) return;
   const { database, ownerId } = scope;
-  const parsedRecords = records.map((record) => serverRecordSchema.safeParse(record).data);
+  const parsedRecords = records.map((record) => parseIfValid(serverRecordSchema, record));
   await storeServerRecords(
     scope,
     parsedRecords.filter((record) => record !== undefined),
@@ -49,7 +51,7 @@ export async function retryUnreadableRecords(
   );
   const readable = rows
     .map(({ record }) => record)
-    .filter((record) => serverRecordSchema.safeParse(record).success);
+    .filter((record) => v.is(serverRecordSchema, record));
   for (let start = 0; start < readable.length; start += MAX_PAGE_SIZE) {
     const page = readable.slice(start, start + MAX_PAGE_SIZE);
     await runTransaction((scope) => storePulledRecords(scope, collection, page));

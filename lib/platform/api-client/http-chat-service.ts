@@ -1,12 +1,19 @@
 import { fetch } from 'expo/fetch';
+import * as v from 'valibot';
 
-import type { ChatRequest, ReplyResult, ReplyStreamOptions } from '@/lib/contract/chat';
+import {
+  chatEventSchema,
+  chatStatusSchema,
+  type ChatRequest,
+  type ReplyResult,
+  type ReplyStreamOptions,
+} from '@/lib/contract/chat';
 import type { ChatFailureReason } from '@/lib/contract/chat-failures';
-import type { ErrorCode, ErrorReply } from '@/lib/contract/errors';
+import { errorReplySchema, type ErrorCode, type ErrorReply } from '@/lib/contract/errors';
 import { ChatError, type ChatService } from '@/lib/platform/services/chat';
 
 import { readEventStream } from './read-event-stream';
-import { sendRequest } from './send-request';
+import { emptyReplySchema, sendRequest } from './send-request';
 
 const FAILURE_REASONS: Partial<Record<ErrorCode, ChatFailureReason>> = {
   provider_not_configured: 'no_provider',
@@ -26,7 +33,6 @@ async function requestReply(
   request: ChatRequest,
   { signal, onText }: ReplyStreamOptions,
 ): Promise<ReplyResult> {
-  const { REPLY_SCHEMAS } = await import('./reply-schemas');
   // axios cannot stream a response on React Native.
   const response = await fetch(`${serverUrl.replace(/\/+$/, '')}/chat/stream`, {
     method: 'POST',
@@ -39,11 +45,11 @@ async function requestReply(
     signal,
   });
   if (!response.ok || !response.body) {
-    throw createRefusalError(REPLY_SCHEMAS.error.parse(await response.json()));
+    throw createRefusalError(v.parse(errorReplySchema, await response.json()));
   }
 
   const result = await readEventStream(response.body, (message) => {
-    const { event, data } = REPLY_SCHEMAS.chatEvent.parse({
+    const { event, data } = v.parse(chatEventSchema, {
       ...message,
       data: JSON.parse(message.data),
     });
@@ -58,7 +64,7 @@ async function requestReply(
 export function createHttpChatService(serverUrl: string | null): ChatService {
   return {
     getStatus: (token) =>
-      sendRequest(serverUrl, 'chatStatus', { url: '/chat/status', token: token ?? undefined }),
+      sendRequest(serverUrl, chatStatusSchema, { url: '/chat/status', token: token ?? undefined }),
 
     async streamReply(token, request, options) {
       if (!serverUrl) throw new ChatError('no_provider');
@@ -71,7 +77,7 @@ export function createHttpChatService(serverUrl: string | null): ChatService {
     },
 
     reportReply: (token, data) =>
-      sendRequest(serverUrl, 'empty', {
+      sendRequest(serverUrl, emptyReplySchema, {
         method: 'POST',
         url: '/chat/report',
         token: token ?? undefined,

@@ -1,10 +1,15 @@
 import type { AxiosRequestConfig } from 'axios';
+import * as v from 'valibot';
 
-import type { ErrorReply } from '@/lib/contract/errors';
+import { errorReplySchema, type ErrorReply } from '@/lib/contract/errors';
 import { REQUEST_TIMEOUT_MS } from '@/lib/contract/limits';
+import { parseIfValid } from '@/lib/contract/parse-input';
 import { BackendError } from '@/lib/platform/services/backend';
 
-import type { Reply, ReplyName } from './reply-schemas';
+export const emptyReplySchema = v.pipe(
+  v.literal(''),
+  v.transform(() => undefined),
+);
 
 export interface BackendRequest extends Pick<
   AxiosRequestConfig,
@@ -28,18 +33,15 @@ function createReplyError(status: number, reply: ErrorReply | undefined): Backen
   return new BackendError(isServerFault ? 'unreachable' : 'refused', reply);
 }
 
-export async function sendRequest<Name extends ReplyName>(
+export async function sendRequest<Reply>(
   serverUrl: string | null,
-  replyName: Name,
+  replySchema: v.GenericSchema<unknown, Reply>,
   { token, ...request }: BackendRequest,
-): Promise<Reply<Name>> {
+): Promise<Reply> {
   if (!serverUrl) throw new BackendError('unconfigured');
 
   // Loaded by the first request, because the first screen makes none.
-  const [{ default: axios }, { REPLY_SCHEMAS }] = await Promise.all([
-    import('axios'),
-    import('./reply-schemas'),
-  ]).catch(throwUnreachableError);
+  const { default: axios } = await import('axios').catch(throwUnreachableError);
 
   const { status, data } = await axios
     .request({
@@ -50,10 +52,10 @@ export async function sendRequest<Name extends ReplyName>(
       validateStatus: null,
     })
     .catch(throwUnreachableError);
-  if (status >= 300) throw createReplyError(status, REPLY_SCHEMAS.error.safeParse(data).data);
+  if (status >= 300) throw createReplyError(status, parseIfValid(errorReplySchema, data));
 
   // A captive portal answers 200 with its own page.
-  const reply = REPLY_SCHEMAS[replyName].safeParse(data);
+  const reply = v.safeParse(replySchema, data, { abortEarly: true });
   if (!reply.success) throw new BackendError('unreachable');
-  return reply.data as Reply<Name>;
+  return reply.output;
 }

@@ -1,4 +1,4 @@
-import * as s from 'superstruct';
+import * as v from 'valibot';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
@@ -12,18 +12,18 @@ import {
 /** For this long the server can still resend an attempt's code. */
 const CODE_STEP_LIFETIME_MS = 60 * 60_000;
 
-const codeStep = s.object({
-  name: s.enums(['signUpCode', 'resetCode']),
-  email: s.string(),
-  attemptId: s.string(),
-  startedAtMs: s.number(),
+const codeStep = v.object({
+  name: v.picklist(['signUpCode', 'resetCode']),
+  email: v.string(),
+  attemptId: v.string(),
+  startedAtMs: v.number(),
 });
 
 const PENDING_REQUEST_FIELDS = {
   /** A sign-up or reset that awaits its code. The system may end the app while the user reads mail. */
-  codeStep: defineField(s.nullable(codeStep), null),
+  codeStep: defineField(v.nullable(codeStep), null),
   /** A request that revokes the token and has had no reply. It explains a later 401. */
-  unconfirmedChange: defineField(s.nullable(s.enums(['deletion', 'password'])), null),
+  unconfirmedChange: defineField(v.nullable(v.picklist(['deletion', 'password'])), null),
 };
 
 type PendingRequests = FieldValues<typeof PENDING_REQUEST_FIELDS>;

@@ -1,4 +1,4 @@
-import * as s from 'superstruct';
+import * as v from 'valibot';
 import { createStore } from 'zustand';
 import { persist } from 'zustand/middleware';
 
@@ -15,10 +15,10 @@ import {
 export const GUEST_OWNER = 'guest';
 
 /** One owner's values of the personal fields, by store name. */
-const storedSnapshot = s.record(s.string(), s.unknown());
-type Snapshot = s.Infer<typeof storedSnapshot>;
+const storedSnapshot = v.record(v.string(), v.unknown());
+type Snapshot = v.InferOutput<typeof storedSnapshot>;
 
-const ARCHIVE_FIELDS = { snapshots: defineField(s.record(s.string(), storedSnapshot), {}) };
+const ARCHIVE_FIELDS = { snapshots: defineField(v.record(v.string(), storedSnapshot), {}) };
 
 /** The stores hold the current owner's values. The archive holds those of every other owner. */
 const archive = createStore<FieldValues<typeof ARCHIVE_FIELDS>>()(

@@ -1,4 +1,4 @@
-import * as s from 'superstruct';
+import * as v from 'valibot';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
@@ -9,20 +9,23 @@ import {
   type FieldValues,
 } from '@/lib/platform/storage/persisted-fields';
 
-const timestamp = s.refine(s.string(), 'timestamp', (text) => !Number.isNaN(Date.parse(text)));
-const storedAccount = s.object({ uid: s.string(), email: s.string() });
-const storedUser = s.assign(storedAccount, s.object({ createdAt: timestamp }));
+const timestamp = v.pipe(
+  v.string(),
+  v.check((text) => !Number.isNaN(Date.parse(text))),
+);
+const storedAccount = v.object({ uid: v.string(), email: v.string() });
+const storedUser = v.object({ ...storedAccount.entries, createdAt: timestamp });
 
 const SESSION_FIELDS = {
   /** The signed-in user. The token itself is kept in the TokenStorage. */
-  user: defineField(s.nullable(storedUser), null),
+  user: defineField(v.nullable(storedUser), null),
   /**
    * The account whose session ended with a 401, and whose records are still shown. It is undefined
    * until `restoreSession` has first run, since version 1 did not store it.
    */
-  expiredAccount: defineField(s.optional(s.nullable(storedAccount)), undefined),
+  expiredAccount: defineField(v.optional(v.nullable(storedAccount)), undefined),
   /** True from sign-in until the user has decided whether to upload the guest records. */
-  shouldOfferUpload: defineField(s.boolean(), false),
+  shouldOfferUpload: defineField(v.boolean(), false),
 };
 
 export type SessionState = FieldValues<typeof SESSION_FIELDS>;

@@ -1,4 +1,4 @@
-import * as s from 'superstruct';
+import * as v from 'valibot';
 
 import {
   AYANAMSA_IDS,
@@ -18,24 +18,24 @@ export const MANTRA_BEAD_COUNTS = [27, 54, 108] as const;
 export const PROFILE_SORT_ORDERS = ['name', 'birthDate', 'newest'] as const;
 export const TIMELINE_SCALES = ['life', 'decade'] as const;
 
-const profileId = s.optional(s.string());
+const profileId = v.optional(v.string());
 /** Everything that applying a printout's explanation can change. */
-const chartBasis = s.object({
-  clock: s.object({
-    birthTime: s.nullable(s.string()),
-    utcOffsetMin: s.number(),
-    offsetOverrideSec: s.nullable(s.number()),
-    possibleOffsetsSec: s.nullable(s.array(s.number())),
+const chartBasis = v.object({
+  clock: v.object({
+    birthTime: v.nullable(v.string()),
+    utcOffsetMin: v.number(),
+    offsetOverrideSec: v.nullable(v.number()),
+    possibleOffsetsSec: v.nullable(v.array(v.number())),
   }),
-  options: s.object({
-    ayanamsa: s.enums(AYANAMSA_IDS),
-    node: s.enums(NODE_TYPES),
-    dashaYear: s.enums(DASHA_YEAR_IDS),
+  options: v.object({
+    ayanamsa: v.picklist(AYANAMSA_IDS),
+    node: v.picklist(NODE_TYPES),
+    dashaYear: v.picklist(DASHA_YEAR_IDS),
   }),
 });
-export type ChartBasis = s.Infer<typeof chartBasis>;
+export type ChartBasis = v.InferOutput<typeof chartBasis>;
 
-const sectionField = defineField(s.nullable(s.string()), null);
+const sectionField = defineField(v.nullable(v.string()), null);
 
 /** The open section of each screen. `useSection` checks it against the sections on offer. */
 const SECTION_FIELDS = {
@@ -52,28 +52,31 @@ const SECTION_FIELDS = {
 export const CHOICE_FIELDS = {
   ...SECTION_FIELDS,
   appliedPrintout: defineField(
-    s.nullable(s.object({ profileId: s.string(), before: chartBasis, after: chartBasis })),
+    v.nullable(v.object({ profileId: v.string(), before: chartBasis, after: chartBasis })),
     null,
   ),
-  ashtakavargaSource: defineField(s.enums(['total', ...PLANETS]), 'total'),
-  breathingMinutes: defineField(s.enums(BREATHING_MINUTES), 1),
-  calendarAlarm: defineField(s.enums(CALENDAR_ALARMS), 'eve'),
-  comparedProfileIds: defineField(s.array(s.string()), []),
+  ashtakavargaSource: defineField(v.picklist(['total', ...PLANETS]), 'total'),
+  breathingMinutes: defineField(v.picklist(BREATHING_MINUTES), 1),
+  calendarAlarm: defineField(v.picklist(CALENDAR_ALARMS), 'eve'),
+  comparedProfileIds: defineField(v.array(v.string()), []),
   /** The role of the one person whom Matching compares with `comparedProfileIds`. */
-  comparedRole: defineField(s.enums(MATCH_ROLES), 'bride'),
-  comparesDivision: defineField(s.boolean(), false),
+  comparedRole: defineField(v.picklist(MATCH_ROLES), 'bride'),
+  comparesDivision: defineField(v.boolean(), false),
   /** Each is `purpose/ruleId`. */
-  disabledMuhurtaRules: defineField(s.array(s.string()), []),
-  division: defineField(s.enums(DIVISIONS), NAVAMSA),
-  fastGroup: defineField(s.enums(OPTIONAL_GROUPS), 'ekadashi'),
-  includesMoonEvents: defineField(s.boolean(), false),
-  mantraBeadCount: defineField(s.enums(MANTRA_BEAD_COUNTS), 27),
-  matchingProfileIds: defineField(s.object({ bride: profileId, groom: profileId }), {}),
-  muhurtaPurpose: defineField(s.enums(MUHURTA_PURPOSES), 'housewarming'),
-  profileSortOrder: defineField(s.enums(PROFILE_SORT_ORDERS), 'name'),
+  disabledMuhurtaRules: defineField(v.array(v.string()), []),
+  division: defineField(v.picklist(DIVISIONS), NAVAMSA),
+  fastGroup: defineField(v.picklist(OPTIONAL_GROUPS), 'ekadashi'),
+  includesMoonEvents: defineField(v.boolean(), false),
+  mantraBeadCount: defineField(v.picklist(MANTRA_BEAD_COUNTS), 27),
+  matchingProfileIds: defineField(v.object({ bride: profileId, groom: profileId }), {}),
+  muhurtaPurpose: defineField(v.picklist(MUHURTA_PURPOSES), 'housewarming'),
+  profileSortOrder: defineField(v.picklist(PROFILE_SORT_ORDERS), 'name'),
   /** The choice between two possible signs, keyed by profile id and then by `sun` or `moon`. */
-  selectedBirthSigns: defineField(s.record(s.string(), s.record(s.string(), s.integer())), {}),
-  timelineScale: defineField(s.enums(TIMELINE_SCALES), 'life'),
+  selectedBirthSigns: defineField(
+    v.record(v.string(), v.record(v.string(), v.pipe(v.number(), v.integer()))),
+    {},
+  ),
+  timelineScale: defineField(v.picklist(TIMELINE_SCALES), 'life'),
 };
 
 export type Choices = FieldValues<typeof CHOICE_FIELDS>;

@@ -1,6 +1,7 @@
-import * as s from 'superstruct';
+import * as v from 'valibot';
 
 import { DEFAULT_LANGUAGE, LANGUAGE_CODES } from '@/content/languages';
+import { clockTimeSchema, createIntegerSchema, createListSchema } from '@/lib/contract/formats';
 import {
   AYANAMSA_IDS,
   DASHA_YEAR_IDS,
@@ -21,50 +22,49 @@ import { CHOICE_FIELDS } from './choices';
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
 export const CHART_STYLE_CHOICES = ['north', 'south'] as const;
 
-const shortText = s.size(s.string(), 0, 200);
-const clockTime = s.pattern(s.string(), /^([01]\d|2[0-3]):[0-5]\d$/);
-const calendarDate = s.pattern(s.string(), /^\d{4}-\d\d-\d\d$/);
-const place = s.object({
+const shortText = v.pipe(v.string(), v.maxLength(200));
+const calendarDate = v.pipe(v.string(), v.regex(/^\d{4}-\d\d-\d\d$/));
+const place = v.object({
   placeLabel: shortText,
-  latitude: s.size(s.number(), -90, 90),
-  longitude: s.size(s.number(), -180, 180),
-  timeZoneId: s.nonempty(shortText),
+  latitude: v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),
+  longitude: v.pipe(v.number(), v.minValue(-180), v.maxValue(180)),
+  timeZoneId: v.pipe(shortText, v.nonEmpty()),
 });
 
 /** The user's preferences, which the export file includes. */
 export const PREFERENCE_FIELDS = {
-  activeProfileId: defineField(s.nullable(s.string()), null),
+  activeProfileId: defineField(v.nullable(v.string()), null),
   /** Change it with `switchLanguage`, which loads its text first. */
-  language: defineField(s.enums(LANGUAGE_CODES), DEFAULT_LANGUAGE),
-  theme: defineField(s.enums(THEME_CHOICES), 'system'),
-  nameStyle: defineField(s.enums(NAME_STYLES), 'english'),
-  chartStyle: defineField(s.enums(CHART_STYLE_CHOICES), 'north'),
-  ayanamsa: defineField(s.enums(AYANAMSA_IDS), DEFAULT_CALCULATION_OPTIONS.ayanamsa),
-  node: defineField(s.enums(NODE_TYPES), DEFAULT_CALCULATION_OPTIONS.node),
-  dashaYear: defineField(s.enums(DASHA_YEAR_IDS), DEFAULT_DASHA_YEAR),
-  horoscopeBasis: defineField(s.enums(['sun', 'moon']), 'sun'),
+  language: defineField(v.picklist(LANGUAGE_CODES), DEFAULT_LANGUAGE),
+  theme: defineField(v.picklist(THEME_CHOICES), 'system'),
+  nameStyle: defineField(v.picklist(NAME_STYLES), 'english'),
+  chartStyle: defineField(v.picklist(CHART_STYLE_CHOICES), 'north'),
+  ayanamsa: defineField(v.picklist(AYANAMSA_IDS), DEFAULT_CALCULATION_OPTIONS.ayanamsa),
+  node: defineField(v.picklist(NODE_TYPES), DEFAULT_CALCULATION_OPTIONS.node),
+  dashaYear: defineField(v.picklist(DASHA_YEAR_IDS), DEFAULT_DASHA_YEAR),
+  horoscopeBasis: defineField(v.picklist(['sun', 'moon']), 'sun'),
   /** The sign picked on Horoscope, or null to follow the active profile. */
-  horoscopeSign: defineField(s.nullable(s.size(s.integer(), 0, 11)), null),
-  panchangaPlace: defineField(s.nullable(place), null),
-  monthReckoning: defineField(s.enums(MONTH_RECKONINGS), 'purnimanta'),
-  fastingTradition: defineField(s.enums(TRADITIONS), 'smarta'),
+  horoscopeSign: defineField(v.nullable(createIntegerSchema(0, 11)), null),
+  panchangaPlace: defineField(v.nullable(place), null),
+  monthReckoning: defineField(v.picklist(MONTH_RECKONINGS), 'purnimanta'),
+  fastingTradition: defineField(v.picklist(TRADITIONS), 'smarta'),
   observanceGroups: defineField(
-    s.size(s.array(s.enums(OPTIONAL_GROUPS)), 0, OPTIONAL_GROUPS.length),
+    createListSchema(v.picklist(OPTIONAL_GROUPS), OPTIONAL_GROUPS.length),
     ['ekadashi', 'purnima', 'amavasya', 'pradosha', 'sankashti', 'sankranti'],
   ),
-  remindersOn: defineField(s.boolean(), false),
-  reminderTime: defineField(clockTime, '08:00'),
-  practicesOn: defineField(s.boolean(), false),
-  attachChart: defineField(s.boolean(), false),
+  remindersOn: defineField(v.boolean(), false),
+  reminderTime: defineField(clockTimeSchema, '08:00'),
+  practicesOn: defineField(v.boolean(), false),
+  attachChart: defineField(v.boolean(), false),
 };
 
 /** The state of one installation, which the export file omits. */
 const INSTALLATION_FIELDS = {
-  hasOnboarded: defineField(s.boolean(), false),
+  hasOnboarded: defineField(v.boolean(), false),
   /** Why the app itself turned reminders off. Settings shows it as a hint until dismissed. */
-  reminderFailure: defineField(s.nullable(s.enums(['permission', 'scheduling'])), null),
-  aiDailyCount: defineField(s.min(s.integer(), 0), 0),
-  aiCountDate: defineField(s.nullable(calendarDate), null),
+  reminderFailure: defineField(v.nullable(v.picklist(['permission', 'scheduling'])), null),
+  aiDailyCount: defineField(createIntegerSchema(0), 0),
+  aiCountDate: defineField(v.nullable(calendarDate), null),
 };
 
 export const SETTING_FIELDS = { ...PREFERENCE_FIELDS, ...INSTALLATION_FIELDS, ...CHOICE_FIELDS };

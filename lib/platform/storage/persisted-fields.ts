@@ -1,10 +1,9 @@
-import { validate, type Struct } from 'superstruct';
+import * as v from 'valibot';
 
-/** One field of a store in AsyncStorage. It uses superstruct because start-up must not load zod. */
-export interface PersistedField<Value = unknown> {
+/** One field of a store in AsyncStorage. */
+interface PersistedField<Value = unknown> {
+  schema: v.GenericSchema<unknown, Value>;
   initialValue: Value;
-  /** Returns `value` without unknown keys, or undefined if it is invalid. */
-  parseValue(value: unknown): Value | undefined;
 }
 
 export type PersistedFields = Record<string, PersistedField>;
@@ -13,14 +12,11 @@ export type FieldValues<Fields extends PersistedFields> = {
   [Key in keyof Fields]: Fields[Key]['initialValue'];
 };
 
-export function defineField<Value, Schema>(
-  validator: Struct<Value, Schema>,
+export function defineField<Value>(
+  schema: v.GenericSchema<unknown, Value>,
   initialValue: NoInfer<Value>,
 ): PersistedField<Value> {
-  return {
-    initialValue,
-    parseValue: (value) => validate(value, validator, { coerce: true, mask: true })[1],
-  };
+  return { schema, initialValue };
 }
 
 /** Each field that is missing or invalid in `storedState` takes its `initialValue`. */
@@ -29,10 +25,10 @@ export function parseFields<Fields extends PersistedFields>(
   storedState: unknown,
 ): FieldValues<Fields> {
   const storedValues: Record<string, unknown> = Object(storedState);
-  const entries = Object.entries(fields).map(([key, { initialValue, parseValue }]) => {
-    const value = parseValue(storedValues[key]);
-    return [key, value === undefined ? initialValue : value];
-  });
+  const entries = Object.entries(fields).map(([key, { schema, initialValue }]) => [
+    key,
+    v.parse(v.fallback(schema, initialValue), storedValues[key]),
+  ]);
   return Object.fromEntries(entries);
 }
 

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { chatConfigSchema } from '@/server/chat/chat-config';
 import { createConfiguredProvider } from '@/server/chat/completions-provider';
 import { listProviderRequests, startProviderMock } from '@/test/support/provider-mock';
@@ -7,7 +9,7 @@ beforeAll(async () => void (mock = await startProviderMock()));
 afterAll(() => mock.close());
 
 function streamReply(content, options, environment = {}) {
-  const config = chatConfigSchema.parse({ ...mock.environment, ...environment });
+  const config = v.parse(chatConfigSchema, { ...mock.environment, ...environment });
   return createConfiguredProvider(config).streamReply([{ role: 'user', content }], options);
 }
 

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { chatConfigSchema } from '@/server/chat/chat-config';
 import { MOCK_CONNECTION, startProviderMock } from '@/test/support/provider-mock';
 import { startTestServer } from '@/test/support/test-server';
@@ -9,7 +11,7 @@ test.each([
   ['a base URL without a scheme', { AI_BASE_URL: 'host:80', AI_MODEL: 'm', AI_PROVIDER_NAME: 'p' }],
   ['a limit that is not a number', { AI_DAILY_LIMIT: 'many' }],
 ])('%s is an invalid configuration', (_name, environment) => {
-  expect(chatConfigSchema.safeParse(environment).success).toBe(false);
+  expect(v.is(chatConfigSchema, environment)).toBe(false);
 });
 
 test('with AI_GUEST_SHARE=0, a guest is told that chat needs an account', async () => {

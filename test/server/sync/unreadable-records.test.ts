@@ -1,4 +1,6 @@
-import { serverRecordSchema } from '@/lib/contract/sync';
+import * as v from 'valibot';
+
+import * as syncContract from '@/lib/contract/sync';
 import { createHttpBackend } from '@/lib/platform/api-client/http-backend';
 import { profiles, savedItems } from '@/lib/platform/storage/schema';
 import { createAccount } from '@/test/support/api-client';
@@ -47,9 +49,7 @@ describe('a record that the app cannot parse', () => {
 
   test('is stored once the schema accepts it', async () => {
     await tablet.runSync();
-    jest
-      .spyOn(serverRecordSchema, 'safeParse')
-      .mockImplementation((data) => ({ success: true, data }));
+    jest.replaceProperty(syncContract, 'serverRecordSchema', v.any());
 
     expect(await tablet.runSync()).toEqual({ rejection: null });
     expect(await tablet.selectRows(profiles)).toMatchObject([{ placeSource: 'map' }]);

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { anniversarySchema, MAX_NAME_LENGTH, type Anniversary } from '@/lib/contract/records';
 import { MONTH_RECKONINGS, type MonthReckoning } from '@/lib/domain/calendar/customs';
@@ -8,7 +8,7 @@ import { normalizeLabelText } from '@/lib/domain/input/normalize-input';
 import type { ParseResult } from '@/lib/domain/input/parse-result';
 import { parseSelectableDate } from '@/lib/domain/input/selectable-date';
 import { parseTimeInput } from '@/lib/domain/input/time-input';
-import { listZoneChoices } from '@/lib/features/panchanga/place-form';
+import { isZoneDecided } from '@/lib/features/panchanga/place-form';
 import { createParserSchema } from '@/lib/features/pickers/input-errors';
 import {
   createPlaceInput,
@@ -81,62 +81,59 @@ function parseOptionalTime(text: string): ParseResult<string | null> {
 export function createOriginSchema(
   zones: Zones,
   locale: Locale,
-): z.ZodType<Anniversary['origin'], OriginValues> {
+): v.GenericSchema<OriginValues, Anniversary['origin']> {
   const { t } = locale;
-  const civilSchema = z.object({
-    kind: z.literal('civil'),
-    date: createParserSchema(parseSelectableDate, locale),
-    time: createParserSchema(parseOptionalTime, locale),
-    place: createPlaceSchema(zones, locale),
-  });
-  const lunarSchema = z.object({
-    kind: z.literal('lunar'),
-    reckoning: z.enum(MONTH_RECKONINGS),
-    month: z.number(t('familyDates:errors.month')),
-    isAdhika: z.boolean(),
-    paksha: z.enum(['waxing', 'waning'], t('familyDates:errors.paksha')),
-    tithiInPaksha: z.number(t('familyDates:errors.tithi')),
+  const civilSchema = v.pipe(
+    v.object({
+      kind: v.literal('civil'),
+      date: createParserSchema(parseSelectableDate, locale),
+      time: createParserSchema(parseOptionalTime, locale),
+      place: createPlaceSchema(zones, locale),
+    }),
+    v.forward(
+      v.check(
+        ({ date, place }) => isZoneDecided(place, date, zones),
+        t('pickers:zone.errors.border'),
+      ),
+      ['place', 'zoneSource'],
+    ),
+  );
+  const lunarSchema = v.object({
+    kind: v.literal('lunar'),
+    reckoning: v.picklist(MONTH_RECKONINGS),
+    month: v.number(t('familyDates:errors.month')),
+    isAdhika: v.boolean(),
+    paksha: v.picklist(['waxing', 'waning'], t('familyDates:errors.paksha')),
+    tithiInPaksha: v.number(t('familyDates:errors.tithi')),
   });
   // Parsing with the record's schema drops the fields that only the form has.
-  const { origin: storedSchema } = anniversarySchema.shape;
-  return z
-    .preprocess(
-      (values: OriginValues) => values,
-      z.discriminatedUnion('kind', [civilSchema, lunarSchema]),
-    )
-    .transform((origin, context) => {
-      if (origin.kind === 'lunar') {
-        return storedSchema.parse({
-          ...origin,
-          tithi: PAKSHA_OFFSETS[origin.paksha] + origin.tithiInPaksha,
-        });
-      }
-      const { date, place } = origin;
-      if (place.zoneSource === 'automatic' && listZoneChoices(place, date, zones).length > 0) {
-        const message = t('pickers:zone.errors.border');
-        context.issues.push({
-          code: 'custom',
-          path: ['place', 'zoneSource'],
-          message,
-          input: place,
-        });
-      }
-      return storedSchema.parse(origin);
-    });
+  const { origin: storedSchema } = anniversarySchema.entries;
+  return v.pipe(
+    v.custom<OriginValues>(() => true),
+    // The form's type also has the other kind's fields, and null in an unanswered one.
+    v.transform((values): unknown => values),
+    v.variant('kind', [civilSchema, lunarSchema]),
+    v.transform((origin) => {
+      if (origin.kind === 'civil') return v.parse(storedSchema, origin);
+      const tithi = PAKSHA_OFFSETS[origin.paksha] + origin.tithiInPaksha;
+      return v.parse(storedSchema, { ...origin, tithi });
+    }),
+  );
 }
 
 export function createAnniversaryFormSchema(
   zones: Zones,
   locale: Locale,
-): z.ZodType<AnniversaryFields, AnniversaryValues> {
+): v.GenericSchema<AnniversaryValues, AnniversaryFields> {
   const { t } = locale;
-  return z.object({
-    name: z
-      .string()
-      .overwrite(normalizeLabelText)
-      .min(1, t('profiles:errors.nameEmpty'))
-      .max(MAX_NAME_LENGTH, t('profiles:errors.nameTooLong', { max: MAX_NAME_LENGTH })),
-    occasion: anniversarySchema.shape.occasion,
+  return v.object({
+    name: v.pipe(
+      v.string(),
+      v.transform(normalizeLabelText),
+      v.nonEmpty(t('profiles:errors.nameEmpty')),
+      v.maxCodePoints(MAX_NAME_LENGTH, t('profiles:errors.nameTooLong', { max: MAX_NAME_LENGTH })),
+    ),
+    occasion: anniversarySchema.entries.occasion,
     origin: createOriginSchema(zones, locale),
   });
 }

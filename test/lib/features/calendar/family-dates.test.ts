@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import * as zones from '@/lib/domain/zones';
 import {
   createAnniversaryFormSchema,
@@ -51,7 +53,7 @@ describe('the form', () => {
     (origin) => {
       const values = createAnniversaryValues(buildAnniversary({ origin }), 'amanta');
 
-      expect(schema.parse(values)).toEqual({ name: 'Dadaji', occasion: 'shraddha', origin });
+      expect(v.parse(schema, values)).toEqual({ name: 'Dadaji', occasion: 'shraddha', origin });
     },
   );
 
@@ -61,8 +63,8 @@ describe('the form', () => {
   ])('reports only the empty fields of a %s date', (kind, expectedPaths) => {
     const values = createAnniversaryValues(null, 'amanta');
 
-    const { error } = schema.safeParse({ ...values, origin: { ...values.origin, kind } });
+    const { issues } = v.safeParse(schema, { ...values, origin: { ...values.origin, kind } });
 
-    expect(error.issues.map(({ path }) => path.join('.'))).toEqual(expectedPaths);
+    expect(issues.map(v.getDotPath)).toEqual(expectedPaths);
   });
 });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import Papa from 'papaparse';
+import * as v from 'valibot';
 
 import { profileSchema } from '@/lib/contract/records';
 import { buildCsvExport, buildJhdExport } from '@/lib/features/chart-files/export-files';
@@ -49,7 +50,9 @@ describe('import', () => {
   test('every imported profile is valid for sync', async () => {
     await importFiles(FIXTURES);
 
-    expect((await readProfiles()).map((profile) => profileSchema.parse(profile))).toHaveLength(6);
+    expect((await readProfiles()).map((profile) => v.parse(profileSchema, profile))).toHaveLength(
+      6,
+    );
   });
 
   test('a file that is picked twice is imported once', async () => {

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import {
   createPersonalContext,
   findFactorById,
@@ -13,7 +15,7 @@ import { TORONTO_BIRTH } from '@/test/support/toronto-birth';
 function resolvePath(path, chartWindow) {
   const { pathname, searchParams } = new URL(path, 'https://example.test');
   const id = pathname.split('/').pop();
-  const { date = new Date('2040-01-01') } = passageParamsSchema.parse({
+  const { date = new Date('2040-01-01') } = v.parse(passageParamsSchema, {
     id,
     ...Object.fromEntries(searchParams),
   });
@@ -37,7 +39,5 @@ test.each([
 });
 
 test.each(['2027-02-30', '1500-01-01', '9999-01-01', 'soon'])('the date %s is refused', (date) => {
-  expect(passageParamsSchema.safeParse({ id: 'saturn-return', profile: 'id', date }).success).toBe(
-    false,
-  );
+  expect(v.is(passageParamsSchema, { id: 'saturn-return', profile: 'id', date })).toBe(false);
 });

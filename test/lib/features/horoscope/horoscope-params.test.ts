@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { buildReadingPath, horoscopeParamsSchema } from '@/lib/features/horoscope/horoscope-params';
 
 test.each([
@@ -12,7 +14,7 @@ test.each([
 });
 
 test('the sign is parsed to a number', () => {
-  expect(horoscopeParamsSchema.parse({ sign: '0' })).toEqual({ sign: 0 });
+  expect(v.parse(horoscopeParamsSchema, { sign: '0' })).toEqual({ sign: 0 });
 });
 
 test.each([
@@ -22,5 +24,5 @@ test.each([
   { period: 'year' },
   { date: '2101-01-01' },
 ])('the params %j are rejected', (params) => {
-  expect(horoscopeParamsSchema.safeParse(params).success).toBe(false);
+  expect(v.is(horoscopeParamsSchema, params)).toBe(false);
 });

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { resolveBirthPanchanga } from '@/lib/domain/astrology/birth-panchanga';
 import { findSpanIndex } from '@/lib/domain/time/time-span';
 import * as zones from '@/lib/domain/zones';
@@ -65,14 +67,12 @@ describe('a place on the border of India and Nepal', () => {
   const place = { ...EMPTY_PLACE_INPUT, latitude: '27', longitude: '84.87' };
 
   test('is refused until its zone is chosen', () => {
-    expect(schema.safeParse({ place }).error.issues).toMatchObject([
-      { path: ['place', 'zoneSource'] },
-    ]);
+    expect(v.safeParse(schema, { place }).issues.map(v.getDotPath)).toEqual(['place.zoneSource']);
   });
 
   test('keeps the chosen zone', () => {
     const answeredPlace = { ...place, zone: 'Asia/Kathmandu', zoneSource: 'border' };
-    expect(schema.parse({ place: answeredPlace }).timeZoneId).toBe('Asia/Kathmandu');
+    expect(v.parse(schema, { place: answeredPlace }).timeZoneId).toBe('Asia/Kathmandu');
   });
 });
 

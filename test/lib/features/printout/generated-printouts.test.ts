@@ -76,7 +76,7 @@ async function diagnoseScenario(scenario, random) {
   const profile = buildBirthProfile(birth, getOffset?.(birth) ?? birth.offset.seconds);
   const settings = { ...DEFAULT_OPTIONS, ...scenario.settings };
   const { fitsCurrent, explanations } = await diagnosePrintout(
-    parseTexts(texts).data,
+    parseTexts(texts).output,
     profile,
     settings,
     NOW,
@@ -108,7 +108,12 @@ test('at least 95% of 200 printouts of unrelated births, each with only one degr
     const field = random.pickItem(['ascendant', 'moon', 'rahu']);
     const texts = { [field]: printChart(otherBirth, DEFAULT_OPTIONS, random)[field] };
     const profile = buildBirthProfile(birth, birth.offset.seconds);
-    const diagnosis = await diagnosePrintout(parseTexts(texts).data, profile, DEFAULT_OPTIONS, NOW);
+    const diagnosis = await diagnosePrintout(
+      parseTexts(texts).output,
+      profile,
+      DEFAULT_OPTIONS,
+      NOW,
+    );
     if (diagnosis.fitsCurrent || diagnosis.explanations.length > 0) answeredCount++;
   }
 

@@ -21,7 +21,7 @@ test.each([
 ])('%s is 132°34′56″, truncated or rounded', (moon) => {
   const longitude = 132 + 34 / 60 + 56 * ARCSECOND;
 
-  expect(parseTexts({ moon }).data.moon).toEqual([
+  expect(parseTexts({ moon }).output.moon).toEqual([
     {
       min: expect.closeTo(longitude - ARCSECOND / 2, 8),
       max: expect.closeTo(longitude + ARCSECOND, 8),
@@ -39,7 +39,9 @@ test.each([
   'Magha 4°34 Leo',
   'Moon 4 Le 34',
 ])('%s is Leo 4°34′', (moon) => {
-  expect(parseTexts({ moon }).data.moon).toMatchObject([{ max: expect.closeTo(124 + 35 / 60, 8) }]);
+  expect(parseTexts({ moon }).output.moon).toMatchObject([
+    { max: expect.closeTo(124 + 35 / 60, 8) },
+  ]);
 });
 
 test.each([
@@ -51,13 +53,13 @@ test.each([
   ['Kanni', 5],
   ['Vir', 5],
 ])('%s alone is the whole of sign %d', (ascendant, sign) => {
-  expect(parseTexts({ ascendant }).data.ascendant).toEqual([
+  expect(parseTexts({ ascendant }).output.ascendant).toEqual([
     { min: 30 * sign, max: 30 * sign + 30 },
   ]);
 });
 
 test('Leo 12.30 is read both as a decimal and as degrees and minutes', () => {
-  const maxima = parseTexts({ moon: 'Leo 12.30' }).data.moon.map(({ max }) => max);
+  const maxima = parseTexts({ moon: 'Leo 12.30' }).output.moon.map(({ max }) => max);
 
   expect(maxima).toEqual([expect.closeTo(132.31, 6), expect.closeTo(132 + 31 / 60, 6)]);
 });
@@ -69,18 +71,18 @@ test.each([
   'Balance of Venus dasa: 12 years, 3 months, 4 days',
   'शुक्र १२ वर्ष ३ मास ४ दिन',
 ])('%s is a balance of Venus', (dasha) => {
-  expect(parseTexts({ dasha }).data.dasha).toMatchObject({
+  expect(parseTexts({ dasha }).output.dasha).toMatchObject({
     lord: 'venus',
     years: { max: expect.closeTo(12.25 + 5 / 360, 8) },
   });
 });
 
 test('MON abbreviates the Moon', () => {
-  expect(parseTexts({ dasha: 'MON 3 Y 2 M 1 D' }).data.dasha.lord).toBe('moon');
+  expect(parseTexts({ dasha: 'MON 3 Y 2 M 1 D' }).output.dasha.lord).toBe('moon');
 });
 
 test('a balance can omit its years', () => {
-  expect(parseTexts({ dasha: 'Ketu 6m 2d' }).data.dasha.years.max).toBeCloseTo(0.5 + 3 / 360, 8);
+  expect(parseTexts({ dasha: 'Ketu 6m 2d' }).output.dasha.years.max).toBeCloseTo(0.5 + 3 / 360, 8);
 });
 
 test.each([
@@ -91,7 +93,7 @@ test.each([
   ['Mars 19/09/2002', ['2002-09-19']],
   ['Mars 03.09.2002', ['2002-03-09', '2002-09-03']],
 ])('%s ends on %j', (dasha, endDates) => {
-  expect(parseTexts({ dasha }).data.dasha).toEqual({ lord: 'mars', endDates });
+  expect(parseTexts({ dasha }).output.dasha).toEqual({ lord: 'mars', endDates });
 });
 
 test.each([
@@ -108,7 +110,7 @@ test.each([
   [{ dasha: 'Venus 19-Sep-02' }, 'four-digit year'],
   [{ dasha: 'Venus 31 Feb 2002' }, 'day, month and year'],
 ])('%j gets one error that mentions "%s"', (texts, expectedText) => {
-  expect(parseTexts(texts).error.issues).toMatchObject([
+  expect(parseTexts(texts).issues).toMatchObject([
     { message: expect.stringContaining(expectedText) },
   ]);
 });

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { GLOSSARY } from '@/content/en/learn/glossary';
 import { createPrintoutSchema } from '@/lib/features/printout/printout-schema';
 import { createVocabulary } from '@/lib/features/printout/vocabulary';
@@ -6,5 +8,5 @@ import { locale } from '@/test/support/locale';
 const printoutSchema = createPrintoutSchema(createVocabulary(GLOSSARY, locale), locale);
 
 export function parseTexts(texts) {
-  return printoutSchema.safeParse({ ascendant: '', moon: '', rahu: '', dasha: '', ...texts });
+  return v.safeParse(printoutSchema, { ascendant: '', moon: '', rahu: '', dasha: '', ...texts });
 }

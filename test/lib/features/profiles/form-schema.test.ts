@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { profileSchema } from '@/lib/contract/records';
 import { splitDate } from '@/lib/domain/input/date-input';
 import * as zones from '@/lib/domain/zones';
@@ -33,8 +35,8 @@ function buildValues({
 }
 
 function listIssues(values) {
-  const issues = schema.safeParse(values).error?.issues ?? [];
-  return issues.map(({ path, message }) => ({ path: path.join('.'), message }));
+  const issues = v.safeParse(schema, values).issues ?? [];
+  return issues.map((issue) => ({ path: v.getDotPath(issue), message: issue.message }));
 }
 
 // It is 01:30 on 11 March in Delhi, and 10:00 on 10 March in Honolulu.
@@ -42,7 +44,7 @@ beforeAll(() => jest.useFakeTimers({ now: new Date('2026-03-10T20:00Z') }));
 afterAll(() => jest.useRealTimers());
 
 test('typed values become the fields of a profile', () => {
-  expect(schema.parse(buildValues({ name: ' Asha\n Rao ' }))).toEqual({
+  expect(v.parse(schema, buildValues({ name: ' Asha\n Rao ' }))).toEqual({
     name: 'Asha Rao',
     groupName: null,
     note: null,
@@ -141,7 +143,7 @@ test.each([
   [{ place: BAIRGANIA, offset: { isUnsure: true } }, { possibleOffsetsSec: [19_800, 20_700] }],
   [{ offset: { isUnsure: true } }, { possibleOffsetsSec: null }],
 ])('%j is accepted as %j', (overrides, expectedFields) => {
-  expect(schema.parse(buildValues(overrides))).toMatchObject(expectedFields);
+  expect(v.parse(schema, buildValues(overrides))).toMatchObject(expectedFields);
 });
 
 test.each([
@@ -162,9 +164,9 @@ test.each([
 ])('opening and saving a profile with %j changes nothing', (overrides) => {
   const profile = buildProfile(overrides);
 
-  const draft = schema.parse(createFormValues(profile, zones));
+  const draft = v.parse(schema, createFormValues(profile, zones));
 
-  expect(profileSchema.parse({ ...profile, ...draft })).toEqual(profile);
+  expect(v.parse(profileSchema, { ...profile, ...draft })).toEqual(profile);
 });
 
 describe('a stored fixed offset', () => {
@@ -187,7 +189,7 @@ describe('a stored fixed offset', () => {
     ['date', { day: '16' }],
     ['place', { latitude: '48.86' }],
   ])('is kept when the %s changes to %j', (fieldName, changes) => {
-    expect(schema.parse(changeField(fieldName, changes)).offsetOverrideSec).toBe(0);
+    expect(v.parse(schema, changeField(fieldName, changes)).offsetOverrideSec).toBe(0);
   });
 
   test.each([
