@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AdPlacement } from '@/components/ads/AdPlacement';
@@ -11,6 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
 import { CATEGORY_IDS } from '@/lib/features/glossary/term-ids';
 import { useArticleLibrary } from '@/lib/features/learn/use-article-library';
+import { useLearnSearch } from '@/lib/features/learn/use-search-index';
 
 import { CategoryBrowser } from './CategoryBrowser';
 import { SearchField } from './SearchField';
@@ -21,6 +22,9 @@ export function ArticleIndexScreen(): ReactElement {
   const libraryQuery = useArticleLibrary();
   const [category, setCategory] = useSection('learnSection', CATEGORY_IDS, 'category');
   const [searchText, setSearchText] = useState('');
+  const deferredText = useDeferredValue(searchText.trim());
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
+  const searchQuery = useLearnSearch(isSearchFocused || searchText !== '');
   // A link to a category ends the search.
   const hasLinkedCategory = useLocalSearchParams().category !== undefined;
   const [hadLinkedCategory, setHadLinkedCategory] = useState(hasLinkedCategory);
@@ -45,17 +49,26 @@ export function ArticleIndexScreen(): ReactElement {
           onPress={() => openRoute('/glossary')}
         />
       </ScreenTitle>
-      <SearchField label={t('search.label')} value={searchText} onChange={changeSearchText} />
+      <SearchField
+        label={t('search.label')}
+        value={searchText}
+        onChange={changeSearchText}
+        onFocus={() => setIsSearchFocused(true)}
+      />
       <QueryContent query={libraryQuery} skeletonHeight={420}>
         {(library) =>
-          searchText.trim() === '' ? (
+          deferredText === '' ? (
             <CategoryBrowser library={library} category={category} onChange={setCategory} />
           ) : (
-            <SearchResults
-              library={library}
-              searchText={searchText}
-              onClear={() => setSearchText('')}
-            />
+            <QueryContent query={searchQuery} skeletonHeight={420}>
+              {(search) => (
+                <SearchResults
+                  {...search}
+                  searchText={deferredText}
+                  onClear={() => setSearchText('')}
+                />
+              )}
+            </QueryContent>
           )
         }
       </QueryContent>

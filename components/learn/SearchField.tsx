@@ -7,11 +7,10 @@ interface Props {
   label: string;
   value: string;
   onChange: (value: string) => void;
+  onFocus: () => void;
 }
 
-export function SearchField({ label, value, onChange }: Props): ReactElement {
+export function SearchField({ onChange, ...props }: Props): ReactElement {
   const { t } = useTranslation('learn');
-  return (
-    <SearchInput label={label} hint={t('search.hint')} value={value} onChangeText={onChange} />
-  );
+  return <SearchInput {...props} hint={t('search.hint')} onChangeText={onChange} />;
 }

@@ -1,10 +1,8 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui/Text';
-import { isSubjectId } from '@/lib/features/glossary/term-ids';
-import type { ArticleLibrary } from '@/lib/features/learn/library';
-import { useLocale } from '@/lib/platform/settings/use-locale';
+import type { LearnSearch } from '@/lib/features/learn/use-search-index';
 
 import { ArticleGrid } from './ArticleGrid';
 import { GlossaryEntryCard } from './GlossaryEntryCard';
@@ -14,22 +12,18 @@ import { NoMatches } from './NoMatches';
 const MAX_ARTICLE_COUNT = 30;
 const MAX_TERM_COUNT = 6;
 
-interface Props {
-  library: ArticleLibrary;
+interface Props extends LearnSearch {
   searchText: string;
   onClear: () => void;
 }
 
-export function SearchResults({ library, searchText, onClear }: Props): ReactElement {
+export function SearchResults({
+  searchArticles,
+  searchConcepts,
+  searchText,
+  onClear,
+}: Props): ReactElement {
   const { t } = useTranslation('learn');
-  const locale = useLocale();
-  // The compiler would rebuild both indexes whenever `searchText` changes.
-  const searchArticles = useMemo(() => library.createArticleSearch(locale), [library, locale]);
-  const searchConcepts = useMemo(() => {
-    // A subject is already listed as an article.
-    const concepts = library.listGlossaryEntries(locale).filter(({ id }) => !isSubjectId(id));
-    return library.createTermSearch(concepts, locale);
-  }, [library, locale]);
 
   const matchingArticles = searchArticles(searchText);
   const matchingEntries = searchConcepts(searchText);

@@ -10,12 +10,13 @@ import {
 } from './articles';
 import { listGlossaryEntries, type GlossaryEntry } from './glossary';
 import { createArticleSearch, createTermSearch } from './search/learn-search';
+import type { Search } from './search/search-index';
 
 export interface ArticleLibrary {
   getArticle: (id: ArticleId, locale: Locale) => Article;
   getArticlePreview: (id: ArticleId, locale: Locale) => ArticlePreview;
   listGlossaryEntries: (locale: Locale) => GlossaryEntry[];
-  createArticleSearch: (locale: Locale) => (text: string) => ArticlePreview[];
+  createArticleSearch: (locale: Locale) => Promise<Search<ArticlePreview>>;
   createTermSearch: typeof createTermSearch;
 }
 

@@ -1,5 +1,5 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Stack } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import { useState } from 'react';
@@ -7,6 +7,7 @@ import { useState } from 'react';
 import { GlossaryTerm } from '@/components/glossary/GlossaryTerm';
 import { Sheet } from '@/components/ui/Sheet';
 import { TAB_ROLE } from '@/components/ui/tab-roles';
+import { updateSettings } from '@/lib/platform/settings/settings-store';
 import { selectAllContents } from '@/test/support/data-transfer';
 import { finishModalDismissal } from '@/test/support/modals';
 import { renderApp } from '@/test/support/render-app';
@@ -48,6 +49,16 @@ describe('the Learn list', () => {
     await pressButton(/Scorpio/);
 
     expect(await screen.findByRole('heading', { name: 'Still water' })).toBeVisible();
+  });
+
+  test('search results follow a change of the name style', async () => {
+    await renderApp('/learn');
+    fireEvent.changeText(await screen.findByLabelText('Search Learn'), 'वृश्चिक');
+    await screen.findByText('Scorpio');
+
+    await act(() => updateSettings({ nameStyle: 'sanskrit' }));
+
+    expect(await screen.findByText('Vrishchika')).toBeVisible();
   });
 
   test('a search without matches leads back to the categories', async () => {

@@ -1,6 +1,7 @@
 import { DEFAULT_LANGUAGE } from '@/content/languages';
 import { ARTICLE_IDS } from '@/lib/features/glossary/term-ids';
 import type { Locale } from '@/lib/platform/i18n/locale';
+import { mapInSlices } from '@/lib/platform/query/map-in-slices';
 import { selectLocale } from '@/lib/platform/settings/select-locale';
 
 import {
@@ -12,7 +13,7 @@ import {
 import { buildCalculatedFacts } from '../facts/calculated-facts';
 import { listGlossaryEntries, type GlossaryEntry } from '../glossary';
 import { getReadingPosition } from '../reading-order';
-import { createSearchIndex } from './search-index';
+import { createSearchIndex, type Search } from './search-index';
 import { splitWords } from './spelling';
 import { listValuesByTerm } from './term-values';
 
@@ -33,13 +34,13 @@ function listStopWords({ t }: Locale): string[] {
 }
 
 /** An article is found by its text, and by the names and values of every term that links to it. */
-export function createArticleSearch(
+export async function createArticleSearch(
   content: LearnContent,
   locale: Locale,
-): (text: string) => ArticlePreview[] {
+): Promise<Search<ArticlePreview>> {
   const entries = listGlossaryEntries(content.glossary, locale);
   const listValues = createValueLister(locale);
-  const documents = ARTICLE_IDS.map((id) => {
+  const documents = await mapInSlices(ARTICLE_IDS, (id) => {
     const preview = getArticlePreview(id, content, locale);
     const { introduction, sections } = content.articles[id];
     const sectionTexts = sections.flatMap(({ heading, text }) => [heading, text]);
@@ -63,7 +64,7 @@ export function createArticleSearch(
 export function createTermSearch(
   entries: GlossaryEntry[],
   locale: Locale,
-): (text: string) => GlossaryEntry[] {
+): Promise<Search<GlossaryEntry>> {
   const listValues = createValueLister(locale);
   const documents = entries.map((entry) => ({
     item: entry,

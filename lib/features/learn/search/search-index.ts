@@ -1,8 +1,11 @@
 import MiniSearch, { type Query, type SearchOptions } from 'minisearch';
 
 import { buildSearchText, createWordMatcher } from '@/lib/domain/script/word-matcher';
+import { mapInSlices } from '@/lib/platform/query/map-in-slices';
 
 import { buildNameKey, foldSpelling, splitWords } from './spelling';
+
+export type Search<Item> = (text: string) => Item[];
 
 interface SearchDocument<Item> {
   item: Item;
@@ -77,19 +80,23 @@ function listFallbackQueries(words: string[]): Query[] {
 }
 
 /** Returns a search function, which ignores `stopWords` unless the text has no other word. */
-export function createSearchIndex<Item>(
+export async function createSearchIndex<Item>(
   documents: SearchDocument<Item>[],
   stopWords: string[],
-): (text: string) => Item[] {
+): Promise<Search<Item>> {
   const index = new MiniSearch({
     fields: ['nameKeys', 'keywordKeys', 'title', ...WORD_FIELDS],
     tokenize: (text) => text.split(' '),
     searchOptions: { boost: FIELD_BOOSTS },
   });
-  index.addAll(documents.map((document, id) => ({ id, ...buildFields(document) })));
-  const nameTexts = (['names', 'keywords'] as const).flatMap((field) =>
-    documents.map((document) => ({ item: document.item, text: buildSearchText(document[field]) })),
+  await mapInSlices(documents, (document, id) => index.add({ id, ...buildFields(document) }));
+  const phraseLists = (['names', 'keywords'] as const).flatMap((field) =>
+    documents.map((document) => ({ item: document.item, phrases: document[field] })),
   );
+  const nameTexts = await mapInSlices(phraseLists, ({ item, phrases }) => ({
+    item,
+    text: buildSearchText(phrases),
+  }));
 
   function findItems(queries: Query[]): Item[] {
     const results = queries.flatMap((query) => index.search(query));

@@ -12,7 +12,7 @@ let searchArticles;
 beforeAll(async () => {
   await loadLanguage('hi');
   locale = createLocale('hi', 'english');
-  searchArticles = library.createArticleSearch(locale);
+  searchArticles = await library.createArticleSearch(locale);
 });
 
 const findArticleIds = (predicate) =>

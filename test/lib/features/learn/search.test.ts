@@ -6,8 +6,13 @@ import { locale } from '@/test/support/locale';
 
 const { createArticleSearch, createTermSearch, getArticlePreview, listGlossaryEntries } =
   articleLibrary;
-const searchArticles = createArticleSearch(locale);
-const searchTerms = createTermSearch(listGlossaryEntries(locale), locale);
+let searchArticles;
+let searchTerms;
+
+beforeAll(async () => {
+  searchArticles = await createArticleSearch(locale);
+  searchTerms = await createTermSearch(listGlossaryEntries(locale), locale);
+});
 
 describe.each(
   Object.entries({
@@ -83,9 +88,9 @@ describe.each(
 
 test.each(['english', 'sanskrit'])(
   'every article is the first result for its %s title',
-  (style) => {
+  async (style) => {
     const styledNames = createLocale('en', style);
-    const search = createArticleSearch(styledNames);
+    const search = await createArticleSearch(styledNames);
 
     const missedIds = ARTICLE_IDS.filter(
       (id) => search(getArticlePreview(id, styledNames).title)[0]?.id !== id,
