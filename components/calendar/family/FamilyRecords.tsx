@@ -2,29 +2,22 @@ import { useState, type ReactElement } from 'react';
 
 import { ProfileMultiPickerSheet } from '@/components/profiles/picker/ProfileMultiPickerSheet';
 import { Button } from '@/components/ui/Button';
+import { FoldedRowGroup } from '@/components/ui/FoldedRowGroup';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { useCalendarContext } from '@/lib/features/calendar/calendar-context';
 import type { FamilyDate } from '@/lib/features/calendar/family/family-date';
 import { setBirthdayProfiles } from '@/lib/features/calendar/family/family-repository';
-import {
-  describeCandidateTithis,
-  getFamilyTitle,
-} from '@/lib/features/calendar/family/family-text';
 import type { Locale } from '@/lib/platform/i18n/locale';
 import { useLocalMutation } from '@/lib/platform/query/use-local-mutation';
 import { useServices } from '@/lib/platform/services/services-context';
 
+import { AnniversaryRow } from './AnniversaryRow';
 import { openFamilyEditor } from './open-editor';
 
 const MAX_BIRTHDAYS = 100;
 const MAX_LISTED_NAMES = 4;
-const OCCASION_ICONS = {
-  shraddha: 'flame-outline',
-  birthday: 'gift-outline',
-  other: 'flower-outline',
-} as const;
+const INITIAL_ROW_COUNT = 8;
 
 function describeBirthdays(birthdays: FamilyDate[], { t, formatList }: Locale): string {
   if (birthdays.length === 0) return t('familyDates:birthdays.none');
@@ -35,7 +28,7 @@ function describeBirthdays(birthdays: FamilyDate[], { t, formatList }: Locale): 
 
 /** The selection of birthdays, and the anniversaries with their editors. */
 export function FamilyRecords({ familyDates }: { familyDates: FamilyDate[] }): ReactElement {
-  const { locale, reckoning } = useCalendarContext();
+  const { locale } = useCalendarContext();
   const { t } = locale;
   const { createId } = useServices();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -46,7 +39,10 @@ export function FamilyRecords({ familyDates }: { familyDates: FamilyDate[] }): R
   const anniversaries = familyDates.filter(({ source }) => source === 'anniversary');
   return (
     <>
-      <RowGroup>
+      <FoldedRowGroup
+        initialRowCount={INITIAL_ROW_COUNT}
+        moreLabel={t('familyDates:moreAnniversaries')}
+      >
         <ListRow
           leading={<Icon name="people-outline" />}
           label={t('familyDates:birthdays.title')}
@@ -54,19 +50,9 @@ export function FamilyRecords({ familyDates }: { familyDates: FamilyDate[] }): R
           onPress={() => setIsPickerOpen(true)}
         />
         {anniversaries.map((anniversary) => (
-          <ListRow
-            key={anniversary.id}
-            leading={<Icon name={OCCASION_ICONS[anniversary.occasion]} />}
-            label={getFamilyTitle(anniversary, locale)}
-            description={describeCandidateTithis(
-              anniversary.candidates,
-              anniversary.reckoning ?? reckoning,
-              locale,
-            )}
-            onPress={() => openFamilyEditor(anniversary)}
-          />
+          <AnniversaryRow key={anniversary.id} anniversary={anniversary} />
         ))}
-      </RowGroup>
+      </FoldedRowGroup>
       <Button
         icon="add-outline"
         label={t('familyDates:add')}

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { FoldedRowGroup } from '@/components/ui/FoldedRowGroup';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressMeter } from '@/components/ui/ProgressMeter';
 import { QueryContent } from '@/components/ui/QueryContent';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
 import { getYearRange, splitByMonth } from '@/lib/domain/time/calendar-month';
 import { clampToSupportedDate } from '@/lib/domain/time/supported-dates';
@@ -18,9 +18,28 @@ import { useSlicedQuery } from '@/lib/platform/query/use-sliced-query';
 import { PeriodBar } from '../PeriodBar';
 import { FamilyDayRow } from './FamilyDayRow';
 
+const INITIAL_DAYS_PER_MONTH = 5;
+
+function FamilyMonth({ days }: { days: FamilyDay[] }): ReactElement {
+  const { t, formatCalendarDate } = useCalendarContext().locale;
+  const [{ date }] = days;
+
+  return (
+    <FoldedRowGroup
+      title={formatCalendarDate(date, 'monthYear')}
+      initialRowCount={INITIAL_DAYS_PER_MONTH}
+      moreLabel={t('familyDates:moreInMonth', { month: formatCalendarDate(date, 'month') })}
+    >
+      {days.map((day) => (
+        <FamilyDayRow key={day.key} familyDay={day} />
+      ))}
+    </FoldedRowGroup>
+  );
+}
+
 export function FamilyYear({ familyDates }: { familyDates: FamilyDate[] }): ReactElement {
   const { calendar, place, locale } = useCalendarContext();
-  const { t, formatCalendarDate } = locale;
+  const { t } = locale;
   const today = clampToSupportedDate(calendar.getCivilDate(useCurrentMinute()));
   const { date, selectDate } = useDateSelection(today);
   const year = date.slice(0, 4);
@@ -39,11 +58,7 @@ export function FamilyYear({ familyDates }: { familyDates: FamilyDate[] }): Reac
     return (
       <>
         {months.map((days) => (
-          <RowGroup key={days[0].date} title={formatCalendarDate(days[0].date, 'monthYear')}>
-            {days.map((day) => (
-              <FamilyDayRow key={day.key} familyDay={day} />
-            ))}
-          </RowGroup>
+          <FamilyMonth key={days[0].date} days={days} />
         ))}
         {isComplete ? (
           <Text variant="caption">

@@ -55,6 +55,16 @@ test('a birthday gets two dates when its profile’s time becomes unknown', asyn
   expect(await screen.findAllByText('Birthday of Asha (possible date)')).toHaveLength(2);
 });
 
+test('a month shows five family dates, and the others after a press', async () => {
+  const anniversary = Array.from({ length: 6 }, () => buildAnniversary());
+  await renderWithRecords('/family-dates', { anniversary });
+  expect(await screen.findAllByLabelText(/Saturday 3 October 2026/)).toHaveLength(5);
+
+  await pressTexts('More in October');
+
+  expect(screen.getAllByLabelText(/Saturday 3 October 2026/)).toHaveLength(6);
+});
+
 test('the month’s grid names a family date', async () => {
   await renderWithRecords('/calendar');
 

@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getTableName } from 'drizzle-orm';
 
-import { yieldToEventLoop } from '@/lib/platform/query/yield-to-event-loop';
+import { mapInSlices } from '@/lib/platform/query/map-in-slices';
 import { useServices } from '@/lib/platform/services/services-context';
 import { useUserId } from '@/lib/platform/session/session-store';
 import { anniversaries, birthdays, profiles } from '@/lib/platform/storage/schema';
@@ -10,9 +10,6 @@ import { useCalendarContext } from '../calendar-context';
 import { resolveAnniversary, resolveBirthday, type FamilyDate } from './family-date';
 import { listFamilyDays, type FamilyDay } from './family-days';
 import { selectAnniversaries, selectBirthdayProfiles } from './family-repository';
-
-/** One record takes about 15 ms in an interpreter. */
-const RECORDS_PER_TASK = 3;
 
 /** The selected birthdays and then the anniversaries, each by name. */
 export function useFamilyDates(): UseQueryResult<FamilyDate[]> {
@@ -24,19 +21,20 @@ export function useFamilyDates(): UseQueryResult<FamilyDate[]> {
     queryKey: ['local', userId, 'family-dates'],
     meta: { tableNames: [anniversaries, birthdays, profiles].map(getTableName) },
     staleTime: Infinity,
-    queryFn: async ({ signal }) => {
+    queryFn: async ({ client, signal }) => {
       const records = await store.read(async (database) => [
         ...(await selectBirthdayProfiles(database, userId)),
         ...(await selectAnniversaries(database, userId)),
       ]);
-      const familyDates: FamilyDate[] = [];
-      for (const record of records) {
-        familyDates.push(
-          'origin' in record ? resolveAnniversary(record, zones) : await resolveBirthday(record),
-        );
-        if (familyDates.length % RECORDS_PER_TASK === 0) await yieldToEventLoop(signal);
-      }
-      return familyDates;
+      // One record takes about 15 ms in an interpreter, so a write resolves only those it changed.
+      const resolveRecord = (record: (typeof records)[number]): Promise<FamilyDate> =>
+        client.query({
+          queryKey: ['family-date', record],
+          queryFn: () =>
+            'origin' in record ? resolveAnniversary(record, zones) : resolveBirthday(record),
+          staleTime: Infinity,
+        });
+      return mapInSlices(records, resolveRecord, signal);
     },
   });
 }
