@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
@@ -9,7 +9,6 @@ import { TwoColumns } from '@/components/ui/TwoColumns';
 import { isExactWindow } from '@/lib/domain/astrology';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { describeUnsureOffset } from '@/lib/features/chart/unsure-offset';
-import { buildEventTracks } from '@/lib/features/explorer/event-tracks';
 import {
   EXACT_TIME_MARGIN_MINUTES,
   widenExactWindow,
@@ -25,24 +24,17 @@ import { WindowScrubber } from './WindowScrubber';
 export function BirthTimeExplorer({ profileChart }: { profileChart: ProfileChart }): ReactElement {
   const { t } = useTranslation('explorer');
   const locale = useLocale();
-  const widenedChart = useMemo(() => widenExactWindow(profileChart), [profileChart]);
-  const { tracks, constantFindings, changingFindings } = useMemo(
-    () => buildExplorerContent(widenedChart, locale),
-    [widenedChart, locale],
-  );
   const { profile, chartWindow } = profileChart;
   const events = useLifeEvents(profile.id);
-  const eventTracks = useMemo(
-    () => buildEventTracks(widenedChart, events.data ?? [], locale),
-    [widenedChart, events.data, locale],
-  );
+  const widenedChart = widenExactWindow(profileChart);
+  const { tracks, constantFindings, changingFindings } = buildExplorerContent(widenedChart, locale);
   const offsetNote = describeUnsureOffset(profileChart, locale);
   const profileNote = isExactWindow(chartWindow)
     ? t('exact.note', { name: profile.name, minutes: EXACT_TIME_MARGIN_MINUTES })
     : t('profileUnchanged', { name: profile.name });
   return (
     <>
-      <WindowScrubber profileChart={widenedChart} tracks={tracks} eventTracks={eventTracks} />
+      <WindowScrubber profileChart={widenedChart} tracks={tracks} events={events.data ?? []} />
       <QueryContent query={events} skeletonHeight={70}>
         {({ length }) => <LifeEventsNotice profileChart={profileChart} hasEvents={length > 0} />}
       </QueryContent>

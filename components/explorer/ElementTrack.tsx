@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { LabeledTrack } from '@/components/timeline/LabeledTrack';
 import type { TimeSpan } from '@/lib/domain/time/time-span';
@@ -11,11 +11,7 @@ interface Props {
   selectedIndex: number;
 }
 
-export const ElementTrack = memo(function ElementTrack({
-  range,
-  element,
-  selectedIndex,
-}: Props): ReactElement {
+export function ElementTrack({ range, element, selectedIndex }: Props): ReactElement {
   const { candidates } = element.values;
   return (
     <LabeledTrack
@@ -30,4 +26,4 @@ export const ElementTrack = memo(function ElementTrack({
       }))}
     />
   );
-});
+}

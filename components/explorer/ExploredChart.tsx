@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,10 +13,7 @@ interface Props {
 }
 
 /** The diagram at the explored minute, or the planets alone without a birth time. */
-export const ExploredChart = memo(function ExploredChart({
-  chartWindow,
-  chart,
-}: Props): ReactElement {
+export function ExploredChart({ chartWindow, chart }: Props): ReactElement {
   const { t } = useTranslation('explorer');
   if (chartWindow.hasBirthTime) {
     return (
@@ -44,4 +41,4 @@ export const ExploredChart = memo(function ExploredChart({
       })}
     </View>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -26,14 +26,14 @@ interface Props {
 }
 
 /** The balance at birth and today's periods, for a birth at the explored minute. */
-export const ExploredDashas = memo(function ExploredDashas({
-  profileChart,
-  minute,
-}: Props): ReactElement {
+export function ExploredDashas({ profileChart, minute }: Props): ReactElement {
   const locale = useLocale();
   const { t } = locale;
-  const instant = getMinuteInstant(profileChart.chartWindow, minute);
-  const dashas = describeExploredDashas(profileChart, instant, useDeviceNoon(), locale);
+  const now = useDeviceNoon();
+  // The dates cost a whole chart, which the slider need not wait for.
+  const deferredMinute = useDeferredValue(minute);
+  const instant = getMinuteInstant(profileChart.chartWindow, deferredMinute);
+  const dashas = describeExploredDashas(profileChart, instant, now, locale);
   if (!dashas) return <Notice message={describeHiddenDasha(profileChart, locale)} />;
   return (
     <Card className="gap-2">
@@ -46,4 +46,4 @@ export const ExploredDashas = memo(function ExploredDashas({
       ))}
     </Card>
   );
-});
+}

@@ -1,10 +1,12 @@
-import Slider from '@react-native-community/slider';
 import type { KeyboardEvent, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View, type AccessibilityActionEvent } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 
 import { SPACING } from '@/lib/platform/theme/tokens';
 import { usePalette } from '@/lib/platform/theme/use-palette';
+
+import { SharedValueSlider } from './SharedValueSlider';
 
 const THUMB_DIAMETER = 20;
 const PAGE_STEP_MINUTES = 10;
@@ -16,13 +18,20 @@ export const SLIDER_TRACK_INSET = Platform.select({ android: 16, default: THUMB_
 interface Props {
   minute: number;
   lastMinute: number;
+  thumbMinute: SharedValue<number>;
   /** What a screen reader speaks in place of `minute`. */
   valueText: string;
   onChange: (minute: number) => void;
 }
 
 /** The wrapper is the accessible control: the library's slider takes no keys and speaks a number. */
-export function MinuteSlider({ minute, lastMinute, valueText, onChange }: Props): ReactElement {
+export function MinuteSlider({
+  minute,
+  lastMinute,
+  thumbMinute,
+  valueText,
+  onChange,
+}: Props): ReactElement {
   const { t } = useTranslation('explorer');
   const palette = usePalette();
 
@@ -70,9 +79,10 @@ export function MinuteSlider({ minute, lastMinute, valueText, onChange }: Props)
       })}
     >
       <View aria-hidden>
-        <Slider
+        <SharedValueSlider
           tapToSeek
           value={minute}
+          thumbValue={thumbMinute}
           maximumValue={lastMinute}
           step={1}
           onValueChange={onChange}

@@ -1,5 +1,4 @@
-import { memo, type Dispatch, type ReactElement, type SetStateAction } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { Dispatch, ReactElement, SetStateAction } from 'react';
 import { View } from 'react-native';
 
 import type { IconGlyph } from '@/components/ui/Icon';
@@ -11,6 +10,7 @@ import {
   type MinuteScale,
   type MinuteStep,
 } from '@/lib/features/explorer/minute-scale';
+import { useLocale } from '@/lib/platform/settings/use-locale';
 import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 
 const STEP_ICONS: Record<MinuteStep, IconGlyph> = {
@@ -27,23 +27,18 @@ interface StepButtonProps {
   setMinute: Dispatch<SetStateAction<number>>;
 }
 
-const MinuteStepButton = memo(function MinuteStepButton({
-  step,
-  scale,
-  disabled,
-  setMinute,
-}: StepButtonProps): ReactElement {
-  const { t } = useTranslation('explorer');
+function MinuteStepButton({ step, scale, disabled, setMinute }: StepButtonProps): ReactElement {
+  const { t } = useLocale();
   return (
     <IconAction
       icon={STEP_ICONS[step]}
-      label={t(`controls.${step}`)}
+      label={t(`explorer:controls.${step}`)}
       color="accent"
       disabled={disabled}
       onPress={() => setMinute((minute) => applyMinuteStep(scale, minute, step))}
     />
   );
-});
+}
 
 interface Props extends Pick<StepButtonProps, 'scale' | 'setMinute'> {
   minute: number;

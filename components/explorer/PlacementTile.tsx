@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { BodyGlyph } from '@/components/glyphs/BodyGlyph';
@@ -20,12 +20,7 @@ interface Props {
   isHighlighted: boolean;
 }
 
-export const PlacementTile = memo(function PlacementTile({
-  body,
-  sign,
-  nakshatra,
-  isHighlighted,
-}: Props): ReactElement {
+export function PlacementTile({ body, sign, nakshatra, isHighlighted }: Props): ReactElement {
   const { names } = useLocale();
   const fontScale = useFontScale();
   return (
@@ -50,4 +45,4 @@ export const PlacementTile = memo(function PlacementTile({
       </Text>
     </Card>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -19,7 +19,7 @@ interface Props {
 }
 
 /** The time axis, and the button that returns to the stated time. */
-export const ScrubberFooter = memo(function ScrubberFooter({
+export function ScrubberFooter({
   profileChart,
   statedMinute,
   isAtStatedTime,
@@ -44,4 +44,4 @@ export const ScrubberFooter = memo(function ScrubberFooter({
       />
     </View>
   );
-});
+}

@@ -9,13 +9,17 @@ interface Props {
 }
 
 /** A vertical line across its parent. Render it before the tracks, so that it hides no label. */
-export function TimelineCursor({ range, instant }: Props): ReactElement {
+export function CursorLine({ fraction }: { fraction: number }): ReactElement {
   return (
     <View
       className="absolute bottom-0 top-0 -ml-px w-[2px] items-center justify-end bg-action"
-      style={{ left: `${getSpanFraction(range, instant) * 100}%` }}
+      style={{ left: `${fraction * 100}%` }}
     >
       <View className="h-[8px] w-[8px] rounded-full bg-action" />
     </View>
   );
+}
+
+export function TimelineCursor({ range, instant }: Props): ReactElement {
+  return <CursorLine fraction={getSpanFraction(range, instant)} />;
 }

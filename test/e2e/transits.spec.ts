@@ -103,6 +103,9 @@ test('the explorer follows the keyboard, the step buttons and the pointer', asyn
   await slider.click();
   await expect(slider).toHaveAttribute('aria-valuetext', /^04:39/);
   await expect(page.getByRole('img', { name: /^1st house, Leo/ })).toBeVisible();
+  const { x, width } = await slider.boundingBox();
+  const getCursorX = async () => (await page.getByTestId('minute-cursor').boundingBox()).x;
+  await expect.poll(getCursorX).toBeCloseTo(x + width / 2, 0);
 });
 
 test('Panchanga keeps the chosen place, and uses its clock', async ({ page }) => {
