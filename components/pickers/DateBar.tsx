@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -26,7 +26,7 @@ interface Props extends DateSelection {
   steps?: DateSteps;
 }
 
-const StepButtons = memo(function StepButtons({
+function StepButtons({
   isToday,
   previousLabel,
   nextLabel,
@@ -58,9 +58,9 @@ const StepButtons = memo(function StepButtons({
       />
     </View>
   );
-});
+}
 
-export function DateBar({ date, steps, ...controls }: Props): ReactElement {
+export function DateBar({ date, isToday, selectDate, shiftDate, steps }: Props): ReactElement {
   const { t } = useTranslation('pickers');
   const { formatCalendarDate } = useLocale();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -81,7 +81,9 @@ export function DateBar({ date, steps, ...controls }: Props): ReactElement {
       </Pressable>
       <Announcement message={fullDate} />
       <StepButtons
-        {...controls}
+        isToday={isToday}
+        selectDate={selectDate}
+        shiftDate={shiftDate}
         previousLabel={t('dateBar.previous')}
         nextLabel={t('dateBar.next')}
         hasPrevious={date > FIRST_SUPPORTED_DATE}
@@ -89,11 +91,7 @@ export function DateBar({ date, steps, ...controls }: Props): ReactElement {
         {...steps}
       />
       {isSheetOpen && (
-        <DateSheet
-          initialDate={date}
-          onSelect={controls.selectDate}
-          onClose={() => setIsSheetOpen(false)}
-        />
+        <DateSheet initialDate={date} onSelect={selectDate} onClose={() => setIsSheetOpen(false)} />
       )}
     </Card>
   );

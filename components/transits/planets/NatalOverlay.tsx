@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChartDiagram } from '@/components/diagram/ChartDiagram';
@@ -22,10 +22,8 @@ export const NatalOverlay = memo(function NatalOverlay({
   transits,
 }: Props): ReactElement {
   const { t } = useTranslation(['transits', 'common']);
-  const natalDiagram = useMemo(
-    () => profileChart && buildNatalDiagram(profileChart.chartWindow),
-    [profileChart],
-  );
+  // A sign change redraws two houses, which the date and the list need not wait for.
+  const drawnTransits = useDeferredValue(transits);
   if (!profileChart) {
     return (
       <Notice message={t('planets.needsProfile')}>
@@ -38,6 +36,7 @@ export const NatalOverlay = memo(function NatalOverlay({
     );
   }
 
+  const natalDiagram = buildNatalDiagram(profileChart.chartWindow);
   if (!natalDiagram) {
     return (
       <MissingBirthTimeNotice
@@ -50,7 +49,7 @@ export const NatalOverlay = memo(function NatalOverlay({
     <ChartDiagram
       {...natalDiagram}
       title={t('planets.diagramTitle')}
-      transits={transits}
+      transits={drawnTransits}
       legend="marks"
     />
   );

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -16,11 +16,7 @@ import { useLocale } from '@/lib/platform/settings/use-locale';
 import { NatalOverlay } from './NatalOverlay';
 import { TransitList } from './TransitList';
 
-const BasisLine = memo(function BasisLine({
-  offsetSeconds,
-}: {
-  offsetSeconds: number;
-}): ReactElement {
+function BasisLine({ offsetSeconds }: { offsetSeconds: number }): ReactElement {
   const locale = useLocale();
   const options = useCalculationOptions();
   return (
@@ -28,7 +24,7 @@ const BasisLine = memo(function BasisLine({
       {describeTransitBasis(offsetSeconds, options, locale)}
     </Text>
   );
-});
+}
 
 interface Props {
   date: string;
@@ -37,16 +33,14 @@ interface Props {
 
 export function PlanetsTab({ date, profileChart }: Props): ReactElement {
   const options = useCalculationOptions();
-  const instant = useMemo(() => getTransitInstant(date), [date]);
-  const positions = useMemo(() => computeBodyPositions(instant, options), [instant, options]);
-  // A sign change redraws two houses, which the date and the list need not wait for.
-  const drawnPositions = useDeferredValue(positions);
+  const instant = getTransitInstant(date);
+  const positions = computeBodyPositions(instant, options);
   const overview = (
     <>
       <BasisLine offsetSeconds={getTransitOffsetSeconds(date)} />
       <NatalOverlay
         profileChart={profileChart}
-        transits={drawnPositions.map(({ body, sign, retrograde }) => ({ body, sign, retrograde }))}
+        transits={positions.map(({ body, sign, retrograde }) => ({ body, sign, retrograde }))}
       />
     </>
   );

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,7 +11,7 @@ interface Props {
   stay: TimeSpan | null;
 }
 
-export const SignStayLine = memo(function SignStayLine({ stay }: Props): ReactElement {
+export function SignStayLine({ stay }: Props): ReactElement {
   const { t } = useTranslation('transits');
   const { formatDeviceTime } = useLocale();
   return (
@@ -26,4 +26,4 @@ export const SignStayLine = memo(function SignStayLine({ stay }: Props): ReactEl
       ))}
     </View>
   );
-});
+}

@@ -1,5 +1,4 @@
-import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { GlossaryTerm } from '@/components/glossary/GlossaryTerm';
@@ -26,17 +25,13 @@ interface Props {
   profileChart: ProfileChart | null;
 }
 
-export const TransitCard = memo(function TransitCard({
-  body,
-  sign,
-  isRetrograde,
-  stay,
-  profileChart,
-}: Props): ReactElement {
-  const { t } = useTranslation(['transits', 'chart']);
+export function TransitCard({ body, sign, isRetrograde, stay, profileChart }: Props): ReactElement {
   const isLargeText = useIsLargeText();
-  const { names } = useLocale();
-  const title = t('bodyInSign', { body: names.getBodyName(body), sign: names.getSignName(sign) });
+  const { t, names } = useLocale();
+  const title = t('transits:bodyInSign', {
+    body: names.getBodyName(body),
+    sign: names.getSignName(sign),
+  });
   return (
     <Card role="listitem" className="gap-2 pb-3 pt-1.5">
       <View className="flex-row flex-wrap items-center gap-x-2">
@@ -60,4 +55,4 @@ export const TransitCard = memo(function TransitCard({
       <SignStayLine stay={stay} />
     </Card>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -24,7 +24,7 @@ interface Props {
 }
 
 /** A transit's natal houses, and the editorial note for the primary one. */
-export const TransitHouses = memo(function TransitHouses(props: Props): ReactElement {
+export function TransitHouses(props: Props): ReactElement {
   const { t } = useTranslation('transits');
   const locale = useLocale();
   const notesQuery = useContent('transitNotes');
@@ -59,4 +59,4 @@ export const TransitHouses = memo(function TransitHouses(props: Props): ReactEle
       </QueryContent>
     </View>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,7 +12,7 @@ import { useCalculationOptions } from '@/lib/platform/settings/settings-store';
 import { TransitCard } from './TransitCard';
 import { TransitPositionsContext } from './TransitPosition';
 
-const ListHeading = memo(function ListHeading({ hasNotes }: { hasNotes: boolean }): ReactElement {
+function ListHeading({ hasNotes }: { hasNotes: boolean }): ReactElement {
   const { t } = useTranslation('transits');
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-2">
@@ -22,7 +22,7 @@ const ListHeading = memo(function ListHeading({ hasNotes }: { hasNotes: boolean 
       {hasNotes && <SourceBadge source="editorial" />}
     </View>
   );
-});
+}
 
 interface Props {
   instant: Date;

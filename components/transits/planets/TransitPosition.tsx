@@ -1,4 +1,4 @@
-import { createContext, memo, use, type ReactElement } from 'react';
+import { createContext, use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui/Text';
@@ -6,7 +6,7 @@ import { BODIES, type Body, type BodyPosition } from '@/lib/domain/astrology';
 import { formatDegree } from '@/lib/platform/i18n/format-degree';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
-/** In the order of `BODIES`. Positions change on every day step, and bypass the memoised cards. */
+/** In the order of `BODIES`. Positions change on every day step, and bypass the views around them. */
 export const TransitPositionsContext = createContext<readonly BodyPosition[]>([]);
 
 function useTransitPosition(body: Body): BodyPosition {
@@ -22,11 +22,7 @@ export function TransitDegree({ body }: { body: Body }): ReactElement {
   );
 }
 
-const NakshatraLine = memo(function NakshatraLine({
-  nakshatra,
-}: {
-  nakshatra: number;
-}): ReactElement {
+function NakshatraLine({ nakshatra }: { nakshatra: number }): ReactElement {
   const { t } = useTranslation('transits');
   const name = useLocale().names.getNakshatraName(nakshatra);
   return (
@@ -34,7 +30,7 @@ const NakshatraLine = memo(function NakshatraLine({
       {t('planets.nakshatra', { name })}
     </Text>
   );
-});
+}
 
 export function TransitNakshatra({ body }: { body: Body }): ReactElement {
   return <NakshatraLine nakshatra={useTransitPosition(body).nakshatra} />;
