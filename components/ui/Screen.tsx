@@ -8,7 +8,11 @@ import {
 import { View } from 'react-native';
 
 import { KeyboardAwareScrollView } from './keyboard';
-import { useScreenContentStyle, type ScreenWidth } from './use-screen-content-style';
+import {
+  BLOCK_LAYOUT_CLASS,
+  useScreenContentStyle,
+  type ScreenWidth,
+} from './use-screen-content-style';
 
 interface Props extends PropsWithChildren {
   width?: ScreenWidth;
@@ -37,6 +41,7 @@ export function Screen({
       bottomOffset={keyboardClearance}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
+      className={BLOCK_LAYOUT_CLASS}
     >
       <View className="gap-3" style={contentStyle}>
         {children}
