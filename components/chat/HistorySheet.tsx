@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
+import { renderDraggableScrollView } from '@/components/ui/DraggableScrollView';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Sheet } from '@/components/ui/Sheet';
@@ -32,6 +33,7 @@ export function HistorySheet({ onClose }: { onClose: () => void }): ReactElement
         data={conversations.data}
         windowSize={5}
         onEndReached={() => loadNextPage(conversations)}
+        renderScrollComponent={renderDraggableScrollView}
         renderItem={({ item }) => (
           <HistoryRow
             conversation={item}

@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Wordmark } from '@/components/branding/Wordmark';
 import { LanguageChips } from '@/components/settings/LanguageChips';
 import { ThemeChips } from '@/components/settings/ThemeChips';
+import { DraggableHeader } from '@/components/ui/DraggableHeader';
+import { DraggableScrollView } from '@/components/ui/DraggableScrollView';
 import { IconAction } from '@/components/ui/IconAction';
 import { ModalLayer } from '@/components/ui/ModalLayer';
-import { SlideIn } from '@/components/ui/SlideIn';
+import { SlidingPanel } from '@/components/ui/SlidingPanel';
 import { Text } from '@/components/ui/Text';
 import { MAX_WIDTHS } from '@/lib/platform/theme/tokens';
 
@@ -19,11 +21,8 @@ export function TileDrawer({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <ModalLayer label={t('navigation.menu')} onClose={onClose}>
-      <SlideIn
-        from="left"
-        style={{ flex: 1, width: '100%', maxWidth: MAX_WIDTHS.drawer + insets.left }}
-      >
+    <ModalLayer label={t('navigation.menu')} edge="left" onClose={onClose}>
+      <SlidingPanel style={{ flex: 1, width: '100%', maxWidth: MAX_WIDTHS.drawer + insets.left }}>
         <View
           // On the web the drawer takes the first focus, so that Close shows no focus ring.
           tabIndex={-1}
@@ -31,11 +30,11 @@ export function TileDrawer({ onClose }: { onClose: () => void }): ReactElement {
           className="flex-1 bg-page web:outline-none"
           style={{ paddingTop: insets.top, paddingBottom: insets.bottom, paddingLeft: insets.left }}
         >
-          <View className="min-h-header flex-row items-center justify-between border-b border-border pl-gutter pr-1.5">
+          <DraggableHeader className="min-h-header flex-row items-center justify-between border-b border-border pl-gutter pr-1.5">
             <Wordmark />
             <IconAction icon="close-outline" label={t('actions.close')} onPress={onClose} />
-          </View>
-          <ScrollView contentContainerClassName="grow gap-3 p-gutter">
+          </DraggableHeader>
+          <DraggableScrollView contentContainerClassName="grow gap-3 p-gutter">
             {DRAWER_GROUPS.map(({ name, destinations }) => (
               <View key={name} className="gap-1.5">
                 <Text variant="eyebrow" role="heading" aria-level={2}>
@@ -59,9 +58,9 @@ export function TileDrawer({ onClose }: { onClose: () => void }): ReactElement {
                 onOpen={onClose}
               />
             </View>
-          </ScrollView>
+          </DraggableScrollView>
         </View>
-      </SlideIn>
+      </SlidingPanel>
     </ModalLayer>
   );
 }

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
+import { renderDraggableScrollView } from '@/components/ui/DraggableScrollView';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
@@ -59,6 +60,7 @@ export function ZoneListSheet({
           data={[...new Set([...nearbyMatches, ...matches])]}
           keyExtractor={(zoneId) => zoneId}
           windowSize={5}
+          renderScrollComponent={renderDraggableScrollView}
           renderItem={({ item: zoneId }) => (
             <RadioRow
               label={zoneId}

@@ -38,6 +38,7 @@ export function ReminderTimeSheet({ initialTime, clockFormat, onClose }: Props):
     <ConfirmSheet
       title={t('reminders.time')}
       confirmLabel={t('common:actions.save')}
+      isContentDraggable={false}
       onConfirm={saveTime}
       onCancel={onClose}
     >

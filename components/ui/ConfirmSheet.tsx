@@ -19,6 +19,7 @@ interface Props extends PropsWithChildren {
   /** Keeps the sheet open. It defaults to `isBusy`, since closing does not stop a running action. */
   isCancelDisabled?: boolean;
   isConfirmDisabled?: boolean;
+  isContentDraggable?: boolean;
   error?: string;
 }
 
@@ -33,6 +34,7 @@ export function ConfirmSheet({
   isBusy,
   isCancelDisabled = isBusy,
   isConfirmDisabled,
+  isContentDraggable,
   error,
   children,
 }: Props): ReactElement {
@@ -57,7 +59,13 @@ export function ConfirmSheet({
     </View>
   );
   return (
-    <Sheet title={title} onClose={onCancel} isCloseDisabled={isCancelDisabled} footer={actions}>
+    <Sheet
+      title={title}
+      onClose={onCancel}
+      isCloseDisabled={isCancelDisabled}
+      isContentDraggable={isContentDraggable}
+      footer={actions}
+    >
       {message ? <Text variant="prose">{message}</Text> : null}
       {children}
       {error ? <Notice tone="danger" message={error} /> : null}

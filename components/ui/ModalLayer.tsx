@@ -6,10 +6,15 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { Keyboard, Modal, Platform, View } from 'react-native';
+import { Keyboard, Modal, Platform } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { useReloadDeferral } from '@/lib/platform/clock/reload-deferral';
 
 import { blockSecondTap } from './double-tap';
 import { DoubleTapGuard } from './DoubleTapGuard';
+import { LayerMotionContext, useLayerMotionState, type LayerEdge } from './layer-motion';
+import { Scrim } from './Scrim';
 import { ThemeScope } from './ThemeScope';
 import { CloseModalLayersContext, useCloseModalLayers } from './use-close-modal-layers';
 import { useRouteChange } from './use-route-change';
@@ -19,17 +24,25 @@ const SetIsCoveredContext = createContext<((isCovered: boolean) => void) | null>
 
 interface Props extends PropsWithChildren {
   label: string;
+  edge: LayerEdge;
   onClose: () => void;
   /** Ignores the user's requests to close. A change of route still calls `onClose`. */
   isCloseDisabled?: boolean;
 }
 
-/** A dialog over a scrim. The scrim, Escape and Android's back button all close it. */
-export function ModalLayer({ label, onClose, isCloseDisabled, children }: Props): ReactElement {
+/** A dialog over a scrim. A drag, the scrim, Escape and Android's back button all close it. */
+export function ModalLayer({
+  label,
+  edge,
+  onClose,
+  isCloseDisabled,
+  children,
+}: Props): ReactElement {
   const closeOuterLayers = useCloseModalLayers();
   const [isDismissing, setIsDismissing] = useState(false);
   const [isCovered, setIsCovered] = useState(false);
   const setIsOuterCovered = use(SetIsCoveredContext);
+  useReloadDeferral();
 
   useEffect(() => {
     setIsOuterCovered?.(true);
@@ -57,11 +70,17 @@ export function ModalLayer({ label, onClose, isCloseDisabled, children }: Props)
     if (!isCloseDisabled) onClose();
   }
 
-  function handleScrimPress(): void {
+  function dismissKeyboardOrClose(): void {
     // The iOS number pad has no key that hides it, and closing the dialog would discard the input.
     if (Keyboard.isVisible()) Keyboard.dismiss();
     else requestClose();
   }
+
+  const motion = useLayerMotionState({
+    edge,
+    isDragEnabled: !isCloseDisabled,
+    onExit: dismissKeyboardOrClose,
+  });
 
   // A link, a notification or the browser's Back can change the screen under an open layer.
   useRouteChange(() => {
@@ -81,20 +100,19 @@ export function ModalLayer({ label, onClose, isCloseDisabled, children }: Props)
       onDismiss={isDismissing ? closeWithOuterLayers : undefined}
       onRequestClose={requestClose}
     >
-      {/* On the web a modal renders outside the root element and its colour variables. */}
-      <ThemeScope>
-        <View
-          aria-hidden
-          testID="scrim"
-          className="absolute inset-0 bg-scrim"
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={handleScrimPress}
-        />
-        <CloseModalLayersContext value={closeAllLayers}>
-          <SetIsCoveredContext value={setIsCovered}>{children}</SetIsCoveredContext>
-        </CloseModalLayersContext>
-        <DoubleTapGuard />
-      </ThemeScope>
+      {/* On Android a modal is a window of its own, which the app's gesture root does not reach. */}
+      <GestureHandlerRootView>
+        {/* On the web a modal renders outside the root element and its colour variables. */}
+        <ThemeScope>
+          <LayerMotionContext value={motion}>
+            <Scrim onPress={dismissKeyboardOrClose} />
+            <CloseModalLayersContext value={closeAllLayers}>
+              <SetIsCoveredContext value={setIsCovered}>{children}</SetIsCoveredContext>
+            </CloseModalLayersContext>
+          </LayerMotionContext>
+          <DoubleTapGuard />
+        </ThemeScope>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

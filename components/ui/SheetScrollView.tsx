@@ -1,5 +1,7 @@
 import { useEffect, useRef, type PropsWithChildren, type ReactElement } from 'react';
-import { Keyboard, ScrollView, TextInput, View } from 'react-native';
+import { Keyboard, TextInput, View, type ScrollView } from 'react-native';
+
+import { DraggableScrollView } from './DraggableScrollView';
 
 /** Keeps the input's label in view. */
 const CLEARANCE_ABOVE_INPUT = 40;
@@ -8,7 +10,10 @@ const CLEARANCE_ABOVE_INPUT = 40;
  * The scrolling body of a sheet. The keyboard shortens a tall sheet, which can hide the focused
  * input behind the footer, so the input is scrolled to the top.
  */
-export function SheetScrollView({ children }: PropsWithChildren): ReactElement {
+export function SheetScrollView({
+  isDraggable,
+  children,
+}: PropsWithChildren<{ isDraggable?: boolean }>): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const hasFocus = useRef(false);
@@ -24,7 +29,12 @@ export function SheetScrollView({ children }: PropsWithChildren): ReactElement {
   }, []);
 
   return (
-    <ScrollView ref={scrollViewRef} tabIndex={0} keyboardShouldPersistTaps="handled">
+    <DraggableScrollView
+      ref={scrollViewRef}
+      isDraggable={isDraggable}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+    >
       <View
         ref={contentRef}
         className="gap-3 p-4"
@@ -33,6 +43,6 @@ export function SheetScrollView({ children }: PropsWithChildren): ReactElement {
       >
         {children}
       </View>
-    </ScrollView>
+    </DraggableScrollView>
   );
 }

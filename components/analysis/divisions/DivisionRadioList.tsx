@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ChoicePressable } from '@/components/ui/ChoicePressable';
+import { DraggableScrollView } from '@/components/ui/DraggableScrollView';
 import { Icon } from '@/components/ui/Icon';
 import { ROW_CLASSES } from '@/components/ui/RowContent';
 import { Text } from '@/components/ui/Text';
@@ -39,7 +40,7 @@ export function DivisionRadioList({
   const { t } = useTranslation('divisions');
   const locale = useLocale();
   return (
-    <ScrollView role="radiogroup" aria-label={t('title')}>
+    <DraggableScrollView role="radiogroup" aria-label={t('title')}>
       {LISTED_DIVISIONS.map((division) => (
         <ChoicePressable
           key={division}
@@ -60,6 +61,6 @@ export function DivisionRadioList({
           {division === value && <Icon name="checkmark-circle" size={22} />}
         </ChoicePressable>
       ))}
-    </ScrollView>
+    </DraggableScrollView>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { ChoicePressable } from '@/components/ui/ChoicePressable';
+import { renderDraggableScrollView } from '@/components/ui/DraggableScrollView';
 import { Icon } from '@/components/ui/Icon';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ROW_CLASSES } from '@/components/ui/RowContent';
@@ -62,6 +63,7 @@ export function ProfilePicker({
           initialNumToRender={7}
           windowSize={3}
           onEndReached={library.loadMore}
+          renderScrollComponent={renderDraggableScrollView}
           renderItem={({ item: profile }) => {
             const isChecked = selectedIds.includes(profile.id);
             const isDisabled = isSelectionFull && !isChecked;

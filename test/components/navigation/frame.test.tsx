@@ -81,18 +81,18 @@ test('a tap beside a sheet hides the keyboard and keeps the sheet open', async (
   expect(screen.getByRole('heading', { name: 'Switch profile' })).toBeVisible();
 });
 
-test('nested modals close one after the other on iOS, and together on Android', () => {
+test('nested modals close one after the other on iOS, and together on Android', async () => {
   const closeOuterModal = jest.fn();
   const CloseAllButton = () => <Button label="Close all" onPress={useCloseModalLayers()} />;
   render(
-    <ModalLayer label="Outer" onClose={closeOuterModal}>
-      <ModalLayer label="Inner" onClose={jest.fn()}>
+    <ModalLayer label="Outer" edge="bottom" onClose={closeOuterModal}>
+      <ModalLayer label="Inner" edge="bottom" onClose={jest.fn()}>
         <CloseAllButton />
       </ModalLayer>
     </ModalLayer>,
   );
 
-  fireEvent.press(screen.getByRole('button', { name: 'Close all' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Close all' }));
   finishModalDismissal();
   expect(closeOuterModal).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 0 : 1);
   finishModalDismissal();
@@ -156,5 +156,31 @@ describe('resuming', () => {
 
     await act(async () => router.back());
     expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('in another time zone reloads only after an open sheet has closed', async () => {
+    fireEvent.press(screen.getByRole('button', { name: 'Switch profile' }));
+    setTimeZone('America/Toronto');
+
+    await resumeApp();
+    await act(() => jest.advanceTimersByTimeAsync(2000));
+    expect(reloadAppAsync).not.toHaveBeenCalled();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+    await act(() => jest.advanceTimersByTimeAsync(2000));
+    expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('in another time zone does not reload when an open sheet leads to a form', async () => {
+    fireEvent.press(screen.getByRole('button', { name: 'Switch profile' }));
+    setTimeZone('America/Toronto');
+    await resumeApp();
+
+    fireEvent.press(await screen.findByRole('button', { name: /^(Add|Create)/ }));
+    finishModalDismissal();
+    await screen.findByLabelText('Name');
+    await act(() => jest.advanceTimersByTimeAsync(2000));
+
+    expect(reloadAppAsync).not.toHaveBeenCalled();
   });
 });

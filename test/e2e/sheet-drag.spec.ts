@@ -1,0 +1,66 @@
+import { expect, test } from '@playwright/test';
+
+import { getButton, seedRecords } from './sweep/flow-steps';
+
+const SWIPE_STEP_COUNT = 10;
+
+test.use({ hasTouch: true, viewport: { width: 390, height: 600 } });
+
+/** Playwright has no swipe, so the touch goes through the DevTools protocol. */
+async function swipeFrom(locator, { deltaX = 0, deltaY = 0 }) {
+  // The trial waits for the end of the slide and of the double-tap guard.
+  await locator.tap({ trial: true });
+  const { x, y, width, height } = await locator.boundingBox();
+  const session = await locator.page().context().newCDPSession(locator.page());
+  for (let step = 0; step <= SWIPE_STEP_COUNT; step++) {
+    const progress = step / SWIPE_STEP_COUNT;
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [
+        { x: x + width / 2 + deltaX * progress, y: y + height / 2 + deltaY * progress },
+      ],
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+test('a list scrolls by touch, and drags its sheet shut from the top', async ({ page }) => {
+  await seedRecords(page);
+  await page.goto('/divisions');
+  const opener = getButton(page, /D9/);
+  await opener.press('Enter');
+  const list = page.getByRole('dialog').getByRole('radiogroup');
+  const getScrollTop = () => list.evaluate((element) => element.scrollTop);
+
+  await swipeFrom(list, { deltaY: 250 });
+  await expect(list).toBeHidden();
+
+  await opener.press('Enter');
+  await swipeFrom(list, { deltaY: -200 });
+  await expect.poll(getScrollTop).toBeGreaterThan(100);
+});
+
+test('a drag closes only the inner of two sheets, and returns the focus', async ({ page }) => {
+  await seedRecords(page);
+  await page.goto('/chat');
+  await getButton(page, /history/i).click();
+  await getButton(page, /^Rename/).press('Enter');
+  const heading = page.getByRole('heading', { name: 'Rename conversation' });
+
+  await swipeFrom(heading, { deltaY: 180 });
+
+  await expect(heading).toBeHidden();
+  await expect(getButton(page, /^Rename/)).toBeFocused();
+});
+
+test('a swipe that starts on a tile closes the drawer without opening the tile', async ({
+  page,
+}) => {
+  await page.goto('/saved');
+  await getButton(page, 'Open menu').click();
+
+  await swipeFrom(getButton(page, 'Find a date'), { deltaX: -200 });
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page).toHaveURL('/saved');
+});
