@@ -9,7 +9,7 @@ import { mergeClasses } from '@/lib/platform/theme/merge-classes';
 const BLOCK_VARIANTS = { paragraph: 'prose', heading: 'subheading', code: 'mono' } as const;
 const SPAN_CLASSES: Record<SpanStyle, string> = {
   strong: 'font-strong',
-  // The typeface has no italic, for which Android would substitute the system font.
+  // The typeface has no italics, for which Android would substitute the system font.
   em: 'font-strong',
   code: 'font-mono text-[0.875rem]',
 };

@@ -1,6 +1,3 @@
-import { FiraCode_400Regular } from '@expo-google-fonts/fira-code/400Regular';
-import { NotoSansDevanagari_400Regular } from '@expo-google-fonts/noto-sans-devanagari/400Regular';
-import { NotoSansDevanagari_600SemiBold } from '@expo-google-fonts/noto-sans-devanagari/600SemiBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { preventAutoHideAsync } from 'expo-splash-screen';
@@ -12,9 +9,9 @@ import { useStartupState } from '@/lib/features/startup/use-startup-state';
 import { FONT_FAMILIES } from '@/lib/platform/theme/tokens';
 
 const FONT_ASSETS = {
-  [FONT_FAMILIES.regular]: NotoSansDevanagari_400Regular,
-  [FONT_FAMILIES.strong]: NotoSansDevanagari_600SemiBold,
-  [FONT_FAMILIES.mono]: FiraCode_400Regular,
+  [FONT_FAMILIES.regular]: require('@/assets/fonts/NotoSansDevanagari_400Regular.ttf'),
+  [FONT_FAMILIES.strong]: require('@/assets/fonts/NotoSansDevanagari_600SemiBold.ttf'),
+  [FONT_FAMILIES.mono]: require('@/assets/fonts/FiraCode_400Regular.ttf'),
   ...Ionicons.font,
 };
 

@@ -17,6 +17,10 @@ function listClassNames(predicate) {
   return ruleSets.filter(([, ruleSet]) => predicate(ruleSet)).map(([className]) => className);
 }
 
+test('no class sets italics, for which Android would substitute the system font', () => {
+  expect(css).not.toMatch(/font-style: italic/);
+});
+
 test('every class compiles to a native style', () => {
   expect(listClassNames((ruleSet) => ruleSet.n)).toContain('bg-card');
   expect(listClassNames((ruleSet) => !ruleSet.n?.some((rule) => rule.d?.length))).toEqual([]);
