@@ -7,7 +7,6 @@ import { UnknownRouteScreen } from '@/components/errors/UnknownRouteScreen';
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { DetailFrame } from '@/components/navigation/DetailFrame';
 import { QueryContent } from '@/components/ui/QueryContent';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { parseIfValid } from '@/lib/contract/parse-input';
@@ -18,6 +17,7 @@ import { useContent } from '@/lib/platform/query/use-content';
 import { FeaturedPrompt } from './FeaturedPrompt';
 import { IntroductionCard } from './IntroductionCard';
 import { PromptActions } from './PromptActions';
+import { PromptList } from './PromptList';
 import { TopicReading } from './TopicReading';
 
 interface TopicSectionsProps {
@@ -51,16 +51,18 @@ function TopicSections({
         </View>
       ) : null}
       <TopicReading houses={topic.houses} periodNotes={periodNotes} />
-      <IntroductionCard path={path} title={title} paragraphs={[topic.introduction]} />
-      <RowGroup title={t('promptsTitle')}>
-        {topic.prompts.map((prompt, index) => (
-          <View key={prompt} className="px-4 pt-3">
-            <Text variant="prose">{prompt}</Text>
-            <PromptActions path={path} subject={title} number={index + 1} text={prompt} />
-          </View>
-        ))}
-      </RowGroup>
-      <GlossaryLinks terms={['house', 'house-ruler', 'mahadasha', 'antardasha']} />
+      <IntroductionCard
+        path={path}
+        title={title}
+        paragraphs={[topic.introduction]}
+        label={
+          <Text variant="eyebrow" role="heading" aria-level={2} className="shrink">
+            {t('aboutTopic')}
+          </Text>
+        }
+      />
+      <PromptList path={path} subject={title} prompts={topic.prompts} />
+      <GlossaryLinks terms={['house-ruler', 'mahadasha', 'antardasha']} />
     </>
   );
 }

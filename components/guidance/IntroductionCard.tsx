@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { SharePassageButton } from '@/components/picture/SharePassageButton';
 import { SaveToggle } from '@/components/saved/SaveToggle';
-import { SourceBadge } from '@/components/saved/SourceBadge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 
@@ -12,16 +11,17 @@ interface Props {
   path: string;
   title: string;
   paragraphs: string[];
+  label: ReactElement;
 }
 
 /** The text that introduces a topic or a practice, with its label and actions. */
-export function IntroductionCard({ path, title, paragraphs }: Props): ReactElement {
+export function IntroductionCard({ path, title, paragraphs, label }: Props): ReactElement {
   const { t } = useTranslation();
   const text = paragraphs.join('\n\n');
   return (
     <Card className="gap-2 pt-2">
       <View className="-mr-2 flex-row flex-wrap items-center justify-between">
-        <SourceBadge source="editorial" />
+        {label}
         <View className="flex-row items-center">
           <SaveToggle item={{ sourceType: 'guidance', refId: path, title, text }} />
           <SharePassageButton subject={t('navigation.guidance')} headline={title} text={text} />

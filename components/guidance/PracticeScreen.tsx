@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { UnknownRouteScreen } from '@/components/errors/UnknownRouteScreen';
 import { DetailFrame } from '@/components/navigation/DetailFrame';
+import { SourceBadge } from '@/components/saved/SourceBadge';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
@@ -65,6 +66,7 @@ export function PracticeScreen(): ReactElement {
                   path={`/practice/${id}`}
                   title={title}
                   paragraphs={practices[id].introduction}
+                  label={<SourceBadge source="editorial" />}
                 />
               </>
             )}

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { openRoute } from '@/components/navigation/open-route';
+import { SourceBadge } from '@/components/saved/SourceBadge';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { QueryContent } from '@/components/ui/QueryContent';
@@ -51,7 +53,12 @@ export function TopicReading(props: Props): ReactElement {
             )}
           </QueryContent>
         ) : (
-          <NoProfileNotice houses={props.houses} />
+          <>
+            <NoProfileNotice houses={props.houses} />
+            <View className="items-start">
+              <SourceBadge source="editorial" />
+            </View>
+          </>
         )
       }
     </QueryContent>

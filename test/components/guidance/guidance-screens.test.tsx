@@ -61,6 +61,14 @@ describe('a guidance topic', () => {
     expect(screen.queryByText('The present period')).toBeNull();
   });
 
+  test('reveals its last prompt on request', async () => {
+    await renderApp('/guidance/money');
+
+    await pressControl('button', 'More questions');
+
+    expect(screen.getByText(topics.money.prompts.at(-1))).toBeVisible();
+  });
+
   test('repeats a linked prompt at the top', async () => {
     await renderApp('/guidance/money?prompt=3');
 
