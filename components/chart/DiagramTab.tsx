@@ -1,14 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StudyLinks } from '@/components/analysis/StudyLinks';
 import { BodyKey } from '@/components/diagram/BodyKey';
 import { ChartDiagram } from '@/components/diagram/ChartDiagram';
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { Button } from '@/components/ui/Button';
 import { DeferredMount } from '@/components/ui/DeferredMount';
 import { TwoColumns } from '@/components/ui/TwoColumns';
-import type { Body } from '@/lib/domain/astrology';
+import { isExactWindow, type Body } from '@/lib/domain/astrology';
 import { buildNatalDiagram } from '@/lib/domain/diagram';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { useSettings } from '@/lib/platform/settings/settings-store';
@@ -56,20 +55,11 @@ export function DiagramTab({ profileChart }: { profileChart: ProfileChart }): Re
           <DeferredMount>
             <ChartSummary profileChart={profileChart} />
             <BodyKey selectedBody={selectedBody} onPress={selectBody} />
-            <ExplorerLink chartWindow={profileChart.chartWindow} />
-            <StudyLinks profileChart={profileChart} />
+            {!isExactWindow(profileChart.chartWindow) && (
+              <ExplorerLink chartWindow={profileChart.chartWindow} />
+            )}
             <MethodCaption options={profileChart.chartWindow.options} />
-            <GlossaryLinks
-              terms={[
-                `${chartStyle}-indian`,
-                'ascendant',
-                'nakshatra',
-                'house',
-                'retrograde',
-                'aspect',
-                'sidereal',
-              ]}
-            />
+            <GlossaryLinks terms={[`${chartStyle}-indian`, 'ascendant', 'nakshatra']} />
           </DeferredMount>
         }
       />

@@ -69,7 +69,7 @@ export function FactorCard({ factor, profileChart, passages, hasHero }: Props): 
           {hasHero && <SourceBadge source="editorial" />}
           {!hasHero && imminentEnd !== null && <Badge tone="action" label={imminentEnd} />}
         </View>
-        <View className="gap-3 pb-1">
+        <View className="gap-3 py-1">
           <Text variant="prose" selectable>
             {passage.text}
           </Text>

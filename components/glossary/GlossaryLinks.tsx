@@ -16,7 +16,7 @@ export function GlossaryLinks({ terms }: Props): ReactElement {
   const { t } = useTranslation('learn');
 
   return (
-    <View role="group" aria-label={t('glossary.linksTitle')} className="flex-row gap-2">
+    <View role="group" aria-label={t('glossary.linksTitle')} className="-my-1.5 flex-row gap-2">
       <View className="h-target justify-center">
         <Icon name="book-outline" size={16} color="muted" />
       </View>

@@ -47,13 +47,14 @@ export function PlaceSearchField({
         trailing={
           text ? (
             <IconAction
-              icon="close-outline"
+              icon="close-circle-outline"
+              color="muted"
               label={t('search.clear')}
               onPress={() => onChangeText('')}
             />
           ) : (
             <View className="w-target items-center">
-              <Icon name="search-outline" />
+              <Icon name="search-outline" color="muted" />
             </View>
           )
         }

@@ -16,7 +16,7 @@ export function MissingBirthTimeNotice({ profileId, message, children }: Props):
   const { t } = useTranslation('chart');
   return (
     <Notice icon="time-outline" message={message}>
-      <View className="-mb-2 -mt-3 flex-row flex-wrap gap-x-2 pl-5">
+      <View className="-mb-2 -mr-2 -mt-3 flex-row flex-wrap pl-5">
         <Button
           variant="plain"
           label={t('details.addBirthTime')}

@@ -36,7 +36,7 @@ export function DashaPeriodsTab({
         <InterpretationLinks profileId={profileChart.profile.id} subjects={subjects} />
       </DashaTimelineView>
       <MethodCaption options={chartWindow.options} />
-      <GlossaryLinks terms={['dasha', 'vimshottari', 'dasha-balance']} />
+      <GlossaryLinks terms={['dasha', 'vimshottari', 'dasha-year']} />
     </>
   );
 }

@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/ui/Card';
+import { GlossaryTerm } from '@/components/glossary/GlossaryTerm';
+import { LabeledValue } from '@/components/ui/LabeledValue';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
 import { TwoColumns } from '@/components/ui/TwoColumns';
@@ -37,24 +38,24 @@ export function DashaTimelineView({
       start={
         <>
           <RunningPeriodsCard {...periodProps} />
-          {children}
-          {balance !== null && (
-            <Card className="gap-1">
-              <Text variant="eyebrow" role="heading" aria-level={2}>
-                {t('dasha.balanceTitle')}
-              </Text>
-              <Text>{balance}</Text>
-            </Card>
-          )}
           {hasDateRanges(timeline) && <Text variant="caption">{t('dasha.rangesNote')}</Text>}
+          {children}
         </>
       }
       end={
-        <RowGroup key={timeline.system.id} title={title}>
-          {listDashaPeriods(timeline).map((period) => (
-            <DashaPeriodRow key={period.startOffset} {...periodProps} period={period} />
-          ))}
-        </RowGroup>
+        <>
+          <RowGroup key={timeline.system.id} title={title}>
+            {listDashaPeriods(timeline).map((period) => (
+              <DashaPeriodRow key={period.startOffset} {...periodProps} period={period} />
+            ))}
+          </RowGroup>
+          {balance !== null && (
+            <LabeledValue
+              label={<GlossaryTerm term="dasha-balance" variant="muted" />}
+              value={balance}
+            />
+          )}
+        </>
       }
     />
   );

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StudyLinks } from '@/components/analysis/StudyLinks';
+import { StudyLink } from '@/components/analysis/StudyLink';
 import { BirthSummary } from '@/components/birth-summary/BirthSummary';
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { openRoute } from '@/components/navigation/open-route';
@@ -47,7 +47,7 @@ export function DetailsTab({ profileChart }: { profileChart: ProfileChart }): Re
       <BirthSummary profileChart={profileChart} />
       <CalculationPanel profileChart={profileChart} />
       <ExplorerLink chartWindow={chartWindow} />
-      <StudyLinks profileChart={profileChart} />
+      <StudyLink />
       <GlossaryLinks terms={['sign', 'nakshatra', 'pada', 'retrograde']} />
       {selectedPoint && (
         <PointFactsSheet

@@ -69,6 +69,7 @@ describe('PlanetCondition', () => {
   async function renderCondition(body, overrides) {
     const profileChart = await computeProfileChart(buildProfile(overrides));
     await renderAsync(<PlanetCondition profileChart={profileChart} body={body} />);
+    await pressByRole('button', /Condition/);
   }
 
   test('Jupiter in a Gemini ascendant shows its dignity, houses and aspects', async () => {
@@ -90,6 +91,7 @@ describe('PlanetCondition', () => {
   test('combustion opens the distance from the Sun, as a range for an approximate time', async () => {
     await renderWithProfile('/', APPROXIMATE_TIME);
     await pressByRole('button', 'Moon');
+    await pressByRole('button', /Condition/);
 
     await pressByRole('button', /Moon: Combustion: show the working/);
 

@@ -2,13 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { openRoute } from '@/components/navigation/open-route';
-import { ReportRow } from '@/components/report/ReportRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import type { ProfileChart } from '@/lib/features/chart/types';
 
-/** Chart's links to the study index and to the full report. */
-export function StudyLinks({ profileChart }: { profileChart: ProfileChart }): ReactElement {
+export function StudyLink(): ReactElement {
   const { t } = useTranslation('study');
   return (
     <RowGroup>
@@ -18,7 +15,6 @@ export function StudyLinks({ profileChart }: { profileChart: ProfileChart }): Re
         description={t('link.description')}
         onPress={() => openRoute('/study')}
       />
-      <ReportRow profileChart={profileChart} length="full" />
     </RowGroup>
   );
 }
