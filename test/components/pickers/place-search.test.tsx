@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { BackendError } from '@/lib/platform/services/backend';
-import { enterText } from '@/test/support/profile-editor';
+import { enterText, pressButton } from '@/test/support/profile-editor';
 import { buildProfile } from '@/test/support/records';
 import { renderApp } from '@/test/support/render-app';
 import { createTestBackend } from '@/test/support/test-backend';
@@ -77,6 +77,7 @@ describe('offline', () => {
     expect(screen.getByText(/^Needs a connection/)).toBeVisible();
 
     fireEvent.press(place);
+    await pressButton('Coordinates and time zone');
 
     expect(await screen.findByDisplayValue('27.18')).toBeVisible();
   });
