@@ -7,10 +7,14 @@ import { useLazyModule } from '@/lib/platform/query/use-lazy-module';
 
 import type { EntryEditorProps } from './EntryEditor';
 
-/** The editor of a journal entry. It loads on first use, because Chart must not import zod. */
+function importEditor(): Promise<typeof import('./EntryEditor')> {
+  return import('./EntryEditor');
+}
+
+/** The editor of a journal entry. Its code is loaded on first use. */
 export function EntrySheet(props: EntryEditorProps): ReactElement | null {
   const { t } = useTranslation('journal');
-  const editor = useLazyModule('entry-editor', () => import('./EntryEditor'));
+  const editor = useLazyModule('entry-editor', importEditor);
   if (editor.data) return <editor.data.EntryEditor {...props} />;
   if (!editor.isError) return null;
   return (

@@ -5,9 +5,13 @@ import { useLazyModule } from '@/lib/platform/query/use-lazy-module';
 
 import { TIMELINE_SKELETON_HEIGHT, type LifeTimelineProps } from './timeline-props';
 
-/** Keeps the timeline, and the event editor's zod schema, out of the Chart screen's bundle. */
+function importTimeline(): Promise<typeof import('./LifeTimeline')> {
+  return import('./LifeTimeline');
+}
+
+/** Keeps the timeline out of the Chart screen's bundle. */
 export function LazyLifeTimeline(props: LifeTimelineProps): ReactElement {
-  const moduleQuery = useLazyModule('life-timeline', () => import('./LifeTimeline'));
+  const moduleQuery = useLazyModule('life-timeline', importTimeline);
   return (
     <QueryContent query={moduleQuery} skeletonHeight={TIMELINE_SKELETON_HEIGHT}>
       {({ LifeTimeline }) => <LifeTimeline {...props} />}

@@ -1,5 +1,5 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -42,9 +42,8 @@ export function PrintoutForm({
 }: Props): ReactElement {
   const locale = useLocale();
   const { t } = locale;
-  const resolver = useMemo(
-    () => standardSchemaResolver(createPrintoutSchema(createVocabulary(glossary, locale), locale)),
-    [glossary, locale],
+  const resolver = standardSchemaResolver(
+    createPrintoutSchema(createVocabulary(glossary, locale), locale),
   );
   const { control, handleSubmit, getValues, setFocus } = useForm({
     defaultValues: initialTexts,

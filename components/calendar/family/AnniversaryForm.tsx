@@ -1,5 +1,5 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { FormProvider, useController, useForm } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 
@@ -39,10 +39,7 @@ export function AnniversaryForm({ anniversary, zones }: Props): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const reckoning = useSettings((settings) => settings.monthReckoning);
-  const resolver = useMemo(
-    () => standardSchemaResolver(createAnniversaryFormSchema(zones, locale)),
-    [zones, locale],
-  );
+  const resolver = standardSchemaResolver(createAnniversaryFormSchema(zones, locale));
   const form = useForm({
     defaultValues: createAnniversaryValues(anniversary, reckoning),
     resolver,

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 
 import { ClockTimeField } from '@/components/pickers/ClockTimeField';
@@ -33,7 +33,7 @@ export function CivilOriginFields({
   const locale = useLocale();
   const { t } = locale;
   const calendarPlace = useSettings((settings) => settings.panchangaPlace);
-  const placeSchema = useMemo(() => createPlaceSchema(zones, locale), [zones, locale]);
+  const placeSchema = createPlaceSchema(zones, locale);
   const { control, getValues, setFocus, setValue, trigger } = useFormContext<AnniversaryValues>();
   const { errors, isSubmitted } = useFormState({ control });
   const origin = useWatch({ control, name: 'origin' });

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { Notice } from '@/components/ui/Notice';
@@ -17,7 +17,7 @@ import { useLocale } from '@/lib/platform/settings/use-locale';
 export function OriginSummary({ zones }: { zones: Zones }): ReactElement | null {
   const locale = useLocale();
   const preferredReckoning = useSettings((settings) => settings.monthReckoning);
-  const schema = useMemo(() => createOriginSchema(zones, locale), [zones, locale]);
+  const schema = createOriginSchema(zones, locale);
   const origin = parseIfValid(schema, useWatch<AnniversaryValues>({ name: 'origin' }));
   if (!origin) return null;
 

@@ -1,5 +1,5 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -43,11 +43,8 @@ export function AlmanacPlaceSheet({
   const { t } = useTranslation('panchanga');
   const locale = useLocale();
   const today = useDeviceDate();
-  const placeSchema = useMemo(() => createPlaceSchema(zones, locale), [zones, locale]);
-  const resolver = useMemo(
-    () => standardSchemaResolver(createPlaceFormSchema(today, zones, locale)),
-    [today, zones, locale],
-  );
+  const placeSchema = createPlaceSchema(zones, locale);
+  const resolver = standardSchemaResolver(createPlaceFormSchema(today, zones, locale));
   const { control, handleSubmit, setFocus, setValue, trigger, formState } = useForm({
     values: { place: savedPlace ? createPlaceInput(savedPlace) : EMPTY_PLACE_INPUT },
     resolver,

@@ -21,6 +21,7 @@ export function useChatLink(): void {
     setParams: (params: v.InferOutput<typeof linkSchema>) => void;
   }>();
 
+  // Each new identity of a focus effect applies the link again.
   const applyLink = useCallback(() => {
     if (!draft && !conversation) return;
     if (draft) suggestQuestion(draft);

@@ -1,6 +1,5 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import isEqual from 'fast-deep-equal';
-import { useMemo } from 'react';
 import {
   useForm,
   useWatch,
@@ -50,11 +49,8 @@ export interface BirthForm {
 
 export function useBirthForm(initialValues: BirthFormValues, zones: Zones): BirthForm {
   const locale = useLocale();
-  const resolver = useMemo(
-    () => standardSchemaResolver(createFormSchema(zones, locale)),
-    [zones, locale],
-  );
-  const birthSchema = useMemo(() => createBirthSchema(zones, locale), [zones, locale]);
+  const resolver = standardSchemaResolver(createFormSchema(zones, locale));
+  const birthSchema = createBirthSchema(zones, locale);
   const { control, handleSubmit, setFocus, getValues, setValue, trigger, formState } = useForm({
     defaultValues: initialValues,
     resolver,

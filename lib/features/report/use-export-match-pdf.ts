@@ -6,13 +6,17 @@ import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import type { MatchReportInput } from './build-match-report';
 
+function importMatchReport(): Promise<typeof import('./build-match-report')> {
+  return import('./build-match-report');
+}
+
 export function useExportMatchPdf(): UseMutationResult<void, Error, MatchReportInput> {
   const { pdfExporter } = useServices();
   const locale = useLocale();
   const now = useDeviceNoon();
   return useMutation({
     mutationFn: async (input: MatchReportInput) => {
-      const { buildMatchReport } = await import('./build-match-report');
+      const { buildMatchReport } = await importMatchReport();
       await pdfExporter.sharePdf(buildMatchReport(input, locale, now));
     },
   });
