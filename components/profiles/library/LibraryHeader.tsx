@@ -26,7 +26,7 @@ export function LibraryHeader({ library }: { library: ProfileLibrary }): ReactEl
         <ImportChartsButton />
         <ExportCsvButton />
       </View>
-      <ProfileFilters library={library} />
+      {library.isFilterable && <ProfileFilters library={library} />}
     </View>
   );
 }

@@ -45,11 +45,13 @@ export function ProfilePicker({
   return (
     // A constant height keeps the search field still while the list is filtered.
     <View className={mergeClasses('shrink', filter.searchText !== null && 'h-[720px]')}>
-      <View className="px-4 py-3">
-        <ProfileFilters library={library} />
-      </View>
+      {library.isFilterable && (
+        <View className="border-b border-border px-4 py-3">
+          <ProfileFilters library={library} />
+        </View>
+      )}
       {profiles.length === 0 ? (
-        <View className="px-4 pb-4">
+        <View className="p-4">
           <QueryContent query={query}>
             {() => <NoMatchingProfiles library={library} />}
           </QueryContent>
@@ -64,7 +66,7 @@ export function ProfilePicker({
           windowSize={3}
           onEndReached={library.loadMore}
           renderScrollComponent={renderDraggableScrollView}
-          renderItem={({ item: profile }) => {
+          renderItem={({ item: profile, index }) => {
             const isChecked = selectedIds.includes(profile.id);
             const isDisabled = isSelectionFull && !isChecked;
             return (
@@ -75,7 +77,8 @@ export function ProfilePicker({
                 onPress={() => onPress(profile)}
                 className={mergeClasses(
                   ROW_CLASSES,
-                  'border-t border-border py-1.5',
+                  'border-border py-1.5',
+                  index > 0 && 'border-t',
                   isDisabled && 'opacity-50',
                 )}
               >

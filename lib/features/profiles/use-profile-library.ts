@@ -13,6 +13,8 @@ import { useBirthProfiles } from './use-birth-profiles';
 /** The rows that fit between the search field and a phone's keyboard. */
 const FIRST_RENDER_ROW_COUNT = 4;
 
+const MIN_FILTERABLE_ROW_COUNT = 5;
+
 interface ProfileFilter {
   /** Null until the search field is used, so that opening a list does not build the search index. */
   searchText: string | null;
@@ -24,6 +26,8 @@ export interface ProfileLibrary {
   /** The rows to render. After a change of filter, the first few precede the rest by one render. */
   profiles: ProfileRow[];
   loadMore: () => void;
+  /** False for a library that is short enough to need no search or sorting. */
+  isFilterable: boolean;
   filter: ProfileFilter;
   changeFilter: (changes: Partial<ProfileFilter>) => void;
 }
@@ -46,12 +50,14 @@ export function useProfileLibrary(): ProfileLibrary {
   const hadCurrentRows = useDeferredValue(hasCurrentRows);
   const isFirstRender = hasCurrentRows && !hadCurrentRows;
   const rows = query.data ?? [];
+  const isFiltered = searchText !== null || groupName !== null || !hasCurrentRows;
   return {
     query,
     profiles: isFirstRender ? rows.slice(0, FIRST_RENDER_ROW_COUNT) : rows,
     loadMore() {
       if (!isFirstRender) void loadNextPage(query);
     },
+    isFilterable: isFiltered || rows.length >= MIN_FILTERABLE_ROW_COUNT,
     filter,
     changeFilter: (changes) => setFilter((current) => ({ ...current, ...changes })),
   };

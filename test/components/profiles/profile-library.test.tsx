@@ -46,8 +46,16 @@ test('marking a profile as "Me" moves it to the top', async () => {
   expect(screen.getAllByRole('radio')[0]).toHaveTextContent(/^BinaMe/);
 });
 
-test('the switcher filters its list by the search text', async () => {
-  await renderApp('/saved', { records });
+test('a library of two profiles has no search field', async () => {
+  await renderApp('/profiles', { records });
+  await screen.findByRole('radio', { name: /Bina/ });
+
+  expect(screen.queryByLabelText('Search profiles')).toBeNull();
+});
+
+test('the switcher filters five profiles by the search text', async () => {
+  const others = ['Chetan', 'Dev', 'Esha'].map((name) => buildProfile({ name }));
+  await renderApp('/saved', { records: { profile: [asha, bina, ...others] } });
   await pressButton('Switch profile, now Asha');
   await screen.findByRole('radio', { name: /Asha/ });
 

@@ -59,7 +59,6 @@ export async function visitSettings(page, checkScreen) {
   await getButton(page, 'Back').click();
 
   await openDrawerTile(page, 'Profiles');
-  await getButton(page, 'Sort and filter').click();
   await getButton(page, `More about ${LONG_NAME}`).click();
   await checkScreen('Profiles');
   await checkSheet(page, checkScreen, `Delete ${LONG_NAME}`);

@@ -1,4 +1,4 @@
-import { pickChartFiles } from '../support/chart-files';
+import { CHART_FIXTURE_PATHS, pickChartFiles } from '../support/chart-files';
 import { getButton, LONG_NAME } from './flow-steps';
 
 const CSV_WITH_QUESTIONS = [
@@ -19,4 +19,11 @@ export async function visitChartImport(page, checkScreen) {
   await checkScreen('Chart import preview');
   await getButton(page, 'Cancel').click();
   await checkScreen('Import charts');
+
+  await getButton(page, 'Back').click();
+  await pickChartFiles(page, CHART_FIXTURE_PATHS);
+  await getButton(page, /^Add \d+ profiles/).click();
+  await getButton(page, 'Hide this notice').click();
+  await getButton(page, 'Sort and filter').click();
+  await checkScreen('Profiles with search and sorting');
 }
