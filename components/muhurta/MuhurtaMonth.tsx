@@ -36,7 +36,7 @@ export function MuhurtaMonth({
           isAccepted(day) ? describeWindows(day, context) : describeRejection(day, rules, context)
         }
         description={describeLimbs(day, locale)}
-        caveat={describeUncertainty(day, rules, locale)}
+        uncertainty={describeUncertainty(day, rules, locale)}
         onPress={() => setOpenDay(day)}
       />
     );

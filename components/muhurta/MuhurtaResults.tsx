@@ -13,6 +13,7 @@ import { createLuminaries } from '@/lib/domain/astrology/ephemeris/luminaries';
 import { assessDays, isAccepted } from '@/lib/domain/calendar/muhurta/assess-days';
 import { splitByMonth, type DateRange } from '@/lib/domain/time/calendar-month';
 import { useCalendarContext } from '@/lib/features/calendar/calendar-context';
+import { describeUncertainty } from '@/lib/features/muhurta/muhurta-text';
 import { useSlicedQuery } from '@/lib/platform/query/use-sliced-query';
 import { useCalculationOptions } from '@/lib/platform/settings/settings-store';
 
@@ -46,6 +47,9 @@ export function MuhurtaResults({
   const months = query.data?.pages ?? [];
   const isComplete = months.length === slices.length;
   const count = months.flat().filter(isAccepted).length;
+  const hasUncertainDay = months
+    .flat()
+    .some((day) => describeUncertainty(day, criteria.rules, locale));
   const summary = t(isComplete ? 'muhurta:results.complete' : 'muhurta:results.partial', { count });
 
   return (
@@ -72,6 +76,7 @@ export function MuhurtaResults({
           </>
         )}
       </View>
+      {hasUncertainDay && <Text variant="caption">{t('muhurta:results.uncertain')}</Text>}
       {isComplete && count === 0 && <Notice message={t('muhurta:results.empty')} />}
       <QueryContent query={query} skeletonHeight={320}>
         {({ pages }) =>

@@ -16,8 +16,8 @@ import { AlmanacDay } from './AlmanacDay';
 
 // prettier-ignore
 const SCREEN_TERMS: TermId[] = [
-  'panchanga', 'vara', 'paksha', 'lunar-month', 'sunrise', 'moonrise', 'brahma-muhurta', 'abhijit',
-  'rahu-kaal', 'yamaganda', 'gulika-kaal', 'choghadiya', 'planetary-hour',
+  'panchanga', 'vara', 'paksha', 'brahma-muhurta', 'abhijit', 'rahu-kaal', 'yamaganda',
+  'gulika-kaal', 'choghadiya', 'planetary-hour',
 ];
 
 export function PlaceAlmanacScreen({ onChangePlace }: { onChangePlace: () => void }): ReactElement {

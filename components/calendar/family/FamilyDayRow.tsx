@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useCalendarContext } from '@/lib/features/calendar/calendar-context';
 import type { FamilyDay } from '@/lib/features/calendar/family/family-days';
-import { describeCondition, getFamilyDayTitle } from '@/lib/features/calendar/family/family-text';
+import { describeCondition, getFamilyTitle } from '@/lib/features/calendar/family/family-text';
 import { describeObservanceHour, describeOtherDay } from '@/lib/features/calendar/observance-text';
 
 import { CalendarEntryRow } from '../observances/CalendarEntryRow';
@@ -17,7 +17,7 @@ export function FamilyDayRow({ familyDay }: { familyDay: FamilyDay }): ReactElem
       <CalendarEntryRow
         kind="family"
         date={familyDay.date}
-        name={getFamilyDayTitle(familyDay, locale)}
+        name={getFamilyTitle(familyDay.familyDate, locale)}
         description={describeObservanceHour(familyDay, context)}
         caveat={describeCondition(familyDay, locale) ?? describeOtherDay(familyDay, locale)}
         onPress={() => setIsSheetOpen(true)}

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { RuleNote } from '@/components/analysis/RuleNote';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 import { useCalendarContext } from '@/lib/features/calendar/calendar-context';
 import { createFamilyEvent } from '@/lib/features/calendar/export/calendar-events';
 import type { FamilyDay } from '@/lib/features/calendar/family/family-days';
@@ -68,7 +68,9 @@ export function FamilyDaySheet({ familyDay, onClose }: Props): ReactElement {
           message={content.family.doubledMonth[basis.month.isAdhika ? 'adhika' : 'regular']}
         />
       )}
-      <RuleNote rule={content.family.rules[occasion === 'shraddha' ? 'shraddha' : 'sunrise']} />
+      <Text variant="muted">
+        {content.family.rules[occasion === 'shraddha' ? 'shraddha' : 'sunrise']}
+      </Text>
     </Sheet>
   );
 }

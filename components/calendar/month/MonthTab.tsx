@@ -2,19 +2,19 @@ import { useDeferredValue, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { DeferredMount } from '@/components/ui/DeferredMount';
-import { Text } from '@/components/ui/Text';
 import { getMonthEnd, getMonthStart } from '@/lib/domain/time/calendar-month';
 import { useCalendarContext } from '@/lib/features/calendar/calendar-context';
 import { useFamilyDays } from '@/lib/features/calendar/family/use-family-dates';
-import { listLunarMonthRuns, listMonthDays } from '@/lib/features/calendar/month-days';
+import { listMonthDays } from '@/lib/features/calendar/month-days';
 import { useLocalEclipses } from '@/lib/features/calendar/use-local-eclipses';
 import { MIN_SCREEN_WIDTHS, SPACING } from '@/lib/platform/theme/tokens';
 
 import { CalendarShortcuts } from '../CalendarShortcuts';
 import { PeriodBar, type PeriodSelection } from '../PeriodBar';
 import { GridLegend } from './GridLegend';
+import { LunarMonthNames, LunarMonthNotes } from './LunarMonthNotes';
+import { MonthEvents } from './MonthEvents';
 import { MonthGrid } from './MonthGrid';
-import { MonthLists } from './MonthLists';
 import { TodayHero } from './TodayHero';
 
 /** Seven 44-point targets and the card's border. */
@@ -27,12 +27,11 @@ export function MonthTab(period: PeriodSelection): ReactElement {
   const days = listMonthDays(monthStart, context);
   const eclipses = useLocalEclipses(monthStart, getMonthEnd(monthStart)).data;
   const familyDays = useFamilyDays(monthStart, getMonthEnd(monthStart));
-  // The grid paints first, and the lists follow in an interruptible render.
+  // The grid paints first, and the list follows in an interruptible render.
   const deferredDays = useDeferredValue(days);
   const isWide = width >= MIN_SCREEN_WIDTHS.lg;
   // On the narrowest phones the grid takes part of the gutters.
   const marginHorizontal = Math.min(0, (width - MIN_GRID_WIDTH) / 2 - SPACING.gutter);
-  const lunarMonthNames = [...new Set(listLunarMonthRuns(days, context).map(({ name }) => name))];
   const hero = <TodayHero today={period.today} />;
   return (
     <View className="gap-3 lg:flex-row lg:items-start lg:gap-4">
@@ -42,17 +41,16 @@ export function MonthTab(period: PeriodSelection): ReactElement {
         style={{ marginHorizontal }}
       >
         <PeriodBar unit="month" {...period} />
-        <Text variant="caption" className="pointer-events-none -mt-3 px-3 pb-1.5">
-          {context.locale.formatList(lunarMonthNames)}
-        </Text>
+        <LunarMonthNames days={days} />
         <MonthGrid days={days} eclipses={eclipses} familyDays={familyDays} today={period.today} />
         <GridLegend hasEclipse={Boolean(eclipses?.length)} hasFamilyDay={familyDays.length > 0} />
       </View>
       <View className="gap-3 lg:flex-1">
         {isWide && hero}
+        <LunarMonthNotes days={days} today={period.today} />
         <CalendarShortcuts year={monthStart.slice(0, 4)} today={period.today} />
         <DeferredMount>
-          <MonthLists days={deferredDays} />
+          <MonthEvents days={deferredDays} />
         </DeferredMount>
       </View>
     </View>

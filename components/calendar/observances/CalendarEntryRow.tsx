@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { UncertaintyMark } from '@/components/chart/UncertaintyMark';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
@@ -22,6 +23,8 @@ interface Props {
   name: string;
   description: string;
   caveat?: string;
+  /** Drawn as a "?" after the name, and read whole by a screen reader. */
+  uncertainty?: string;
   onPress: () => void;
 }
 
@@ -31,16 +34,24 @@ export function CalendarEntryRow({
   name,
   description,
   caveat,
+  uncertainty,
   onPress,
 }: Props): ReactElement {
   const { t, formatCalendarDate } = useLocale();
   const isLargeText = useIsLargeText();
   const tone = TILE_TONES[kind];
   const fullDate = formatCalendarDate(date, 'full');
+  const nameText = (
+    <Text variant="label" className="max-w-full">
+      {name}
+    </Text>
+  );
   return (
     <Pressable
       role="button"
-      aria-label={[name, fullDate, description, caveat].filter(Boolean).join(t('list.separator'))}
+      aria-label={[name, fullDate, description, caveat, uncertainty]
+        .filter(Boolean)
+        .join(t('list.separator'))}
       onPress={onPress}
       className="flex-row items-center gap-3 px-3 py-2 active:opacity-60"
     >
@@ -65,7 +76,7 @@ export function CalendarEntryRow({
             {formatCalendarDate(date, 'weekdayDayMonth')}
           </Text>
         )}
-        <Text variant="label">{name}</Text>
+        {uncertainty ? <UncertaintyMark>{nameText}</UncertaintyMark> : nameText}
         <Text variant="caption">{description}</Text>
         {caveat ? (
           <Text variant="caption" className="text-actionText">

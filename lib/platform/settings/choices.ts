@@ -69,6 +69,7 @@ export const CHOICE_FIELDS = {
   includesMoonEvents: defineField(v.boolean(), false),
   mantraBeadCount: defineField(v.picklist(MANTRA_BEAD_COUNTS), 27),
   matchingProfileIds: defineField(v.object({ bride: profileId, groom: profileId }), {}),
+  muhurtaProfileIds: defineField(v.array(v.string()), []),
   muhurtaPurpose: defineField(v.picklist(MUHURTA_PURPOSES), 'housewarming'),
   profileSortOrder: defineField(v.picklist(PROFILE_SORT_ORDERS), 'name'),
   /** The choice between two possible signs, keyed by profile id and then by `sun` or `moon`. */

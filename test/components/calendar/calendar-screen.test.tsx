@@ -66,6 +66,17 @@ test('the month follows the place’s midnight', async () => {
   await expectText('November 2024');
 });
 
+test.each([
+  // Sharad Purnima was on 17 October 2024, and the new year on 9 April.
+  ['2024-10-01', 'Ashvina · Kartika from 18 Oct'],
+  ['2024-04-01', 'Purnimanta · Vikram 2081 · Shaka 1946 from 9 Apr'],
+  ['2023-08-01', /^An adhika month/],
+])('the month of %s is described as %s', async (date, expectedText) => {
+  await renderCalendar(`/calendar?date=${date}`);
+
+  await expectText(expectedText);
+});
+
 test('Diwali 2024 explains its day and names the other one', async () => {
   await renderCalendar();
   await pressLabel('Next month');
