@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { MissingBirthTimeNotice } from '@/components/profiles/MissingBirthTimeNotice';
+import { Disclosure } from '@/components/ui/Disclosure';
 import { Notice } from '@/components/ui/Notice';
 import { QueryContent } from '@/components/ui/QueryContent';
-import { TwoColumns } from '@/components/ui/TwoColumns';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Text } from '@/components/ui/Text';
 import { isExactWindow } from '@/lib/domain/astrology';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { describeUnsureOffset } from '@/lib/features/chart/unsure-offset';
@@ -17,7 +19,7 @@ import { buildExplorerContent } from '@/lib/features/explorer/explorer-elements'
 import { useLifeEvents } from '@/lib/features/journal/use-life-events';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
-import { FindingList } from './FindingList';
+import { FindingRow } from './FindingRow';
 import { LifeEventsNotice } from './LifeEventsNotice';
 import { WindowScrubber } from './WindowScrubber';
 
@@ -35,34 +37,35 @@ export function BirthTimeExplorer({ profileChart }: { profileChart: ProfileChart
   return (
     <>
       <WindowScrubber profileChart={widenedChart} tracks={tracks} events={events.data ?? []} />
+      <Text variant="caption">{profileNote}</Text>
       <QueryContent query={events} skeletonHeight={70}>
         {({ length }) => <LifeEventsNotice profileChart={profileChart} hasEvents={length > 0} />}
       </QueryContent>
       {offsetNote && <Notice icon="time-outline" message={offsetNote} />}
-      <Notice icon="lock-closed-outline" message={profileNote} />
       {!chartWindow.hasBirthTime && (
         <MissingBirthTimeNotice profileId={profile.id} message={t('needsBirthTime')} />
       )}
-      <TwoColumns
-        start={
-          changingFindings.length > 0 ? (
-            <FindingList
-              title={t('lists.changing')}
-              findings={changingFindings}
+      {changingFindings.length > 0 ? (
+        <RowGroup title={t('lists.changing')}>
+          {changingFindings.map((finding) => (
+            <FindingRow
+              key={finding.label}
+              finding={finding}
               glyphColor="actionText"
+              className="px-4 py-2"
             />
-          ) : (
-            <Notice icon="checkmark-circle-outline" message={t('lists.nothingChanges')} />
-          )
-        }
-        end={
-          <FindingList
-            title={t('lists.constant')}
-            findings={constantFindings}
-            glyphColor="accent"
-          />
-        }
-      />
+          ))}
+        </RowGroup>
+      ) : (
+        <Notice icon="checkmark-circle-outline" message={t('lists.nothingChanges')} />
+      )}
+
+      <Disclosure label={t('lists.constant')}>
+        {constantFindings.map((finding) => (
+          <FindingRow key={finding.label} finding={finding} glyphColor="accent" />
+        ))}
+      </Disclosure>
+
       <GlossaryLinks
         terms={['uncertainty', 'ascendant', 'nakshatra', 'pada', 'divisional-chart', 'dasha']}
       />

@@ -22,7 +22,7 @@ interface Props {
   origin: HouseOrigin;
   variant: TextVariant;
   className?: string;
-  /** Keeps the 44-point target of a "?" from stretching the row. */
+  /** For a list that names the origin once. The 44-point target of a "?" does not stretch its row. */
   isCompact?: boolean;
 }
 
@@ -31,11 +31,15 @@ export function NatalHouseText({ body, sign, origin, isCompact, ...props }: Prop
   const { t } = useTranslation('transits');
   const locale = useLocale();
   const house = resolveTransitHouse(sign, useBirthSign(props.profileChart, origin));
+  const describeHouse = (value: number): string =>
+    isCompact
+      ? t('houses.compactLabel', { position: locale.names.getOrdinal(value) })
+      : describeTransitHouse(value, origin, locale);
   const text = (
     <UncertainText
       {...props}
       subject={t(`houses.${origin}.subject`, { body: locale.names.getBodyName(body) })}
-      uncertain={mapUncertain(house, (value) => describeTransitHouse(value, origin, locale))}
+      uncertain={mapUncertain(house, describeHouse)}
     />
   );
   if (!isCompact) return text;

@@ -7,13 +7,8 @@ import { Text } from '@/components/ui/Text';
 import type { Body } from '@/lib/domain/astrology';
 import { useBirthSign } from '@/lib/features/chart/selected-birth-sign';
 import type { ProfileChart } from '@/lib/features/chart/types';
-import {
-  describeTransitHouse,
-  listHouseOrigins,
-  resolveTransitHouse,
-} from '@/lib/features/transits/transit-houses';
+import { listHouseOrigins, resolveTransitHouse } from '@/lib/features/transits/transit-houses';
 import { useContent } from '@/lib/platform/query/use-content';
-import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { NatalHouseText } from '../NatalHouseText';
 
@@ -26,7 +21,6 @@ interface Props {
 /** A transit's natal houses, and the editorial note for the primary one. */
 export function TransitHouses(props: Props): ReactElement {
   const { t } = useTranslation('transits');
-  const locale = useLocale();
   const notesQuery = useContent('transitNotes');
   const { profileChart, body, sign } = props;
   const origins = listHouseOrigins(profileChart.chartWindow);
@@ -34,11 +28,7 @@ export function TransitHouses(props: Props): ReactElement {
 
   function formatNote(notesByHouse: Record<number, string>): string {
     const note = notesByHouse[house.value];
-    if (house.certain) return note;
-    return t('planets.conditionalNote', {
-      house: describeTransitHouse(house.value, origins[0], locale),
-      note,
-    });
+    return house.certain ? note : t('planets.conditionalNote', { note });
   }
 
   return (

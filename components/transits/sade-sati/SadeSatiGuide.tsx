@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { RuleNote } from '@/components/analysis/RuleNote';
+import { CalculationNote } from '@/components/analysis/CalculationNote';
 import { AnswerControl } from '@/components/journal/AnswerControl';
 import { SharePassageButton } from '@/components/picture/SharePassageButton';
 import { SourceBadge } from '@/components/saved/SourceBadge';
@@ -51,7 +51,7 @@ export function SadeSatiGuide(): ReactElement {
           <PhasePassage key={phase} phase={phase} />
         ))}
       </Card>
-      <RuleNote rule={t('sadeSati.rule', { ayanamsa: t(`chart:ayanamsas.${ayanamsa}`) })} />
+      <CalculationNote rule={t('sadeSati.rule', { ayanamsa: t(`chart:ayanamsas.${ayanamsa}`) })} />
     </>
   );
 }

@@ -8,6 +8,7 @@ import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
 import { describeMethod } from '@/lib/features/chart/describe-method';
 import type { ProfileChart } from '@/lib/features/chart/types';
+import { listHouseOrigins } from '@/lib/features/transits/transit-houses';
 import { getUpcomingRange } from '@/lib/features/transits/upcoming-events';
 import { useCalculationOptions } from '@/lib/platform/settings/settings-store';
 import { useChoice } from '@/lib/platform/settings/use-choice';
@@ -43,6 +44,11 @@ export function UpcomingTab({ date, profileChart }: Props): ReactElement {
           onChange={setIncludesMoon}
         />
       </RowGroup>
+      {profileChart && (
+        <Text variant="caption">
+          {t(`houses.${listHouseOrigins(profileChart.chartWindow)[0]}.note`)}
+        </Text>
+      )}
       <EventMonths range={range} includesMoon={includesMoon} profileChart={profileChart} />
     </View>
   );

@@ -82,7 +82,7 @@ describe('a choice between two Moon signs', () => {
   test.each([
     ['/transits?tab=sade-sati', 'If the birth Moon is in Aquarius'],
     // The Sun is in Aquarius on 2 March 2027.
-    ['/transits?tab=planets', /^If it is the 1st house from the Moon: A month for stepping/],
+    ['/transits?tab=planets', /^Possibly: A month for stepping/],
   ])('is shared with %s', async (url, expectedText) => {
     await selectAquarius();
 
