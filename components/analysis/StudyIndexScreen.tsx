@@ -19,7 +19,11 @@ import { useActiveProfile } from '@/lib/features/profiles/use-birth-profiles';
 
 const GROUP_CLASSES = 'md:grow md:basis-2/5';
 
-function EntryGroup({ group }: Pick<StudyEntry, 'group'>): ReactElement {
+interface EntryGroupProps extends Pick<StudyEntry, 'group'> {
+  hasBirthTime: boolean;
+}
+
+function EntryGroup({ group, hasBirthTime }: EntryGroupProps): ReactElement {
   const { t } = useTranslation('study');
   const entries = STUDY_ENTRIES.filter((entry) => entry.group === group);
   return (
@@ -30,7 +34,11 @@ function EntryGroup({ group }: Pick<StudyEntry, 'group'>): ReactElement {
             key={entry.id}
             icon={entry.icon}
             label={t(`entries.${entry.id}.title`)}
-            description={t(`entries.${entry.id}.description`)}
+            description={
+              entry.needsBirthTime && !hasBirthTime
+                ? t('needsBirthTime')
+                : t(`entries.${entry.id}.description`)
+            }
             onPress={() => openRoute('path' in entry ? entry.path : `/study/${entry.id}`)}
           />
         ))}
@@ -51,7 +59,11 @@ export function StudyIndexScreen(): ReactElement {
             <Text>{t('introduction')}</Text>
             <View className="gap-4 md:flex-row md:flex-wrap">
               {STUDY_GROUPS.map((group) => (
-                <EntryGroup key={group} group={group} />
+                <EntryGroup
+                  key={group}
+                  group={group}
+                  hasBirthTime={profileChart.chartWindow.hasBirthTime}
+                />
               ))}
               <View className={GROUP_CLASSES}>
                 <RowGroup title={t('report:export')}>

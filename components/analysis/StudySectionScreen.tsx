@@ -14,13 +14,9 @@ export function StudySectionScreen(): ReactElement {
   const entry = findSectionEntry(useLocalSearchParams().id);
   if (!entry) return <UnknownRouteScreen />;
 
-  const { section, terms, ayanamsa } = entry;
+  const { section, terms } = entry;
   return (
-    <ChartStudyScreen
-      title={section.getTitle(locale)}
-      terms={terms}
-      optionOverrides={ayanamsa && { ayanamsa }}
-    >
+    <ChartStudyScreen title={section.getTitle(locale)} terms={terms}>
       {(profileChart) => (
         <>
           {section.getDescription && <Text>{section.getDescription(locale)}</Text>}

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ChartSectionView } from '@/components/chart/section/ChartSectionView';
 import { ChartDiagram } from '@/components/diagram/ChartDiagram';
-import { openRoute } from '@/components/navigation/open-route';
+import { MissingBirthTimeNotice } from '@/components/profiles/MissingBirthTimeNotice';
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { TwoColumns } from '@/components/ui/TwoColumns';
 import { getSignOfHouse, PLANETS, resolveAshtakavarga } from '@/lib/domain/astrology';
@@ -37,17 +36,7 @@ export function AshtakavargaContent({
   const ascendant = buildNatalDiagram(chartWindow)?.ascendant;
 
   if (!points || !ascendant) {
-    return (
-      <EmptyState
-        icon="time-outline"
-        title={t('noBirthTime.title')}
-        message={t('noBirthTime.message')}
-        action={{
-          label: t('noBirthTime.action'),
-          onPress: () => openRoute(`/profile/${profile.id}`),
-        }}
-      />
-    );
+    return <MissingBirthTimeNotice profileId={profile.id} message={t('needsBirthTime')} />;
   }
 
   const diagram = (

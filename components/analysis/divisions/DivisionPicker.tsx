@@ -45,7 +45,7 @@ export function DivisionPicker({
           <Text variant="subheading" className="shrink pt-[2px] text-center">
             {label}
           </Text>
-          <Icon name="caret-down" size={12} color="muted" />
+          <Icon name="chevron-down-outline" size={14} />
         </Pressable>
         <IconAction
           icon="chevron-forward-outline"

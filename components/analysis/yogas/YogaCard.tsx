@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { UncertaintyChip } from '@/components/chart/UncertaintyChip';
 import { AnswerControl } from '@/components/journal/AnswerControl';
 import { SharePassageButton } from '@/components/picture/SharePassageButton';
-import { SourceBadge } from '@/components/saved/SourceBadge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import {
@@ -55,9 +54,6 @@ export function YogaCard({ yoga: { id, status, evidence }, profileChart }: Props
             subject={subject}
             uncertain={mapUncertain(evidence, (value) => describeYogaEvidence(value, locale))}
           />
-          <View className="ml-auto">
-            <SourceBadge source="editorial" />
-          </View>
         </View>
         <Text variant="caption" className="font-strong text-accent">
           {describeYogaFrequency(id, locale)}
@@ -65,7 +61,7 @@ export function YogaCard({ yoga: { id, status, evidence }, profileChart }: Props
         <Text variant="muted">{rule}</Text>
       </View>
       <YogaPlacementList
-        title={t(evidence.certain ? 'placementsLabel' : 'possiblePlacementsLabel')}
+        title={evidence.certain ? undefined : t('possiblePlacementsLabel')}
         placements={shown.placements}
       />
       <YogaPlacementList title={t('cancellationsLabel')} placements={shown.cancellations} />

@@ -8,7 +8,7 @@ import { describeYogaPlacement } from '@/lib/features/analysis/yogas/describe-pl
 import { useLocale } from '@/lib/platform/settings/use-locale';
 
 interface Props {
-  title: string;
+  title?: string;
   placements: YogaPlacement[];
 }
 
@@ -17,7 +17,7 @@ export function YogaPlacementList({ title, placements }: Props): ReactElement | 
   if (placements.length === 0) return null;
   return (
     <View className="gap-1.5 rounded-control bg-stripe p-3">
-      <Text variant="eyebrow">{title}</Text>
+      {title ? <Text variant="eyebrow">{title}</Text> : null}
       {placements.map((placement, index) => (
         <View key={index} className="flex-row gap-2">
           <BodyGlyph body={placement.planet} size={18} />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { SourceBadge } from '@/components/saved/SourceBadge';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
@@ -60,7 +61,10 @@ export function YogaSections({ profileChart }: { profileChart: ProfileChart }): 
   const uncheckedIds = YOGA_IDS.filter((id) => !yogas.some((yoga) => yoga.id === id));
   return (
     <>
-      <Text>{t('introduction')}</Text>
+      <View className="items-start gap-2">
+        <SourceBadge source="editorial" />
+        <Text>{t('introduction')}</Text>
+      </View>
       {absentIds.length === yogas.length && <Notice message={t('noneFormed')} />}
       {(['formed', 'possible', 'cancelled'] as const).map((status) => (
         <YogaCardSection

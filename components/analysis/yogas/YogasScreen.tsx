@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { CalculationNote } from '../CalculationNote';
 import { ChartStudyScreen } from '@/components/analysis/ChartStudyScreen';
 import { describeYogaMethod } from '@/lib/features/analysis/yogas/yoga-frequency';
 import { useLocale } from '@/lib/platform/settings/use-locale';
@@ -11,7 +12,6 @@ export function YogasScreen(): ReactElement {
   return (
     <ChartStudyScreen
       title={locale.t('yogas:title')}
-      rule={describeYogaMethod(locale)}
       terms={[
         'yoga',
         'mahapurusha',
@@ -24,7 +24,15 @@ export function YogasScreen(): ReactElement {
         'house-ruler',
       ]}
     >
-      {(profileChart) => <YogaSections profileChart={profileChart} />}
+      {(profileChart) => (
+        <>
+          <YogaSections profileChart={profileChart} />
+          <CalculationNote
+            rule={describeYogaMethod(locale)}
+            options={profileChart.chartWindow.options}
+          />
+        </>
+      )}
     </ChartStudyScreen>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { RuleNote } from '@/components/analysis/RuleNote';
+import { CalculationNote } from '@/components/analysis/CalculationNote';
 import { ChartDiagram } from '@/components/diagram/ChartDiagram';
 import { MissingBirthTimeNotice } from '@/components/profiles/MissingBirthTimeNotice';
 import { Notice } from '@/components/ui/Notice';
@@ -49,8 +49,11 @@ function BlockView({
       );
     case 'caption':
       return <Text variant="caption">{block.text}</Text>;
-    case 'rule':
-      return <RuleNote rule={block.text} />;
+    case 'rule': {
+      const chartOptions = profileChart.chartWindow.options;
+      const ayanamsa = block.ayanamsa ?? chartOptions.ayanamsa;
+      return <CalculationNote rule={block.text} options={{ ...chartOptions, ayanamsa }} />;
+    }
     case 'missingBirthTime':
       return <MissingBirthTimeNotice profileId={profileChart.profile.id} message={block.text} />;
   }

@@ -2,7 +2,6 @@ import type Ionicons from '@expo/vector-icons/Ionicons';
 import type { Href } from 'expo-router';
 
 import type { Strings } from '@/content/languages';
-import { type AyanamsaId, KP_AYANAMSA } from '@/lib/domain/astrology';
 import { ASHTOTTARI, VIMSHOTTARI, YOGINI } from '@/lib/domain/astrology';
 import type { ChartSection } from '@/lib/features/chart/sections/chart-section';
 import type { TermId } from '@/lib/features/glossary/term-ids';
@@ -29,14 +28,14 @@ interface EntryHeading {
   id: keyof Strings['study']['entries'];
   group: (typeof STUDY_GROUPS)[number];
   icon: keyof typeof Ionicons.glyphMap;
+  /** Without a birth time the entry has nothing to show, so the index says why and the report omits it. */
+  needsBirthTime?: boolean;
 }
 
 /** Opens at `/study/[id]`. */
 export interface SectionEntry extends EntryHeading {
   section: ChartSection;
   terms: TermId[];
-  /** Set when the technique prescribes an ayanamsa, whatever the user's setting. */
-  ayanamsa?: AyanamsaId;
 }
 
 /** Has controls, and so a screen of its own. `now` is the date of the report. */
@@ -60,6 +59,7 @@ export const STUDY_ENTRIES: readonly StudyEntry[] = [
     id: 'shadbala',
     group: 'planets',
     icon: 'bar-chart-outline',
+    needsBirthTime: true,
     section: SHADBALA_SECTION,
     terms: [
       'shadbala',
@@ -84,6 +84,7 @@ export const STUDY_ENTRIES: readonly StudyEntry[] = [
     id: 'chalit',
     group: 'houses',
     icon: 'diamond-outline',
+    needsBirthTime: true,
     section: CHALIT_SECTION,
     terms: ['bhava-chalit', 'midheaven', 'whole-sign-houses'],
   },
@@ -91,9 +92,9 @@ export const STUDY_ENTRIES: readonly StudyEntry[] = [
     id: 'kp',
     group: 'houses',
     icon: 'pie-chart-outline',
+    needsBirthTime: true,
     section: KP_SECTION,
     terms: ['kp', 'cusp', 'placidus', 'nakshatra-lord', 'sub-lord'],
-    ayanamsa: KP_AYANAMSA,
   },
   {
     id: 'karakas',
@@ -106,6 +107,7 @@ export const STUDY_ENTRIES: readonly StudyEntry[] = [
     id: 'arudhas',
     group: 'houses',
     icon: 'copy-outline',
+    needsBirthTime: true,
     section: ARUDHAS_SECTION,
     terms: ['arudha-pada', 'upapada', 'co-lord'],
   },
@@ -134,6 +136,7 @@ export const STUDY_ENTRIES: readonly StudyEntry[] = [
     id: 'ashtakavarga',
     group: 'patterns',
     icon: 'grid-outline',
+    needsBirthTime: true,
     path: '/ashtakavarga',
     listReportSections: () => [ASHTAKAVARGA_SECTION],
   },
@@ -141,6 +144,7 @@ export const STUDY_ENTRIES: readonly StudyEntry[] = [
     id: 'vimshottari',
     group: 'timing',
     icon: 'hourglass-outline',
+    needsBirthTime: true,
     section: createNakshatraDashaSection(VIMSHOTTARI),
     terms: ['vimshottari', 'dasha-balance', 'dasha-year'],
   },
@@ -148,6 +152,7 @@ export const STUDY_ENTRIES: readonly StudyEntry[] = [
     id: 'yogini',
     group: 'timing',
     icon: 'flower-outline',
+    needsBirthTime: true,
     section: createNakshatraDashaSection(YOGINI),
     terms: ['yogini', 'dasha-balance', 'dasha-year'],
   },
@@ -155,6 +160,7 @@ export const STUDY_ENTRIES: readonly StudyEntry[] = [
     id: 'ashtottari',
     group: 'timing',
     icon: 'aperture-outline',
+    needsBirthTime: true,
     section: createNakshatraDashaSection(ASHTOTTARI),
     terms: ['ashtottari', 'dasha-balance', 'dasha-year'],
   },
@@ -162,6 +168,7 @@ export const STUDY_ENTRIES: readonly StudyEntry[] = [
     id: 'chara',
     group: 'timing',
     icon: 'compass-outline',
+    needsBirthTime: true,
     section: CHARA_SECTION,
     terms: ['chara', 'sign-ruler', 'dasha-year'],
   },

@@ -15,7 +15,9 @@ import { renderPortrait } from './sections/portrait';
 import { renderTitleBlock } from './sections/title-block';
 
 function listStudySections({ profileChart, now }: ReportInput): ChartSection[] {
-  const sections = STUDY_ENTRIES.flatMap((entry) => listEntrySections(entry, now));
+  const { hasBirthTime } = profileChart.chartWindow;
+  const entries = STUDY_ENTRIES.filter(({ needsBirthTime }) => !needsBirthTime || hasBirthTime);
+  const sections = entries.flatMap((entry) => listEntrySections(entry, now));
   return sections.filter(({ needsDashas }) => !needsDashas || profileChart.dashas);
 }
 

@@ -81,6 +81,7 @@ const RULES = `
 
   .candidates td, .candidates th { padding: 2px 10px 2px 0; vertical-align: top; border-top: 1px solid ${colors.border}; }
   .candidates ~ .candidates > p { display: none; }
+  .candidates td { white-space: pre-line; }
   .candidates th { width: 25%; }
   .candidates tbody tr { background: none; }
 

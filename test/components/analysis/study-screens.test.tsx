@@ -60,6 +60,8 @@ test('a row of a grid opens its figures by name', async () => {
 test('the KP screen names its own ayanamsa, not the setting’s', async () => {
   await renderWithProfile('/study/kp');
 
+  fireEvent.press(await screen.findByText('How this was calculated'));
+
   expect(await screen.findByText(/Ayanamsa and node: Krishnamurti/)).toBeVisible();
 });
 

@@ -66,7 +66,7 @@ export const ASHTAKAVARGA_SECTION: ChartSection = {
   buildBlocks({ chartWindow }, locale) {
     const { t, names } = locale;
     const points = resolveAshtakavarga(chartWindow);
-    if (!points) return [{ kind: 'missingBirthTime', text: t('ashtakavarga:noBirthTime.title') }];
+    if (!points) return [{ kind: 'missingBirthTime', text: t('ashtakavarga:needsBirthTime') }];
 
     const ascendant = resolvePointSign(chartWindow, 'ascendant');
     const blocks = buildUncertainSignBlocks(chartWindow, ASHTAKAVARGA_CONTRIBUTORS, locale);

@@ -16,7 +16,7 @@ export function createConditionSection(body: Body): ChartSection {
     getTitle: ({ t }) => t('condition:title'),
     buildBlocks: ({ chartWindow }, locale) => [
       { kind: 'facts', facts: buildConditionFacts(chartWindow, body, locale) },
-      { kind: 'rule', text: describeConditionRule(body, locale) },
+      { kind: 'caption', text: describeConditionRule(body, locale) },
     ],
   };
 }

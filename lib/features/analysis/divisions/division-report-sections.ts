@@ -1,4 +1,4 @@
-import { type Division, DIVISIONS, resolveDivision } from '@/lib/domain/astrology';
+import { type Division, DIVISIONS, isExactWindow, resolveDivision } from '@/lib/domain/astrology';
 import type { ChartSection } from '@/lib/features/chart/sections/chart-section';
 
 import { createDivisionSection } from './division-section';
@@ -9,6 +9,9 @@ import {
 } from './division-text';
 import { buildDivisionDiagram } from './divisional-chart';
 
+/** D1 is left out, because it opens the report. */
+const REPORT_DIVISIONS = DIVISIONS.slice(1);
+
 function createDivisionReportSection(division: Division): ChartSection {
   return {
     getTitle: (locale) => getDivisionLabel(division, locale),
@@ -18,8 +21,10 @@ function createDivisionReportSection(division: Division): ChartSection {
       const resolved = resolveDivision(chartWindow, division);
       const content = buildDivisionDiagram(chartWindow, resolved);
       const blocks = createDivisionSection(division, resolved).buildBlocks(profileChart, locale);
-      if (!content)
-        return [...blocks, { kind: 'caption', text: locale.t('divisions:diagramLeftOut') }];
+      if (division === REPORT_DIVISIONS[0] && !isExactWindow(chartWindow)) {
+        blocks.push({ kind: 'caption', text: locale.t('divisions:diagramsLeftOut') });
+      }
+      if (!content) return blocks;
 
       const ascendantNote =
         describeNearbyDivisionChange(profileChart, resolved.ascendantInterval, locale) ??
@@ -33,7 +38,7 @@ function createDivisionReportSection(division: Division): ChartSection {
   };
 }
 
-/** Each division's diagram with the screen's table. D1 is left out, because it opens the report. */
+/** Each division's diagram with the screen's table. */
 export function listDivisionReportSections(): ChartSection[] {
-  return DIVISIONS.slice(1).map(createDivisionReportSection);
+  return REPORT_DIVISIONS.map(createDivisionReportSection);
 }

@@ -1,4 +1,4 @@
-import { isExactWindow, KP_LEVELS, resolveKp } from '@/lib/domain/astrology';
+import { isExactWindow, KP_AYANAMSA, KP_LEVELS, resolveKp } from '@/lib/domain/astrology';
 import type {
   ChartSection,
   TableBlock,
@@ -44,7 +44,7 @@ export const KP_SECTION: ChartSection = {
       buildKpTable('cusps', buildCuspRows(kp, locale), locale),
       { kind: 'caption', text: locale.t(`study:kp.legend.${certainty}`) },
       buildKpTable('planets', buildBodyRows(kp, locale), locale),
-      { kind: 'rule', text: locale.t('study:kp.rule') },
+      { kind: 'rule', text: locale.t('study:kp.rule'), ayanamsa: KP_AYANAMSA },
     ];
   },
 };

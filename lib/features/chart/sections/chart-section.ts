@@ -1,4 +1,4 @@
-import type { ChartPoint, DashaTimeline, Uncertain } from '@/lib/domain/astrology';
+import type { AyanamsaId, ChartPoint, DashaTimeline, Uncertain } from '@/lib/domain/astrology';
 import type { DiagramContent } from '@/lib/domain/diagram';
 import type { TermId } from '@/lib/features/glossary/term-ids';
 import type { Locale } from '@/lib/platform/i18n/locale';
@@ -82,6 +82,14 @@ export interface Bar {
   percents: { min: number; max: number; mark: number };
 }
 
+/** Collapsed on a screen, and printed whole in the PDF. */
+interface RuleBlock {
+  kind: 'rule';
+  text: string;
+  /** Set when the technique prescribes an ayanamsa, whatever the user's setting. */
+  ayanamsa?: AyanamsaId;
+}
+
 export type SectionBlock =
   | TableBlock
   | { kind: 'bars'; bars: Bar[] }
@@ -89,7 +97,8 @@ export type SectionBlock =
   | { kind: 'dashas'; timeline: DashaTimeline }
   | { kind: 'facts'; facts: Fact[] }
   | { kind: 'notice'; text: string; facts: Fact[] }
-  | { kind: 'caption' | 'rule' | 'missingBirthTime'; text: string };
+  | RuleBlock
+  | { kind: 'caption' | 'missingBirthTime'; text: string };
 
 /** A table or list about one chart, which both a screen and the PDF can draw. */
 export interface ChartSection {

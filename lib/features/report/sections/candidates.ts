@@ -1,6 +1,7 @@
 import { describeCandidates } from '@/lib/features/chart/birth-clock';
 import type { Fact, SectionBlock } from '@/lib/features/chart/sections/chart-section';
 import { listRowFacts } from '@/lib/features/chart/sections/figures';
+import { describeUnsureOffset } from '@/lib/features/chart/unsure-offset';
 
 import { html, type SafeHtml } from '../html';
 import type { ReportInput } from '../report-input';
@@ -33,6 +34,9 @@ export function renderCandidates(
   if (rows.length === 0) return null;
   return html`<section class="candidates">
     <h3>${locale.t('report:uncertaintyTitle')}</h3>
+    <p class="muted">
+      ${locale.t('report:uncertaintyExplanation')} ${describeUnsureOffset(profileChart, locale)}
+    </p>
     <table>
       ${rows}
     </table>

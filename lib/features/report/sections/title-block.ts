@@ -1,6 +1,4 @@
 import type { BirthProfile } from '@/lib/contract/records';
-import { isExactWindow } from '@/lib/domain/astrology';
-import { describeUnsureOffset } from '@/lib/features/chart/unsure-offset';
 import { formatBirthTime, listUnsureOffsets } from '@/lib/features/profiles/birth-time';
 import { describePossibleOffsets, formatCoordinates } from '@/lib/platform/i18n/format-place';
 import type { Locale } from '@/lib/platform/i18n/locale';
@@ -28,15 +26,6 @@ function renderBirthFacts(profile: BirthProfile, hasBirthTime: boolean, locale: 
   ]);
 }
 
-function renderUncertaintyNote(
-  profileChart: ReportInput['profileChart'],
-  locale: Locale,
-): SafeHtml {
-  return html`<p class="muted">
-    ${locale.t('report:uncertaintyExplanation')} ${describeUnsureOffset(profileChart, locale)}
-  </p>`;
-}
-
 export function renderMasthead(now: Date, locale: Locale): SafeHtml {
   return html`<div class="masthead">
     ${trustMarkup(renderMarkSvg({ background: 'none' }))}
@@ -54,6 +43,5 @@ export function renderTitleBlock({ profileChart, now, locale }: ReportInput): Sa
     ${renderMasthead(now, locale)}
     <h1>${profile.name}</h1>
     ${renderBirthFacts(profile, chartWindow.hasBirthTime, locale)}
-    ${!isExactWindow(chartWindow) && renderUncertaintyNote(profileChart, locale)}
   </header>`;
 }

@@ -195,3 +195,18 @@ test.each(['name', 'placeLabel'])('markup in %s stays text', async (field) => {
   expect(html).toContain('&#60;/title&#62;&#60;b&#62;&#38;&#34;x&#34;');
   expect(html).not.toContain('<b>');
 });
+
+describe('the full report for an unknown time', () => {
+  let report;
+  beforeAll(async () => {
+    report = await renderReport(UNKNOWN_TIME, { length: 'full' });
+  });
+
+  test('omits a section that needs a birth time', () => {
+    expect(report.html).not.toContain('<h2>Shadbala</h2>');
+  });
+
+  test('says once why the divisions have no diagrams', () => {
+    expect(report.text.match(/diagram and houses are left out/g)).toHaveLength(1);
+  });
+});
