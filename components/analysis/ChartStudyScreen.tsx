@@ -3,7 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { ActiveChartContent } from '@/components/chart/ActiveChartContent';
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { DetailFrame } from '@/components/navigation/DetailFrame';
+import { DeferredMount } from '@/components/ui/DeferredMount';
 import { Screen } from '@/components/ui/Screen';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import type { TermId } from '@/lib/features/glossary/term-ids';
@@ -25,7 +27,9 @@ export function ChartStudyScreen({ title, terms, children }: Props): ReactElemen
               <Text variant="label" className="-mb-1 text-muted">
                 {profileChart.profile.name}
               </Text>
-              {children(profileChart)}
+              <DeferredMount fallback={<Skeleton height={480} />}>
+                {children(profileChart)}
+              </DeferredMount>
             </>
           )}
         </ActiveChartContent>

@@ -4,7 +4,9 @@ import { View } from 'react-native';
 
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { MissingBirthTimeNotice } from '@/components/profiles/MissingBirthTimeNotice';
+import { DeferredMount } from '@/components/ui/DeferredMount';
 import { QueryContent } from '@/components/ui/QueryContent';
+import { Skeleton } from '@/components/ui/Skeleton';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { useContent } from '@/lib/platform/query/use-content';
 
@@ -20,7 +22,9 @@ export function InterpretationsTab({ profileChart }: { profileChart: ProfileChar
       {(passages) => (
         <View className="gap-4">
           <PortraitCard profileChart={profileChart} passages={passages} />
-          <ThemedCards profileChart={profileChart} passages={passages} />
+          <DeferredMount fallback={<Skeleton />}>
+            <ThemedCards profileChart={profileChart} passages={passages} />
+          </DeferredMount>
           {!chartWindow.hasBirthTime && (
             <MissingBirthTimeNotice profileId={profile.id} message={t('housesHidden')} />
           )}

@@ -6,9 +6,15 @@ import {
   type ReactNode,
 } from 'react';
 
-/** Mounts `children` in a later, low-priority render, so that the rest of a screen shows first. */
-export function DeferredMount({ children }: PropsWithChildren): ReactNode {
+/**
+ * Mounts `children` in a later render that taps can interrupt, so that the rest of a screen shows
+ * first. `fallback` is rendered until then.
+ */
+export function DeferredMount({
+  fallback,
+  children,
+}: PropsWithChildren<{ fallback?: ReactNode }>): ReactNode {
   const [shouldMount, setShouldMount] = useState(false);
   useEffect(() => startTransition(() => setShouldMount(true)), []);
-  return shouldMount ? children : null;
+  return shouldMount ? children : fallback;
 }

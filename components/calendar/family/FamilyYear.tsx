@@ -45,7 +45,8 @@ export function FamilyYear({ familyDates }: { familyDates: FamilyDate[] }): Reac
   const year = date.slice(0, 4);
   const slices = splitByMonth(getYearRange(year));
   const query = useSlicedQuery({
-    key: ['family-days', calendar.place, year, familyDates],
+    // The key is hashed on every render, which is far quicker for a string than for its objects.
+    key: ['family-days', calendar.place, year, JSON.stringify(familyDates)],
     slices,
     computeSlice: (range) => listFamilyDays(familyDates, range, calendar),
   });

@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
+import { DeferredMount } from '@/components/ui/DeferredMount';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { PlaceCalendar } from '@/lib/domain/calendar/place-calendar';
 import { CalendarProvider } from '@/lib/features/calendar/calendar-context';
 import { saveAlmanacPlace } from '@/lib/features/panchanga/save-place';
@@ -14,6 +16,8 @@ import { useLocale } from '@/lib/platform/settings/use-locale';
 
 import { AlmanacPlaceSheet } from './AlmanacPlaceSheet';
 import { PlacePrompt } from './PlacePrompt';
+
+const SKELETON_HEIGHT = 280;
 
 interface Props {
   /** Shown until `children` render. Omit it inside a frame that has a title. */
@@ -56,16 +60,25 @@ export function CalendarGate({ title, children }: Props): ReactElement {
     void saveAlmanacPlace(selectedPlace);
   }
 
+  const screenTitle = title ? <ScreenTitle title={title} /> : null;
+  const loadingScreen = (
+    <Screen>
+      {screenTitle}
+      <Skeleton height={SKELETON_HEIGHT} />
+    </Screen>
+  );
   return (
     <>
       {context ? (
-        <CalendarProvider value={context}>{children(openSheet)}</CalendarProvider>
+        <DeferredMount fallback={loadingScreen}>
+          <CalendarProvider value={context}>{children(openSheet)}</CalendarProvider>
+        </DeferredMount>
       ) : (
         <Screen>
-          {title ? <ScreenTitle title={title} /> : null}
+          {screenTitle}
           <QueryContent<unknown>
             query={placeValues ? contentQuery : zonesQuery}
-            skeletonHeight={280}
+            skeletonHeight={SKELETON_HEIGHT}
           >
             {() =>
               zones && <PlacePrompt zones={zones} onSelect={selectPlace} onOpenSheet={openSheet} />

@@ -5,6 +5,8 @@ import { MethodCaption } from '@/components/chart/MethodCaption';
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { InterpretationLinks } from '@/components/interpretations/InterpretationLinks';
 import { LazyLifeTimeline } from '@/components/life-timeline/LazyLifeTimeline';
+import { DeferredMount } from '@/components/ui/DeferredMount';
+import { Skeleton } from '@/components/ui/Skeleton';
 import {
   listPossibleSubjects,
   resolveMahadashaSubjects,
@@ -28,13 +30,15 @@ export function DashaPeriodsTab({
   return (
     <>
       <LazyLifeTimeline isCompact title={t('timeline.title')} profileChart={profileChart} />
-      <DashaTimelineView
-        profileChart={profileChart}
-        timeline={dashas}
-        title={t('chart:dasha.title')}
-      >
-        <InterpretationLinks profileId={profileChart.profile.id} subjects={subjects} />
-      </DashaTimelineView>
+      <DeferredMount fallback={<Skeleton />}>
+        <DashaTimelineView
+          profileChart={profileChart}
+          timeline={dashas}
+          title={t('chart:dasha.title')}
+        >
+          <InterpretationLinks profileId={profileChart.profile.id} subjects={subjects} />
+        </DashaTimelineView>
+      </DeferredMount>
       <MethodCaption options={chartWindow.options} />
       <GlossaryLinks terms={['dasha', 'vimshottari', 'dasha-year']} />
     </>
