@@ -42,6 +42,11 @@ export function buildMinuteScale(chartWindow: BirthWindow, tracks: WindowTrack[]
   };
 }
 
+/** The last change at or before `minute`. */
+export function findLatestChange(scale: MinuteScale, minute: number): number | undefined {
+  return scale.changeMinutes.filter((change) => change <= minute).pop();
+}
+
 /** Returns `minute` itself when there is nowhere to move. */
 export function applyMinuteStep(scale: MinuteScale, minute: number, step: MinuteStep): number {
   switch (step) {
@@ -53,7 +58,7 @@ export function applyMinuteStep(scale: MinuteScale, minute: number, step: Minute
       return scale.changeMinutes.find((change) => change > minute) ?? minute;
     case 'previousChange': {
       // The minute before the latest change is the nearest one that shows a different value.
-      const latestChange = scale.changeMinutes.filter((change) => change <= minute).pop();
+      const latestChange = findLatestChange(scale, minute);
       return latestChange === undefined ? minute : latestChange - 1;
     }
   }
