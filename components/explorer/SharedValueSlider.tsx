@@ -9,7 +9,7 @@ const AnimatedSlider = createAnimatedComponent(
   Slider as ComponentClass<SliderProps & { onValueEvent?: unknown }>,
 );
 
-export interface SharedValueSliderProps extends Omit<SliderProps, 'ref'> {
+interface Props extends Omit<SliderProps, 'ref'> {
   value: number;
   /** Receives the value under the thumb. During a drag it runs ahead of `value`. */
   thumbValue: SharedValue<number>;
@@ -22,7 +22,7 @@ export function SharedValueSlider({
   thumbValue,
   onValueChange,
   ...props
-}: SharedValueSliderProps): ReactElement {
+}: Props): ReactElement {
   const isSlidingRef = useRef(false);
   const handleValueEvent = useEvent<{ value: number }>((event) => {
     'worklet';
