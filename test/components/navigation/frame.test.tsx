@@ -176,7 +176,7 @@ describe('resuming', () => {
     setTimeZone('America/Toronto');
     await resumeApp();
 
-    fireEvent.press(await screen.findByRole('button', { name: /^(Add|Create)/ }));
+    fireEvent.press(await screen.findByRole('button', { name: 'Create your first birth profile' }));
     finishModalDismissal();
     await screen.findByLabelText('Name');
     await act(() => jest.advanceTimersByTimeAsync(2000));
