@@ -1,6 +1,7 @@
 import '@expo/metro-runtime';
 import './global.css';
 import '@/lib/platform/i18n/plural-rules';
+import '@/lib/platform/i18n/i18n';
 
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
