@@ -1,6 +1,7 @@
 import { writeFileSync } from 'node:fs';
 
-import { castChartWindow, resolveYogas, YOGA_IDS } from '@/lib/domain/astrology';
+import { castChartWindow } from '@/lib/domain/astrology';
+import { resolveYogas, YOGA_IDS } from '@/lib/domain/astrology/classical/yogas';
 import { getInstantAtFraction } from '@/lib/domain/time/time-span';
 
 const OUTPUT_PATH = 'lib/domain/astrology/data/yoga-frequencies.json';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Text } from '@/components/ui/Text';
-import type { ResolvedKoota, ResolvedMangal } from '@/lib/domain/astrology';
+import type { ResolvedKoota, ResolvedMangal } from '@/lib/domain/astrology/classical/resolve-match';
 import { describeExceptions } from '@/lib/features/matching/match-text';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 

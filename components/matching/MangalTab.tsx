@@ -6,7 +6,8 @@ import { MissingBirthTimeNotice } from '@/components/profiles/MissingBirthTimeNo
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { TwoColumns } from '@/components/ui/TwoColumns';
-import { MANGAL_ORIGINS, type MatchRole } from '@/lib/domain/astrology';
+import type { MatchRole } from '@/lib/domain/astrology';
+import { MANGAL_ORIGINS } from '@/lib/domain/astrology/classical/mangal';
 import { describeMangal } from '@/lib/features/matching/mangal-text';
 import type { ProfileMatch } from '@/lib/features/matching/profile-match';
 import { useLocale } from '@/lib/platform/settings/use-locale';

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 
 import { UncertainText } from '@/components/chart/UncertainText';
 import { Text } from '@/components/ui/Text';
-import { mapUncertain, MATCH_ROLES, type MoonTraits } from '@/lib/domain/astrology';
+import { mapUncertain, MATCH_ROLES } from '@/lib/domain/astrology';
+import type { MoonTraits } from '@/lib/domain/astrology/classical/kootas';
 import type { ProfileMatch } from '@/lib/features/matching/profile-match';
 
 interface Props {

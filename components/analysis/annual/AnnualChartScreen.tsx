@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ChartStudyScreen } from '@/components/analysis/ChartStudyScreen';
 import { ChartSectionView } from '@/components/chart/section/ChartSectionView';
-import { findSolarAge } from '@/lib/domain/astrology';
+import { findSolarAge } from '@/lib/domain/astrology/annual-chart';
 import { createAnnualSection } from '@/lib/features/analysis/annual/annual-section';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { useDeviceNoon } from '@/lib/platform/clock/use-device-noon';

@@ -7,7 +7,8 @@ import { MissingBirthTimeNotice } from '@/components/profiles/MissingBirthTimeNo
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Text } from '@/components/ui/Text';
 import { TwoColumns } from '@/components/ui/TwoColumns';
-import { getSignOfHouse, PLANETS, resolveAshtakavarga } from '@/lib/domain/astrology';
+import { getSignOfHouse, PLANETS } from '@/lib/domain/astrology';
+import { resolveAshtakavarga } from '@/lib/domain/astrology/classical/ashtakavarga';
 import { buildNatalDiagram } from '@/lib/domain/diagram';
 import { ASHTAKAVARGA_SECTION } from '@/lib/features/analysis/ashtakavarga/ashtakavarga-section';
 import {

@@ -7,12 +7,11 @@ import { BodyGlyph } from '@/components/glyphs/BodyGlyph';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
+import { PLANETS, type Uncertain } from '@/lib/domain/astrology';
 import {
   ASHTAKAVARGA_CONTRIBUTORS,
-  PLANETS,
   type AshtakavargaPoints,
-  type Uncertain,
-} from '@/lib/domain/astrology';
+} from '@/lib/domain/astrology/classical/ashtakavarga';
 import { buildPointsFigure } from '@/lib/features/analysis/ashtakavarga/points-figures';
 import { buildPointsWorking } from '@/lib/features/analysis/ashtakavarga/points-working';
 import type { ProfileChart } from '@/lib/features/chart/types';

@@ -7,12 +7,8 @@ import { AnswerControl } from '@/components/journal/AnswerControl';
 import { SharePassageButton } from '@/components/picture/SharePassageButton';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import {
-  isYogaFormed,
-  listPossibleValues,
-  mapUncertain,
-  type ResolvedYoga,
-} from '@/lib/domain/astrology';
+import { listPossibleValues, mapUncertain } from '@/lib/domain/astrology';
+import { isYogaFormed, type ResolvedYoga } from '@/lib/domain/astrology/classical/yogas';
 import { describeYogaEvidence } from '@/lib/features/analysis/yogas/describe-placement';
 import { describeYogaFrequency } from '@/lib/features/analysis/yogas/yoga-frequency';
 import type { ProfileChart } from '@/lib/features/chart/types';

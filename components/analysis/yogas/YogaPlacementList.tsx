@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { BodyGlyph } from '@/components/glyphs/BodyGlyph';
 import { Text } from '@/components/ui/Text';
-import type { YogaPlacement } from '@/lib/domain/astrology';
+import type { YogaPlacement } from '@/lib/domain/astrology/classical/yogas';
 import { describeYogaPlacement } from '@/lib/features/analysis/yogas/describe-placement';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 

@@ -6,7 +6,12 @@ import { SourceBadge } from '@/components/saved/SourceBadge';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { resolveYogas, YOGA_IDS, type ResolvedYoga, type YogaId } from '@/lib/domain/astrology';
+import {
+  resolveYogas,
+  YOGA_IDS,
+  type ResolvedYoga,
+  type YogaId,
+} from '@/lib/domain/astrology/classical/yogas';
 import { describeYogaFrequency } from '@/lib/features/analysis/yogas/yoga-frequency';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { useLocale } from '@/lib/platform/settings/use-locale';

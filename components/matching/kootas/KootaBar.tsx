@@ -3,7 +3,8 @@ import { View, type ViewStyle } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { useFontScale } from '@/components/ui/use-font-scale';
-import { KOOTA_MAX_POINTS, type ResolvedKoota } from '@/lib/domain/astrology';
+import { KOOTA_MAX_POINTS } from '@/lib/domain/astrology/classical/kootas';
+import type { ResolvedKoota } from '@/lib/domain/astrology/classical/resolve-match';
 import { formatKootaScore } from '@/lib/features/matching/match-text';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 

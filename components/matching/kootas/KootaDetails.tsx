@@ -5,7 +5,7 @@ import { AnswerControl } from '@/components/journal/AnswerControl';
 import { SourceBadge } from '@/components/saved/SourceBadge';
 import { QuestionText } from '@/components/ui/QuestionText';
 import { Text } from '@/components/ui/Text';
-import type { KootaId } from '@/lib/domain/astrology';
+import type { KootaId } from '@/lib/domain/astrology/classical/kootas';
 import { describeKootaInput, listKootaWorkings } from '@/lib/features/matching/koota-text';
 import { getMatchNames, type ProfileMatch } from '@/lib/features/matching/profile-match';
 import { useLocale } from '@/lib/platform/settings/use-locale';

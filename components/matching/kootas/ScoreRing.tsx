@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, G, Line, Text as SvgText } from 'react-native-svg';
 
-import { CUSTOMARY_KOOTA_TOTAL, MAX_KOOTA_TOTAL } from '@/lib/domain/astrology';
+import { CUSTOMARY_KOOTA_TOTAL, MAX_KOOTA_TOTAL } from '@/lib/domain/astrology/classical/kootas';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 import { FONT_FAMILIES } from '@/lib/platform/theme/tokens';
 import { usePalette } from '@/lib/platform/theme/use-palette';

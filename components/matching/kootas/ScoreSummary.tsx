@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
-import { CUSTOMARY_KOOTA_TOTAL } from '@/lib/domain/astrology';
+import { CUSTOMARY_KOOTA_TOTAL } from '@/lib/domain/astrology/classical/kootas';
 import { describeTotal } from '@/lib/features/matching/match-text';
 import type { ProfileMatch } from '@/lib/features/matching/profile-match';
 import { useLocale } from '@/lib/platform/settings/use-locale';

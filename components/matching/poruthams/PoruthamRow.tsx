@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { RuleNote } from '@/components/analysis/RuleNote';
 import { Badge } from '@/components/ui/Badge';
 import { Text } from '@/components/ui/Text';
-import type { Occurrence, PoruthamId } from '@/lib/domain/astrology';
+import type { PoruthamId } from '@/lib/domain/astrology/classical/poruthams';
+import type { Occurrence } from '@/lib/domain/astrology/classical/resolve-match';
 import {
   describePoruthamInput,
   getPoruthamInputName,

@@ -2,7 +2,9 @@ import type Ionicons from '@expo/vector-icons/Ionicons';
 import type { Href } from 'expo-router';
 
 import type { Strings } from '@/content/languages';
-import { ASHTOTTARI, VIMSHOTTARI, YOGINI } from '@/lib/domain/astrology';
+import { VIMSHOTTARI } from '@/lib/domain/astrology';
+import { ASHTOTTARI } from '@/lib/domain/astrology/dasha/ashtottari';
+import { YOGINI } from '@/lib/domain/astrology/dasha/yogini';
 import type { ChartSection } from '@/lib/features/chart/sections/chart-section';
 import type { TermId } from '@/lib/features/glossary/term-ids';
 

@@ -4,10 +4,10 @@ import {
   getGana,
   getNadi,
   getYoni,
-  MANGAL_ORIGINS,
   mapUncertain,
   resolvePlacement,
 } from '@/lib/domain/astrology';
+import { MANGAL_ORIGINS } from '@/lib/domain/astrology/classical/mangal';
 import { getNamingSyllable, isGandaMula } from '@/lib/domain/astrology/classical/naming-syllables';
 import type { MonthReckoning } from '@/lib/domain/calendar/customs';
 import type { ChartSection, Fact, Figure } from '@/lib/features/chart/sections/chart-section';

@@ -1,17 +1,19 @@
 import {
-  countTara,
   getGana,
   getHouse,
   getNadi,
   getRelationship,
-  getVarna,
   getYoni,
   SIGN_RULERS,
+  type Planet,
+} from '@/lib/domain/astrology';
+import {
+  countTara,
+  getVarna,
   type KootaId,
   type MoonPair,
   type MoonTraits,
-  type Planet,
-} from '@/lib/domain/astrology';
+} from '@/lib/domain/astrology/classical/kootas';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
 /** What a koota reads from one Moon, for example "Horse" for Yoni. */

@@ -1,10 +1,5 @@
-import {
-  type ChartWindow,
-  type MangalOrigin,
-  mapUncertain,
-  resolveMangal,
-  type Uncertain,
-} from '@/lib/domain/astrology';
+import { type ChartWindow, mapUncertain, type Uncertain } from '@/lib/domain/astrology';
+import { type MangalOrigin, resolveMangal } from '@/lib/domain/astrology/classical/mangal';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
 /** For example "Yes, Mars in the 7th". A plain string says that `origin` needs a birth time. */

@@ -1,12 +1,11 @@
+import { getHouse } from '@/lib/domain/astrology';
 import {
   countTara,
-  getHouse,
-  getRajju,
   type KootaId,
   type MoonPair,
   type MoonTraits,
-  type PoruthamId,
-} from '@/lib/domain/astrology';
+} from '@/lib/domain/astrology/classical/kootas';
+import { getRajju, type PoruthamId } from '@/lib/domain/astrology/classical/poruthams';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
 import { describeKootaInput, listKootaWorkings } from './koota-text';

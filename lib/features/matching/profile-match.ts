@@ -1,4 +1,5 @@
-import { type MatchRole, type ResolvedMatch, resolveMatch } from '@/lib/domain/astrology';
+import type { MatchRole } from '@/lib/domain/astrology';
+import { type ResolvedMatch, resolveMatch } from '@/lib/domain/astrology/classical/resolve-match';
 import type { ProfileChart } from '@/lib/features/chart/types';
 
 export interface ProfileMatch extends ResolvedMatch {

@@ -6,7 +6,7 @@ import {
   NODE_TYPES,
 } from '@/lib/domain/astrology/calculation-options';
 import { DIVISIONS, NAVAMSA } from '@/lib/domain/astrology/classical/divisions';
-import { MATCH_ROLES } from '@/lib/domain/astrology/classical/kootas';
+import { MATCH_ROLES } from '@/lib/domain/astrology/classical/match-roles';
 import { PLANETS } from '@/lib/domain/astrology/zodiac';
 import { MUHURTA_PURPOSES, OPTIONAL_GROUPS } from '@/lib/domain/calendar/customs';
 import { defineField, type FieldValues } from '@/lib/platform/storage/persisted-fields';

@@ -15,6 +15,7 @@ export * from './koota-tables';
 export * from './kootas';
 export * from './mangal';
 export * from './mangal-exceptions';
+export * from './match-roles';
 export * from './nakshatra-attributes';
 export * from './poruthams';
 export * from './relationships';

@@ -11,6 +11,7 @@ import {
   type Varna,
   type Vashya,
 } from './koota-tables';
+import type { MatchRole } from './match-roles';
 import { getGana, getNadi, getYoni, YONIS } from './nakshatra-attributes';
 import { getRelationship, type Relationship } from './relationships';
 import { getSignElement } from './sign-attributes';
@@ -30,9 +31,6 @@ export const KOOTA_IDS = Object.keys(KOOTA_MAX_POINTS) as KootaId[];
 export const MAX_KOOTA_TOTAL = 36;
 /** The total that families customarily look for. */
 export const CUSTOMARY_KOOTA_TOTAL = 18;
-
-export const MATCH_ROLES = ['bride', 'groom'] as const;
-export type MatchRole = (typeof MATCH_ROLES)[number];
 
 /** All that matching reads from a Moon's position. */
 export interface MoonTraits {

@@ -12,7 +12,6 @@ import {
   scoreKoota,
   sumKootaPoints,
   type KootaId,
-  type MatchRole,
   type MoonPair,
   type MoonTraits,
 } from './kootas';
@@ -22,6 +21,7 @@ import {
   type MangalException,
   type MangalStatus,
 } from './mangal-exceptions';
+import type { MatchRole } from './match-roles';
 import { countMetPoruthams, isPoruthamMet, PORUTHAM_IDS, type PoruthamId } from './poruthams';
 
 /** For which of the possible birth times a condition holds. */

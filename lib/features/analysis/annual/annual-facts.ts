@@ -1,15 +1,17 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import {
-  type AnnualChart,
-  convertToBirthTimes,
   findAscendantInterval,
   isExactWindow,
   mapUncertain,
-  resolveMuntha,
   resolvePointSign,
   SIGN_RULERS,
 } from '@/lib/domain/astrology';
+import {
+  type AnnualChart,
+  convertToBirthTimes,
+  resolveMuntha,
+} from '@/lib/domain/astrology/annual-chart';
 import type { Fact, Working } from '@/lib/features/chart/sections/chart-section';
 import { formatUtcOffset } from '@/lib/platform/i18n/format-place';
 import { formatTextRange } from '@/lib/platform/i18n/format-range';

@@ -3,7 +3,7 @@ import {
   castAnnualChart,
   convertToBirthTimes,
   findSolarAge,
-} from '@/lib/domain/astrology';
+} from '@/lib/domain/astrology/annual-chart';
 import { buildNatalDiagram } from '@/lib/domain/diagram';
 import type {
   ChartSection,

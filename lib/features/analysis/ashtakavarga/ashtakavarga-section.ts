@@ -1,11 +1,8 @@
+import { PLANETS, resolvePointSign, SIGN_IDS, type Uncertain } from '@/lib/domain/astrology';
 import {
   ASHTAKAVARGA_CONTRIBUTORS,
-  PLANETS,
   resolveAshtakavarga,
-  resolvePointSign,
-  SIGN_IDS,
-  type Uncertain,
-} from '@/lib/domain/astrology';
+} from '@/lib/domain/astrology/classical/ashtakavarga';
 import type {
   ChartSection,
   Figure,

@@ -1,9 +1,5 @@
-import {
-  type AshtakavargaPoints,
-  mapUncertain,
-  type Planet,
-  type Uncertain,
-} from '@/lib/domain/astrology';
+import { mapUncertain, type Planet, type Uncertain } from '@/lib/domain/astrology';
+import type { AshtakavargaPoints } from '@/lib/domain/astrology/classical/ashtakavarga';
 import type { Figure } from '@/lib/features/chart/sections/chart-section';
 import type { Locale } from '@/lib/platform/i18n/locale';
 

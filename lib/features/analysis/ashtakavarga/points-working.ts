@@ -1,12 +1,12 @@
 import {
-  ASHTAKAVARGA_CONTRIBUTORS,
-  ASHTAKAVARGA_TABLE,
   type ChartWindow,
   getHouse,
   mapUncertain,
   type Planet,
   resolvePointSign,
 } from '@/lib/domain/astrology';
+import { ASHTAKAVARGA_CONTRIBUTORS } from '@/lib/domain/astrology/classical/ashtakavarga';
+import { ASHTAKAVARGA_TABLE } from '@/lib/domain/astrology/classical/ashtakavarga-table';
 import type { Working } from '@/lib/features/chart/sections/chart-section';
 import type { Locale } from '@/lib/platform/i18n/locale';
 

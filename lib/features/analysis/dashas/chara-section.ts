@@ -1,17 +1,19 @@
 import {
-  CHARA,
-  type CharaLength,
   type ChartWindow,
-  getCharaCountDirection,
-  getCharaOrderDirection,
   getSignOfHouse,
-  listCharaSigns,
   mapUncertain,
-  resolveCharaLengths,
   resolveDashas,
   resolvePointSign,
   type Uncertain,
 } from '@/lib/domain/astrology';
+import {
+  CHARA,
+  type CharaLength,
+  getCharaCountDirection,
+  getCharaOrderDirection,
+  listCharaSigns,
+  resolveCharaLengths,
+} from '@/lib/domain/astrology/dasha/chara';
 import type {
   Fact,
   TableBlock,

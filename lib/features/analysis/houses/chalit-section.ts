@@ -3,10 +3,9 @@ import {
   type ChartWindow,
   getSignOfHouse,
   mapUncertain,
-  type ResolvedSripati,
   resolvePointSign,
-  resolveSripati,
 } from '@/lib/domain/astrology';
+import { type ResolvedSripati, resolveSripati } from '@/lib/domain/astrology/houses';
 import { buildDiagramContent, type DiagramContent } from '@/lib/domain/diagram';
 import type { ChartSection } from '@/lib/features/chart/sections/chart-section';
 

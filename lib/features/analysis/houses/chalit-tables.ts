@@ -2,11 +2,10 @@ import {
   BODIES,
   type ChartWindow,
   getPlacement,
-  HOUSE_NUMBERS,
   mapUncertain,
-  type ResolvedSripati,
   resolveValue,
 } from '@/lib/domain/astrology';
+import { HOUSE_NUMBERS, type ResolvedSripati } from '@/lib/domain/astrology/houses';
 import { formatPositionRange } from '@/lib/features/chart/position-text';
 import type { Figure, TableBlock, Working } from '@/lib/features/chart/sections/chart-section';
 import type { Locale } from '@/lib/platform/i18n/locale';

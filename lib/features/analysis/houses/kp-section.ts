@@ -1,4 +1,5 @@
-import { isExactWindow, KP_AYANAMSA, KP_LEVELS, resolveKp } from '@/lib/domain/astrology';
+import { isExactWindow } from '@/lib/domain/astrology';
+import { KP_AYANAMSA, KP_LEVELS, resolveKp } from '@/lib/domain/astrology/houses';
 import type {
   ChartSection,
   TableBlock,

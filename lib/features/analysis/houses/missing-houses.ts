@@ -1,4 +1,5 @@
-import { type ChartWindow, hasQuadrantHouses } from '@/lib/domain/astrology';
+import type { ChartWindow } from '@/lib/domain/astrology';
+import { hasQuadrantHouses } from '@/lib/domain/astrology/houses';
 import type { SectionBlock } from '@/lib/features/chart/sections/chart-section';
 import type { Locale } from '@/lib/platform/i18n/locale';
 

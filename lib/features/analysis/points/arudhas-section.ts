@@ -1,12 +1,6 @@
-import {
-  type Arudha,
-  type ChartWindow,
-  getHouse,
-  HOUSE_NUMBERS,
-  mapUncertain,
-  resolveArudhas,
-  type Uncertain,
-} from '@/lib/domain/astrology';
+import { type ChartWindow, getHouse, mapUncertain, type Uncertain } from '@/lib/domain/astrology';
+import { type Arudha, resolveArudhas } from '@/lib/domain/astrology/classical/arudhas';
+import { HOUSE_NUMBERS } from '@/lib/domain/astrology/houses';
 import type { ChartSection, TableRow, Working } from '@/lib/features/chart/sections/chart-section';
 import type { Locale } from '@/lib/platform/i18n/locale';
 

@@ -3,12 +3,14 @@ import {
   getHouse,
   mapUncertain,
   resolvePointSign,
+  type Uncertain,
+} from '@/lib/domain/astrology';
+import {
   resolveSaturnPortion,
   SATURN_POINTS,
   type SaturnPoint,
   type SaturnPortion,
-  type Uncertain,
-} from '@/lib/domain/astrology';
+} from '@/lib/domain/astrology/houses';
 import { formatBirthplaceTime } from '@/lib/features/chart/birth-clock';
 import { formatPosition } from '@/lib/features/chart/position-text';
 import type { ChartSection, TableRow, Working } from '@/lib/features/chart/sections/chart-section';

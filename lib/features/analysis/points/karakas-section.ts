@@ -1,16 +1,14 @@
+import { type ChartWindow, mapUncertain, type Uncertain } from '@/lib/domain/astrology';
 import {
   assignKarakas,
-  type ChartWindow,
   type Karaka,
   KARAKA_SCHEMES,
   type KarakaBody,
   KARAKAS,
   type KarakaScheme,
-  mapUncertain,
   resolveDegreeRanking,
   resolveProgressRange,
-  type Uncertain,
-} from '@/lib/domain/astrology';
+} from '@/lib/domain/astrology/classical/karakas';
 import type { ChartSection, Figure } from '@/lib/features/chart/sections/chart-section';
 import { formatDegree } from '@/lib/platform/i18n/format-degree';
 import { formatTextRange } from '@/lib/platform/i18n/format-range';

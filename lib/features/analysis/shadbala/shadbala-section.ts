@@ -1,12 +1,11 @@
+import { isExactWindow, PLANETS } from '@/lib/domain/astrology';
 import {
-  isExactWindow,
   MINIMUM_RUPAS,
-  PLANETS,
   type ResolvedShadbala,
   resolveShadbala,
   type StrengthId,
   VIRUPAS_PER_RUPA,
-} from '@/lib/domain/astrology';
+} from '@/lib/domain/astrology/classical/shadbala';
 import type {
   Bar,
   ChartSection,

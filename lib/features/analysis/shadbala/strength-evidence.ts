@@ -1,11 +1,16 @@
 import {
   DIRECTIONAL_HOUSES,
   type Division,
+  getDivisionalSign,
+  NAVAMSA,
+  type Planet,
+  PLANETS,
+} from '@/lib/domain/astrology';
+import {
   getCheshtaAngle,
   getDebilitationDistance,
   getDecan,
   getDigDistance,
-  getDivisionalSign,
   getHoursFromMidnight,
   getKranti,
   getMoonElongation,
@@ -15,15 +20,12 @@ import {
   getWholeSignHouse,
   isShadbalaBenefic,
   listWarOpponents,
-  NAVAMSA,
-  type Planet,
-  PLANETS,
   type ResolvedShadbala,
   SAPTAVARGA_DIVISIONS,
   type ShadbalaFactors,
   type StrengthId,
   VARGA_VIRUPAS,
-} from '@/lib/domain/astrology';
+} from '@/lib/domain/astrology/classical/shadbala';
 import type { Fact } from '@/lib/features/chart/sections/chart-section';
 import type { Locale } from '@/lib/platform/i18n/locale';
 

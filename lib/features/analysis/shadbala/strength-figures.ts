@@ -1,11 +1,11 @@
+import type { Planet } from '@/lib/domain/astrology';
 import {
   KALA_PARTS,
-  type Planet,
   type ResolvedShadbala,
   SHADBALA_PARTS,
   STHANA_PARTS,
   type StrengthId,
-} from '@/lib/domain/astrology';
+} from '@/lib/domain/astrology/classical/shadbala';
 import type { Figure, Working } from '@/lib/features/chart/sections/chart-section';
 import type { Locale } from '@/lib/platform/i18n/locale';
 

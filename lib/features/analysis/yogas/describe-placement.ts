@@ -1,4 +1,4 @@
-import type { YogaEvidence, YogaPlacement } from '@/lib/domain/astrology';
+import type { YogaEvidence, YogaPlacement } from '@/lib/domain/astrology/classical/yogas';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
 function describePosition(

@@ -1,4 +1,4 @@
-import type { YogaId } from '@/lib/domain/astrology';
+import type { YogaId } from '@/lib/domain/astrology/classical/yogas';
 import frequencies from '@/lib/domain/astrology/data/yoga-frequencies.json';
 import type { Locale } from '@/lib/platform/i18n/locale';
 

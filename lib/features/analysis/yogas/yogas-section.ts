@@ -1,4 +1,5 @@
-import { mapUncertain, type ResolvedYoga, resolveYogas } from '@/lib/domain/astrology';
+import { mapUncertain } from '@/lib/domain/astrology';
+import { type ResolvedYoga, resolveYogas } from '@/lib/domain/astrology/classical/yogas';
 import type {
   ChartSection,
   TableBlock,

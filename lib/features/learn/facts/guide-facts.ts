@@ -7,17 +7,19 @@ import {
   type AyanamsaId,
 } from '@/lib/domain/astrology';
 import {
-  ASHTAKAVARGA_TABLE,
   COMBUSTION_ORBS,
   DIVISIONS,
   EXALTATION_POINTS,
   getDebilitationSign,
-  KOOTA_IDS,
-  KOOTA_MAX_POINTS,
-  MANGAL_HOUSES,
-  MAX_KOOTA_TOTAL,
   NAVAMSA,
 } from '@/lib/domain/astrology/classical';
+import { ASHTAKAVARGA_TABLE } from '@/lib/domain/astrology/classical/ashtakavarga-table';
+import {
+  KOOTA_IDS,
+  KOOTA_MAX_POINTS,
+  MAX_KOOTA_TOTAL,
+} from '@/lib/domain/astrology/classical/kootas';
+import { MANGAL_HOUSES } from '@/lib/domain/astrology/classical/mangal';
 import type { ArticleId } from '@/lib/features/glossary/term-ids';
 import { formatDegree } from '@/lib/platform/i18n/format-degree';
 import type { Locale } from '@/lib/platform/i18n/locale';

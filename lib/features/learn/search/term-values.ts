@@ -1,4 +1,5 @@
-import { AYANAMSA_IDS, DIVISIONS, YOGA_IDS, YONIS } from '@/lib/domain/astrology';
+import { AYANAMSA_IDS, DIVISIONS, YONIS } from '@/lib/domain/astrology';
+import { YOGA_IDS } from '@/lib/domain/astrology/classical/yogas';
 import type { TermId } from '@/lib/features/glossary/term-ids';
 import type { Locale } from '@/lib/platform/i18n/locale';
 

@@ -1,11 +1,10 @@
+import { castChart, getHouse } from '@/lib/domain/astrology';
 import {
   castAnnualChart,
-  castChart,
   findSolarAge,
   findSolarReturn,
-  getHouse,
   resolveMuntha,
-} from '@/lib/domain/astrology';
+} from '@/lib/domain/astrology/annual-chart';
 import cusps from '@/test/fixtures/reference/cusps.json';
 import examples from '@/test/fixtures/reference/worked-examples.json';
 import { castWindow, getValueAt, listBirthsInWindow } from '@/test/support/window-sampling';

@@ -1,4 +1,5 @@
-import { computeAshtakavargaPoints, PLANETS } from '@/lib/domain/astrology';
+import { PLANETS } from '@/lib/domain/astrology';
+import { computeAshtakavargaPoints } from '@/lib/domain/astrology/classical/ashtakavarga';
 import reference from '@/test/fixtures/reference/classical.json';
 
 const ALL_IN_ARIES = {

@@ -1,11 +1,10 @@
+import { castChart, getPlacement } from '@/lib/domain/astrology';
+import { computeArudhas } from '@/lib/domain/astrology/classical/arudhas';
 import {
   assignKarakas,
-  castChart,
-  computeArudhas,
-  getPlacement,
   rankByDegree,
   resolveDegreeRanking,
-} from '@/lib/domain/astrology';
+} from '@/lib/domain/astrology/classical/karakas';
 import { selectSignLord } from '@/lib/domain/astrology/classical/co-lords';
 import cusps from '@/test/fixtures/reference/cusps.json';
 import examples from '@/test/fixtures/reference/worked-examples.json';

@@ -1,13 +1,10 @@
+import { BODIES, getHouse, NAKSHATRA_IDS, SIGN_IDS } from '@/lib/domain/astrology';
+import { findKootaException } from '@/lib/domain/astrology/classical/koota-exceptions';
+import { getMoonTraits } from '@/lib/domain/astrology/classical/kootas';
 import {
   addPartnerException,
-  BODIES,
-  findKootaException,
-  getHouse,
   getMangalStatus,
-  getMoonTraits,
-  NAKSHATRA_IDS,
-  SIGN_IDS,
-} from '@/lib/domain/astrology';
+} from '@/lib/domain/astrology/classical/mangal-exceptions';
 
 function getMoon([nakshatraId, pada]) {
   return getMoonTraits(((4 * NAKSHATRA_IDS.indexOf(nakshatraId) + pada - 0.5) * 360) / 108);

@@ -1,15 +1,11 @@
+import { getGana, getNadi, getYoni, NAKSHATRA_IDS, YONIS } from '@/lib/domain/astrology';
 import {
-  checkMangal,
-  getGana,
   getMoonTraits,
-  getNadi,
-  getYoni,
   KOOTA_IDS,
-  NAKSHATRA_IDS,
   scoreKoota,
   sumKootaPoints,
-  YONIS,
-} from '@/lib/domain/astrology';
+} from '@/lib/domain/astrology/classical/kootas';
+import { checkMangal } from '@/lib/domain/astrology/classical/mangal';
 
 const PADA_MOONS = Array.from({ length: 108 }, (_, index) =>
   getMoonTraits(((index + 0.5) * 360) / 108),

@@ -1,4 +1,5 @@
-import { getMoonTraits, isPoruthamMet, PORUTHAM_IDS } from '@/lib/domain/astrology';
+import { getMoonTraits } from '@/lib/domain/astrology/classical/kootas';
+import { isPoruthamMet, PORUTHAM_IDS } from '@/lib/domain/astrology/classical/poruthams';
 import reference from '@/test/fixtures/reference/poruthams.json';
 
 const MOONS = Array.from({ length: 27 }, (_, nakshatra) =>

@@ -4,22 +4,19 @@ import {
   getDignity,
   getDivisionalSign,
   getDivisionPart,
-  findKpArc,
-  getMoonTraits,
   getPlacement,
-  hasQuadrantHouses,
   isVargottama,
   isWithinCombustionOrb,
-  KP_LEVELS,
   normalizeDegrees,
   PLANETS,
-  resolveCharaLengths,
   resolveCondition,
   resolveDivision,
-  resolveKp,
-  resolveMatch,
-  resolveYogas,
 } from '@/lib/domain/astrology';
+import { getMoonTraits } from '@/lib/domain/astrology/classical/kootas';
+import { resolveMatch } from '@/lib/domain/astrology/classical/resolve-match';
+import { resolveYogas } from '@/lib/domain/astrology/classical/yogas';
+import { resolveCharaLengths } from '@/lib/domain/astrology/dasha/chara';
+import { findKpArc, hasQuadrantHouses, KP_LEVELS, resolveKp } from '@/lib/domain/astrology/houses';
 import reference from '@/test/fixtures/reference/charts.json';
 
 // These rules are evaluated at the middle of a sector, so a missing edge gives a wrong value.

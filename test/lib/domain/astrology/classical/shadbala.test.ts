@@ -1,12 +1,11 @@
+import { getFriendship, PLANETS } from '@/lib/domain/astrology';
 import {
   computeShadbala,
-  getFriendship,
   KALA_PARTS,
-  PLANETS,
   resolveShadbala,
   SHADBALA_PARTS,
   STHANA_PARTS,
-} from '@/lib/domain/astrology';
+} from '@/lib/domain/astrology/classical/shadbala';
 import cusps from '@/test/fixtures/reference/cusps.json';
 import examples from '@/test/fixtures/reference/worked-examples.json';
 import { castWindow, listBirthsInWindow, toChartInput } from '@/test/support/window-sampling';

@@ -4,15 +4,14 @@ import {
   BODIES,
   castChartWindow,
   DIVISIONS,
-  MANGAL_ORIGINS,
-  resolveAshtakavarga,
-  resolveCharaLengths,
   resolveCondition,
   resolveDivision,
-  resolveMangal,
-  resolveMatch,
-  resolveYogas,
 } from '@/lib/domain/astrology';
+import { resolveAshtakavarga } from '@/lib/domain/astrology/classical/ashtakavarga';
+import { MANGAL_ORIGINS, resolveMangal } from '@/lib/domain/astrology/classical/mangal';
+import { resolveMatch } from '@/lib/domain/astrology/classical/resolve-match';
+import { resolveYogas } from '@/lib/domain/astrology/classical/yogas';
+import { resolveCharaLengths } from '@/lib/domain/astrology/dasha/chara';
 import { buildNatalDiagram } from '@/lib/domain/diagram';
 import { buildDivisionDiagram } from '@/lib/features/analysis/divisions/divisional-chart';
 

@@ -1,4 +1,5 @@
-import { CHARA, resolveDashas, SIGN_IDS, sumDashaYears } from '@/lib/domain/astrology';
+import { resolveDashas, SIGN_IDS, sumDashaYears } from '@/lib/domain/astrology';
+import { CHARA } from '@/lib/domain/astrology/dasha/chara';
 import examples from '@/test/fixtures/reference/worked-examples.json';
 import { castWindow } from '@/test/support/window-sampling';
 import { buildPrintedWindow } from '@/test/support/printed-charts';

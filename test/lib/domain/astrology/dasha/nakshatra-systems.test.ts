@@ -1,5 +1,4 @@
 import {
-  ASHTOTTARI,
   computeCycleStart,
   computeDateShift,
   getDashaYearDays,
@@ -7,8 +6,9 @@ import {
   locateInZodiac,
   resolveDashas,
   VIMSHOTTARI,
-  YOGINI,
 } from '@/lib/domain/astrology';
+import { ASHTOTTARI } from '@/lib/domain/astrology/dasha/ashtottari';
+import { YOGINI } from '@/lib/domain/astrology/dasha/yogini';
 import examples from '@/test/fixtures/reference/worked-examples.json';
 import { castWindow } from '@/test/support/window-sampling';
 

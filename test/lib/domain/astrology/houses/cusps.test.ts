@@ -1,16 +1,14 @@
+import { BODIES, castChart, normalizeDegrees } from '@/lib/domain/astrology';
 import {
-  BODIES,
-  castChart,
   computePlacidusCusps,
   findKpArc,
   getSripatiMiddle,
   getSripatiStart,
   HOUSE_NUMBERS,
   KP_LEVELS,
-  normalizeDegrees,
   resolveKp,
   resolveSripati,
-} from '@/lib/domain/astrology';
+} from '@/lib/domain/astrology/houses';
 import reference from '@/test/fixtures/reference/cusps.json';
 import examples from '@/test/fixtures/reference/worked-examples.json';
 import {

@@ -1,4 +1,4 @@
-import { resolveSaturnPortion, SATURN_POINTS } from '@/lib/domain/astrology';
+import { resolveSaturnPortion, SATURN_POINTS } from '@/lib/domain/astrology/houses';
 import examples from '@/test/fixtures/reference/worked-examples.json';
 import { castWindow } from '@/test/support/window-sampling';
 

@@ -1,4 +1,5 @@
-import { ASHTOTTARI, YOGINI } from '@/lib/domain/astrology';
+import { ASHTOTTARI } from '@/lib/domain/astrology/dasha/ashtottari';
+import { YOGINI } from '@/lib/domain/astrology/dasha/yogini';
 import { CHARA_SECTION } from '@/lib/features/analysis/dashas/chara-section';
 import { createNakshatraDashaSection } from '@/lib/features/analysis/dashas/nakshatra-dasha-section';
 import { computeProfileChart } from '@/lib/features/chart/compute-profile-chart';

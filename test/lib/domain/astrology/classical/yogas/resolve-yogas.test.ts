@@ -1,4 +1,4 @@
-import { resolveYogas, YOGA_IDS } from '@/lib/domain/astrology';
+import { resolveYogas, YOGA_IDS } from '@/lib/domain/astrology/classical/yogas';
 import frequencies from '@/lib/domain/astrology/data/yoga-frequencies.json';
 import reference from '@/test/fixtures/reference/charts.json';
 import examples from '@/test/fixtures/reference/worked-examples.json';

@@ -1,4 +1,5 @@
-import { SIGN_IDS, YOGA_RULES } from '@/lib/domain/astrology';
+import { SIGN_IDS } from '@/lib/domain/astrology';
+import { YOGA_RULES } from '@/lib/domain/astrology/classical/yogas';
 
 const BASE_CHART = {
   ascendant: 'aries',
