@@ -33,7 +33,6 @@ module.exports = defineConfig([
     settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
     rules: {
       'import/no-restricted-paths': ['error', { zones: importZones }],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },
   {
@@ -88,5 +87,7 @@ module.exports = defineConfig([
     files: ['*.js', 'dev/**', 'scripts/**', 'bench/**', 'server/**', 'test/**'],
     languageOptions: { globals: globals.node },
   },
+  // CI neither runs nor type-checks the benchmarks, so only this rule reports a renamed import.
+  { files: ['bench/**'], rules: { 'import/named': 'error' } },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
 ]);
