@@ -1,4 +1,4 @@
-import { replaceIdsInText } from '@/lib/contract/id-map';
+import { replaceIdsInValue } from '@/lib/contract/id-map';
 import { buildExportFile } from '@/lib/features/data-transfer/export-data';
 import { applyImport } from '@/lib/features/data-transfer/import-data';
 import { parseExportFile } from '@/lib/features/data-transfer/parse-export';
@@ -61,5 +61,5 @@ export async function importText(services, text, options = {}) {
 
 /** `records` with the ids, references included, that an import gave them. */
 export function applyDeviceIds(records, importChanges) {
-  return JSON.parse(replaceIdsInText(JSON.stringify(records), importChanges.records.deviceIds));
+  return replaceIdsInValue(records, importChanges.records.deviceIds);
 }

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
+import { mergeDraftText } from '@/lib/platform/session/merge-draft-text';
 import { registerPersonalState } from '@/lib/platform/session/personal-state';
 import { useSettings } from '@/lib/platform/settings/settings-store';
 import { createPersistOptions } from '@/lib/platform/storage/persist-options';
@@ -37,9 +38,7 @@ registerPersonalState('chat', {
   store: useChat,
   fields: CHAT_FIELDS,
   adoptGuestValues: (guest) =>
-    useChat.setState(({ draft }) => ({
-      draft: draft.includes(guest.draft) ? draft : `${draft}\n\n${guest.draft}`.trim(),
-    })),
+    useChat.setState(({ draft }) => ({ draft: mergeDraftText(draft, guest.draft) })),
 });
 
 export function setDraft(draft: string): void {

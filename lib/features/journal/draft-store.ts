@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
+import { replaceIdsInValue } from '@/lib/contract/id-map';
 import { registerPersonalState } from '@/lib/platform/session/personal-state';
 import { createPersistOptions } from '@/lib/platform/storage/persist-options';
 import {
@@ -10,7 +11,7 @@ import {
   type FieldValues,
 } from '@/lib/platform/storage/persisted-fields';
 
-import { entryDraft, getDraftKey, type EntryDraft } from './entry-draft';
+import { entryDraft, getDraftKey, indexDrafts, type EntryDraft } from './entry-draft';
 
 const DRAFT_FIELDS = {
   /** By `getDraftKey`. */
@@ -28,7 +29,12 @@ registerPersonalState('journal-drafts', {
   store: useJournalDrafts,
   fields: DRAFT_FIELDS,
   adoptGuestValues: (guest) =>
-    useJournalDrafts.setState(({ drafts }) => ({ drafts: { ...guest.drafts, ...drafts } })),
+    useJournalDrafts.setState(({ drafts }) => ({
+      drafts: indexDrafts([...Object.values(drafts), ...Object.values(guest.drafts)]),
+    })),
+  replaceIds: ({ drafts }, newIds) => ({
+    drafts: indexDrafts(replaceIdsInValue(Object.values(drafts), newIds)),
+  }),
 });
 
 /** The stored draft that has the same key as `draft`. */

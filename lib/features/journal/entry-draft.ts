@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { EMPTY_DATE_PARTS, splitDate } from '@/lib/domain/input/date-input';
+import { mergeDraftText } from '@/lib/platform/session/merge-draft-text';
 
 import type { JournalEntry, JournalPrompt } from './journal-entry';
 
@@ -55,6 +56,24 @@ export function createEditDraft(entry: JournalEntry): EntryDraft {
 export function getDraftKey(draft: EntryDraft): string {
   if (draft.original) return draft.original.id;
   return draft.kind === 'answer' ? draft.refId : `new-event/${draft.profileId}`;
+}
+
+/** Keeps the text of both. An event keeps the date of `first`, unless that has no year. */
+function mergeDrafts(first: EntryDraft, second: EntryDraft): EntryDraft {
+  const text = mergeDraftText(first.text, second.text);
+  if (first.kind === 'answer' || second.kind === 'answer') return { ...first, text };
+  const title = mergeDraftText(first.title, second.title, ' / ');
+  return { ...first, title, text, date: first.date.year ? first.date : second.date };
+}
+
+/** Maps `drafts` by `getDraftKey`, and merges those that have the same key. */
+export function indexDrafts(drafts: EntryDraft[]): Record<string, EntryDraft> {
+  const draftsByKey: Record<string, EntryDraft> = {};
+  for (const draft of drafts) {
+    const key = getDraftKey(draft);
+    draftsByKey[key] = key in draftsByKey ? mergeDrafts(draftsByKey[key], draft) : draft;
+  }
+  return draftsByKey;
 }
 
 /** True when the user has typed no text. A date alone is not worth keeping. */

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { createStore } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-import { replaceIdsInText, type IdMap } from '@/lib/contract/id-map';
+import { replaceIdsInValue, type IdMap } from '@/lib/contract/id-map';
 import { createPersistOptions } from '@/lib/platform/storage/persist-options';
 import {
   defineField,
@@ -38,6 +38,8 @@ interface Registration<Fields extends PersistedFields = PersistedFields> {
   fields: Fields;
   /** Adds the guest's typed text to the store before `adoptGuestState` deletes the guest's values. */
   adoptGuestValues?(values: FieldValues<NoInfer<Fields>>): unknown;
+  /** For a store keyed by record id. By default, of two keys that become equal only one stays. */
+  replaceIds?(values: FieldValues<NoInfer<Fields>>, newIds: IdMap): FieldValues<NoInfer<Fields>>;
 }
 
 const personalStores = new Map<string, Registration>();
@@ -110,5 +112,11 @@ export async function resetPersonalState(): Promise<void> {
 
 /** Keeps the current owner's values, such as the active profile, pointing at the same records. */
 export function replacePersonalIds(newIds: IdMap): Promise<void> {
-  return writeSnapshot(JSON.parse(replaceIdsInText(JSON.stringify(readSnapshot()), newIds)));
+  const entries = [...personalStores].map(
+    ([name, { store, fields, replaceIds = replaceIdsInValue }]) => [
+      name,
+      replaceIds(parseFields(fields, store.getState()), newIds),
+    ],
+  );
+  return writeSnapshot(Object.fromEntries(entries));
 }

@@ -45,17 +45,18 @@ async function deleteRecursively(
   await deleteRecords(database, selection.kind, selection.condition);
 }
 
-function selectTarget({ kind, id }: DeletionTarget): RecordSelection {
-  return { kind, condition: eq(RECORD_TABLES[kind].id, id) };
+function selectTarget({ kind, id }: DeletionTarget, userId: string | null): RecordSelection {
+  const table = RECORD_TABLES[kind];
+  return { kind, condition: and(eq(table.id, id), filterVisible(table, userId)) };
 }
 
-/** Deletes a record, and every record whose reference to it cascades. */
+/** Deletes a record that `userId` can see, and every record whose reference to it cascades. */
 export function deleteWithDependents(
   database: Database,
   target: DeletionTarget,
   userId: string | null,
 ): Promise<void> {
-  return deleteRecursively(database, selectTarget(target), userId);
+  return deleteRecursively(database, selectTarget(target, userId), userId);
 }
 
 /** Counts the direct children that `deleteWithDependents` would delete. */
@@ -64,5 +65,5 @@ export function countDependents(
   target: DeletionTarget,
   userId: string | null,
 ): Promise<RecordCounts> {
-  return countRecords(database, listDependents(database, selectTarget(target), userId));
+  return countRecords(database, listDependents(database, selectTarget(target, userId), userId));
 }

@@ -6,6 +6,20 @@ import type { RecordKind } from '@/lib/contract/record-registry';
 import type { Database } from './local-store';
 import { filterLocalRecords, filterVisible, getRecordColumn, RECORD_TABLES } from './records';
 
+/** True if the record exists, and belongs to an account other than `userId`. */
+export async function isRecordHidden(
+  database: Database,
+  { kind, id }: { kind: RecordKind; id: string },
+  userId: string | null,
+): Promise<boolean> {
+  const table = RECORD_TABLES[kind];
+  const [row] = await database
+    .select({ ownerId: table.ownerId })
+    .from(table)
+    .where(eq(table.id, id));
+  return Boolean(row?.ownerId) && row.ownerId !== userId;
+}
+
 /** Gives each local record that `userId` can see the owner of its required parent. It stays local. */
 export async function inheritOwners(database: Database, userId: string | null): Promise<void> {
   for (const { kind, field, parentKind, isRequired } of FIELD_REFERENCES) {

@@ -8,6 +8,7 @@ import {
 } from '@/lib/features/journal/draft-store';
 import { createAnswerDraft, createEventDraft } from '@/lib/features/journal/entry-draft';
 import {
+  adoptGuestState,
   GUEST_OWNER,
   replacePersonalIds,
   resetPersonalState,
@@ -51,6 +52,41 @@ test('an event’s draft follows a change of its profile’s id', async () => {
   await replacePersonalIds(new Map([[profileId, otherProfileId]]));
 
   expect(findStoredDraft(createEventDraft(otherProfileId)).title).toBe('Half an event');
+});
+
+test('two drafts are merged when a change of id gives them one key', async () => {
+  storeDraft({ ...createEventDraft(otherProfileId), title: 'Another event' });
+
+  await replacePersonalIds(new Map([[profileId, otherProfileId]]));
+
+  expect(findStoredDraft(createEventDraft(otherProfileId)).title).toBe(
+    'Half an event / Another event',
+  );
+});
+
+describe('when the account adopts the guest’s drafts', () => {
+  beforeEach(() => switchPersonalState(GUEST_OWNER, 'user-1'));
+
+  test.each([
+    ['differs from', 'Another answer', 'Another answer\n\nHalf an answer'],
+    ['continues', 'Half an answer, and more', 'Half an answer, and more'],
+    ['is the start of', 'Half', 'Half an answer'],
+  ])('no text is lost or repeated if its answer %s the guest’s', async (_name, text, expected) => {
+    storeDraft({ ...answerDraft, text });
+
+    await adoptGuestState();
+
+    expect(findStoredDraft(answerDraft).text).toBe(expected);
+  });
+
+  test('an event keeps the fields that either owner filled', async () => {
+    const accountDraft = { ...createEventDraft(profileId, '2020-03-04'), text: 'A note' };
+    storeDraft(accountDraft);
+
+    await adoptGuestState();
+
+    expect(findStoredDraft(eventDraft)).toEqual({ ...accountDraft, title: 'Half an event' });
+  });
 });
 
 test('discarding a profile’s event drafts keeps the others', () => {
