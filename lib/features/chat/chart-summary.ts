@@ -1,7 +1,6 @@
 import {
   CHART_POINTS,
   computeBodyPositions,
-  listPossibleValues,
   resolvePlacement,
   resolvePointSign,
   type CalculationOptions,
@@ -12,6 +11,7 @@ import {
 import { clampToSupportedDate } from '@/lib/domain/time/supported-dates';
 import { listHouseOrigins, resolveTransitHouse } from '@/lib/features/transits/transit-houses';
 import { getTransitInstant } from '@/lib/features/transits/transit-instant';
+import { formatUncertain } from '@/lib/platform/i18n/format-uncertain';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
 interface SummaryInput {
@@ -25,11 +25,11 @@ function describeValue(
   element: 'sign' | 'house' | 'nakshatra',
   uncertain: Uncertain<number>,
   getName: (value: number) => string,
-  { t, formatList }: Locale,
+  locale: Locale,
 ): string {
   if (uncertain.certain) return getName(uncertain.value);
-  const candidates = formatList(listPossibleValues(uncertain).map(getName), 'or');
-  return t(`chat:summary.uncertain.${element}`, { candidates });
+  const candidates = formatUncertain(uncertain, getName, locale);
+  return locale.t(`chat:summary.uncertain.${element}`, { candidates });
 }
 
 function describePoint(chartWindow: ChartWindow, point: ChartPoint, locale: Locale): string {

@@ -14,11 +14,11 @@ import {
   type Trait,
 } from '@/lib/domain/readings/portrait';
 import type { TermId } from '@/lib/features/glossary/term-ids';
+import { formatUncertain } from '@/lib/platform/i18n/format-uncertain';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
 import { getPassage, type Passages } from './passages';
 import { formatSubjectTitle } from './subject-labels';
-import { formatPossibleSigns } from './sun-signs-text';
 
 interface PortraitContext {
   chartWindow: ChartWindow;
@@ -95,7 +95,7 @@ function describeTraitReason(
       ? resolveValue(chartWindow, (chart) => listCrowdedSigns(chart, body)[0])
       : resolvePointSign(chartWindow, trait === 'chartRuler' ? 'ascendant' : body);
   return locale.t(`interpretations:portrait.traits.${trait}.reason`, {
-    sign: formatPossibleSigns(sign, locale),
+    sign: formatUncertain(sign, locale.names.getSignName, locale),
     house: locale.names.getHouseName(getPlacement(chartWindow.chart, body).house),
   });
 }

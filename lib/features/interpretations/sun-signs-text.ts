@@ -1,13 +1,8 @@
-import {
-  listPossibleValues,
-  mapUncertain,
-  resolvePointSign,
-  type ChartWindow,
-  type Uncertain,
-} from '@/lib/domain/astrology';
+import { mapUncertain, resolvePointSign, type ChartWindow } from '@/lib/domain/astrology';
 import { resolveWesternSunSign } from '@/lib/domain/readings/portrait';
 import type { Fact } from '@/lib/features/chart/sections/chart-section';
 import { formatDegree } from '@/lib/platform/i18n/format-degree';
+import { formatUncertain } from '@/lib/platform/i18n/format-uncertain';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
 interface SunSignsText {
@@ -17,22 +12,14 @@ interface SunSignsText {
   reason: string;
 }
 
-/** For example "Taurus", or "Taurus or Gemini" for an uncertain sign. */
-export function formatPossibleSigns(
-  sign: Uncertain<number>,
-  { names, formatList }: Locale,
-): string {
-  return formatList(listPossibleValues(sign).map(names.getSignName), 'or');
-}
-
 export function describeSunSigns(chartWindow: ChartWindow, locale: Locale): SunSignsText {
   const { t, names } = locale;
   const signs = {
     sidereal: resolvePointSign(chartWindow, 'sun'),
     tropical: resolveWesternSunSign(chartWindow),
   };
-  const siderealName = formatPossibleSigns(signs.sidereal, locale);
-  const tropicalName = formatPossibleSigns(signs.tropical, locale);
+  const siderealName = formatUncertain(signs.sidereal, names.getSignName, locale);
+  const tropicalName = formatUncertain(signs.tropical, names.getSignName, locale);
   return {
     title: t('interpretations:portrait.sun.title', { sign: siderealName }),
     comparison:

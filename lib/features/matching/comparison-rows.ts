@@ -1,9 +1,10 @@
 import type { BirthProfile } from '@/lib/contract/records';
 import type { MatchRole, ResolvedException } from '@/lib/domain/astrology';
 import type { ProfileChart } from '@/lib/features/chart/types';
+import { formatUncertain } from '@/lib/platform/i18n/format-uncertain';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
-import { describePossibleMoons, formatPoints } from './match-text';
+import { formatPoints } from './match-text';
 import { getOtherRole, matchProfiles } from './profile-match';
 
 export const MAX_COMPARED_PROFILES = 20;
@@ -36,7 +37,7 @@ export function buildComparisonRow(
 
   return {
     profile: partner.profile,
-    nakshatra: describePossibleMoons(
+    nakshatra: formatUncertain(
       match.moons[partnerRole],
       ({ nakshatra }) => names.getNakshatraName(nakshatra),
       locale,

@@ -1,17 +1,14 @@
 import {
   KOOTA_MAX_POINTS,
   type KootaException,
-  listPossibleValues,
   listTotalSpans,
   type MangalException,
-  mapUncertain,
   MATCH_ROLES,
   MAX_KOOTA_TOTAL,
   type MoonTraits,
   PORUTHAM_IDS,
   type ResolvedException,
   type ResolvedKoota,
-  type Uncertain,
 } from '@/lib/domain/astrology';
 import { describeTimeSpan } from '@/lib/features/chart/birth-clock';
 import type { Locale } from '@/lib/platform/i18n/locale';
@@ -69,15 +66,6 @@ export function describeMoonPosition(
     sign: names.getSignName(sign),
     nakshatra: names.getNakshatraName(nakshatra),
   });
-}
-
-/** Every description that a Moon can have, for example "Deva or Rakshasa". */
-export function describePossibleMoons(
-  moon: Uncertain<MoonTraits>,
-  describeMoon: (traits: MoonTraits) => string,
-  { formatList }: Locale,
-): string {
-  return formatList(listPossibleValues(mapUncertain(moon, describeMoon)), 'or');
 }
 
 /** Each total with the birth times that give it, such as "Dev: until 18:33". Empty for one total. */

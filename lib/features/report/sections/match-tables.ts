@@ -1,6 +1,5 @@
 import {
   CUSTOMARY_KOOTA_TOTAL,
-  listPossibleValues,
   MANGAL_ORIGINS,
   MATCH_ROLES,
   type MoonTraits,
@@ -12,13 +11,13 @@ import { describeMangal } from '@/lib/features/matching/mangal-text';
 import {
   describeExceptions,
   describePoruthamCount,
-  describePossibleMoons,
   describeTotal,
   formatKootaScore,
   listTotalHours,
 } from '@/lib/features/matching/match-text';
 import { describePoruthamInput } from '@/lib/features/matching/porutham-text';
 import type { ProfileMatch } from '@/lib/features/matching/profile-match';
+import { formatUncertain } from '@/lib/platform/i18n/format-uncertain';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
 import { html, type SafeHtml } from '../html';
@@ -33,7 +32,7 @@ function listMoonCells(
   locale: Locale,
   describeMoon: (moon: MoonTraits) => string,
 ): string[] {
-  return MATCH_ROLES.map((role) => describePossibleMoons(moons[role], describeMoon, locale));
+  return MATCH_ROLES.map((role) => formatUncertain(moons[role], describeMoon, locale));
 }
 
 function renderExceptions(
@@ -99,12 +98,12 @@ export function renderPoruthams(match: ProfileMatch, locale: Locale): SafeHtml {
 }
 
 export function renderMangal({ charts, mangal }: ProfileMatch, locale: Locale): SafeHtml {
-  const { t, formatList } = locale;
+  const { t } = locale;
   const originLabels = MANGAL_ORIGINS.map((origin) => t(`matching:mangal.origins.${origin}`));
   const rows = MATCH_ROLES.map((role) => {
     const results = MANGAL_ORIGINS.map((origin) => {
       const text = describeMangal(charts[role].chartWindow, origin, locale);
-      return typeof text === 'string' ? text : formatList(listPossibleValues(text), 'or');
+      return typeof text === 'string' ? text : formatUncertain(text, String, locale);
     });
     return {
       header: charts[role].profile.name,
