@@ -31,3 +31,11 @@ export function resolveAngleRange({ getAngle, spans }: WindowAngle): LongitudeRa
 export function resolveLongitudeRange(chartWindow: ChartWindow, point: ChartPoint): LongitudeRange {
   return resolveAngleRange(createPointAngle(chartWindow, point));
 }
+
+/** With the ayanamsa as `degrees`, it gives the range in the tropical zodiac. */
+export function shiftLongitudeRange(range: LongitudeRange, degrees: number): LongitudeRange {
+  const [start, end] = [range.start, range.end].map(({ longitude }) =>
+    locateInZodiac(longitude + degrees),
+  );
+  return { ...range, start, end };
+}

@@ -13,6 +13,7 @@ import type {
   Working,
 } from '@/lib/features/chart/sections/chart-section';
 import { getFigureCandidates } from '@/lib/features/chart/sections/figures';
+import { buildLongitudeWorking } from '@/lib/features/chart/sections/longitude-working';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
 /** One line of a working, whose label also names it in a sheet of its own. */
@@ -43,6 +44,7 @@ export function createPositionFact(
   return createFact(
     locale.t('study:positionOf', { name: locale.names.getBodyName(point) }),
     formatPositionRange(resolveLongitudeRange(chartWindow, point), locale),
+    () => buildLongitudeWorking(chartWindow, point, locale),
   );
 }
 

@@ -13,7 +13,7 @@ import {
 import { formatDegree } from '@/lib/platform/i18n/format-degree';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
-import { formatDegreeRange } from './position-text';
+import { formatDegreeRange, formatNakshatraPada } from './position-text';
 import type { ProfileChart } from './types';
 
 export interface DetailsRow {
@@ -48,7 +48,7 @@ export function buildDetailsRow(
   point: ChartPoint,
   locale: Locale,
 ): DetailsRow {
-  const { t, names } = locale;
+  const { names } = locale;
   const { sign, nakshatra, pada, nakshatraPada, house, retrograde } = resolvePlacement(
     chartWindow,
     point,
@@ -61,12 +61,7 @@ export function buildDetailsRow(
     sign: mapUncertain(sign, names.getSignName),
     nakshatra: mapUncertain(nakshatra, names.getNakshatraName),
     pada: mapUncertain(pada, String),
-    nakshatraPada: mapUncertain(nakshatraPada, (value) =>
-      t('chart:details.nakshatraPada', {
-        nakshatra: names.getNakshatraName(value.nakshatra),
-        pada: value.pada,
-      }),
-    ),
+    nakshatraPada: mapUncertain(nakshatraPada, (value) => formatNakshatraPada(value, locale)),
     house: house && mapUncertain(house, String),
     motion: isAlwaysDirect
       ? null

@@ -15,6 +15,14 @@ export function formatPosition(
   });
 }
 
+/** For example "Swati, pada 4". */
+export function formatNakshatraPada(
+  { nakshatra, pada }: Pick<ZodiacPosition, 'nakshatra' | 'pada'>,
+  { t, names }: Locale,
+): string {
+  return t('chart:details.nakshatraPada', { nakshatra: names.getNakshatraName(nakshatra), pada });
+}
+
 function isWithinOneSign({ start, length }: LongitudeRange): boolean {
   return start.degree + length < 30;
 }

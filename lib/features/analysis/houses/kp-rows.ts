@@ -6,6 +6,7 @@ import {
   mapUncertain,
   type ResolvedKp,
   type RuledArc,
+  shiftLongitudeRange,
   type Uncertain,
 } from '@/lib/domain/astrology';
 import { formatPosition, formatPositionRange } from '@/lib/features/chart/position-text';
@@ -47,14 +48,11 @@ function buildPositionFact(
 ): Fact {
   const { t } = locale;
   function getWorking(): Working {
-    const [start, end] = [position.start, position.end].map(({ longitude }) =>
-      locateInZodiac(longitude + ayanamsa),
-    );
     return {
       facts: [
         createFact(
           t('study:kp.tropical'),
-          formatPositionRange({ ...position, start, end }, locale),
+          formatPositionRange(shiftLongitudeRange(position, ayanamsa), locale),
         ),
         createFact(t('study:kp.ayanamsa'), formatDegree(ayanamsa, 'second')),
       ],

@@ -41,7 +41,12 @@ export interface TableColumn {
   narrowWidth?: number;
   align?: 'center' | 'flex-end';
   /** On phones, this column is a second line in another: `under` is its id, or 'header'. */
-  caption?: { under: string; format?: (text: string) => string };
+  caption?: {
+    under: string;
+    format?: (text: string) => string;
+    /** Keeps the rows short, for a table whose rows open the same figure with its working. */
+    omitsWorking?: boolean;
+  };
   /** Left out on phones, where the row's `sheet` has the same figure. */
   isWideOnly?: boolean;
 }

@@ -14,14 +14,15 @@ import { buildDetailsRow, buildDetailsRows, type DetailsRow } from '../details-r
 import type { ProfileChart } from '../types';
 import type { ChartSection, Figure, TableBlock, TableColumn, TableRow } from './chart-section';
 import { listRowFacts } from './figures';
+import { buildLongitudeWorking } from './longitude-working';
 
 type PlacementElement = 'sign' | 'degree' | 'nakshatra' | 'pada' | 'house' | 'motion';
 
-function listColumns({ t }: Locale): TableColumn[] {
+function listColumns({ t }: Locale, omitsWorking = false): TableColumn[] {
   const formatPada = (pada: string): string => t('chart:details.padaNumber', { pada });
   const columns: (Omit<TableColumn, 'id' | 'label'> & { id: PlacementElement })[] = [
     { id: 'sign', term: 'sign', width: 80, narrowWidth: 83 },
-    { id: 'degree', term: 'degree', width: 140, caption: { under: 'sign' } },
+    { id: 'degree', term: 'degree', width: 140, caption: { under: 'sign', omitsWorking } },
     { id: 'nakshatra', term: 'nakshatra', width: 110, narrowWidth: 83 },
     { id: 'pada', term: 'pada', width: 44, caption: { under: 'nakshatra', format: formatPada } },
     { id: 'house', term: 'house', width: 38 },
@@ -30,7 +31,7 @@ function listColumns({ t }: Locale): TableColumn[] {
   return columns.map((column) => ({ ...column, label: t(`chart:elements.${column.id}`) }));
 }
 
-function buildTableRow(row: DetailsRow, { chartWindow }: ProfileChart, { t }: Locale): TableRow {
+function buildTableRow(row: DetailsRow, { chartWindow }: ProfileChart, locale: Locale): TableRow {
   const { point, name } = row;
   const { sign, nakshatra } = getPointPosition(chartWindow.chart, point);
   const house = getHouse(sign, chartWindow.chart.ascendant.sign);
@@ -38,7 +39,7 @@ function buildTableRow(row: DetailsRow, { chartWindow }: ProfileChart, { t }: Lo
     const text = row[element];
     return text === null
       ? null
-      : { subject: t(`chart:subjects.${element}`, { name }), text, ...fields };
+      : { subject: locale.t(`chart:subjects.${element}`, { name }), text, ...fields };
   }
   return {
     label: name,
@@ -47,7 +48,10 @@ function buildTableRow(row: DetailsRow, { chartWindow }: ProfileChart, { t }: Lo
     figures: {
       sign: createFigure('sign', { term: SIGN_IDS[sign] }),
       // A range is too wide for its column in the monospaced face.
-      degree: createFigure('degree', { font: isExactWindow(chartWindow) ? 'mono' : undefined }),
+      degree: createFigure('degree', {
+        font: isExactWindow(chartWindow) ? 'mono' : undefined,
+        getWorking: () => buildLongitudeWorking(chartWindow, point, locale),
+      }),
       nakshatra: createFigure('nakshatra', { term: NAKSHATRA_IDS[nakshatra] }),
       pada: createFigure('pada', { qualifiedText: row.nakshatraPada }),
       house: createFigure('house', { term: getHouseId(house) }),
@@ -56,12 +60,16 @@ function buildTableRow(row: DetailsRow, { chartWindow }: ProfileChart, { t }: Lo
   };
 }
 
-export function buildDetailsTable(profileChart: ProfileChart, locale: Locale): TableBlock {
+export function buildDetailsTable(
+  profileChart: ProfileChart,
+  locale: Locale,
+  { opensRows = false } = {},
+): TableBlock {
   return {
     kind: 'table',
     label: locale.t('chart:details.tableLabel'),
     header: { label: locale.t('chart:elements.body'), width: 90, narrowWidth: 69 },
-    columns: listColumns(locale),
+    columns: listColumns(locale, opensRows),
     rows: buildDetailsRows(profileChart, locale).map((row) =>
       buildTableRow(row, profileChart, locale),
     ),
@@ -71,7 +79,7 @@ export function buildDetailsTable(profileChart: ProfileChart, locale: Locale): T
 export const DETAILS_SECTION: ChartSection = {
   getTitle: ({ t }) => t('chart:details.tableLabel'),
   buildBlocks(profileChart, locale) {
-    const table = buildDetailsTable(profileChart, locale);
+    const table = buildDetailsTable(profileChart, locale, { opensRows: true });
     const warning = describeNearbyAscendantChange(profileChart, locale);
     return warning === null ? [table] : [{ kind: 'caption', text: warning }, table];
   },

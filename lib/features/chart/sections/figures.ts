@@ -31,8 +31,12 @@ export function getCaptionFigure(
 ): Figure | null {
   const column = captionColumns.find(({ caption }) => caption?.under === columnId);
   const figure = column ? figures[column.id] : null;
-  const format = column?.caption?.format;
-  if (!figure || !format) return figure;
-  const { text } = figure;
-  return { ...figure, text: typeof text === 'string' ? format(text) : mapUncertain(text, format) };
+  if (!figure) return null;
+  const { format = String, omitsWorking } = column?.caption ?? {};
+  const { text, getWorking } = figure;
+  return {
+    ...figure,
+    text: typeof text === 'string' ? format(text) : mapUncertain(text, format),
+    getWorking: omitsWorking ? undefined : getWorking,
+  };
 }
