@@ -1,7 +1,7 @@
 import { createContext, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
 
 import type { Script } from '@/content/languages';
-import { containsDevanagari } from '@/lib/domain/script/devanagari';
+import { containsDevanagari } from '@/lib/contract/search-text';
 
 /** The script of the chosen language. */
 export const ScriptContext = createContext<Script>('latin');

@@ -37,3 +37,7 @@ export function normalizeSearchText(text: string): string {
 export function splitSearchWords(text: string): string[] {
   return normalizeSearchText(text).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 }
+
+export function containsDevanagari(text: string): boolean {
+  return /[\u0900-\u097f]/.test(text);
+}

@@ -114,22 +114,23 @@ export const placeNames = pgTable(
     /** Set for the Latin names of Indian and Nepali places. */
     phoneticKey: text(),
   },
-  ({ name, phoneticKey }) => [
+  ({ name, phoneticKey, weight, placeId, countryCode }) => [
     index('place_names_by_prefix').on(name.op('text_pattern_ops')),
     index('place_names_by_phonetic_key')
       .on(phoneticKey)
       .where(sql`phonetic_key IS NOT NULL`),
-    index('prominent_names_by_start')
-      .on(sql`left(name, 3)`, sql`length(name)`)
-      .where(sql`is_prominent`),
     index('major_names_by_prefix')
       .on(name.op('text_pattern_ops'))
       .where(sql`is_major`),
+    // These hold every column that a spelling search reads, so that it never visits the table.
+    index('prominent_names_by_start')
+      .on(sql`left(name, 3)`, sql`length(name)`, weight, name, placeId, countryCode)
+      .where(sql`is_prominent`),
     index('major_names_by_initial')
-      .on(sql`left(name, 1)`, sql`length(name)`)
+      .on(sql`left(name, 1)`, sql`length(name)`, weight, name, placeId, countryCode)
       .where(sql`is_major`),
     index('major_names_by_end')
-      .on(sql`right(name, 3)`, sql`length(name)`)
+      .on(sql`right(name, 3)`, sql`length(name)`, weight, name, placeId, countryCode)
       .where(sql`is_major`),
   ],
 );

@@ -3,6 +3,7 @@ import { MAX_PLACE_RESULTS } from '@/lib/contract/places';
 import type { QuerySplit } from './parse-query';
 import {
   buildPrefixPatterns,
+  buildSplitStatement,
   EXACT_MATCH_BONUS,
   listRegionTerms,
   PLACE_COLUMNS,
@@ -47,16 +48,18 @@ const SELECT_BY_PREFIX = `
   ) AS matches
   JOIN places ON id = place_id`;
 
-const SELECT_BY_NAME = `
-  SELECT ${PLACE_COLUMNS}, NOT region_words LIKE ALL($3) AS "isGuess",
-         weight + (country_code = $2)::int * ${PREFERRED_COUNTRY_BONUS}
-           + (region_words LIKE ALL($4))::int * ${EXACT_MATCH_BONUS}
-           + (region_words LIKE ANY($5))::int * ${REGION_STEM_BONUS}
-           + ${EXACT_MATCH_BONUS} AS score
-  FROM place_names JOIN places ON id = place_id
-  WHERE name = $1
-  ORDER BY "isGuess", score DESC, id
-  LIMIT ${MAX_PLACE_RESULTS}`;
+const SELECT_BY_NAME = buildSplitStatement(
+  'spelling text, prefixes text[], words text[], stems text[]',
+  `SELECT ${PLACE_COLUMNS}, NOT region_words LIKE ALL(split.prefixes) AS "isGuess",
+          weight + (country_code = $2)::int * ${PREFERRED_COUNTRY_BONUS}
+            + (region_words LIKE ALL(split.words))::int * ${EXACT_MATCH_BONUS}
+            + (region_words LIKE ANY(split.stems))::int * ${REGION_STEM_BONUS}
+            + ${EXACT_MATCH_BONUS} AS score
+   FROM place_names JOIN places ON id = place_id
+   WHERE name = split.spelling
+   ORDER BY "isGuess", score DESC, id
+   LIMIT ${MAX_PLACE_RESULTS}`,
+);
 
 const SELECT_CITIES = `
   SELECT ${PLACE_COLUMNS}, true AS "isGuess", weight AS score
@@ -76,24 +79,27 @@ export async function findByPrefix(
 }
 
 /**
- * Places of exactly `name`; those outside the region are guesses. Region words match as prefixes,
- * and whole words rank higher: "MA" is a state before it is Marion.
+ * Places of exactly a split's name; those outside its region are guesses. Region words match as
+ * prefixes, and whole words rank higher: "MA" is a state before it is Marion.
  */
 export async function findByName(
   { pool, preferredCountryCode }: SearchContext,
-  { name, regionWords }: QuerySplit,
+  splits: QuerySplit[],
 ): Promise<ScoredPlace[]> {
-  const terms = listRegionTerms(regionWords);
+  if (splits.length === 0) return [];
+  const splitRows = splits.map(({ name, regionWords }) => {
+    const terms = listRegionTerms(regionWords);
+    return {
+      spelling: name,
+      prefixes: buildPrefixPatterns(terms),
+      words: terms.map((term) => `% ${term} %`),
+      stems: buildPrefixPatterns(terms.map((term) => term.slice(0, REGION_STEM_LENGTH))),
+    };
+  });
   const { rows } = await pool.query<ScoredPlace>({
     name: 'select_places_by_name',
     text: SELECT_BY_NAME,
-    values: [
-      name,
-      preferredCountryCode,
-      buildPrefixPatterns(terms),
-      terms.map((term) => `% ${term} %`),
-      buildPrefixPatterns(terms.map((term) => term.slice(0, REGION_STEM_LENGTH))),
-    ],
+    values: [JSON.stringify(splitRows), preferredCountryCode],
   });
   return rows;
 }

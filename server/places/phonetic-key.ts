@@ -1,6 +1,6 @@
 import Sanscript from '@indic-transliteration/sanscript';
 
-import { stripAccents } from '@/lib/contract/search-text';
+import { containsDevanagari, stripAccents } from '@/lib/contract/search-text';
 
 type Rewrite = [pattern: RegExp, replacement: string];
 
@@ -48,10 +48,6 @@ function applyRewrites(text: string, rewrites: Rewrite[]): string {
 function transliterateName(name: string): string {
   const iast = Sanscript.t(applyRewrites(name, DEVANAGARI_REWRITES), 'devanagari', 'iast');
   return applyRewrites(iast, IAST_REWRITES);
-}
-
-export function containsDevanagari(text: string): boolean {
-  return /\p{Script=Devanagari}/u.test(text);
 }
 
 /** रामपुर gives "ramapur". A name in another script is returned unchanged. */

@@ -6,6 +6,7 @@ import {
   type Place,
   type PlaceQuery,
 } from '@/lib/contract/places';
+import { containsDevanagari } from '@/lib/contract/search-text';
 
 import { findByName, findByPrefix, findLargeCities, MIN_CITY_WEIGHT } from './name-queries';
 import {
@@ -15,14 +16,13 @@ import {
   listQueryWords,
   type QuerySplit,
 } from './parse-query';
-import { containsDevanagari } from './phonetic-key';
 import type { ScoredPlace, SearchContext } from './scored-place';
 import { findByPhoneticKey, findMisspelled } from './spelling-queries';
 
 /** An exact match on the primary name of a town of 10,000 people reaches this score. */
 const CONFIDENT_SCORE = 7;
 const ANY_PLACE = { maxEditCount: 2, minWeight: 0 };
-const LARGE_CITIES = { maxEditCount: 1, minWeight: MIN_CITY_WEIGHT, isExhaustive: true };
+const LARGE_CITIES = { maxEditCount: 1, minWeight: MIN_CITY_WEIGHT };
 
 /** Matches before guesses, then by score. Of a place's duplicates, the first is kept. */
 function rankPlaces(places: ScoredPlace[], limit = MAX_PLACE_RESULTS): ScoredPlace[] {
@@ -33,48 +33,52 @@ function rankPlaces(places: ScoredPlace[], limit = MAX_PLACE_RESULTS): ScoredPla
   return sorted.filter(({ label }, index) => labels.indexOf(label) === index).slice(0, limit);
 }
 
-/** Places whose name is spelled as in `split`, inside or outside its region. */
-async function findNamesakes(context: SearchContext, split: QuerySplit): Promise<ScoredPlace[]> {
-  const places =
-    split.regionWords.length === 0
-      ? await findByPrefix(context, split.name)
-      : await findByName(context, split);
-  if (containsDevanagari(split.name)) places.push(...(await findByPhoneticKey(context, split)));
-  return places;
+/** Places whose name is spelled as in one of `splits`, inside or outside its region. */
+async function findNamesakes(context: SearchContext, splits: QuerySplit[]): Promise<ScoredPlace[]> {
+  const devanagariSplits = splits.filter(({ name }) => containsDevanagari(name));
+  return [
+    ...(await findByName(context, splits.slice(0, -1))),
+    ...(await findByPrefix(context, splits[splits.length - 1].name)),
+    ...(await findByPhoneticKey(context, devanagariSplits)),
+  ];
 }
 
-/** Places inside the region of `split` whose name is spelled differently. */
-async function findSimilar(context: SearchContext, split: QuerySplit): Promise<ScoredPlace[]> {
-  // Only one split has a one-word name, so a query gets one exhaustive search.
-  const isExhaustive = !split.name.includes(' ');
-  const places = await findMisspelled(context, split, { ...ANY_PLACE, isExhaustive });
-  if (!containsDevanagari(split.name)) places.push(...(await findByPhoneticKey(context, split)));
-  return places;
+/** Indian and Nepali places that sound like a Latin name. `findNamesakes` covers Devanagari. */
+function findHomophones(context: SearchContext, splits: QuerySplit[]): Promise<ScoredPlace[]> {
+  const latinSplits = splits.filter(({ name }) => !containsDevanagari(name));
+  return findByPhoneticKey(context, latinSplits.filter(isSpellCheckable));
+}
+
+/** Ranks `matches`, of which none is confident, with the guesses that they could hide. */
+async function addGuesses(
+  context: SearchContext,
+  splits: QuerySplit[],
+  matches: ScoredPlace[],
+): Promise<ScoredPlace[]> {
+  // A misspelled city is often the start of a village's name, so the best one keeps a row.
+  const cities = await findMisspelled(context, splits.slice(-1), LARGE_CITIES);
+  const matchLimit = MAX_PLACE_RESULTS - Math.min(cities.length, 1);
+  const homophones = matches.length < matchLimit ? await findHomophones(context, splits) : [];
+  return rankPlaces([...rankPlaces(matches, matchLimit), ...cities, ...homophones]);
 }
 
 export async function searchGazetteer(pool: Pool, { q, region }: PlaceQuery): Promise<Place[]> {
   const words = listQueryWords(q);
-  const query = words.join(' ');
-  if (query.length < MIN_PLACE_QUERY_LENGTH) return [];
+  if (words.join(' ').length < MIN_PLACE_QUERY_LENGTH) return [];
 
   const context = { pool, preferredCountryCode: region ?? '' };
   const splits = listQuerySplits(words);
-  const namesakes: ScoredPlace[] = [];
-  for (const split of splits) namesakes.push(...(await findNamesakes(context, split)));
-
+  const namesakes = await findNamesakes(context, splits);
   const matches = namesakes.filter(({ isGuess }) => !isGuess);
   if (matches.some(({ score }) => score >= CONFIDENT_SCORE)) return rankPlaces(matches);
-  if (matches.length > 0) {
-    // A misspelled city is often the start of a village's name, so the best one keeps a row.
-    const cities = await findMisspelled(context, { name: query, regionWords: [] }, LARGE_CITIES);
-    const matchLimit = MAX_PLACE_RESULTS - Math.min(cities.length, 1);
-    return rankPlaces([...rankPlaces(matches, matchLimit), ...cities]);
-  }
+  if (matches.length > 0) return addGuesses(context, splits, matches);
 
   const guesses: ScoredPlace[] = [];
-  for (const split of splits.filter(isSpellCheckable)) {
-    guesses.push(...(await findSimilar(context, split)));
+  // An exact name in another region outranks a misspelling, which a full page would cut off.
+  if (namesakes.length < MAX_PLACE_RESULTS) {
+    guesses.push(...(await findMisspelled(context, splits.filter(isSpellCheckable), ANY_PLACE)));
   }
+  guesses.push(...(await findHomophones(context, splits)));
   // The gazetteer has no streets or hospitals, but the query may name their city.
   if (guesses.length === 0) guesses.push(...(await findLargeCities(context, listPhrases(words))));
   return rankPlaces([...namesakes, ...guesses]);

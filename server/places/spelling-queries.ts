@@ -1,14 +1,11 @@
 import { MAX_PLACE_RESULTS } from '@/lib/contract/places';
+import { containsDevanagari } from '@/lib/contract/search-text';
 
 import type { QuerySplit } from './parse-query';
-import {
-  buildPhoneticKey,
-  containsDevanagari,
-  romanizeName,
-  romanizeWithoutSchwas,
-} from './phonetic-key';
+import { buildPhoneticKey, romanizeName, romanizeWithoutSchwas } from './phonetic-key';
 import {
   buildPrefixPatterns,
+  buildSplitStatement,
   EXACT_MATCH_BONUS,
   listRegionTerms,
   PLACE_COLUMNS,
@@ -25,11 +22,12 @@ const MIN_NAME_LENGTH = 4;
 /** PostgreSQL's `levenshtein` throws past 255 characters, which romanisation can reach. */
 const MAX_NAME_LENGTH = 40;
 
+/** The primary name of a town of 10,000 people. */
+const MIN_TOWN_WEIGHT = 5;
+
 export interface SpellingTolerance {
   maxEditCount: number;
   minWeight: number;
-  /** Whether a major name may differ in both its first three and its last three letters. */
-  isExhaustive: boolean;
 }
 
 /** Folds the Latin spellings of one Devanagari letter, and drops spaces and the inherent vowel. */
@@ -38,99 +36,112 @@ function foldSpelling(expression: string): string {
   return `translate(${folded}, 'wyza ', 'vij')`;
 }
 
-const IS_TRANSLITERATION = `levenshtein(${foldSpelling('name')}, ${foldSpelling('$1')}) <= 1`;
+const IS_TRANSLITERATION = `
+  levenshtein(${foldSpelling('name')}, ${foldSpelling('split.spelling')}) <= 1`;
 
-const SELECT_BY_PHONETIC_KEY = `
-  SELECT ${PLACE_COLUMNS},
-         NOT ($5 AND region_words LIKE ALL($3) AND ${IS_TRANSLITERATION}) AS "isGuess",
-         weight + (country_code = $2)::int * ${2 * PREFERRED_COUNTRY_BONUS}
-           + $5::int * ${EXACT_MATCH_BONUS}
-           - levenshtein(replace(name, 'f', 'ph'), replace($1, 'f', 'ph'))
-             * ${PENALTY_PER_PHONETIC_EDIT} AS score
-  FROM place_names JOIN places ON id = place_id
-  WHERE phonetic_key = $4 AND ($5 OR region_words LIKE ALL($3))
-  ORDER BY "isGuess", score DESC, id
-  LIMIT ${2 * MAX_PLACE_RESULTS}`;
+const SELECT_BY_PHONETIC_KEY = buildSplitStatement(
+  'spelling text, prefixes text[], key text, devanagari boolean',
+  `SELECT ${PLACE_COLUMNS},
+          NOT (split.devanagari AND region_words LIKE ALL(split.prefixes) AND ${IS_TRANSLITERATION})
+            AS "isGuess",
+          weight + (country_code = $2)::int * ${2 * PREFERRED_COUNTRY_BONUS}
+            + split.devanagari::int * ${EXACT_MATCH_BONUS}
+            - levenshtein(replace(name, 'f', 'ph'), replace(split.spelling, 'f', 'ph'))
+              * ${PENALTY_PER_PHONETIC_EDIT} AS score
+   FROM place_names JOIN places ON id = place_id
+   WHERE phonetic_key = split.key AND (split.devanagari OR region_words LIKE ALL(split.prefixes))
+   ORDER BY "isGuess", score DESC, id
+   LIMIT ${2 * MAX_PLACE_RESULTS}`,
+);
 
 function buildLengthCondition(maxDifference: string): string {
-  return `length(name) BETWEEN length($1) - ${maxDifference} AND length($1) + ${maxDifference}`;
+  const length = 'length(split.spelling)';
+  return `length(name) BETWEEN ${length} - ${maxDifference} AND ${length} + ${maxDifference}`;
 }
 
 /**
  * Each condition has an index of its own, which bounds the number of names that are compared. The
- * second compares the most names for the fewest hits, so `isExhaustive` ($6) switches it.
+ * second compares the most names for the fewest hits, so only one split of a query has it.
  */
 const CANDIDATE_CONDITIONS = [
-  `is_prominent AND left(name, 3) = left($1, 3) AND ${buildLengthCondition('1')}`,
-  `$6 AND is_major AND left(name, 1) = left($1, 1) AND ${buildLengthCondition('$4')}`,
-  `is_major AND right(name, 3) = right($1, 3) AND ${buildLengthCondition('$4')}`,
+  `is_prominent AND left(name, 3) = left(split.spelling, 3) AND ${buildLengthCondition('1')}`,
+  `split.exhaustive AND is_major AND left(name, 1) = left(split.spelling, 1)
+     AND ${buildLengthCondition('$3')}`,
+  `is_major AND right(name, 3) = right(split.spelling, 3) AND ${buildLengthCondition('$3')}`,
 ];
 
-/** Weight 5 is the primary name of a town of 10,000 people. Smaller places get one edit. */
-const EDIT_LIMIT = '(CASE WHEN weight >= 5 THEN $4 ELSE 1 END)';
+/** Places smaller than a town get one edit. */
+const EDIT_LIMIT = `(CASE WHEN weight >= ${MIN_TOWN_WEIGHT} THEN $3 ELSE 1 END)`;
 
 const SELECT_SIMILAR_NAMES = CANDIDATE_CONDITIONS.map(
   (condition) => `
     SELECT name, place_id, weight, country_code FROM place_names
-    WHERE ${condition} AND weight >= $5
-      AND levenshtein_less_equal(name, $1, ${EDIT_LIMIT}) <= ${EDIT_LIMIT}`,
+    WHERE ${condition} AND weight >= split.min_weight
+      AND levenshtein_less_equal(name, split.spelling, ${EDIT_LIMIT}) <= ${EDIT_LIMIT}`,
 ).join(' UNION ALL ');
 
-const SELECT_MISSPELLED = `
-  SELECT ${PLACE_COLUMNS}, true AS "isGuess", score
-  FROM (
-    SELECT place_id, max(
-      weight + (country_code = $2)::int * ${2 * PREFERRED_COUNTRY_BONUS}
-        - levenshtein(name, $1) * ${PENALTY_PER_EDIT}
-    ) AS score
-    FROM (${SELECT_SIMILAR_NAMES}) AS candidates
-    GROUP BY place_id
-  ) AS matches
-  JOIN places ON id = place_id
-  WHERE region_words LIKE ALL($3)
-  ORDER BY score DESC, id
-  LIMIT ${MAX_PLACE_RESULTS}`;
+const SELECT_MISSPELLED = buildSplitStatement(
+  'spelling text, prefixes text[], exhaustive boolean, min_weight real',
+  `SELECT ${PLACE_COLUMNS}, true AS "isGuess", score
+   FROM (
+     SELECT place_id, max(
+       weight + (country_code = $2)::int * ${2 * PREFERRED_COUNTRY_BONUS}
+         - levenshtein(name, split.spelling) * ${PENALTY_PER_EDIT}
+     ) AS score
+     FROM (${SELECT_SIMILAR_NAMES}) AS candidates
+     GROUP BY place_id
+   ) AS matches
+   JOIN places ON id = place_id
+   WHERE region_words LIKE ALL(split.prefixes)
+   ORDER BY score DESC, id
+   LIMIT ${MAX_PLACE_RESULTS}`,
+);
 
 /**
- * Indian and Nepali places that sound like `name`. A Latin name gives guesses inside the region.
- * A Devanagari one gives matches for its transliterations there, and guesses anywhere.
+ * Indian and Nepali places that sound like a split's name. A Latin name gives guesses inside the
+ * region. A Devanagari one gives matches for its transliterations there, and guesses anywhere.
  */
 export async function findByPhoneticKey(
   { pool, preferredCountryCode }: SearchContext,
-  { name, regionWords }: QuerySplit,
+  splits: QuerySplit[],
 ): Promise<ScoredPlace[]> {
-  if (name.length > MAX_NAME_LENGTH) return [];
+  const splitRows = splits
+    .filter(({ name }) => name.length <= MAX_NAME_LENGTH)
+    .map(({ name, regionWords }) => ({
+      spelling: romanizeWithoutSchwas(name),
+      prefixes: buildPrefixPatterns(listRegionTerms(regionWords)),
+      key: buildPhoneticKey(name),
+      devanagari: containsDevanagari(name),
+    }));
+  if (splitRows.length === 0) return [];
   const { rows } = await pool.query<ScoredPlace>({
     name: 'select_places_by_phonetic_key',
     text: SELECT_BY_PHONETIC_KEY,
-    values: [
-      romanizeWithoutSchwas(name),
-      preferredCountryCode,
-      buildPrefixPatterns(listRegionTerms(regionWords)),
-      buildPhoneticKey(name),
-      containsDevanagari(name),
-    ],
+    values: [JSON.stringify(splitRows), preferredCountryCode],
   });
   return rows;
 }
 
+/** Places inside a split's region whose name is within `maxEditCount` edits of the split's. */
 export async function findMisspelled(
   { pool, preferredCountryCode }: SearchContext,
-  { name, regionWords }: QuerySplit,
-  { maxEditCount, minWeight, isExhaustive }: SpellingTolerance,
+  splits: QuerySplit[],
+  { maxEditCount, minWeight }: SpellingTolerance,
 ): Promise<ScoredPlace[]> {
-  if (name.length < MIN_NAME_LENGTH || name.length > MAX_NAME_LENGTH) return [];
+  const splitRows = splits
+    .filter(({ name }) => name.length >= MIN_NAME_LENGTH && name.length <= MAX_NAME_LENGTH)
+    .map(({ name, regionWords }) => ({
+      spelling: romanizeName(name),
+      prefixes: buildPrefixPatterns(listRegionTerms(regionWords)),
+      exhaustive: splits.length === 1 || !name.includes(' '),
+      // To bound a long query's cost, a two-word village with a region is found only by its sound.
+      min_weight: name.includes(' ') && regionWords.length > 0 ? MIN_TOWN_WEIGHT : minWeight,
+    }));
+  if (splitRows.length === 0) return [];
   const { rows } = await pool.query<ScoredPlace>({
     name: 'select_misspelled_places',
     text: SELECT_MISSPELLED,
-    values: [
-      romanizeName(name),
-      preferredCountryCode,
-      buildPrefixPatterns(listRegionTerms(regionWords)),
-      maxEditCount,
-      minWeight,
-      isExhaustive,
-    ],
+    values: [JSON.stringify(splitRows), preferredCountryCode, maxEditCount],
   });
   return rows;
 }

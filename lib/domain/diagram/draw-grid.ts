@@ -1,5 +1,5 @@
 import { getSignOfHouse } from '@/lib/domain/astrology/zodiac';
-import { containsDevanagari } from '@/lib/domain/script/devanagari';
+import { containsDevanagari } from '@/lib/contract/search-text';
 
 import {
   createSquare,

@@ -1,4 +1,4 @@
-import { containsDevanagari } from '@/lib/domain/script/devanagari';
+import { containsDevanagari } from '@/lib/contract/search-text';
 
 import type { Box, HouseGeometry, Point } from './geometry';
 import type { HouseLabel } from './houses';

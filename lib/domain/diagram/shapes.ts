@@ -1,4 +1,4 @@
-import { containsDevanagari } from '@/lib/domain/script/devanagari';
+import { containsDevanagari } from '@/lib/contract/search-text';
 
 import type { Box, Point } from './geometry';
 

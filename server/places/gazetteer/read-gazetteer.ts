@@ -1,7 +1,7 @@
 import type { Place } from '@/lib/contract/places';
-import { stripAccents } from '@/lib/contract/search-text';
+import { containsDevanagari, stripAccents } from '@/lib/contract/search-text';
 
-import { buildRegionKey, containsDevanagari } from '../phonetic-key';
+import { buildRegionKey } from '../phonetic-key';
 import { correctProvinces } from './correct-provinces';
 import { matchLocalities } from './match-localities';
 import { estimateDistanceKm, mergeTowns, type Town } from './merge-towns';
