@@ -1,6 +1,6 @@
+// Start-up evaluates all of these. Matching and each technique of Study are imported by their own paths.
 export * from './almanac-periods';
 export * from './angles';
-export * from './annual-chart';
 export * from './birth-panchanga';
 export * from './boundaries';
 export * from './boundary-crossings';
@@ -10,7 +10,6 @@ export * from './chart-window';
 export * from './classical';
 export * from './dasha';
 export * from './day-almanac';
-export * from './houses';
 export * from './longitude-range';
 export * from './panchanga-limbs';
 export * from './resolve-placement';

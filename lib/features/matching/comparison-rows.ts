@@ -1,5 +1,6 @@
 import type { BirthProfile } from '@/lib/contract/records';
-import type { MatchRole, ResolvedException } from '@/lib/domain/astrology';
+import type { MatchRole } from '@/lib/domain/astrology';
+import type { ResolvedException } from '@/lib/domain/astrology/classical/resolve-match';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { formatUncertain } from '@/lib/platform/i18n/format-uncertain';
 import type { Locale } from '@/lib/platform/i18n/locale';

@@ -1,15 +1,17 @@
+import { MATCH_ROLES } from '@/lib/domain/astrology';
+import type { KootaException } from '@/lib/domain/astrology/classical/koota-exceptions';
 import {
   KOOTA_MAX_POINTS,
-  type KootaException,
-  listTotalSpans,
-  type MangalException,
-  MATCH_ROLES,
   MAX_KOOTA_TOTAL,
   type MoonTraits,
-  PORUTHAM_IDS,
+} from '@/lib/domain/astrology/classical/kootas';
+import type { MangalException } from '@/lib/domain/astrology/classical/mangal-exceptions';
+import { PORUTHAM_IDS } from '@/lib/domain/astrology/classical/poruthams';
+import {
+  listTotalSpans,
   type ResolvedException,
   type ResolvedKoota,
-} from '@/lib/domain/astrology';
+} from '@/lib/domain/astrology/classical/resolve-match';
 import { describeTimeSpan } from '@/lib/features/chart/birth-clock';
 import type { Locale } from '@/lib/platform/i18n/locale';
 

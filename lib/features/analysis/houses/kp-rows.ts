@@ -1,14 +1,16 @@
 import {
-  KP_LEVELS,
-  type KpLevel,
-  type KpPoint,
   locateInZodiac,
   mapUncertain,
-  type ResolvedKp,
-  type RuledArc,
   shiftLongitudeRange,
   type Uncertain,
 } from '@/lib/domain/astrology';
+import {
+  KP_LEVELS,
+  type KpLevel,
+  type KpPoint,
+  type ResolvedKp,
+  type RuledArc,
+} from '@/lib/domain/astrology/houses';
 import { formatPosition, formatPositionRange } from '@/lib/features/chart/position-text';
 import type { Fact, TableRow, Working } from '@/lib/features/chart/sections/chart-section';
 import { formatDegree } from '@/lib/platform/i18n/format-degree';

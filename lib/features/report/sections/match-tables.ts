@@ -1,11 +1,7 @@
-import {
-  CUSTOMARY_KOOTA_TOTAL,
-  MANGAL_ORIGINS,
-  MATCH_ROLES,
-  type MoonTraits,
-  type ResolvedKoota,
-  type ResolvedMangal,
-} from '@/lib/domain/astrology';
+import { MATCH_ROLES } from '@/lib/domain/astrology';
+import { CUSTOMARY_KOOTA_TOTAL, type MoonTraits } from '@/lib/domain/astrology/classical/kootas';
+import { MANGAL_ORIGINS } from '@/lib/domain/astrology/classical/mangal';
+import type { ResolvedKoota, ResolvedMangal } from '@/lib/domain/astrology/classical/resolve-match';
 import { describeKootaInput } from '@/lib/features/matching/koota-text';
 import { describeMangal } from '@/lib/features/matching/mangal-text';
 import {
