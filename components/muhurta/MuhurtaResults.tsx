@@ -76,7 +76,11 @@ export function MuhurtaResults({
           </>
         )}
       </View>
-      {hasUncertainDay && <Text variant="caption">{t('muhurta:results.uncertain')}</Text>}
+      {hasUncertainDay && (
+        <Text variant="caption" className="-mt-3">
+          {t('muhurta:results.uncertain')}
+        </Text>
+      )}
       {isComplete && count === 0 && <Notice message={t('muhurta:results.empty')} />}
       <QueryContent query={query} skeletonHeight={320}>
         {({ pages }) =>

@@ -15,6 +15,10 @@ export function EclipseFacts({ eclipse }: { eclipse: LocalEclipse }): ReactEleme
   const { kind, date, visible, phases, localPeak } = eclipse;
   // Transits and Horoscope give the global peak, which for a solar eclipse is a different time.
   const hasLocalPeak = kind === 'solar' && phases.length > 0;
+  const visibleTime = visible && formatPlaceSpan(visible, date, context);
+  const otherPhases = phases
+    .map((phase) => ({ type: phase.type, time: formatPlaceSpan(phase, date, context) }))
+    .filter(({ time }) => time !== visibleTime);
   return (
     <>
       <View className="flex-row items-center gap-3">
@@ -25,17 +29,15 @@ export function EclipseFacts({ eclipse }: { eclipse: LocalEclipse }): ReactEleme
       </View>
       <Text>
         {visible
-          ? t(`calendar:eclipses.seenAs.${visible.type}`, {
-              time: formatPlaceSpan(visible, date, context),
-            })
+          ? t(`calendar:eclipses.seenAs.${visible.type}`, { time: visibleTime })
           : t(`calendar:eclipses.unseen.${kind}`)}
       </Text>
       <View role="list" className="gap-1.5 border-t border-border pt-3">
-        {phases.map((phase) => (
+        {otherPhases.map((phase) => (
           <TimeRow
             key={phase.type}
             label={t(`calendar:eclipses.phases.${phase.type}`)}
-            time={formatPlaceSpan(phase, date, context)}
+            time={phase.time}
           />
         ))}
         <TimeRow

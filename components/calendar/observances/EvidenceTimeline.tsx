@@ -38,7 +38,8 @@ export function EvidenceTimeline({ name, span, examinedDays }: Props): ReactElem
   const daylightBands = examinedDays.map(({ day }): Band => ({
     ...getDaylight(day),
     tone: 'daylight',
-    label: formatCalendarDate(day.date, 'dayMonth'),
+    // With its month, a Hindi date is wider than the band, which then hides it.
+    label: formatCalendarDate(day.date, 'day'),
   }));
   return (
     <View className="gap-[3px]">
