@@ -16,7 +16,10 @@ interface Props {
   transits: DiagramBody[];
 }
 
-/** The transits over the birth chart, or the reason why there is no chart to draw. */
+/**
+ * The transits over the birth chart, or the reason why there is no chart to draw.
+ * Compared by value, because each day step rebuilds `transits`, even when no sign changes.
+ */
 export const NatalOverlay = memo(function NatalOverlay({
   profileChart,
   transits,
