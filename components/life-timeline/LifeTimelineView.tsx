@@ -37,7 +37,7 @@ interface Props extends LifeTimelineProps {
 export function LifeTimelineView({
   title,
   profileChart,
-  isCompact,
+  todayContent,
   lifetime,
   context,
   events,
@@ -108,13 +108,16 @@ export function LifeTimelineView({
       }
       end={
         <>
-          <RunningFactors
-            profileChart={profileChart}
-            context={context}
-            lifetime={lifetime}
-            instant={instant}
-            includesTransits={!isCompact || !selection.isToday}
-          />
+          {selection.isToday && todayContent ? (
+            todayContent
+          ) : (
+            <RunningFactors
+              profileChart={profileChart}
+              context={context}
+              lifetime={lifetime}
+              instant={instant}
+            />
+          )}
           <NearbyEvents profileId={profileChart.profile.id} events={events} date={date} />
         </>
       }

@@ -22,16 +22,9 @@ interface Props {
   context: PersonalContext;
   lifetime: TimeSpan;
   instant: Date;
-  includesTransits: boolean;
 }
 
-export function RunningFactors({
-  profileChart,
-  context,
-  lifetime,
-  instant,
-  includesTransits,
-}: Props): ReactElement {
+export function RunningFactors({ profileChart, context, lifetime, instant }: Props): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const { today } = useToday();
@@ -43,9 +36,7 @@ export function RunningFactors({
     return imminentEnd ? `${dates}\n${imminentEnd}` : dates;
   }
 
-  const factors = listPersonalFactors(profileChart.chartWindow, instant, context).filter(
-    ({ kind }) => includesTransits || kind !== 'transit',
-  );
+  const factors = listPersonalFactors(profileChart.chartWindow, instant, context);
   const title = t('forYou:timeline.running', { age: differenceInYears(instant, lifetime.from) });
   return (
     <RowGroup title={title}>

@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import type { ProfileChart } from '@/lib/features/chart/types';
 
 export const TIMELINE_SKELETON_HEIGHT = 500;
@@ -5,6 +7,6 @@ export const TIMELINE_SKELETON_HEIGHT = 500;
 export interface LifeTimelineProps {
   title: string;
   profileChart: ProfileChart;
-  /** Leaves the slow planets' houses out of today's list. */
-  isCompact?: boolean;
+  /** Replaces the list of running factors while the selected date is today. */
+  todayContent?: ReactElement;
 }

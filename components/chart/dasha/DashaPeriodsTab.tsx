@@ -7,6 +7,7 @@ import { InterpretationLinks } from '@/components/interpretations/Interpretation
 import { LazyLifeTimeline } from '@/components/life-timeline/LazyLifeTimeline';
 import { DeferredMount } from '@/components/ui/DeferredMount';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { clampToBirth } from '@/lib/domain/astrology';
 import {
   listPossibleSubjects,
   resolveMahadashaSubjects,
@@ -14,7 +15,8 @@ import {
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { useDeviceNoon } from '@/lib/platform/clock/use-device-noon';
 
-import { DashaTimelineView } from './DashaTimelineView';
+import { DashaPeriodList } from './DashaPeriodList';
+import { RunningPeriodsCard } from './RunningPeriodsCard';
 
 export function DashaPeriodsTab({
   profileChart,
@@ -27,17 +29,21 @@ export function DashaPeriodsTab({
   if (!dashas) return null;
 
   const subjects = listPossibleSubjects(resolveMahadashaSubjects(chartWindow, dashas, now));
+  const periodProps = { profileChart, timeline: dashas, now: clampToBirth(now, chartWindow) };
   return (
     <>
-      <LazyLifeTimeline isCompact title={t('timeline.title')} profileChart={profileChart} />
+      <LazyLifeTimeline
+        title={t('timeline.title')}
+        profileChart={profileChart}
+        todayContent={
+          <>
+            <RunningPeriodsCard {...periodProps} />
+            <InterpretationLinks profileId={profileChart.profile.id} subjects={subjects} />
+          </>
+        }
+      />
       <DeferredMount fallback={<Skeleton />}>
-        <DashaTimelineView
-          profileChart={profileChart}
-          timeline={dashas}
-          title={t('chart:dasha.title')}
-        >
-          <InterpretationLinks profileId={profileChart.profile.id} subjects={subjects} />
-        </DashaTimelineView>
+        <DashaPeriodList {...periodProps} title={t('chart:dasha.title')} />
       </DeferredMount>
       <MethodCaption options={chartWindow.options} />
       <GlossaryLinks terms={['dasha', 'vimshottari', 'dasha-year']} />

@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { ProgressMeter } from '@/components/ui/ProgressMeter';
 import { Text } from '@/components/ui/Text';
 import { type DashaTimeline, sumDashaYears } from '@/lib/domain/astrology';
-import { formatDashaDate } from '@/lib/features/chart/dasha-text';
+import { formatDashaDate, hasDateRanges } from '@/lib/features/chart/dasha-text';
 import { buildRunningPeriods } from '@/lib/features/chart/running-periods';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { useLocale } from '@/lib/platform/settings/use-locale';
@@ -60,6 +60,11 @@ export function RunningPeriodsCard({ profileChart, timeline, now }: Props): Reac
           </View>
         </View>
       ))}
+      {hasDateRanges(timeline) && (
+        <Text variant="caption" className="mt-2 border-t border-border pt-2">
+          {t('dasha.rangesNote')}
+        </Text>
+      )}
     </Card>
   );
 }

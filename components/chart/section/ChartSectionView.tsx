@@ -19,7 +19,6 @@ function BlockView({
   block,
   ...options
 }: SectionTableOptions & { block: SectionBlock }): ReactElement {
-  const { t } = useLocale();
   const { profileChart } = options;
   switch (block.kind) {
     case 'table':
@@ -29,13 +28,7 @@ function BlockView({
     case 'diagram':
       return <ChartDiagram {...block.content} title={block.title} legend="marks" />;
     case 'dashas':
-      return (
-        <DashaTimelineView
-          profileChart={profileChart}
-          timeline={block.timeline}
-          title={t('chart:dasha.periods')}
-        />
-      );
+      return <DashaTimelineView profileChart={profileChart} timeline={block.timeline} />;
     case 'facts':
       return <FactList profileChart={profileChart} facts={block.facts} />;
     case 'notice':

@@ -21,6 +21,13 @@ test('a tap in Dasha’s timeline shows what was running at that age', async () 
   expect(await screen.findByText('Saturn return')).toBeVisible();
 });
 
+test('Dasha shows today’s periods in one card', async () => {
+  await renderTimeline('/?tab=dasha');
+
+  expect(screen.getByText('Running now')).toBeVisible();
+  expect(screen.queryByText(/^Running on this date/)).toBeNull();
+});
+
 test('"Next change" moves to the next sub-period', async () => {
   await renderTimeline('/timeline');
 
