@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ArticleLink } from '@/components/glossary/ArticleLink';
 import { openRoute } from '@/components/navigation/open-route';
 import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
 
 import { ActiveProfileButton } from './ActiveProfileButton';
 import { updateSignSettings } from './reading-navigation';
@@ -14,22 +15,25 @@ import type { SignProps } from './SignSheet';
 export function SignFootnote({ followedChart, hasProfile }: SignProps): ReactElement {
   const { t } = useTranslation('horoscope');
   return (
-    <View className="-my-2 flex-row flex-wrap items-center justify-between gap-x-3">
-      <ArticleLink article="sidereal-and-western" label={t('sidereal.link')} />
-      {hasProfile ? (
-        <ActiveProfileButton
-          isFollowingProfile={followedChart !== null}
-          onPress={() => updateSignSettings({ horoscopeSign: null })}
-        />
-      ) : (
-        <Button
-          variant="plain"
-          icon="person-add-outline"
-          label={t('addProfile')}
-          className="max-w-full px-0"
-          onPress={() => openRoute('/profile/new')}
-        />
-      )}
+    <View className="-mb-2">
+      <Text variant="caption">{t('sidereal.note')}</Text>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <ArticleLink article="sidereal-and-western" label={t('sidereal.link')} />
+        {hasProfile ? (
+          <ActiveProfileButton
+            isFollowingProfile={followedChart !== null}
+            onPress={() => updateSignSettings({ horoscopeSign: null })}
+          />
+        ) : (
+          <Button
+            variant="plain"
+            icon="person-add-outline"
+            label={t('addProfile')}
+            className="max-w-full px-0"
+            onPress={() => openRoute('/profile/new')}
+          />
+        )}
+      </View>
     </View>
   );
 }

@@ -176,7 +176,7 @@ test('the first review sheet says that continuing sends the history', async () =
   await renderChat();
   await submitMessage('What is Rahu?');
 
-  expect(await screen.findByText(/takes the recent ones along/)).toBeVisible();
+  expect(await screen.findByText(/Recent messages are sent again with each new one/)).toBeVisible();
 });
 
 test('the screen and the review sheet name the owner of the chart', async () => {
