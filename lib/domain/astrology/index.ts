@@ -1,6 +1,7 @@
-// Start-up evaluates all of these. Matching and each technique of Study are imported by their own paths.
+// Start-up evaluates every module here, so Study contributes only its public functions.
 export * from './almanac-periods';
 export * from './angles';
+export { findSolarReturn } from './annual-chart';
 export * from './birth-panchanga';
 export * from './boundaries';
 export * from './boundary-crossings';
@@ -8,8 +9,11 @@ export * from './calculation-options';
 export * from './cast-chart';
 export * from './chart-window';
 export * from './classical';
+export { computeAshtakavargaPoints } from './classical/ashtakavarga';
+export { computeShadbala } from './classical/shadbala/compute-shadbala';
 export * from './dasha';
 export * from './day-almanac';
+export { computePlacidusCusps } from './houses/cusps';
 export * from './longitude-range';
 export * from './panchanga-limbs';
 export * from './resolve-placement';
