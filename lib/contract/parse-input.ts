@@ -9,10 +9,24 @@ export function parseIfValid<Output>(
   return result.success ? result.output : undefined;
 }
 
-function describeRule({ kind, type, expected, input }: v.GenericIssue): string {
+/** By issue type, the words that precede the issue's `expected`, such as ">=10". */
+const RULE_SUBJECTS: Partial<Record<string, string>> = {
+  includes: 'text that includes',
+  length: 'a length of',
+  max_code_points: 'a length',
+  max_length: 'a length',
+  max_value: 'a value',
+  min_code_points: 'a length',
+  min_length: 'a length',
+  min_value: 'a value',
+  regex: 'text that matches',
+};
+
+function describeRule({ type, expected, input }: v.GenericIssue): string {
   if (input === undefined) return 'Required';
-  if (kind === 'schema') return `Expected ${expected}`;
-  return expected ? `Expected ${type} ${expected}` : `Expected ${type}`;
+  if (type === 'non_empty') return 'Expected a non-empty value';
+  const subject = RULE_SUBJECTS[type];
+  return subject ? `Expected ${subject} ${expected}` : `Expected ${expected ?? type}`;
 }
 
 /** Valibot's own messages quote the rejected value, which can be a password. These name only the rule. */
