@@ -22,7 +22,7 @@ function createTypedTextSchema(maxLength: number, { t }: Locale): v.GenericSchem
     v.string(),
     v.trim(),
     v.maxCodePoints(maxLength, ({ input }) =>
-      t('journal:errors.tooLong', { maxLength, length: input.length }),
+      t('journal:errors.tooLong', { maxLength, length: [...input].length }),
     ),
   );
 }

@@ -27,6 +27,10 @@ test('a longer answer is rejected with its length and the limit', () => {
   });
 });
 
+test('an emoji counts as one character in the reported length', () => {
+  expect(parseAnswer('🌙'.repeat(10_001)).errors.text).toContain('10,001');
+});
+
 test('a blank answer is rejected', () => {
   expect(parseAnswer(' \n').errors).toEqual({ text: 'Write something before you save.' });
 });
