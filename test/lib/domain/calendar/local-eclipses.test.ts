@@ -9,6 +9,8 @@ import {
   localizeEclipse,
 } from '@/lib/domain/calendar';
 import { addCalendarDays } from '@/lib/domain/time/calendar-date';
+import publishedContacts from '@/test/fixtures/reference/solar-eclipse-contacts.json';
+import { getSecondsError } from '@/test/support/tolerances';
 
 const DALLAS = { latitude: 32.78, longitude: -96.8, zone: 'America/Chicago' };
 const NEW_YORK = { latitude: 40.71, longitude: -74.01, zone: 'America/New_York' };
@@ -30,6 +32,20 @@ test('the phases of 8 April 2024 in Dallas have the times published in the press
     ['total', '13:40', '13:44'],
   ]);
 });
+
+test.each(publishedContacts.cases)(
+  'the contacts of $date at $latitude, $longitude are within 15 s of EclipseWise',
+  ({ date, latitude, longitude, phases: expectedPhases }) => {
+    const { phases } = findLocalEclipse(date, { latitude, longitude, zone: 'Etc/UTC' });
+
+    const errors = expectedPhases.flatMap((expected) => {
+      const { from, to } = phases.find(({ type }) => type === expected.type);
+      return [getSecondsError(from, expected.from), getSecondsError(to, expected.to)];
+    });
+
+    expect(Math.max(...errors)).toBeLessThan(15);
+  },
+);
 
 test('a total solar eclipse is partial outside its path', () => {
   expect(findLocalEclipse('2024-04-08', NEW_YORK)).toMatchObject({
