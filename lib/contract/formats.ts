@@ -73,7 +73,7 @@ export function createUrlSchema(prefixPattern: RegExp, message: string): v.Gener
   );
 }
 
-/** `v.object` takes an array for an object with no keys, which passes if every key is optional. */
+/** `v.object` accepts an array as an object, so the array passes if every key is optional. */
 export function refuseArrays<Output>(
   schema: v.GenericSchema<unknown, Output>,
 ): v.GenericSchema<unknown, Output> {

@@ -13,7 +13,7 @@ interface EntryChange {
   newId: string;
 }
 
-/** Saves a new entry if `original` is hidden: an account can take over what the guest is drafting. */
+/** Saves under `newId` if `original` has since moved to an account other than `userId`. */
 export async function saveEntry(
   scope: { database: Database; createId: () => string },
   change: EntryChange,

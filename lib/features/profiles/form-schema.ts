@@ -15,7 +15,7 @@ import type { BirthFormValues } from './form-values';
 
 export type ProfileDraft = Omit<BirthProfile, 'id' | 'createdAt' | 'updatedAt'>;
 
-/** A step towards a field of the form. `v.forward` cannot reach it, because ParsedBirth lacks it. */
+/** One segment of an issue's path. `v.forward` accepts only keys of ParsedBirth, not the form's. */
 function createPathItem(key: string): v.UnknownPathItem {
   return { type: 'unknown', origin: 'value', key, input: undefined, value: undefined };
 }

@@ -38,7 +38,7 @@ interface Registration<Fields extends PersistedFields = PersistedFields> {
   fields: Fields;
   /** Adds the guest's typed text to the store before `adoptGuestState` deletes the guest's values. */
   adoptGuestValues?(values: FieldValues<NoInfer<Fields>>): unknown;
-  /** For a store keyed by record id. By default, of two keys that become equal only one stays. */
+  /** Merges the values of keys that `newIds` makes equal. The default keeps only the last. */
   replaceIds?(values: FieldValues<NoInfer<Fields>>, newIds: IdMap): FieldValues<NoInfer<Fields>>;
 }
 
