@@ -78,6 +78,11 @@ export async function findByPrefix(
   return rows;
 }
 
+/** Counts code points, because PostgreSQL refuses JSON with an unpaired surrogate. */
+function getRegionStem(term: string): string {
+  return [...term].slice(0, REGION_STEM_LENGTH).join('');
+}
+
 /**
  * Places of exactly a split's name; those outside its region are guesses. Region words match as
  * prefixes, and whole words rank higher: "MA" is a state before it is Marion.
@@ -93,7 +98,7 @@ export async function findByName(
       spelling: name,
       prefixes: buildPrefixPatterns(terms),
       words: terms.map((term) => `% ${term} %`),
-      stems: buildPrefixPatterns(terms.map((term) => term.slice(0, REGION_STEM_LENGTH))),
+      stems: buildPrefixPatterns(terms.map(getRegionStem)),
     };
   });
   const { rows } = await pool.query<ScoredPlace>({

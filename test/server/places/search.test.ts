@@ -165,6 +165,10 @@ test('an airport code does not match its city', async () => {
   expect(await searchLabels('Goa')).not.toContain('Genoa, Liguria, Italy');
 });
 
+test('a region whose fourth character is a surrogate pair is searched', async () => {
+  expect((await searchLabels('Tokyo 東京都𠮷田'))[0]).toBe('Tokyo, Japan');
+});
+
 test('a common name returns ten results', async () => {
   expect(await searchPlaces('Springfield')).toHaveLength(10);
 });
