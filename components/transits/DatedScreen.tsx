@@ -5,11 +5,7 @@ import { useLinkedDate } from '@/components/navigation/use-linked-date';
 import { DateBar } from '@/components/pickers/DateBar';
 import { UnsupportedDateNotice } from '@/components/pickers/UnsupportedDateNotice';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
-import {
-  BLOCK_LAYOUT_CLASS,
-  useScreenContentStyle,
-  type ScreenWidth,
-} from '@/components/ui/use-screen-content-style';
+import { useScreenContentStyle, type ScreenWidth } from '@/components/ui/use-screen-content-style';
 import { clampToSupportedDate } from '@/lib/domain/time/supported-dates';
 
 const STICKY_CHILD_INDICES = [1];
@@ -42,7 +38,6 @@ export function DatedScreen({ today, width, title, tabs, footer, children }: Pro
       keyboardShouldPersistTaps="handled"
       // With large text a sticky bar would cover a third of the screen.
       stickyHeaderIndices={isLargeText ? undefined : STICKY_CHILD_INDICES}
-      contentContainerClassName={BLOCK_LAYOUT_CLASS}
       contentContainerStyle={contentStyle}
     >
       {title}

@@ -8,11 +8,7 @@ import {
 import { View } from 'react-native';
 
 import { KeyboardAwareScrollView } from './keyboard';
-import {
-  BLOCK_LAYOUT_CLASS,
-  useScreenContentStyle,
-  type ScreenWidth,
-} from './use-screen-content-style';
+import { useScreenContentStyle, type ScreenWidth } from './use-screen-content-style';
 
 interface Props extends PropsWithChildren {
   width?: ScreenWidth;
@@ -41,7 +37,6 @@ export function Screen({
       bottomOffset={keyboardClearance}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
-      className={BLOCK_LAYOUT_CLASS}
     >
       <View className="gap-3" style={contentStyle}>
         {children}

@@ -7,12 +7,6 @@ import { useBottomInset } from './use-bottom-inset';
 /** `column` suits prose, forms and lists; `page` suits screens with two columns. */
 export type ScreenWidth = 'column' | 'page';
 
-/**
- * For one wrapper of a screen's content. Under an unbroken chain of flex containers, Chromium lays
- * out the whole page again when one text changes.
- */
-export const BLOCK_LAYOUT_CLASS = 'web:block';
-
 /** The `contentContainerStyle` of a screen's ScrollView or FlatList. */
 export function useScreenContentStyle(width: ScreenWidth = 'column'): ViewStyle {
   return {
