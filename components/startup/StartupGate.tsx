@@ -1,6 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
-import { preventAutoHideAsync } from 'expo-splash-screen';
 import { useDeferredValue, useEffect, type PropsWithChildren, type ReactNode } from 'react';
 
 import { StorageErrorScreen } from '@/components/errors/StorageErrorScreen';
@@ -14,9 +13,6 @@ const FONT_ASSETS = {
   [FONT_FAMILIES.mono]: require('@/assets/fonts/FiraCode_400Regular.ttf'),
   ...Ionicons.font,
 };
-
-// On a phone the router renders nothing at first, so the first screen hides the splash screen.
-void preventAutoHideAsync();
 
 /** Renders nothing until fonts, settings and the database are ready. */
 export function StartupGate({ children }: PropsWithChildren): ReactNode {
