@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
@@ -28,7 +28,8 @@ export function BirthTimeExplorer({ profileChart }: { profileChart: ProfileChart
   const locale = useLocale();
   const { profile, chartWindow } = profileChart;
   const events = useLifeEvents(profile.id);
-  const widenedChart = widenExactWindow(profileChart);
+  // The compiler would cast this window again whenever the state of `events` changes.
+  const widenedChart = useMemo(() => widenExactWindow(profileChart), [profileChart]);
   const { tracks, constantFindings, changingFindings } = buildExplorerContent(widenedChart, locale);
   const offsetNote = describeUnsureOffset(profileChart, locale);
   const profileNote = isExactWindow(chartWindow)

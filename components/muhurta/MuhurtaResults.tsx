@@ -1,5 +1,5 @@
 import { hashKey } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Announcement } from '@/components/ui/Announcement';
@@ -29,10 +29,14 @@ export function MuhurtaResults({
   const { t } = locale;
   const options = useCalculationOptions();
   // Nakshatras follow the user's ayanamsa, as on the day's screen and in their charts.
-  const luminaries =
-    options.ayanamsa === DEFAULT_CALCULATION_OPTIONS.ayanamsa
-      ? calendar.luminaries
-      : createLuminaries(options);
+  // The compiler does not memoise this value, so each render would discard its cached samples.
+  const luminaries = useMemo(
+    () =>
+      options.ayanamsa === DEFAULT_CALCULATION_OPTIONS.ayanamsa
+        ? calendar.luminaries
+        : createLuminaries(options),
+    [calendar, options],
+  );
   const key = ['muhurta', calendar.place, options.ayanamsa, range, criteria.rules];
   // Stored as a hash, so that changing any criterion starts the new search.
   const [stoppedHash, setStoppedHash] = useState<string | null>(null);

@@ -87,6 +87,12 @@ test('releasing the thumb reports its final value', () => {
   expect(handleChange).toHaveBeenLastCalledWith(90);
 });
 
+test('releasing the thumb moves the cursor even if the worklet received no event', () => {
+  fireSliderEvent('onRNCSliderSlidingStart', 60);
+  fireSliderEvent('onRNCSliderSlidingComplete', 90);
+  expectCursorOffset(180);
+});
+
 test('the cursor follows the value again after a drag', () => {
   fireSliderEvent('onRNCSliderSlidingStart', 60);
   fireSliderEvent('onRNCSliderSlidingComplete', 90);
