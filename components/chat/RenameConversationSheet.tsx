@@ -22,7 +22,7 @@ export function RenameConversationSheet({ conversation, onClose }: Props): React
   const { t } = useTranslation(['chat', 'common']);
   const locale = useLocale();
   const renaming = useLocalMutation(renameConversation);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: standardSchemaResolver(createTitleFormSchema(locale)),
     defaultValues: { title: conversation.title },
   });
@@ -35,6 +35,7 @@ export function RenameConversationSheet({ conversation, onClose }: Props): React
       title={t('rename.title')}
       confirmLabel={t('common:actions.save')}
       isBusy={renaming.isPending}
+      hasUnsavedInput={formState.isDirty}
       error={
         renaming.isError
           ? describeStorageError(renaming.error, t('common:errors.saveFailed'), locale)

@@ -20,6 +20,7 @@ interface Props extends PropsWithChildren {
   isCancelDisabled?: boolean;
   isConfirmDisabled?: boolean;
   isContentDraggable?: boolean;
+  hasUnsavedInput?: boolean;
   error?: string;
 }
 
@@ -35,6 +36,7 @@ export function ConfirmSheet({
   isCancelDisabled = isBusy,
   isConfirmDisabled,
   isContentDraggable,
+  hasUnsavedInput,
   error,
   children,
 }: Props): ReactElement {
@@ -64,6 +66,7 @@ export function ConfirmSheet({
       onClose={onCancel}
       isCloseDisabled={isCancelDisabled}
       isContentDraggable={isContentDraggable}
+      hasUnsavedInput={hasUnsavedInput}
       footer={actions}
     >
       {message ? <Text variant="prose">{message}</Text> : null}

@@ -28,6 +28,8 @@ interface Props extends PropsWithChildren {
   onClose: () => void;
   /** Ignores the user's requests to close. A change of route still calls `onClose`. */
   isCloseDisabled?: boolean;
+  /** Stops a drag or a tap on the scrim, which may be accidental, from closing the layer. */
+  hasUnsavedInput?: boolean;
 }
 
 /** A dialog over a scrim. A drag, the scrim, Escape and Android's back button all close it. */
@@ -36,6 +38,7 @@ export function ModalLayer({
   edge,
   onClose,
   isCloseDisabled,
+  hasUnsavedInput,
   children,
 }: Props): ReactElement {
   const closeOuterLayers = useCloseModalLayers();
@@ -73,12 +76,12 @@ export function ModalLayer({
   function dismissKeyboardOrClose(): void {
     // The iOS number pad has no key that hides it, and closing the dialog would discard the input.
     if (Keyboard.isVisible()) Keyboard.dismiss();
-    else requestClose();
+    else if (!hasUnsavedInput) requestClose();
   }
 
   const motion = useLayerMotionState({
     edge,
-    isDragEnabled: !isCloseDisabled,
+    isDragEnabled: !isCloseDisabled && !hasUnsavedInput,
     onExit: dismissKeyboardOrClose,
   });
 

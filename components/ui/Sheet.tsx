@@ -19,6 +19,8 @@ interface Props extends PropsWithChildren {
   title: string;
   onClose: () => void;
   isCloseDisabled?: boolean;
+  /** Set to true while closing would discard typed text. */
+  hasUnsavedInput?: boolean;
   /** Actions that stay visible under the scrolling content. */
   footer?: ReactNode;
   /** Set to false when the content is a list that scrolls itself. */
@@ -32,6 +34,7 @@ export function Sheet({
   title,
   onClose,
   isCloseDisabled,
+  hasUnsavedInput,
   footer,
   isScrollable = true,
   isContentDraggable,
@@ -44,7 +47,13 @@ export function Sheet({
   const marginTop = insets.top + SPACING.gutter * 2;
   const paddingBottom = isCentered ? 0 : insets.bottom;
   return (
-    <ModalLayer label={title} edge="bottom" onClose={onClose} isCloseDisabled={isCloseDisabled}>
+    <ModalLayer
+      label={title}
+      edge="bottom"
+      onClose={onClose}
+      isCloseDisabled={isCloseDisabled}
+      hasUnsavedInput={hasUnsavedInput}
+    >
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-paddingBottom}

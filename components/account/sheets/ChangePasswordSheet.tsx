@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -26,12 +27,14 @@ export function ChangePasswordSheet({ onClose }: { onClose: () => void }): React
       showToast({ message: t('password.changed') });
     },
   });
+  const { isDirty } = useFormState({ control: form.control });
 
   return (
     <ConfirmSheet
       title={t('password.action')}
       confirmLabel={t('password.confirm')}
       isBusy={form.isSubmitting}
+      hasUnsavedInput={isDirty}
       error={form.errorMessage}
       onConfirm={form.submitForm}
       onCancel={onClose}

@@ -1,3 +1,4 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import {
@@ -6,15 +7,19 @@ import {
   Dimensions,
   FlatList,
   Keyboard,
+  TextInput,
 } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { ChangePasswordSheet } from '@/components/account/sheets/ChangePasswordSheet';
+import { RenameConversationSheet } from '@/components/chat/RenameConversationSheet';
 import { TileDrawer } from '@/components/navigation/TileDrawer';
 import { ReminderTimeSheet } from '@/components/reminders/ReminderTimeSheet';
 import { renderDraggableScrollView } from '@/components/ui/DraggableScrollView';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { ServicesContext } from '@/lib/platform/services/services-context';
 
 const PANEL_SIZE = 300;
 const LONG_DRAG = { translationY: 200, velocityY: 0 };
@@ -194,6 +199,56 @@ describe('a sheet stays open after', () => {
     await dragPanel('content-drag', LONG_DRAG);
 
     expectOpenSheet();
+  });
+});
+
+describe.each([
+  ['rename', RenameConversationSheet, { conversation: { title: 'Moon' } }],
+  ['password', ChangePasswordSheet, {}],
+])('the %s sheet', (_name, FormSheet, props) => {
+  async function typeIntoFirstInput() {
+    fireEvent.changeText(screen.UNSAFE_getAllByType(TextInput)[0], 'Typed text');
+    await finishAnimations();
+  }
+
+  beforeEach(() =>
+    renderLayer(
+      <ServicesContext value={{}}>
+        <QueryClientProvider client={new QueryClient()}>
+          <FormSheet {...props} onClose={onClose} />
+        </QueryClientProvider>
+      </ServicesContext>,
+    ),
+  );
+
+  test('without typed text closes after a drag', async () => {
+    await dragPanel('content-drag', LONG_DRAG);
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  test('with typed text stays open after a drag', async () => {
+    await typeIntoFirstInput();
+
+    await dragPanel('content-drag', LONG_DRAG);
+
+    expect(onClose).not.toHaveBeenCalled();
+  });
+
+  test('with typed text stays open after a tap on the scrim', async () => {
+    await typeIntoFirstInput();
+
+    fireEvent(screen.getByTestId('scrim', { includeHiddenElements: true }), 'responderRelease');
+
+    expect(onClose).not.toHaveBeenCalled();
+  });
+
+  test('with typed text closes on Cancel', async () => {
+    await typeIntoFirstInput();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+
+    expect(onClose).toHaveBeenCalledTimes(1);
   });
 });
 
