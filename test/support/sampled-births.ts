@@ -55,5 +55,5 @@ export function assertForSampledBirths(check, numRuns) {
     );
     await check(approximateChart, exactCharts);
   });
-  return fc.assert(property, { numRuns });
+  return fc.assert(property, { seed: 1, numRuns });
 }

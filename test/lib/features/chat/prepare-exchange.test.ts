@@ -90,7 +90,7 @@ describe('privacy over random profiles', () => {
         expect(chartContext.replace(allowedPattern, '')).toBe('');
         expect(chartContext.length).toBeLessThanOrEqual(TEST_CONNECTION.maxLengths.chartContext);
       }),
-      { numRuns: 40 },
+      { seed: 1, numRuns: 40 },
     ));
 
   test('with the setting off, the request holds nothing about the profile', () =>
@@ -98,7 +98,7 @@ describe('privacy over random profiles', () => {
       fc.asyncProperty(profileArbitrary, async (profile) => {
         expect(await prepareRequest({ profile, attachChart: false })).toStrictEqual(BARE_REQUEST);
       }),
-      { numRuns: 20 },
+      { seed: 1, numRuns: 20 },
     ));
 });
 

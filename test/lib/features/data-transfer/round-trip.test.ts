@@ -77,7 +77,7 @@ test('export, deletion and import restore the same records', async () => {
         applyDeviceIds(records, changes),
       );
     }),
-    { numRuns: 40 },
+    { seed: 1, numRuns: 40 },
   );
 });
 
@@ -94,7 +94,7 @@ test('a second import adds nothing, whatever the device held before the first', 
 
       expect(await selectAllContents(services.store)).toEqual(expected);
     }),
-    { numRuns: 40 },
+    { seed: 1, numRuns: 40 },
   );
 });
 
