@@ -14,6 +14,7 @@ import {
   createPlaceInput,
   type PlaceInput,
 } from '@/lib/features/pickers/place-input';
+import { useIsOnline } from '@/lib/platform/query/use-is-online';
 import { useServices } from '@/lib/platform/services/services-context';
 
 import { ManualPlaceFields, type PlaceInputProps } from './ManualPlaceFields';
@@ -35,6 +36,7 @@ export function PlaceFields({
   const { value, onChange, bindings } = inputProps;
   const { t } = useTranslation('pickers');
   const { location } = useServices();
+  const isOnline = useIsOnline();
   const detection = useMutation({ mutationFn: () => location.getCurrentLocation() });
   const isDenied = detection.data?.status === 'denied';
   const hasDetectionFailed = isDenied || detection.isError;
@@ -43,6 +45,7 @@ export function PlaceFields({
   const [isManualEntryChosen, setIsManualEntryChosen] = useState(false);
   const isManualEntryVisible =
     isManualEntryChosen ||
+    !isOnline ||
     hasDetectionFailed ||
     (value.source !== 'search' && value.latitude !== '') ||
     Object.entries(bindings).some(([name, binding]) => name !== 'search' && binding.error);

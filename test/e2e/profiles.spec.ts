@@ -160,6 +160,7 @@ test.describe('a new profile', () => {
   }) => {
     await expect(getSaveButton(page)).toBeVisible();
     await context.setOffline(true);
+    await expect(getEditorField(page, 'Latitude')).toBeVisible();
 
     await getEditorField(page, 'Search for a place').fill('Delhi');
     await fillProfileForm(page);
