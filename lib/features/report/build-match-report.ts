@@ -1,11 +1,7 @@
-import { MATCH_ROLES, type MatchRole } from '@/lib/domain/astrology';
+import { isExactWindow, MATCH_ROLES, type MatchRole } from '@/lib/domain/astrology';
 import { formatBirthLine } from '@/lib/features/chart/birth-line';
 import { describeMethod } from '@/lib/features/chart/describe-method';
-import {
-  getMatchNames,
-  isMatchUncertain,
-  type ProfileMatch,
-} from '@/lib/features/matching/profile-match';
+import { getMatchNames, type ProfileMatch } from '@/lib/features/matching/profile-match';
 import type { Locale } from '@/lib/platform/i18n/locale';
 
 import { buildDocument, type ReportDocument } from './document';
@@ -46,6 +42,7 @@ export function buildMatchReport(
   const { t } = locale;
   const title = t('matching:report.documentTitle', getMatchNames(match));
   const method = describeMethod(match.charts.bride.chartWindow.options, locale);
+  const areBirthsExact = MATCH_ROLES.every((role) => isExactWindow(match.charts[role].chartWindow));
   const body = html`<header>
       ${renderMasthead(now, locale)}
       <h1>${title}</h1>
@@ -56,7 +53,7 @@ export function buildMatchReport(
     ${renderPoruthams(match, locale)} ${renderMangal(match, locale)}
     <section>
       <footer class="muted">
-        ${isMatchUncertain(match) ? html`<p>${t('matching:uncertain')}</p>` : null}
+        ${areBirthsExact ? null : html`<p>${t('matching:uncertain')}</p>`}
         <p>${t('chart:methodCaption', { method })}</p>
         <p>${t('disclaimer')}</p>
       </footer>

@@ -56,7 +56,7 @@ export function renderKootas(match: ProfileMatch, locale: Locale): SafeHtml {
       ${t('matching:report.custom', { points: CUSTOMARY_KOOTA_TOTAL })} ${t('matching:report.note')}
     </p>
     ${renderReportTable([columns.koota, ...listNames(match), columns.points, columns.question], rows)}
-    <p class="muted">${t('matching:rule')}</p>
+    <p class="muted">${t('matching:rule')} ${t('matching:report.varnaNote')}</p>
   </section>`;
 }
 

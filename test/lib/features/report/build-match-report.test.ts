@@ -30,8 +30,27 @@ test.each([
   'Stri Dirgha',
   'Needs a birth time',
   'never a verdict',
+  'nothing of anyone’s caste',
 ])('the report states "%s"', (text) => {
   expect(buildHtml()).toContain(text);
+});
+
+test('an "or" is explained when only the house of Mars is uncertain', async () => {
+  const groom = await computeProfileChart(
+    buildProfile({
+      birthDate: '1962-11-03',
+      birthTime: '21:10',
+      timeCertainty: 'approximate',
+      timeToleranceMin: 30,
+      latitude: 18.52,
+      longitude: 73.86,
+    }),
+  );
+  const input = { match: matchProfiles({ ...match.charts, groom }), hasBirthDetails: false };
+
+  const { html } = buildMatchReport(input, locale, new Date('2027-01-01T12:00Z'));
+
+  expect(html).toContain('depends on the exact birth time');
 });
 
 test('markup in a name stays text', () => {
