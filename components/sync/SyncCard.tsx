@@ -13,6 +13,7 @@ import { useSyncStatus, type SyncSummary } from '@/lib/features/account/use-sync
 import { requestSync, type SyncStatus } from '@/lib/features/sync/sync-runner';
 import { describeServerFault } from '@/lib/platform/api-client/describe-failure';
 import { useIsOnline } from '@/lib/platform/query/use-is-online';
+import { TokenReadError } from '@/lib/platform/services/device';
 import { useLocale } from '@/lib/platform/settings/use-locale';
 import { isDatabaseDamage } from '@/lib/platform/storage/database-damage';
 import { mergeClasses } from '@/lib/platform/theme/merge-classes';
@@ -24,6 +25,7 @@ const SYNC_STATES = {
   connection: { icon: 'cloud-offline-outline', isProblem: true },
   storage: { icon: 'alert-circle-outline', isProblem: true },
   damage: { icon: 'alert-circle-outline', isProblem: true },
+  keychain: { icon: 'alert-circle-outline', isProblem: true },
   record_limit: { icon: 'alert-circle-outline', isProblem: true },
   malformed: { icon: 'alert-circle-outline', isProblem: true },
 } satisfies Record<string, { icon: IconGlyph; isProblem: boolean }>;
@@ -36,6 +38,7 @@ function getSyncState(
   if (!isOnline) return 'connection';
   if (isSyncing) return 'syncing';
   if (problem === 'storage' && isDatabaseDamage(error)) return 'damage';
+  if (problem === 'storage' && error instanceof TokenReadError) return 'keychain';
   return problem ?? (hasPendingChanges ? 'pending' : 'synced');
 }
 

@@ -34,6 +34,8 @@ import {
 import { getLocale } from '@/lib/platform/settings/use-locale';
 import { dismissToast, showToast } from '@/lib/platform/toast/toast-store';
 
+import { UnconfirmedRequestError } from './unconfirmed-requests';
+
 /** A failure is ignored, because every signed-out launch repeats the deletion. */
 async function discardToken(tokenStorage: TokenStorage): Promise<void> {
   await tokenStorage.deleteToken().catch(() => undefined);
@@ -152,8 +154,11 @@ export function changePassword(
   const userId = getSignedInId();
   return runRevokingRequest(services, userId, async (token) => {
     const session = await services.backend.changePassword(token, passwords);
-    if (getSignedInId() === userId) await services.tokenStorage.setToken(session.token);
-    else revokeToken(services, session.token);
+    if (getSignedInId() !== userId) return revokeToken(services, session.token);
+    await services.tokenStorage.setToken(session.token).catch(() => {
+      // As after a lost reply, the password has changed and the stored token is revoked.
+      throw new UnconfirmedRequestError('password');
+    });
   });
 }
 

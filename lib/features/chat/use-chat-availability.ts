@@ -7,6 +7,7 @@ import type { ChatConnection, ChatStatus } from '@/lib/contract/chat';
 import { useDeviceDate } from '@/lib/platform/clock/use-device-date';
 import { useIsOnline } from '@/lib/platform/query/use-is-online';
 import { BackendError } from '@/lib/platform/services/backend';
+import { TokenReadError } from '@/lib/platform/services/device';
 import { useServices } from '@/lib/platform/services/services-context';
 import { useUserId } from '@/lib/platform/session/session-store';
 import { useSettings } from '@/lib/platform/settings/settings-store';
@@ -15,7 +16,8 @@ import { getRemainingCount } from './daily-limit';
 
 export type Unavailability =
   | {
-      reason: 'no_server' | 'offline' | 'no_provider' | 'account_required' | 'device_limit';
+      reason:
+        'no_server' | 'offline' | 'keychain' | 'no_provider' | 'account_required' | 'device_limit';
     }
   | { reason: 'unreachable'; error: Error }
   | { reason: 'server_limit'; resetsAt: Date; isOpenToAccounts: boolean };
@@ -61,6 +63,7 @@ export function useChatAvailability(): ChatAvailability {
     if (error instanceof BackendError && error.kind === 'unconfigured')
       return { reason: 'no_server' };
     if (!isOnline) return { reason: 'offline' };
+    if (error instanceof TokenReadError) return { reason: 'keychain' };
     if (error) return { reason: 'unreachable', error };
     // Before the server's reasons, because signing in does not lift the device's limit.
     if (deviceCount === 0) return { reason: 'device_limit' };

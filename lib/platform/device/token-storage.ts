@@ -5,7 +5,7 @@ import {
   setItemAsync,
 } from 'expo-secure-store';
 
-import type { TokenStorage } from '@/lib/platform/services/device';
+import { TokenReadError, type TokenStorage } from '@/lib/platform/services/device';
 
 const TOKEN_KEY = 'taravali.token';
 
@@ -13,7 +13,10 @@ const TOKEN_KEY = 'taravali.token';
 const KEYCHAIN_OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const tokenStorage: TokenStorage = {
-  getToken: () => getItemAsync(TOKEN_KEY),
+  getToken: () =>
+    getItemAsync(TOKEN_KEY).catch((cause: unknown) => {
+      throw new TokenReadError(`getItemAsync failed for the key ${TOKEN_KEY}`, { cause });
+    }),
   setToken: (token) => setItemAsync(TOKEN_KEY, token, KEYCHAIN_OPTIONS),
   deleteToken: () => deleteItemAsync(TOKEN_KEY),
 };

@@ -71,7 +71,10 @@ export interface ReminderScheduler {
   subscribeToTaps(listener: () => void): Unsubscribe;
 }
 
+export class TokenReadError extends Error {}
+
 export interface TokenStorage {
+  /** Null if no token is stored. Rejects with a TokenReadError if the keychain cannot be read. */
   getToken(): Promise<string | null>;
   setToken(token: string): Promise<void>;
   deleteToken(): Promise<void>;
