@@ -1,19 +1,36 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 
 import { TEST_LOGIN } from '@/dev/backend/test-login';
+import { tokenStorage } from '@/lib/platform/device/token-storage';
 import { BackendError } from '@/lib/platform/services/backend';
 import { clearPendingRequests, usePendingRequests } from '@/lib/platform/session/pending-requests';
+import { suspendAppOvernight } from '@/test/support/app-state';
+import { NATIVE_ERRORS } from '@/test/support/native-modules';
 import { renderApp } from '@/test/support/render-app';
 import { createTestCloud } from '@/test/support/sync-device';
-import { createMemoryTokenStorage } from '@/test/support/test-services';
+
+jest.mock('expo-secure-store', () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after-first-unlock-this-device-only',
+  getItemAsync: jest.fn(),
+  setItemAsync: jest.fn(),
+  deleteItemAsync: jest.fn(),
+}));
 
 const NEW_PASSWORD = 'another lantern at dawn';
+const READ_FAILURE_MESSAGE = /could not read your saved sign-in/;
 const SERVER_ERROR = new BackendError('unreachable', { code: 'internal_error' });
 
-let cloud, backend;
+let cloud, backend, keychain;
+
+const readKeychainItem = async (key) => keychain.get(key) ?? null;
 
 beforeEach(() => {
+  keychain = new Map();
+  getItemAsync.mockImplementation(readKeychainItem);
+  setItemAsync.mockImplementation(async (key, value) => void keychain.set(key, value));
+  deleteItemAsync.mockImplementation(async (key) => void keychain.delete(key));
   cloud = createTestCloud();
   backend = cloud.backend;
   return clearPendingRequests();
@@ -27,12 +44,19 @@ async function pressButton(name) {
   await act(async () => fireEvent.press(buttons.at(-1)));
 }
 
-const renderSignedOut = () => renderApp('/account', { services: { backend } });
+const renderSignedOut = () => renderApp('/account', { services: { backend, tokenStorage } });
 
-async function renderSignedIn(overrides = {}) {
+async function renderSignedIn({ url = '/account', ...overrides } = {}) {
   const { token, user } = await backend.signIn(TEST_LOGIN);
-  const tokenStorage = createMemoryTokenStorage(token);
-  return renderApp('/account', { user, services: { backend, tokenStorage, ...overrides } });
+  await tokenStorage.setToken(token);
+  return renderApp(url, { user, services: { backend, tokenStorage, ...overrides } });
+}
+
+async function submitSignIn() {
+  await renderSignedOut();
+  await typeText('E-mail address', TEST_LOGIN.email);
+  await typeText('Password', TEST_LOGIN.password);
+  await pressButton('Sign in');
 }
 
 function dropReplies(methodName) {
@@ -104,6 +128,26 @@ describe('Change password', () => {
     expect(await screen.findByText(/password was probably changed/)).toBeOnTheScreen();
   });
 
+  test('explains the 401 that follows a failed keychain write', async () => {
+    const { changePassword } = backend;
+    backend.changePassword = (...parameters) => {
+      setItemAsync.mockRejectedValue(NATIVE_ERRORS.keychainWrite);
+      return changePassword(...parameters);
+    };
+
+    await submitPasswordChange();
+
+    expect(await screen.findByText(/password was probably changed/)).toBeOnTheScreen();
+  });
+
+  test('reports a failed keychain read', async () => {
+    getItemAsync.mockRejectedValue(NATIVE_ERRORS.keychainRead);
+
+    await submitPasswordChange();
+
+    expect(await screen.findByRole('alert', { name: READ_FAILURE_MESSAGE })).toBeOnTheScreen();
+  });
+
   test('is not given as the cause of a 401 after a later sync has succeeded', async () => {
     backend.changePassword = () => Promise.reject(new BackendError('unreachable'));
     await submitPasswordChange();
@@ -169,11 +213,8 @@ describe('the code step', () => {
 describe('a 500 is named beside "Needs a connection"', () => {
   test('on a form', async () => {
     backend.signIn = () => Promise.reject(SERVER_ERROR);
-    await renderSignedOut();
 
-    await typeText('E-mail address', TEST_LOGIN.email);
-    await typeText('Password', TEST_LOGIN.password);
-    await pressButton('Sign in');
+    await submitSignIn();
 
     expect(
       await screen.findByText('Needs a connection. The server ran into a problem.'),
@@ -190,14 +231,65 @@ describe('a 500 is named beside "Needs a connection"', () => {
   });
 });
 
-test('a keychain that refuses the token fails the sign-in', async () => {
-  const { tokenStorage } = await renderSignedOut();
-  tokenStorage.setToken = () => Promise.reject(new Error('errSecInteractionNotAllowed'));
+describe('the keychain', () => {
+  test('stores the token of a sign-in for this device only', async () => {
+    await submitSignIn();
 
-  await typeText('E-mail address', TEST_LOGIN.email);
-  await typeText('Password', TEST_LOGIN.password);
-  await pressButton('Sign in');
+    expect(await screen.findByText('Up to date')).toBeOnTheScreen();
+    expect(setItemAsync).toHaveBeenLastCalledWith('taravali.token', expect.any(String), {
+      keychainAccessible: 'after-first-unlock-this-device-only',
+    });
+  });
 
-  expect(await screen.findByText(/could not be saved/)).toBeOnTheScreen();
-  expect(screen.getByText('Sign in to Taravali')).toBeOnTheScreen();
+  test('a failed write fails the sign-in', async () => {
+    setItemAsync.mockRejectedValue(NATIVE_ERRORS.keychainWrite);
+
+    await submitSignIn();
+
+    expect(await screen.findByText(/could not be saved/)).toBeOnTheScreen();
+    expect(screen.getByText('Sign in to Taravali')).toBeOnTheScreen();
+  });
+
+  test.each(['/account', '/chat'])('a failed read is reported on %s', async (url) => {
+    getItemAsync.mockRejectedValue(NATIVE_ERRORS.keychainRead);
+
+    await renderSignedIn({ url });
+
+    expect(await screen.findByText(READ_FAILURE_MESSAGE)).toBeOnTheScreen();
+  });
+});
+
+describe('after a night in the background', () => {
+  test('sync recovers from a failed keychain read', async () => {
+    getItemAsync.mockRejectedValue(NATIVE_ERRORS.keychainRead);
+    await renderSignedIn();
+    await screen.findByText(READ_FAILURE_MESSAGE);
+    getItemAsync.mockImplementation(readKeychainItem);
+
+    await suspendAppOvernight();
+
+    expect(await screen.findByText('Up to date')).toBeOnTheScreen();
+  });
+
+  // Android returns null for an item whose keystore key has been invalidated.
+  test('a missing token ends the session', async () => {
+    await renderSignedIn();
+    await screen.findByText('Up to date');
+    keychain.clear();
+
+    await suspendAppOvernight();
+
+    expect(await screen.findByText(/Your sign-in has ended/)).toBeOnTheScreen();
+  });
+
+  test('a revoked token is deleted from the keychain', async () => {
+    await renderSignedIn();
+    await screen.findByText('Up to date');
+    backend.setFault('unauthorized');
+
+    await suspendAppOvernight();
+
+    await screen.findByText(/You have been signed out/);
+    expect(keychain.size).toBe(0);
+  });
 });

@@ -1,11 +1,22 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import { selectAllProfiles } from '@/lib/features/profiles/profile-repository';
-import { createChartFile } from '@/test/support/chart-files';
+import { files } from '@/lib/platform/device/files';
+import {
+  CANCELLED_PICKER_RESULT,
+  createPickerResult,
+  deferResult,
+  NATIVE_ERRORS,
+} from '@/test/support/native-modules';
 import { pressButton } from '@/test/support/profile-editor';
 import { buildProfile } from '@/test/support/records';
 import { renderApp } from '@/test/support/render-app';
 import { createTestBackend } from '@/test/support/test-backend';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 const PUNE = {
   label: 'Pune, India',
@@ -14,15 +25,18 @@ const PUNE = {
   timeZoneId: 'Asia/Kolkata',
 };
 
-async function pickCsv(text, { sizeBytes = text.length, ...options } = {}) {
-  const services = await renderApp('/import-charts', options);
-  const { name, bytes } = createChartFile('list.csv', text);
-  const deleteCopy = jest.fn();
-  services.files.pickFiles.mockResolvedValue([
-    { name, sizeBytes, readBytes: async () => bytes, deleteCopy },
-  ]);
+async function openPicker({ records, services } = {}) {
+  const appServices = await renderApp('/import-charts', {
+    records,
+    services: { files, ...services },
+  });
   await pressButton('Choose files');
-  return { ...services, deleteCopy };
+  return appServices;
+}
+
+function pickCsv(text, options) {
+  getDocumentAsync.mockResolvedValue(createPickerResult('list.csv', text));
+  return openPicker(options);
 }
 
 test('an import keeps the active profile', async () => {
@@ -75,30 +89,31 @@ test('a column with an unknown header can be assigned', async () => {
   expect(await screen.findByRole('button', { name: 'Add 1 profile' })).toBeEnabled();
 });
 
-test('files over the size limit are refused, and their copies deleted', async () => {
-  const { deleteCopy } = await pickCsv('', { sizeBytes: 30_000_001 });
+test('a file over the size limit is refused, and deleted only if it is a copy', async () => {
+  const result = createPickerResult('list.csv', new Uint8Array(30_000_001));
+  getDocumentAsync.mockResolvedValue(result);
+
+  await openPicker();
 
   expect(await screen.findByText(/larger than 30 MB/)).toBeVisible();
-  expect(deleteCopy).toHaveBeenCalled();
+  expect(new File(result.assets[0].uri).exists).toBe(Platform.OS === 'android');
 });
 
-test('a cancelled picker shows no error', async () => {
-  const { files } = await renderApp('/import-charts');
+test('a cancelled picker frees the button and shows no error', async () => {
+  const closePicker = deferResult(getDocumentAsync);
+  await openPicker();
+  await screen.findByRole('button', { name: 'Choose files', busy: true });
 
-  await pressButton('Choose files');
+  closePicker(CANCELLED_PICKER_RESULT);
 
-  await waitFor(() => expect(files.pickFiles).toHaveBeenCalled());
-  expect(
-    await screen.findByRole('button', { name: 'Choose files', disabled: false }),
-  ).toBeVisible();
+  await screen.findByRole('button', { name: 'Choose files', busy: false });
   expect(screen.queryByText(/could not be read/)).toBeNull();
 });
 
 test('a failed picker is reported', async () => {
-  const { files } = await renderApp('/import-charts');
-  files.pickFiles.mockRejectedValue(new Error('FailedToReadDocumentException'));
+  getDocumentAsync.mockRejectedValue(NATIVE_ERRORS.pick);
 
-  await pressButton('Choose files');
+  await openPicker();
 
   expect(await screen.findByText(/The files could not be read/)).toBeVisible();
 });

@@ -1,9 +1,27 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { captureRef } from 'react-native-view-shot';
 
+import { files } from '@/lib/platform/device/files';
+import { pictureExporter } from '@/lib/platform/device/picture-exporter';
+import { deferResult, NATIVE_ERRORS } from '@/test/support/native-modules';
 import { buildAnswer, buildProfile } from '@/test/support/records';
 import { renderApp } from '@/test/support/render-app';
 
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
+
 const BIRTH_DETAILS = /1990|06:30|Delhi/;
+const FAILURE_MESSAGE = /The picture could not be made/;
+
+beforeEach(() => {
+  shareAsync.mockReset();
+  captureRef.mockResolvedValue(btoa('pixels'));
+});
+
+const getSharedFile = () => new File(shareAsync.mock.lastCall[0]);
 
 async function openPreview(subject) {
   const name = new RegExp(`^Share as a picture: ${subject}`);
@@ -12,7 +30,10 @@ async function openPreview(subject) {
 }
 
 function renderChart(overrides) {
-  return renderApp('/', { records: { profile: [buildProfile(overrides)] } });
+  return renderApp('/', {
+    records: { profile: [buildProfile(overrides)] },
+    services: { pictureExporter },
+  });
 }
 
 function addBirthDetails() {
@@ -57,25 +78,68 @@ describe('the picture of a chart', () => {
 
     expect(picture.getByText('Asha')).toHaveProp('allowFontScaling', false);
   });
+});
 
-  test('is shared under a file name that omits the profile’s name', async () => {
-    const { pictureExporter } = await renderChart();
+describe('Share picture', () => {
+  async function pressShare() {
+    await renderChart();
     await openPreview('Birth chart');
-
     fireEvent.press(screen.getByRole('button', { name: 'Share picture' }));
+  }
 
-    await waitFor(() => expect(pictureExporter.sharePicture).toHaveBeenCalledTimes(1));
-    expect(pictureExporter.sharePicture.mock.lastCall[0].fileName).toBe('Taravali-Birth-chart.png');
+  test('shares the capture as a PNG whose file name omits the profile’s name', async () => {
+    await pressShare();
+
+    await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
+    expect(getSharedFile().name).toBe('Taravali-Birth-chart.png');
+    expect(getSharedFile().textSync()).toBe('pixels');
+    expect(shareAsync.mock.lastCall[1]).toMatchObject({ mimeType: 'image/png' });
   });
 
-  test('reports a failed capture inside the sheet', async () => {
-    const { pictureExporter } = await renderChart();
-    pictureExporter.sharePicture.mockRejectedValue(new Error('ENOSPC'));
-    await openPreview('Birth chart');
+  test.each([
+    ['capture', captureRef],
+    ['share', shareAsync],
+  ])('reports a failed %s inside the sheet', async (operation, nativeFunction) => {
+    nativeFunction.mockRejectedValue(NATIVE_ERRORS[operation]);
 
-    fireEvent.press(screen.getByRole('button', { name: 'Share picture' }));
+    await pressShare();
 
-    expect(await screen.findByText(/The picture could not be made/)).toBeOnTheScreen();
+    expect(await screen.findByText(FAILURE_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('returns to the preview with no message when the share is cancelled', async () => {
+    const dismissSheet = deferResult(shareAsync);
+    await pressShare();
+    await screen.findByRole('button', { name: 'Share picture', busy: true });
+
+    dismissSheet();
+
+    await screen.findByRole('button', { name: 'Share picture', busy: false });
+    expect(screen.queryByText(FAILURE_MESSAGE)).toBeNull();
+  });
+});
+
+describe('a shared file', () => {
+  async function shareCapture(content) {
+    captureRef.mockResolvedValue(btoa(content));
+    await pictureExporter.sharePicture({ view: {}, fileName: 'chart.png' });
+    return getSharedFile();
+  }
+
+  test('is not overwritten by a second picture with the same name', async () => {
+    const firstFile = await shareCapture('without birth details');
+
+    await shareCapture('with birth details');
+
+    expect(await firstFile.text()).toBe('without birth details');
+  });
+
+  test('is deleted by deleteCachedFiles', async () => {
+    const sharedFile = await shareCapture('pixels');
+
+    await files.deleteCachedFiles();
+
+    expect(sharedFile.exists).toBe(false);
   });
 });
 

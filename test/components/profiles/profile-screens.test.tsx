@@ -1,12 +1,15 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
 import { router } from 'expo-router';
 import { TextInput } from 'react-native';
 
 import { selectProfiles } from '@/lib/features/profiles/profile-pages';
+import { location } from '@/lib/platform/device/location';
 import { BackendError } from '@/lib/platform/services/backend';
 import { useSettings } from '@/lib/platform/settings/settings-store';
 import { saveRecord } from '@/lib/platform/storage/records';
 import { conversations } from '@/lib/platform/storage/schema';
+import { deferResult, NATIVE_ERRORS } from '@/test/support/native-modules';
 import {
   enterCoordinates,
   enterNameAndBirthTime,
@@ -16,6 +19,12 @@ import {
 import { buildConversation, buildLifeEvent, buildProfile } from '@/test/support/records';
 import { renderApp } from '@/test/support/render-app';
 import { createTestBackend } from '@/test/support/test-backend';
+
+jest.mock('expo-location', () => ({
+  ...jest.requireActual('expo-location'),
+  getCurrentPositionAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
+}));
 
 const readProfiles = (store) => store.read((database) => selectProfiles(database, null));
 
@@ -217,36 +226,61 @@ describe('Profile Editor', () => {
 
     expect(await screen.findByText('This page does not exist')).toBeVisible();
   });
+});
 
-  test('an unavailable location leads to manual entry', async () => {
-    const location = { getCurrentLocation: () => Promise.reject(new Error('Timeout')) };
+describe('Use current location', () => {
+  const POSITION = { coords: { latitude: 12.97, longitude: 77.59 } };
+  const UNAVAILABLE_MESSAGE = /could not find its location/;
+
+  beforeEach(async () => {
+    requestForegroundPermissionsAsync.mockResolvedValue({ status: 'granted', granted: true });
+    getCurrentPositionAsync.mockReset().mockResolvedValue(POSITION);
     await renderApp('/profile/new', { services: { location } });
-
-    await pressButton('Use current location');
-
-    expect(await screen.findByText('Enter birthplace manually')).toBeVisible();
+    await screen.findByText('Use current location');
   });
 
-  test('a denied location leads to manual entry', async () => {
-    const location = { getCurrentLocation: async () => ({ status: 'denied' }) };
-    await renderApp('/profile/new', { services: { location } });
+  test('fills in the coordinates', async () => {
+    await pressButton('Use current location');
+
+    expect(await screen.findByLabelText('Latitude')).toHaveDisplayValue('12.97');
+    expect(screen.getByLabelText('Longitude')).toHaveDisplayValue('77.59');
+  });
+
+  test('a failure leads to manual entry', async () => {
+    getCurrentPositionAsync.mockRejectedValue(NATIVE_ERRORS.position);
 
     await pressButton('Use current location');
 
     expect(await screen.findByText('Enter birthplace manually')).toBeVisible();
+    expect(screen.getByText(UNAVAILABLE_MESSAGE)).toBeVisible();
+  });
+
+  test('denied permission leads to manual entry without a position request', async () => {
+    requestForegroundPermissionsAsync.mockResolvedValue({ status: 'denied', granted: false });
+
+    await pressButton('Use current location');
+
+    expect(await screen.findByText('Enter birthplace manually')).toBeVisible();
+    expect(screen.getByText(/has no permission/)).toBeVisible();
+    expect(getCurrentPositionAsync).not.toHaveBeenCalled();
+  });
+
+  test('times out after 20 seconds', async () => {
+    deferResult(getCurrentPositionAsync);
+    await pressButton('Use current location');
+
+    await act(() => jest.advanceTimersByTimeAsync(20_000));
+
+    expect(await screen.findByText(UNAVAILABLE_MESSAGE)).toBeVisible();
   });
 
   test('a late position does not replace typed coordinates', async () => {
-    let resolvePosition;
-    const location = {
-      getCurrentLocation: () => new Promise((resolve) => (resolvePosition = resolve)),
-    };
-    await renderApp('/profile/new', { services: { location } });
+    const resolvePosition = deferResult(getCurrentPositionAsync);
     await pressButton('Use current location');
     await screen.findByRole('button', { busy: true });
     await enterCoordinates('28.61');
 
-    await act(async () => resolvePosition({ status: 'found', latitude: 1, longitude: 2 }));
+    await act(async () => resolvePosition(POSITION));
 
     expect(screen.getByLabelText('Latitude')).toHaveDisplayValue('28.61');
   });

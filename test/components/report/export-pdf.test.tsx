@@ -5,6 +5,7 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 import { pdfExporter } from '@/lib/platform/device/pdf-exporter';
+import { deferResult, NATIVE_ERRORS } from '@/test/support/native-modules';
 import { buildProfile } from '@/test/support/records';
 import { renderApp } from '@/test/support/render-app';
 
@@ -77,8 +78,11 @@ test.each([
   expect(text).toMatch(expectedText);
 });
 
-test('a failure to print shows a message', async () => {
-  printToFileAsync.mockRejectedValue(new Error('PdfNotRenderedException'));
+test.each([
+  ['print', printToFileAsync],
+  ['share', shareAsync],
+])('a failure to %s shows a message', async (operation, nativeFunction) => {
+  nativeFunction.mockRejectedValue(NATIVE_ERRORS[operation]);
 
   await pressExport();
 
@@ -87,8 +91,7 @@ test('a failure to print shows a message', async () => {
 
 test('a cancelled share frees the button and shows no message', async () => {
   // On both platforms, shareAsync resolves with no value when the sheet is dismissed.
-  let dismissSheet;
-  shareAsync.mockReturnValue(new Promise((resolve) => (dismissSheet = resolve)));
+  const dismissSheet = deferResult(shareAsync);
   await pressExport();
   await waitFor(() => expect(screen.getByLabelText('Export PDF')).toBeBusy());
 

@@ -1,20 +1,40 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState, Linking } from 'react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import * as Notifications from 'expo-notifications';
+import { shareAsync } from 'expo-sharing';
+import { Linking, Platform } from 'react-native';
 
 import { TAB_ROLE } from '@/components/ui/tab-roles';
 import { setDraft } from '@/lib/features/chat/chat-store';
+import { files as deviceFiles } from '@/lib/platform/device/files';
+import { reminders as deviceReminders } from '@/lib/platform/device/reminders';
 import { useSettings } from '@/lib/platform/settings/settings-store';
-import { buildExportText, createPickedFile, selectAllContents } from '@/test/support/data-transfer';
+import { suspendAppOvernight } from '@/test/support/app-state';
+import { buildExportText, selectAllContents } from '@/test/support/data-transfer';
+import {
+  CANCELLED_PICKER_RESULT,
+  createPickerResult,
+  deferResult,
+  NATIVE_ERRORS,
+} from '@/test/support/native-modules';
 import { buildConversation, buildMessage, buildProfile } from '@/test/support/records';
 import { renderApp } from '@/test/support/render-app';
-import { createMemoryTokenStorage, createTestServices } from '@/test/support/test-services';
+import { createMemoryTokenStorage } from '@/test/support/test-services';
 
+// jest-expo mocks the ExpoGo module, which would make the app skip Android's channel calls.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-localization', () => ({
   ...jest.requireActual('expo-localization'),
   useCalendars: () => [{ uses24hourClock: false }],
 }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-notifications', () =>
+  jest.requireActual('@/test/support/native-modules').createNotificationsMock(),
+);
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const pressText = async (text) => fireEvent.press(await screen.findByText(text));
 const findReminderSwitch = () => screen.findByLabelText('Daily reminder');
@@ -25,12 +45,6 @@ const PERMISSION_HINT = /notifications are not allowed/;
 function isReminderSwitchOn() {
   const { props } = screen.getByLabelText('Daily reminder');
   return props.value ?? props.on;
-}
-
-async function renderWithReminders(url, { settings, records, ...overrides } = {}) {
-  const reminders = { ...createTestServices().reminders, ...overrides };
-  await renderApp(url, { settings, records, services: { reminders } });
-  return reminders;
 }
 
 test('each option updates its setting', async () => {
@@ -50,70 +64,80 @@ test('each option updates its setting', async () => {
 });
 
 describe('reminders', () => {
+  const { getPermissionsAsync, requestPermissionsAsync, scheduleNotificationAsync } = Notifications;
+  const services = { reminders: deviceReminders };
   const settings = { remindersOn: true };
+  const records = { profile: [buildProfile()] };
+  const DENIED_PERMISSION = { status: 'denied', granted: false };
+  const TAP_RESPONSE = { notification: { request: { identifier: 'daily-reflection' } } };
+
+  beforeEach(() => {
+    for (const mock of Object.values(Notifications).filter(jest.isMockFunction)) mock.mockReset();
+    Notifications.addNotificationResponseReceivedListener.mockReturnValue({ remove() {} });
+    getPermissionsAsync.mockResolvedValue({ status: 'granted', granted: true });
+  });
 
   test('launching restores the schedule without a permission prompt', async () => {
-    const reminders = await renderWithReminders('/settings', { settings });
+    await renderApp('/settings', { services, settings });
 
-    await waitFor(() => expect(reminders.scheduleReminder).toHaveBeenCalledTimes(1));
-    expect(reminders.requestPermission).not.toHaveBeenCalled();
+    await waitFor(() => expect(scheduleNotificationAsync).toHaveBeenCalledTimes(1));
+    expect(requestPermissionsAsync).not.toHaveBeenCalled();
   });
 
   test('turning the switch on schedules one reminder with fixed text', async () => {
-    const reminders = await renderWithReminders('/settings', {
-      records: { profile: [buildProfile()] },
-    });
+    await renderApp('/settings', { services, records });
 
     await toggleReminders(true);
 
-    await waitFor(() => expect(reminders.scheduleReminder).toHaveBeenCalledTimes(1));
-    expect(reminders.scheduleReminder).toHaveBeenCalledWith({
-      hour: 8,
-      minute: 0,
-      title: 'A moment to reflect',
-      body: 'Today’s reading is ready when you are.',
-      channelName: 'Daily reminder',
+    await waitFor(() => expect(scheduleNotificationAsync).toHaveBeenCalledTimes(1));
+    expect(scheduleNotificationAsync).toHaveBeenCalledWith({
+      identifier: 'daily-reflection',
+      content: {
+        title: 'A moment to reflect',
+        body: 'Today’s reading is ready when you are.',
+        sound: true,
+      },
+      trigger: { type: 'daily', channelId: 'daily-reflection', hour: 8, minute: 0 },
     });
+    expect(Notifications.setNotificationChannelAsync.mock.lastCall?.[1].name).toBe(
+      Platform.select({ android: 'Daily reminder' }),
+    );
   });
 
   test('denied permission reverts the switch with a hint', async () => {
-    const reminders = await renderWithReminders('/settings', {
-      requestPermission: async () => false,
-    });
+    getPermissionsAsync.mockResolvedValue(DENIED_PERMISSION);
+    await renderApp('/settings', { services });
 
     await toggleReminders(true);
 
     expect(await screen.findByText(PERMISSION_HINT)).toBeVisible();
     await waitFor(() => expect(isReminderSwitchOn()).toBe(false));
-    expect(reminders.scheduleReminder).not.toHaveBeenCalled();
+    expect(requestPermissionsAsync).toHaveBeenCalledTimes(1);
+    expect(scheduleNotificationAsync).not.toHaveBeenCalled();
   });
 
   test('permission withdrawn in the background reverts the switch on resume', async () => {
-    AppState.addEventListener.mockClear();
-    const reminders = await renderWithReminders('/settings', { settings });
-    await waitFor(() => expect(reminders.scheduleReminder).toHaveBeenCalled());
-    reminders.hasPermission.mockResolvedValue(false);
+    await renderApp('/settings', { services, settings });
+    await waitFor(() => expect(scheduleNotificationAsync).toHaveBeenCalled());
+    getPermissionsAsync.mockResolvedValue(DENIED_PERMISSION);
 
-    await act(async () =>
-      AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')),
-    );
+    await suspendAppOvernight();
 
     expect(await screen.findByText(PERMISSION_HINT)).toBeVisible();
     expect(isReminderSwitchOn()).toBe(false);
   });
 
   test('a scheduling failure reverts the switch with a hint', async () => {
-    await renderWithReminders('/settings', {
-      settings,
-      scheduleReminder: () => Promise.reject(new Error('Alarm failed')),
-    });
+    scheduleNotificationAsync.mockRejectedValue(NATIVE_ERRORS.schedule);
+
+    await renderApp('/settings', { services, settings });
 
     expect(await screen.findByText(/could not update the reminder/)).toBeVisible();
     expect(isReminderSwitchOn()).toBe(false);
   });
 
   test('a new time reschedules the reminder', async () => {
-    const reminders = await renderWithReminders('/settings', { settings });
+    await renderApp('/settings', { services, settings });
 
     await pressText('Reminder time');
     fireEvent(screen.getByLabelText('Hour'), 'valueChange', 9);
@@ -122,29 +146,24 @@ describe('reminders', () => {
     await act(async () => fireEvent.press(screen.getByText('Save')));
 
     await waitFor(() =>
-      expect(reminders.scheduleReminder.mock.lastCall).toMatchObject([{ hour: 21, minute: 15 }]),
+      expect(scheduleNotificationAsync.mock.lastCall).toMatchObject([
+        { trigger: { hour: 21, minute: 15 } },
+      ]),
     );
   });
 
   test('turning the switch off cancels the reminder', async () => {
-    const reminders = await renderWithReminders('/settings', { settings });
+    await renderApp('/settings', { services, settings });
 
     await toggleReminders(false);
 
-    await waitFor(() => expect(reminders.cancelReminder).toHaveBeenCalled());
+    await waitFor(() => expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalled());
   });
 
   test('the tap that launched the app opens Horoscope instead of the chart', async () => {
-    function subscribeToTaps(listener) {
-      listener();
-      return () => {};
-    }
+    Notifications.getLastNotificationResponse.mockReturnValueOnce(TAP_RESPONSE);
 
-    await renderWithReminders('/', {
-      settings,
-      records: { profile: [buildProfile()] },
-      subscribeToTaps,
-    });
+    await renderApp('/', { services, settings, records });
     await screen.findByRole(TAB_ROLE, { name: 'Horoscope', selected: true });
     await act(() => jest.advanceTimersByTimeAsync(500));
 
@@ -152,32 +171,37 @@ describe('reminders', () => {
   });
 
   test('a tap replaces an older reading with today’s', async () => {
-    const reminders = await renderWithReminders('/horoscope?sign=3&period=month&date=2020-01-01');
+    await renderApp('/horoscope?sign=3&period=month&date=2020-01-01', { services });
     await screen.findByText(/January 2020/);
-    const [reportTap] = reminders.subscribeToTaps.mock.lastCall;
+    const [emitResponse] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
 
-    await act(async () => reportTap());
+    await act(async () => emitResponse(TAP_RESPONSE));
 
     expect(screen).toHavePathnameWithParams('/horoscope?period=day');
   });
 });
 
 describe('export and import', () => {
+  const services = { files: deviceFiles };
   const profile = buildProfile({ name: 'आशा' });
 
+  beforeEach(() => {
+    shareAsync.mockReset();
+  });
+
   test('Export data shares a file with the device’s records', async () => {
-    const { files } = await renderApp('/settings', { records: { profile: [profile] } });
+    await renderApp('/settings', { services, records: { profile: [profile] } });
 
     await pressText('Export data');
 
-    await waitFor(() => expect(files.shareFile).toHaveBeenCalled());
-    const [{ bytes }] = files.shareFile.mock.lastCall;
-    expect(JSON.parse(Buffer.from(bytes).toString()).profiles).toEqual([profile]);
+    await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+    const sharedFile = new File(shareAsync.mock.lastCall[0]);
+    expect(JSON.parse(sharedFile.textSync()).profiles).toEqual([profile]);
   });
 
   test('a failed export is reported', async () => {
-    const { files } = await renderApp('/settings');
-    files.shareFile.mockRejectedValue(new Error('ENOSPC'));
+    shareAsync.mockRejectedValue(NATIVE_ERRORS.share);
+    await renderApp('/settings', { services });
 
     await pressText('Export data');
 
@@ -185,28 +209,44 @@ describe('export and import', () => {
   });
 
   test('a failed picker is reported', async () => {
-    const { files } = await renderApp('/settings');
-    files.pickFile.mockRejectedValue(new Error('FailedToReadDocumentException'));
+    getDocumentAsync.mockRejectedValue(NATIVE_ERRORS.pick);
+    await renderApp('/settings', { services });
 
     await pressText('Import data');
 
     expect(await screen.findByText(/That file could not be read/)).toBeOnTheScreen();
   });
 
-  test('the copy of a file that is too large to import is deleted', async () => {
-    const { files } = await renderApp('/settings');
-    const deleteCopy = jest.fn();
-    files.pickFile.mockResolvedValue({ sizeBytes: 64_000_001, deleteCopy });
+  test.each([
+    ['Export data', shareAsync, null],
+    ['Import data', getDocumentAsync, CANCELLED_PICKER_RESULT],
+  ])('cancelling %s enables its row and shows no error', async (label, nativeFunction, result) => {
+    const dismissSheet = deferResult(nativeFunction);
+    await renderApp('/settings', { services });
+    await pressText(label);
+    await waitFor(() => expect(screen.getByText(label)).toBeDisabled());
+
+    dismissSheet(result);
+
+    await waitFor(() => expect(screen.getByText(label)).toBeEnabled());
+    expect(screen.queryByText(/could not be/)).toBeNull();
+  });
+
+  test('a file over the size limit is refused, and deleted only if it is a copy', async () => {
+    const result = createPickerResult('export.json', new Uint8Array(64_000_001));
+    getDocumentAsync.mockResolvedValue(result);
+    await renderApp('/settings', { services });
 
     await pressText('Import data');
 
-    await waitFor(() => expect(deleteCopy).toHaveBeenCalledTimes(1));
+    expect(await screen.findByRole('alert', { name: /64 MB/ })).toBeOnTheScreen();
+    expect(new File(result.assets[0].uri).exists).toBe(Platform.OS === 'android');
   });
 
   test('an import writes only after its preview is confirmed', async () => {
     const text = await buildExportText({ profile: [profile] });
-    const { files, store } = await renderApp('/settings');
-    files.pickFile.mockResolvedValue(createPickedFile(`\uFEFF${text}`));
+    getDocumentAsync.mockResolvedValue(createPickerResult('export.json', `\uFEFF${text}`));
+    const { store } = await renderApp('/settings', { services });
 
     await pressText('Import data');
     await screen.findByText(/This adds 1 profile\./);

@@ -2,20 +2,11 @@ import { DeviceEventEmitter, NativeModules } from 'react-native';
 
 import { connectivity } from '@/lib/platform/device/connectivity';
 import { sqliteDriver } from '@/lib/platform/device/sqlite-driver';
-import { tokenStorage } from '@/lib/platform/device/token-storage';
 import { LocalStore } from '@/lib/platform/storage/local-store';
 import { insertRecords } from '@/lib/platform/storage/records';
 import { profiles } from '@/lib/platform/storage/schema';
 import { createMemoryDriver } from '@/test/support/memory-store';
 import { buildProfile } from '@/test/support/records';
-
-const mockKeychain = new Map();
-jest.mock('expo-secure-store', () => ({
-  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after-first-unlock-this-device-only',
-  getItemAsync: async (key) => mockKeychain.get(key)?.value ?? null,
-  setItemAsync: async (key, value, options) => void mockKeychain.set(key, { value, ...options }),
-  deleteItemAsync: async (key) => void mockKeychain.delete(key),
-}));
 
 const mockSqlite = { driver: createMemoryDriver(), isOpen: false, openStatementCount: 0 };
 jest.mock('expo-sqlite', () => ({
@@ -42,22 +33,6 @@ jest.mock('expo-sqlite', () => ({
     await mockSqlite.driver.deleteDatabase();
   },
 }));
-
-describe('tokenStorage', () => {
-  test('returns the token until it is deleted', async () => {
-    await tokenStorage.setToken('secret');
-    expect(await tokenStorage.getToken()).toBe('secret');
-    await tokenStorage.deleteToken();
-    expect(await tokenStorage.getToken()).toBeNull();
-  });
-
-  test('binds the token to this device', async () => {
-    await tokenStorage.setToken('secret');
-    expect([...mockKeychain.values()]).toEqual([
-      { value: 'secret', keychainAccessible: 'after-first-unlock-this-device-only' },
-    ]);
-  });
-});
 
 describe('sqliteDriver', () => {
   const store = new LocalStore(sqliteDriver);

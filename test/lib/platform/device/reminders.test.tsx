@@ -4,24 +4,10 @@ import { Platform } from 'react-native';
 
 import { reminders } from '@/lib/platform/device/reminders';
 
-jest.mock('expo', () => ({ isRunningInExpoGo: jest.fn() }));
-// The real module cannot load: jest-expo has no mock of its Android channel manager.
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: { NONE: 2, DEFAULT: 5 },
-  IosAuthorizationStatus: { PROVISIONAL: 3 },
-  SchedulableTriggerInputTypes: { DAILY: 'daily' },
-  addNotificationResponseReceivedListener: jest.fn(),
-  cancelScheduledNotificationAsync: jest.fn(),
-  clearLastNotificationResponse: jest.fn(),
-  dismissNotificationAsync: jest.fn(),
-  getLastNotificationResponse: jest.fn(),
-  getNotificationChannelAsync: jest.fn(),
-  getPermissionsAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-  scheduleNotificationAsync: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  setNotificationHandler: jest.fn(),
-}));
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
+jest.mock('expo-notifications', () =>
+  jest.requireActual('@/test/support/native-modules').createNotificationsMock(),
+);
 
 const [[foregroundHandler]] = Notifications.setNotificationHandler.mock.calls;
 const REMINDER = { hour: 6, minute: 5, title: 'Title', body: 'Body', channelName: 'Channel' };
@@ -32,14 +18,6 @@ beforeEach(() => {
   isRunningInExpoGo.mockReturnValue(false);
   for (const mock of Object.values(Notifications).filter(jest.isMockFunction)) mock.mockReset();
   Notifications.getPermissionsAsync.mockResolvedValue({ status: 'granted', granted: true });
-});
-
-test('schedules a daily trigger at the given time', async () => {
-  await reminders.scheduleReminder(REMINDER);
-
-  expect(listScheduledRequests()).toMatchObject([
-    { trigger: { type: 'daily', hour: 6, minute: 5 } },
-  ]);
 });
 
 test('reuses one identifier, so that a new time replaces the old one', async () => {
@@ -56,17 +34,6 @@ test('cancels the identifier that it scheduled', async () => {
 
   const [{ identifier }] = listScheduledRequests();
   expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith(identifier);
-});
-
-test('checks permission without prompting', async () => {
-  expect(await reminders.hasPermission()).toBe(true);
-  expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
-});
-
-test('reports a denied request', async () => {
-  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', granted: false });
-
-  expect(await reminders.requestPermission('Channel')).toBe(false);
 });
 
 test('shows a reminder that fires in the foreground', async () => {
