@@ -90,4 +90,18 @@ module.exports = defineConfig([
   // CI neither runs nor type-checks the benchmarks, so only this rule reports a renamed import.
   { files: ['bench/**'], rules: { 'import/named': 'error' } },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['test/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'CallExpression[callee.name="waitFor"] MemberExpression[property.name=/^(toBeNull|toHaveLength)$/][object.arguments.0.callee.object.name="screen"]',
+          message:
+            'Each failed poll would print the React fibers, which takes seconds. Use not.toBeOnTheScreen(), or compare .length.',
+        },
+      ],
+    },
+  },
 ]);

@@ -203,7 +203,9 @@ describe('signed in', () => {
     test('the profile can be kept as guest data', async () => {
       await pressButton(/^Keep as guest data/);
       await pressButton(/^Keep as guest data/);
-      await waitFor(() => expect(screen.queryByText(/Your sign-in has ended/)).toBeNull());
+      await waitFor(() =>
+        expect(screen.queryByText(/Your sign-in has ended/)).not.toBeOnTheScreen(),
+      );
       act(() => router.push('/profiles'));
       expect(await screen.findByRole('radio', { name: /Asha/ })).toBeOnTheScreen();
     });
@@ -215,7 +217,7 @@ describe('signed in', () => {
     await backend.pushRecords(session.token, 'profiles', [buildEdit(profile)]);
     await saveProfile(services, { ...profile, birthTime: '09:00' });
     await waitFor(() =>
-      expect(screen.getAllByText(/“Asha” was changed on two devices/)).toHaveLength(2),
+      expect(screen.getAllByText(/“Asha” was changed on two devices/).length).toBe(2),
     );
   });
 

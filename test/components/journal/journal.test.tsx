@@ -88,7 +88,7 @@ describe('Journal', () => {
 
     fireEvent.changeText(screen.getByLabelText('Search the journal'), 'RADIO');
 
-    await waitFor(() => expect(screen.queryByText('Moved to Pune')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Moved to Pune')).not.toBeOnTheScreen());
     expect(await screen.findByText(answer.text)).toBeOnTheScreen();
   });
 
@@ -126,7 +126,7 @@ describe('Journal', () => {
 
     await pressButton('Delete entry');
 
-    await waitFor(() => expect(screen.queryByText('Moved to Pune')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Moved to Pune')).not.toBeOnTheScreen());
   });
 
   test('reports each missing field of a new life event', async () => {

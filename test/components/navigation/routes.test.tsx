@@ -61,7 +61,7 @@ test.each(listAppRoutes())('a link to %s opens its screen', async (route) => {
   await renderApp(route.replace(/\[\w+\]/, segment), { records: { profile: [profile] } });
 
   await waitFor(() => {
-    expect(screen.queryAllByRole('progressbar', { name: 'Loading' })).toHaveLength(0);
+    expect(screen.queryAllByRole('progressbar', { name: 'Loading' }).length).toBe(0);
     expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
   });
 });

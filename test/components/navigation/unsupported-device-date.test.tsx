@@ -32,7 +32,7 @@ test.each([
   await renderIn2400(url);
 
   await waitFor(() => {
-    expect(screen.queryAllByRole('progressbar', { name: 'Loading' })).toHaveLength(0);
+    expect(screen.queryAllByRole('progressbar', { name: 'Loading' }).length).toBe(0);
     expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
   });
 });

@@ -34,7 +34,9 @@ async function renderEditor(overrides) {
   });
   return async function saveProfile() {
     await pressButton('Save');
-    await waitFor(() => expect(screen.queryByLabelText('Search for a place')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByLabelText('Search for a place')).not.toBeOnTheScreen(),
+    );
     return act(() => store.read((database) => findProfile(database, profile.id, null)));
   };
 }

@@ -29,7 +29,7 @@ jest.mock('expo-location', () => ({
 const readProfiles = (store) => store.read((database) => selectProfiles(database, null));
 
 async function waitForSavedProfiles(store) {
-  await waitFor(() => expect(screen.queryByLabelText('Latitude')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Latitude')).not.toBeOnTheScreen());
   return act(() => readProfiles(store));
 }
 

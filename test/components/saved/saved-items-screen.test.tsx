@@ -36,13 +36,13 @@ test('a deleted item leaves the list before the list is read again', async () =>
 
   fireEvent.press(deleteButton);
 
-  await waitFor(() => expect(screen.queryByText('Career')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Career')).not.toBeOnTheScreen());
 });
 
 test('Undo shows the item before the list is read again', async () => {
   const { store } = await renderApp('/saved', { records: { saved } });
   fireEvent.press(await screen.findByRole('button', { name: 'Delete Career' }));
-  await waitFor(() => expect(screen.queryByText('Career')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Career')).not.toBeOnTheScreen());
   jest.spyOn(store, 'read').mockReturnValue(new Promise(() => {}));
 
   fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
