@@ -7,10 +7,13 @@ const getButton = (page, name) => page.getByRole('button', { name, exact: true }
 /** A list renders its rows in batches, so a distant row exists only after scrolling towards it. */
 async function scrollUntilRendered(page, row) {
   await page.getByRole('main').hover();
-  await expect(async () => {
+  while ((await row.count()) === 0) {
     await page.mouse.wheel(0, 1500);
-    await expect(row).toBeAttached({ timeout: 200 });
-  }).toPass({ intervals: [0] });
+    // A batch can wait for an idle callback, which Chromium withholds until the scrolling pauses.
+    await page.evaluate(
+      () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2000 })),
+    );
+  }
 }
 
 test('Glossary keeps its position after an article and Back', async ({ page }) => {
