@@ -1,3 +1,4 @@
+import { runAfterFirstScreen } from '@/lib/features/startup/first-screen';
 import { createRemoteServices } from '@/lib/platform/api-client/remote-services';
 import { createDeviceServices } from '@/lib/platform/device/device-services';
 import { registerApp } from '@/register-app';
@@ -16,4 +17,5 @@ registerApp({
   AdSlot: PlaceholderAdSlot,
   ...remoteServices,
 });
-preloadOfflineModules();
+// On a cold cache, earlier requests would delay Metro's build of SQLite's worker past its timeout.
+runAfterFirstScreen(preloadOfflineModules);

@@ -43,7 +43,7 @@ test('`npm run dev` serves the first screen at the address that it prints', asyn
   await page.goto(getPrintedUrl('Web app'));
 
   await expect(page.getByRole('button', { name: 'Continue as guest' })).toBeVisible({
-    timeout: COLD_BUNDLE_TIMEOUT_MS,
+    timeout: 60_000,
   });
 });
 
