@@ -1,4 +1,5 @@
 import type { Script } from '@/content/languages';
+import { FRAME_SIZE } from '@/lib/domain/diagram/geometry';
 import {
   CORNER_RADII,
   LINE_HEIGHT_RATIOS,
@@ -53,7 +54,7 @@ const RULES = `
 
   .diagrams { gap: 18px; }
   .diagrams svg { width: 100%; }
-  .figure { grid-template-columns: 220px minmax(0, 1fr); gap: 14px; align-items: start; }
+  .figure { grid-template-columns: var(--figure-width) minmax(0, 1fr); gap: 14px; align-items: start; }
   .figure svg { width: 100%; }
   .figure th, .figure td { padding: 2px 8px; font-size: var(--small-size); }
   .legend { display: flex; flex-wrap: wrap; gap: 0 16px; font-size: var(--fine-size); }
@@ -96,10 +97,20 @@ const RULES = `
   section > footer { margin-top: 16px; padding-top: 8px; border-top: 1px solid ${colors.line}; font-size: var(--fine-size); }
 `;
 
+/** In pixels. Devanagari keeps its minimum size in tables, footnotes and the diagrams beside tables. */
+const REDUCED_SIZES: Record<Script, { small: number; fine: number; figure: number }> = {
+  latin: { small: 11, fine: 10, figure: 220 },
+  devanagari: {
+    small: MIN_FONT_SIZES.devanagari,
+    fine: MIN_FONT_SIZES.devanagari,
+    figure: FRAME_SIZE,
+  },
+};
+
 export function buildStylesheet(script: Script): string {
-  const size = MIN_FONT_SIZES[script];
+  const { small, fine, figure } = REDUCED_SIZES[script];
   return `:root {
-    --text-size: ${size}px; --small-size: ${size - 1}px; --fine-size: ${size - 2}px;
-    --line-height: ${LINE_HEIGHT_RATIOS[script]};
+    --text-size: ${MIN_FONT_SIZES[script]}px; --small-size: ${small}px; --fine-size: ${fine}px;
+    --line-height: ${LINE_HEIGHT_RATIOS[script]}; --figure-width: ${figure}px;
   }${RULES}`;
 }
