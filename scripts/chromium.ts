@@ -21,17 +21,26 @@ const DISABLED_FEATURES = [
   'PreconnectToSearch',
 ];
 
-/** Launch options for the Chromium named by CHROMIUM_PATH, or else the one on PATH. */
-export function getChromiumLaunchOptions(): LaunchOptions {
-  const candidates = (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .map((directory) => path.join(directory, 'chromium'));
+/** Launch options for the Chromium named by CHROMIUM_PATH, or else the first of `commands` on PATH. */
+export function getChromiumLaunchOptions({
+  commands = ['chromium'],
+  extraArgs = [],
+}: { commands?: string[]; extraArgs?: string[] } = {}): LaunchOptions {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = commands.flatMap((command) =>
+    directories.map((directory) => path.join(directory, command)),
+  );
   const executablePath =
     process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
   if (!executablePath)
     throw new Error('No "chromium" on PATH. Install Chromium or set CHROMIUM_PATH.');
   return {
     executablePath,
-    args: ['--disable-gpu', '--disable-quic', `--disable-features=${DISABLED_FEATURES.join(',')}`],
+    args: [
+      '--disable-gpu',
+      '--disable-quic',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
+      ...extraArgs,
+    ],
   };
 }
