@@ -6,7 +6,7 @@ import { Pool } from 'pg';
 import { clickButton, signUp, submitCredentials, waitUntilSynced } from './support/account';
 import { importFile } from './support/data-import';
 import { openDrawerTile, openTab } from './support/navigation';
-import { createProfile, fillProfileForm, getSaveButton } from './support/profiles';
+import { fillProfileForm, getSaveButton, seedProfile } from './support/profiles';
 
 const GAZETTEER_TABLES = ['places', 'place_names'];
 
@@ -37,7 +37,7 @@ async function findUser(email) {
 }
 
 async function signUpWithUploadedProfile(page) {
-  await createProfile(page, { name: 'Asha' });
+  await seedProfile(page);
   await page.goto('/account');
   const email = await signUp(page);
   await clickButton(page, 'Upload');
@@ -69,7 +69,9 @@ test('a profile made offline reaches a second browser after reconnecting', async
 }) => {
   await page.goto('/account');
   const email = await signUp(page);
-  await page.goto('/profile/new');
+  // Visiting Profiles first ensures that its script has loaded before the connection is cut.
+  await page.goto('/profiles');
+  await clickButton(page, 'Create your first birth profile');
   await fillProfileForm(page, { name: 'Meera' });
   await page.context().setOffline(true);
   await getSaveButton(page).click();

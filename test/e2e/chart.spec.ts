@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { openDrawerTile, openTab } from './support/navigation';
-import { createProfile, getSaveButton } from './support/profiles';
+import { createProfile, getSaveButton, seedProfile } from './support/profiles';
 
 const POINT_NAMES = [
   'Ascendant',
@@ -43,7 +43,8 @@ test('acceptance check 2: an exact birth shows the diagram, nine bodies and an a
 test('acceptance check 3: an unknown time hides the ascendant, houses and Dasha', async ({
   page,
 }) => {
-  await createProfile(page, { name: 'Asha' });
+  await seedProfile(page);
+  await page.goto('/');
   await expect(getSectionTab(page, 'Dasha')).toBeVisible();
 
   await openDrawerTile(page, 'Profiles');
@@ -79,7 +80,8 @@ test('acceptance check 4: a Moon near a nakshatra boundary has a "?" and no Dash
 });
 
 test('a planet’s aspects stay on the diagram after its sheet closes', async ({ page }) => {
-  await createProfile(page);
+  await seedProfile(page);
+  await page.goto('/');
   await page.getByRole('button', { name: 'Saturn', exact: true }).click();
   await expect(page.getByRole('dialog')).toContainText('Retrograde');
 
@@ -96,7 +98,8 @@ test('a mahadasha opens into its antardashas by keyboard', async ({ page }) => {
 });
 
 test('the diagram and the dashas follow the ayanamsa and node settings', async ({ page }) => {
-  await createProfile(page);
+  await seedProfile(page);
+  await page.goto('/');
   await openDrawerTile(page, 'Settings');
   await page.getByRole('button', { name: 'Match my astrologer' }).click();
   for (const name of ['Raman', 'True node']) await page.getByRole('radio', { name }).click();

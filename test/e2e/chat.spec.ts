@@ -5,6 +5,7 @@ import { expect, test } from '@playwright/test';
 import { listProviderRequests } from '../support/provider-mock';
 import { MOCK_PARTIAL_REPLY, MOCK_REPLY } from '../support/provider-scripts';
 
+import { dumpBrowserStorage } from './support/browser-storage';
 import { openChat, sendFirstMessage, submitMessage } from './support/chat';
 import { openDrawerTile, openTab } from './support/navigation';
 
@@ -62,7 +63,10 @@ test('acceptance check 9: Stop keeps the partial text, and Save files it under A
 
 test('a reload in mid-reply keeps the draft and reopens the reply as stopped', async ({ page }) => {
   await sendFirstMessage(page, '[stall] Tell me about the Moon');
-  await expect(page.getByText(MOCK_PARTIAL_REPLY)).toBeVisible();
+  // The text is shown before it is stored.
+  await expect(async () => {
+    expect(await dumpBrowserStorage(page)).toContain(MOCK_PARTIAL_REPLY);
+  }).toPass();
   await page.getByRole('textbox', { name: 'Message' }).fill('Next question');
 
   await page.reload();
@@ -102,7 +106,12 @@ test('the list follows a reply, also across tabs, until the reader scrolls up', 
   await expect(lines.last()).toBeInViewport();
 
   await getMessageList(page).hover();
-  await page.mouse.wheel(0, -100_000);
+  // A line that arrives between the wheel and its scroll event scrolls the list back to its end.
+  await expect(async () => {
+    await page.mouse.wheel(0, -100_000);
+    await expect(getButton(page, 'Go to the latest message')).toBeVisible({ timeout: 2000 });
+    await expect(lines.first()).toBeInViewport({ timeout: 2000 });
+  }).toPass();
   await expect(lines.nth((await lines.count()) + 5)).toBeAttached();
   await expect(lines.first()).toBeInViewport();
 
@@ -127,15 +136,13 @@ test('a conversation reopened from the history continues without a review', asyn
 });
 
 test('the history renames and deletes a conversation', async ({ page }) => {
-  await submitMessage(page, 'About the Moon');
-  await expect(getButton(page, 'Send')).toBeVisible();
-  await getButton(page, 'Send').click();
+  await sendFirstMessage(page, 'About the Moon');
+  await expect(page.getByText(MOCK_REPLY)).toBeVisible();
   await getButton(page, 'Conversation history').click();
 
   await getButton(page, 'Rename About the Moon').click();
   await page.getByRole('textbox', { name: 'Title' }).fill('Chandra');
   await getButton(page, 'Save').click();
-  await expect(getButton(page, 'Delete Chandra')).toBeVisible();
   await getButton(page, 'Delete Chandra').click();
   await getButton(page, 'Delete').click();
 

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { clickButton, signUp, waitUntilSynced } from './support/account';
-import { createProfile } from './support/profiles';
+import { createProfile, seedProfile } from './support/profiles';
 
 const SQLITE_MAGIC = 'SQLite format 3';
 const DAMAGED_MAGIC = 'XXXXte format 3';
@@ -61,7 +61,7 @@ test("sync restores an account's records after a damaged database is set aside",
 });
 
 test('a damaged file is kept until all local data is deleted', async ({ page }) => {
-  await createProfile(page);
+  await seedProfile(page);
   await damageAndStartAgain(page);
   await expectReplacement(page, DAMAGED_MAGIC, 1);
 

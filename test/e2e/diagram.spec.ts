@@ -5,7 +5,7 @@ import { FONT_FAMILIES, PALETTES } from '@/lib/platform/theme/tokens';
 import { ALL_HOUSES, buildStellium, findCollisions } from '@/test/support/diagram-collisions';
 import { DIAGRAM_NAMES } from '@/test/support/diagram-names';
 
-import { createProfile } from './support/profiles';
+import { createProfile, seedProfile } from './support/profiles';
 
 test.use({ viewport: { width: 320, height: 700 } });
 
@@ -92,7 +92,8 @@ test('crowded labels in the real font do not collide in any house of either styl
 
 test.describe('on the Chart screen', () => {
   test.beforeEach(async ({ page }) => {
-    await createProfile(page);
+    await seedProfile(page);
+    await page.goto('/');
     // The touch targets mount after the artwork.
     await page.getByRole('button', { name: /^1st house/ }).waitFor();
   });

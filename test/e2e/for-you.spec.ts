@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 
+import { expectAboveTabBar } from './support/layout';
 import { createProfile } from './support/profiles';
 
 test('the lead leaves a long daily reading and its chips above the tab bar', async ({ page }) => {
@@ -8,13 +9,7 @@ test('the lead leaves a long daily reading and its chips above the tab bar', asy
   await page.goto('/horoscope?sign=5&period=day');
   await page.getByText(/^For you · /).waitFor();
 
-  const lastChip = await page
-    .getByRole('button', { name: /^Why this reading/ })
-    .last()
-    .boundingBox();
-  const tabBar = await page.getByRole('navigation').boundingBox();
-
-  expect(lastChip.y + lastChip.height).toBeLessThan(tabBar.y);
+  await expectAboveTabBar(page.getByRole('button', { name: /^Why this reading/ }).last());
 });
 
 test('a click on the life timeline selects the date under it', async ({ page }) => {

@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 
+import { expectAboveTabBar } from './support/layout';
 import { openDrawerTile, openTab, switchProfile } from './support/navigation';
 import { createProfile } from './support/profiles';
 
@@ -67,20 +68,11 @@ test('a long daily reading and its chips end above the tab bar', async ({ page }
   // The tallest day measured in 2027 and 2028: a two-line headline, a full Moon and 12 lines.
   await page.goto('/horoscope?sign=5&period=day&date=2028-10-03');
 
-  const lastChip = await page
-    .getByRole('button', { name: /^Why this reading/ })
-    .last()
-    .boundingBox();
-  const tabBar = await page.getByRole('navigation').boundingBox();
-
-  expect(lastChip.y + lastChip.height).toBeLessThan(tabBar.y);
+  await expectAboveTabBar(page.getByRole('button', { name: /^Why this reading/ }).last());
 });
 
 test('a long monthly reading ends above the tab bar', async ({ page }) => {
   await page.goto('/horoscope?sign=4&period=month&date=2028-09-01');
 
-  const lastParagraph = await page.getByText(/^From the 19th, Mercury/).boundingBox();
-  const tabBar = await page.getByRole('navigation').boundingBox();
-
-  expect(lastParagraph.y + lastParagraph.height).toBeLessThan(tabBar.y);
+  await expectAboveTabBar(page.getByText(/^From the 19th, Mercury/));
 });

@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 
+import { expectAboveTabBar } from './support/layout';
 import { createProfile } from './support/profiles';
 
 test('interpretation cards are labelled Editorial', async ({ page }) => {
@@ -14,16 +15,13 @@ test('interpretation cards are labelled Editorial', async ({ page }) => {
 test.describe('at 390 by 844', () => {
   test.use({ viewport: { width: 390, height: 844 } });
 
-  async function expectAboveTabBar(page, locator) {
-    const { y, height } = await locator.boundingBox();
-    const tabBox = await page.getByRole('tab', { name: 'Horoscope' }).boundingBox();
-    expect(y + height).toBeLessThan(tabBox.y);
-  }
+  // The running dasha depends on the date.
+  test.beforeEach(({ page }) => page.clock.setSystemTime('2027-01-12T09:00:00Z'));
 
   test('"At a glance" shows without scrolling', async ({ page }) => {
     await createProfile(page, { certainty: 'approximate' });
 
-    await expectAboveTabBar(page, page.getByRole('button', { name: 'Shatabhisha' }));
+    await expectAboveTabBar(page.getByRole('button', { name: 'Shatabhisha' }));
   });
 
   test('the whole portrait shows without scrolling', async ({ page }) => {
@@ -36,6 +34,6 @@ test.describe('at 390 by 844', () => {
 
     await page.getByRole('tab', { name: 'Interpretations' }).click();
 
-    await expectAboveTabBar(page, page.getByText(/^Chosen by rarity/));
+    await expectAboveTabBar(page.getByText(/^Chosen by rarity/));
   });
 });

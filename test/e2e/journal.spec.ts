@@ -17,7 +17,7 @@ test('an unsaved answer survives a reload', async ({ page }) => {
 // The first case of dashas.json: Saturn's mahadasha follows Jupiter's on 2005-08-12 at 21:47 UTC.
 test('the explorer shows a life event’s period at the explored minute', async ({ page }) => {
   await createProfile(page, { date: '1954-03-20', time: '02:08', certainty: 'approximate' });
-  await page.goto('/explorer');
+  await page.getByRole('button', { name: 'Explore the birth time' }).click();
   await addLifeEvent(page, 'Retired', '2005-08-13');
   const eventRow = page.getByText('Retired, 13 Aug 2005').locator('..');
   await expect(eventRow).toContainText('Saturn / Saturn');

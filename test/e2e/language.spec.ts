@@ -6,7 +6,8 @@ import { listAppRoutes } from '../support/app-routes';
 import { buildProfile } from '../support/records';
 import { importFile } from './support/data-import';
 import { countHindiSentences } from './support/hindi-text';
-import { openTab } from './support/navigation';
+import { expectNoFindings } from './support/layout';
+import { openTab, waitUntilLoaded } from './support/navigation';
 import { createProfile } from './support/profiles';
 import { findCrampedDevanagari, findUntranslatedTexts } from './sweep/hindi-checks';
 import { findSmallTargets, findTextOverflows } from './sweep/layout-checks';
@@ -33,6 +34,7 @@ const SEGMENTS = {
 };
 /** Credits keep their names, and the glossary gives each term's English name. */
 const ROUTES_WITH_ENGLISH = ['/about', '/glossary'];
+const LOADING_LABEL = 'लोड हो रहा है';
 
 test.use({ viewport: { width: 320, height: 568 } });
 
@@ -47,12 +49,27 @@ async function importHindiData(page) {
   const records = { profiles: PROFILES, conversations: [], messages: [], savedItems: [] };
   await page.goto('/settings');
   await importFile(page, JSON.stringify({ ...file, ...records, settings }));
+  // The reload removes the import's toast.
+  await page.reload();
+  await waitUntilLoaded(page, LOADING_LABEL);
+}
+
+/** The router follows `popstate`, which spares a page load. */
+async function navigateWithoutReload(page, url) {
+  const previousText = await page.locator('body').innerText();
+  await page.evaluate((url) => {
+    history.pushState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, url);
+  await expect(page.locator('body')).not.toHaveText(previousText, { useInnerText: true });
 }
 
 test('every route is in Hindi, and nothing is cut at 320 wide', async ({ page }) => {
   test.setTimeout(480_000);
   // A sponsor writes its own text.
   await page.route('/sponsors', (route) => route.abort());
+  // The layout of the dated screens depends on the date and the time of day.
+  await page.clock.setSystemTime('2027-01-12T09:00:00Z');
   await importHindiData(page);
   // An import gives each record a new id.
   const profileId = await page.evaluate(
@@ -60,15 +77,14 @@ test('every route is in Hindi, and nothing is cut at 320 wide', async ({ page })
   );
 
   for (const route of listAppRoutes()) {
-    await page.goto(route.replace(/\[\w+\]/, SEGMENTS[route] ?? profileId));
-    await page.getByRole('heading').first().waitFor();
-    await expect(page.locator('[aria-label="लोड हो रहा है"]:visible')).toHaveCount(0);
+    await navigateWithoutReload(page, route.replace(/\[\w+\]/, SEGMENTS[route] ?? profileId));
+    await waitUntilLoaded(page, LOADING_LABEL);
 
-    expect.soft(await page.evaluate(findTextOverflows), route).toEqual([]);
-    expect.soft(await page.evaluate(findSmallTargets), route).toEqual([]);
-    expect.soft(await page.evaluate(findCrampedDevanagari), route).toEqual([]);
+    await expectNoFindings(route, () => page.evaluate(findTextOverflows));
+    await expectNoFindings(route, () => page.evaluate(findSmallTargets));
+    await expectNoFindings(route, () => page.evaluate(findCrampedDevanagari));
     if (!ROUTES_WITH_ENGLISH.includes(route)) {
-      expect.soft(await page.evaluate(findUntranslatedTexts), route).toEqual([]);
+      await expectNoFindings(route, () => page.evaluate(findUntranslatedTexts));
     }
   }
 });
@@ -96,6 +112,7 @@ test.describe('in a Hindi browser', () => {
     await expect(page.locator('html')).toHaveAttribute('lang', 'hi');
 
     await page.getByRole('radio', { name: 'English' }).click();
+    await expect(page.locator('html')).toHaveAttribute('lang', 'en');
     await page.reload();
 
     await expect(page.getByRole('button', { name: 'Continue as guest' })).toBeVisible();
@@ -106,7 +123,7 @@ test.describe('with the service worker', () => {
   test.use({ serviceWorkers: 'allow' });
 
   test('the drawer switches to Hindi offline', async ({ page }) => {
-    await createProfile(page);
+    await page.goto('/saved');
     await page.waitForFunction(() => navigator.serviceWorker.controller);
     await page.context().setOffline(true);
 

@@ -6,7 +6,7 @@ import { expect, test } from '@playwright/test';
 import { fastify } from 'fastify';
 
 import { openTab } from './support/navigation';
-import { createProfile, fillProfileForm, getSaveButton } from './support/profiles';
+import { fillProfileForm, getSaveButton, seedProfile } from './support/profiles';
 
 test.use({ serviceWorkers: 'allow' });
 
@@ -14,7 +14,8 @@ const waitForServiceWorker = (page) =>
   expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller !== null)).toBe(true);
 
 test('acceptance check 7: offline, Learn and Chart load after a reload', async ({ page }) => {
-  await createProfile(page);
+  await seedProfile(page);
+  await page.goto('/');
   await waitForServiceWorker(page);
 
   await page.context().setOffline(true);

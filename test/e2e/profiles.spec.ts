@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { openDrawerTile } from './support/navigation';
-import { createProfile, fillProfileForm, getEditorField, getSaveButton } from './support/profiles';
+import { fillProfileForm, getEditorField, getSaveButton, seedProfile } from './support/profiles';
 
 const PARIS = { time: '02:30', latitude: 48.85, longitude: 2.35 };
 
@@ -18,8 +18,8 @@ test('acceptance check 1: a new guest reaches the empty Profiles screen', async 
 });
 
 test('an edit appears in the list and in the reopened editor', async ({ page }) => {
-  await createProfile(page);
-  await openDrawerTile(page, 'Profiles');
+  await seedProfile(page);
+  await page.goto('/profiles');
   await page.getByRole('button', { name: 'Edit Asha' }).click();
   await getEditorField(page, 'Name').fill('Asha Rao');
   await getSaveButton(page).click();

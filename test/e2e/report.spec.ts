@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 
 import { expect, test } from '@playwright/test';
 
-import { createProfile } from './support/profiles';
+import { createProfile, seedProfile } from './support/profiles';
 
 /** Presses Export PDF and returns the document that the browser is asked to print. */
 async function capturePrintedDocument(page) {
@@ -70,7 +70,8 @@ test('the PDF for an approximate time explains its marks', async ({ page, contex
 });
 
 test('every page of the PDF is numbered', async ({ page, context }) => {
-  await createProfile(page);
+  await seedProfile(page);
+  await page.goto('/');
 
   const text = await renderPdfText(context, (await capturePrintedDocument(page)).html);
 

@@ -1,7 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { openDrawerTile } from './support/navigation';
-import { createProfile, getEditorField } from './support/profiles';
+import { createProfile, getEditorField, seedProfile } from './support/profiles';
 
 test.use({ timezoneId: 'America/Los_Angeles' });
 
@@ -22,14 +21,8 @@ async function expectDate(page, date) {
   await expect(getButton(page, `Change date, now ${date}`)).toBeVisible();
 }
 
-async function startAsGuest(page) {
-  await page.goto('/');
-  await getButton(page, 'Continue as guest').click();
-}
-
 test('stepping across a clock change never repeats or skips a day', async ({ page }) => {
-  await startAsGuest(page);
-  await openDrawerTile(page, 'Transits');
+  await page.goto('/transits');
 
   await selectDate(page, '2024-03-09');
   await expect(page.getByText('At 12:00 local time (UTC−08:00)')).toBeVisible();
@@ -47,8 +40,7 @@ test('stepping across a clock change never repeats or skips a day', async ({ pag
 });
 
 test('dates stop at 1800 and 2100', async ({ page }) => {
-  await startAsGuest(page);
-  await openDrawerTile(page, 'Transits');
+  await page.goto('/transits');
 
   await selectDate(page, '1800-01-01');
   await expect(getButton(page, 'Previous day')).toBeDisabled();
@@ -64,8 +56,8 @@ test('dates stop at 1800 and 2100', async ({ page }) => {
 test('Transits shows natal houses, the coming year and Sade Sati in local time', async ({
   page,
 }) => {
-  await createProfile(page);
-  await openDrawerTile(page, 'Transits');
+  await seedProfile(page);
+  await page.goto('/transits');
   await selectDate(page, '2027-03-02');
   await expect(page.getByRole('group', { name: 'Transit chart' })).toBeInViewport({ ratio: 1 });
   // In events.json the Sun enters Aquarius at 04:39 UTC on 13 February, and Pisces at 01:30 on 15 March.
@@ -109,8 +101,7 @@ test('the explorer follows the keyboard, the step buttons and the pointer', asyn
 });
 
 test('Panchanga keeps the chosen place, and uses its clock', async ({ page }) => {
-  await startAsGuest(page);
-  await openDrawerTile(page, 'Panchanga');
+  await page.goto('/panchanga');
   await getButton(page, 'Choose a place').click();
   await getButton(page, 'Use this place').click();
   await expect(getEditorField(page, 'Latitude')).toHaveAttribute('aria-invalid', 'true');

@@ -1,8 +1,10 @@
 import { getEditorField } from './profiles';
+import { dismissToast } from './toast';
 
 export async function saveEntry(page) {
   await page.getByRole('dialog').getByRole('button', { name: 'Save', exact: true }).click();
-  await page.getByRole('button', { name: 'Hide this notice' }).click();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await dismissToast(page);
 }
 
 /** Starts from any screen that has the button "Add a life event". */

@@ -7,12 +7,12 @@ export async function openDrawerTile(page, name) {
   await page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 }
 
-export async function openStudyEntry(page, title) {
-  await openDrawerTile(page, 'Study');
-  await page.getByRole('button', { name: new RegExp(`^${title}`) }).click();
-}
-
 export async function switchProfile(page, name) {
   await page.getByRole('button', { name: /^Switch profile/ }).click();
   await page.getByRole('radio', { name }).click();
+}
+
+export async function waitUntilLoaded(page, loadingLabel = 'Loading') {
+  await page.getByRole('heading').first().waitFor();
+  await page.locator(`[aria-label="${loadingLabel}"]:visible`).first().waitFor({ state: 'hidden' });
 }

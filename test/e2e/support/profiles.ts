@@ -1,3 +1,5 @@
+import { cacheStorageState } from './browser-storage';
+
 const DEFAULT_PROFILE = {
   name: 'Asha',
   date: '1990-06-15',
@@ -45,3 +47,6 @@ export async function createProfile(page, overrides = {}) {
   await getSaveButton(page).click();
   await page.waitForURL('/');
 }
+
+/** Stores the default profile before the page opens the app, at less cost than the editor. */
+export const seedProfile = cacheStorageState(createProfile);

@@ -1,10 +1,8 @@
-import { openTab } from '../support/navigation';
-import { checkSheet, getButton, seedRecords, selectSection } from './flow-steps';
+import { checkSheet, getButton, openWithRecords, selectSection } from './flow-steps';
 
 export async function visitCalendar(page, checkScreen) {
   // This month has six weeks, two eclipses and several festivals.
-  await seedRecords(page, '2027-08-10T09:00:00Z');
-  await openTab(page, 'Calendar');
+  await openWithRecords(page, '/calendar', '2027-08-10T09:00:00Z');
   await getButton(page, /^Total solar eclipse/).waitFor();
   await checkScreen('Month');
   for (const buttonName of [/^Raksha Bandhan/, /^Change month/, 'Calendar options']) {

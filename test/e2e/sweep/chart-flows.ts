@@ -1,9 +1,8 @@
-import { openDrawerTile, openTab, switchProfile } from '../support/navigation';
-import { checkSheet, getButton, LONG_NAME, seedRecords, selectSection } from './flow-steps';
+import { openDrawerTile, switchProfile } from '../support/navigation';
+import { checkSheet, getButton, LONG_NAME, openWithRecords, selectSection } from './flow-steps';
 
 export async function visitCharts(page, checkScreen) {
-  await seedRecords(page);
-  await openTab(page, 'Chart');
+  await openWithRecords(page, '/');
   await checkScreen('Diagram');
   await checkSheet(page, checkScreen, /^1st house/);
   await checkSheet(page, checkScreen, 'Saturn');
@@ -30,8 +29,7 @@ export async function visitCharts(page, checkScreen) {
 
 export async function visitStudies(page, checkScreen) {
   // The layout of Transits and Panchanga depends on the date and the time of day.
-  await seedRecords(page, '2027-05-06T09:00:00Z');
-  await openDrawerTile(page, 'Transits');
+  await openWithRecords(page, '/transits', '2027-05-06T09:00:00Z');
   await checkScreen('Transits');
   await checkSheet(page, checkScreen, /^Change date/);
   for (const section of ['Coming up', 'Sade Sati']) {

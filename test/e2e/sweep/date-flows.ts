@@ -1,9 +1,8 @@
-import { openDrawerTile, openTab } from '../support/navigation';
-import { checkSheet, getButton, LONG_NAME, seedRecords } from './flow-steps';
+import { openTab } from '../support/navigation';
+import { checkSheet, getButton, LONG_NAME, openWithRecords } from './flow-steps';
 
 export async function visitDates(page, checkScreen) {
-  await seedRecords(page, '2026-10-01T09:00:00Z');
-  await openDrawerTile(page, 'Find a date');
+  await openWithRecords(page, '/find-a-date', '2026-10-01T09:00:00Z');
   await page.getByRole('heading', { name: /days fit/ }).waitFor();
   await checkScreen('Find a date');
   for (const buttonName of [/^Dates to search/, /^Rules/, /November 2026/]) {

@@ -1,5 +1,5 @@
-import { openDrawerTile, openTab, switchProfile } from '../support/navigation';
-import { checkSheet, getButton, LONG_NAME, seedRecords, selectSection } from './flow-steps';
+import { openDrawerTile, switchProfile } from '../support/navigation';
+import { checkSheet, getButton, LONG_NAME, openWithRecords, selectSection } from './flow-steps';
 
 async function visitPrintout(page, checkScreen) {
   await getButton(page, /^How this was calculated/).click();
@@ -38,8 +38,7 @@ async function visitMatchSections(page, checkScreen) {
 }
 
 export async function visitFamilyTools(page, checkScreen) {
-  await seedRecords(page);
-  await openTab(page, 'Chart');
+  await openWithRecords(page, '/');
   await switchProfile(page, 'Dev');
   await selectSection(page, 'Details');
   await getButton(page, /^Birth summary/).click();

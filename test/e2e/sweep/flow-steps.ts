@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { expect } from '@playwright/test';
 
+import { cacheStorageState } from '../support/browser-storage';
 import { importFile } from '../support/data-import';
 
 const FIXTURE = JSON.parse(readFileSync('test/fixtures/formats/export-v1.json', 'utf8'));
@@ -29,15 +30,19 @@ export const SEED_FILE_TEXT = JSON.stringify({
   ],
 });
 
-/**
- * Ends on Settings, with three profiles, a conversation and two saved items. The clock starts at
- * `systemTime`, because readings, running dashas and the annual chart depend on the date.
- */
-export async function seedRecords(page, systemTime = '2027-01-12T09:00:00Z') {
-  await page.clock.setSystemTime(systemTime);
+const restoreRecords = cacheStorageState(async (page) => {
   await page.goto('/settings');
   await importFile(page, SEED_FILE_TEXT);
-  await getButton(page, 'Hide this notice').click();
+});
+
+/**
+ * Opens `path` with three profiles, a conversation and two saved items. The clock starts at
+ * `systemTime`, because readings, running dashas and the annual chart depend on the date.
+ */
+export async function openWithRecords(page, path, systemTime = '2027-01-12T09:00:00Z') {
+  await restoreRecords(page);
+  await page.clock.setSystemTime(systemTime);
+  await page.goto(path);
 }
 
 export function getButton(page, name) {
@@ -52,6 +57,8 @@ export function selectSection(page, name) {
 export async function checkSheet(page, checkScreen, buttonName) {
   const button = getButton(page, buttonName);
   const sheets = page.locator('[aria-modal]');
+  // Unlike a click, a key press does not wait for its target to be enabled.
+  await expect(button).toBeEnabled();
   const openSheetCount = await sheets.count();
   await button.press('Enter');
   await expect(sheets.nth(openSheetCount)).toHaveRole('dialog');

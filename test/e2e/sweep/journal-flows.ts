@@ -1,11 +1,10 @@
 import { addLifeEvent, saveEntry } from '../support/journal';
 import { openDrawerTile } from '../support/navigation';
 import { getEditorField } from '../support/profiles';
-import { checkSheet, getButton, seedRecords } from './flow-steps';
+import { checkSheet, getButton, openWithRecords } from './flow-steps';
 
 export async function visitJournal(page, checkScreen) {
-  await seedRecords(page);
-  await openDrawerTile(page, 'Journal');
+  await openWithRecords(page, '/journal');
   await getButton(page, 'Answer today’s question').click();
   await getButton(page, /^Answer: /).click();
   await getEditorField(page, 'Your answer').fill('The walk by the river, before the rain.');

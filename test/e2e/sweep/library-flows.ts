@@ -1,4 +1,5 @@
 import { CHART_FIXTURE_PATHS, pickChartFiles } from '../support/chart-files';
+import { dismissToast } from '../support/toast';
 import { getButton, LONG_NAME } from './flow-steps';
 
 const CSV_WITH_QUESTIONS = [
@@ -23,7 +24,7 @@ export async function visitChartImport(page, checkScreen) {
   await getButton(page, 'Back').click();
   await pickChartFiles(page, CHART_FIXTURE_PATHS);
   await getButton(page, /^Add \d+ profiles/).click();
-  await getButton(page, 'Hide this notice').click();
   await getButton(page, 'Sort and filter').click();
+  await dismissToast(page);
   await checkScreen('Profiles with search and sorting');
 }

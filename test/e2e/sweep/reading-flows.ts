@@ -1,10 +1,9 @@
 import { submitMessage } from '../support/chat';
-import { openDrawerTile, openTab } from '../support/navigation';
-import { checkSheet, getButton, seedRecords } from './flow-steps';
+import { openTab } from '../support/navigation';
+import { checkSheet, getButton, openWithRecords } from './flow-steps';
 
 export async function visitReadings(page, checkScreen) {
-  await seedRecords(page);
-  await openTab(page, 'Horoscope');
+  await openWithRecords(page, '/horoscope');
   await page.getByText('Lucky Guide').first().waitFor();
   await checkScreen('Horoscope');
   await checkSheet(page, checkScreen, /^Why this reading\? Moon in/);
@@ -24,9 +23,8 @@ export async function visitReadings(page, checkScreen) {
   await getButton(page, /^\w+ sub-period of/).click();
   await getButton(page, /^Why\? /).waitFor();
   await checkScreen('Passage');
-  await page.goto('/horoscope');
 
-  await openDrawerTile(page, 'Guidance');
+  await page.goto('/guidance');
   await checkScreen('Guidance');
   for (const name of ['Career', 'Paced breathing', 'Gratitude', 'Mantra']) {
     await page.getByRole('button', { name }).click();
@@ -51,8 +49,7 @@ export async function visitReadings(page, checkScreen) {
 }
 
 export async function visitChat(page, checkScreen) {
-  await seedRecords(page);
-  await openDrawerTile(page, 'Saved');
+  await openWithRecords(page, '/saved');
   await checkScreen('Saved');
   await openTab(page, 'Chat');
   await checkScreen('Chat');

@@ -1,5 +1,5 @@
-import { openDrawerTile, switchProfile } from '../support/navigation';
-import { checkSheet, getButton, seedRecords } from './flow-steps';
+import { switchProfile } from '../support/navigation';
+import { checkSheet, getButton, openWithRecords } from './flow-steps';
 
 /** Each entry's title, and the name of a button on its screen that opens a sheet. */
 const ENTRIES = [
@@ -33,8 +33,7 @@ async function visitEntries(page, checkScreen, entries) {
 }
 
 export async function visitStudyIndex(page, checkScreen) {
-  await seedRecords(page);
-  await openDrawerTile(page, 'Study');
+  await openWithRecords(page, '/study');
   await checkScreen('Study');
   await visitEntries(page, checkScreen, DASHA_ENTRIES);
   // An approximate time adds ranges and "?" marks, which take the most room.
