@@ -12,7 +12,7 @@ import {
   rankZones,
   type ZoneCorrections,
 } from '@/lib/domain/zones/zone-ranking';
-import { readDetailedTowns, readRecentTowns } from '@/server/places/gazetteer/town-sources';
+import { readCountryTowns } from '@/server/places/gazetteer/town-sources';
 import { listTownZones } from '@/server/places/gazetteer/town-zones';
 
 const OUTPUT_PATH = 'lib/domain/zones/data/zone-corrections.json';
@@ -70,7 +70,11 @@ function buildGrid(): Omit<ZoneCorrections, 'towns'> {
 
 /** Each town with the zone that place search gives it. */
 function readZonedTowns(): ZonedPlace[] {
-  const towns = [...readDetailedTowns(), ...readRecentTowns()];
+  const countries = [...readCountryTowns()];
+  const towns = [
+    ...countries.flatMap(({ detailedTowns }) => detailedTowns),
+    ...countries.flatMap(({ recentTowns }) => recentTowns),
+  ];
   const searchZones = listTownZones(towns);
   return towns
     .map(({ latitude, longitude, countryCode }, index) => ({

@@ -11,7 +11,7 @@ const REQUEST_TIMEOUTS = `
   SET idle_in_transaction_session_timeout = '5s';
   SET tcp_user_timeout = '10s'`;
 
-// The `places` lock is idle while its holder reads the source data, which takes up to minutes.
+// The `places` lock is idle while its holder reads one country's source data.
 const ADVISORY_LOCKS = {
   migrations: { lockId: 7_262_001, idleTimeout: '30s' },
   places: { lockId: 7_262_002, idleTimeout: '15min' },

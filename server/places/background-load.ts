@@ -7,8 +7,14 @@ import type { Api, ServerContext } from '../context';
 import { isGazetteerCurrent } from './place-store';
 
 const LOAD_COMMAND_PATH = path.join(__dirname, '../commands/load-places.ts');
-// Without the heap limit, V8 defers garbage collection on a host with spare memory.
-const NODE_ARGUMENTS = ['--max-old-space-size=1280', '--require', 'tsx/cjs', LOAD_COMMAND_PATH];
+const NODE_ARGUMENTS = [
+  // Without the heap limit, V8 defers garbage collection on a host with spare memory.
+  '--max-old-space-size=640',
+  // Most countries' objects then never leave the young generation, which is cheaper to collect.
+  '--max-semi-space-size=64',
+  '--require=tsx/cjs',
+  LOAD_COMMAND_PATH,
+];
 const RETRY_DELAY_MS = 30_000;
 
 /** A child process keeps the event loop free, and returns the source data's memory on exit. */

@@ -6,10 +6,6 @@ import type { PostalLocality } from './postal-localities';
 /** Nine in ten postal positions are within this distance of the true one. */
 const POSITION_TOLERANCE_KM = 26;
 
-function getSearchName(locality: PostalLocality): string {
-  return [...locality.searchNames][0];
-}
-
 /** A district often has villages of the town's name, so only the closest namesakes are the town. */
 function selectLocalities(town: Town, namesakes: PostalLocality[]): PostalLocality[] {
   const candidates = namesakes
@@ -21,7 +17,7 @@ function selectLocalities(town: Town, namesakes: PostalLocality[]): PostalLocali
     )
     .sort((left, right) => estimateDistanceKm(town, left) - estimateDistanceKm(town, right));
   const sameSpellings = candidates.filter((locality) =>
-    town.searchNames.has(getSearchName(locality)),
+    town.searchNames.has(locality.normalizedName),
   );
   if (sameSpellings.length === 0) return candidates.slice(0, 1);
   return sameSpellings.filter(
@@ -38,7 +34,7 @@ export function matchLocalities(
   const buildKey = ({ stateCode }: Town, name: string): string =>
     `${stateCode} ${buildPhoneticKey(name)}`;
   const localitiesByKey = groupBy(localities, (locality) =>
-    buildKey(locality, getSearchName(locality)),
+    buildKey(locality, locality.normalizedName),
   );
   return new Map(
     indianTowns.map((town) => {

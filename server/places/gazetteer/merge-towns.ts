@@ -1,11 +1,10 @@
-import { normalizePlaceName } from '../normalize-name';
-
 export const DUPLICATE_RADIUS_KM = 10;
 const KM_PER_DEGREE = 111.2;
 
 export interface Town {
   name: string;
-  /** Every normalised name of the town, `name` included. */
+  normalizedName: string;
+  /** Every normalised name of the town, `normalizedName` included. */
   searchNames: Set<string>;
   latitude: number;
   longitude: number;
@@ -26,10 +25,7 @@ export function estimateDistanceKm(left: Position, right: Position): number {
   return Math.hypot(northDegrees, eastDegrees) * KM_PER_DEGREE;
 }
 
-function hasSameName(left: Town, right: Town): boolean {
-  return normalizePlaceName(left.name) === normalizePlaceName(right.name);
-}
-
+/** Holds the towns of one country. */
 export class TownIndex {
   readonly towns: Town[] = [];
   private readonly byPosition = new Map<string, Town>();
@@ -39,8 +35,9 @@ export class TownIndex {
     this.towns.push(town);
     this.byPosition.set(`${town.latitude} ${town.longitude}`, town);
     for (const name of town.searchNames) {
-      const key = `${town.countryCode} ${name}`;
-      this.byName.set(key, [...(this.byName.get(key) ?? []), town]);
+      const namesakes = this.byName.get(name);
+      if (namesakes) namesakes.push(town);
+      else this.byName.set(name, [town]);
     }
   }
 
@@ -50,11 +47,15 @@ export class TownIndex {
 
   /** Nearby towns that have `town.name` as their primary or an alternate name. */
   listNamesakes(town: Town): Town[] {
-    const namesakes = this.byName.get(`${town.countryCode} ${normalizePlaceName(town.name)}`) ?? [];
+    const namesakes = this.byName.get(town.normalizedName) ?? [];
     return namesakes.filter(
       (namesake) => estimateDistanceKm(namesake, town) <= DUPLICATE_RADIUS_KM,
     );
   }
+}
+
+function hasSameName(left: Town, right: Town): boolean {
+  return left.normalizedName === right.normalizedName;
 }
 
 function copySearchNames(source: Town, target: Town): void {
@@ -80,8 +81,8 @@ export function mergeTowns(detailedTowns: Town[], recentTowns: Town[]): Town[] {
     const match =
       index.findAtPosition(town) ?? namesakes.find((namesake) => hasSameName(namesake, town));
     if (match && !updatedTowns.has(match)) {
-      const { name, stateCode, districtCode } = town;
-      Object.assign(match, { name, stateCode, districtCode });
+      const { name, normalizedName, stateCode, districtCode } = town;
+      Object.assign(match, { name, normalizedName, stateCode, districtCode });
       copySearchNames(town, match);
       updatedTowns.add(match);
     } else if (namesakes.length === 0) {

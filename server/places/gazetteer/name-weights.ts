@@ -35,11 +35,12 @@ function getPrimaryNameWeight(town: Town, namesakes: Town[]): number {
 
 /** `namesakes` are nearby towns that `town` must outrank under its own name. */
 export function listOwnNames(town: Town, namesakes: Town[] = []): WeightedName[] {
-  const primaryName = normalizePlaceName(town.name);
   const isInHomeCountry = HOME_COUNTRY_CODES.has(town.countryCode);
   return [...town.searchNames].map((name) => {
     const weight =
-      name === primaryName ? getPrimaryNameWeight(town, namesakes) : getPopulationWeight(town);
+      name === town.normalizedName
+        ? getPrimaryNameWeight(town, namesakes)
+        : getPopulationWeight(town);
     return {
       name,
       weight,

@@ -48,12 +48,14 @@ export function parsePostalLine(line: string): PostalLocality {
   const fields = line.split('\t');
   const officeName = fields[COLUMNS.officeName];
   const name = removeQualifiers(officeName);
+  const normalizedName = normalizePlaceName(name);
   const district = removeQualifiers(fields[COLUMNS.district]);
   const subdistrict = fields[COLUMNS.subdistrict].replace(/^NA$/, '');
   const isSeat = name === subdistrict || HEAD_OFFICE_PATTERN.test(officeName);
   return {
     name,
-    searchNames: new Set([normalizePlaceName(name)]),
+    normalizedName,
+    searchNames: new Set([normalizedName]),
     latitude: Number(fields[COLUMNS.latitude]),
     longitude: Number(fields[COLUMNS.longitude]),
     countryCode: 'IN',

@@ -13,10 +13,11 @@ const XINJIANG_ZONE_ID = 'Asia/Urumqi';
  * position can fall in the next country. They therefore choose only among its own country's zones.
  */
 function selectZone({ latitude, longitude, countryCode, timeZoneId }: Town): string {
+  const countryZones = COUNTRIES[countryCode]?.zones ?? [];
+  if (countryZones.length === 1 && countryZones[0] === timeZoneId) return timeZoneId;
+
   const boundaryZones = findTimeZones(latitude, longitude);
-  const domesticZones = boundaryZones.filter((zone) =>
-    COUNTRIES[countryCode]?.zones.includes(zone),
-  );
+  const domesticZones = boundaryZones.filter((zone) => countryZones.includes(zone));
   if (domesticZones.includes(XINJIANG_ZONE_ID)) return XINJIANG_ZONE_ID;
   if (timeZoneId && boundaryZones.includes(timeZoneId)) return timeZoneId;
   return domesticZones[0] ?? timeZoneId ?? boundaryZones[0];

@@ -4,6 +4,7 @@ import { selectUniqueLabels } from '@/server/places/gazetteer/town-labels';
 function buildTown(name, overrides = {}) {
   return {
     name,
+    normalizedName: name.toLowerCase(),
     searchNames: new Set([name.toLowerCase()]),
     latitude: 28,
     longitude: 77,

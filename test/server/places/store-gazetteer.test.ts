@@ -13,7 +13,7 @@ const ENTRY = {
   longitude: 77.13,
   timeZoneId: 'Asia/Kolkata',
   countryCode: 'IN',
-  regionWords: ' india ',
+  regionWords: ['india'],
   names: [{ name: 'delhi cantonment', weight: 6 }],
 };
 
