@@ -5,7 +5,6 @@ import {
   buildPrefixPatterns,
   buildSplitStatement,
   EXACT_MATCH_BONUS,
-  listRegionTerms,
   PLACE_COLUMNS,
   PREFERRED_COUNTRY_BONUS,
   type ScoredPlace,
@@ -79,8 +78,8 @@ export async function findByPrefix(
 }
 
 /** Counts code points, because PostgreSQL refuses JSON with an unpaired surrogate. */
-function getRegionStem(term: string): string {
-  return [...term].slice(0, REGION_STEM_LENGTH).join('');
+function getRegionStem(word: string): string {
+  return [...word].slice(0, REGION_STEM_LENGTH).join('');
 }
 
 /**
@@ -92,15 +91,12 @@ export async function findByName(
   splits: QuerySplit[],
 ): Promise<ScoredPlace[]> {
   if (splits.length === 0) return [];
-  const splitRows = splits.map(({ name, regionWords }) => {
-    const terms = listRegionTerms(regionWords);
-    return {
-      spelling: name,
-      prefixes: buildPrefixPatterns(terms),
-      words: terms.map((term) => `% ${term} %`),
-      stems: buildPrefixPatterns(terms.map(getRegionStem)),
-    };
-  });
+  const splitRows = splits.map(({ name, regionWords }) => ({
+    spelling: name,
+    prefixes: buildPrefixPatterns(regionWords),
+    words: regionWords.map((word) => `% ${word} %`),
+    stems: buildPrefixPatterns(regionWords.map(getRegionStem)),
+  }));
   const { rows } = await pool.query<ScoredPlace>({
     name: 'select_places_by_name',
     text: SELECT_BY_NAME,

@@ -1,5 +1,7 @@
+import { containsDevanagari } from '@/lib/contract/search-text';
+
 import { normalizePlaceName } from './normalize-name';
-import { romanizeName } from './phonetic-key';
+import { buildRegionKey, romanizeName } from './phonetic-key';
 
 const MAX_NAME_WORD_COUNT = 4;
 /** Bounds the cost of a query. A full postal address has about 12 words. */
@@ -14,6 +16,7 @@ const PIN_CODE_PATTERN = /\b(\d{3}) ?(\d{3})\b/;
 /** One way to read a query: a place name, then words of its district, state, country or PIN code. */
 export interface QuerySplit {
   name: string;
+  /** As `places.region_words` spells them. They contain no LIKE wildcards. */
   regionWords: string[];
 }
 
@@ -29,18 +32,23 @@ export function listQueryWords(rawQuery: string): string[] {
 
 /** Names of up to MAX_NAME_WORD_COUNT leading words, and the whole query as a name. */
 export function listQuerySplits(words: string[]): QuerySplit[] {
+  const regionWords = words.map((word) => (containsDevanagari(word) ? buildRegionKey(word) : word));
   return words
     .map((_, index) => ({
       name: words.slice(0, index + 1).join(' '),
-      regionWords: words.slice(index + 1),
+      regionWords: regionWords.slice(index + 1),
     }))
     .filter((_, index) => index < MAX_NAME_WORD_COUNT || index === words.length - 1);
+}
+
+export function countWords(name: string): number {
+  return name.split(' ').length;
 }
 
 /** Spelling searches are the slowest, so a query gets at most three. */
 export function isSpellCheckable({ name, regionWords }: QuerySplit): boolean {
   if (regionWords.length > 0) return SHORT_NAME_PATTERN.test(name);
-  return name.split(' ').length <= MAX_NAME_WORD_COUNT;
+  return countWords(name) <= MAX_NAME_WORD_COUNT;
 }
 
 /** Every run of up to MAX_NAME_WORD_COUNT consecutive words. */

@@ -1,9 +1,6 @@
 import type { Pool } from 'pg';
 
 import type { Place } from '@/lib/contract/places';
-import { containsDevanagari } from '@/lib/contract/search-text';
-
-import { buildRegionKey } from './phonetic-key';
 
 /** Scores are in the unit of `place_names.weight`: 1 equals a tenfold population. */
 export const EXACT_MATCH_BONUS = 2;
@@ -11,8 +8,9 @@ export const PREFERRED_COUNTRY_BONUS = 1;
 
 export interface ScoredPlace extends Place {
   isGuess: boolean;
-  /** Not sent: the route's response schema omits it. */
   score: number;
+  /** The part of the query that was read as the place's name, if the query was split. */
+  spelling?: string;
 }
 
 export interface SearchContext {
@@ -31,14 +29,10 @@ export const PLACE_COLUMNS = `
  */
 export function buildSplitStatement(columns: string, select: string): string {
   return `
-    SELECT found.* FROM json_to_recordset($1) AS split(${columns}), LATERAL (${select}) AS found`;
+    SELECT found.*, split.spelling
+    FROM json_to_recordset($1) AS split(${columns}), LATERAL (${select}) AS found`;
 }
 
-/** `regionWords` as `places.region_words` spells them. They contain no LIKE wildcards. */
-export function listRegionTerms(regionWords: string[]): string[] {
-  return regionWords.map((word) => (containsDevanagari(word) ? buildRegionKey(word) : word));
-}
-
-export function buildPrefixPatterns(regionTerms: string[]): string[] {
-  return regionTerms.map((term) => `% ${term}%`);
+export function buildPrefixPatterns(regionWords: string[]): string[] {
+  return regionWords.map((word) => `% ${word}%`);
 }

@@ -10,12 +10,14 @@ import { containsDevanagari } from '@/lib/contract/search-text';
 
 import { findByName, findByPrefix, findLargeCities, MIN_CITY_WEIGHT } from './name-queries';
 import {
+  countWords,
   isSpellCheckable,
   listPhrases,
   listQuerySplits,
   listQueryWords,
   type QuerySplit,
 } from './parse-query';
+import { rankPlaces } from './rank-places';
 import type { ScoredPlace, SearchContext } from './scored-place';
 import { findByPhoneticKey, findMisspelled } from './spelling-queries';
 
@@ -23,15 +25,6 @@ import { findByPhoneticKey, findMisspelled } from './spelling-queries';
 const CONFIDENT_SCORE = 7;
 const ANY_PLACE = { maxEditCount: 2, minWeight: 0 };
 const LARGE_CITIES = { maxEditCount: 1, minWeight: MIN_CITY_WEIGHT };
-
-/** Matches before guesses, then by score. Of a place's duplicates, the first is kept. */
-function rankPlaces(places: ScoredPlace[], limit = MAX_PLACE_RESULTS): ScoredPlace[] {
-  const sorted = [...places].sort(
-    (left, right) => Number(left.isGuess) - Number(right.isGuess) || right.score - left.score,
-  );
-  const labels = sorted.map(({ label }) => label);
-  return sorted.filter(({ label }, index) => labels.indexOf(label) === index).slice(0, limit);
-}
 
 /** Places whose name is spelled as in one of `splits`, inside or outside its region. */
 async function findNamesakes(context: SearchContext, splits: QuerySplit[]): Promise<ScoredPlace[]> {
@@ -62,24 +55,36 @@ async function addGuesses(
   return rankPlaces([...rankPlaces(matches, matchLimit), ...cities, ...homophones]);
 }
 
-export async function searchGazetteer(pool: Pool, { q, region }: PlaceQuery): Promise<Place[]> {
-  const words = listQueryWords(q);
-  if (words.join(' ').length < MIN_PLACE_QUERY_LENGTH) return [];
+/** A misspelling ranks below each namesake of as many words, so a page of those would cut it off. */
+function hasFullPage({ name }: QuerySplit, namesakes: ScoredPlace[]): boolean {
+  const higherRanked = namesakes.filter(
+    ({ spelling = '' }) => countWords(spelling) >= countWords(name),
+  );
+  return higherRanked.length >= MAX_PLACE_RESULTS;
+}
 
-  const context = { pool, preferredCountryCode: region ?? '' };
+async function findPlaces(context: SearchContext, words: string[]): Promise<ScoredPlace[]> {
   const splits = listQuerySplits(words);
   const namesakes = await findNamesakes(context, splits);
   const matches = namesakes.filter(({ isGuess }) => !isGuess);
   if (matches.some(({ score }) => score >= CONFIDENT_SCORE)) return rankPlaces(matches);
   if (matches.length > 0) return addGuesses(context, splits, matches);
 
-  const guesses: ScoredPlace[] = [];
-  // An exact name in another region outranks a misspelling, which a full page would cut off.
-  if (namesakes.length < MAX_PLACE_RESULTS) {
-    guesses.push(...(await findMisspelled(context, splits.filter(isSpellCheckable), ANY_PLACE)));
-  }
-  guesses.push(...(await findHomophones(context, splits)));
+  const checkedSplits = splits.filter(
+    (split) => isSpellCheckable(split) && !hasFullPage(split, namesakes),
+  );
+  const guesses = [
+    ...(await findMisspelled(context, checkedSplits, ANY_PLACE)),
+    ...(await findHomophones(context, checkedSplits)),
+  ];
   // The gazetteer has no streets or hospitals, but the query may name their city.
   if (guesses.length === 0) guesses.push(...(await findLargeCities(context, listPhrases(words))));
   return rankPlaces([...namesakes, ...guesses]);
+}
+
+export async function searchGazetteer(pool: Pool, { q, region }: PlaceQuery): Promise<Place[]> {
+  const words = listQueryWords(q);
+  if (words.join(' ').length < MIN_PLACE_QUERY_LENGTH) return [];
+  const places = await findPlaces({ pool, preferredCountryCode: region ?? '' }, words);
+  return places.map(({ score, spelling, ...place }) => place);
 }

@@ -7,7 +7,6 @@ import {
   buildPrefixPatterns,
   buildSplitStatement,
   EXACT_MATCH_BONUS,
-  listRegionTerms,
   PLACE_COLUMNS,
   PREFERRED_COUNTRY_BONUS,
   type ScoredPlace,
@@ -49,25 +48,27 @@ const SELECT_BY_PHONETIC_KEY = buildSplitStatement(
             - levenshtein(replace(name, 'f', 'ph'), replace(split.spelling, 'f', 'ph'))
               * ${PENALTY_PER_PHONETIC_EDIT} AS score
    FROM place_names JOIN places ON id = place_id
-   WHERE phonetic_key = split.key AND (split.devanagari OR region_words LIKE ALL(split.prefixes))
+   WHERE phonetic_key = split.key
+     AND (split.devanagari OR name <> split.spelling)
+     AND (split.devanagari OR region_words LIKE ALL(split.prefixes))
    ORDER BY "isGuess", score DESC, id
    LIMIT ${2 * MAX_PLACE_RESULTS}`,
 );
 
-function buildLengthCondition(maxDifference: string): string {
-  const length = 'length(split.spelling)';
-  return `length(name) BETWEEN ${length} - ${maxDifference} AND ${length} + ${maxDifference}`;
-}
+const LENGTH = 'length(split.spelling)';
+/** A list, unlike a range, lets the index skip the names below `min_weight`. */
+const HAS_ADJACENT_LENGTH = `length(name) = ANY(ARRAY[${LENGTH} - 1, ${LENGTH}, ${LENGTH} + 1])`;
+const HAS_SIMILAR_LENGTH = `length(name) BETWEEN ${LENGTH} - $3 AND ${LENGTH} + $3`;
 
 /**
  * Each condition has an index of its own, which bounds the number of names that are compared. The
  * second compares the most names for the fewest hits, so only one split of a query has it.
  */
 const CANDIDATE_CONDITIONS = [
-  `is_prominent AND left(name, 3) = left(split.spelling, 3) AND ${buildLengthCondition('1')}`,
+  `is_prominent AND left(name, 3) = left(split.spelling, 3) AND ${HAS_ADJACENT_LENGTH}`,
   `split.exhaustive AND is_major AND left(name, 1) = left(split.spelling, 1)
-     AND ${buildLengthCondition('$3')}`,
-  `is_major AND right(name, 3) = right(split.spelling, 3) AND ${buildLengthCondition('$3')}`,
+     AND ${HAS_SIMILAR_LENGTH}`,
+  `is_major AND right(name, 3) = right(split.spelling, 3) AND ${HAS_SIMILAR_LENGTH}`,
 ];
 
 /** Places smaller than a town get one edit. */
@@ -86,7 +87,7 @@ const SELECT_MISSPELLED = buildSplitStatement(
    FROM (
      SELECT place_id, max(
        weight + (country_code = $2)::int * ${2 * PREFERRED_COUNTRY_BONUS}
-         - levenshtein(name, split.spelling) * ${PENALTY_PER_EDIT}
+         - levenshtein(name, split.spelling) * ${PENALTY_PER_EDIT}::real
      ) AS score
      FROM (${SELECT_SIMILAR_NAMES}) AS candidates
      GROUP BY place_id
@@ -109,7 +110,7 @@ export async function findByPhoneticKey(
     .filter(({ name }) => name.length <= MAX_NAME_LENGTH)
     .map(({ name, regionWords }) => ({
       spelling: romanizeWithoutSchwas(name),
-      prefixes: buildPrefixPatterns(listRegionTerms(regionWords)),
+      prefixes: buildPrefixPatterns(regionWords),
       key: buildPhoneticKey(name),
       devanagari: containsDevanagari(name),
     }));
@@ -132,7 +133,7 @@ export async function findMisspelled(
     .filter(({ name }) => name.length >= MIN_NAME_LENGTH && name.length <= MAX_NAME_LENGTH)
     .map(({ name, regionWords }) => ({
       spelling: romanizeName(name),
-      prefixes: buildPrefixPatterns(listRegionTerms(regionWords)),
+      prefixes: buildPrefixPatterns(regionWords),
       exhaustive: splits.length === 1 || !name.includes(' '),
       // To bound a long query's cost, a two-word village with a region is found only by its sound.
       min_weight: name.includes(' ') && regionWords.length > 0 ? MIN_TOWN_WEIGHT : minWeight,

@@ -1,5 +1,7 @@
+import { placeSchema } from '@/lib/contract/places';
 import { createHttpBackend } from '@/lib/platform/api-client/http-backend';
 import { cases } from '@/test/fixtures/reference/places.json';
+import { callApi } from '@/test/support/api-client';
 import { startTestServer } from '@/test/support/test-server';
 
 const TOLERANCE_KM = 10;
@@ -75,6 +77,27 @@ test.each([
   ['Lilavati Hospital, Bombay, Maharashtra', 'Mumbai, Maharashtra, India'],
 ])('"%s" ranks %s first', async (query, expectedLabel) => {
   expect((await searchLabels(query))[0]).toBe(expectedLabel);
+});
+
+test.each([
+  ['Port Blare', 'Port Blair, Andaman and Nicobar, India'],
+  ['Port Blare Andaman', 'Port Blair, Andaman and Nicobar, India'],
+  ['New Dehli', 'New Delhi, Delhi, India'],
+  ['Rae Bareilly', 'Raebareli, Uttar Pradesh, India'],
+  ['San Deigo', 'San Diego, California, United States'],
+  ['Salt Lake Sity', 'Salt Lake City, Utah, United States'],
+])('the misspelled name of several words "%s" ranks %s first', async (query, expectedLabel) => {
+  expect((await searchLabels(query))[0]).toBe(expectedLabel);
+});
+
+test('an exact name before "City" outranks a city that is two edits away', async () => {
+  expect((await searchLabels('Jetpur City', 'IN'))[0]).toBe('Jetpur, Rajkot, Gujarat, India');
+});
+
+test('a result has only the documented fields', async () => {
+  const { body } = await callApi(server, 'GET /places?q=Mubmai');
+
+  expect(Object.keys(body[0]).sort()).toEqual(Object.keys(placeSchema.entries).sort());
 });
 
 test.each([
