@@ -1,10 +1,17 @@
 import type { Pool } from 'pg';
 
-import { MAX_BODY_BYTES } from '@/lib/contract/limits';
+import { MAX_BODY_BYTES, MAX_PAGE_SIZE } from '@/lib/contract/limits';
 import type { SyncCollection } from '@/lib/contract/sync';
 import { formatCursor, resolveCursor } from '@/lib/contract/sync-cursor';
 
 import type { UserRow } from '../db/schema';
+
+// Without a constant limit, PostgreSQL would plan the prepared statement again for each request.
+const SELECT_CHANGES = `
+  SELECT record_json, sequence FROM sync_records
+  WHERE user_id = $1 AND collection = $2 AND sequence > $3
+  ORDER BY sequence
+  LIMIT ${MAX_PAGE_SIZE + 1}`;
 
 // A page ends at the requested count or at MAX_BODY_BYTES, which no single record can reach.
 const SELECT_PAGE = `
@@ -15,8 +22,7 @@ const SELECT_PAGE = `
     SELECT record_json, sequence,
            lead(sequence) OVER feed IS NOT NULL AS has_successor,
            sum(octet_length(record_json)) OVER feed AS page_bytes
-    FROM sync_records
-    WHERE user_id = $1 AND collection = $2 AND sequence > $3
+    FROM (${SELECT_CHANGES}) AS changes
     WINDOW feed AS (ORDER BY sequence ROWS UNBOUNDED PRECEDING)
     ORDER BY sequence
     LIMIT $4

@@ -29,7 +29,8 @@ const SAVE_CHANGES = `
   ), changes AS (
     INSERT INTO sync_records (user_id, collection, key, sequence, record_json)
     SELECT account.id, $6, key, sequence, record_json
-    FROM account, json_populate_recordset(NULL::sync_records, $7)
+    FROM account, unnest($7::text[], $8::bigint[], string_to_array($9, E'\\n'))
+      AS changed (key, sequence, record_json)
     ON CONFLICT (user_id, key) DO UPDATE
     SET sequence = excluded.sequence, record_json = excluded.record_json
   )
@@ -55,10 +56,14 @@ async function readAccountState(
   };
 }
 
-function listChangedRows(before: AccountState, after: AccountState): object[] {
-  return [...after.records]
-    .filter(([key, stored]) => stored !== before.records.get(key))
-    .map(([key, { sequence, record }]) => ({ key, sequence, record_json: JSON.stringify(record) }));
+/** The keys, sequences and JSON lines of the changed records. Lines need no escaping. */
+function listChangedColumns(before: AccountState, after: AccountState): unknown[] {
+  const changes = [...after.records].filter(([key, stored]) => stored !== before.records.get(key));
+  return [
+    changes.map(([key]) => key),
+    changes.map(([, { sequence }]) => sequence),
+    changes.map(([, { record }]) => JSON.stringify(record)).join('\n'),
+  ];
 }
 
 /** Returns null, and writes nothing, if another push has committed since `user` was read. */
@@ -72,11 +77,11 @@ async function applyBatch(
   const before = await readAccountState(connection, user, recordKeys);
   const { account, results } = applyMutations(before, batch);
   const { counter, recordCount, byteCount } = account;
-  const rowsJson = JSON.stringify(listChangedRows(before, account));
+  const columns = listChangedColumns(before, account);
   const { rowCount } = await connection.query({
     name: 'save_changes',
     text: SAVE_CHANGES,
-    values: [user.id, before.counter, counter, recordCount, byteCount, collection, rowsJson],
+    values: [user.id, before.counter, counter, recordCount, byteCount, collection, ...columns],
   });
   return rowCount === 1 ? results : null;
 }
