@@ -4,7 +4,8 @@ import { MAX_BODY_BYTES, REQUEST_TIMEOUT_MS } from '@/lib/contract/limits';
 
 import { registerAccountRoutes } from './auth/account-routes';
 import { registerAuthRoutes } from './auth/auth-routes';
-import { registerChatPlugin } from './chat/chat-plugin';
+import { registerReportRoute } from './chat/report-route';
+import { registerStreamRoutes } from './chat/stream-routes';
 import type { Api, ServerContext } from './context';
 import { scheduleCleanup } from './db/cleanup';
 import { registerHealthRoute } from './health-route';
@@ -42,7 +43,6 @@ export async function buildApp(context: ServerContext): Promise<Api> {
   await registerWebApp(app, config.WEB_DIRECTORY);
   await registerOpenApi(app);
   registerHealthRoute(app, context);
-  await app.register(registerChatPlugin, { context });
 
   await app.register(async (api: Api) => {
     limitRequests(api, context);
@@ -50,6 +50,8 @@ export async function buildApp(context: ServerContext): Promise<Api> {
     registerAccountRoutes(api, context);
     registerSyncRoutes(api, context);
     registerPlaceRoutes(api, context);
+    registerStreamRoutes(api, context);
+    registerReportRoute(api, context);
     await registerSponsorRoutes(api, context);
   });
 

@@ -18,9 +18,11 @@ export function limitRequests(scope: Api, { config, pool, authenticator }: Serve
     windowSeconds: 60,
   });
   scope.addHook('onRequest', async (request) => {
+    // `request.ip` is undefined once the client has disconnected, so it is read before the lookup.
+    const { ip } = request;
     const user = await authenticator.findUser(request);
     if (user) await accountThrottle.consume(user.id);
-    else await addressThrottle.consume(getAddressKey(request.ip));
+    else await addressThrottle.consume(getAddressKey(ip));
   });
 }
 
