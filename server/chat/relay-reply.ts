@@ -3,8 +3,9 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { ChatEvent } from '@/lib/contract/chat';
 import type { ReplyErrorReason } from '@/lib/contract/chat-failures';
 import { MAX_TEXT_LENGTH } from '@/lib/contract/records';
-import { startReplyTimer, type ReplyTimeLimits } from '@/lib/contract/reply-timer';
+import { startReplyTimer } from '@/lib/contract/reply-timer';
 
+import type { ChatConfig } from './chat-config';
 import { ProviderError, type ChatProvider, type PromptMessage } from './chat-provider';
 
 const TIMEOUT_DETAILS = {
@@ -21,7 +22,7 @@ interface RelayOptions {
   prompt: PromptMessage[];
   /** Aborts the provider's request. The caller aborts it when the client disconnects. */
   controller: AbortController;
-  timeLimits: ReplyTimeLimits;
+  config: ChatConfig;
   sendEvent: (event: ChatEvent) => void;
   log: FastifyBaseLogger;
 }
@@ -35,7 +36,8 @@ function describeFailure(error: unknown): { reason: ReplyErrorReason; detail: st
 
 /** Sends the provider's reply as chat events. It never rejects and never retries. */
 export async function relayReply(options: RelayOptions): Promise<void> {
-  const { provider, prompt, controller, timeLimits, sendEvent, log } = options;
+  const { provider, prompt, controller, config, sendEvent, log } = options;
+  const timeLimits = { timeoutMs: config.AI_TIMEOUT_MS, deadlineMs: config.AI_DEADLINE_MS };
   const timer = startReplyTimer(timeLimits, controller);
   let replyLength = 0;
   let hasVisibleText = false;

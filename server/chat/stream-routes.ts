@@ -89,7 +89,7 @@ export function registerStreamRoutes(app: Api, context: ServerContext): void {
       provider,
       prompt: buildPrompt(body),
       controller: createDisconnectController(reply),
-      timeLimits: { timeoutMs: config.AI_TIMEOUT_MS, deadlineMs: config.AI_DEADLINE_MS },
+      config,
       sendEvent: (event) => stream.write(formatEvent(event)),
       log,
     }).then(() => stream.end());

@@ -8,7 +8,10 @@ import { startTestServer } from '@/test/support/test-server';
 const NEW_PASSWORD = 'another lantern at dawn';
 
 async function startRealBackend() {
-  const server = await startTestServer({ withGazetteer: true });
+  const server = await startTestServer();
+  await server.pool.query(`
+    INSERT INTO places VALUES (1, 'Kathmandu, Nepal', 27.7, 85.3, 'Asia/Kathmandu', ' nepal ');
+    INSERT INTO place_names VALUES ('kathmandu', 1, 7, true, false)`);
   return {
     backend: createHttpBackend(server.url),
     getCode: server.mailbox.waitForCode,

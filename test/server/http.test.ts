@@ -1,6 +1,9 @@
+import { once } from 'node:events';
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { request } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { json } from 'node:stream/consumers';
 
 import * as fc from 'fast-check';
 
@@ -125,10 +128,16 @@ describe('malformed input', () => {
 
 describe('size limits', () => {
   test('an oversized body is refused with the limit', async () => {
-    const body = { records: ['x'.repeat(MAX_BODY_BYTES)] };
-    expect(await callApi(server, 'PUT /saved', { token, body })).toMatchObject({
-      status: 413,
-      body: { code: 'body_too_large', message: expect.stringContaining(String(MAX_BODY_BYTES)) },
+    // Only the headers are sent: the server closes the connection, which can fail a pending write.
+    const headers = { 'Content-Type': 'application/json', 'Content-Length': MAX_BODY_BYTES + 1 };
+    const upload = request(`${server.url}/saved`, { method: 'PUT', headers }).end();
+
+    const [response] = await once(upload, 'response');
+
+    expect(response.statusCode).toBe(413);
+    expect(await json(response)).toEqual({
+      code: 'body_too_large',
+      message: expect.stringContaining(String(MAX_BODY_BYTES)),
     });
   });
 

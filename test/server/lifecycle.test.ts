@@ -2,15 +2,14 @@ import { spawnSync } from 'node:child_process';
 
 import { readConfig } from '@/server/config';
 import { runMigrations } from '@/server/db/run-migrations';
-import { callApi, createAccount, generateEmail } from '@/test/support/api-client';
+import { callApi } from '@/test/support/api-client';
 import { startDatabaseProxy } from '@/test/support/database-proxy';
 import { buildEdit } from '@/test/support/mutations';
 import { buildProfile } from '@/test/support/records';
 import { createTemporaryDatabase, createTestDatabase } from '@/test/support/test-database';
-import { startTestMailbox } from '@/test/support/test-mailbox';
 import { startServerProcess, startTestServer } from '@/test/support/test-server';
 
-import { lockAccount, waitUntil } from './support';
+import { insertAccount, lockAccount, waitUntil } from './support';
 
 let server;
 let account;
@@ -18,7 +17,7 @@ const cleanups = [];
 
 beforeAll(async () => {
   server = await startTestServer();
-  account = await createAccount(server);
+  account = await insertAccount(server);
 });
 afterEach(async () => {
   while (cleanups.length > 0) await cleanups.pop()();
@@ -104,22 +103,20 @@ describe('the after-restore command', () => {
   });
 });
 
-describe('mail', () => {
-  async function requestReset(instance) {
-    return (await callApi(instance, 'POST /auth/reset', { body: { email: generateEmail() } })).body;
-  }
+test('a mail server that is down is reported', async () => {
+  await server.mailbox.close();
 
-  test('without SMTP_URL the reply says that mail is not set up', async () => {
-    const instance = await startInstance({ SMTP_URL: '' });
-    expect((await requestReset(instance)).code).toBe('mail_not_configured');
-  });
+  const { body } = await callApi(server, 'POST /auth/reset', { body: { email: account.email } });
 
-  test('a mail server that is down is reported', async () => {
-    const mailbox = await startTestMailbox();
-    const instance = await startInstance(mailbox.environment);
-    await mailbox.close();
-    expect((await requestReset(instance)).code).toBe('mail_failed');
-  });
+  expect(body.code).toBe('mail_failed');
+});
+
+test('without SMTP_URL the reply says that mail is not set up', async () => {
+  const instance = await startInstance({ SMTP_URL: '' });
+
+  const { body } = await callApi(instance, 'POST /auth/reset', { body: { email: account.email } });
+
+  expect(body.code).toBe('mail_not_configured');
 });
 
 describe('a database outage', () => {

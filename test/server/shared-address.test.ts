@@ -1,7 +1,7 @@
-import { hash } from '@node-rs/argon2';
-
 import { callApi, TEST_PASSWORD } from '@/test/support/api-client';
 import { startTestServer } from '@/test/support/test-server';
+
+import { TEST_PASSWORD_HASH } from './support';
 
 const USER_COUNT = 1000;
 const CONCURRENT_USER_COUNT = 50;
@@ -16,11 +16,9 @@ let server;
 
 beforeAll(async () => {
   server = await startTestServer({ env: DEFAULT_LIMITS });
-  // The server verifies a hash at the cost that it states, so the minimum keeps the test fast.
-  const passwordHash = await hash(TEST_PASSWORD, { memoryCost: 8, timeCost: 1 });
   await server.pool.query(
     'INSERT INTO users (email, password_hash) SELECT unnest($1::text[]), $2',
-    [emails, passwordHash],
+    [emails, TEST_PASSWORD_HASH],
   );
 });
 afterAll(() => server?.close());

@@ -75,13 +75,9 @@ describe('a server started on a version 1 database', () => {
 
     expect(body).toMatchObject([{ label: 'Delhi, India' }]);
   });
-});
 
-describe('an edit of a record in a version 1 database', () => {
-  beforeAll(() => startServerOnDump(1));
-  afterAll(stopServer);
-
-  test('is applied with the next revision', async () => {
+  // This test changes the records that the others read, so it is the last.
+  test('applies an edit with the next revision', async () => {
     const records = [buildEdit({ ...profiles[0], name: 'Asha Rao' }, { baseRevision: 1 })];
 
     const { body } = await callApi(server, 'PUT /profiles', { token, body: { records } });

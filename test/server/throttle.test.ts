@@ -1,8 +1,8 @@
 import { getAddressKey } from '@/server/http/client-address';
-import { callApi, createAccount, TEST_PASSWORD } from '@/test/support/api-client';
+import { callApi, TEST_PASSWORD } from '@/test/support/api-client';
 import { startServerProcess, startTestServer } from '@/test/support/test-server';
 
-import { buildProxyHeaders } from './support';
+import { buildProxyHeaders, insertAccount } from './support';
 
 let server;
 let proxiedInstance;
@@ -16,7 +16,7 @@ beforeAll(async () => {
       AUTH_REQUESTS_PER_HOUR: '1',
     },
   });
-  account = await createAccount(server);
+  account = await insertAccount(server);
   proxiedInstance = await startServerProcess({
     ...server.environment,
     TRUSTED_PROXIES: '127.0.0.1',
@@ -81,6 +81,11 @@ describe('users who share an address', () => {
 
     expect(statuses.sort()).toEqual([401, 401, 429]);
   });
+});
+
+test('the chat status counts against the request limit', async () => {
+  const replies = await Promise.all([1, 2, 3].map(() => callApi(server, 'GET /chat/status')));
+  expect(replies.map(({ status }) => status).sort()).toEqual([200, 200, 429]);
 });
 
 test('the health check is not throttled', async () => {

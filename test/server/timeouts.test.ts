@@ -1,30 +1,39 @@
-import { callApi, createAccount, TEST_PASSWORD } from '@/test/support/api-client';
+import { callApi, TEST_PASSWORD } from '@/test/support/api-client';
 import { buildEdit } from '@/test/support/mutations';
 import { buildProfile } from '@/test/support/records';
 import { startServerProcess, startTestServer } from '@/test/support/test-server';
 
-import { countBlockedQueries, lockAccount } from './support';
+import { insertAccount, lockAccount } from './support';
 
 let server;
-let account;
+let heldLock;
+let blockedPush;
+
+function pushProfile(instance, { token }) {
+  const body = { records: [buildEdit(buildProfile())] };
+  return callApi(instance, 'PUT /profiles', { token, body });
+}
 
 beforeAll(async () => {
   server = await startTestServer();
-  account = await createAccount(server);
+  // Started here, so that its 10 s statement timeout elapses during the other tests.
+  const account = await insertAccount(server);
+  heldLock = await lockAccount(server.pool, account.user.uid);
+  blockedPush = pushProfile(server, account);
 });
-afterAll(() => server?.close());
-
-function pushProfile(instance) {
-  const body = { records: [buildEdit(buildProfile())] };
-  return callApi(instance, 'PUT /profiles', { token: account.token, body });
-}
+afterAll(async () => {
+  heldLock?.release();
+  await server?.close();
+});
 
 describe("an instance that is paused while it holds an account's row lock", () => {
+  let account;
   let pausedInstance;
   let signInReply;
   let pushReply;
 
   beforeAll(async () => {
+    account = await insertAccount(server);
     pausedInstance = await startServerProcess(server.environment);
     // The sign-in queues for the row lock, and acquires it after the process has been paused.
     const lock = await lockAccount(server.pool, account.user.uid);
@@ -34,7 +43,7 @@ describe("an instance that is paused while it holds an account's row lock", () =
     process.kill(pausedInstance.pid, 'SIGSTOP');
     lock.release();
 
-    pushReply = await pushProfile(server).finally(() =>
+    pushReply = await pushProfile(server, account).finally(() =>
       process.kill(pausedInstance.pid, 'SIGCONT'),
     );
     signInReply = await signIn;
@@ -50,16 +59,11 @@ describe("an instance that is paused while it holds an account's row lock", () =
   });
 
   test('works again after it resumes', async () => {
-    expect((await pushProfile(pausedInstance)).status).toBe(200);
+    expect((await pushProfile(pausedInstance, account)).status).toBe(200);
   });
 });
 
 test('a push that times out on a lock leaves no waiting backend', async () => {
-  const lock = await lockAccount(server.pool, account.user.uid);
-
-  const { status } = await pushProfile(server);
-  const blockedCount = await countBlockedQueries(server.pool);
-  lock.release();
-
-  expect({ status, blockedCount }).toEqual({ status: 503, blockedCount: 0 });
+  expect((await blockedPush).status).toBe(503);
+  expect(await heldLock.countBlockedQueries()).toBe(0);
 });

@@ -1,17 +1,17 @@
 import { hashText } from '@/server/hash-text';
-import { callApi, createAccount, generateEmail, TEST_PASSWORD } from '@/test/support/api-client';
+import { callApi, generateEmail, TEST_PASSWORD } from '@/test/support/api-client';
 import { buildEdit } from '@/test/support/mutations';
 import { buildProfile } from '@/test/support/records';
 import { startTestServer } from '@/test/support/test-server';
 
-import { buildProxyHeaders, dumpDatabase, lockAccount } from '../support';
+import { buildProxyHeaders, dumpDatabase, insertAccount, lockAccount } from '../support';
 
 const NEW_PASSWORD = 'monsoon over the river';
 
 let server;
 let account;
 beforeAll(async () => (server = await startTestServer({ env: { TRUSTED_PROXIES: '127.0.0.1' } })));
-beforeEach(async () => (account = await createAccount(server)));
+beforeEach(async () => (account = await insertAccount(server)));
 afterAll(() => server?.close());
 
 function signIn(email, password, clientAddress = '192.0.2.200') {

@@ -1,6 +1,3 @@
-import { createSession } from '@/server/auth/sessions';
-import { createDatabase } from '@/server/db/database';
-import { users } from '@/server/db/schema';
 import {
   listProviderRequests,
   MOCK_CONNECTION,
@@ -8,6 +5,7 @@ import {
 } from '@/test/support/provider-mock';
 import { startTestServer } from '@/test/support/test-server';
 
+import { insertAccount } from '../support';
 import { postJson, postMessage } from './chat-requests';
 
 const OPERATOR_EMAIL = 'operator@example.test';
@@ -36,10 +34,8 @@ afterAll(() => Promise.all([server.close(), mock.close()]));
 let addressCount = 0;
 const createAddress = () => `192.0.2.${++addressCount}`;
 
-async function createToken(email) {
-  const db = createDatabase(server.pool);
-  const [user] = await db.insert(users).values({ email, passwordHash: '' }).returning();
-  return (await createSession(db, user)).token;
+async function createToken() {
+  return (await insertAccount(server)).token;
 }
 
 /** `address` is only a forwarded-for header value. */
@@ -67,13 +63,13 @@ describe('spending limits', () => {
   });
 
   test('an account gets its own daily limit', async () => {
-    expect(await countAccepted(7, { token: await createToken('a@example.test') })).toBe(5);
+    expect(await countAccepted(7, { token: await createToken() })).toBe(5);
   });
 
   test('an account gets only what guests have left of the total', async () => {
     await countAccepted(10);
 
-    expect(await countAccepted(5, { token: await createToken('b@example.test') })).toBe(4);
+    expect(await countAccepted(5, { token: await createToken() })).toBe(4);
   });
 
   test.each([
@@ -102,27 +98,27 @@ describe('spending limits', () => {
     const address = createAddress();
     await countAccepted(10, { address });
 
-    expect(await countAccepted(5, { address, token: await createToken('c@example.test') })).toBe(5);
+    expect(await countAccepted(5, { address, token: await createToken() })).toBe(5);
   });
 
   test('an account is not limited by another account at its address', async () => {
     const address = createAddress();
-    await countAccepted(10, { address, token: await createToken('d@example.test') });
+    await countAccepted(10, { address, token: await createToken() });
 
-    expect(await countAccepted(3, { address, token: await createToken('e@example.test') })).toBe(3);
+    expect(await countAccepted(3, { address, token: await createToken() })).toBe(3);
   });
 
   test('an account has its own limit per minute', async () => {
-    const token = await createToken('f@example.test');
+    const token = await createToken();
     await countAccepted(7, { token });
 
     expect(await sendMessage({ token })).toBe('rate_limited');
   });
 
   test('a message that cannot be counted never reaches the provider', async () => {
-    await server.pool.query('ALTER TABLE throttles RENAME TO missing_throttles');
+    await server.pool.query(`ALTER TABLE throttles ADD CONSTRAINT no_chat CHECK (key !~ '^chat')`);
     const response = await postMessage(server, { text: 'Uncounted' });
-    await server.pool.query('ALTER TABLE missing_throttles RENAME TO throttles');
+    await server.pool.query('ALTER TABLE throttles DROP CONSTRAINT no_chat');
 
     expect(response.status).toBeGreaterThanOrEqual(500);
     expect(await listProviderRequests(mock.baseUrl, 'Uncounted')).toEqual([]);
@@ -149,7 +145,7 @@ describe('status', () => {
 
   test('at the total limit, chat is not open to accounts', async () => {
     await countAccepted(4);
-    await countAccepted(4, { token: await createToken('g@example.test') });
+    await countAccepted(4, { token: await createToken() });
 
     expect(await getStatus()).toMatchObject({ reason: 'server_limit', isOpenToAccounts: false });
   });
@@ -177,7 +173,7 @@ describe('reports', () => {
 
   test('an account can report after the guests at its address have reached the limit', async () => {
     await Promise.all(Array.from({ length: 10 }, () => postReport('A reply')));
-    const authorization = `Bearer ${await createToken('h@example.test')}`;
+    const authorization = `Bearer ${await createToken()}`;
 
     expect((await postReport('A reply', { authorization })).status).toBe(204);
   });

@@ -1,49 +1,109 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { randomUUID } from 'node:crypto';
 
-import { startProviderMock } from '@/test/support/provider-mock';
-import { startTestServer } from '@/test/support/test-server';
+import * as v from 'valibot';
 
-import { postMessage, readEvents } from './chat-requests';
+import { chatConfigSchema } from '@/server/chat/chat-config';
+import { createConfiguredProvider } from '@/server/chat/completions-provider';
+import { relayReply } from '@/server/chat/relay-reply';
+import { listProviderRequests, startProviderMock } from '@/test/support/provider-mock';
+
+import { waitUntil } from '../support';
 
 let mock;
-let server;
 beforeAll(async () => void (mock = await startProviderMock()));
-afterEach(() => server.close());
+// Only the relay's timers are fake: sockets and the mock's scripts use Node's internal ones.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
 afterAll(() => mock.close());
 
-async function getFinalEvent(script, settings) {
-  server = await startTestServer({ env: { ...mock.environment, ...settings } });
-  return (await readEvents(await postMessage(server, { text: `[${script}]` }))).at(-1);
+/** Advances the fake clock by `intervalMs` after each chunk that `provider` receives. */
+function addChunkInterval(provider, intervalMs) {
+  const withInterval = (onChunk) => (chunk) => {
+    onChunk(chunk);
+    jest.advanceTimersByTime(intervalMs);
+  };
+  return {
+    ...provider,
+    streamReply: (prompt, { signal, onText, onReasoning }) =>
+      provider.streamReply(prompt, {
+        signal,
+        onText: withInterval(onText),
+        onReasoning: withInterval(onReasoning),
+      }),
+  };
 }
 
-/** The log comes through a pipe, so it can arrive after the response. */
-async function waitForFailureLog() {
-  while (!server.getLog().includes('Chat provider request failed')) await sleep(20);
-  return server.getLog();
+/** Relays the mock's reply to `content`, and resolves with the last event and the logged detail. */
+async function relayMessage(content, { settings = {}, chunkIntervalMs = 0 } = {}) {
+  const config = v.parse(chatConfigSchema, { ...mock.environment, ...settings });
+  const sendEvent = jest.fn();
+  const log = { warn: jest.fn() };
+  await relayReply({
+    provider: addChunkInterval(createConfiguredProvider(config), chunkIntervalMs),
+    prompt: [{ role: 'user', content }],
+    controller: new AbortController(),
+    config,
+    sendEvent,
+    log,
+  });
+  return { ...sendEvent.mock.lastCall[0], detail: log.warn.mock.lastCall?.[0].detail };
 }
 
-test('reasoning that uses every output token is logged by name', async () => {
-  const event = await getFinalEvent('thinking-model', { AI_MAX_OUTPUT_TOKENS: '1000' });
+function buildFailure(reason, detail) {
+  return { event: 'error', data: { reason }, detail: expect.stringContaining(detail) };
+}
 
-  expect(event).toEqual(['error', { reason: 'empty_reply' }]);
-  expect(await waitForFailureLog()).toContain('Reasoning used all of AI_MAX_OUTPUT_TOKENS');
+describe('a reasoning model', () => {
+  test('that uses every output token is logged by name', async () => {
+    const settings = { AI_MAX_OUTPUT_TOKENS: '1000' };
+
+    expect(await relayMessage('[thinking-model]', { settings })).toEqual(
+      buildFailure('empty_reply', 'Reasoning used all of AI_MAX_OUTPUT_TOKENS'),
+    );
+  });
+
+  test('leaves the output tokens to the reply with AI_REASONING_EFFORT=none', async () => {
+    const settings = { AI_MAX_OUTPUT_TOKENS: '1000', AI_REASONING_EFFORT: 'none' };
+
+    expect(await relayMessage('[thinking-model]', { settings })).toEqual({
+      event: 'done',
+      data: { truncated: false },
+    });
+  });
+
+  test('that outlasts the timeout is logged by name', async () => {
+    expect(await relayMessage('[only-reasoning]', { chunkIntervalMs: 10_000 })).toEqual(
+      buildFailure('timeout', 'Reasoning outlasted AI_TIMEOUT_MS'),
+    );
+  });
 });
 
-test('AI_REASONING_EFFORT=none leaves the output tokens to the reply', async () => {
-  const settings = { AI_MAX_OUTPUT_TOKENS: '1000', AI_REASONING_EFFORT: 'none' };
-
-  expect(await getFinalEvent('thinking-model', settings)).toEqual(['done', { truncated: false }]);
+test('a provider that sends only newlines times out', async () => {
+  expect(await relayMessage('[only-newlines]', { chunkIntervalMs: 10_000 })).toEqual(
+    buildFailure('timeout', 'No text within AI_TIMEOUT_MS'),
+  );
 });
 
-test('reasoning that outlasts the timeout is logged by name', async () => {
-  const event = await getFinalEvent('only-reasoning', { AI_TIMEOUT_MS: '1500' });
+test('a reply that keeps sending text outlasts the timeout, and fails at the deadline', async () => {
+  const options = { settings: { AI_DEADLINE_MS: '60000' }, chunkIntervalMs: 20_000 };
 
-  expect(event).toEqual(['error', { reason: 'timeout' }]);
-  expect(await waitForFailureLog()).toContain('Reasoning outlasted AI_TIMEOUT_MS');
+  expect(await relayMessage('[endless]', options)).toEqual(
+    buildFailure('timeout', 'AI_DEADLINE_MS'),
+  );
 });
 
-test('a reply that keeps sending text fails at the deadline', async () => {
-  const event = await getFinalEvent('endless', { AI_DEADLINE_MS: '500' });
+describe.each(['no-response', 'stall', 'only-keep-alive'])('the provider script %s', (script) => {
+  const content = `[${script}] ${randomUUID()}`;
+  const listRequests = () => listProviderRequests(mock.baseUrl, content);
 
-  expect(event).toEqual(['error', { reason: 'timeout' }]);
+  test('times out after 30 s, and its one connection is closed', async () => {
+    const outcome = relayMessage(content);
+    await waitUntil(async () => (await listRequests()).length > 0);
+
+    jest.advanceTimersByTime(30_000);
+
+    expect(await outcome).toEqual(buildFailure('timeout', 'No text within AI_TIMEOUT_MS'));
+    await waitUntil(async () => (await listRequests())[0].isClosed);
+    expect(await listRequests()).toHaveLength(1);
+  });
 });

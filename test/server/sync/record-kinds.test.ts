@@ -1,6 +1,5 @@
 import { createHttpBackend } from '@/lib/platform/api-client/http-backend';
 import { getRecordContent, RECORD_TABLES } from '@/lib/platform/storage/records';
-import { createAccount } from '@/test/support/api-client';
 import {
   buildAnniversary,
   buildAnswer,
@@ -13,6 +12,8 @@ import {
 } from '@/test/support/records';
 import { createSyncDevice, syncInOrder } from '@/test/support/sync-device';
 import { startTestServer } from '@/test/support/test-server';
+
+import { insertAccount } from '../support';
 
 const RECORD_BUILDERS = {
   profile: buildProfile,
@@ -28,7 +29,7 @@ let server, phone, tablet;
 
 beforeAll(async () => (server = await startTestServer()));
 beforeEach(async () => {
-  const session = await createAccount(server);
+  const session = await insertAccount(server);
   phone = createSyncDevice(createHttpBackend(server.url), session);
   tablet = createSyncDevice(createHttpBackend(server.url), session);
 });

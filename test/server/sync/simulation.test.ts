@@ -1,6 +1,6 @@
-import { createAccount } from '@/test/support/api-client';
 import { startTestServer } from '@/test/support/test-server';
 
+import { insertAccount } from '../support';
 import { SimulatedHistory } from './simulation/simulated-history';
 
 const FIRST_SEED = Number(process.env.SYNC_FIRST_SEED ?? 1);
@@ -14,7 +14,7 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 test.each(SEEDS)('three devices converge and lose nothing with seed %i', async (seed) => {
-  const history = new SimulatedHistory(server, await createAccount(server), seed);
+  const history = new SimulatedHistory(server, await insertAccount(server), seed);
 
   await history.runSteps();
   await history.settleDevices();

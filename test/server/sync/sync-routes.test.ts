@@ -1,7 +1,7 @@
 import { MAX_BYTES_PER_ACCOUNT, MAX_RECORDS_PER_ACCOUNT } from '@/lib/contract/limits';
 import { createHttpBackend } from '@/lib/platform/api-client/http-backend';
 import { startNewEpoch } from '@/server/sync/start-new-epoch';
-import { createAccount, TEST_PASSWORD } from '@/test/support/api-client';
+import { TEST_PASSWORD } from '@/test/support/api-client';
 import { buildDeletion, buildEdit } from '@/test/support/mutations';
 import {
   buildConversation,
@@ -11,7 +11,7 @@ import {
 } from '@/test/support/records';
 import { startServerProcess, startTestServer } from '@/test/support/test-server';
 
-import { selectByteCounts } from '../support';
+import { insertAccount, selectByteCounts } from '../support';
 
 let server;
 let secondInstance;
@@ -23,7 +23,7 @@ beforeAll(async () => {
   secondInstance = await startServerProcess(server.environment);
   backends = [server, secondInstance].map(({ url }) => createHttpBackend(url));
 });
-beforeEach(async () => (account = await createAccount(server)));
+beforeEach(async () => (account = await insertAccount(server)));
 afterAll(async () => {
   await secondInstance?.close();
   await server?.close();
@@ -67,6 +67,14 @@ describe('pull', () => {
     const second = await pullPage({ limit: 2, cursor: first.cursor });
     expect([first.hasMore, second.hasMore]).toEqual([true, false]);
     expect([...first.records, ...second.records].map(({ content }) => content)).toEqual(profiles);
+  });
+
+  test('reports the one record that follows a page of the maximum size', async () => {
+    for (const length of [100, 100, 1]) {
+      await pushRecords(Array.from({ length }, () => buildEdit(buildProfile())));
+    }
+    const { records, hasMore } = await pullPage();
+    expect([records.length, hasMore]).toEqual([200, true]);
   });
 
   test('keeps the cursor when nothing has changed', async () => {
@@ -233,7 +241,7 @@ describe('another account', () => {
   let token;
   beforeEach(async () => {
     await pushRecords([buildEdit(profile)]);
-    ({ token } = await createAccount(server));
+    ({ token } = await insertAccount(server));
   });
 
   test('cannot read a record', async () => {

@@ -3,10 +3,11 @@ import * as v from 'valibot';
 import * as syncContract from '@/lib/contract/sync';
 import { createHttpBackend } from '@/lib/platform/api-client/http-backend';
 import { profiles, savedItems } from '@/lib/platform/storage/schema';
-import { createAccount } from '@/test/support/api-client';
 import { buildProfile, buildSavedItem } from '@/test/support/records';
 import { createSyncDevice, syncInOrder } from '@/test/support/sync-device';
 import { startTestServer } from '@/test/support/test-server';
+
+import { insertAccount } from '../support';
 
 const profile = buildProfile({ name: 'Newer', placeSource: 'manual' });
 let server, phone, tablet;
@@ -23,7 +24,7 @@ async function uploadUnreadableProfile() {
 
 beforeAll(async () => (server = await startTestServer()));
 beforeEach(async () => {
-  const session = await createAccount(server);
+  const session = await insertAccount(server);
   phone = createSyncDevice(createHttpBackend(server.url), session);
   tablet = createSyncDevice(createHttpBackend(server.url), session);
 });
