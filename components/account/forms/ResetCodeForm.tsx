@@ -2,11 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { resetCodeFormSchema } from '@/lib/features/account/form-rules';
-import { beginSession } from '@/lib/features/account/session';
-import { detectLostReply } from '@/lib/features/account/unconfirmed-requests';
+import { redeemCode } from '@/lib/features/account/redeem-code';
 import { useAccountForm } from '@/lib/features/account/use-account-form';
 import { useServices } from '@/lib/platform/services/services-context';
-import { clearPendingRequests } from '@/lib/platform/session/pending-requests';
 
 import { CodeField } from '../fields/CodeField';
 import { buildNextKeyProps } from '../fields/field-props';
@@ -22,13 +20,12 @@ export function ResetCodeForm({ email, attemptId, onStepChange }: CodeStepProps)
     schema: resetCodeFormSchema,
     defaultValues: { code: '', password: '' },
     fieldsByErrorCode: { invalid_code: 'code', common_password: 'password' },
-    async onSubmit(values) {
-      const session = await detectLostReply('reset', () =>
-        services.backend.confirmPasswordReset({ attemptId, ...values }),
-      );
-      await beginSession(services, session);
-      await clearPendingRequests();
-    },
+    onSubmit: (values) =>
+      redeemCode(services, {
+        requestName: 'reset',
+        sendRequest: () => services.backend.confirmPasswordReset({ attemptId, ...values }),
+        openSignIn: () => onStepChange({ name: 'signIn', email }),
+      }),
   });
 
   return (

@@ -2,11 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { signUpCodeFormSchema } from '@/lib/features/account/form-rules';
-import { beginSession } from '@/lib/features/account/session';
-import { detectLostReply } from '@/lib/features/account/unconfirmed-requests';
+import { redeemCode } from '@/lib/features/account/redeem-code';
 import { useAccountForm } from '@/lib/features/account/use-account-form';
 import { useServices } from '@/lib/platform/services/services-context';
-import { clearPendingRequests } from '@/lib/platform/session/pending-requests';
 
 import { CodeField } from '../fields/CodeField';
 import type { CodeStepProps } from './auth-step';
@@ -20,13 +18,12 @@ export function SignUpCodeForm({ email, attemptId, onStepChange }: CodeStepProps
     schema: signUpCodeFormSchema,
     defaultValues: { code: '' },
     fieldsByErrorCode: { invalid_code: 'code' },
-    async onSubmit({ code }) {
-      const session = await detectLostReply('signUp', () =>
-        services.backend.verifySignUp({ attemptId, code }),
-      );
-      await beginSession(services, session);
-      await clearPendingRequests();
-    },
+    onSubmit: ({ code }) =>
+      redeemCode(services, {
+        requestName: 'signUp',
+        sendRequest: () => services.backend.verifySignUp({ attemptId, code }),
+        openSignIn: () => onStepChange({ name: 'signIn', email }),
+      }),
   });
 
   return (

@@ -2,7 +2,7 @@ import type { ConflictNotice } from '@/lib/features/sync/conflict-notices';
 import { describeConnectionFailure } from '@/lib/platform/api-client/describe-failure';
 import type { Locale } from '@/lib/platform/i18n/locale';
 import { BackendError } from '@/lib/platform/services/backend';
-import { TokenReadError } from '@/lib/platform/services/device';
+import { TokenReadError, TokenWriteError } from '@/lib/platform/services/device';
 import { describeStorageError } from '@/lib/platform/storage/database-damage';
 import type { RecordCounts } from '@/lib/platform/storage/record-counts';
 
@@ -21,6 +21,7 @@ export function describeAccountError(error: unknown, locale: Locale): string {
     return t(`account:unconfirmed.${error.requestName}`);
   }
   if (error instanceof TokenReadError) return t('account:unreadableToken');
+  if (error instanceof TokenWriteError) return t('account:unstoredToken.signIn');
   if (!(error instanceof BackendError)) {
     return describeStorageError(error, t('errors.saveFailed'), locale);
   }

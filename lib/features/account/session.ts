@@ -15,7 +15,7 @@ import {
   type AccountServices,
 } from '@/lib/features/sync/sync-runner';
 import { isUnauthorizedError } from '@/lib/platform/services/backend';
-import type { TokenStorage } from '@/lib/platform/services/device';
+import { TokenWriteError, type TokenStorage } from '@/lib/platform/services/device';
 import {
   adoptGuestState,
   discardPersonalState,
@@ -34,8 +34,6 @@ import {
 import { getLocale } from '@/lib/platform/settings/use-locale';
 import { dismissToast, showToast } from '@/lib/platform/toast/toast-store';
 
-import { UnconfirmedRequestError } from './unconfirmed-requests';
-
 /** A failure is ignored, because every signed-out launch repeats the deletion. */
 async function discardToken(tokenStorage: TokenStorage): Promise<void> {
   await tokenStorage.deleteToken().catch(() => undefined);
@@ -44,6 +42,16 @@ async function discardToken(tokenStorage: TokenStorage): Promise<void> {
 /** Does not wait for the reply. A token that cannot be revoked now expires unused. */
 function revokeToken({ backend }: AccountServices, token: string): void {
   backend.signOut(token).catch(() => undefined);
+}
+
+/** Rejects with a TokenWriteError, and revokes `token`, if it cannot be stored. */
+async function storeToken(services: AccountServices, token: string): Promise<void> {
+  try {
+    await services.tokenStorage.setToken(token);
+  } catch (cause) {
+    revokeToken(services, token);
+    throw new TokenWriteError('tokenStorage.setToken failed', { cause });
+  }
 }
 
 function getSignedInId(): string | undefined {
@@ -61,11 +69,14 @@ async function setSession(changes: Partial<SessionState>): Promise<void> {
 }
 
 /** Ends the cloud session only. The account's records stay visible, and new ones belong to it. */
-async function expireSession({ tokenStorage }: AccountServices): Promise<void> {
+async function expireSession(
+  { tokenStorage }: AccountServices,
+  message: string = getLocale().t('account:expired.toast'),
+): Promise<void> {
   stopSync();
   await setSession({ expiredAccount: useSession.getState().user });
   await discardToken(tokenStorage);
-  showToast({ message: getLocale().t('account:expired.toast') });
+  showToast({ message });
 }
 
 /** Loads the stored session. The iOS keychain outlives a reinstall, so a token can be left over. */
@@ -110,7 +121,7 @@ export async function beginSession(
     await setSession({ expiredAccount: predecessor });
     await releaseAccount(services, predecessor.uid);
   }
-  await services.tokenStorage.setToken(token);
+  await storeToken(services, token);
   // Sync starts in the same tick as the state change, so no screen sees an idle, empty account.
   const persistence = setSession({ user, shouldOfferUpload: true });
   resumeSync(services);
@@ -155,9 +166,10 @@ export function changePassword(
   return runRevokingRequest(services, userId, async (token) => {
     const session = await services.backend.changePassword(token, passwords);
     if (getSignedInId() !== userId) return revokeToken(services, session.token);
-    await services.tokenStorage.setToken(session.token).catch(() => {
-      // As after a lost reply, the password has changed and the stored token is revoked.
-      throw new UnconfirmedRequestError('password');
+    // The change has revoked the previous token, so the session cannot continue without this one.
+    await storeToken(services, session.token).catch(async (error: unknown) => {
+      await expireSession(services, getLocale().t('account:unstoredToken.password'));
+      throw error;
     });
   });
 }

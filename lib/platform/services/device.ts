@@ -72,6 +72,7 @@ export interface ReminderScheduler {
 }
 
 export class TokenReadError extends Error {}
+export class TokenWriteError extends Error {}
 
 export interface TokenStorage {
   /** Null if no token is stored. Rejects with a TokenReadError if the keychain cannot be read. */

@@ -20,6 +20,7 @@ jest.mock('expo-secure-store', () => ({
 
 const NEW_PASSWORD = 'another lantern at dawn';
 const READ_FAILURE_MESSAGE = /could not read your saved sign-in/;
+const PASSWORD_WRITE_FAILURE_MESSAGE = /password was changed, but this device could not store/;
 const SERVER_ERROR = new BackendError('unreachable', { code: 'internal_error' });
 
 let cloud, backend, keychain;
@@ -128,7 +129,7 @@ describe('Change password', () => {
     expect(await screen.findByText(/password was probably changed/)).toBeOnTheScreen();
   });
 
-  test('explains the 401 that follows a failed keychain write', async () => {
+  test('signs out and names the cause after a failed keychain write', async () => {
     const { changePassword } = backend;
     backend.changePassword = (...parameters) => {
       setItemAsync.mockRejectedValue(NATIVE_ERRORS.keychainWrite);
@@ -137,7 +138,8 @@ describe('Change password', () => {
 
     await submitPasswordChange();
 
-    expect(await screen.findByText(/password was probably changed/)).toBeOnTheScreen();
+    expect(await screen.findByText(PASSWORD_WRITE_FAILURE_MESSAGE)).toBeOnTheScreen();
+    expect(screen.getByText('Sign in to Taravali')).toBeOnTheScreen();
   });
 
   test('reports a failed keychain read', async () => {
@@ -208,6 +210,15 @@ describe('the code step', () => {
 
     expect(await screen.findByText(/new password may already be set/)).toBeOnTheScreen();
   });
+
+  test('returns to sign-in and names the cause after a failed keychain write', async () => {
+    setItemAsync.mockRejectedValue(NATIVE_ERRORS.keychainWrite);
+
+    await submitCode();
+
+    expect(await screen.findByText(PASSWORD_WRITE_FAILURE_MESSAGE)).toBeOnTheScreen();
+    expect(screen.getByText('Sign in to Taravali')).toBeOnTheScreen();
+  });
 });
 
 describe('a 500 is named beside "Needs a connection"', () => {
@@ -246,7 +257,7 @@ describe('the keychain', () => {
 
     await submitSignIn();
 
-    expect(await screen.findByText(/could not be saved/)).toBeOnTheScreen();
+    expect(await screen.findByText(/could not store your sign-in/)).toBeOnTheScreen();
     expect(screen.getByText('Sign in to Taravali')).toBeOnTheScreen();
   });
 
