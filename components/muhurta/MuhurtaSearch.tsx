@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { PlaceTitle } from '@/components/calendar/place/PlaceTitle';
 import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
@@ -10,17 +10,13 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TwoColumns } from '@/components/ui/TwoColumns';
-import {
-  MUHURTA_PURPOSES,
-  TRAVEL_DIRECTIONS,
-  type TravelDirection,
-} from '@/lib/domain/calendar/customs';
-import type { DateRange } from '@/lib/domain/time/calendar-month';
-import { clampToSupportedDate, getComingMonths } from '@/lib/domain/time/supported-dates';
+import { MUHURTA_PURPOSES, TRAVEL_DIRECTIONS } from '@/lib/domain/calendar/customs';
+import { clampToSupportedDate } from '@/lib/domain/time/supported-dates';
 import { useCalendarContext } from '@/lib/features/calendar/calendar-context';
 import { useProfileCharts } from '@/lib/features/chart/use-profile-charts';
-import { useCurrentMinute } from '@/lib/platform/clock/use-current-minute';
+import { resolveSearchRange } from '@/lib/features/muhurta/search-range';
 import { useMuhurtaRules } from '@/lib/features/muhurta/use-muhurta-rules';
+import { useCurrentMinute } from '@/lib/platform/clock/use-current-minute';
 import { useChoice } from '@/lib/platform/settings/use-choice';
 
 import { MuhurtaResults } from './MuhurtaResults';
@@ -28,20 +24,17 @@ import { ProfilesRow } from './ProfilesRow';
 import { RangeRow } from './RangeRow';
 import { RulesRow } from './RulesRow';
 
-/** Longer than Chaturmas, so that a first search for a marriage date is rarely empty. */
-const INITIAL_MONTH_COUNT = 6;
-
 export function MuhurtaSearch({ onChangePlace }: { onChangePlace: () => void }): ReactElement {
   const { calendar, content, locale } = useCalendarContext();
   const { t } = locale;
   const today = clampToSupportedDate(calendar.getCivilDate(useCurrentMinute()));
   const [purpose, setPurpose] = useChoice('muhurtaPurpose');
-  const [direction, setDirection] = useState<TravelDirection | null>(null);
-  const [selectedRange, selectRange] = useState<DateRange | null>(null);
+  const [direction, setDirection] = useChoice('muhurtaDirection');
+  const [rangeSelection, setRangeSelection] = useChoice('muhurtaRange');
   const [profileIds, setProfileIds] = useChoice('muhurtaProfileIds');
   const chartsQuery = useProfileCharts(profileIds);
   const ruleSelection = useMuhurtaRules(purpose, direction, chartsQuery.data);
-  const range = selectedRange ?? getComingMonths(today, INITIAL_MONTH_COUNT);
+  const range = resolveSearchRange(rangeSelection, today);
 
   const criteria = (
     <>
@@ -66,7 +59,11 @@ export function MuhurtaSearch({ onChangePlace }: { onChangePlace: () => void }):
         />
       )}
       <RowGroup>
-        <RangeRow range={range} today={today} onChange={selectRange} />
+        <RangeRow
+          range={range}
+          today={today}
+          onChange={(selectedRange) => setRangeSelection({ ...selectedRange, selectedOn: today })}
+        />
         <ProfilesRow
           profiles={chartsQuery.data?.map(({ profile }) => profile) ?? []}
           onChange={setProfileIds}

@@ -9,11 +9,9 @@ import { Sheet } from '@/components/ui/Sheet';
 import { splitDate, type DateParts } from '@/lib/domain/input/date-input';
 import type { DateRange } from '@/lib/domain/time/calendar-month';
 import { getComingMonths } from '@/lib/domain/time/supported-dates';
-import { parseSearchRange } from '@/lib/features/muhurta/search-range';
+import { parseSearchRange, PRESET_MONTH_COUNTS } from '@/lib/features/muhurta/search-range';
 import { formatTextRange } from '@/lib/platform/i18n/format-range';
 import { useLocale } from '@/lib/platform/settings/use-locale';
-
-const PRESET_MONTH_COUNTS = [1, 3, 6, 12];
 
 interface Props {
   range: DateRange;
@@ -50,6 +48,7 @@ function RangeSheet({
     <Sheet
       title={t('muhurta:range.title')}
       onClose={onClose}
+      hasUnsavedInput={!isEqual(parts, splitRange(range))}
       footer={<Button label={t('muhurta:range.submit')} onPress={submitRange} />}
     >
       <ChipField

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { dateSchema } from '@/lib/contract/formats';
 import {
   AYANAMSA_IDS,
   DASHA_YEAR_IDS,
@@ -8,7 +9,11 @@ import {
 import { DIVISIONS, NAVAMSA } from '@/lib/domain/astrology/classical/divisions';
 import { MATCH_ROLES } from '@/lib/domain/astrology/classical/match-roles';
 import { PLANETS } from '@/lib/domain/astrology/zodiac';
-import { MUHURTA_PURPOSES, OPTIONAL_GROUPS } from '@/lib/domain/calendar/customs';
+import {
+  MUHURTA_PURPOSES,
+  OPTIONAL_GROUPS,
+  TRAVEL_DIRECTIONS,
+} from '@/lib/domain/calendar/customs';
 import { defineField, type FieldValues } from '@/lib/platform/storage/persisted-fields';
 
 export const BREATHING_MINUTES = [1, 3, 5] as const;
@@ -69,8 +74,13 @@ export const CHOICE_FIELDS = {
   includesMoonEvents: defineField(v.boolean(), false),
   mantraBeadCount: defineField(v.picklist(MANTRA_BEAD_COUNTS), 27),
   matchingProfileIds: defineField(v.object({ bride: profileId, groom: profileId }), {}),
+  muhurtaDirection: defineField(v.nullable(v.picklist(TRAVEL_DIRECTIONS)), null),
   muhurtaProfileIds: defineField(v.array(v.string()), []),
   muhurtaPurpose: defineField(v.picklist(MUHURTA_PURPOSES), 'housewarming'),
+  muhurtaRange: defineField(
+    v.nullable(v.object({ from: dateSchema, to: dateSchema, selectedOn: dateSchema })),
+    null,
+  ),
   profileSortOrder: defineField(v.picklist(PROFILE_SORT_ORDERS), 'name'),
   /** The choice between two possible signs, keyed by profile id and then by `sun` or `moon`. */
   selectedBirthSigns: defineField(

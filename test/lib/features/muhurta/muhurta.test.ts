@@ -7,7 +7,7 @@ import {
   describeWindows,
 } from '@/lib/features/muhurta/muhurta-text';
 import { describeRule } from '@/lib/features/muhurta/rule-text';
-import { parseSearchRange } from '@/lib/features/muhurta/search-range';
+import { parseSearchRange, resolveSearchRange } from '@/lib/features/muhurta/search-range';
 import { DELHI_CONTEXT as context } from '@/test/support/calendar-context';
 
 function assessDate(date, rules) {
@@ -69,4 +69,38 @@ test.each([
   expect(
     parseSearchRange({ from: splitDate('2027-01-01'), to: splitDate(to) }, context.locale),
   ).toEqual(expected);
+});
+
+describe('the remembered range', () => {
+  const selectedOn = '2027-01-09';
+
+  test('starts today if it is a preset', () => {
+    const threeMonths = { from: '2027-01-09', to: '2027-04-08', selectedOn };
+
+    expect(resolveSearchRange(threeMonths, '2027-02-01')).toEqual({
+      from: '2027-02-01',
+      to: '2027-04-30',
+    });
+  });
+
+  test('stays as typed until its last day', () => {
+    const range = { from: '2027-04-01', to: '2027-04-30' };
+
+    expect(resolveSearchRange({ ...range, selectedOn }, '2027-04-30')).toEqual(range);
+  });
+
+  test('becomes the next six months after its last day', () => {
+    const april = { from: '2027-04-01', to: '2027-04-30', selectedOn };
+
+    expect(resolveSearchRange(april, '2027-05-01')).toEqual({
+      from: '2027-05-01',
+      to: '2027-10-31',
+    });
+  });
+
+  test('can lie in the past on the day of its selection', () => {
+    const range = { from: '2015-11-01', to: '2015-12-31' };
+
+    expect(resolveSearchRange({ ...range, selectedOn }, selectedOn)).toEqual(range);
+  });
 });
