@@ -38,6 +38,7 @@ export function PeriodSheet({ unit, initialDate, onSelect, onClose }: Props): Re
     <Sheet
       title={t(`calendar:period.${unit}.title`)}
       onClose={onClose}
+      hasUnsavedInput={parts.year !== splitDate(initialDate).year}
       footer={<Button label={t(`calendar:period.${unit}.submit`)} onPress={submitPeriod} />}
     >
       <TextField

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -34,6 +35,7 @@ export function DateSheet({ initialDate, onSelect, onClose }: Props): ReactEleme
     <Sheet
       title={t('dateBar.sheetTitle')}
       onClose={onClose}
+      hasUnsavedInput={!isEqual(parts, splitDate(initialDate))}
       footer={<Button label={t('dateBar.submit')} onPress={submitDate} />}
     >
       <DatePartsField

@@ -35,6 +35,7 @@ export function YearSheet({ birthYear, runningYear, onSelect, onClose }: Props):
     <Sheet
       title={t('picker.title')}
       onClose={onClose}
+      hasUnsavedInput={text !== ''}
       footer={<Button label={t('picker.submit')} onPress={submitYear} />}
     >
       <TextField

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -52,7 +53,13 @@ export function ProfileMultiPickerSheet({
     </View>
   );
   return (
-    <Sheet title={title} footer={footer} isScrollable={false} onClose={onClose}>
+    <Sheet
+      title={title}
+      footer={footer}
+      isScrollable={false}
+      hasUnsavedInput={!isEqual(checkedIds, selectedIds)}
+      onClose={onClose}
+    >
       <ProfilePicker
         label={title}
         rowRole="checkbox"

@@ -13,8 +13,11 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { ChangePasswordSheet } from '@/components/account/sheets/ChangePasswordSheet';
+import { YearSheet } from '@/components/analysis/annual/YearSheet';
+import { PeriodSheet } from '@/components/calendar/PeriodSheet';
 import { RenameConversationSheet } from '@/components/chat/RenameConversationSheet';
 import { TileDrawer } from '@/components/navigation/TileDrawer';
+import { DateSheet } from '@/components/pickers/DateSheet';
 import { ReminderTimeSheet } from '@/components/reminders/ReminderTimeSheet';
 import { renderDraggableScrollView } from '@/components/ui/DraggableScrollView';
 import { Sheet } from '@/components/ui/Sheet';
@@ -205,6 +208,9 @@ describe('a sheet stays open after', () => {
 describe.each([
   ['rename', RenameConversationSheet, { conversation: { title: 'Moon' } }],
   ['password', ChangePasswordSheet, {}],
+  ['date', DateSheet, { initialDate: '2027-01-09' }],
+  ['calendar period', PeriodSheet, { unit: 'year', initialDate: '2027-01-09' }],
+  ['annual chart’s year', YearSheet, { birthYear: 1990, runningYear: 2026 }],
 ])('the %s sheet', (_name, FormSheet, props) => {
   async function typeIntoFirstInput() {
     fireEvent.changeText(screen.UNSAFE_getAllByType(TextInput)[0], 'Typed text');
@@ -243,10 +249,10 @@ describe.each([
     expect(onClose).not.toHaveBeenCalled();
   });
 
-  test('with typed text closes on Cancel', async () => {
+  test('with typed text closes on its Close button', async () => {
     await typeIntoFirstInput();
 
-    fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Close' }));
 
     expect(onClose).toHaveBeenCalledTimes(1);
   });
