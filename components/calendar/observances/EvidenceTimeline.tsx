@@ -24,7 +24,7 @@ function widenToMinimum({ from, to }: TimeSpan): TimeSpan {
   return { from, to: getLatest([to, addMinutes(from, MIN_BAND_MINUTES)]) };
 }
 
-/** Three tracks on one scale: `span`, the deciding part of each day, and the days themselves. */
+/** Four tracks on one scale: `span`, then each day's deciding part, daylight and date. */
 export function EvidenceTimeline({ name, span, examinedDays }: Props): ReactElement {
   const { formatCalendarDate } = useLocale();
   const range = {
@@ -38,8 +38,12 @@ export function EvidenceTimeline({ name, span, examinedDays }: Props): ReactElem
   const daylightBands = examinedDays.map(({ day }): Band => ({
     ...getDaylight(day),
     tone: 'daylight',
-    // With its month, a Hindi date is wider than the band, which then hides it.
-    label: formatCalendarDate(day.date, 'day'),
+  }));
+  const dateBands = examinedDays.map(({ day: { from, to, date } }): Band => ({
+    from,
+    to,
+    tone: 'quiet',
+    label: formatCalendarDate(date, 'dayMonth'),
   }));
   return (
     <View className="gap-[3px]">
@@ -48,7 +52,8 @@ export function EvidenceTimeline({ name, span, examinedDays }: Props): ReactElem
         bands={[{ ...widenToMinimum(span), tone: 'selected', label: name }]}
       />
       <BandTrack isThin range={range} bands={partBands} />
-      <BandTrack range={range} bands={[{ ...range, tone: 'quiet' }, ...daylightBands]} />
+      <BandTrack isThin range={range} bands={daylightBands} />
+      <BandTrack range={range} bands={dateBands} />
     </View>
   );
 }
