@@ -74,7 +74,7 @@ export function FigureCell({
       label={t('uncertainty.chipWithValue', { subject, value: caption.qualifiedText.value })}
       sheetTitle={subject}
       sheetContent={<CandidateList profileChart={profileChart} uncertain={caption.qualifiedText} />}
-      className="pb-1"
+      className="pb-1 pr-1"
     >
       {isUncertain ? <UncertaintyMark>{text}</UncertaintyMark> : text}
       <UncertaintyMark>
