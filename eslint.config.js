@@ -33,6 +33,9 @@ module.exports = defineConfig([
     settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
     rules: {
       'import/no-restricted-paths': ['error', { zones: importZones }],
+      // tsc reports these errors, and the rules would parse every imported module a second time.
+      'import/namespace': 'off',
+      'import/no-named-as-default-member': 'off',
     },
   },
   {
