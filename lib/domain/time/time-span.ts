@@ -5,7 +5,7 @@ export interface TimeSpan {
 }
 
 export function containsInstant({ from, to }: TimeSpan, instant: Date): boolean {
-  return from <= instant && instant < to;
+  return from.getTime() <= instant.getTime() && instant.getTime() < to.getTime();
 }
 
 /** The position of `instant` in a span, clamped to [0, 1]. */

@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import { useEffect, useState } from 'react';
 
 import { BODIES, type Body, type CalculationOptions } from '@/lib/domain/astrology';
@@ -5,7 +6,24 @@ import { containsInstant, type TimeSpan } from '@/lib/domain/time/time-span';
 
 import { searchSignStay } from './incremental-search';
 
-type SearchResults = Partial<Record<Body, { stay: TimeSpan; options: CalculationOptions }>>;
+/** In search order. With both adjacent days, a step across an ingress finds its stay ready. */
+const DAY_OFFSETS = [0, 1, -1];
+
+/** Each body's latest results, newest first. */
+type SearchResults = Partial<Record<Body, { stay: TimeSpan; options: CalculationOptions }[]>>;
+
+function listKnownStays(
+  results: SearchResults,
+  instant: Date,
+  options: CalculationOptions,
+): (TimeSpan | null)[] {
+  return BODIES.map((body) => {
+    const match = results[body]?.find(
+      (result) => result.options === options && containsInstant(result.stay, instant),
+    );
+    return match?.stay ?? null;
+  });
+}
 
 /**
  * Each body's stay in its sign, in the order of `BODIES`, or null until it is found. Bodies are
@@ -13,24 +31,23 @@ type SearchResults = Partial<Record<Body, { stay: TimeSpan; options: Calculation
  */
 export function useSignStays(instant: Date, options: CalculationOptions): (TimeSpan | null)[] {
   const [results, setResults] = useState<SearchResults>({});
-  const stays = BODIES.map((body) => {
-    const result = results[body];
-    const isCurrent = result?.options === options && containsInstant(result.stay, instant);
-    return isCurrent ? result.stay : null;
-  });
-  const pendingBody = BODIES.find((_body, index) => stays[index] === null);
 
   useEffect(() => {
-    if (!pendingBody) return;
+    const pendingInstant = DAY_OFFSETS.map((offset) => addDays(instant, offset)).find((day) =>
+      listKnownStays(results, day, options).includes(null),
+    );
+    if (!pendingInstant) return;
+    const body = BODIES[listKnownStays(results, pendingInstant, options).indexOf(null)];
+    const keptResults = results[body]?.slice(0, DAY_OFFSETS.length - 1) ?? [];
     const controller = new AbortController();
-    searchSignStay(pendingBody, instant, options, controller.signal).then(
-      (stay) => setResults((previous) => ({ ...previous, [pendingBody]: { stay, options } })),
+    searchSignStay(body, pendingInstant, options, controller.signal).then(
+      (stay) => setResults({ ...results, [body]: [{ stay, options }, ...keptResults] }),
       (error: unknown) => {
         if (!controller.signal.aborted) throw error;
       },
     );
     return () => controller.abort();
-  }, [pendingBody, instant, options]);
+  }, [results, instant, options]);
 
-  return stays;
+  return listKnownStays(results, instant, options);
 }
