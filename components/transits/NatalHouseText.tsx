@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { UncertainText } from '@/components/chart/UncertainText';
@@ -28,17 +27,17 @@ interface Props {
 
 /** The natal house of a transit, with a "?" when the sign of `origin` is uncertain. */
 export function NatalHouseText({ body, sign, origin, isCompact, ...props }: Props): ReactElement {
-  const { t } = useTranslation('transits');
   const locale = useLocale();
+  const { t, names } = locale;
   const house = resolveTransitHouse(sign, useBirthSign(props.profileChart, origin));
   const describeHouse = (value: number): string =>
     isCompact
-      ? t('houses.compactLabel', { position: locale.names.getOrdinal(value) })
+      ? t('transits:houses.compactLabel', { position: names.getOrdinal(value) })
       : describeTransitHouse(value, origin, locale);
   const text = (
     <UncertainText
       {...props}
-      subject={t(`houses.${origin}.subject`, { body: locale.names.getBodyName(body) })}
+      subject={t(`transits:houses.${origin}.subject`, { body: names.getBodyName(body) })}
       uncertain={mapUncertain(house, describeHouse)}
     />
   );

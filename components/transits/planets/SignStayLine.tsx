@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
@@ -11,19 +10,23 @@ interface Props {
   stay: TimeSpan | null;
 }
 
+function StayBound({ stay, bound }: Props & { bound: keyof TimeSpan }): ReactElement {
+  const { t, formatDeviceTime } = useLocale();
+  return (
+    <View accessible aria-busy={!stay} className="flex-1">
+      <Text variant="caption">{t(`transits:planets.stay.${bound}`)}</Text>
+      <Text variant="caption" className="text-foreground">
+        {stay ? formatDeviceTime(stay[bound], 'dateTime') : t('transits:planets.stay.pending')}
+      </Text>
+    </View>
+  );
+}
+
 export function SignStayLine({ stay }: Props): ReactElement {
-  const { t } = useTranslation('transits');
-  const { formatDeviceTime } = useLocale();
   return (
     <View className="flex-row gap-2 border-t border-border pt-2">
-      {(['from', 'to'] as const).map((bound) => (
-        <View key={bound} accessible aria-busy={!stay} className="flex-1">
-          <Text variant="caption">{t(`planets.stay.${bound}`)}</Text>
-          <Text variant="caption" className="text-foreground">
-            {stay ? formatDeviceTime(stay[bound], 'dateTime') : t('planets.stay.pending')}
-          </Text>
-        </View>
-      ))}
+      <StayBound stay={stay} bound="from" />
+      <StayBound stay={stay} bound="to" />
     </View>
   );
 }

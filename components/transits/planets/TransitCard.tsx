@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { GlossaryTerm } from '@/components/glossary/GlossaryTerm';
@@ -25,7 +25,14 @@ interface Props {
   profileChart: ProfileChart | null;
 }
 
-export function TransitCard({ body, sign, isRetrograde, stay, profileChart }: Props): ReactElement {
+/** The compiler does not memoise the items of a `map`, so each day step would render all nine. */
+export const TransitCard = memo(function TransitCard({
+  body,
+  sign,
+  isRetrograde,
+  stay,
+  profileChart,
+}: Props): ReactElement {
   const isLargeText = useIsLargeText();
   const { t, names } = useLocale();
   const title = t('transits:bodyInSign', {
@@ -55,4 +62,4 @@ export function TransitCard({ body, sign, isRetrograde, stay, profileChart }: Pr
       <SignStayLine stay={stay} />
     </Card>
   );
-}
+});

@@ -57,6 +57,17 @@ describe('Transits', () => {
     await expectText(/^1[45] Mar 2027, /);
   });
 
+  test('a day step moves a planet to its next sign, in the list and on the chart', async () => {
+    // In events.json the Moon enters Capricorn on 2027-03-03 at 23:50.
+    await renderScreen('/transits?date=2027-03-03');
+    await expectText('Moon in Sagittarius');
+    await pressButton('Next day');
+    await expectText('Moon in Capricorn');
+    expect(
+      await screen.findByLabelText(/^8th house, Capricorn: .*transiting Moon/),
+    ).toBeOnTheScreen();
+  });
+
   test('with no profile it shows signs alone', async () => {
     await renderScreen('/transits', { profile: null });
     await expectText('Saturn in Pisces');
