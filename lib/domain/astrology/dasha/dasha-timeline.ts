@@ -54,8 +54,10 @@ export function resolveDashas<Lord extends DashaLord>(
   const daysPerYear = getDashaYearDays(chartWindow.options.dashaYear);
   const cycle = { system, sequence: sequence.value, daysPerYear };
   const { instant, from, to } = chartWindow;
+  const isExact = isExactWindow(chartWindow);
   // The cycle's start is monotonic in the birth time, so `from` and `to` bound it.
-  const starts = [instant, from, to].map((birth) => findCycleStart(cycle, chartWindow, birth));
+  const births = isExact ? [instant] : [instant, from, to];
+  const starts = births.map((birth) => findCycleStart(cycle, chartWindow, birth));
   return {
     ...cycle,
     birth: { nominal: instant, earliest: from, latest: to },
@@ -64,7 +66,7 @@ export function resolveDashas<Lord extends DashaLord>(
       earliest: new Date(Math.min(...starts)),
       latest: new Date(Math.max(...starts)),
     },
-    levelCount: isExactWindow(chartWindow) ? system.levelCount : UNCERTAIN_LEVEL_COUNT,
+    levelCount: isExact ? system.levelCount : UNCERTAIN_LEVEL_COUNT,
   };
 }
 
