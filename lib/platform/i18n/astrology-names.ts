@@ -1,3 +1,4 @@
+import type { Strings } from '@/content/languages';
 import { NAKSHATRA_IDS, SIGN_IDS, type Body } from '@/lib/domain/astrology/zodiac';
 
 import type { Translate } from './i18n';
@@ -18,16 +19,19 @@ export interface AstrologyNames {
   getOrdinal(position: number): string;
 }
 
-/** Reads each table once, because a call of `t` costs far more than an index. */
-export function createAstrologyNames(style: NameStyle, t: Translate): AstrologyNames {
-  const { signs, bodies, abbreviations } = t(`names:${style}`, { returnObjects: true });
-  const nakshatras = t('names:nakshatras', { returnObjects: true });
-  const ordinals = t('names:ordinals', { returnObjects: true });
+/** Reads the tables of `catalogue` directly, because a call of `t` costs far more than an index. */
+export function createAstrologyNames(
+  catalogue: Strings['names'],
+  style: NameStyle,
+  t: Translate,
+): AstrologyNames {
+  const { signs, bodies, abbreviations } = catalogue[style];
+  const { nakshatras, ordinals, retrogradeMark } = catalogue;
   return {
     getSignName: (sign) => signs[SIGN_IDS[sign]],
     getBodyName: (body) => bodies[body],
     getBodyAbbreviation: (body) => abbreviations[body],
-    retrogradeMark: t('names:retrogradeMark'),
+    retrogradeMark,
     getNakshatraName: (nakshatra) => nakshatras[NAKSHATRA_IDS[nakshatra]],
     getHouseName: (house) => t('names:house', { position: ordinals[house - 1] }),
     getOrdinal: (position) => ordinals[position - 1],

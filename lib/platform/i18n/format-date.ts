@@ -1,10 +1,7 @@
 import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { format } from 'date-fns/format';
 
-import type { Language, Strings } from '@/content/languages';
-
-import type { Translate } from './i18n';
-import { getLoadedPack } from './language-packs';
+import type { LanguagePack, Strings } from '@/content/languages';
 
 export type DateStyle = keyof Strings['common']['datePatterns'];
 
@@ -17,9 +14,8 @@ export interface DateFormats {
   formatCalendarDate: (date: string, style: DateStyle) => string;
 }
 
-export function createDateFormats(language: Language, t: Translate): DateFormats {
-  const dateLocale = getLoadedPack(language)?.dateLocale;
-  const patterns = t('datePatterns', { returnObjects: true });
+export function createDateFormats({ strings, dateLocale }: LanguagePack): DateFormats {
+  const patterns = strings.common.datePatterns;
 
   function formatDeviceTime(instant: Date, style: DateStyle): string {
     return format(instant, patterns[style], { locale: dateLocale });

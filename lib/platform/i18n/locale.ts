@@ -1,4 +1,5 @@
 import {
+  DEFAULT_PACK,
   LANGUAGES,
   loadContent,
   type Content,
@@ -10,6 +11,7 @@ import {
 import { createAstrologyNames, type AstrologyNames, type NameStyle } from './astrology-names';
 import { createDateFormats, type DateFormats } from './format-date';
 import { i18n, type Translate } from './i18n';
+import { getLoadedPack } from './language-packs';
 
 /** Everything that a presenter needs to write text in one language. */
 export interface Locale extends DateFormats {
@@ -34,12 +36,13 @@ function formatList(items: readonly string[], conjunction: 'and' | 'or', t: Tran
 /** `language` must be the default one, or have been loaded with `loadLanguage`. */
 export function createLocale(language: Language, nameStyle: NameStyle): Locale {
   const t = i18n.getFixedT(language);
+  const pack = getLoadedPack(language) ?? DEFAULT_PACK;
   return {
     language,
     script: LANGUAGES[language].script,
     t,
-    names: createAstrologyNames(nameStyle, t),
-    ...createDateFormats(language, t),
+    names: createAstrologyNames(pack.strings.names, nameStyle, t),
+    ...createDateFormats(pack),
     formatList: (items, conjunction = 'and') => formatList(items, conjunction, t),
     loadContent: (name) => loadContent(language, name),
   };

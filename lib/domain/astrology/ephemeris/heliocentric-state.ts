@@ -17,11 +17,6 @@ type Series = number[][];
 
 type OrbitingBody = keyof typeof extraTerms.bodies;
 
-interface Orbit {
-  engineBody: Body;
-  hodograph: Hodograph;
-}
-
 /** On the J2000 ecliptic, in AU and AU/day. */
 export interface HeliocentricState {
   position: Cartesian;
@@ -32,19 +27,24 @@ const EQUATOR_TO_ECLIPTIC = Rotation_EQJ_ECL();
 const DAYS_PER_MILLENNIUM = 365_250;
 const ORBIT_EPOCH = new Date('2000-01-01T12:00Z');
 
-function createOrbit(engineBody: Body): Orbit {
-  const state = RotateState(EQUATOR_TO_ECLIPTIC, HelioState(engineBody, ORBIT_EPOCH));
-  return { engineBody, hodograph: createHodograph(state) };
-}
-
-const ORBITS: Record<OrbitingBody, Orbit> = {
-  mercury: createOrbit(Body.Mercury),
-  venus: createOrbit(Body.Venus),
-  earth: createOrbit(Body.Earth),
-  mars: createOrbit(Body.Mars),
-  jupiter: createOrbit(Body.Jupiter),
-  saturn: createOrbit(Body.Saturn),
+const ENGINE_BODIES: Record<OrbitingBody, Body> = {
+  mercury: Body.Mercury,
+  venus: Body.Venus,
+  earth: Body.Earth,
+  mars: Body.Mars,
+  jupiter: Body.Jupiter,
+  saturn: Body.Saturn,
 };
+
+/** Filled on first use, because start-up reads a stored chart and needs no orbit. */
+const hodographs: Partial<Record<OrbitingBody, Hodograph>> = {};
+
+function getHodograph(body: OrbitingBody): Hodograph {
+  hodographs[body] ??= createHodograph(
+    RotateState(EQUATOR_TO_ECLIPTIC, HelioState(ENGINE_BODIES[body], ORBIT_EPOCH)),
+  );
+  return hodographs[body];
+}
 
 function sumSeries(series: Series, millennia: number): number {
   const powers = [1, millennia, millennia * millennia, millennia * millennia * millennia];
@@ -63,8 +63,7 @@ function sumSeries(series: Series, millennia: number): number {
  * the light-time correction, and avoids differentiating the series, which doubles their cost.
  */
 export function computeHeliocentricState(body: OrbitingBody, time: AstroTime): HeliocentricState {
-  const { engineBody, hodograph } = ORBITS[body];
-  const { x, y, z } = RotateVector(EQUATOR_TO_ECLIPTIC, HelioVector(engineBody, time));
+  const { x, y, z } = RotateVector(EQUATOR_TO_ECLIPTIC, HelioVector(ENGINE_BODIES[body], time));
   const series = extraTerms.bodies[body];
   const millennia = time.tt / DAYS_PER_MILLENNIUM;
   const longitudeShift = sumSeries(series.longitude, millennia);
@@ -74,5 +73,5 @@ export function computeHeliocentricState(body: OrbitingBody, time: AstroTime): H
     y: y * scale + x * longitudeShift,
     z: z * scale,
   };
-  return { position, velocity: computeOrbitalVelocity(hodograph, position) };
+  return { position, velocity: computeOrbitalVelocity(getHodograph(body), position) };
 }
