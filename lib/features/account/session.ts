@@ -1,5 +1,6 @@
 import { DELETE_CONFIRMATION, type ChangePasswordRequest, type Session } from '@/lib/contract/auth';
 import { stopActiveReply } from '@/lib/features/chat/sending-store';
+import { preserveMeProfile } from '@/lib/features/profiles/me-profile';
 import {
   adoptGuestRecords,
   registerAccount,
@@ -188,7 +189,9 @@ export async function uploadGuestRecords(services: AccountServices, userId: stri
   await waitForSync();
   const isDeclinedMeanwhile = !useSession.getState().shouldOfferUpload;
   if (isDeclinedMeanwhile) return;
-  await services.store.write((database) => adoptGuestRecords(database, userId));
+  await services.store.write((database) =>
+    preserveMeProfile(database, userId, () => adoptGuestRecords(database, userId)),
+  );
   setUploadOffer(false);
   requestSync();
   await adoptGuestState();

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { findMeProfileId, setMeProfile } from '@/lib/features/profiles/me-profile';
+import { preserveMeProfile } from '@/lib/features/profiles/me-profile';
 import { loadLanguage } from '@/lib/platform/i18n/language-packs';
 import type { Services } from '@/lib/platform/services/services';
 import { updateSettings, useSettings } from '@/lib/platform/settings/settings-store';
@@ -61,15 +61,9 @@ export async function applyImport(
   try {
     return await services.store.write(async (database) => {
       const changes = await planChanges(database, services, { ...request, onProgress: () => {} });
-      const guestMeId = await findMeProfileId(database, null);
-      await insertAdditions(
-        database,
-        changes.records.additions,
-        request.userId,
-        request.onProgress,
+      await preserveMeProfile(database, request.userId, () =>
+        insertAdditions(database, changes.records.additions, request.userId, request.onProgress),
       );
-      // Additions are guest records, and the file can hold another person's "Me".
-      if (guestMeId) await setMeProfile(database, guestMeId, null);
       // Settings are stored outside SQLite. A failure here still rolls the records back.
       if (includesSettings) await useSettings.setState(changes.settings.values);
       return changes;

@@ -1,8 +1,13 @@
-import { and, desc, eq, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/lib/platform/storage/local-store';
 import { NEW_UUID } from '@/lib/platform/storage/records';
 import { profiles } from '@/lib/platform/storage/schema';
+
+const EDITED_SYNC_COLUMNS = {
+  mutationId: NEW_UUID,
+  syncState: sql`iif(${profiles.syncState} = 'local', 'local', 'pending')`,
+};
 
 /** An account also sees the guest's profiles, whose marks it must neither read nor change. */
 function filterOwnProfiles(userId: string | null): SQL {
@@ -37,8 +42,22 @@ export async function setMeProfile(
     .update(profiles)
     .set({
       markedAsMeAt: sql`iif(${isTarget}, ${new Date().toISOString()}, null)`,
-      mutationId: NEW_UUID,
-      syncState: sql`iif(${profiles.syncState} = 'local', 'local', 'pending')`,
+      ...EDITED_SYNC_COLUMNS,
     })
     .where(and(filterOwnProfiles(userId), or(isTarget, isNotNull(profiles.markedAsMeAt))));
+}
+
+/** Runs `addProfiles`, whose profiles can have a later mark, and keeps any existing "Me". */
+export async function preserveMeProfile(
+  database: Database,
+  userId: string | null,
+  addProfiles: () => Promise<void>,
+): Promise<void> {
+  const meId = await findMeProfileId(database, userId);
+  await addProfiles();
+  if (!meId) return;
+  await database
+    .update(profiles)
+    .set({ markedAsMeAt: null, ...EDITED_SYNC_COLUMNS })
+    .where(and(filterOwnProfiles(userId), isNotNull(profiles.markedAsMeAt), ne(profiles.id, meId)));
 }

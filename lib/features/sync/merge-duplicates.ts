@@ -68,13 +68,19 @@ async function findDuplicates(
 export async function mergeDuplicates(scope: AccountScope): Promise<void> {
   const { database, ownerId } = scope;
   const cloudIds = new Map<string, string>();
+  let hasGuestDuplicates = false;
   for (const kind of RECORD_KINDS) {
     const duplicates = await findDuplicates(scope, kind, cloudIds);
     if (duplicates.size === 0) continue;
     duplicates.forEach((cloudId, localId) => cloudIds.set(localId, cloudId));
     // One JSON parameter, because the ids can exceed SQLite's limit of 32,766 parameters.
     const localIds = sql`(select value from json_each(${JSON.stringify([...duplicates.keys()])}))`;
-    await database.delete(RECORD_TABLES[kind]).where(inArray(RECORD_TABLES[kind].id, localIds));
+    const table = RECORD_TABLES[kind];
+    const deletedRows = await database
+      .delete(table)
+      .where(inArray(table.id, localIds))
+      .returning({ ownerId: table.ownerId });
+    hasGuestDuplicates ||= deletedRows.some((row) => row.ownerId === null);
   }
   if (cloudIds.size === 0) return;
 
@@ -84,7 +90,7 @@ export async function mergeDuplicates(scope: AccountScope): Promise<void> {
     mutationId: NEW_UUID,
   });
   await inheritOwners(database, ownerId);
-  // The import that brought these records also gave the account's settings to the guest.
-  await adoptGuestState();
+  // An import by the guest also gave the account's settings to the guest.
+  if (hasGuestDuplicates) await adoptGuestState();
   await replacePersonalIds(cloudIds);
 }

@@ -20,6 +20,7 @@ import { getUserId, SIGNED_OUT_SESSION, useSession } from '@/lib/platform/sessio
 import { useSettings } from '@/lib/platform/settings/settings-store';
 import { conversations, savedItems } from '@/lib/platform/storage/schema';
 import { TEST_PASSWORD } from '@/test/support/api-client';
+import { buildExportText, importText } from '@/test/support/data-transfer';
 import { createMemoryStore } from '@/test/support/memory-store';
 import { buildConversation, buildProfile, buildSavedItem } from '@/test/support/records';
 import { createSyncDevice, createTestCloud } from '@/test/support/sync-device';
@@ -143,6 +144,20 @@ describe('after signing out', () => {
     expect(findStoredDraft(draft)).toEqual(draft);
   });
 
+  test('merging the account’s own import leaves the guest’s draft with the guest', async () => {
+    const remoteProfile = buildProfile({ name: 'Ravi' });
+    setDraft('The guest’s question');
+    await signInAgain();
+    await importText(device, await buildExportText({ profile: [remoteProfile] }), {
+      userId: getUserId(),
+    });
+    await device.saveRecord('profile', remoteProfile);
+    await waitForSync();
+    await signOut(device);
+
+    expect(useChat.getState().draft).toBe('The guest’s question');
+  });
+
   test('a new account with the same address recovers the records as guest records', async () => {
     const { email } = session.user;
     const { token } = await cloud.backend.signIn({ email, password: TEST_PASSWORD });
@@ -164,6 +179,19 @@ test.each([
   await signOut(device);
 
   expect(useSettings.getState()[name]).toBe(expected);
+});
+
+test.each([
+  ['keeps the account’s "Me"', '2020-01-01T00:00:00.000Z', 'Asha'],
+  ['gives the guest’s "Me" to an account without one', null, 'Ravi'],
+])('an upload %s', async (_name, markedAsMeAt, expected) => {
+  const guestProfile = buildProfile({ name: 'Ravi', markedAsMeAt: '2021-01-01T00:00:00.000Z' });
+  await device.saveRecord('profile', { ...profile, markedAsMeAt });
+  await device.saveRecord('profile', guestProfile, null);
+
+  await uploadGuestRecords(device, getUserId());
+
+  expect((await selectVisibleProfiles()).find(({ isMe }) => isMe).name).toBe(expected);
 });
 
 describe('after a 401', () => {

@@ -49,18 +49,20 @@ beforeEach(async () => {
 });
 
 describe('records', () => {
-  test('a later "Me" in the file does not replace the one on the device', async () => {
-    const ownProfile = buildProfile({ markedAsMeAt: '2020-01-01T00:00:00.000Z' });
-    await storeRecords(services.store, { profile: [ownProfile] });
+  test.each([null, 'user-1'])(
+    'a later "Me" does not replace that of the owner %s',
+    async (userId) => {
+      const ownProfile = buildProfile({ markedAsMeAt: '2020-01-01T00:00:00.000Z' });
+      const fileProfile = buildProfile({ name: 'Dev', markedAsMeAt: '2021-01-01T00:00:00.000Z' });
+      await storeRecords(services.store, { profile: [ownProfile] }, userId);
 
-    await importRecords({
-      profile: [buildProfile({ name: 'Dev', markedAsMeAt: '2021-01-01T00:00:00.000Z' })],
-    });
+      await importRecords({ profile: [fileProfile] }, { userId });
 
-    expect(await services.store.read((database) => findMeProfileId(database, null))).toBe(
-      ownProfile.id,
-    );
-  });
+      expect(await services.store.read((database) => findMeProfileId(database, userId))).toBe(
+        ownProfile.id,
+      );
+    },
+  );
 
   test.each([null, 'user-1'])('are added as local records of the owner %s', async (userId) => {
     await importRecords(records, { userId });
