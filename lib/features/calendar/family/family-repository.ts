@@ -34,12 +34,13 @@ export async function setBirthdayProfiles(
   await deleteRecords(database, 'birthday', isDeselected);
   const storedIds = (await selectBirthdayProfiles(database, userId)).map(({ id }) => id);
   const additions = await database
-    .select({ profileId: profiles.id, ownerId: profiles.ownerId })
+    .select({ profileId: profiles.id, ownerId: profiles.ownerId, syncState: profiles.syncState })
     .from(profiles)
     .where(and(inArray(profiles.id, profileIds), notInArray(profiles.id, storedIds)));
   const createdAt = new Date().toISOString();
-  for (const { profileId, ownerId } of additions) {
-    await saveRecord(database, 'birthday', { id: createId(), profileId, createdAt }, ownerId);
+  for (const { profileId, ownerId, syncState } of additions) {
+    const birthday = { id: createId(), profileId, createdAt };
+    await saveRecord(database, 'birthday', birthday, ownerId, { isLocal: syncState === 'local' });
   }
 }
 

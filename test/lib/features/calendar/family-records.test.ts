@@ -76,6 +76,19 @@ describe('two devices of one account', () => {
     expect(await listNames(tablet.store, userId)).toEqual(['Dadaji']);
   });
 
+  test('keep the birthday of an imported profile that only one of them has', async () => {
+    const importedProfile = buildProfile({ name: 'Bina' });
+    const text = await buildExportText({ profile: [importedProfile] });
+    const { records } = await importText(phone, text, { userId });
+    await setBirthdays(phone, [records.deviceIds.get(importedProfile.id)]);
+    await syncInOrder(phone, tablet);
+    await setBirthdays(tablet, [profile.id]);
+
+    await syncInOrder(tablet, phone);
+
+    expect(await listNames(phone.store, userId)).toEqual(['Asha', 'Bina', 'Dadaji']);
+  });
+
   test('keep both concurrent edits of an anniversary', async () => {
     const changeTithi = (tithi) => ({ ...anniversary, origin: { ...anniversary.origin, tithi } });
     await phone.saveRecord('anniversary', changeTithi(21));
