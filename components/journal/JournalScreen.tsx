@@ -17,6 +17,7 @@ import {
 } from '@/lib/features/journal/journal-entry';
 import { useJournalList } from '@/lib/features/journal/use-journal-list';
 import { useActiveProfile } from '@/lib/features/profiles/use-birth-profiles';
+import { useUserId } from '@/lib/platform/session/session-store';
 
 import { AddEventButton } from './AddEventButton';
 import { DeleteEntrySheet } from './DeleteEntrySheet';
@@ -25,7 +26,7 @@ import { EmptyJournal } from './EmptyJournal';
 import { EntryCard } from './EntryCard';
 import { EntrySheet } from './EntrySheet';
 
-export function JournalScreen(): ReactElement {
+function JournalContent(): ReactElement {
   const { t } = useTranslation('journal');
   const { data: profile } = useActiveProfile();
   const [filter, setFilter] = useState<EntryFilter>('all');
@@ -112,4 +113,10 @@ export function JournalScreen(): ReactElement {
       )}
     </>
   );
+}
+
+/** The tab stays mounted, so the key clears one owner's search before the next owner sees it. */
+export function JournalScreen(): ReactElement {
+  const userId = useUserId();
+  return <JournalContent key={userId} />;
 }

@@ -10,6 +10,7 @@ import type { BirthProfile } from '@/lib/contract/records';
 import { findNextProfileId } from '@/lib/features/profiles/next-profile';
 import { useActiveProfile } from '@/lib/features/profiles/use-birth-profiles';
 import { useProfileLibrary } from '@/lib/features/profiles/use-profile-library';
+import { useUserId } from '@/lib/platform/session/session-store';
 import { updateSettings } from '@/lib/platform/settings/settings-store';
 import { MIN_SCREEN_WIDTHS } from '@/lib/platform/theme/tokens';
 
@@ -22,7 +23,7 @@ import { ProfileListItem } from './library/ProfileListItem';
 /** Cancels the padding of the outer cells. */
 const GRID_ROW_STYLE = { marginHorizontal: -6 };
 
-export function ProfileListScreen(): ReactElement {
+function ProfileListContent(): ReactElement {
   const { t } = useTranslation('profiles');
   const columnCount = useWindowDimensions().width >= MIN_SCREEN_WIDTHS.md ? 2 : 1;
   const library = useProfileLibrary();
@@ -87,4 +88,10 @@ export function ProfileListScreen(): ReactElement {
       )}
     </>
   );
+}
+
+/** The tab stays mounted, so the key clears one owner's filters before the next owner sees them. */
+export function ProfileListScreen(): ReactElement {
+  const userId = useUserId();
+  return <ProfileListContent key={userId} />;
 }

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { signOut } from '@/lib/features/account/session';
 import { saveRecord } from '@/lib/platform/storage/records';
 import { selectAllContents, storeRecords } from '@/test/support/data-transfer';
 import { createMemoryStore } from '@/test/support/memory-store';
@@ -90,6 +91,16 @@ describe('Journal', () => {
 
     await waitFor(() => expect(screen.queryByText('Moved to Pune')).not.toBeOnTheScreen());
     expect(await screen.findByText(answer.text)).toBeOnTheScreen();
+  });
+
+  test('does not show an account’s search text after it signs out', async () => {
+    const user = { uid: 'user-1', email: 'asha@example.com', createdAt: answer.createdAt };
+    const services = await renderApp('/journal', { records, user });
+    fireEvent.changeText(await screen.findByLabelText('Search the journal'), 'divorce');
+
+    await act(() => signOut(services));
+
+    expect(await screen.findByLabelText('Search the journal')).toHaveDisplayValue('');
   });
 
   test('replaces an entry with its edited version', async () => {

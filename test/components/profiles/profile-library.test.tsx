@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { signOut } from '@/lib/features/account/session';
 import { updateSettings, useSettings } from '@/lib/platform/settings/settings-store';
 import {
   enterCoordinates,
@@ -13,6 +14,7 @@ import { renderApp } from '@/test/support/render-app';
 const [asha, bina] = ['Asha', 'Bina'].map((name, index) =>
   buildProfile({ name, createdAt: new Date(index).toISOString() }),
 );
+const others = ['Chetan', 'Dev', 'Esha'].map((name) => buildProfile({ name }));
 const records = { profile: [asha, bina] };
 
 test('a row names the Moon’s sign and nakshatra in the chosen style', async () => {
@@ -54,7 +56,6 @@ test('a library of two profiles has no search field', async () => {
 });
 
 test('the switcher filters five profiles by the search text', async () => {
-  const others = ['Chetan', 'Dev', 'Esha'].map((name) => buildProfile({ name }));
   await renderApp('/saved', { records: { profile: [asha, bina, ...others] } });
   await pressButton('Switch profile, now Asha');
   await screen.findByRole('radio', { name: /Asha/ });
@@ -64,6 +65,17 @@ test('the switcher filters five profiles by the search text', async () => {
   await waitFor(() =>
     expect(screen.getByRole('radio', { name: /1990/ })).toHaveTextContent(/Bina/),
   );
+});
+
+test('an account’s search text is cleared when it signs out', async () => {
+  const user = { uid: 'user-1', email: 'asha@example.com', createdAt: asha.createdAt };
+  const profile = [asha, bina, ...others];
+  const services = await renderApp('/profiles', { records: { profile }, user });
+  await enterText('Search profiles', 'client');
+
+  await act(() => signOut(services));
+
+  expect(await screen.findByLabelText('Search profiles')).toHaveDisplayValue('');
 });
 
 test('a profile added from Matching takes its role and does not become active', async () => {

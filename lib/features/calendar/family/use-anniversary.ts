@@ -16,7 +16,7 @@ export function useAnniversarySnapshot(id: string): UseQueryResult<Anniversary |
   const { store } = useServices();
   const userId = useUserId();
   return useQuery({
-    queryKey: ['anniversary-snapshot', id],
+    queryKey: ['anniversary-snapshot', userId, id],
     queryFn: () => store.read((database) => findStoredAnniversary(database, id, userId)),
     staleTime: 'static',
     gcTime: 0,
