@@ -13,7 +13,7 @@ const DECIMAL_COUNT = 6;
 const MAX_PAIR_LENGTH = 100;
 
 /** Matches text whose unit marks have been replaced by spaces. */
-const NUMBERS_PATTERN = /^([+-]?) ?((?:\d+ ){0,2}(?:\d+\.?|\d*\.\d+))$/;
+const NUMBERS_PATTERN = /^([+-]?) ?((?:\d+ ){0,2}\d+(?:\.\d*)?|\.\d+)$/;
 /** One compass letter: first, after whole degrees ("28n37"), or last. */
 const HEMISPHERE_POSITION_PATTERN = /^(?:[+-]?\d+ ?)?[nsew][^a-z]*$|^[^a-z]*[nsew]$/;
 

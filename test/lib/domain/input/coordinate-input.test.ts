@@ -70,3 +70,9 @@ test.each(['28°30″N', '28°30"', "28°30''", '30′N', '28°30°', '28′30�
     });
   },
 );
+
+test.each(['28°.61', '28 .61', '28°37′.5'])('rejects the separated fraction in %s', (text) => {
+  expect(parseCoordinateInput(text, 'latitude')).toEqual({
+    error: { code: 'latitude.unreadable' },
+  });
+});
