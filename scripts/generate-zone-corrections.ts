@@ -76,13 +76,11 @@ function readZonedTowns(): ZonedPlace[] {
     ...countries.flatMap(({ recentTowns }) => recentTowns),
   ];
   const searchZones = listTownZones(towns);
-  return towns
-    .map(({ latitude, longitude, countryCode }, index) => ({
-      latitude,
-      longitude,
-      zone: HOME_ZONES[countryCode] ?? getCurrentZoneId(searchZones[index]),
-    }))
-    .filter(({ zone }) => !isNauticalZone(zone));
+  return towns.map(({ latitude, longitude, countryCode }, index) => ({
+    latitude,
+    longitude,
+    zone: HOME_ZONES[countryCode] ?? getCurrentZoneId(searchZones[index]),
+  }));
 }
 
 function isRankedCorrectly(town: ZonedPlace, corrections: ZoneCorrections): boolean {

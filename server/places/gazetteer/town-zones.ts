@@ -16,11 +16,14 @@ function selectZone({ latitude, longitude, countryCode, timeZoneId }: Town): str
   const countryZones = COUNTRIES[countryCode]?.zones ?? [];
   if (countryZones.length === 1 && countryZones[0] === timeZoneId) return timeZoneId;
 
-  const boundaryZones = findTimeZones(latitude, longitude);
+  // A position outside every boundary gets a nautical zone, whose offset has no history.
+  const boundaryZones = findTimeZones(latitude, longitude).filter(
+    (zone) => !zone.startsWith('Etc/'),
+  );
   const domesticZones = boundaryZones.filter((zone) => countryZones.includes(zone));
   if (domesticZones.includes(XINJIANG_ZONE_ID)) return XINJIANG_ZONE_ID;
   if (timeZoneId && boundaryZones.includes(timeZoneId)) return timeZoneId;
-  return domesticZones[0] ?? timeZoneId ?? boundaryZones[0];
+  return domesticZones[0] ?? timeZoneId ?? boundaryZones[0] ?? countryZones[0];
 }
 
 /** The zone of each of `towns`, in their order. */

@@ -155,6 +155,7 @@ test.each([
   ['Urumqi', 'Asia/Urumqi'],
   ['Coyhaique', 'America/Coyhaique'],
   ['Moyale Kenya', 'Africa/Nairobi'],
+  ['La Aguada Falcon', 'America/Caracas'],
 ])('"%s" has the zone %s', async (query, timeZoneId) => {
   expect((await searchPlaces(query))[0]).toMatchObject({ timeZoneId });
 });
