@@ -13,7 +13,11 @@ export function normalizeNumericText(text: string): string {
 
 /** One trimmed line without control characters. Text with nothing visible becomes empty. */
 export function normalizeLabelText(text: string): string {
-  const line = text.replace(/[\s\u0000-\u001f\u007f]+/g, ' ').trim();
+  // macOS and iOS decompose accents in file names, and in text that is copied from them.
+  const line = text
+    .normalize('NFC')
+    .replace(/[\s\u0000-\u001f\u007f]+/g, ' ')
+    .trim();
   // Zero-width joiners stay in visible text, where Devanagari and emoji need them.
   return /^[ \u200b-\u200f\u2060]*$/.test(line) ? '' : line;
 }

@@ -27,6 +27,7 @@ export function splitDateCell({ date, day, month, year }: Cells): Cells & { date
 /** Beside columns for the hour and minute, `time` holds only "am" or "pm". */
 function joinTimeCells({ time = '', hour, minute = '', second = '0' }: Cells): string {
   if (!hour) return time;
+  if (hour.includes(':') && !minute) return `${hour} ${time}`.trim();
   return `${hour}:${minute && minute.padStart(2, '0')}:${second.padStart(2, '0')} ${time}`.trim();
 }
 

@@ -7,14 +7,14 @@ import { BIRTH_FIELDS, type BirthField, type ColumnFields } from '../types';
 const HEADER_PATTERNS: Record<BirthField, RegExp> = {
   name: /^((full|first|given|middle|last|sur|family|persons?|client|candidate|native|chart)?name(of(the)?(person|native))?|person|native|naam|नाम)$/,
   date: /^((local)?date(time)?|dob|born|bday|janma?(tithi|tarikh)|(जन्म)?(तिथि|तारीख|दिनांक))([dmy]{6,9})?$/,
-  time: /^((local)?time|tob|ampm|janma?samay|(जन्म)?समय)(hhmm(ss)?)?$/,
+  time: /^((local)?time|tob|ampm|janma?samay|(जन्म)?समय)(hhmm(ss)?|ist)?$/,
   place:
     /^(place(name)?|pob|location|city(town)?|town|janma?sthan|village|district|state|country|(जन्म)?स्थान)$/,
   latitude: /^(lat(t?itude)?(deg|min|sec|dir)?|ns|अक्षांश)$/,
   longitude: /^((lon|long|lng|longt?itude)(deg|min|sec|dir)?|ew|देशांतर)$/,
   coordinates: /^(coord(inate)?s|lat(itude)?(lon|long|lng|longitude))$/,
-  zone: /^(iana)?(timezone|zone|tz)(id|name)?$/,
-  offset: /^((utc|gmt|tz|timezone|zone)?offset(hours)?)$/,
+  zone: /^(iana)?(timezone|t?zone|tz)(id|name)?$/,
+  offset: /^((utc|gmt|tz|timezone|zone)?offset(hours)?|gmt|(utc|gmt|time)diff(erence)?)$/,
   daylight: /^(dst|daylight(savings?)?(time)?|summertime)$/,
   group: /^(group|category|folder|relation(ship)?|समूह)$/,
   note: /^(note|comment|remark)s?$/,

@@ -3,6 +3,7 @@ import { normalizeCells } from '../cells/normalize-cells';
 import { splitDateCell } from '../cells/timestamp-cells';
 import type { BirthField, Cells, ColumnFields, SourceRow } from '../types';
 
+import { assignContinuationColumns } from './continuation-columns';
 import { recognizeHeaders } from './csv-headers';
 import { splitCsv } from './split-csv';
 
@@ -72,7 +73,9 @@ export function readCsv(
 ): { rows: SourceRow[]; columns: CsvColumn[] } {
   // Papa accepts only one kind of line ending in a file.
   const { headers, records } = splitCsv(text.replace(/\r\n?/g, '\n'));
-  const fields = assignedFields ?? recognizeHeaders(headers ?? []);
+  const fields =
+    assignedFields ??
+    (headers ? assignContinuationColumns(recognizeHeaders(headers), headers, records) : []);
   const columnCount = headers?.length ?? Math.max(0, ...records.map(({ values }) => values.length));
   const columns = Array.from({ length: columnCount }, (_, index) => ({
     header: headers?.[index] ?? '',
@@ -80,11 +83,17 @@ export function readCsv(
     field: fields[index] ?? null,
   }));
 
-  const rows = records.map(({ rowNumber, values }) => ({
-    rowNumber,
-    cells: collectCells(applyHeaderDirections(values, headers, fields), fields),
-    hasExtraCells: values.slice(columnCount).some(Boolean),
-  }));
+  const hasIstHeader = columns.some(
+    ({ field, header }) => field === 'time' && /\bist\b/i.test(header),
+  );
+  const rows = records.map(({ rowNumber, values }) => {
+    const cells = collectCells(applyHeaderDirections(values, headers, fields), fields);
+    return {
+      rowNumber,
+      cells: hasIstHeader && cells.time ? { offset: 'ist', ...cells } : cells,
+      hasExtraCells: values.slice(columnCount).some(Boolean),
+    };
+  });
   const dateOrder = detectDateOrder(rows.map(({ cells }) => splitDateCell(cells).date));
   return { rows: rows.map((row) => ({ ...row, dateOrder })), columns };
 }

@@ -46,8 +46,7 @@ export function readJhdRow(text: string, fileName: string): SourceRow {
     .map((line) => line.slice(EXTENSION_PREFIX.length).split('='));
 
   const cells = normalizeCells({
-    // macOS and iOS decompose the accents in file names.
-    name: fileName.replace(/\.jhd$/i, '').normalize('NFC'),
+    name: fileName.replace(/\.jhd$/i, ''),
     day,
     month,
     year,

@@ -28,6 +28,7 @@ test.each([
     `FULL_NAME,Date of Birth (yyyy-mm-dd),birthTime,Latitude [°],Long.\n${ROW}`,
   ],
   ['informal headers', `Name of Native,Janm Tithi,Janm Samay,Lattitude,Longtitude\n${ROW}`],
+  ['the whole time under "Hour"', `Name,Date,Hour of birth,Lat,Lon\n${ROW}`],
   [
     'split fields',
     'First name,Surname,Date,Month,Year,Hour,Min,Coordinates\nAsha,Rao,15,June,1990,6,30,"28.61, 77.21"',
@@ -40,6 +41,50 @@ test('a compass letter in a header gives the sign of its coordinates', () => {
   const { births } = parseCsv('Name,Date,Lat (S),Long (°W)\nAna,1990-06-15,23.55,46.63');
 
   expect(births).toMatchObject([{ latitude: -23.55, longitude: -46.63 }]);
+});
+
+test.each([
+  ['Time,', '6:30,PM'],
+  ['Time,AM or PM', '6:30,p.m.'],
+  ['Hour,Minute,Meridiem', '6,30,PM'],
+])('"pm" in the last of the columns "%s" applies to the time', (headers, values) => {
+  const { births } = parseCsv(`Name,Date,${headers},Lat,Lon\nAsha,1990-06-15,${values},28,77`);
+
+  expect(births).toMatchObject([{ time: '18:30:00' }]);
+});
+
+test.each([
+  ['Lat,Hemisphere,Lon,Direction', '0.25,S,78.5,West'],
+  ['Lat,,,Lon,,', '0,15,S,78,30,W'],
+])('coordinates that are split over the columns "%s" are joined', (headers, values) => {
+  const { births } = parseCsv(`Name,Date,${headers}\nAna,1990-06-15,${values}`);
+
+  expect(births).toMatchObject([{ latitude: -0.25, longitude: -78.5 }]);
+});
+
+test.each([
+  ['Age', '36'],
+  ['', 'ask again'],
+])('the column "%s" with "%s" is not part of the longitude before it', (header, value) => {
+  expect(parseCsv(`${HEADER},${header}\n${ROW},${value}`).births).toMatchObject([BIRTH]);
+});
+
+test.each(['Time (IST)', 'Birth time IST'])('the header "%s" gives the offset', (header) => {
+  const { births } = parseCsv(`Name,Date,${header},Lat,Lon\nAsha,1990-06-15,06:30,40N43,74W00`);
+
+  expect(births).toMatchObject([{ offsetSeconds: 19_800, contradictsZone: true }]);
+});
+
+test.each(['GMT', 'tzone', 'Time difference'])('the offset under "%s" is kept', (header) => {
+  const { births } = parseCsv(`${HEADER},${header}\nAsha,1943-06-15,06:30,28.61,77.21,5.5`);
+
+  expect(births).toMatchObject([{ offsetSeconds: 19_800, zoneOffsets: [23_400] }]);
+});
+
+test('decomposed accents give the same name as composed ones', () => {
+  const { births } = parseCsv(`${HEADER}\nZoe\u0308,1990-06-15,,28,77`);
+
+  expect(births).toMatchObject([{ name: 'Zo\u00eb' }]);
 });
 
 test('assigned columns read a file without a header', () => {
