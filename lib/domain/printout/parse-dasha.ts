@@ -19,9 +19,12 @@ export interface DashaVocabulary {
 
 const BALANCE_UNITS = [
   { pattern: /^(y|yrs?|years?|व|वर्ष|साल)$/, years: 1, max: 20 },
-  { pattern: /^(m|mos?|mths?|months?|मा|मास|माह)$/, years: 1 / 12, max: 12 },
-  { pattern: /^(d|days?|दि|दिन)$/, years: 1 / 360, max: 31 },
+  { pattern: /^(m|mos?|mons?|mths?|months?|मा|मास|माह|महीना|महीने)$/, years: 1 / 12, max: 12 },
+  { pattern: /^(d|dys?|days?|दि|दिन)$/, years: 1 / 360, max: 31 },
 ];
+
+/** Abbreviations of a lord that can also mean "month", "March" or the Hindi "of". */
+const AMBIGUOUS_LORD_PATTERN = /^(mon?|mar|के)$/;
 
 function findFirstValue<Value>(
   tokens: string[],
@@ -74,7 +77,8 @@ export function parsePrintedDasha(
 ): PrintoutResult<PrintedDasha> {
   // In "Sep 19,2002" the comma is not a decimal separator.
   const tokens = splitTokens(input.replace(/,(?=[12]\d{3}\b)/, ' '));
-  const lord = findFirstValue(tokens, findLord);
+  const unambiguousTokens = tokens.filter((token) => !AMBIGUOUS_LORD_PATTERN.test(token));
+  const lord = findFirstValue(unambiguousTokens, findLord) ?? findFirstValue(tokens, findLord);
   if (!lord) return { error: 'lord' };
 
   // "Mar" names both a lord and a month, so the lord's token is excluded.

@@ -7,6 +7,8 @@ const ANGLE_UNITS = [1, 1 / 60, 1 / 3600];
 const DOTTED_MINUTES_PATTERN = /^\d+\.[0-5]\d$/;
 const UNIT_WORD_PATTERN = /^([a-z]|deg|degrees?|min|minutes?|sec|seconds?|अंश|कला|विकला)$/;
 const PADA_PATTERN = /^[1-4]$/;
+/** "2nd" and "(2)" number a pada, a house or a sign. */
+const ORDINAL_PATTERN = /\d+(?:st|nd|rd|th)\b|\(\d\d?\)/g;
 /** The first number of "Magha 4°12 Leo", "Magha 4:12 Leo" or "Magha 4 Le 12′" is not a pada. */
 const LEADING_DEGREES_PATTERN = /^\D*\d(?: ?[°º]|[:.-]\d| ?[^\d\s]+ ?\d+ ?['′’])/;
 
@@ -18,8 +20,11 @@ export interface LongitudeVocabulary {
 
 /** The tokens of `input`, except a pada such as the 2 of "Magha 2 Leo 4°34". */
 function splitAngleTokens(input: string, { isPadaLabel }: LongitudeVocabulary): string[] {
-  const tokens = splitTokens(input);
-  if (LEADING_DEGREES_PATTERN.test(normalizeNumericText(input))) return tokens;
+  const text = normalizeNumericText(input);
+  const angleText = text.replace(ORDINAL_PATTERN, ' ');
+  const tokens = splitTokens(angleText);
+  const hasOrdinal = angleText !== text;
+  if (hasOrdinal || LEADING_DEGREES_PATTERN.test(text)) return tokens;
   return tokens.filter((token, index) => {
     const isPada = index > 0 && PADA_PATTERN.test(token) && isPadaLabel(tokens[index - 1]);
     return !isPada;

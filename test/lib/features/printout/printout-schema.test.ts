@@ -38,6 +38,9 @@ test.each([
   'Magha 4 Le 34′',
   'Magha 4°34 Leo',
   'Moon 4 Le 34',
+  'Leo (5) 4°34′',
+  'Leo 4°34′ (2)',
+  'Leo 4°34′ 2nd pada',
 ])('%s is Leo 4°34′', (moon) => {
   expect(parseTexts({ moon }).output.moon).toMatchObject([
     { max: expect.closeTo(124 + 35 / 60, 8) },
@@ -52,6 +55,7 @@ test.each([
   ['Meen', 11],
   ['Kanni', 5],
   ['Vir', 5],
+  ['Leo, 1st house', 4],
 ])('%s alone is the whole of sign %d', (ascendant, sign) => {
   expect(parseTexts({ ascendant }).output.ascendant).toEqual([
     { min: 30 * sign, max: 30 * sign + 30 },
@@ -70,6 +74,8 @@ test.each([
   'Shukra 12-03-04',
   'Balance of Venus dasa: 12 years, 3 months, 4 days',
   'शुक्र १२ वर्ष ३ मास ४ दिन',
+  'जन्म के समय शुक्र 12 वर्ष 3 माह 4 दिन',
+  '12y 3mo 4d Venus',
 ])('%s is a balance of Venus', (dasha) => {
   expect(parseTexts({ dasha }).output.dasha).toMatchObject({
     lord: 'venus',
@@ -77,12 +83,17 @@ test.each([
   });
 });
 
-test('MON abbreviates the Moon', () => {
-  expect(parseTexts({ dasha: 'MON 3 Y 2 M 1 D' }).output.dasha.lord).toBe('moon');
+test.each([
+  ['MON 3 Y 2 M 1 D', 'moon'],
+  ['Mo 3 years 2 months 1 day', 'moon'],
+  ['के 3 साल 2 मास 1 दिन', 'ketu'],
+  ['19 Mar 1996 Venus', 'venus'],
+])('the lord of %s is %s', (dasha, lord) => {
+  expect(parseTexts({ dasha }).output.dasha.lord).toBe(lord);
 });
 
-test('a balance can omit its years', () => {
-  expect(parseTexts({ dasha: 'Ketu 6m 2d' }).output.dasha.years.max).toBeCloseTo(0.5 + 3 / 360, 8);
+test.each(['Ketu 6m 2d', 'Ketu 6 mon 2 dys', 'केतु 6 महीने 2 दिन'])('%s omits the years', (dasha) => {
+  expect(parseTexts({ dasha }).output.dasha.years.max).toBeCloseTo(0.5 + 3 / 360, 8);
 });
 
 test.each([
