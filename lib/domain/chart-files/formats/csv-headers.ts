@@ -27,6 +27,8 @@ const HEADER_PATTERNS: Record<BirthField, RegExp> = {
   minute: /^(minute|min)s?$/,
   second: /^(second|sec)s?$/,
 };
+const BIRTH_HEADER_PATTERN = /birth|born|^[dt]\.?o\.?b|janm|जन्म/i;
+const GENERIC_HEADER_PATTERN = /^(date|time)$/i;
 
 /** The field that a header such as "Date of Birth (DD/MM/YYYY)" or "birthTime" names. */
 function recognizeHeader(header: string): BirthField | null {
@@ -45,5 +47,10 @@ export function recognizeHeaders(headers: string[]): ColumnFields {
   const fields = headers.map(recognizeHeader);
   // Beside "Month" and "Year", a column named "Date" or "Birth day" holds the day.
   const lacksDay = fields.includes('month') && fields.includes('year') && !fields.includes('day');
-  return fields.map((field) => (lacksDay && field === 'date' ? 'day' : field));
+  const birthFields = fields.filter((_, index) => BIRTH_HEADER_PATTERN.test(headers[index]));
+  return fields.map((field, index) => {
+    // Beside "Date of birth", a column named "Date" is that of another event, such as a visit.
+    if (birthFields.includes(field) && GENERIC_HEADER_PATTERN.test(headers[index])) return null;
+    return lacksDay && field === 'date' ? 'day' : field;
+  });
 }

@@ -81,6 +81,12 @@ test.each(['GMT', 'tzone', 'Time difference'])('the offset under "%s" is kept', 
   expect(births).toMatchObject([{ offsetSeconds: 19_800, zoneOffsets: [23_400] }]);
 });
 
+test('"Date" and "Time" are skipped beside the columns of the birth', () => {
+  const text = 'Date,Time,Name,D.O.B.,Birth time,Lat,Lon\n2026-01-20,10:00,Asha,1990-06-15,,28,77';
+
+  expect(parseCsv(text).births).toMatchObject([{ date: '1990-06-15', time: null }]);
+});
+
 test('decomposed accents give the same name as composed ones', () => {
   const { births } = parseCsv(`${HEADER}\nZoe\u0308,1990-06-15,,28,77`);
 
