@@ -12,7 +12,14 @@ export async function switchProfile(page, name) {
   await page.getByRole('radio', { name }).click();
 }
 
+/** A background task runs after React's queued work, such as a deferred mount. */
+function waitForPendingRenders(page) {
+  return page.evaluate(() => scheduler.postTask(() => {}, { priority: 'background' }));
+}
+
 export async function waitUntilLoaded(page, loadingLabel = 'Loading') {
   await page.getByRole('heading').first().waitFor();
+  await waitForPendingRenders(page);
   await page.locator(`[aria-label="${loadingLabel}"]:visible`).first().waitFor({ state: 'hidden' });
+  await waitForPendingRenders(page);
 }
