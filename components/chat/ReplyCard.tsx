@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { IncompleteBadge } from '@/components/saved/IncompleteBadge';
@@ -6,7 +6,7 @@ import { SourceBadge } from '@/components/saved/SourceBadge';
 import { Card } from '@/components/ui/Card';
 import type { Conversation, Message } from '@/lib/contract/records';
 import { getIncompleteReason } from '@/lib/features/chat/incomplete-reason';
-import { useSending } from '@/lib/features/chat/sending-store';
+import { useReplyText } from '@/lib/features/chat/use-reply-text';
 
 import { MarkdownText } from './MarkdownText';
 import { ReplyActions } from './ReplyActions';
@@ -19,18 +19,14 @@ interface Props {
 
 export function ReplyCard({ message, conversation, isFocused }: Props): ReactElement {
   const isStreaming = message.status === 'streaming';
-  const text = useSending((state) =>
-    isStreaming && state.lastExchange?.replyId === message.id ? state.streamedText : message.text,
-  );
-  // Each render parses the whole reply, so chunks that arrive faster than that share one render.
-  const deferredText = useDeferredValue(text);
+  const text = useReplyText(message);
   return (
     <Card aria-busy={isStreaming} className={isFocused ? 'gap-2 border-accent' : 'gap-2'}>
       <View className="flex-row flex-wrap gap-2">
         <SourceBadge source="ai" />
         <IncompleteBadge reason={getIncompleteReason(message)} />
       </View>
-      <MarkdownText source={deferredText} />
+      <MarkdownText source={text} />
       {!isStreaming && <ReplyActions message={message} conversation={conversation} />}
     </Card>
   );
