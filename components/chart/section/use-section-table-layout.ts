@@ -10,6 +10,8 @@ const MAX_SPARSE_COLUMN_COUNT = 2;
 /** Screen widths, at normal text size, from which the longest names fit four columns unbroken. */
 const MIN_WIDTH_FOR_SMALL_TEXT = 320;
 const MIN_WIDTH_FOR_BODY_TEXT = 375;
+/** Below this screen width, "Ascendant" does not fit a third of the table beside its glyph. */
+const MIN_WIDTH_FOR_GLYPHS = 360;
 
 interface TableLayout {
   /** Every column on tablets, two-line cells on phones, and a card a row for large text. */
@@ -35,7 +37,7 @@ export function useSectionTableLayout(
   const hasSmallText = !isSparse && !isLargeText && scaledWidth < MIN_WIDTH_FOR_BODY_TEXT;
   return {
     mode: 'narrow',
-    hasGlyphs: isSparse,
+    hasGlyphs: isSparse && scaledWidth >= MIN_WIDTH_FOR_GLYPHS,
     textClassName: hasSmallText ? 'text-caption' : 'text-body',
   };
 }
