@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { useSection } from '@/components/navigation/use-section';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Notice } from '@/components/ui/Notice';
+import type { TermId } from '@/lib/features/glossary/term-ids';
 import type { ProfileMatch } from '@/lib/features/matching/profile-match';
 
 import { ComparisonTab } from './comparison/ComparisonTab';
@@ -12,6 +14,12 @@ import { MangalTab } from './MangalTab';
 import { PoruthamsTab } from './poruthams/PoruthamsTab';
 
 const SECTIONS = ['kootas', 'poruthams', 'mangal', 'compare'] as const;
+const TERMS_BY_SECTION: Record<(typeof SECTIONS)[number], TermId[]> = {
+  kootas: ['ashtakoota', 'koota-exception', 'nakshatra', 'moon-sign'],
+  poruthams: ['porutham', 'nakshatra', 'moon-sign'],
+  mangal: ['mangal', 'koota-exception'],
+  compare: ['ashtakoota', 'porutham', 'mangal'],
+};
 
 interface Props {
   charts: Partial<ProfileMatch['charts']>;
@@ -39,6 +47,7 @@ export function MatchTabs({ charts, match }: Props): ReactElement | null {
       {section === 'kootas' && match && <KootasTab match={match} />}
       {section === 'poruthams' && match && <PoruthamsTab match={match} />}
       {section === 'mangal' && match && <MangalTab match={match} />}
+      <GlossaryLinks terms={TERMS_BY_SECTION[section]} />
     </>
   );
 }

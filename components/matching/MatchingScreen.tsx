@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { GlossaryLinks } from '@/components/glossary/GlossaryLinks';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenTitle } from '@/components/ui/ScreenTitle';
@@ -43,9 +42,6 @@ export function MatchingScreen(): ReactElement {
           </MatchingContent>
         )}
       </QueryContent>
-      <GlossaryLinks
-        terms={['ashtakoota', 'koota-exception', 'porutham', 'mangal', 'nakshatra', 'moon-sign']}
-      />
     </Screen>
   );
 }
