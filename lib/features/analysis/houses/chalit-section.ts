@@ -36,10 +36,13 @@ export const CHALIT_SECTION: ChartSection = {
 
     const sripati = resolveSripati(chartWindow);
     const title = locale.t('study:entries.chalit.title');
+    const planetTable = buildPlanetTable(chartWindow, sripati, locale);
+    const hasShiftedPlanet = planetTable.rows.some(({ isHighlighted }) => isHighlighted);
+    const legend = { kind: 'caption', text: locale.t('study:chalit.legend') } as const;
     return [
       { kind: 'diagram', title, content: buildChalitDiagram(chartWindow, sripati) },
-      buildPlanetTable(chartWindow, sripati, locale),
-      { kind: 'caption', text: locale.t('study:chalit.legend') },
+      planetTable,
+      ...(hasShiftedPlanet ? [legend] : []),
       buildSripatiHouseTable(sripati, locale),
       { kind: 'rule', text: locale.t('study:chalit.rule') },
     ];
