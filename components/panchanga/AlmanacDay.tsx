@@ -5,7 +5,7 @@ import { EventList } from '@/components/calendar/observances/EventList';
 import { Notice } from '@/components/ui/Notice';
 import { TwoColumns } from '@/components/ui/TwoColumns';
 import { useCalendarContext } from '@/lib/features/calendar/calendar-context';
-import { listVisibleObservances } from '@/lib/features/calendar/select-observances';
+import { listDayObservances } from '@/lib/features/calendar/select-observances';
 import { computePlaceAlmanac } from '@/lib/features/panchanga/place-almanac';
 import { useCalculationOptions } from '@/lib/platform/settings/settings-store';
 
@@ -22,7 +22,7 @@ export function AlmanacDay({ date, now }: { date: string; now: Date }): ReactEle
   const { calendar, place, zones, locale } = context;
   const options = useCalculationOptions();
   const almanac = computePlaceAlmanac(date, place, zones, locale, options);
-  const observances = listVisibleObservances(date, date, context);
+  const observances = listDayObservances(date, context);
   if (!almanac) return <Notice message={t('skippedDate')} />;
 
   const day = calendar.getDay(date);

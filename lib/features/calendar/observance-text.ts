@@ -1,3 +1,5 @@
+import { isEqual } from 'date-fns/isEqual';
+
 import type { Content } from '@/content/languages';
 import { SIGN_IDS } from '@/lib/domain/astrology/zodiac';
 import type { Observance } from '@/lib/domain/calendar/observances/find-observances';
@@ -61,11 +63,11 @@ export function describeObservanceHour(
   { basis, decision, hour }: Occurrence,
   context: CalendarContext,
 ): string {
-  const { calendar, content, locale } = context;
+  const { content, locale } = context;
   const { t } = locale;
   const { date } = decision.day;
+  const name = getBasisName(basis, locale);
   if (!hour) {
-    const name = getBasisName(basis, locale);
     const to = formatPlaceTime(basis.span.to, date, context);
     if (basis.kind === 'ingress') return t('calendar:hours.ingress', { name, time: to });
     if (basis.span.from <= decision.day.from) return t('calendar:hours.spanEnd', { name, to });
@@ -73,17 +75,15 @@ export function describeObservanceHour(
     const from = formatPlaceTime(basis.span.from, null, context);
     return t('calendar:hours.span', { name, from, to });
   }
-  if (hour.kind === 'parana') {
-    const paranaDate = calendar.getCivilDate(hour.from);
-    return t('calendar:hours.parana', {
-      date: locale.formatCalendarDate(paranaDate, 'dayMonth'),
-      time: formatPlaceSpan(hour, paranaDate, context),
-    });
-  }
+  const { kind } = hour;
   const time = formatPlaceSpan(hour, date, context);
-  return hour.kind === 'afterBhadra' || hour.kind === 'bonfire' || hour.kind === 'daylight'
-    ? t(`calendar:hours.${hour.kind}`, { time })
-    : t('calendar:hours.part', { part: content.explanations.parts[hour.kind].name, time });
+  if (kind === 'parana' || kind === 'afterBhadra' || kind === 'bonfire' || kind === 'daylight') {
+    return t(`calendar:hours.${kind}`, { time });
+  }
+  const part = content.explanations.parts[kind].name;
+  // "Why this day?" gives the times of the whole part, so a shorter span names its cause.
+  const isClipped = isEqual(hour.from, basis.span.from) || isEqual(hour.to, basis.span.to);
+  return t(isClipped ? 'calendar:hours.partInTithi' : 'calendar:hours.part', { part, name, time });
 }
 
 /** Undefined unless the day was a close call. */

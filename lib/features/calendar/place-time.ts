@@ -15,7 +15,10 @@ export function formatPlaceTime(
   return formatTimeOnDate(instant, calendar.getOffsetSeconds(instant), date, locale);
 }
 
-/** Like `formatPlaceTime`. A date that both ends share is written once. */
+/**
+ * Like `formatPlaceTime`. A date that both ends share comes first, because under 1 March
+ * "06:34 – 06:52 on 2 Mar" would read as a whole day.
+ */
 export function formatPlaceSpan(
   { from, to }: TimeSpan,
   date: string | null,
@@ -25,10 +28,16 @@ export function formatPlaceSpan(
   const end = formatPlaceTime(to, date, context);
   if (from >= to) return end;
   const endDate = calendar.getCivilDate(to);
+  const isOvernight = calendar.getCivilDate(from) !== endDate;
+  if (!isOvernight && endDate !== date) {
+    return locale.t('calendar:hours.spanOnDate', {
+      date: locale.formatCalendarDate(endDate, 'dayMonth'),
+      time: formatPlaceSpan({ from, to }, endDate, context),
+    });
+  }
   // Without its start date, "06:46 – 06:47 on 26 Nov" would read as one minute.
   const isLong = getSpanDuration({ from, to }) > millisecondsInDay / 2;
-  const overnightStartDate = isLong ? null : date;
-  const impliedStartDate = calendar.getCivilDate(from) === endDate ? endDate : overnightStartDate;
+  const impliedStartDate = isOvernight && isLong ? null : date;
   return formatTextRange(formatPlaceTime(from, impliedStartDate, context), end, locale);
 }
 

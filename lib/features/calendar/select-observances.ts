@@ -54,6 +54,13 @@ export function listVisibleObservances(
   return listObservancesInGroups({ from, to }, ['festival', ...context.visibleGroups], context);
 }
 
+/** The visible observances of `date`, after an Ekadashi of the day before, whose fast ends on it. */
+export function listDayObservances(date: string, context: CalendarContext): Observance[] {
+  return listVisibleObservances(addCalendarDays(date, -1), date, context).filter(
+    (observance) => observance.date === date || observance.hour?.kind === 'parana',
+  );
+}
+
 /** The first visible observance on or after `date`. No two festivals are three months apart. */
 export function findNextObservance(date: string, context: CalendarContext): Observance {
   const lastDate = addCalendarDays(date, LOOKAHEAD_DAYS);

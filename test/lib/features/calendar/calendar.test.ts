@@ -17,6 +17,7 @@ import { formatPlaceSpan } from '@/lib/features/calendar/place-time';
 import { searchObservances } from '@/lib/features/calendar/search-observances';
 import {
   findNextObservance,
+  listDayObservances,
   listVisibleObservances,
 } from '@/lib/features/calendar/select-observances';
 import { suggestPlace } from '@/lib/features/calendar/suggest-place';
@@ -137,6 +138,22 @@ test('the hour of an Ekadashi is its parana on the next date', () => {
   expect(describeObservanceHour(ekadashi, delhi)).toMatch(/^Fast ends 26 Jun, 05:\d\d – 08:\d\d$/);
 });
 
+test('the day after an Ekadashi lists it, because the fast ends then', () => {
+  expect(listDayObservances('2026-06-26', delhi)).toMatchObject([
+    { group: 'ekadashi', date: '2026-06-25' },
+  ]);
+});
+
+test('the day after Karwa Chauth does not list it', () => {
+  expect(listDayObservances('2024-10-21', delhi)).toEqual([]);
+});
+
+test('an hour that ends with its tithi names the tithi', () => {
+  const [diwali] = listVisibleObservances('2024-11-01', '2024-11-01', delhi);
+
+  expect(describeObservanceHour(diwali, delhi)).toMatch(/^Dusk in Amavasya, 17:3\d – 18:1\d$/);
+});
+
 test('Amavasya covers the whole dusk of 31 October 2024 in Delhi, and part of the next', () => {
   const [diwali] = listVisibleObservances('2024-11-01', '2024-11-01', delhi);
 
@@ -150,7 +167,8 @@ test('Amavasya covers the whole dusk of 31 October 2024 in Delhi, and part of th
 test.each([
   ['01T10:00', '01T11:00', '10:00 – 11:00'],
   ['01T23:30', '02T00:20', '23:30 – 00:20 on 2 Mar'],
-  ['02T00:10', '02T01:00', '00:10 – 01:00 on 2 Mar'],
+  ['02T00:10', '02T01:00', '2 Mar, 00:10 – 01:00'],
+  ['01T06:46', '02T06:47', '06:46 on 1 Mar – 06:47 on 2 Mar'],
   ['02T00:10', '02T00:10', '00:10 on 2 Mar'],
 ])('under 1 March, the span from %s to %s reads "%s"', (start, end, expected) => {
   const [from, to] = [start, end].map((time) => new Date(`2027-03-${time}+05:30`));
