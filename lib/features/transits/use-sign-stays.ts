@@ -9,8 +9,16 @@ import { searchSignStay } from './incremental-search';
 /** In search order. With both adjacent days, a step across an ingress finds its stay ready. */
 const DAY_OFFSETS = [0, 1, -1];
 
-/** Each body's latest results, newest first. */
-type SearchResults = Partial<Record<Body, { stay: TimeSpan; options: CalculationOptions }[]>>;
+interface SearchResult {
+  stay: TimeSpan;
+  options: CalculationOptions;
+}
+
+type SearchResults = Partial<Record<Body, SearchResult[]>>;
+
+function isResultValid(result: SearchResult, instant: Date, options: CalculationOptions): boolean {
+  return result.options === options && containsInstant(result.stay, instant);
+}
 
 function listKnownStays(
   results: SearchResults,
@@ -18,9 +26,7 @@ function listKnownStays(
   options: CalculationOptions,
 ): (TimeSpan | null)[] {
   return BODIES.map((body) => {
-    const match = results[body]?.find(
-      (result) => result.options === options && containsInstant(result.stay, instant),
-    );
+    const match = results[body]?.find((result) => isResultValid(result, instant, options));
     return match?.stay ?? null;
   });
 }
@@ -33,12 +39,13 @@ export function useSignStays(instant: Date, options: CalculationOptions): (TimeS
   const [results, setResults] = useState<SearchResults>({});
 
   useEffect(() => {
-    const pendingInstant = DAY_OFFSETS.map((offset) => addDays(instant, offset)).find((day) =>
-      listKnownStays(results, day, options).includes(null),
-    );
+    const days = DAY_OFFSETS.map((offset) => addDays(instant, offset));
+    const pendingInstant = days.find((day) => listKnownStays(results, day, options).includes(null));
     if (!pendingInstant) return;
     const body = BODIES[listKnownStays(results, pendingInstant, options).indexOf(null)];
-    const keptResults = results[body]?.slice(0, DAY_OFFSETS.length - 1) ?? [];
+    const keptResults = (results[body] ?? []).filter((result) =>
+      days.some((day) => isResultValid(result, day, options)),
+    );
     const controller = new AbortController();
     searchSignStay(body, pendingInstant, options, controller.signal).then(
       (stay) => setResults({ ...results, [body]: [{ stay, options }, ...keptResults] }),

@@ -8,15 +8,22 @@ import { useSignStays } from '@/lib/features/transits/use-sign-stays';
 const BEFORE_INGRESS = new Date('2027-01-17T12:00Z');
 const AFTER_INGRESS = new Date('2027-01-18T12:00Z');
 
-/** Resolves once no search is left. */
-async function renderMoonStay(initialInstant) {
+async function finishSearches() {
+  while (jest.getTimerCount() > 0) await act(() => jest.runOnlyPendingTimersAsync());
+}
+
+/** Resolves once no search is left. `onRender` receives the Moon's stay of each render. */
+async function renderMoonStay(initialInstant, onRender = jest.fn()) {
   jest.useFakeTimers();
   const hook = renderHook(
-    ({ instant, options = DEFAULT_CALCULATION_OPTIONS }) =>
-      useSignStays(instant, options)[BODIES.indexOf('moon')],
+    ({ instant, options = DEFAULT_CALCULATION_OPTIONS }) => {
+      const stay = useSignStays(instant, options)[BODIES.indexOf('moon')];
+      onRender(stay);
+      return stay;
+    },
     { initialProps: { instant: initialInstant } },
   );
-  while (jest.getTimerCount() > 0) await act(() => jest.runOnlyPendingTimersAsync());
+  await finishSearches();
   return hook;
 }
 
@@ -30,6 +37,19 @@ test('the previous day’s stay is known in the first render after a step', asyn
   const { result, rerender } = await renderMoonStay(AFTER_INGRESS);
   rerender({ instant: BEFORE_INGRESS });
   expect(result.current.from.toISOString()).toMatch(/^2027-01-15T18:21/);
+});
+
+test('a search for an adjacent day does not evict the displayed stay', async () => {
+  const onRender = jest.fn();
+  const { rerender } = await renderMoonStay(BEFORE_INGRESS, onRender);
+  onRender.mockClear();
+
+  for (const day of [18, 19, 18, 17, 16]) {
+    rerender({ instant: new Date(`2027-01-${day}T12:00Z`) });
+    await finishSearches();
+  }
+
+  expect(onRender).not.toHaveBeenCalledWith(null);
 });
 
 test('a stay is not reused under another ayanamsa', async () => {
