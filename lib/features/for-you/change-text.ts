@@ -32,8 +32,9 @@ export function describeChange(
     case 'period': {
       const { previous, factor: next } = change;
       const level = previous.mahadasha.lord === next.mahadasha.lord ? 'antardasha' : 'mahadasha';
+      const body = names.getBodyName(previous[level].lord);
       return {
-        title: t(`forYou:changes.${level}.ends`, { body: names.getBodyName(previous[level].lord) }),
+        title: qualifyText(t(`forYou:changes.${level}.ends`, { body }), previous, locale),
         detail: t(`forYou:changes.${level}.follows`, { body: names.getBodyName(next[level].lord) }),
       };
     }

@@ -69,6 +69,13 @@ test('an approximate birth time gives a period a range and no countdown', async 
   );
 });
 
+// Hasta's Jupiter sub-period spans Virgo 13°53′20″ to 15°40′. At 20:42 the Moon is past 16°.
+test('the end of a sub-period that only some birth times have is marked as possible', async () => {
+  expect(await listChangeRows(APPROXIMATE_BIRTH, '1999-10-10')).toContainEqual(
+    expect.objectContaining({ title: 'Possibly: Jupiter sub-period ends' }),
+  );
+});
+
 describe('the lead', () => {
   test('announces an imminent change', async () => {
     expect(await computeLead(TORONTO_BIRTH, '2027-01-09')).toBe('Venus sub-period ends in 4 weeks');
