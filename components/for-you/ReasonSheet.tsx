@@ -9,10 +9,7 @@ import { openRoute } from '@/components/navigation/open-route';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { getMiddleInstant } from '@/lib/domain/astrology';
 import type { PersonalFactor } from '@/lib/domain/readings/personal';
-import { getDeviceDate } from '@/lib/domain/time/calendar-date';
-import { containsInstant } from '@/lib/domain/time/time-span';
 import { useBirthSign } from '@/lib/features/chart/selected-birth-sign';
 import type { ProfileChart } from '@/lib/features/chart/types';
 import { listFactorDateLines } from '@/lib/features/for-you/factor-dates';
@@ -22,6 +19,7 @@ import {
   listReasonFacts,
   listReasonTerms,
 } from '@/lib/features/for-you/factor-reason';
+import { getSourceLink } from '@/lib/features/for-you/source-link';
 import { useToday } from '@/lib/features/for-you/use-today';
 import { useActiveProfile } from '@/lib/features/profiles/use-birth-profiles';
 import { useLocale } from '@/lib/platform/settings/use-locale';
@@ -29,28 +27,6 @@ import { useLocale } from '@/lib/platform/settings/use-locale';
 export interface ReasonProps {
   factor: PersonalFactor;
   profileChart: ProfileChart;
-}
-
-interface SourceLink {
-  name: 'dasha' | 'sadeSati' | 'eclipses' | 'transits';
-  href: Href;
-}
-
-/** The screen that shows the calculation behind `factor`. */
-function getSourceLink(factor: PersonalFactor, now: Date): SourceLink {
-  if (factor.kind === 'period') return { name: 'dasha', href: '/?tab=dasha' };
-  if (factor.kind === 'eclipse') {
-    return {
-      name: 'eclipses',
-      href: `/calendar?tab=eclipses&date=${getDeviceDate(factor.eclipse.peak)}`,
-    };
-  }
-  const date = getDeviceDate(
-    containsInstant(factor, now) ? now : getMiddleInstant(factor.from, factor.to),
-  );
-  return factor.kind === 'sade-sati'
-    ? { name: 'sadeSati', href: `/transits?tab=sade-sati&date=${date}` }
-    : { name: 'transits', href: `/transits?tab=planets&date=${date}` };
 }
 
 export function ReasonSheet({
@@ -65,9 +41,9 @@ export function ReasonSheet({
   const isActiveProfile = useActiveProfile().data?.id === profileChart.profile.id;
   const link = getSourceLink(factor, now);
 
-  function openSource(): void {
+  function openSource(href: Href): void {
     onClose();
-    openRoute(link.href);
+    openRoute(href);
   }
 
   return (
@@ -81,11 +57,11 @@ export function ReasonSheet({
         profileChart={profileChart}
         facts={listReasonFacts(factor, { profileChart, moonSign, now }, locale)}
       />
-      {isActiveProfile && (
+      {isActiveProfile && link && (
         <Button
           variant="secondary"
           label={locale.t(`forYou:reason.links.${link.name}`)}
-          onPress={openSource}
+          onPress={() => openSource(link.href)}
         />
       )}
       <GlossaryLinks terms={listReasonTerms(factor)} />
