@@ -53,7 +53,13 @@ export function ChartReading({ profileChart, passages, houses, periodNotes }: Pr
         sign={sign}
         onChange={selectSign}
       />
-      {influence && <PeriodInfluenceCard influence={influence} notes={periodNotes} />}
+      {influence && (
+        <PeriodInfluenceCard
+          influence={influence}
+          notes={periodNotes}
+          isAscendantCertain={sign.certain}
+        />
+      )}
       {readings.map((reading, index) => (
         <HouseReadingCard
           key={reading.house}

@@ -16,6 +16,8 @@ import { useLocale } from '@/lib/platform/settings/use-locale';
 interface Props {
   influence: PeriodInfluence;
   notes: PeriodNotes;
+  /** False when `influence` assumes one of several possible ascendants. */
+  isAscendantCertain: boolean;
 }
 
 /** For example "Rahu period and Venus sub-period". */
@@ -51,7 +53,7 @@ function LordNote({ influence, note }: { influence: LordInfluence; note: string 
 }
 
 /** Whether the running mahadasha and antardasha touch a topic, and through which houses. */
-export function PeriodInfluenceCard({ influence, notes }: Props): ReactElement {
+export function PeriodInfluenceCard({ influence, notes, isAscendantCertain }: Props): ReactElement {
   const { t } = useTranslation('guidance');
   const locale = useLocale();
   const { emphasis, lords, uncertainLevels } = influence;
@@ -77,7 +79,7 @@ export function PeriodInfluenceCard({ influence, notes }: Props): ReactElement {
       ))}
       {unlinkedLords.length > 0 && (
         <Text variant="caption" className="text-onHero">
-          {t('period.unlinked', {
+          {t(isAscendantCertain ? 'period.unlinked' : 'period.possiblyUnlinked', {
             periods: formatPeriodNames(unlinkedLords, locale),
             count: unlinkedLords.length,
           })}

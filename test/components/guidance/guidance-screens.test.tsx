@@ -54,6 +54,18 @@ describe('a guidance topic', () => {
     expect(screen.getByText('Possibly Mars, ruler of the 10th, in the 9th house')).toBeVisible();
   });
 
+  test('qualifies a period’s missing link when the ascendant is uncertain', async () => {
+    await renderApp(
+      '/guidance/career',
+      buildProfileSetup({ timeCertainty: 'approximate', timeToleranceMin: 120 }),
+    );
+
+    // Saturn, the lord of the period, rules the 10th house from Taurus but not from Gemini.
+    expect(await screen.findByText(/neither rules nor occupies/)).toHaveTextContent(
+      /^With this ascendant, the planet of your Saturn period/,
+    );
+  });
+
   test('counts from the Moon and names no period without a birth time', async () => {
     await renderApp('/guidance/career', buildProfileSetup(UNKNOWN_TIME));
 
