@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
+import { useOpenLayers } from '@/components/ui/open-layers';
 import { TabBarHeightContext } from '@/components/ui/use-bottom-inset';
 import { usePalette } from '@/lib/platform/theme/use-palette';
 
@@ -17,6 +18,7 @@ if (Platform.OS === 'web') enableScreens();
 export function MainFrame(): ReactElement {
   const [tabBarHeight, setTabBarHeight] = useState(0);
   const { page } = usePalette();
+  const openLayers = useOpenLayers();
   return (
     <View className="flex-1">
       <MainHeader />
@@ -26,7 +28,11 @@ export function MainFrame(): ReactElement {
             // A browser's Back retraces every step; Android's visits each screen once.
             backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
             tabBar={() => null}
-            screenOptions={{ headerShown: false, freezeOnBlur: true }}
+            screenOptions={({ route }) => ({
+              headerShown: false,
+              // A frozen tab commits no state update, so its modals could not close.
+              freezeOnBlur: !openLayers.some(({ routeKey }) => routeKey === route.key),
+            })}
           />
         </TabBarHeightContext>
       </View>

@@ -14,6 +14,7 @@ import { useReloadDeferral } from '@/lib/platform/clock/reload-deferral';
 import { blockSecondTap } from './double-tap';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { LayerMotionContext, useLayerMotionState, type LayerEdge } from './layer-motion';
+import { useLayerRegistration } from './open-layers';
 import { Scrim } from './Scrim';
 import { ThemeScope } from './ThemeScope';
 import { CloseModalLayersContext, useCloseModalLayers } from './use-close-modal-layers';
@@ -46,6 +47,7 @@ export function ModalLayer({
   const [isCovered, setIsCovered] = useState(false);
   const setIsOuterCovered = use(SetIsCoveredContext);
   useReloadDeferral();
+  useLayerRegistration();
 
   useEffect(() => {
     setIsOuterCovered?.(true);

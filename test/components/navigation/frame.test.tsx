@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
 import { getCalendars } from 'expo-localization';
 import { router } from 'expo-router';
-import { Keyboard, Platform } from 'react-native';
+import { Keyboard, Modal, Platform } from 'react-native';
 
 import { openRoute } from '@/components/navigation/open-route';
 import { Button } from '@/components/ui/Button';
@@ -13,7 +13,7 @@ import * as savedItems from '@/lib/features/saved/use-saved-items';
 import { resumeApp } from '@/test/support/app-state';
 import { createMemoryStore } from '@/test/support/memory-store';
 import { finishModalDismissal } from '@/test/support/modals';
-import { buildProfile } from '@/test/support/records';
+import { buildConversation, buildProfile } from '@/test/support/records';
 import { renderApp } from '@/test/support/render-app';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
@@ -98,6 +98,19 @@ test('nested modals close one after the other on iOS, and together on Android', 
   finishModalDismissal();
 
   expect(closeOuterModal).toHaveBeenCalledTimes(1);
+});
+
+test('nested sheets close when a link opens another tab, although hidden tabs freeze', async () => {
+  await renderApp('/chat', { records: { conversation: [buildConversation({ title: 'Dashas' })] } });
+  fireEvent.press(await screen.findByRole('button', { name: 'Conversation history' }));
+  fireEvent.press(await screen.findByRole('button', { name: /^Delete.*Dashas/ }));
+
+  act(() => openRoute('/saved'));
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  finishModalDismissal();
+  finishModalDismissal();
+
+  expect(screen.UNSAFE_queryAllByType(Modal).length).toBe(0);
 });
 
 test('a database that fails to open is reported', async () => {
