@@ -39,7 +39,7 @@ export function ChartReading({ profileChart, passages, houses, periodNotes }: Pr
   return (
     <>
       <View className="flex-row flex-wrap items-center gap-2">
-        <Text variant="muted" className="shrink grow basis-48">
+        <Text variant="muted" className="max-w-full grow basis-48">
           {t('houses.profile', { name: profile.name })}
         </Text>
         <SourceBadge source="editorial" />

@@ -20,8 +20,8 @@ export function MainHeader(): ReactElement {
   return (
     <>
       <HeaderBar>
-        {/* The two sides grow equally, which centres the wordmark. */}
-        <View className="flex-1">
+        {/* Equal sides centre the wordmark. Yoga would add a `min-width` to one side's growth. */}
+        <View className="shrink grow basis-[98px]">
           <IconAction
             icon="menu-outline"
             label={t('navigation.openMenu')}
@@ -29,7 +29,7 @@ export function MainHeader(): ReactElement {
           />
         </View>
         <Wordmark />
-        <View className="min-w-[98px] flex-1 flex-row items-center justify-end">
+        <View className="grow basis-[98px] flex-row items-center justify-end">
           <TransitsShortcut />
           <Pressable
             role="button"

@@ -17,7 +17,7 @@ export function ScreenTitle({ title, subtitle, children }: Props): ReactElement 
   const fontScale = useFontScale();
   return (
     <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-      <View className="shrink grow" style={{ flexBasis: MIN_TITLE_WIDTH * fontScale }}>
+      <View className="max-w-full grow" style={{ flexBasis: MIN_TITLE_WIDTH * fontScale }}>
         <Text variant="title">{title}</Text>
         {subtitle ? <Text variant="muted">{subtitle}</Text> : null}
       </View>

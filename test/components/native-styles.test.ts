@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { readdirSync, readFileSync } from 'node:fs';
 
 import { cssToReactNativeRuntime } from 'react-native-css-interop/css-to-rn';
 
@@ -24,4 +25,22 @@ test('no class sets italics, for which Android would substitute the system font'
 test('every class compiles to a native style', () => {
   expect(listClassNames((ruleSet) => ruleSet.n)).toContain('bg-card');
   expect(listClassNames((ruleSet) => !ruleSet.n?.some((rule) => rule.d?.length))).toEqual([]);
+});
+
+// Yoga gives a row's only flexible child a basis of 0 if it both grows and shrinks, so it never wraps.
+test('no component with a wrapping row combines `grow` and `shrink`', () => {
+  const files = readdirSync('components', { recursive: true }).filter((name) =>
+    name.endsWith('.tsx'),
+  );
+
+  const matchingFiles = files.filter((name) => {
+    const source = readFileSync(`components/${name}`, 'utf8');
+    const classLists = source.split(/['"`]/).map((text) => text.split(' '));
+    return (
+      source.includes('flex-wrap') &&
+      classLists.some((classes) => classes.includes('grow') && classes.includes('shrink'))
+    );
+  });
+
+  expect(matchingFiles).toEqual([]);
 });

@@ -40,7 +40,7 @@ export function SectionBars({ profileChart, bars }: Props): ReactElement {
         <View key={label} className="gap-1 px-3 pb-3.5 pt-1.5 xs:px-4">
           <View className="flex-row flex-wrap items-center gap-x-2">
             <BodyGlyph body={point} size={22} />
-            <View className={isLargeText ? 'shrink grow' : 'flex-1'}>
+            <View className={isLargeText ? 'max-w-full grow' : 'flex-1'}>
               <Text variant="label">{label}</Text>
               <Text variant="caption">{caption}</Text>
             </View>

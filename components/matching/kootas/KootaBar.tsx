@@ -22,7 +22,7 @@ export function KootaBar({ koota }: { koota: ResolvedKoota }): ReactElement {
     width: `${(100 * value) / KOOTA_MAX_POINTS[id]}%`,
   });
   return (
-    <View className="shrink grow">
+    <View>
       <View className="flex-row flex-wrap items-center gap-x-2">
         <Text variant="label" style={{ width: NAME_WIDTH * fontScale }} className="max-w-full">
           {locale.t(`matching:kootas.${id}.name`)}

@@ -122,6 +122,19 @@ test('a database that fails to open is reported', async () => {
   expect(await screen.findByText('Your data could not be opened')).toBeVisible();
 });
 
+test('the header’s sides share one flex basis, so that Yoga centres the wordmark', async () => {
+  await renderApp('/saved');
+  await screen.findByRole('button', { name: 'Switch profile' });
+
+  const sizeClasses = screen
+    .UNSAFE_getByProps({ role: 'banner' })
+    .findAll(({ type, props }) => type === 'View' && /\b(grow|flex-1)\b/.test(props.className))
+    .map(({ props }) => props.className.match(/(basis|min-w)-\S+/g));
+
+  expect(sizeClasses).toHaveLength(2);
+  expect(sizeClasses[0]).toEqual(sizeClasses[1]);
+});
+
 test('a tab is a button on iOS, where the tab role has no trait', async () => {
   await renderApp('/saved');
 
