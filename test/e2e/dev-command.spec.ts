@@ -17,7 +17,8 @@ function getPrintedUrl(label) {
   return output.match(new RegExp(`${label}: +(http\\S+)`))[1];
 }
 
-test.describe.configure({ mode: 'serial', timeout: COLD_BUNDLE_TIMEOUT_MS });
+// A retry would find a warm cache, and so miss a fault of the first start.
+test.describe.configure({ mode: 'serial', retries: 0, timeout: COLD_BUNDLE_TIMEOUT_MS });
 
 test.beforeAll(async () => {
   database = await createTestDatabase();
