@@ -61,7 +61,12 @@ export function HouseReadingCard({
           {meaning}
         </Text>
         <View className="-mt-1.5 items-start">
-          <GlossaryTerm term={getHouseId(reading.house)} label={houseLabel} variant="muted" />
+          <GlossaryTerm
+            term={getHouseId(reading.house)}
+            label={houseLabel}
+            variant="muted"
+            className="py-2.5"
+          />
         </View>
       </View>
       {reading.subjects.map(({ subject, isCertain }, index) => (

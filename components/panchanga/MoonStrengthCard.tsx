@@ -52,6 +52,9 @@ export function MoonStrengthCard({ almanac }: { almanac: PlaceAlmanac }): ReactE
           ))}
         </View>
       ))}
+      <Text variant="caption" className="pt-3">
+        {t('panchanga:strength.origin')}
+      </Text>
     </Card>
   );
 }

@@ -21,6 +21,7 @@ describe('a guidance topic', () => {
 
     // Gemini rises, so Pisces is the 10th house. Jupiter was in Gemini in June 1990.
     expect(await screen.findByText('Jupiter, ruler of the 10th, in the 1st house')).toBeVisible();
+    expect(screen.getByText('10th house from the ascendant · Pisces')).toBeVisible();
     expect(screen.getByText(rulersInHouses[10][1].text)).toBeVisible();
   });
 
@@ -62,7 +63,7 @@ describe('a guidance topic', () => {
 
     // Saturn, the lord of the period, rules the 10th house from Taurus but not from Gemini.
     expect(await screen.findByText(/neither rules nor occupies/)).toHaveTextContent(
-      /^With this ascendant, the planet of your Saturn period/,
+      /^With this rising sign, the planet of your Saturn period/,
     );
   });
 

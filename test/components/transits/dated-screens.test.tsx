@@ -287,6 +287,7 @@ describe('Panchanga', () => {
     // Vishakha is the 20th nakshatra from Shatabhisha, and so the second tara.
     await renderInDelhi('2029-10-10T07:00');
     await expectText('Sampat: favoured');
+    await expectText('Both are counted from the birth Moon.');
   });
 });
 
