@@ -11,6 +11,7 @@ async function pickCopies({ multiple }: { multiple: boolean }): Promise<PickedCo
     .map((file) => ({
       name: file.name,
       sizeBytes: file.size,
+      readText: () => file.text(),
       readBytes: async () => new Uint8Array(await file.arrayBuffer()),
       // A browser reads the user's own file and makes no copy.
       deleteCopy() {},

@@ -24,11 +24,13 @@ export interface PictureExporter {
 
 export interface PickedFile {
   sizeBytes: number;
-  readBytes(): Promise<Uint8Array>;
+  /** Decodes natively, unlike Expo's `TextDecoder`. On iOS it rejects for invalid UTF-8. */
+  readText(): Promise<string>;
 }
 
 export interface PickedCopy extends PickedFile {
   name: string;
+  readBytes(): Promise<Uint8Array>;
   /** Deletes the picker's temporary copy if it made one, never the user's own file. */
   deleteCopy(): void;
 }
