@@ -34,8 +34,8 @@ export function selectAllContents(store) {
 }
 
 export function createPickedFile(textOrBytes) {
-  const bytes = Buffer.from(textOrBytes);
-  return { sizeBytes: bytes.length, readText: async () => bytes.toString(), deleteCopy() {} };
+  const bytes = new Uint8Array(Buffer.from(textOrBytes));
+  return { sizeBytes: bytes.length, readBytes: async () => bytes, deleteCopy() {} };
 }
 
 export async function exportStore(

@@ -37,25 +37,17 @@ const envelopeSchema = v.looseObject({
 });
 type Envelope = v.InferOutput<typeof envelopeSchema>;
 
-/**
- * Android and browsers decode an invalid byte as U+FFFD, which has 3 bytes, so the text outgrows
- * the file. A final U+FFFD is a truncated character, which is not an encoding error.
- */
-function hasReplacedBytes(text: string, sizeBytes: number): boolean {
-  return text.slice(0, -1).includes('\uFFFD') && new TextEncoder().encode(text).length > sizeBytes;
-}
-
-async function readExportText(file: PickedFile, { t }: Locale): Promise<string> {
-  const text = await file.readText().catch(() => null);
-  if (text === null || hasReplacedBytes(text, file.sizeBytes)) {
+/** Drops a byte order mark. With `stream`, a truncated last character is not an encoding error. */
+function decodeText(bytes: Uint8Array, { t }: Locale): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes, { stream: true });
+  } catch {
     throw new InvalidExportError(t('data:invalid.encoding'));
   }
-  // `trim` also drops the byte order mark that Android keeps.
-  return text.trim();
 }
 
 function parseJson(text: string, { t }: Locale): unknown {
-  if (text === '') throw new InvalidExportError(t('data:invalid.empty'));
+  if (text.trim() === '') throw new InvalidExportError(t('data:invalid.empty'));
   try {
     return JSON.parse(text);
   } catch {
@@ -125,7 +117,10 @@ export async function parseExportFile(file: PickedFile, locale: Locale): Promise
       locale.t('data:invalid.tooLarge', { limit: MAX_IMPORT_MEGABYTES }),
     );
   }
-  const envelope = parseEnvelope(parseJson(await readExportText(file, locale), locale), locale);
+  const envelope = parseEnvelope(
+    parseJson(decodeText(await file.readBytes(), locale), locale),
+    locale,
+  );
   const records = mapRecordKinds((kind) => parseRecords(envelope, kind, locale));
   checkRequiredParents(records, locale);
   return { exportedAt: envelope.exportedAt, settings: envelope.settings, records };

@@ -23,7 +23,6 @@ async function pickCopies({ multiple }: { multiple: boolean }): Promise<PickedCo
     return {
       name,
       sizeBytes: file.size,
-      readText: () => file.text(),
       readBytes: () => file.bytes(),
       deleteCopy() {
         // On Android `uri` is the content URI of the user's original.

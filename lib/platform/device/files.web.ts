@@ -11,7 +11,6 @@ async function pickCopies({ multiple }: { multiple: boolean }): Promise<PickedCo
     .map((file) => ({
       name: file.name,
       sizeBytes: file.size,
-      readText: () => file.text(),
       readBytes: async () => new Uint8Array(await file.arrayBuffer()),
       // A browser reads the user's own file and makes no copy.
       deleteCopy() {},

@@ -24,13 +24,11 @@ export interface PictureExporter {
 
 export interface PickedFile {
   sizeBytes: number;
-  /** Decodes natively, unlike Expo's `TextDecoder`. On iOS it rejects for invalid UTF-8. */
-  readText(): Promise<string>;
+  readBytes(): Promise<Uint8Array>;
 }
 
 export interface PickedCopy extends PickedFile {
   name: string;
-  readBytes(): Promise<Uint8Array>;
   /** Deletes the picker's temporary copy if it made one, never the user's own file. */
   deleteCopy(): void;
 }
