@@ -19,15 +19,22 @@ export function indexEntry(entry: ListedEntry): IndexedEntry {
   return { entry, searchText: normalizeSearchText(listSearchedFields(entry).join(' ')) };
 }
 
-/** The entries that contain every word of `query`, also inside a longer word, in `index` order. */
+/** Emoji and other symbols, which `createWordMatcher` ignores. */
+function listSymbols(query: string): string[] {
+  return normalizeSearchText(query).match(/\p{So}/gu) ?? [];
+}
+
+/** The entries with every word and emoji of `query`, also inside a longer word, in `index` order. */
 export function searchEntries(
   index: IndexedEntry[],
   query: string,
   filter: EntryFilter,
 ): ListedEntry[] {
   const matchesQuery = createWordMatcher(query, 'anywhere');
+  const symbols = listSymbols(query);
   return index
     .filter(({ entry }) => filter === 'all' || entry.kind === filter)
     .filter(({ searchText }) => matchesQuery(searchText))
+    .filter(({ searchText }) => symbols.every((symbol) => searchText.includes(symbol)))
     .map(({ entry }) => entry);
 }
