@@ -28,6 +28,7 @@ export function YogaCard({ yoga: { id, status, evidence }, profileChart }: Props
   const locale = useLocale();
   const { name, rule, meaning, question } = t(`definitions.${id}`, { returnObjects: true });
   const subject = t('subject', { name });
+  const qualifiedName = status === 'possible' ? locale.t('forYou:possible', { text: name }) : name;
   // The pattern may occur only at other times than the stated one.
   const candidates = [evidence.value, ...listPossibleValues(evidence)];
   const occurrences = candidates.filter(({ placements }) => placements.length > 0);
@@ -67,7 +68,7 @@ export function YogaCard({ yoga: { id, status, evidence }, profileChart }: Props
         <AnswerControl refId={`/yogas?yoga=${id}`} title={subject} question={question}>
           <SharePassageButton
             subject={t('title')}
-            headline={name}
+            headline={qualifiedName}
             text={meaning}
             question={question}
             note={rule}

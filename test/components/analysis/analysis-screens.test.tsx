@@ -186,6 +186,16 @@ describe('Yogas', () => {
     expect(screen.getByText(/from 07:2\d/)).toBeOnTheScreen();
   });
 
+  test('the picture of a possible yoga keeps its uncertainty', async () => {
+    await renderWithProfile('/yogas', APPROXIMATE_TIME);
+    const shareButtons = await screen.findAllByLabelText('Share as a picture: Yogas');
+
+    // The last card is Papa Kartari, which depends on the ascendant's sign.
+    fireEvent.press(shareButtons.at(-1));
+
+    expect(await screen.findByTestId('picture')).toHaveTextContent(/Possibly: Papa Kartari/);
+  });
+
   test('sets aside the yogas of the ascendant without a birth time', async () => {
     await renderWithProfile('/yogas', UNKNOWN_TIME);
 
