@@ -22,6 +22,8 @@ export interface FirstHouse {
 export interface HouseReading {
   house: number;
   sign: number;
+  /** False when the sign of the 1st house changes within the window. */
+  isSignCertain: boolean;
   /** The placement of the house's ruler, then its occupants. */
   subjects: PossibleSubject<HouseSubject>[];
 }
@@ -65,6 +67,7 @@ export function readHouse(
   return {
     house,
     sign: getSignOfHouse(house, firstHouse.sign),
+    isSignCertain: variants.every(({ sign }) => sign === firstHouse.sign),
     subjects: [...subjectsById].map(([id, subject]) => ({
       subject,
       isCertain: variants.every(({ subjects }) => subjects.map(getSubjectId).includes(id)),

@@ -42,12 +42,13 @@ function getEmphasis(
   readings: HouseReading[],
   { lords, uncertainLevels }: Omit<PeriodInfluence, 'emphasis'>,
 ): PeriodInfluence['emphasis'] {
-  const certainLinks = lords.flatMap(({ links }) => links).filter((link) => link.isCertain);
+  const links = lords.flatMap((lord) => lord.links);
+  const certainLinks = links.filter((link) => link.isCertain);
   if (certainLinks.some(({ house }) => house === readings[0].house)) return 'central';
   if (certainLinks.length > 0) return 'partial';
-  const subjects = readings.flatMap((reading) => reading.subjects);
-  const isCertain = uncertainLevels.length === 0 && subjects.every((subject) => subject.isCertain);
-  return isCertain ? 'untouched' : 'possible';
+  const isLinkPossible =
+    links.length > 0 || uncertainLevels.length > 0 || !readings[0].isSignCertain;
+  return isLinkPossible ? 'possible' : 'untouched';
 }
 
 /**

@@ -69,6 +69,19 @@ describe('findPeriodInfluence', () => {
     );
   });
 
+  // The Sun rules the 3rd house from Gemini. Saturn and Rahu stay in Capricorn, the 8th.
+  test.each([
+    ['possible', 'sun'],
+    ['untouched', 'rahu'],
+  ])('is %s for %s when only the Sun changes sign', (expectedEmphasis, lord) => {
+    const chartWindow = castDelhiWindow({ toleranceMinutes: 60 });
+    const runningLords = resolveValue(chartWindow, () => ['saturn', lord]);
+
+    const influence = findPeriodInfluence(runningLords, [readHouse(chartWindow, 3, GEMINI_RISING)]);
+
+    expect(influence.emphasis).toBe(expectedEmphasis);
+  });
+
   test('omits a level whose lord differs across the window', () => {
     const getLords = ({ ascendant }) => [
       'rahu',
